@@ -1,0 +1,60 @@
+// Every npm script comes through here, so each works on a bare clone. Uses only Node's own modules.
+import { ensureInstalled, node, tool } from './lib/tools.mjs';
+
+const [task, ...args] = process.argv.slice(2);
+
+const content = (...flags) => node('scripts/content/build.mjs', ...flags);
+
+function buildWeb() {
+  content();
+  tool('expo', 'export', '--platform', 'web', '--output-dir', 'dist');
+}
+
+function runOnPhone(platform) {
+  const release = args.some((arg) => /release/i.test(arg));
+  if (release) process.env.APP_VARIANT = 'release';
+  content(...(release ? ['--release'] : []));
+  // The native project is made anew, so that a debug build's permissions never reach a release.
+  tool('expo', 'prebuild', '--clean', '--platform', platform);
+  tool('expo', `run:${platform}`, ...args);
+}
+
+const tasks = {
+  start() {
+    content();
+    process.env.EXPO_UNSTABLE_HEADLESS ??= '1';
+    tool('expo', 'start', '--web', '--localhost', ...args);
+  },
+  test() {
+    content();
+    tool('jest', ...args);
+  },
+  'test:e2e'() {
+    buildWeb();
+    tool('playwright', 'test', ...args);
+  },
+  lint() {
+    content();
+    tool('eslint', '--max-warnings', '0', '.');
+    tool('prettier', '--check', '.');
+  },
+  format: () => tool('prettier', '--write', '--log-level', 'warn', '.'),
+  content: () => content(...args),
+  'build:web': buildWeb,
+  'build:phones'() {
+    content();
+    const flags = process.arch === 'x64' ? [] : ['--no-bytecode'];
+    tool('expo', 'export', '-p', 'android', '-p', 'ios', '--output-dir', '.cache/phones', ...flags);
+  },
+  preview: () => node('scripts/preview.mjs', ...args),
+  android: () => runOnPhone('android'),
+  ios: () => runOnPhone('ios'),
+  bench() {
+    buildWeb();
+    node('scripts/bench/run.mjs', ...args);
+  },
+  music: () => node('scripts/music/render.mjs', ...args),
+};
+
+ensureInstalled();
+tasks[task]();
