@@ -1,0 +1,27 @@
+/** The {name, text} entries of the named sections, in order. */
+export function entriesOf(block, sections) {
+  return sections.flatMap((section) => block.sections?.[section] ?? []);
+}
+
+const BARE_LIMIT = /[\s,:–—-]+(?:recharges?\b|\d+ ?(?:\/|per |a ) ?(?:day|rest)\b).*$/i;
+
+/** "Fire Breath (Recharge 5–6)" as "Fire Breath". */
+export function shortName(name) {
+  const short = name
+    .replace(/\s+/g, ' ')
+    .replace(/ ?[([].*$/, '')
+    .replace(BARE_LIMIT, '')
+    .replace(/[.: ]+$/, '');
+  return short.trim() || name.trim();
+}
+
+/** The rows with "Bite", "Bite 2" and so on where a name comes more than once. */
+export function withUniqueNames(rows) {
+  const taken = new Set();
+  return rows.map((row) => {
+    let name = row.name;
+    for (let copy = 2; taken.has(name); copy += 1) name = `${row.name} ${copy}`;
+    taken.add(name);
+    return { ...row, name };
+  });
+}
