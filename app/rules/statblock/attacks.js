@@ -4,11 +4,13 @@ import { entriesOf, shortName, withUniqueNames } from './entries';
 import { readHit } from './hitDamage';
 
 const BONUS = `(${SIGN} ?\\d{1,2})(?!\\d|d\\d)`;
+/** What may stand before a typed bonus: the kind of attack, or a remark that is set off from it. */
+const PREAMBLE = '(?:.{0,60}?(?:[.,:;()]|melee|ranged|attack|weapon|spell) ?)??';
 /** As the books print it, then as people type it: "+6 to hit", "To hit: +6", "+6, 2d8 fire". */
 const OPENINGS = [
   new RegExp(`attack(?: roll)?[:.] ?${BONUS}(?: to hit)?`),
-  new RegExp(`^[^.]{0,40}?${BONUS} to hit(?! with spell attacks)`),
-  new RegExp(`^(?:[^.]{0,40}?(?:to hit|attack):? ?|(?:melee|ranged):? )?${BONUS}(?=[,;:]| \\(?\\d*d\\d|$)`),
+  new RegExp(`^${PREAMBLE}${BONUS} to hit(?! (?:with spell|and damage))`),
+  new RegExp(`^${PREAMBLE}(?:to hit:? ?)?${BONUS}(?=[,;:]| \\(?\\d*d\\d|$)`),
 ];
 const HIT = /\b(?:hit:|on a hit[,:]?) ?/;
 const NOT_TARGETING = /\b(?:dc|save|saving|if|when|is|takes?)\b/;

@@ -2,7 +2,7 @@ import { DICE, parseDice } from '../dice';
 import { DAMAGE_TYPES } from './defences';
 
 const TYPE = `(?:${DAMAGE_TYPES.join('|')})\\b`;
-const AMOUNT = `(?:\\d+ ?)?\\( ?(${DICE}) ?\\)|\\b(${DICE})\\b|\\b(\\d+)(?= (?:${TYPE}|damage\\b))`;
+const AMOUNT = `(?:\\b\\d+ ?)?\\( ?(${DICE}) ?\\)|\\b(${DICE})\\b|\\b(\\d+)(?= (?:${TYPE}|damage\\b))`;
 const CHOICE_OF_TYPES = `${TYPE}(?:(?:,? ${TYPE}){0,12}(?: damage)?,? or ${TYPE})?`;
 const PART = new RegExp(`(?:${AMOUNT})(?: (?:magical )?(${CHOICE_OF_TYPES}))?( damage\\b| dmg\\b)?`, 'gi');
 

@@ -29,13 +29,15 @@ const isWeaponType = (type) => WEAPON_TYPES.includes(type);
 
 /** The types that a condition covers when it names none: "damage from nonmagical weapons". */
 function impliedTypes(list, condition) {
-  if (/\ball\b/.test(list) || /\bspells\b/.test(condition)) return DAMAGE_TYPES;
+  if (/\ball\b/.test(list) || /\bspells\b/.test(condition)) {
+    const excepted = /^(?:except|but)\b/.test(condition) ? typesIn(condition) : [];
+    return DAMAGE_TYPES.filter((type) => !excepted.includes(type));
+  }
   return /\b(?:weapons?|attacks?)\b/.test(condition) ? WEAPON_TYPES : [];
 }
 
 /** A clause with no condition. An item with words that we don't know is offered in those words. */
 function readList(list) {
-  if (/\b(?:either|or|one of)\b/.test(list)) return typesIn(list).map((type) => ({ type, when: list }));
   if (/^all(?: damage)?$/.test(list)) return DAMAGE_TYPES.map((type) => ({ type, when: null }));
   return list.split(',').flatMap((item) => {
     const plain = wordsOf(item).every((word) => DAMAGE_TYPES.includes(word) || FILLER.includes(word));
@@ -47,6 +49,7 @@ function readClause(clause) {
   const opening = OPENS_A_CONDITION.exec(clause);
   const list = clause.slice(0, opening?.index).trim();
   const condition = opening ? clause.slice(opening.index) : '';
+  if (/\b(?:either|or|one of)\b/.test(list)) return typesIn(list).map((type) => ({ type, when: clause }));
   const nonmagical = NONMAGICAL.test(list);
   if (!condition && !nonmagical) return readList(list);
 
@@ -66,7 +69,7 @@ function readClause(clause) {
  */
 export function readDefences(block) {
   return Object.entries(FIELDS).flatMap(([effect, field]) => {
-    const clauses = (block[field] ?? '').toLowerCase().split(/[;\n]/);
+    const clauses = (block[field] ?? '').toLowerCase().split(/[;\n]|(?<=\)),/);
     const rows = clauses.flatMap((clause) => readClause(clause.trim().replace(/\.$/, '')));
     return [...new Set(rows.map((row) => row.type))].map((type) => {
       const whens = new Set(rows.filter((row) => row.type === type).map((row) => row.when));

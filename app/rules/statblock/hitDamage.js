@@ -4,6 +4,7 @@ import { findParts } from './damageParts';
 const MAX_LABEL = 28;
 const LABELS = [
   [/two[- ]hand|both hands|versatile/, 'Two hands'],
+  [/target is bloodied/, 'Bloodied target'],
   [/bloodied|half (?:of )?its (?:hit points|hp)/, 'Bloodied'],
   [/\badvantage/, 'With advantage'],
   [/\b(?:moved|moves|flew)\b.*\btowards?\b/, 'Charge'],
@@ -16,24 +17,33 @@ const LABELS = [
 
 const ADDS = '(?:and |plus |\\+ ?|and (?:the target|the creature|it) takes )(?:an (?:additional|extra) )?';
 /** Between two parts: what qualifies the first, then the word that joins them. */
-const JOINT = new RegExp(`^([^.;]*?)[,—–-]? ?(?:(\\bor )|${ADDS}|, )$`);
+const JOINT = new RegExp(`^([^.;]*?)[,—–-]?? ??(?:(\\bor |\\()|${ADDS}|(, ))$`);
 /** What may follow a part without putting a condition on it. */
-const HARMLESS = /^(?:$|[.;\n]|,? ?(?:and\b|the target\b|the creature\b)|, (?:reach|range|dc)\b)/;
-const ABOUT_THE_TYPE = /^ ?(?:\([^)]*(?:choice|choose|type|included)[^)]*\)|of (?:the|a) type[^.,]*)/;
+const HARMLESS = /^(?:$|[.;\n]|,? ?(?:and\b|the target\b|the creature\b)|,? (?:reach|range|dc)\b)/;
+const ABOUT_THE_TYPE =
+  /^ ?(?:\([^)]*(?:choice|choose|type|included|magical|silvered)[^)]*\)|of (?:the|a) type[^.,]*)/;
 const LATER = /\b(?:start|end|beginning) of\b|\b(?:each|every|per|ongoing)\b/;
 const SAVE_THEN_DAMAGE =
   /(?:(?:saving throw|save),? (?:taking|or takes?)|failure:|on a (?:failure|failed save),? (?:it|the \w+) takes) (?:an (?:additional|extra) )?$/;
 const IF_THEN_EXTRA = /\. (if [^.]*?),? (?:the target|it) takes an (?:extra|additional) $/;
-const CONDITIONAL = /\b(?:if|when|while|until|unless|save|saving|dc|whenever|must)\b/;
+const CONDITIONAL =
+  /\b(?:if|when|whenever|while|until|unless|only|against|vs|on|with|in|at|save|saving|dc|must|hands?|handed)\b/;
+const NEGATED = /\b(?:not|no|unless|without)\b|n['’]t\b/;
 
 const sameRoll = (a, b) => a.type === b.type && formatDice(a.dice) === formatDice(b.dice);
 const firstClause = (text) => text.split(/[.;\n]|,? and (?:the|it|if)\b|,/)[0].trim();
+
+/** Whether the words before the first amount leave it certain: "the target is grappled and takes". */
+function leadsToDamage(lead) {
+  const plain = lead.replace(/\([^)]*\)/g, '');
+  return /^(?:deals |[^.]*\b(?:and|it|target|creature) takes )?$/.test(plain) && !CONDITIONAL.test(plain);
+}
 
 /** A short name for a condition, or null if there is none that says it truly. */
 function labelFor(condition) {
   if (LATER.test(condition)) return null;
   const known = LABELS.find(([pattern]) => pattern.test(condition));
-  if (known) return known[1];
+  if (known && !NEGATED.test(condition.split(known[0])[0])) return known[1];
   const short = condition.replace(/\b(?:the|an?) /g, '');
   const readable = /^(?:if|when|while|with|against|in|vs)\b/.test(short) && short.length <= MAX_LABEL;
   return readable ? short[0].toUpperCase() + short.slice(1) : null;
@@ -44,7 +54,9 @@ function conditionIn(after) {
   const rest = after.replace(ABOUT_THE_TYPE, '');
   // "…, or half damage if bloodied" changes some hits, and leaves this part as the usual one.
   if (HARMLESS.test(rest) || /^,? ?or\b/.test(rest)) return null;
-  return firstClause(rest.replace(/^[ ,(]+/, '')).replace(/\)$/, '');
+  const clause = firstClause(rest.replace(/^[ ,(]+/, '')).replace(/\)$/, '');
+  const isAnotherEffect = rest.startsWith(',') && !CONDITIONAL.test(clause) && !LATER.test(clause);
+  return isAnotherEffect ? null : clause;
 }
 
 /** The parts joined to the first by "plus" and "or", each with its condition. */
@@ -59,7 +71,8 @@ function readChain(text, parts) {
     const joined = joint && !startsAnEffect;
     chain.push({ ...part, isAlternative, condition: conditionIn(joined ? joint[1] : after) });
     if (!joined) break;
-    isAlternative = Boolean(joint[2]);
+    // After a bare comma, the same type again is another way to strike, and a new type is more damage.
+    isAlternative = Boolean(joint[2] || (joint[3] && next.type === part.type));
   }
   return chain;
 }
@@ -127,8 +140,7 @@ export function readHit(text) {
   const parts = findParts(text);
   if (parts.some((part) => !part.dice)) return null;
 
-  const lead = text.slice(0, parts[0]?.start);
-  const opens = parts.length > 0 && (lead === '' || (/^[^.]*takes $/.test(lead) && !CONDITIONAL.test(lead)));
+  const opens = parts.length > 0 && leadsToDamage(text.slice(0, parts[0].start));
   if (!opens) return /^\d/.test(text) ? null : { damage: [], extras: readRiders(text, parts, 0) };
 
   const chain = readChain(text, parts);
