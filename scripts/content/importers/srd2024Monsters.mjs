@@ -1,0 +1,141 @@
+// SRD 5.2 comes as JSON and as markdown, and neither is whole. The markdown has the better text,
+// defences and gear. The JSON has the right initiative, and reactions and creatures that the markdown lacks.
+import { tidy } from '../text/plain.mjs';
+import { CONDITIONS, SECTIONS } from '../vocabulary.mjs';
+import { bonusList, byAbility, modifier, speedLine } from './monster.mjs';
+
+const HEADINGS = {
+  Traits: 'traits',
+  Actions: 'actions',
+  'Bonus Actions': 'bonusActions',
+  Reactions: 'reactions',
+  'Legendary Actions': 'legendary',
+};
+const ACTION_TYPES = {
+  ACTION: 'actions',
+  BONUS_ACTION: 'bonusActions',
+  REACTION: 'reactions',
+  LEGENDARY_ACTION: 'legendary',
+};
+const LEGENDARY_INTRO =
+  "Legendary Action Uses: 3. One use can be spent after each other creature's turn, " +
+  "and all of them return when this creature's turn starts.";
+
+/** The markdown's chunks under headings of one depth, by title. */
+export function splitAtHeadings(markdown, depth) {
+  const chunks = markdown.split(new RegExp(`^#{${depth}} `, 'm')).slice(1);
+  return new Map(
+    chunks.map((chunk) => {
+      const [title, ...body] = chunk.split('\n');
+      return [tidy(title.replaceAll('*', '')), body.join('\n').trim()];
+    }),
+  );
+}
+
+function limitedName({ name, uses_type: type, uses_param: count, limited_to_form: form }) {
+  const recharge = type?.startsWith('RECHARGE') && count && `Recharge ${count}${count < 6 ? '–6' : ''}`;
+  const limits = [form, type === 'PER_DAY' && `${count}/Day`, recharge].filter(Boolean);
+  return limits.length ? `${name.trim()} (${limits.join('; ')})` : name;
+}
+
+function jsonSections(traits, actions) {
+  const sections = { traits: traits.map(({ name, desc }) => ({ name, text: desc })) };
+  for (const action of [...actions].sort((a, b) => a.order_in_statblock - b.order_in_statblock)) {
+    (sections[ACTION_TYPES[action.action_type]] ??= []).push({
+      name: limitedName(action),
+      text: action.desc,
+    });
+  }
+  return sections;
+}
+
+function markdownSections(block) {
+  const entries = (body) =>
+    body
+      .split(/^\*\*\*/m)
+      .slice(1)
+      .map((chunk) => chunk.match(/^(?<name>.+?)\*\*\*(?<text>.*)/s).groups);
+  return Object.fromEntries(
+    [...splitAtHeadings(block, 3)].map(([title, body]) => [HEADINGS[title], entries(body)]),
+  );
+}
+
+const mendEntry = ({ name, text }) => ({
+  name,
+  text: text
+    .replace(/(\d)e\/Day/g, '$1/Day')
+    .replace(
+      /(Attack Roll:.*?(?:reach|range) [\d/]+ (?:ft\.?|feet\.))(?! or range|\.| \W?Hit:) /g,
+      '$1 Hit: ',
+    ),
+});
+
+/** Both sources call every Tiny and every "Medium or Small" creature Small. Its hit die tells them apart. */
+function trueSize({ size, hit_dice: dice }) {
+  if (size !== 'small') return size;
+  return { d4: 'Tiny', d8: 'Medium or Small' }[dice.match(/d\d+/)[0]] ?? size;
+}
+
+function markdownFields(block) {
+  const line = (label) => block.match(new RegExp(`^- \\*\\*${label}:?\\*\\*:? (.*)`, 'm'))?.[1] ?? '';
+  const immunities = line('Immunities')
+    .replace(/\((\(.*\))\)/, '$1')
+    .split('; ');
+  const isConditions = (list) => CONDITIONS.some((condition) => list.toLowerCase().startsWith(condition));
+  return {
+    subtype: block.match(/^\*[^(\n]*\((.*?)\)/)?.[1],
+    speed: line('Speed').toLowerCase(),
+    skills: line('Skills'),
+    senses: line('Senses').replace('; Passive', ', passive'),
+    languages: line('Languages'),
+    resistances: line('Resistances'),
+    vulnerabilities: line('Vulnerabilities'),
+    immunities: immunities.find((list) => !isConditions(list)),
+    conditionImmunities: immunities.find(isConditions),
+    gear: line('Gear').replace(/ x (\d+)/g, ' ($1)'),
+  };
+}
+
+function jsonFields(row) {
+  const skills = Object.entries(row).filter(([field]) => field.startsWith('skill_bonus_'));
+  const senses = ['blindsight', 'darkvision', 'tremorsense', 'truesight']
+    .filter((sense) => row[`${sense}_range`])
+    .map((sense) => `${sense} ${row[`${sense}_range`]} ft.`);
+  return {
+    speed: speedLine(row),
+    skills: bonusList(
+      Object.fromEntries(skills.map(([field, bonus]) => [field.slice('skill_bonus_'.length), bonus])),
+    ),
+    senses: [...senses, `passive Perception ${row.passive_perception}`].join(', '),
+    languages: row.languages_desc,
+  };
+}
+
+/** Drafts from the JSON's rows and the markdown's stat blocks. */
+export function srd2024Monsters({ creatures, traits, actions, markdown }) {
+  const blocks = splitAtHeadings(markdown, 2);
+  return creatures.map((row) => {
+    const block = blocks.get(row.name);
+    const own = (rows) => rows.filter(({ parent }) => parent === row.pk);
+    const found = { ...jsonSections(own(traits), own(actions)), ...(block && markdownSections(block)) };
+    const abilities = byAbility((name) => row[`ability_score_${name}`]);
+    const proficientSave = (name, key) =>
+      row[`saving_throw_${name}`] === modifier(abilities[key]) ? null : row[`saving_throw_${name}`];
+    return {
+      name: row.name,
+      cr: row.challenge_rating,
+      size: trueSize(row),
+      type: row.type,
+      alignment: row.alignment,
+      ac: row.armor_class,
+      hp: row.hit_points,
+      hpDice: row.hit_dice,
+      initBonus: row.initiative_bonus,
+      abilities,
+      saves: bonusList(byAbility(proficientSave)),
+      ...(block ? markdownFields(block) : jsonFields(row)),
+      legendaryIntro: found.legendary && LEGENDARY_INTRO,
+      sections: Object.fromEntries(SECTIONS.map((key) => [key, found[key]?.map(mendEntry)])),
+    };
+  });
+}

@@ -1,0 +1,48 @@
+import { createCatalogue } from '../../app/services/catalogue';
+import content from '../../assets/content';
+import { builtItems, builtKind, builtMonsters } from '../support/builtContent';
+import { fixtureContent, fixtureItems, fixtureMonsters } from '../support/fixtureContent';
+
+describe('the catalogue', () => {
+  test('reads no index until a list is asked for, and no details until a record is', async () => {
+    const index = jest.fn(fixtureContent.monsters.index);
+    const shard = jest.fn(fixtureContent.monsters.shards[0]);
+    const monsters = { ...fixtureContent.monsters, index, shards: [shard] };
+    const catalogue = createCatalogue({ ...fixtureContent, monsters });
+    expect(index).not.toHaveBeenCalled();
+
+    expect(catalogue.monsters()).toBe(catalogue.monsters());
+    expect(catalogue.monster('srd-2014:goblin')).toMatchObject({ name: 'Goblin', hp: 7 });
+    expect(catalogue.monster('srd-2014:goblin')).not.toHaveProperty('sections');
+    expect(index).toHaveBeenCalledTimes(1);
+    expect(shard).not.toHaveBeenCalled();
+
+    const goblin = await catalogue.loadMonster('srd-2014:goblin');
+    expect(goblin).toEqual(fixtureMonsters.find(({ name }) => name === 'Goblin'));
+    expect(await catalogue.loadMonster('srd-2014:goblin')).toBe(goblin);
+  });
+
+  test.each(['', '__proto__', 'constructor', 'length', 'srd-2014:nobody', null, undefined])(
+    'has nothing under the id %p',
+    async (id) => {
+      const catalogue = createCatalogue(fixtureContent);
+      expect([catalogue.monster(id), catalogue.item(id)]).toEqual([undefined, undefined]);
+      expect([await catalogue.loadMonster(id), await catalogue.loadItem(id)]).toEqual([undefined, undefined]);
+    },
+  );
+
+  test('tries again after details fail to load', async () => {
+    const shard = jest.fn(fixtureContent.items.shards[0]).mockRejectedValueOnce(new Error('lost'));
+    const catalogue = createCatalogue({ ...fixtureContent, items: { ...fixtureContent.items, shards: [shard] } });
+    await expect(catalogue.loadItem(fixtureItems[0].id)).rejects.toThrow('lost');
+    expect(await catalogue.loadItem(fixtureItems[0].id)).toEqual(fixtureItems[0]);
+  });
+
+  test('gives back every built record from its index and shards', async () => {
+    const catalogue = createCatalogue(content);
+    const loadAll = (rows, load) => Promise.all(rows.map(({ id }) => load(id)));
+    expect(catalogue.kind).toBe(builtKind);
+    expect(await loadAll(catalogue.monsters(), catalogue.loadMonster)).toEqual(builtMonsters());
+    expect(await loadAll(catalogue.items(), catalogue.loadItem)).toEqual(builtItems());
+  });
+});
