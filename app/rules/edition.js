@@ -1,0 +1,16 @@
+export const EDITIONS = ['2014', '2024'];
+
+/** The one order of precedence: the entry's override, then the campaign's, then the app's default. */
+export const resolveEdition = ({ entry, campaign, fallback }) => entry ?? campaign ?? fallback;
+
+/** The id under which both editions of a bundled entry share one override. */
+export const pairId = (row) => (row.counterpartId && row.edition !== '2014' ? row.counterpartId : row.id);
+
+/** The id of a bundled entry in an edition. One that exists in a single edition stays as it is. */
+export const idInEdition = (row, edition) =>
+  row.counterpartId && row.edition !== edition ? row.counterpartId : row.id;
+
+export function concentrationDc(damage, edition) {
+  const dc = Math.max(10, Math.floor(damage / 2));
+  return edition === '2024' ? Math.min(dc, 30) : dc;
+}

@@ -1,0 +1,12 @@
+/** Every size limit, each far above real use. The README lists them. */
+export const LIMITS = {
+  campaignName: 80,
+  noteTitle: 120,
+  name: 200,
+  line: 2_000,
+  text: 200_000,
+  condition: 30,
+  hitPoints: 9999,
+  quantity: 50,
+  combatants: 300,
+};

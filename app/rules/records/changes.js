@@ -1,0 +1,16 @@
+// A change is data. `records.commit` applies a list of them as one transaction.
+
+/** Adds a record, or lays these fields over the stored one. `updatedAt` moves only if a field does. */
+export const save = (collection, record) => ({ op: 'save', collection, record });
+
+/** Like `save`, but does nothing if the record is gone. */
+export const patch = (collection, key, fields) => ({ op: 'patch', collection, key, fields });
+
+/** Stores a record exactly as given, `updatedAt` included. */
+export const put = (collection, record) => ({ op: 'put', collection, record });
+
+/** Deletes a record and its children. */
+export const remove = (collection, key) => ({ op: 'remove', collection, key });
+
+/** Remembers a value on this phone only. */
+export const remember = (id, value) => save('device', { id, value });

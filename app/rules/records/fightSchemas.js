@@ -1,0 +1,120 @@
+import * as v from 'valibot';
+import { LIMITS } from '../limits';
+import * as f from './fields';
+import { boss, level } from './schemas';
+
+const conditionName = f.name('A condition', LIMITS.condition);
+const hitPoints = (label) => f.integer(label, 0, LIMITS.hitPoints);
+/** Counts the places that the turn has moved along the order, less those that it has moved back. */
+const tick = v.nullish(f.integer('Tick', -Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER), 0);
+
+export const initiative = f.orNull(f.integer('Initiative', -99, 99));
+
+export const encounter = f.record({
+  id: f.id(),
+  campaignId: f.orNull(f.id('Campaign')),
+  status: f.oneOf('Status', ['setup', 'active', 'ended']),
+  round: f.integer('Round', 1, 999_999),
+  turnIndex: f.integer('Turn', 0, 999_999),
+  /** Whose turn it is. Where a file has none, `turnIndex` decides. */
+  activeId: f.orNull(f.id('Active combatant')),
+  tick,
+  name: f.line('Name'),
+  edition: f.orNull(f.edition),
+  partyId: f.orNull(f.id('Party')),
+  manualOrder: f.flag('Manual order'),
+  /** The highest number given to each name, so none is reused. */
+  numbers: f.listOf('Numbers', f.record({ name: f.line('Name'), last: f.count('Number') })),
+  /** The fight that End opened after this one. */
+  followedBy: f.orNull(f.id('Next fight')),
+  createdAt: f.instant('The creation time'),
+  updatedAt: f.updatedAt,
+});
+
+/** Ends at one edge of the anchor's turn, in `round` or later. A `save` timer has no anchor. */
+const timer = f.record({
+  condition: conditionName,
+  kind: f.oneOf('Duration', ['rounds', 'turn', 'save']),
+  anchorId: f.orNull(f.id('Anchor')),
+  edge: f.orNull(f.oneOf('Edge', ['start', 'end'])),
+  round: f.count('Round'),
+});
+
+const counter = f.record({
+  kind: f.oneOf('Counter', ['legendary', 'resistance', 'daily', 'recharge']),
+  name: f.line('Name'),
+  max: f.count('Uses'),
+  used: f.count('Uses'),
+  rechargeOn: f.orNull(f.integer('Recharge', 1, 6)),
+  /** When it was last spent or rolled for. */
+  tick,
+});
+
+/** What a change of turn did to a combatant, so that Previous can take it back. */
+const mark = v.variant(
+  'kind',
+  [
+    f.record({
+      kind: v.literal('lapse'),
+      tick,
+      timer,
+      at: f.count('Place'),
+      timerAt: f.count('Place'),
+      level: f.count('Level'),
+    }),
+    f.record({ kind: v.literal('refill'), tick, round: f.count('Round'), used: f.count('Uses') }),
+    f.record({
+      kind: v.literal('remind'),
+      tick,
+      round: f.count('Round'),
+      conditions: f.listOf('Conditions', conditionName),
+    }),
+  ],
+  'A turn mark is not valid',
+);
+
+const defence = f.record({
+  effect: f.oneOf('Defence', ['immune', 'resistant', 'vulnerable']),
+  type: f.line('Damage type'),
+  when: f.orNull(f.line('Condition')),
+});
+
+export const combatant = f.record({
+  id: f.id(),
+  encounterId: f.id('Fight'),
+  sourceType: f.oneOf('Source', ['character', 'monster', 'boss', 'manual']),
+  sourceId: f.orNull(f.id('Source')),
+  name: f.name('Name', LIMITS.name + 10),
+  initiative,
+  initBonus: f.integer('Initiative bonus', -99, 99),
+  ac: f.integer('AC', 0, 99),
+  hp: hitPoints('HP'),
+  maxHp: hitPoints('Max HP'),
+  tempHp: hitPoints('Temporary HP'),
+  conditions: f.listOf('Conditions', conditionName),
+  order: f.count('Order'),
+  defeated: f.flag('Defeated'),
+  /** Null follows `sourceType`. */
+  side: f.orNull(f.oneOf('Side', ['ally', 'enemy'])),
+  noHp: f.flag('No HP'),
+  typed: f.flag('Typed initiative'),
+  tiebreak: f.count('Tiebreak'),
+  losesTies: f.flag('Loses ties'),
+  level,
+  xp: f.count('XP'),
+  hpChangedAt: f.orNull(f.instant('The HP change time')),
+  exhaustion: v.nullish(f.integer('Exhaustion', 0, 6), 0),
+  successes: v.nullish(f.integer('Death save successes', 0, 3), 0),
+  failures: v.nullish(f.integer('Death save failures', 0, 3), 0),
+  timers: f.listOf('Timers', timer),
+  marks: f.listOf('Turn marks', mark),
+  /** Concentration saves, and saves against conditions, that wait for an answer. */
+  concentrationDcs: f.listOf('Concentration saves', f.count('DC')),
+  savesDue: f.listOf('Saves', conditionName),
+  counters: f.listOf('Counters', counter),
+  defences: f.listOf('Defences', defence),
+  conditionImmunities: f.listOf('Condition immunities', conditionName),
+  /** The boss card as it was on joining. */
+  card: f.orNull(boss),
+  updatedAt: f.updatedAt,
+});

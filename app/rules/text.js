@@ -1,0 +1,50 @@
+/** Text as searching and sorting compare it: no case, accents or apostrophes. */
+export const fold = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’‘`]/g, '')
+    .toLowerCase();
+
+export const searchWords = (query) =>
+  fold(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+
+/** Whether folded text holds every word, in any order. */
+export const hasWords = (folded, words) => words.every((word) => folded.includes(word));
+
+export const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** A sorted copy, with each key worked out once. */
+export const sortBy = (rows, keyOf) =>
+  rows
+    .map((row) => [keyOf(row), row])
+    .sort((a, b) => compare(a[0], b[0]))
+    .map(([, row]) => row);
+
+export const byName = (rows) => sortBy(rows, (row) => fold(row.name));
+
+export const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const counted = (count, one, many = `${one}s`) => `${grouped(count)} ${count === 1 ? one : many}`;
+
+export const signed = (number) => (number < 0 ? `−${-number}` : `+${number}`);
+
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** The parts that are present, as one detail line. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** A whole number as people type it (" 12", "+2", "−1", "1,200"): null when blank, NaN when it is not one. */
+export function readInteger(typed) {
+  const text = typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/^[−–—]/, '-');
+  if (text === '') return null;
+  if (!/^[+-]?\s*(\d+|\d{1,3}(,\d{3})+)$/.test(text)) return NaN;
+  return Number(text.replace(/[\s,]/g, '')) + 0;
+}
+
+/** A stored number as a form shows it. */
+export const typedInteger = (number) => (number === null ? '' : String(number));

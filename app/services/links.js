@@ -1,0 +1,27 @@
+import { patch, remove, save } from '../rules/records/changes';
+import { LINKED, linkKey } from '../rules/records/collections';
+
+/** The change that links a new record to the campaign it was made in, if any. */
+export const linkOnCreate = ({ id, campaignId, isNew }, entityType) =>
+  isNew && campaignId ? [save('links', { campaignId, entityType, entityId: id })] : [];
+
+const linksTo = (records, entityType, entityId) =>
+  records.all('links').filter((link) => link.entityType === entityType && link.entityId === entityId);
+
+export const campaignsUsing = ({ records }, entityType, entityId) =>
+  linksTo(records, entityType, entityId).map((link) => records.get('campaigns', link.campaignId));
+
+/** Deletes a party, group, boss or custom item with its links. Fights keep their copies. Resolves to the undo. */
+export function deleteShared({ records }, entityType, id) {
+  const collection = LINKED[entityType];
+  const isIt = (entry) => entityType === 'boss' && entry.bossId === id;
+  return records.commit(() => [
+    remove(collection, id),
+    remove('drafts', `${collection}:${id}`),
+    ...linksTo(records, entityType, id).map((link) => remove('links', linkKey(link))),
+    ...records
+      .all('groups')
+      .filter((group) => group.bosses.some(isIt))
+      .map((group) => patch('groups', group.id, { bosses: group.bosses.filter((entry) => !isIt(entry)) })),
+  ]);
+}

@@ -1,0 +1,48 @@
+import { COLLECTIONS, keyOf, parentOf } from '../../rules/records/collections';
+import { queuedRepository } from './queue';
+
+export function createMemoryRepository() {
+  const eachTable = (make) => Object.fromEntries(Object.keys(COLLECTIONS).map((name) => [name, make(name)]));
+  let data = eachTable(() => new Map());
+
+  const tables = {
+    list: async (collection, parentId) =>
+      [...data[collection].values()]
+        .filter((row) => parentId === undefined || row.parentId === parentId)
+        .map((row) => JSON.parse(row.body)),
+    async get(collection, key) {
+      const row = data[collection].get(key);
+      return row && JSON.parse(row.body);
+    },
+    async upsert(collection, records) {
+      for (const record of records) {
+        data[collection].set(keyOf(collection, record), {
+          parentId: parentOf(collection, record),
+          updated: Date.parse(record.updatedAt) || 0,
+          body: JSON.stringify(record),
+        });
+      }
+    },
+    async delete(collection, keys) {
+      for (const key of keys) data[collection].delete(key);
+    },
+    async tally(collection) {
+      const totals = new Map();
+      for (const { parentId, updated } of data[collection].values()) {
+        const { count = 0, latest = updated } = totals.get(parentId) ?? {};
+        totals.set(parentId, { parentId, count: count + 1, latest: Math.max(latest, updated) });
+      }
+      return [...totals.values()];
+    },
+  };
+
+  return queuedRepository(tables, async (work) => {
+    const before = eachTable((name) => new Map(data[name]));
+    try {
+      return await work();
+    } catch (error) {
+      data = before;
+      throw error;
+    }
+  });
+}

@@ -1,0 +1,20 @@
+import { createCatalogue } from '../services/catalogue';
+import { openRecordStore } from './recordStore';
+
+/** Everything that services and stores work with. The clock, ids and dice are passed in. */
+export async function createApp({ repository, content, now, newId, die }) {
+  const made = new Map();
+  const app = {
+    records: await openRecordStore(repository, now),
+    catalogue: createCatalogue(content),
+    now,
+    newId,
+    die,
+    /** This app's one instance of a store, made when first asked for. */
+    shared(create) {
+      if (!made.has(create)) made.set(create, create(app));
+      return made.get(create);
+    },
+  };
+  return app;
+}

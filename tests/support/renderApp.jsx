@@ -1,0 +1,30 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Root } from '../../app/Root';
+import { createTestApp } from './testApp';
+
+/** Lets promises and the writes behind them finish. */
+export const settle = (ms = 0) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+
+/** Draws the whole app, as the phone would, over `app` or a fresh one. */
+export async function renderApp(given) {
+  const app = given ?? (await createTestApp());
+  render(<Root boot={async () => app} />);
+  await settle();
+  return app;
+}
+
+/** Presses each control in turn, by its accessible name. */
+export async function press(...names) {
+  for (const name of names) {
+    fireEvent.press(await screen.findByLabelText(name));
+    await settle();
+  }
+}
+
+/** Types into fields, by their accessible names. */
+export async function fill(values) {
+  for (const [name, text] of Object.entries(values)) {
+    fireEvent.changeText(await screen.findByLabelText(name), String(text));
+  }
+  await settle();
+}

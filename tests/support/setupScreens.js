@@ -1,0 +1,16 @@
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
+
+// FlashList draws only what fits, and nothing has a size here.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(2000),
+    measureFirstChildLayout: sized(2000),
+    measureItemLayout: sized(60),
+  };
+});
