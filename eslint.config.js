@@ -66,5 +66,9 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.js', 'scripts/**', 'tests/**', '**/*.test.*'], languageOptions: { globals: globals.node } },
-  { files: ['tests/support/**', '**/*.test.*'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['tests/support/**', '**/*.test.*'],
+    languageOptions: { globals: globals.jest },
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
 ]);

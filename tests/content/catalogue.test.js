@@ -33,7 +33,10 @@ describe('the catalogue', () => {
 
   test('tries again after details fail to load', async () => {
     const shard = jest.fn(fixtureContent.items.shards[0]).mockRejectedValueOnce(new Error('lost'));
-    const catalogue = createCatalogue({ ...fixtureContent, items: { ...fixtureContent.items, shards: [shard] } });
+    const catalogue = createCatalogue({
+      ...fixtureContent,
+      items: { ...fixtureContent.items, shards: [shard] },
+    });
     await expect(catalogue.loadItem(fixtureItems[0].id)).rejects.toThrow('lost');
     expect(await catalogue.loadItem(fixtureItems[0].id)).toEqual(fixtureItems[0]);
   });

@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+import { Gradient } from '../../platform/Gradient';
+import { RADIUS, TOUCH } from '../../theme/metrics';
+import { buttons } from '../../theme/palette';
+import { bevels } from './bevel';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+/** Tones: `plain`, `primary`, `danger`, `heal`. `large` is a screen's main action; `grow` shares a row. */
+export function Button({ title, label, icon, iconAfter, tone = 'plain', large, grow, style, ...rest }) {
+  const { face, text } = buttons[tone];
+  const iconSize = title ? 18 : 22;
+  return (
+    <Tap
+      label={label ?? title}
+      {...rest}
+      style={[styles.button, grow && { flex: Number(grow) }, style]}
+      pressedStyle={styles.sunk}
+    >
+      <Gradient colors={face} style={[styles.face, tones[tone], large && styles.large]}>
+        {icon ? <Icon name={icon} size={iconSize} color={text} /> : null}
+        {title ? (
+          <Txt kind={large ? 'heading' : 'label'} color={text} center lines={2} style={styles.title}>
+            {title}
+          </Txt>
+        ) : null}
+        {iconAfter ? <Icon name={iconAfter} size={iconSize} color={text} /> : null}
+      </Gradient>
+    </Tap>
+  );
+}
+
+export function IconButton({ icon, color = 'text', size = 24, style, ...rest }) {
+  return (
+    <Tap {...rest} style={[styles.bare, style]}>
+      <Icon name={icon} size={size} color={color} />
+    </Tap>
+  );
+}
+
+export function LinkButton({ title, label, color = 'link', style, ...rest }) {
+  return (
+    <Tap label={label ?? title} {...rest} style={[styles.bare, styles.link, style]}>
+      <Txt kind="strong" color={color}>
+        {title}
+      </Txt>
+    </Tap>
+  );
+}
+
+const tones = bevels(buttons, 3);
+const styles = StyleSheet.create({
+  button: { minWidth: TOUCH, minHeight: TOUCH, paddingBottom: 3 },
+  sunk: { transform: [{ translateY: 2 }, { scale: 0.96 }] },
+  face: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: 9,
+    borderWidth: 2,
+    borderRadius: RADIUS.button,
+  },
+  large: { minHeight: 51 },
+  title: { flexShrink: 1 },
+  bare: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
+  link: { paddingHorizontal: 8 },
+});

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import { GAP, TOUCH } from '../../theme/metrics';
+import { Button, LinkButton } from './Button';
+import { Frame } from './Frame';
+import { Icon } from './Icon';
+import { Txt } from './Txt';
+
+/** Children side by side. `top` aligns fields whose errors may differ in height. */
+export const Inline = ({ top, wrap, style, ...rest }) => (
+  <View {...rest} style={[styles.inline, top && styles.top, wrap && styles.wrap, style]} />
+);
+
+/** Children one above another. `grow` takes the rest of a row or column. */
+export const Stack = ({ grow, style, ...rest }) => (
+  <View {...rest} style={[styles.stack, grow && styles.grow, style]} />
+);
+
+/** A section's title, with its count and its links as children. */
+export function SectionHeader({ icon, title, count, children }) {
+  return (
+    <View style={styles.section}>
+      {icon ? <Icon name={icon} color="gold" /> : null}
+      <Txt kind="heading" role="heading" style={styles.shrink}>
+        {title}
+      </Txt>
+      <Txt kind="small" color="muted" style={styles.count}>
+        {count}
+      </Txt>
+      <View style={styles.links}>{children}</View>
+    </View>
+  );
+}
+
+/** Says why there is nothing here, and what to do next. `action` is `{ title, onPress }`. */
+export function Empty({ icon, title, text, action }) {
+  return (
+    <View style={styles.empty}>
+      {icon ? <Icon name={icon} size={56} color="gold" /> : null}
+      <Txt kind="heading" center>
+        {title}
+      </Txt>
+      {text ? (
+        <Txt color="muted" center>
+          {text}
+        </Txt>
+      ) : null}
+      {action ? <Button tone="primary" {...action} /> : null}
+    </View>
+  );
+}
+
+/** An inline message. `danger` is a failure, announced at once. `actions` are `{ title, onPress }`. */
+export function Notice({ text, danger, actions = [] }) {
+  if (!text) return null;
+  return (
+    <Frame tone={danger ? 'foe' : 'wood'} style={styles.notice}>
+      <Icon name={danger ? 'alert-circle' : 'information'} size={20} color={danger ? 'danger' : 'gold'} />
+      <Txt kind="small" role={danger ? 'alert' : 'status'} style={styles.words}>
+        {text}
+      </Txt>
+      {actions.map((action) => (
+        <LinkButton key={action.title} color="gold" {...action} />
+      ))}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  top: { alignItems: 'flex-start' },
+  wrap: { flexWrap: 'wrap' },
+  stack: { gap: GAP },
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+  section: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP, minHeight: TOUCH },
+  count: { flexGrow: 1 },
+  links: { flexDirection: 'row', alignItems: 'center' },
+  empty: { alignItems: 'center', gap: 12, paddingVertical: 40, paddingHorizontal: 20 },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingLeft: 10,
+    paddingRight: 6,
+    minHeight: TOUCH,
+  },
+  words: { flex: 1, paddingVertical: 8 },
+});

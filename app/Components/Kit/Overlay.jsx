@@ -1,0 +1,163 @@
+import { useEffect, useState } from 'react';
+import { Animated, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShared, useStore } from '../../hooks/useApp';
+import { useBack } from '../../hooks/useBack';
+import { NATIVE_DRIVER } from '../../platform/driver';
+import { createOverlayStore } from '../../store/overlayStore';
+import { COLUMN, GAP, GUTTER, RADIUS } from '../../theme/metrics';
+import { motionIsReduced } from '../../theme/motion';
+import { buttons, colors } from '../../theme/palette';
+import { IconButton } from './Button';
+import { ErrorBoundary } from './ErrorBoundary';
+import { Scroll } from './Screen';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+/**
+ * Draws dialogs and sheets over the app. They are plain views, not native modals,
+ * so one can follow another, and a share sheet can follow one, on every platform.
+ */
+export function OverlayHost({ children }) {
+  const overlays = useStore(useShared(createOverlayStore));
+  return (
+    <>
+      <View style={styles.fill} aria-hidden={overlays.length > 0}>
+        {children}
+      </View>
+      {overlays.map(({ key, Component, props, close }, at) => (
+        <View key={key} style={StyleSheet.absoluteFill} aria-hidden={at < overlays.length - 1}>
+          <ErrorBoundary onLeave={close}>
+            <Component {...props} close={close} />
+          </ErrorBoundary>
+        </View>
+      ))}
+    </>
+  );
+}
+
+const SETTLE_MS = 300;
+
+function Scrim({ title, close, style, children }) {
+  const [dismiss] = useState(() => () => close());
+  const [openedAt] = useState(() => {
+    Keyboard.dismiss();
+    return Date.now();
+  });
+  useBack(dismiss);
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" role="dialog" aria-modal aria-label={title} style={styles.scrim}>
+      {/* The second half of the double tap that opened this must not close it. */}
+      <Tap
+        label="Dismiss"
+        style={StyleSheet.absoluteFill}
+        onPress={() => Date.now() - openedAt > SETTLE_MS && dismiss()}
+      />
+      <View style={[styles.place, { paddingTop: top + 24 }, style]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A question in the middle of the screen, with its buttons in `footer`. */
+export function Dialog({ title, close, footer, children }) {
+  const [scale] = useState(() => new Animated.Value(motionIsReduced() ? 1 : 0.92));
+  useEffect(() => {
+    const spring = Animated.spring(scale, { toValue: 1, speed: 40, useNativeDriver: NATIVE_DRIVER });
+    spring.start();
+    return () => spring.stop();
+  }, [scale]);
+  return (
+    <Scrim title={title} close={close} style={styles.middle}>
+      <Animated.View style={[styles.dialog, { transform: [{ scale }] }]}>
+        <View style={styles.plaque}>
+          <Txt kind="heading" color="ink" role="heading" center lines={3}>
+            {title}
+          </Txt>
+        </View>
+        <Scroll style={styles.shrink}>{children}</Scroll>
+        <View style={styles.footer}>{footer}</View>
+      </Animated.View>
+    </Scrim>
+  );
+}
+
+/** A panel from the bottom edge. `tall` fills the height, as a List (with `scroll={false}`) needs. */
+export function Sheet({ title, subtitle, close, actions, pinned, footer, tall, scroll = true, children }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Scrim title={title} close={close}>
+      <View style={[styles.sheet, tall && styles.fill, { paddingBottom: bottom }]}>
+        <View style={styles.header}>
+          <View style={styles.fill}>
+            <Txt kind="heading" role="heading" lines={2}>
+              {title}
+            </Txt>
+            {subtitle ? (
+              <Txt kind="small" color="muted" lines={2}>
+                {subtitle}
+              </Txt>
+            ) : null}
+          </View>
+          {actions}
+          <IconButton icon="close" label="Close" onPress={close} />
+        </View>
+        {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+        {scroll ? (
+          <Scroll style={!tall && styles.shrink}>{children}</Scroll>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </Scrim>
+  );
+}
+
+/** The look of anything that rises from the bottom edge. */
+export const raisedPanel = {
+  backgroundColor: colors.panel,
+  borderTopLeftRadius: RADIUS.sheet,
+  borderTopRightRadius: RADIUS.sheet,
+  borderTopWidth: 2,
+  borderColor: buttons.plain.lit,
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexGrow: 0, flexShrink: 1 },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  middle: { justifyContent: 'center', padding: 20 },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    flexShrink: 1,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 2,
+    borderColor: buttons.plain.lit,
+    backgroundColor: colors.panel,
+  },
+  plaque: {
+    alignSelf: 'center',
+    maxWidth: '90%',
+    marginTop: -18,
+    marginBottom: GAP,
+    paddingHorizontal: 18,
+    paddingVertical: 6,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.gold,
+    boxShadow: `0 3px 0 ${buttons.primary.edge}`,
+  },
+  sheet: { ...raisedPanel, width: '100%', maxWidth: COLUMN, flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: GUTTER + 2,
+    paddingRight: 4,
+    paddingVertical: 6,
+  },
+  pinned: { paddingHorizontal: GUTTER, paddingBottom: 4, gap: 4 },
+  footer: { padding: GUTTER, paddingTop: 4, gap: GAP },
+});

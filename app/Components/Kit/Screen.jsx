@@ -1,0 +1,94 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gradient } from '../../platform/Gradient';
+import { COLUMN, GAP, GUTTER } from '../../theme/metrics';
+import { backdrop } from '../../theme/palette';
+import { IconButton } from './Button';
+import { Toast } from './Toast';
+import { Txt } from './Txt';
+
+/** The night sky behind everything, with a column that is clear of the notch and the keyboard. */
+export function Backdrop({ children }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <Gradient colors={backdrop} style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Gradient>
+  );
+}
+
+export const Scroll = ({ children, ...rest }) => (
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    tabIndex={0}
+    contentContainerStyle={styles.content}
+    {...rest}
+  >
+    {children}
+  </ScrollView>
+);
+
+/**
+ * A screen: a header with Back and `actions`, a `pinned` part that does not scroll, the children,
+ * and a `footer` under the thumb. With `scroll={false}` the children fill the space, as a List needs.
+ * `panel` is a footer that runs from edge to edge.
+ */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  pinned,
+  footer,
+  panel,
+  scroll = true,
+  scrollRef,
+  children,
+}) {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const [pushed] = useState(() => navigation.getState().routes[0].key !== key);
+  return (
+    <Backdrop>
+      <View style={[styles.header, pushed && styles.pushed]}>
+        {pushed ? (
+          <IconButton icon="chevron-left" size={30} label="Back" onPress={navigation.goBack} />
+        ) : null}
+        <View style={styles.titles}>
+          <Txt kind="title" role="heading" lines={1}>
+            {title}
+          </Txt>
+          {subtitle ? (
+            <Txt kind="small" color="muted" lines={1}>
+              {subtitle}
+            </Txt>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+      <View style={styles.fill}>
+        {scroll ? <Scroll ref={scrollRef}>{children}</Scroll> : children}
+        <Toast />
+      </View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {panel}
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 60, paddingHorizontal: GUTTER },
+  pushed: { paddingLeft: 2 },
+  titles: { flex: 1 },
+  pinned: { paddingHorizontal: GUTTER, paddingBottom: 4, gap: 4 },
+  content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 20, gap: GAP },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: GAP, gap: GAP },
+});

@@ -1,0 +1,46 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+const ECHO_MS = 350;
+const ECHO_DISTANCE = 20;
+let guarded = null;
+
+/** Whether this press is the second half of a double tap on a `once` control. */
+function isEcho(event, once) {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  const time = Date.now();
+  if (guarded && time - guarded.time < ECHO_MS && Math.hypot(x - guarded.x, y - guarded.y) < ECHO_DISTANCE) {
+    return true;
+  }
+  guarded = once && (x || y) ? { x, y, time } : null;
+  return false;
+}
+
+/**
+ * Anything tappable. `label` is its accessible name. After a `once` control, the second half of a double tap
+ * is ignored, even if another control has moved under the finger.
+ */
+export function Tap({
+  label,
+  role = 'button',
+  once,
+  onPress,
+  style,
+  pressedStyle = styles.pressed,
+  ...rest
+}) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...rest}
+      onPress={(event) => isEcho(event, once) || onPress?.()}
+      style={({ pressed }) => [styles.tap, style, pressed && pressedStyle, rest.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tap: { userSelect: 'none' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

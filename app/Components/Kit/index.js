@@ -1,0 +1,16 @@
+export { Button, IconButton, LinkButton } from './Button';
+export { Badge, Chip, Chips } from './Chip';
+export { Segmented, Stepper, Tick, Toggle } from './Choices';
+export { Confirm, DialogButtons, Menu, Prompt } from './dialogs';
+export { EditorScreen } from './EditorScreen';
+export { ErrorBoundary } from './ErrorBoundary';
+export { Field, FieldError, NumberField, SearchField } from './Field';
+export { Frame } from './Frame';
+export { Icon } from './Icon';
+export { Empty, Inline, Notice, SectionHeader, Stack } from './Layout';
+export { List } from './List';
+export { Dialog, OverlayHost, raisedPanel, Sheet } from './Overlay';
+export { Row } from './Row';
+export { Backdrop, Screen, Scroll } from './Screen';
+export { Tap } from './Tap';
+export { Txt } from './Txt';

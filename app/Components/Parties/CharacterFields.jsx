@@ -1,0 +1,67 @@
+import { createRef, useImperativeHandle, useState } from 'react';
+import { currentHp, isWounded } from '../../rules/party';
+import { Field, FieldError, Frame, IconButton, Inline, LinkButton, NumberField } from '../Kit';
+
+const NUMBERS = [
+  { key: 'ac', label: 'AC', name: 'AC' },
+  { key: 'maxHp', label: 'Max HP', name: 'max HP' },
+  {
+    key: 'initBonus',
+    label: 'Initiative',
+    name: 'initiative bonus',
+    signed: true,
+    grow: 1.6,
+    placeholder: '0',
+  },
+  { key: 'level', label: 'Level', name: 'level' },
+];
+
+/** One character's fields. Return moves along them, and from the last to `onNext`. */
+export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, onRemove, onSetHp }) {
+  const [inputs] = useState(() => Array.from({ length: NUMBERS.length + 1 }, createRef));
+  useImperativeHandle(ref, () => ({ focus: () => inputs[0].current.focus() }));
+  const who = `Character ${at + 1}`;
+  const field = (key, place) => ({
+    ...editor.field(`characters.${at}.${key}`),
+    ref: inputs[place],
+    onNext: () => (place < NUMBERS.length ? inputs[place + 1].current.focus() : onNext()),
+  });
+
+  return (
+    <Frame padded>
+      <Inline top>
+        <Field
+          grow
+          name={`${who} name`}
+          placeholder="Character name"
+          autoCapitalize="words"
+          autoFocus={autoFocus}
+          {...field('name', 0)}
+        />
+        <IconButton
+          icon="delete-outline"
+          color="muted"
+          label={`Delete character ${at + 1}`}
+          once
+          onPress={onRemove}
+        />
+      </Inline>
+      <Inline top>
+        {NUMBERS.map(({ key, name, ...look }, place) => (
+          <NumberField key={key} grow quiet name={`${who} ${name}`} {...look} {...field(key, place + 1)} />
+        ))}
+      </Inline>
+      {NUMBERS.map(({ key }) => (
+        <FieldError key={key} error={editor.field(`characters.${at}.${key}`).error} />
+      ))}
+      {stored && isWounded(stored) ? (
+        <LinkButton
+          title={`Wounded: ${currentHp(stored)} of ${stored.maxHp} HP`}
+          label={`Current HP of ${stored.name}`}
+          color="danger"
+          onPress={onSetHp}
+        />
+      ) : null}
+    </Frame>
+  );
+}

@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary, OverlayHost } from './Components/Kit';
+import { AppContext } from './hooks/useApp';
+import { Navigation } from './navigation/Navigation';
+import { GestureRoot } from './platform/GestureRoot';
+import { finishLaunch, prepareLaunch } from './platform/launch';
+import { onLeave } from './platform/lifecycle';
+import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
+import { ScaleContext, scaleFor } from './theme/metrics';
+import { colors } from './theme/palette';
+import { fontFiles } from './theme/type';
+
+async function launch(boot) {
+  const opening = boot().then(
+    (app) => ({ app }),
+    (error) => ({ error }),
+  );
+  await prepareLaunch(fontFiles);
+  return opening;
+}
+
+function RunningApp({ app }) {
+  useEffect(() => onLeave(app.records.flush), [app]);
+  return (
+    <AppContext value={app}>
+      <OverlayHost>
+        <Navigation />
+      </OverlayHost>
+    </AppContext>
+  );
+}
+
+/** Waits for the fonts and the database, then shows the app, or the way to recover its data. */
+export function Root({ boot }) {
+  const [launching, setLaunching] = useState(() => launch(boot));
+  const [outcome, setOutcome] = useState(null);
+  const scale = scaleFor(useWindowDimensions());
+
+  useEffect(() => {
+    launching.then(setOutcome).then(finishLaunch);
+  }, [launching]);
+
+  return (
+    <GestureRoot style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ScaleContext value={scale}>
+          <ErrorBoundary>
+            {outcome?.app ? <RunningApp app={outcome.app} /> : null}
+            {outcome?.error ? (
+              <RecoveryScreen error={outcome.error} retry={() => setLaunching(launch(boot))} />
+            ) : null}
+          </ErrorBoundary>
+        </ScaleContext>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.night } });

@@ -1,0 +1,38 @@
+import { explain } from '../rules/refusal';
+import { createOverlayStore } from '../store/overlayStore';
+import { createToastStore } from '../store/toastStore';
+import { useShared } from './useApp';
+
+function createFeedback(app) {
+  const toasts = app.shared(createToastStore);
+  const running = new Set();
+  const toast = (text, action) => toasts.set({ text, action });
+
+  /** Runs `service(app, ...args)`. A failure is shown and resolves to undefined; a repeat while it runs is ignored. */
+  async function run(service, ...args) {
+    const call = { service, args };
+    const same = (other) => other.service === service && other.args.every((arg, at) => arg === args[at]);
+    if ([...running].some(same)) return undefined;
+    running.add(call);
+    try {
+      return (await service(app, ...args)) ?? true;
+    } catch (error) {
+      toasts.set({ text: explain(error), tone: 'danger' });
+      return undefined;
+    } finally {
+      running.delete(call);
+    }
+  }
+
+  /** Runs a service that resolves to its undo changes, then shows `text` with an Undo button. */
+  async function runUndoable(text, service, ...args) {
+    const undo = await run(service, ...args);
+    if (undo) toast(text, { label: 'Undo', run: () => run(({ records }) => records.commit(undo)) });
+    return Boolean(undo);
+  }
+
+  return { run, runUndoable, toast, open: app.shared(createOverlayStore).open };
+}
+
+/** How a screen acts and answers: `{ run, runUndoable, toast, open }`, each of which keeps its identity. */
+export const useFeedback = () => useShared(createFeedback);

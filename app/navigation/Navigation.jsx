@@ -1,0 +1,71 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ErrorBoundary } from '../Components/Kit';
+import { useRecordStore } from '../hooks/useRecords';
+import { campaignRoutes } from '../screens/Campaigns/routes';
+import { combatRoutes } from '../screens/Combat/routes';
+import { libraryRoutes } from '../screens/Library/routes';
+import { settingsRoutes } from '../screens/Settings/routes';
+import { toolRoutes } from '../screens/Tools/routes';
+import { colors } from '../theme/palette';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const TABS = [
+  { name: 'Campaigns', icon: 'map-legend', home: 'CampaignList' },
+  { name: 'Combat', icon: 'sword-cross', home: 'Fight' },
+  { name: 'Library', icon: 'bookshelf', home: 'LibraryHome' },
+  { name: 'Tools', icon: 'dice-d20', home: 'ToolsHome' },
+  { name: 'Settings', icon: 'cog', home: 'SettingsHome' },
+];
+
+/** Any screen can open in any tab, so Back always returns to where the user was. */
+const ROUTES = { ...campaignRoutes, ...combatRoutes, ...libraryRoutes, ...toolRoutes, ...settingsRoutes };
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.night, card: colors.night } };
+const NO_HEADER = { headerShown: false };
+const NO_TITLE = { enabled: false };
+
+/** After an import every screen starts afresh, so none shows or saves what was there before. */
+function ScreenGuard({ navigation, route, children }) {
+  const epoch = useRecordStore((records) => records.epoch());
+  const pushed = navigation.getState().routes[0].key !== route.key;
+  return (
+    <ErrorBoundary key={epoch} onLeave={pushed ? navigation.goBack : undefined}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+const guardScreen = (props) => <ScreenGuard {...props} />;
+
+/** Opening the same screen for another record is a new screen, not new parameters. */
+const recordId = ({ params }) => params?.id;
+
+function TabStack({ route }) {
+  const { home } = TABS.find((tab) => tab.name === route.name);
+  return (
+    <Stack.Navigator initialRouteName={home} screenOptions={NO_HEADER} screenLayout={guardScreen}>
+      {Object.entries(ROUTES).map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} getId={recordId} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+const drawTabBar = (props) => <TabBar {...props} />;
+
+export function Navigation() {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={NO_TITLE}>
+      <Tabs.Navigator screenOptions={NO_HEADER} tabBar={drawTabBar} backBehavior="history">
+        {TABS.map(({ name, icon }) => (
+          <Tabs.Screen key={name} name={name} component={TabStack} options={{ icon }} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Tap, Txt } from '../Components/Kit';
+import { useShared, useStore } from '../hooks/useApp';
+import { Gradient } from '../platform/Gradient';
+import { createTabsHiddenStore } from '../store/overlayStore';
+import { buttons, colors } from '../theme/palette';
+
+function Tab({ name, icon, chosen, first, onPress }) {
+  return (
+    <Tap
+      role="tab"
+      label={name}
+      aria-selected={chosen}
+      onPress={onPress}
+      style={[styles.tab, !first && styles.groove]}
+    >
+      {chosen ? (
+        <Gradient colors={buttons.primary.face} style={[styles.icon, styles.plate]}>
+          <Icon name={icon} size={24} color="ink" />
+        </Gradient>
+      ) : (
+        <View style={styles.icon}>
+          <Icon name={icon} size={24} color="muted" />
+        </View>
+      )}
+      <Txt kind="tab" color={chosen ? 'gold' : 'muted'} lines={1} maxFontSizeMultiplier={1.15}>
+        {name}
+      </Txt>
+    </Tap>
+  );
+}
+
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const hidden = useStore(useShared(createTabsHiddenStore));
+
+  function choose(route) {
+    // A stack hears this event, and returns to its first screen if its tab is already showing.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (route !== state.routes[state.index]) navigation.navigate(route.name);
+  }
+
+  return (
+    <View style={[hidden ? styles.underPad : styles.underTabs, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[styles.bar, hidden && styles.hidden]}>
+        {state.routes.map((route, at) => (
+          <Tab
+            key={route.key}
+            name={route.name}
+            icon={descriptors[route.key].options.icon}
+            chosen={at === state.index}
+            first={at === 0}
+            onPress={() => choose(route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  underTabs: { backgroundColor: colors.tabBar },
+  underPad: { backgroundColor: colors.panel },
+  bar: { flexDirection: 'row', borderTopWidth: 2, borderTopColor: colors.tabGroove, paddingVertical: 4 },
+  hidden: { display: 'none' },
+  tab: { flex: 1, alignItems: 'center', paddingBottom: 2 },
+  groove: { borderLeftWidth: 1, borderLeftColor: colors.tabGroove },
+  icon: { width: 46, height: 36, alignItems: 'center', justifyContent: 'center' },
+  plate: {
+    borderRadius: 12,
+    borderWidth: 2,
+    borderColor: buttons.primary.edge,
+    borderTopColor: buttons.primary.lit,
+    borderLeftColor: buttons.primary.lit,
+    boxShadow: `0 2px 0 ${buttons.primary.ledge}`,
+    transform: [{ translateY: -5 }],
+  },
+});

@@ -1,0 +1,3 @@
+/** A phone needs no styles for these; see the web twin. */
+export const growsWithText = {};
+export const dragsByTouch = {};

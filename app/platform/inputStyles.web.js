@@ -1,0 +1,2 @@
+export const growsWithText = { fieldSizing: 'content' };
+export const dragsByTouch = { touchAction: 'none', cursor: 'grab' };

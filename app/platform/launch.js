@@ -1,0 +1,10 @@
+import { loadAsync } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+/** Keeps the splash up until the fonts are in. Without them the app still runs, in the system's type. */
+export function prepareLaunch(fonts) {
+  preventAutoHideAsync();
+  return loadAsync(fonts).catch(() => {});
+}
+
+export const finishLaunch = () => hide();

@@ -1,0 +1,5 @@
+import { CampaignListScreen } from './CampaignListScreen';
+
+export const campaignRoutes = {
+  CampaignList: () => CampaignListScreen,
+};

@@ -1,0 +1,7 @@
+import { PartyEditorScreen } from './PartyEditorScreen';
+import { FightScreen } from './FightScreen';
+
+export const combatRoutes = {
+  Fight: () => FightScreen,
+  PartyEditor: () => PartyEditorScreen,
+};

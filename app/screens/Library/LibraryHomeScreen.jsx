@@ -1,0 +1,5 @@
+import { Screen } from '../../Components/Kit';
+
+export function LibraryHomeScreen() {
+  return <Screen title="Library" />;
+}

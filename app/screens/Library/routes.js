@@ -1,0 +1,5 @@
+import { LibraryHomeScreen } from './LibraryHomeScreen';
+
+export const libraryRoutes = {
+  LibraryHome: () => LibraryHomeScreen,
+};

@@ -1,0 +1,23 @@
+import { Screen, SectionHeader, Txt } from '../../Components/Kit';
+import { EditionChoice } from '../../Components/Settings/EditionChoice';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useSettings } from '../../hooks/useRecords';
+import { changeSettings } from '../../services/settings';
+
+export function SettingsHomeScreen() {
+  const { defaultEdition } = useSettings();
+  const { run } = useFeedback();
+  return (
+    <Screen title="Settings">
+      <SectionHeader icon="book-open-variant" title="Default edition" />
+      <EditionChoice
+        label="Default edition"
+        value={defaultEdition}
+        onChange={(edition) => run(changeSettings, { defaultEdition: edition })}
+      />
+      <Txt kind="small" color="muted">
+        A campaign, a boss or a single Library entry can use the other edition.
+      </Txt>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { SettingsHomeScreen } from './SettingsHomeScreen';
+
+export const settingsRoutes = {
+  SettingsHome: () => SettingsHomeScreen,
+};

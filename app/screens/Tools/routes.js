@@ -1,0 +1,5 @@
+import { ToolsHomeScreen } from './ToolsHomeScreen';
+
+export const toolRoutes = {
+  ToolsHome: () => ToolsHomeScreen,
+};
