@@ -122,6 +122,8 @@ export const note = f.record({
   npcs: f.text('NPCs'),
   locations: f.text('Locations'),
   plans: f.text('Next-session plans'),
+  /** Orders the notes of one day. A backup file may leave it out. */
+  createdAt: v.optional(createdAt),
   updatedAt,
 });
 

@@ -1,0 +1,44 @@
+import { useApp } from '../../hooks/useApp';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useRecords } from '../../hooks/useRecords';
+import { byName, counted } from '../../rules/text';
+import { addLinks, findLink } from '../../services/campaigns';
+import { LinkButton } from '../Kit';
+import { PickSheet } from './PickSheet';
+import { useNewCampaign } from './useNewCampaign';
+
+/** Links a party, group, boss or item to the chosen campaigns. Resolves to their ids. */
+export function LinkToCampaign({ entityType, entityId, close }) {
+  const app = useApp();
+  const { toast } = useFeedback();
+  const newCampaign = useNewCampaign();
+  const rows = byName(useRecords('campaigns')).map(({ id, name }) => ({
+    id,
+    title: name,
+    taken: findLink(app, id, entityType, entityId) && 'Linked',
+  }));
+
+  async function link(ids) {
+    await addLinks(app, ids, entityType, [entityId]);
+    const names =
+      ids.length > 1 ? counted(ids.length, 'campaign') : app.records.get('campaigns', ids[0]).name;
+    toast(`Linked to ${names}`);
+    return ids;
+  }
+
+  return (
+    <PickSheet
+      title="Link to campaign"
+      rows={rows}
+      actions={rows.length ? <LinkButton title="New" label="New campaign" onPress={newCampaign} /> : null}
+      empty={{
+        icon: 'map-legend',
+        title: 'No campaigns yet',
+        action: { title: 'New campaign', onPress: newCampaign },
+      }}
+      confirm="Link"
+      submit={link}
+      close={close}
+    />
+  );
+}
