@@ -1,0 +1,47 @@
+import { useCallback, useMemo } from 'react';
+import { useApp } from '../../hooks/useApp';
+import { useBrowse } from '../../hooks/useBrowse';
+import { monsterFacets } from '../../rules/browse/facets';
+import { dotted } from '../../rules/text';
+import { bundledEntries, sourceOf } from '../../services/browse';
+import { Browser } from '../Browse/Browser';
+import { EntryRow } from '../Browse/EntryRow';
+
+const monsterEntries = (app, edition) => bundledEntries(app, 'monster', edition);
+
+/**
+ * The whole bestiary in `edition`, with search, sort and filters. It fills its parent, a Screen or a tall Sheet.
+ * `renderAction(row)` goes at the end of each row, and `idleHeader` above them until something is typed.
+ */
+export function MonsterBrowser({ edition, onPick, renderAction, idleHeader, autoFocus }) {
+  const app = useApp();
+  const facets = useMemo(() => monsterFacets(app.catalogue.sources), [app]);
+  const browse = useBrowse(monsterEntries, edition, facets);
+  const sortDetail = browse.sortFacet?.sortDetail;
+
+  const renderItem = useCallback(
+    ({ item: { row } }) => (
+      <EntryRow
+        tone="foe"
+        row={row}
+        detail={dotted(`CR ${row.cr}`, sortDetail?.(row), `${row.size} ${row.type}`)}
+        source={sourceOf(app, row).short}
+        once
+        onPress={() => onPick(row)}
+      >
+        {renderAction?.(row)}
+      </EntryRow>
+    ),
+    [app, sortDetail, onPick, renderAction],
+  );
+
+  return (
+    <Browser
+      browse={browse}
+      noun="monster"
+      renderItem={renderItem}
+      idleHeader={idleHeader}
+      autoFocus={autoFocus}
+    />
+  );
+}

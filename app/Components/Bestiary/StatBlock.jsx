@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { kindLine, layOutBlock } from '../../rules/statblock/layout';
+import { colors } from '../../theme/palette';
+import { Frame, Stack, Txt } from '../Kit';
+import { Abilities } from './Abilities';
+import { BlockEntry } from './BlockEntry';
+
+const Lines = ({ lines }) => (
+  <View style={styles.lines}>
+    {lines.map(([label, text]) => (
+      <Txt key={label}>
+        <Txt kind="strong" color="gold">
+          {label}
+        </Txt>{' '}
+        {text}
+      </Txt>
+    ))}
+  </View>
+);
+
+/**
+ * A whole monster or boss, in its edition's order. With `onRoll`, saves, dice and to-hit bonuses are tappable
+ * and call it with `{ label, dice, type }` or `{ label, bonus, attack }`.
+ */
+export const StatBlock = memo(function StatBlock({ block, onRoll }) {
+  const { top, details, sections } = layOutBlock(block);
+  const kind = kindLine(block);
+  return (
+    <Stack>
+      <Frame tone="foe" padded>
+        <View>
+          <Txt kind="heading">{block.name}</Txt>
+          {kind ? (
+            <Txt kind="small" color="muted">
+              {kind}
+            </Txt>
+          ) : null}
+        </View>
+        <View style={styles.rule} />
+        <Lines lines={top} />
+        <Abilities block={block} onRoll={onRoll} />
+        <Lines lines={details} />
+      </Frame>
+      {sections.map(({ title, intro, entries }) => (
+        <Frame key={title} tone="dim" padded style={styles.section}>
+          <Txt kind="heading" color="gold" role="heading">
+            {title}
+          </Txt>
+          {intro ? (
+            <Txt kind="small" color="muted">
+              {intro}
+            </Txt>
+          ) : null}
+          {entries.map((entry, at) => (
+            <BlockEntry key={at} entry={entry} onRoll={onRoll} />
+          ))}
+        </Frame>
+      ))}
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  rule: { height: 1, backgroundColor: colors.gold, opacity: 0.4 },
+  lines: { gap: 2 },
+  section: { gap: 10 },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../theme/metrics';
+import { colors } from '../../theme/palette';
+import { Frame, Tap, Txt } from '../Kit';
+
+/** The badge of a bundled entry that exists in one edition only. */
+export const soleEdition = (row) => (row.edition && !row.counterpartId ? row.edition : '');
+
+/**
+ * A catalogue row. Every row has the same views and the same height, so a search or a scroll changes only text.
+ * `lead` goes before the words, and children beside the tappable part.
+ */
+export function EntryRow({ tone, row, detail, source, lead, children, ...tap }) {
+  const only = soleEdition(row);
+  return (
+    <Frame tone={tone} style={styles.row}>
+      <Tap label={`${row.name}, ${source}`} {...tap} style={styles.body}>
+        {lead}
+        <View style={styles.words}>
+          <Txt kind="name" lines={1}>
+            {row.name}
+          </Txt>
+          <Txt kind="small" color="muted" lines={1}>
+            {detail}
+          </Txt>
+        </View>
+        <View style={styles.origin}>
+          <Txt kind="tiny" color="gold" style={only ? styles.badge : styles.absent}>
+            {only}
+          </Txt>
+          <Txt kind="tiny" color="muted">
+            {source}
+          </Txt>
+        </View>
+      </Tap>
+      {children}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: 58,
+    paddingHorizontal: 10,
+  },
+  words: { flex: 1 },
+  origin: { alignItems: 'flex-end', gap: 1 },
+  badge: { paddingHorizontal: 6, borderRadius: 9, overflow: 'hidden', backgroundColor: colors.shade },
+  absent: { display: 'none' },
+});

@@ -1,0 +1,25 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** In the cache, which no backup includes. */
+const outbox = () => new Directory(Paths.cache, 'shared');
+
+/**
+ * Opens the share sheet with `text`, or a copy of the file at `uri`, under `name`.
+ * It resolves alike whether the user shares or cancels, so never report that something was saved.
+ */
+export async function shareFile({ name, mimeType, text, uri }) {
+  const folder = outbox();
+  folder.create({ idempotent: true });
+  const file = new File(folder, name);
+  if (file.exists) file.delete();
+  if (uri) await new File(uri).copy(file);
+  else file.write(text);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** For the next launch: another app may still be reading a file after its sheet has closed. */
+export async function clearSharedFiles() {
+  const folder = outbox();
+  if (folder.exists) folder.delete();
+}

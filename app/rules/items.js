@@ -1,0 +1,27 @@
+import { capitalised } from './text';
+
+export const ITEM_TYPES = [
+  'Armor',
+  'Potion',
+  'Ring',
+  'Rod',
+  'Scroll',
+  'Staff',
+  'Wand',
+  'Weapon',
+  'Wondrous Item',
+];
+
+export const rarityText = ({ rarity }) => (rarity === 'varies' ? 'Rarity varies' : capitalised(rarity));
+
+export const typeText = ({ type, typeNote }) => (typeNote ? `${type} (${typeNote})` : type);
+
+/** "Requires attunement by a wizard", whether the note is "by a wizard", "a wizard" or the whole sentence. */
+export function attunementText({ attunement, attunementNote }) {
+  if (!attunement) return '';
+  const note = (attunementNote ?? '').trim().replace(/^\(?requires attunement\s*(.*?)\)?$/i, '$1');
+  if (!note) return 'Requires attunement';
+  return /^[a-z]/.test(note) && /^(by|at|in|with|while|outdoors)\b/.test(note)
+    ? `Requires attunement ${note}`
+    : `Requires attunement: ${note}`;
+}

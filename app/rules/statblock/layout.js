@@ -1,0 +1,88 @@
+import { crValue } from '../crBands';
+import { capitalised, grouped, signed } from '../text';
+import { abilityModifier } from './rollable';
+
+// What a stat block says and in what order, for each edition. A line is `[label, text]`.
+
+const NONE = '—';
+
+const noted = (value, note) => (note ? `${value} (${note})` : String(value));
+const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
+const present = (lines) => lines.filter(([, text]) => text?.trim());
+
+export const proficiencyBonus = (cr) => 1 + Math.ceil(Math.max(1, crValue(cr)) / 4);
+
+/** "Small humanoid (goblinoid), neutral evil". */
+export const kindLine = ({ size, type, subtype, alignment }) =>
+  capitalised(joined(', ', joined(' ', size, type && noted(type, subtype)), alignment));
+
+const LAYOUTS = {
+  2014: (block) => ({
+    top: [
+      ['Armor Class', noted(block.ac, block.acNote)],
+      ['Hit Points', block.hp ? noted(block.hp, block.hpDice) : NONE],
+      ['Speed', block.speed],
+      ['Initiative', block.initBonus === abilityModifier(block.abilities.dex) ? '' : signed(block.initBonus)],
+    ],
+    details: [
+      ['Saving Throws', block.saves],
+      ['Skills', block.skills],
+      ['Damage Vulnerabilities', block.vulnerabilities],
+      ['Damage Resistances', block.resistances],
+      ['Damage Immunities', block.immunities],
+      ['Condition Immunities', block.conditionImmunities],
+      ['Senses', block.senses],
+      ['Languages', block.languages || NONE],
+      ['Challenge', block.cr ? `${block.cr} (${grouped(block.xp)} XP)` : NONE],
+    ],
+  }),
+  2024: (block) => ({
+    top: [
+      ['AC', noted(block.ac, block.acNote)],
+      ['Initiative', signed(block.initBonus)],
+      ['HP', block.hp ? noted(block.hp, block.hpDice) : NONE],
+      ['Speed', block.speed],
+    ],
+    details: [
+      ['Skills', block.skills],
+      ['Vulnerabilities', block.vulnerabilities],
+      ['Resistances', block.resistances],
+      ['Immunities', joined('; ', block.immunities, block.conditionImmunities)],
+      ['Gear', block.gear],
+      ['Senses', block.senses],
+      ['Languages', block.languages || 'None'],
+      [
+        'CR',
+        block.cr ? `${block.cr} (XP ${grouped(block.xp)}; PB ${signed(proficiencyBonus(block.cr))})` : NONE,
+      ],
+    ],
+  }),
+};
+
+const SECTIONS = {
+  traits: 'Traits',
+  actions: 'Actions',
+  bonusActions: 'Bonus Actions',
+  reactions: 'Reactions',
+  legendary: 'Legendary Actions',
+};
+
+const legendaryIntro = (block) =>
+  block.legendaryIntro ||
+  (block.legendaryUses ? `Legendary action uses: ${block.legendaryUses} a round.` : '');
+
+/** `{ top, details, sections }`, with whatever is blank left out. A section is `{ title, intro, entries }`. */
+export function layOutBlock(block) {
+  const { top, details } = LAYOUTS[block.edition](block);
+  const sections = Object.entries(SECTIONS)
+    .map(([key, title]) => ({
+      title,
+      intro: key === 'legendary' ? legendaryIntro(block) : '',
+      entries: block.sections[key] ?? [],
+    }))
+    .filter((section) => section.entries.length);
+  return { top: present(top), details: present(details), sections };
+}
+
+/** An entry's name as it leads into its text. */
+export const leadIn = (name) => name.trim().replace(/([^.:!?])$/, '$1.');

@@ -1,0 +1,29 @@
+import { toEntry } from '../rules/browse/entries';
+import { pairId } from '../rules/edition';
+import { remove, save } from '../rules/records/changes';
+import { resolveEntry } from './editions';
+
+/** One entry for each bundled 'monster' or 'item', however many editions have it. */
+export function bundledEntries(app, kind, edition) {
+  const { catalogue } = app;
+  return catalogue[`${kind}s`]()
+    .filter((row) => pairId(row) === row.id)
+    .map((first) => {
+      if (!first.counterpartId) return toEntry(first);
+      const row = resolveEntry(app, kind, first.id, edition);
+      return toEntry(row, catalogue[kind](row.counterpartId));
+    });
+}
+
+/** The book that a row is from, as `{ title, short }`. */
+export const sourceOf = ({ catalogue }, row) =>
+  catalogue.sources.find((source) => source.key === row.source) ?? {
+    title: 'Your own item',
+    short: 'Custom',
+  };
+
+/** Stores "Always use this edition" for a bundled entry, or with null clears it. */
+export const setEditionOverride = ({ records }, row, edition) =>
+  records.commit([
+    edition ? save('overrides', { id: pairId(row), edition }) : remove('overrides', pairId(row)),
+  ]);
