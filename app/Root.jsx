@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { BackupProgress } from './Components/Backup/BackupProgress';
 import { ErrorBoundary, OverlayHost } from './Components/Kit';
 import { AppContext } from './hooks/useApp';
 import { Navigation } from './navigation/Navigation';
@@ -28,6 +29,7 @@ function RunningApp({ app }) {
       <OverlayHost>
         <Navigation />
       </OverlayHost>
+      <BackupProgress />
     </AppContext>
   );
 }

@@ -9,4 +9,5 @@ export const LIMITS = {
   hitPoints: 9999,
   quantity: 50,
   combatants: 300,
+  backupBytes: 100_000_000,
 };

@@ -1,8 +1,8 @@
 import { createCatalogue } from '../services/catalogue';
 import { openRecordStore } from './recordStore';
 
-/** Everything that services and stores work with. The clock, ids and dice are passed in. */
-export async function createApp({ repository, content, now, newId, die }) {
+/** Everything that services and stores work with. The clock, ids, dice and files are passed in. */
+export async function createApp({ repository, content, now, newId, die, files, breathe }) {
   const made = new Map();
   const app = {
     records: await openRecordStore(repository, now),
@@ -10,6 +10,8 @@ export async function createApp({ repository, content, now, newId, die }) {
     now,
     newId,
     die,
+    files,
+    breathe,
     /** This app's one instance of a store, made when first asked for. */
     shared(create) {
       if (!made.has(create)) made.set(create, create(app));

@@ -7,7 +7,7 @@ import { createToastStore } from './toastStore';
 const SAVE_WITHIN_MS = 400;
 
 /** Typed work that the disk refused, by draft id. It waits here until its editor opens again. */
-const createStrandedWork = () => new Map();
+export const createStrandedWork = () => new Map();
 
 /**
  * One open editor. What is typed is saved within half a second: to the record when it is valid, else to a draft.

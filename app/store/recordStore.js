@@ -1,4 +1,4 @@
-import { COLLECTIONS, parentOf, SETTINGS_KEY } from '../rules/records/collections';
+import { COLLECTIONS, LAST_CHANGE, parentOf, SETTINGS_KEY } from '../rules/records/collections';
 import { check } from '../rules/records/fields';
 import { createQueue } from '../services/repository/queue';
 import { createStore } from './createStore';
@@ -7,9 +7,6 @@ import { planWrites, storeWrites } from './recordStore/writes';
 
 const NAMES = Object.keys(COLLECTIONS);
 const AT_START = NAMES.filter((name) => !COLLECTIONS[name].memory);
-
-/** The device value that holds when backed-up data last changed, deletes included. */
-export const LAST_CHANGE = 'lastChangeAt';
 
 const isUserData = (collection) => !COLLECTIONS[collection].local && collection !== 'settings';
 

@@ -3,6 +3,7 @@ import { createDie } from '../../app/rules/die';
 import { createMemoryRepository } from '../../app/services/repository';
 import { createApp } from '../../app/store/createApp';
 import { fixtureContent } from './fixtureContent';
+import { createMemoryFiles } from './memoryFiles';
 
 /** A repeatable die. */
 export function seededDie(seed = 1) {
@@ -33,6 +34,8 @@ export async function createTestApp({ repository = createMemoryRepository(), ...
     now: () => new Date((time += 1000)).toISOString(),
     newId: randomUUID,
     die: seededDie(),
+    files: createMemoryFiles(),
+    breathe: async () => {},
     ...given,
   };
   const app = await createApp({ ...parts, repository: { ...repository, transaction } });

@@ -3,6 +3,9 @@ import * as schemas from './schemas';
 
 export const SETTINGS_KEY = 'settings';
 
+/** The device value that holds when backed-up data last changed, deletes included. */
+export const LAST_CHANGE = 'lastChangeAt';
+
 export const linkKey = (link) => `${link.campaignId}|${link.entityType}|${link.entityId}`;
 
 const inCampaign = { collection: 'campaigns', field: 'campaignId' };

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useShared, useStore } from '../../hooks/useApp';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useRecordStore } from '../../hooks/useRecords';
+import { reminderDue } from '../../rules/backup/reminder';
+import { holdsRecords } from '../../rules/backup/snapshots';
+import { LAST_CHANGE } from '../../rules/records/collections';
+import { dismissReminder, unexportedSince } from '../../services/backup/marks';
+import { createSnapshotStore } from '../../store/snapshotStore';
+import { Notice } from '../Kit';
+
+/** At most one line about backups, for the top of the campaign list. Usually it is nothing. */
+export function BackupReminder() {
+  const navigation = useNavigation();
+  const { run } = useFeedback();
+  const { snapshots, failure, folderFailure } = useStore(useShared(createSnapshotStore));
+  const untouched = useRecordStore((records) => !records.device(LAST_CHANGE));
+  const due = useRecordStore((records, app) => {
+    const since = unexportedSince(records);
+    return Boolean(since) && reminderDue(since, app.now());
+  });
+  const go = (title, screen) => ({
+    title,
+    onPress: () => navigation.navigate('Settings', { screen, initial: false, pop: true }),
+  });
+
+  if (untouched && snapshots?.some(holdsRecords)) {
+    const text = 'The app’s data is empty, but this phone has snapshots of earlier work.';
+    return <Notice text={text} actions={[go('Restore', 'Snapshots')]} />;
+  }
+  if (failure ?? folderFailure) {
+    return <Notice text={failure ?? folderFailure} actions={[go('Review', 'SettingsHome')]} />;
+  }
+  if (!due) return null;
+  const dismiss = { title: 'Later', label: 'Dismiss reminder', onPress: () => run(dismissReminder) };
+  return (
+    <Notice text="Two weeks of changes have no export." actions={[go('Back up', 'SettingsHome'), dismiss]} />
+  );
+}

@@ -1,0 +1,74 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+const isAndroid = () => Platform.OS === 'android';
+
+/** Android's backup has a size limit and skips the cache. iCloud has none, and iOS may empty its cache. */
+const folderOf = (place) =>
+  new Directory(place === 'overflow' && isAndroid() ? Paths.cache : Paths.document, place);
+
+function made(place) {
+  const folder = folderOf(place);
+  folder.create({ idempotent: true, intermediates: true });
+  return folder;
+}
+
+function discard(file) {
+  if (file.exists) file.delete();
+}
+
+/** The app's own files, each in a named place, and the ways in and out of the phone. */
+export const files = {
+  async list(place) {
+    const folder = folderOf(place);
+    return folder.exists ? folder.list().map(({ name, size }) => ({ name, size })) : [];
+  },
+  read: async (place, name) => new File(folderOf(place), name).bytes(),
+  write: async (place, name, bytes) => new File(made(place), name).write(bytes),
+  move: async (place, name, toPlace, toName) =>
+    new File(folderOf(place), name).move(new File(made(toPlace), toName)),
+  remove: async (place, name) => discard(new File(folderOf(place), name)),
+
+  /** Counts any database that recovery has set aside, as the system backup does. */
+  databaseBytes: async () => folderOf('SQLite').size ?? 0,
+
+  /** `{ size, read, release }`, or undefined if the user cancels. JSON files often carry another type. */
+  async pick() {
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    if (!assets) return undefined;
+    const copy = new File(assets[0].uri);
+    return { size: copy.size, read: () => copy.bytes(), release: async () => discard(copy) };
+  },
+
+  /** A share sheet does not say whether the file was kept. */
+  sharingSaves: false,
+
+  /** iOS forgets a chosen folder when the app closes. */
+  get hasFolders() {
+    return isAndroid();
+  },
+
+  /** `{ uri, name }`, or undefined if the user cancels. */
+  async pickFolder() {
+    try {
+      const { uri, name } = await Directory.pickDirectoryAsync();
+      return { uri, name: decodeURIComponent(name).split(/[:/]/).filter(Boolean).at(-1) };
+    } catch (error) {
+      if (error.code === 'ERR_PICKER_CANCELLED') return undefined;
+      throw error;
+    }
+  },
+
+  folderExists: async (uri) => new Directory(uri).exists,
+
+  /** Always a new file: overwriting in a chosen folder can leave old bytes at the end. */
+  async createInFolder(uri, name, mimeType) {
+    const file = new Directory(uri).createFile(name, mimeType);
+    return {
+      write: async (bytes) => file.write(bytes),
+      read: () => file.bytes(),
+      remove: async () => discard(file),
+    };
+  },
+};

@@ -1,0 +1,44 @@
+import { LIMITS } from '../limits';
+import { isDiskFull, Refusal } from '../refusal';
+import { megabytes } from './format';
+
+/** A file that cannot be imported. */
+export class InvalidBackup extends Refusal {
+  constructor(detail, title = 'Not a valid backup') {
+    super(`${title}. ${detail}`);
+    Object.assign(this, { title, detail });
+  }
+}
+
+export const damagedFile = () =>
+  new InvalidBackup('The file is damaged or incomplete. Copy or export it again.');
+
+export function refuseIfTooLarge(bytes) {
+  if (bytes <= LIMITS.backupBytes) return;
+  throw new InvalidBackup(
+    `A backup can be at most ${megabytes(LIMITS.backupBytes)}.`,
+    'This file is too large',
+  );
+}
+
+export const isDamagedDatabase = (error) => /malformed|not a database/i.test(error?.message);
+
+/** Why storage failed, as a sentence or two that say what to do. */
+export function whyFailed(error) {
+  if (error instanceof Refusal) return error.message;
+  if (isDiskFull(error)) return 'The phone is out of space. Free some and try again.';
+  if (isDamagedDatabase(error)) return 'Some of the data on this phone is damaged.';
+  if (/permission|denied|denial|EACCES|EPERM|Security|NotAllowed/i.test(`${error?.name} ${error?.message}`)) {
+    return 'Access to storage was denied. Allow it, or choose another place.';
+  }
+  return 'The phone’s storage did not answer as it should. Try again.';
+}
+
+/** Runs `work`. A failure becomes a Refusal that begins with `opening`. */
+export async function explained(opening, work) {
+  try {
+    return await work();
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal(`${opening} ${whyFailed(error)}`);
+  }
+}

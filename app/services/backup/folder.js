@@ -1,0 +1,25 @@
+import { whyFailed } from '../../rules/backup/failures';
+import { backupName } from '../../rules/backup/format';
+import { isDiskFull } from '../../rules/refusal';
+import { writeVerified } from './codec';
+import { COPIED, FOLDER, mark } from './marks';
+
+/** Gives the chosen folder the newest daily snapshot, unless it has it. Resolves to what went wrong, or null. */
+export async function copyToFolder(app, snapshots) {
+  const { files, records } = app;
+  const folder = records.device(FOLDER);
+  if (!folder || !files.hasFolders) return null;
+  const daily = snapshots.find(({ reason }) => reason === 'daily');
+  const lost = `Daily copies have stopped: the folder “${folder.name}” can’t be reached. Choose it again.`;
+  try {
+    if (!(await files.folderExists(folder.uri))) return lost;
+    if (!daily || records.device(COPIED) === daily.name) return null;
+    const bytes = await files.read(daily.place, daily.name);
+    const name = `${backupName(daily.takenAt)}.gz`;
+    await writeVerified(await files.createInFolder(folder.uri, name, 'application/gzip'), bytes);
+    await mark(app, COPIED, daily.name);
+    return null;
+  } catch (error) {
+    return isDiskFull(error) ? `The daily copy to “${folder.name}” failed. ${whyFailed(error)}` : lost;
+  }
+}
