@@ -3,7 +3,13 @@ const OGL = 'OGL 1.0a';
 
 /** In the order that entries of the same name are listed. `folder` is the book's under `data/v1/`. */
 export const SOURCES = [
-  { key: 'srd-2014', title: 'System Reference Document 5.1', short: 'SRD 5.1', licence: CC },
+  {
+    key: 'srd-2014',
+    title: 'System Reference Document 5.1',
+    short: 'SRD 5.1',
+    licence: CC,
+    folder: 'wotc-srd',
+  },
   { key: 'srd-2024', title: 'System Reference Document 5.2', short: 'SRD 5.2', licence: CC },
   { key: 'tob', title: 'Tome of Beasts (2023)', short: 'ToB', licence: OGL, folder: 'tob-2023' },
   { key: 'tob2', title: 'Tome of Beasts 2', short: 'ToB 2', licence: OGL, folder: 'tob2' },

@@ -30,3 +30,15 @@ export const RENAMED_MONSTERS = {
   'Tribal Warrior': 'Warrior Infantry',
   Veteran: 'Warrior Veteran',
 };
+
+/** The same for items, where the two names do not share their words. Model-labelled. */
+export const RENAMED_ITEMS = {
+  'Armor of Vulnerability': 'Armor of Vulnerability (Plate Armor)',
+  'Deck of Many Things': 'Mysterious Deck',
+  'Demon Armor': 'Demon Plate Armor',
+  'Elven Chain': 'Elven Chain Shirt',
+  'Hammer of Thunderbolts': 'Hammer of Thunderbolts (Maul)',
+  'Iron Bands of Binding': 'Iron Bands',
+  Oathbow: 'Oathbow (Longbow)',
+  'Orb of Dragonkind': 'Dragon Orb',
+};

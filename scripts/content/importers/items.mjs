@@ -1,23 +1,39 @@
 import { cleanMarkdown } from '../text/markdown.mjs';
 import { oneLine, titleCase } from '../text/plain.mjs';
-import { RARITIES } from '../vocabulary.mjs';
-import { identity } from './monster.mjs';
+import { identity } from './identity.mjs';
 
-const SUBTYPES = { Shield: 'Armor', Ammunition: 'Weapon' };
+/** Other names for a base type, with the note that each implies. */
+const TYPE_ALIASES = {
+  Ammunition: ['Weapon', 'ammunition'],
+  Other: ['Wondrous Item', ''],
+  Shield: ['Armor', 'shield'],
+  'Wondrous Items': ['Wondrous Item', ''],
+};
 
+/** Every importer's draft passes through here, so that all sources share one shape and one spelling. */
 export function finishItem(source, draft) {
-  const [, base, note = ''] = draft.type.match(/^(.*?)(?: \((.*)\))?$/);
-  const type = titleCase(base.replace('-', ' '));
-  const rarity = draft.rarity.toLowerCase().replace('-', ' ');
+  const [, base, note] = draft.type.match(/^(.*?)(?: \((.*)\))?$/);
+  const named = titleCase(base.replace('-', ' '));
+  const [type, impliedNote] = TYPE_ALIASES[named] ?? [named, ''];
+  const rarity = draft.rarity.toLowerCase().replace('-', ' ').replace('rarity ', '');
+  const severalRarities = /,| or /.test(rarity);
   return {
     ...identity(source, draft.name),
-    type: SUBTYPES[type] ?? type,
-    typeNote: (SUBTYPES[type] ? type : note).toLowerCase(),
-    rarity: RARITIES.includes(rarity) ? rarity : 'varies',
+    type,
+    typeNote: (note ?? impliedNote).toLowerCase(),
+    rarity: severalRarities ? 'varies' : rarity,
     attunement: Boolean(draft.attunement),
     attunementNote: oneLine(draft.attunementNote).replace(/^requires attunement ?/i, ''),
-    description: cleanMarkdown(draft.description),
+    description: cleanMarkdown(`${severalRarities ? `*Rarity: ${rarity}.*\n` : ''}${draft.description}`),
   };
+}
+
+/** Reads a printed line such as "Weapon (any sword), rare (requires attunement by a bard)". */
+export function readItemLine(line) {
+  const [, type, rarity, attunement] = line
+    .trim()
+    .match(/^([^,(]+(?:\(.*?\))?),? ?(.*?)(?: \((requires attunement.*)\))?$/i);
+  return { type, rarity, attunement, attunementNote: attunement };
 }
 
 export const v1Item = (row) => ({
@@ -29,8 +45,14 @@ export const v1Item = (row) => ({
   description: row.desc,
 });
 
-export const v2Item = (row) => ({
-  ...v1Item(row),
-  type: row.category,
-  attunementNote: row.attunement_detail,
-});
+export function v2Item(row) {
+  // The mundane item's key, such as "srd_half-plate", has often leaked into the name.
+  const key = (row.weapon ?? row.armor)?.replace(/.*_/, '');
+  const spaced = (text) => text.replace(/(?<=crossbow)-/i, ', ').replaceAll('-', ' ');
+  return {
+    ...v1Item(row),
+    name: key ? row.name.replace(new RegExp(key, 'i'), spaced) : row.name,
+    type: key ? `${row.category} (${spaced(key)})` : row.category,
+    attunementNote: row.attunement_detail,
+  };
+}

@@ -1,6 +1,6 @@
 // SRD 5.2 comes as JSON and as markdown, and neither is whole. The markdown has the better text,
 // defences and gear. The JSON has the right initiative, and reactions and creatures that the markdown lacks.
-import { tidy } from '../text/plain.mjs';
+import { splitAtHeadings } from '../text/markdown.mjs';
 import { CONDITIONS, SECTIONS } from '../vocabulary.mjs';
 import { bonusList, byAbility, modifier, speedLine } from './monster.mjs';
 
@@ -17,20 +17,8 @@ const ACTION_TYPES = {
   REACTION: 'reactions',
   LEGENDARY_ACTION: 'legendary',
 };
-const LEGENDARY_INTRO =
-  "Legendary Action Uses: 3. One use can be spent after each other creature's turn, " +
-  "and all of them return when this creature's turn starts.";
-
-/** The markdown's chunks under headings of one depth, by title. */
-export function splitAtHeadings(markdown, depth) {
-  const chunks = markdown.split(new RegExp(`^#{${depth}} `, 'm')).slice(1);
-  return new Map(
-    chunks.map((chunk) => {
-      const [title, ...body] = chunk.split('\n');
-      return [tidy(title.replaceAll('*', '')), body.join('\n').trim()];
-    }),
-  );
-}
+/** What is left of a link, before the words that it showed: "Cover|XPHB|Total Cover". */
+const LINK_TARGET = /(?:Short |Long )?[A-Z]\w+(?: \[[^\]]+])?\|XPHB\|/g;
 
 function limitedName({ name, uses_type: type, uses_param: count, limited_to_form: form }) {
   const recharge = type?.startsWith('RECHARGE') && count && `Recharge ${count}${count < 6 ? '–6' : ''}`;
@@ -63,6 +51,7 @@ function markdownSections(block) {
 const mendEntry = ({ name, text }) => ({
   name,
   text: text
+    .replace(LINK_TARGET, '')
     .replace(/(\d)e\/Day/g, '$1/Day')
     .replace(
       /(Attack Roll:.*?(?:reach|range) [\d/]+ (?:ft\.?|feet\.))(?! or range|\.| \W?Hit:) /g,
@@ -84,9 +73,9 @@ function markdownFields(block) {
   const isConditions = (list) => CONDITIONS.some((condition) => list.toLowerCase().startsWith(condition));
   return {
     subtype: block.match(/^\*[^(\n]*\((.*?)\)/)?.[1],
-    speed: line('Speed').toLowerCase(),
+    speed: line('Speed').replace(/Burrow|Climb|Fly|Swim/g, (mode) => mode.toLowerCase()),
     skills: line('Skills'),
-    senses: line('Senses').replace('; Passive', ', passive'),
+    senses: line('Senses'),
     languages: line('Languages'),
     resistances: line('Resistances'),
     vulnerabilities: line('Vulnerabilities'),
@@ -113,7 +102,7 @@ function jsonFields(row) {
 
 /** Drafts from the JSON's rows and the markdown's stat blocks. */
 export function srd2024Monsters({ creatures, traits, actions, markdown }) {
-  const blocks = splitAtHeadings(markdown, 2);
+  const blocks = splitAtHeadings(markdown.replace(/^# .*/gm, ''), 2);
   return creatures.map((row) => {
     const block = blocks.get(row.name);
     const own = (rows) => rows.filter(({ parent }) => parent === row.pk);
@@ -134,7 +123,6 @@ export function srd2024Monsters({ creatures, traits, actions, markdown }) {
       abilities,
       saves: bonusList(byAbility(proficientSave)),
       ...(block ? markdownFields(block) : jsonFields(row)),
-      legendaryIntro: found.legendary && LEGENDARY_INTRO,
       sections: Object.fromEntries(SECTIONS.map((key) => [key, found[key]?.map(mendEntry)])),
     };
   });

@@ -2,13 +2,27 @@ import { bonusList, byAbility, speedLine } from './monster.mjs';
 
 const parse = (json) => JSON.parse(json || 'null');
 
+/** Skills that were cut at their first space, and two keys that are no skill. */
+const SKILL_NAMES = { animal: 'animal handling', sleight: 'sleight of hand', any: null, darkvision: null };
+
+function skillList(json) {
+  const skills = Object.entries(parse(json) ?? {}).filter(([name]) => SKILL_NAMES[name] !== null);
+  return bonusList(Object.fromEntries(skills.map(([name, bonus]) => [SKILL_NAMES[name] ?? name, bonus])));
+}
+
+/** Sidebars that came in with SRD 5.1 but appear not to be part of it. */
+const NOT_OPEN_TEXT = /^Variant:|^Hag Coven$|\(Coven Only\)/;
+
 const entries = (json) =>
   (parse(json) ?? [])
-    .filter(({ name }) => !name.startsWith('Variant:'))
-    .map(({ name, desc }) => ({ name, text: desc }));
+    .filter(({ name }) => !NOT_OPEN_TEXT.test(name))
+    .map(({ name, desc }) => ({ name, text: desc?.replace(/(?<=\. )it: /, 'Hit: ') }));
 
-/** A draft from a row of Open5e's first format. The lore in `desc` may be Product Identity and is not read. */
-export function v1Monster(row) {
+/**
+ * A draft from a row of Open5e's first format. Two fields are not read: the lore in `desc` may be
+ * Product Identity, and `perception` is sometimes the bonus and sometimes the passive score.
+ */
+export function v1Monster(row, extraSpeeds) {
   return {
     name: row.name,
     cr: row.challenge_rating,
@@ -20,10 +34,10 @@ export function v1Monster(row) {
     acNote: row.armor_desc,
     hp: row.hit_points,
     hpDice: row.hit_dice,
-    speed: speedLine(parse(row.speed_json)),
+    speed: speedLine({ ...extraSpeeds, ...parse(row.speed_json) }),
     abilities: byAbility((name) => row[name]),
     saves: bonusList(byAbility((name) => row[`${name}_save`])),
-    skills: bonusList(parse(row.skills_json) ?? {}),
+    skills: skillList(row.skills_json),
     senses: row.senses,
     languages: row.languages,
     resistances: row.damage_resistances,

@@ -3,6 +3,8 @@ export const slug = (name) =>
   name
     .normalize('NFD')
     .toLowerCase()
+    .replaceAll('æ', 'ae')
+    .replaceAll('ð', 'd')
     .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/[^a-z0-9]+/g, '-')
     .replace(/^-|-$/g, '');
@@ -12,26 +14,45 @@ export const titleCase = (text) =>
 
 /** Undoes what exporting did to a text: escapes, odd spaces, curly quotes, and words that mean "none". */
 export function tidy(text) {
-  if (!text || /^(false|null|none|[-—–])$/i.test(text.trim())) return '';
-  return text
+  const tidied = (text ?? '')
     .replace(/\\n|\r\n?/g, '\n')
+    .replace(/[‘’\u0092]/g, "'")
+    .replace(/[“”\u0093\u0094]/g, '"')
+    .replace(/\u0097|––/g, '—')
     .replace(/[\u00ad\u200b\ufeff]/g, '')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
+    .replace(/(?<=[a-z]{2})1(?=[st]\b)/g, "'")
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
+    .replace(/\( /g, '(')
+    .replace(/ (?=[,.;:)](?:[\s),.]|$))/g, '')
     .trim();
+  return /^(false|null|none|[-–—―])$/i.test(tidied) ? '' : tidied;
 }
 
-export const oneLine = (text) => tidy(text).replace(/\n+/g, ' ');
+export const tableCells = (row) =>
+  row
+    .replace(/^\||\|$/g, '')
+    .split('|')
+    .map((cell) => cell.trim());
 
-/** Markdown as plain text, with a bullet at the start of each list line. */
+export const isTableRule = (line = '') => /^\|[-:| ]*-[-:| ]*$/.test(line);
+
+function tableAsList(table) {
+  const rows = table.split('\n').filter((row) => !isTableRule(row));
+  return rows.map((row, at) => `${at ? '• ' : ''}${tableCells(row).join(': ')}`).join('\n');
+}
+
+/** Markdown as plain text. Lists and tables become lines that start with a bullet. */
 export function plainText(markdown) {
   return tidy(
     tidy(markdown)
-      .replace(/^[-*•] /gm, '• ')
+      .replace(/^\|.*(\n\|.*)*/gm, tableAsList)
+      .replace(/^[-*#] /gm, '• ')
       .replace(/[*_]+/g, '')
+      .replaceAll('−', '-')
       .replace(/\n+/g, '\n'),
   );
 }
+
+export const oneLine = (text) => plainText(text).replaceAll('\n', ' ');

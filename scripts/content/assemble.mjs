@@ -1,0 +1,38 @@
+import { attributionBlocks } from './attribution.mjs';
+import { checkCatalogue } from './check.mjs';
+import { correct } from './correct.mjs';
+import { KNOWN_EXCEPTIONS } from './facts/exceptions.mjs';
+import { RENAMED_ITEMS, RENAMED_MONSTERS } from './facts/renames.mjs';
+import { fillHabitats } from './habitats.mjs';
+import { finishItem } from './importers/items.mjs';
+import { finishMonster } from './importers/monster.mjs';
+import { pairEditions } from './pairs.mjs';
+import { SOURCES } from './sources.mjs';
+
+const nameKey = ({ id }) => id.slice(id.indexOf(':'));
+const byName = (a, b) => Number(nameKey(a) > nameKey(b)) - Number(nameKey(a) < nameKey(b));
+
+/** A checked catalogue from drafts, given as `{ [source key]: drafts }` for monsters and for items. */
+export function assemble({ kind, drafts, corrections, notices }) {
+  const finishAll = (bySource, finish) =>
+    SOURCES.flatMap(({ key }) => (bySource[key] ?? []).map((draft) => finish(key, draft)));
+  const monsters = finishAll(drafts.monsters, finishMonster);
+  const items = finishAll(drafts.items, finishItem);
+
+  correct([...monsters, ...items], corrections);
+  pairEditions(monsters, RENAMED_MONSTERS);
+  pairEditions(items, RENAMED_ITEMS);
+  fillHabitats(monsters);
+  checkCatalogue({ monsters, items }, KNOWN_EXCEPTIONS);
+
+  const sources = SOURCES.map(({ key, title, short, licence }) => ({
+    key,
+    title,
+    short,
+    licence,
+    monsters: drafts.monsters[key]?.length ?? 0,
+    items: drafts.items[key]?.length ?? 0,
+  })).filter((source) => source.monsters + source.items > 0);
+  const attribution = attributionBlocks(sources, notices);
+  return { kind, sources, attribution, monsters: monsters.sort(byName), items: items.sort(byName) };
+}

@@ -1,0 +1,39 @@
+import { ContentError } from './ContentError.mjs';
+import { identity } from './importers/identity.mjs';
+import { xpForCr } from './importers/monster.mjs';
+import { cleanMarkdown } from './text/markdown.mjs';
+
+function editText(record, pairs) {
+  const edit = (text) => pairs.reduce((edited, [pattern, by]) => edited.replace(pattern, by), text);
+  if (!record.sections) return { description: cleanMarkdown(edit(record.description)) };
+  const sections = Object.entries(record.sections).map(([section, entries]) => [
+    section,
+    entries.map(({ name, text }) => ({ name, text: edit(text) })),
+  ]);
+  return { sections: Object.fromEntries(sections) };
+}
+
+function correctOne(record, { replace, traitsOf, ...fields }, byId) {
+  return {
+    ...record,
+    ...fields,
+    ...(fields.name && identity(record.source, fields.name)),
+    ...(fields.cr && { xp: xpForCr(fields.cr) }),
+    ...(replace && editText(record, replace)),
+    ...(traitsOf && { sections: { ...record.sections, traits: byId.get(traitsOf).sections.traits } }),
+  };
+}
+
+/** Applies a table of corrections in place. One that changes nothing is stale, and stops the build. */
+export function correct(records, corrections) {
+  const byId = new Map(records.map((record) => [record.id, record]));
+  const stale = [];
+  for (const [id, correction] of Object.entries(corrections)) {
+    const record = byId.get(id);
+    const corrected = record && correctOne(record, correction, byId);
+    if (JSON.stringify(corrected) === JSON.stringify(record)) stale.push(id);
+    else Object.assign(record, corrected);
+  }
+  if (stale.length)
+    throw new ContentError(`These corrections no longer change anything: ${stale.join(', ')}`);
+}
