@@ -1,5 +1,7 @@
 import { LibraryHomeScreen } from './LibraryHomeScreen';
+import { RecordListScreen } from './RecordListScreen';
 
 export const libraryRoutes = {
   LibraryHome: () => LibraryHomeScreen,
+  RecordList: () => RecordListScreen,
 };

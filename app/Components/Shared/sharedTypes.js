@@ -1,0 +1,31 @@
+/** How each kind of shared record is named, drawn and opened. */
+export const SHARED_TYPES = {
+  party: {
+    noun: 'party',
+    plural: 'parties',
+    icon: 'account-group',
+    editor: 'PartyEditor',
+    about: 'A party holds your players’ characters, ready for any fight.',
+  },
+  group: {
+    noun: 'group',
+    plural: 'groups',
+    icon: 'paw',
+    editor: 'GroupEditor',
+    about: 'A group is a fight that you prepare once and run with one tap.',
+  },
+  boss: {
+    noun: 'boss',
+    plural: 'bosses',
+    icon: 'crown',
+    editor: 'BossEditor',
+    about: 'A boss card is a stat block of your own, with an estimated challenge rating.',
+  },
+  item: {
+    noun: 'custom item',
+    plural: 'custom items',
+    icon: 'treasure-chest',
+    editor: 'ItemEditor',
+    about: 'A magic item of your own can be linked and shared like any other.',
+  },
+};

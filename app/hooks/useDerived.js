@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import { equal } from '../rules/equal';
+import { useRecordStore } from './useRecords';
+
+function createKeeper() {
+  let kept;
+  return (value) => (equal(kept, value) ? kept : (kept = value));
+}
+
+/** Follows plain data that `derive(app)` works out from the records. Only a different result re-renders. */
+export function useDerived(derive) {
+  const [keep] = useState(createKeeper);
+  return useRecordStore((_, app) => keep(derive(app)));
+}

@@ -1,0 +1,61 @@
+import { estimateCr } from './challenge';
+import { xpForCr } from './crBands';
+import { resolveEdition } from './edition';
+import { pick } from './equal';
+import { counted, dotted } from './text';
+
+export const USUAL_LEGENDARY_USES = 3;
+
+/** The text and the lists that a boss card and a monster hold under the same keys. */
+export const BOSS_LINES = [
+  'size',
+  'type',
+  'alignment',
+  'speed',
+  'saves',
+  'skills',
+  'senses',
+  'languages',
+  'resistances',
+  'immunities',
+  'vulnerabilities',
+  'conditionImmunities',
+];
+export const BOSS_SECTIONS = ['traits', 'actions', 'bonusActions', 'reactions', 'legendary'];
+
+export const abilityModifier = (score) => Math.floor((score - 10) / 2);
+
+/** The override, else the estimate. Empty while there is neither. */
+export const bossCr = (boss) => boss.crOverride ?? estimateCr(boss)?.cr ?? boss.estimatedCr;
+
+export const bossXp = (boss) => xpForCr(bossCr(boss));
+
+/** A boss card in the shape of a whole monster, where `edition` is in force. Its own override wins. */
+export function bossBlock(boss, edition) {
+  const legendaryUses = boss.legendary.length ? (boss.legendaryUses ?? USUAL_LEGENDARY_USES) : 0;
+  return {
+    ...pick(boss, ['id', 'name', 'ac', 'hp', 'abilities', ...BOSS_LINES]),
+    edition: resolveEdition({ entry: boss.editionOverride, fallback: edition }),
+    source: null,
+    counterpartId: null,
+    cr: bossCr(boss),
+    xp: bossXp(boss),
+    subtype: '',
+    habitats: [],
+    acNote: '',
+    hpDice: '',
+    gear: '',
+    initBonus: boss.initBonus ?? abilityModifier(boss.abilities.dex),
+    legendaryUses,
+    legendaryIntro: legendaryUses
+      ? `${counted(legendaryUses, 'legendary action')} a round, taken after other creatures’ turns.`
+      : '',
+    sections: pick(boss, BOSS_SECTIONS),
+  };
+}
+
+/** "CR 6 · AC 15 · 150 HP" */
+export function describeBoss(boss) {
+  const cr = bossCr(boss);
+  return dotted(cr ? `CR ${cr}` : 'No CR yet', `AC ${boss.ac}`, boss.hp > 0 && `${boss.hp} HP`);
+}

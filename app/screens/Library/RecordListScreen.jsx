@@ -1,0 +1,57 @@
+import { useCallback } from 'react';
+import { Button, List, Menu, Screen, SearchField } from '../../Components/Kit';
+import { NoRecords } from '../../Components/Shared/NoRecords';
+import { SharedRow } from '../../Components/Shared/SharedRow';
+import { SHARED_TYPES } from '../../Components/Shared/sharedTypes';
+import { useNameSearch } from '../../Components/Shared/useNameSearch';
+import { useSharedMenu } from '../../Components/Shared/useSharedMenu';
+import { LinkToCampaign } from '../../Components/Campaigns/LinkToCampaign';
+import { useFeedback } from '../../hooks/useFeedback';
+import { LINKED } from '../../rules/records/collections';
+import { capitalised, counted } from '../../rules/text';
+
+/** Every party, group, boss or custom item, linked or not. */
+export function RecordListScreen({ navigation, route }) {
+  const { type } = route.params;
+  const { noun, plural, editor } = SHARED_TYPES[type];
+  const { all, found, search } = useNameSearch(LINKED[type]);
+  const optionsFor = useSharedMenu();
+  const { open } = useFeedback();
+
+  const renderItem = useCallback(
+    ({ item: { id, name } }) => {
+      const link = () => open(LinkToCampaign, { entityType: type, entityId: id });
+      const options = [
+        { title: 'Link to campaign', icon: 'link-variant', onPress: link },
+        ...optionsFor({ type, id }),
+      ];
+      return <SharedRow type={type} id={id} onMenu={() => open(Menu, { title: name, options })} />;
+    },
+    [type, open, optionsFor],
+  );
+
+  return (
+    <Screen
+      title={capitalised(plural)}
+      subtitle={all.length ? counted(all.length, noun, plural) : null}
+      scroll={false}
+      pinned={all.length ? <SearchField label={`Search ${plural}`} {...search} /> : null}
+      footer={
+        <Button
+          large
+          once
+          tone="primary"
+          icon="plus"
+          title={`New ${noun}`}
+          onPress={() => navigation.navigate(editor)}
+        />
+      }
+    >
+      <List
+        data={found}
+        renderItem={renderItem}
+        ListEmptyComponent={<NoRecords type={type} hidden={all.length > 0} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { bossCr, bossXp } from '../rules/boss';
+import { rateEncounter } from '../rules/difficulty';
+import { pick } from '../rules/equal';
+import { creatureXps, totalXp, withMonster } from '../rules/group';
+import { patch, save } from '../rules/records/changes';
+import { checkForm } from '../rules/records/forms';
+import { group as groupSchema } from '../rules/records/schemas';
+import { Refusal } from '../rules/refusal';
+import { editionFor, resolveEntry } from './editions';
+import { linkOnCreate } from './links';
+
+const BLANK = { name: '', entries: [], bosses: [] };
+
+export const groupForm = {
+  collection: 'groups',
+  toValues: ({ records }, { id }) => pick(records.get('groups', id) ?? BLANK, Object.keys(BLANK)),
+  validate: (values) => checkForm(groupSchema, values),
+  toChanges: ({ records }, { bosses, ...fields }, target) => [
+    save('groups', {
+      id: target.id,
+      ...fields,
+      // A draft can outlive one of its bosses.
+      bosses: bosses.filter((entry) => records.get('bosses', entry.bossId)),
+    }),
+    ...linkOnCreate(target, 'group'),
+  ],
+};
+
+function monsterMember(app, { monsterId, qty }, edition) {
+  const row = resolveEntry(app, 'monster', monsterId, edition);
+  if (!row) return { id: monsterId, name: 'Unknown monster', qty, xp: 0, missing: true };
+  return { ...pick(row, ['id', 'name', 'cr', 'xp', 'edition']), qty };
+}
+
+function bossMember(app, { bossId, qty }, campaignId) {
+  const boss = app.records.get('bosses', bossId);
+  if (!boss) return { id: bossId, name: 'Deleted boss', qty, xp: 0, missing: true };
+  const edition = editionFor(app, campaignId, boss.editionOverride);
+  return { id: bossId, name: boss.name, cr: bossCr(boss), xp: bossXp(boss), edition, qty };
+}
+
+/** A group as a campaign sees it: each monster's counterpart in that edition, the XP, and the difficulty for a party. */
+export function assessGroup(app, group, { campaignId, partyId }) {
+  const edition = editionFor(app, campaignId);
+  const monsters = group.entries.map((entry) => monsterMember(app, entry, edition));
+  const bosses = group.bosses.map((entry) => bossMember(app, entry, campaignId));
+  const members = [...bosses, ...monsters];
+  const xps = creatureXps(members);
+  const levels = partyId ? app.records.children('characters', partyId).map((row) => row.level) : [];
+  return {
+    edition,
+    monsters,
+    bosses,
+    members,
+    xp: totalXp(members),
+    runnable: xps.length > 0,
+    difficulty: xps.length > 0 ? rateEncounter({ xps, levels, edition }) : null,
+  };
+}
+
+/** Adds one of a monster. Resolves to the undo. */
+export function addToGroup({ records, catalogue }, groupId, monsterId) {
+  return records.commit(() => {
+    const group = records.get('groups', groupId);
+    const monster = catalogue.monster(monsterId);
+    if (!group) throw new Refusal('That group has been deleted.');
+    if (!monster) throw new Refusal('That monster is not in the bestiary.');
+    const grown = ({ entries }) => ({ entries: withMonster(entries, monster) });
+    // An unfinished edit of the group gets it too, or finishing that edit would drop it again.
+    const draft = records.get('drafts', `groups:${groupId}`);
+    return [
+      patch('groups', groupId, grown(group)),
+      ...(draft ? [patch('drafts', draft.id, { values: { ...draft.values, ...grown(draft.values) } })] : []),
+    ];
+  });
+}
+
+/** Makes a group of one monster, linked to the campaign if there is one. Resolves to its name as stored. */
+export async function startGroup(app, { name, monsterId, campaignId }) {
+  const target = { id: app.newId(), campaignId, isNew: true };
+  await app.records.commit(
+    groupForm.toChanges(app, { ...BLANK, name, entries: [{ monsterId, qty: 1 }] }, target),
+  );
+  return app.records.get('groups', target.id).name;
+}
