@@ -1,6 +1,6 @@
-import { boot } from './app/boot';
+import { boot, storage } from './app/boot';
 import { Root } from './app/Root';
 
 export default function App() {
-  return <Root boot={boot} />;
+  return <Root boot={boot} storage={storage} />;
 }

@@ -9,21 +9,35 @@ import { GestureRoot } from './platform/GestureRoot';
 import { finishLaunch, prepareLaunch } from './platform/launch';
 import { onLeave } from './platform/lifecycle';
 import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
+import { startAutomaticBackup } from './store/automaticBackup';
+import { createDamageStore } from './store/damageStore';
 import { ScaleContext, scaleFor } from './theme/metrics';
 import { colors } from './theme/palette';
 import { fontFiles } from './theme/type';
 
-async function launch(boot) {
-  const opening = boot().then(
+const attempt = (boot, options) =>
+  boot(options).then(
     (app) => ({ app }),
     (error) => ({ error }),
   );
+
+async function launch(boot) {
+  const opening = attempt(boot);
   await prepareLaunch(fontFiles);
   return opening;
 }
 
-function RunningApp({ app }) {
-  useEffect(() => onLeave(app.records.flush), [app]);
+function RunningApp({ app, setOutcome }) {
+  useEffect(() => {
+    const backup = startAutomaticBackup(app);
+    const damage = app.shared(createDamageStore);
+    const stops = [
+      backup.stop,
+      onLeave(backup.leave),
+      damage.subscribe(() => setOutcome({ error: damage.get() })),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [app, setOutcome]);
   return (
     <AppContext value={app}>
       <OverlayHost>
@@ -34,9 +48,9 @@ function RunningApp({ app }) {
   );
 }
 
-/** Waits for the fonts and the database, then shows the app, or the way to recover its data. */
-export function Root({ boot }) {
-  const [launching, setLaunching] = useState(() => launch(boot));
+/** Waits for the fonts and the database, then shows the app, or the way to recover its data from `storage`. */
+export function Root({ boot, storage }) {
+  const [launching] = useState(() => launch(boot));
   const [outcome, setOutcome] = useState(null);
   const scale = scaleFor(useWindowDimensions());
 
@@ -50,9 +64,14 @@ export function Root({ boot }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ScaleContext value={scale}>
           <ErrorBoundary>
-            {outcome?.app ? <RunningApp app={outcome.app} /> : null}
+            {outcome?.app ? <RunningApp app={outcome.app} setOutcome={setOutcome} /> : null}
             {outcome?.error ? (
-              <RecoveryScreen error={outcome.error} retry={() => setLaunching(launch(boot))} />
+              <RecoveryScreen
+                error={outcome.error}
+                storage={storage}
+                retry={async () => setOutcome(await attempt(boot))}
+                recover={async (options) => setOutcome({ app: await boot(options) })}
+              />
             ) : null}
           </ErrorBoundary>
         </ScaleContext>

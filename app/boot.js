@@ -4,13 +4,13 @@ import { files } from './platform/files';
 import { breathe } from './platform/lifecycle';
 import { newId, randomWord } from './platform/random';
 import { createDie } from './rules/die';
-import { openSqliteRepository } from './services/repository';
-import { createApp } from './store/createApp';
+import { openApp } from './store/openApp';
 
 const now = () => new Date().toISOString();
 
-/** The app on this device's database, clock and dice. */
-export async function boot() {
-  const repository = await openSqliteRepository(await openDatabase());
-  return createApp({ repository, content, now, newId, die: createDie(randomWord), files, breathe });
-}
+/** What recovery can use while there is no app. */
+export const storage = { files, breathe };
+
+/** The app on this device's database, files, clock and dice. See `openApp` for the options. */
+export const boot = (options) =>
+  openApp({ ...storage, openDatabase, content, now, newId, die: createDie(randomWord) }, options);

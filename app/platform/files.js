@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { clearSharedFiles, shareFile } from './share';
 
 const isAndroid = () => Platform.OS === 'android';
 
@@ -41,6 +42,8 @@ export const files = {
     return { size: copy.size, read: () => copy.bytes(), release: async () => discard(copy) };
   },
 
+  share: (file) => shareFile(file),
+  clearShared: () => clearSharedFiles(),
   /** A share sheet does not say whether the file was kept. */
   sharingSaves: false,
 

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { clearSharedFiles, shareFile } from './share';
 
 const folderOf = async (place) =>
   (await navigator.storage.getDirectory()).getDirectoryHandle(place, { create: true });
@@ -36,6 +37,8 @@ export const files = {
     return { size: file.size, read: () => bytesOf(file), release: async () => URL.revokeObjectURL(uri) };
   },
 
+  share: (file) => shareFile(file),
+  clearShared: () => clearSharedFiles(),
   /** Sharing is a download here. */
   sharingSaves: true,
   hasFolders: false,

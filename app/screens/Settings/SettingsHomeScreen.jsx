@@ -1,3 +1,5 @@
+import { BackupSection } from '../../Components/Backup/BackupSection';
+import { DeleteAllButton } from '../../Components/Backup/DeleteAllButton';
 import { Screen, SectionHeader, Txt } from '../../Components/Kit';
 import { EditionChoice } from '../../Components/Settings/EditionChoice';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -9,6 +11,7 @@ export function SettingsHomeScreen() {
   const { run } = useFeedback();
   return (
     <Screen title="Settings">
+      <BackupSection />
       <SectionHeader icon="book-open-variant" title="Default edition" />
       <EditionChoice
         label="Default edition"
@@ -18,6 +21,7 @@ export function SettingsHomeScreen() {
       <Txt kind="small" color="muted">
         A campaign, a boss or a single Library entry can use the other edition.
       </Txt>
+      <DeleteAllButton />
     </Screen>
   );
 }

@@ -26,6 +26,7 @@ export function createMemoryRepository() {
     async delete(collection, keys) {
       for (const key of keys) data[collection].delete(key);
     },
+    clear: async (collection) => data[collection].clear(),
     async tally(collection) {
       const totals = new Map();
       for (const { parentId, updated } of data[collection].values()) {

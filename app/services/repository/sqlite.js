@@ -47,6 +47,7 @@ const tablesOf = (db) => ({
     inBatches(keys, (batch) =>
       db.runAsync(`DELETE FROM ${table(collection)} WHERE key IN (${batch.map(() => '?')})`, batch),
     ),
+  clear: (collection) => db.runAsync(`DELETE FROM ${table(collection)}`, []),
   tally: (collection) =>
     db.getAllAsync(
       `SELECT parent AS parentId, count(*) AS count, max(updated) * 1.0 AS latest FROM ${table(collection)} GROUP BY parent`,

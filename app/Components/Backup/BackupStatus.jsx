@@ -1,0 +1,69 @@
+import { Inline, Frame, Icon, Notice, Stack, Txt } from '../Kit';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useDeviceValue, useSettings } from '../../hooks/useRecords';
+import { megabytes } from '../../rules/backup/format';
+import { changedSince } from '../../rules/backup/reminder';
+import { NEAR_BUDGET_BYTES } from '../../rules/backup/thinning';
+import { showDateTime } from '../../rules/dates';
+import { LAST_CHANGE } from '../../rules/records/collections';
+import { markExported } from '../../services/backup/exporting';
+import { mark, SHARED } from '../../services/backup/marks';
+
+const Fact = ({ icon, color = 'muted', children }) => (
+  <Inline top>
+    <Icon name={icon} size={19} color={color} />
+    <Stack grow>
+      <Txt kind="small">{children}</Txt>
+    </Stack>
+  </Inline>
+);
+
+function exportFact(lastExportAt, changed) {
+  if (!lastExportAt) return 'No export yet. An export is the copy that you keep away from this phone.';
+  return `Last export: ${showDateTime(lastExportAt)}. ${changed ? 'There are changes since.' : 'No changes since.'}`;
+}
+
+function snapshotFact(snapshots) {
+  if (!snapshots) return 'Looking for snapshots…';
+  if (snapshots.length === 0) return 'No snapshot yet. One is taken each day that your data changes.';
+  return `Last snapshot: ${showDateTime(snapshots[0].takenAt)}.`;
+}
+
+/** What is known about this phone's backups, and nothing more. */
+export function BackupStatus({ snapshots, databaseBytes, failure }) {
+  const { run } = useFeedback();
+  const { lastExportAt } = useSettings();
+  const changed = changedSince(useDeviceValue(LAST_CHANGE), lastExportAt);
+  const shared = useDeviceValue(SHARED);
+  const exported = Boolean(lastExportAt) && !changed;
+  return (
+    <>
+      <Frame tone="wood" padded>
+        <Fact icon={exported ? 'check-circle' : 'export-variant'} color={exported ? 'heal' : 'gold'}>
+          {exportFact(lastExportAt, changed)}
+        </Fact>
+        <Fact icon="history" color={snapshots?.length ? 'heal' : 'muted'}>
+          {snapshotFact(snapshots)}
+        </Fact>
+        <Fact icon="cloud-outline">
+          Included in your phone’s backup if that is switched on. This app can’t check.
+        </Fact>
+      </Frame>
+      {shared ? (
+        <Notice
+          text={`Did you save the export of ${showDateTime(shared)}?`}
+          actions={[
+            { title: 'I saved it', once: true, onPress: () => run(markExported, shared) },
+            { title: 'No', once: true, onPress: () => run(mark, SHARED, null) },
+          ]}
+        />
+      ) : null}
+      <Notice danger text={failure} />
+      {databaseBytes >= NEAR_BUDGET_BYTES ? (
+        <Notice
+          text={`Your data takes ${megabytes(databaseBytes)}. Android stops backing up an app at 25 MB, without a warning, so export regularly.`}
+        />
+      ) : null}
+    </>
+  );
+}

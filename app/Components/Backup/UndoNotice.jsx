@@ -1,0 +1,24 @@
+import { useApp } from '../../hooks/useApp';
+import { useDeviceValue } from '../../hooks/useRecords';
+import { DAY } from '../../rules/backup/snapshots';
+import { showDateTime } from '../../rules/dates';
+import { UNDO } from '../../services/backup/marks';
+import { Notice } from '../Kit';
+import { useBackupActions } from './useBackupActions';
+
+const OFFERED_FOR = 7 * DAY;
+const DONE = { import: 'Imported', restore: 'Restored', delete: 'All data deleted' };
+
+/** The way back from the last import, restore or "Delete all data". Later it is only in the list of snapshots. */
+export function UndoNotice() {
+  const { now } = useApp();
+  const { undo } = useBackupActions();
+  const last = useDeviceValue(UNDO);
+  if (!last || Date.parse(now()) - Date.parse(last.at) > OFFERED_FOR) return null;
+  return (
+    <Notice
+      text={`${DONE[last.reason]} ${showDateTime(last.at)}.`}
+      actions={[{ title: `Undo ${last.reason}`, once: true, onPress: undo }]}
+    />
+  );
+}

@@ -1,0 +1,146 @@
+import { useShared } from '../../hooks/useApp';
+import { InvalidBackup, isDamagedDatabase, whyFailed } from '../../rules/backup/failures';
+import { showDateTime } from '../../rules/dates';
+import { remember } from '../../rules/records/changes';
+import { Refusal } from '../../rules/refusal';
+import { prepareExport, saveExport, shareExport } from '../../services/backup/exporting';
+import { COPIED, FOLDER, UNDO } from '../../services/backup/marks';
+import { openBackup, openPicked, pickFile } from '../../services/backup/reading';
+import { createDamageStore } from '../../store/damageStore';
+import { createImportStore } from '../../store/importStore';
+import { createOverlayStore } from '../../store/overlayStore';
+import { createProgressStore } from '../../store/progressStore';
+import { createSnapshotStore } from '../../store/snapshotStore';
+import { createToastStore } from '../../store/toastStore';
+import { Confirm } from '../Kit';
+import { Failure } from './Failure';
+import { takeSafetySnapshot } from './useSafetySnapshot';
+
+function createBackupActions(app) {
+  const { files, records } = app;
+  const imports = app.shared(createImportStore);
+  const snapshots = app.shared(createSnapshotStore);
+  const { during } = app.shared(createProgressStore);
+  const { open } = app.shared(createOverlayStore);
+  const toast = (text) => app.shared(createToastStore).set({ text });
+
+  async function tell(title, error) {
+    if (error instanceof InvalidBackup) {
+      await open(Failure, { title: error.title, text: `${error.detail}\nNothing was changed.` });
+      return;
+    }
+    const action = isDamagedDatabase(error) && 'Recover my data';
+    if (await open(Failure, { title, text: whyFailed(error), action }))
+      app.shared(createDamageStore).set(error);
+  }
+
+  /** An action that shows its failure under `title`, and ignores a repeat while it runs. */
+  function action(title, work) {
+    let running = false;
+    return async (...args) => {
+      if (running) return undefined;
+      running = true;
+      try {
+        return await work(...args);
+      } catch (error) {
+        tell(title, error);
+        return undefined;
+      } finally {
+        running = false;
+      }
+    };
+  }
+
+  async function checkedExport() {
+    const file = await during('Preparing the backup', () => prepareExport(app));
+    if (!file.problem) return file;
+    const text = `${file.problem}\nThe file still holds all your data, but it can’t be imported as it is.`;
+    return (
+      (await open(Confirm, { title: 'This backup has a problem', text, confirm: 'Export anyway' })) && file
+    );
+  }
+
+  async function readSnapshot(name, report) {
+    const bytes = await snapshots.read(name);
+    if (!bytes) throw new Refusal('That snapshot is no longer on this phone.');
+    return openBackup(app, bytes, report);
+  }
+
+  async function preview(reason, read) {
+    await during('Reading the backup', async (report) => imports.open(await read(report), reason));
+    return true;
+  }
+
+  async function setFolder(folder) {
+    await records.commit([remember(FOLDER, folder), remember(COPIED, null)]);
+    await during('Saving', snapshots.maintain);
+  }
+
+  return {
+    exportBackup: action('Couldn’t export', async () => {
+      const file = await checkedExport();
+      if (file) await shareExport(app, file);
+    }),
+
+    saveToFolder: action('Couldn’t export', async () => {
+      const folder = await files.pickFolder();
+      const file = folder && (await checkedExport());
+      if (!file) return;
+      await during('Saving the backup', () => saveExport(app, file, folder));
+      toast(`Saved ${file.name} in “${folder.name}”.`);
+    }),
+
+    /** These two resolve to true once there is a preview to show. */
+    previewFile: action('Couldn’t import', async () => {
+      const picked = await pickFile(app);
+      return picked && preview('import', (report) => openPicked(app, picked, report));
+    }),
+    previewSnapshot: action('Couldn’t restore', (name) =>
+      preview('restore', (report) => readSnapshot(name, report)),
+    ),
+    refreshPreview: action('Couldn’t read your data', imports.refresh),
+
+    applyImport: action('Couldn’t import', async (done) => {
+      if (await imports.refresh())
+        return toast('Your data has changed, so the list was updated. Check it again.');
+      const safety = await takeSafetySnapshot(app, imports.get().reason);
+      if (!safety) return undefined;
+      await imports.apply(safety.snapshot);
+      return toast(done);
+    }),
+
+    undo: action('Couldn’t undo', async () => {
+      const { snapshot, reason, at } = records.device(UNDO);
+      const text = `Everything goes back to how it was on ${showDateTime(at)}, just before the ${reason}. What you have now is kept in a snapshot.`;
+      if (!(await open(Confirm, { title: `Undo the ${reason}?`, text, confirm: 'Undo' }))) return;
+      const backup = await during('Reading the snapshot', (report) => readSnapshot(snapshot, report));
+      if (!(await takeSafetySnapshot(app, 'undo'))) return;
+      await imports.undo(backup);
+      toast(`The ${reason} was undone.`);
+    }),
+
+    deleteAll: action('Couldn’t delete', async () => {
+      const agreed = await open(Confirm, {
+        title: 'Delete all data?',
+        text: 'This erases every campaign, party, group, boss, note, item, fight and unfinished draft, and your settings. A snapshot is taken first, and snapshots stay on this phone.',
+        confirm: 'Delete everything',
+        danger: true,
+      });
+      const safety = agreed && (await takeSafetySnapshot(app, 'delete all'));
+      if (safety) await imports.deleteAll(safety.snapshot);
+    }),
+
+    takeSnapshot: action('The snapshot failed', () =>
+      during('Taking a snapshot', () => snapshots.take('manual')),
+    ),
+
+    chooseFolder: action('Couldn’t use that folder', async () => {
+      const folder = await files.pickFolder();
+      if (folder) await setFolder(folder);
+    }),
+    forgetFolder: action('Couldn’t save', () => setFolder(null)),
+  };
+}
+
+/** Everything that the user can do with backups, each with its questions, progress and failure message. */
+export const useBackupActions = () => useShared(createBackupActions);

@@ -1,0 +1,137 @@
+import { LIMITS } from '../limits';
+import { COLLECTIONS, keyOf, parentOf } from '../records/collections';
+import { check, instant } from '../records/fields';
+import { capitalised, grouped } from '../text';
+import { damagedFile, InvalidBackup } from './failures';
+import { FORMAT, LISTS, VERSION } from './format';
+import { fightName, pointTo, quoted } from './labels';
+
+/** The lists that every version 1 file has. Any other is optional. */
+const REQUIRED = 'campaigns links parties characters groups bosses encounters combatants notes'.split(' ');
+const PROBLEMS_SHOWN = 3;
+const RECORDS_A_STEP = 200;
+
+const isObject = (value) => Boolean(value) && typeof value === 'object' && !Array.isArray(value);
+
+const somethingElse = () =>
+  new InvalidBackup(
+    'It was not made by this app’s “Export backup”. Look for a file named gm-toolkit-backup.',
+  );
+
+function parse(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    const head = text.slice(0, 200).trim();
+    throw head === '' || head.startsWith('{') || head.includes(FORMAT) ? damagedFile() : somethingElse();
+  }
+}
+
+function checkEnvelope(file) {
+  if (file?.format !== FORMAT) throw somethingElse();
+  if (Number.isInteger(file.version) && file.version > VERSION) {
+    throw new InvalidBackup('Update the app, then import it again.', 'A newer app made this backup');
+  }
+  if (file.version !== VERSION) throw new InvalidBackup(`Its version must be the number ${VERSION}.`);
+  const { errors } = check(instant('The export time'), file.exportedAt);
+  if (errors) throw new InvalidBackup(`${Object.values(errors)[0]}.`);
+  if (!isObject(file.data)) throw new InvalidBackup('Its data is missing.');
+  if (!isObject(file.data.settings)) throw new InvalidBackup('Its settings are missing.');
+  for (const name of LISTS) {
+    const list = file.data[name] ?? (REQUIRED.includes(name) ? undefined : []);
+    if (!Array.isArray(list)) throw new InvalidBackup(`Its list of ${name} is missing.`);
+  }
+}
+
+/** Gathers what is wrong, and stops the work once there is more than can be shown. */
+function createProblems() {
+  const found = [];
+  function refuse() {
+    if (found.length === 0) return;
+    const more = found.length > PROBLEMS_SHOWN ? ['There are more problems.'] : [];
+    throw new InvalidBackup([...found.slice(0, PROBLEMS_SHOWN), ...more].join('\n'));
+  }
+  function add(where, what) {
+    if (found.push(`${capitalised(where)}: ${what}.`) > PROBLEMS_SHOWN) refuse();
+  }
+  return { add, refuse };
+}
+
+/** Unique ids, a parent for each child, and a time for each record that can take one from elsewhere. */
+function checkRelations(data, problems) {
+  const byKey = {};
+  for (const name of LISTS) {
+    const { parent } = COLLECTIONS[name];
+    const seen = (byKey[name] = new Map());
+    data[name].forEach((record, at) => {
+      const key = keyOf(name, record);
+      const owner = parent && byKey[parent.collection].get(parentOf(name, record));
+      if (seen.has(key)) {
+        const first = pointTo(name, seen.get(key), data[name].indexOf(seen.get(key)));
+        problems.add(pointTo(name, record, at), `it has the same id as ${first}`);
+      }
+      // A link that leads nowhere holds no work, so the preview skips it instead.
+      if (parent && !owner && name !== 'links') {
+        problems.add(
+          pointTo(name, record, at),
+          `its ${COLLECTIONS[parent.collection].noun} is not in the file`,
+        );
+      }
+      seen.set(key, record);
+      const time = record.updatedAt ?? owner?.updatedAt ?? record.createdAt;
+      if (time && name !== 'combatants') record.updatedAt = time;
+    });
+  }
+  const sizes = new Map();
+  for (const { encounterId } of data.combatants) sizes.set(encounterId, (sizes.get(encounterId) ?? 0) + 1);
+  for (const fight of data.encounters.filter(({ id }) => sizes.get(id) > LIMITS.combatants)) {
+    problems.add(
+      quoted(fightName(fight)),
+      `a fight can have at most ${grouped(LIMITS.combatants)} combatants`,
+    );
+  }
+}
+
+/** Only a snapshot has drafts. They are a courtesy, so a bad one is dropped. */
+const draftsOf = ({ drafts }) =>
+  (Array.isArray(drafts) ? drafts : []).filter(
+    (draft) => typeof draft?.id === 'string' && isObject(draft.values),
+  );
+
+/** Other programs write null for a time that they do not have. */
+const withoutNullTime = (given) => {
+  if (given?.updatedAt !== null) return given;
+  const { updatedAt: _, ...rest } = given;
+  return rest;
+};
+
+/**
+ * Checks a whole file with the forms' own schemas. Resolves to `{ exportedAt, data, drafts, unknown }`, where
+ * `unknown` names collections that this version cannot store, or rejects with an InvalidBackup.
+ */
+export async function readBackup(text, breathe) {
+  const file = parse(text);
+  checkEnvelope(file);
+  const problems = createProblems();
+  function valid(name, given, where) {
+    const { value, errors } = check(COLLECTIONS[name].schema, withoutNullTime(given));
+    if (errors) problems.add(where(), Object.values(errors)[0]);
+    return value;
+  }
+
+  const data = {};
+  for (const name of LISTS) {
+    data[name] = [];
+    for (const [at, given] of (file.data[name] ?? []).entries()) {
+      data[name].push(valid(name, given, () => pointTo(name, given, at)));
+      if (at % RECORDS_A_STEP === 0) await breathe();
+    }
+  }
+  data.settings = valid('settings', file.data.settings, () => 'settings');
+  problems.refuse();
+  checkRelations(data, problems);
+  problems.refuse();
+
+  const unknown = Object.keys(file.data).filter((name) => !Object.hasOwn(data, name));
+  return { exportedAt: file.exportedAt, data, drafts: draftsOf(file), unknown };
+}

@@ -1,0 +1,52 @@
+import { useBackupActions } from '../../Components/Backup/useBackupActions';
+import { Button, Empty, Icon, Notice, Row, Screen, Txt } from '../../Components/Kit';
+import { useSnapshots } from '../../hooks/useSnapshots';
+import { describeCounts } from '../../rules/backup/format';
+import { isSafety, REASONS } from '../../rules/backup/snapshots';
+import { showDateTime } from '../../rules/dates';
+
+function SnapshotRow({ snapshot, onPress }) {
+  const reason = REASONS[snapshot.reason] ?? `Before ${snapshot.reason}`;
+  const date = showDateTime(snapshot.takenAt);
+  return (
+    <Row
+      icon={isSafety(snapshot) ? 'shield-check' : 'calendar-clock'}
+      title={date}
+      label={`${reason}, ${date}`}
+      detail={`${reason}\n${describeCounts(snapshot.counts)}`}
+      detailLines={5}
+      badge={<Icon name="chevron-right" color="muted" />}
+      once
+      onPress={onPress}
+    />
+  );
+}
+
+export function SnapshotsScreen({ navigation }) {
+  const { snapshots, failure } = useSnapshots();
+  const { previewSnapshot, takeSnapshot } = useBackupActions();
+  const restore = async (name) => (await previewSnapshot(name)) && navigation.navigate('ImportBackup');
+  return (
+    <Screen
+      title="Snapshots"
+      footer={<Button title="Take a snapshot now" icon="plus" once onPress={takeSnapshot} />}
+    >
+      <Notice danger text={failure} />
+      {snapshots?.length === 0 ? (
+        <Empty
+          icon="history"
+          title="No snapshots yet"
+          text="The app takes one each day that your data changes, and before an import or a large delete."
+        />
+      ) : (
+        <Txt kind="small" color="muted">
+          Open one to see how it differs from today. You can bring back a single campaign or note, or
+          everything.
+        </Txt>
+      )}
+      {snapshots?.map((snapshot) => (
+        <SnapshotRow key={snapshot.name} snapshot={snapshot} onPress={() => restore(snapshot.name)} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { explained, refuseIfTooLarge } from '../../rules/backup/failures';
+import { readBackup } from '../../rules/backup/validate';
+import { decode } from './codec';
+
+/** An export's or a snapshot's bytes as a validated backup. Rejects with an InvalidBackup. */
+export const openBackup = async ({ breathe }, bytes, onProgress) =>
+  readBackup(await decode(bytes, breathe, onProgress), breathe);
+
+/** Reads what `files.pick` gave, unless it is too large, and lets go of the picker's copy. */
+export async function openPicked(app, picked, onProgress) {
+  try {
+    refuseIfTooLarge(picked.size);
+    return await openBackup(app, await explained('Couldn’t read the file.', picked.read), onProgress);
+  } finally {
+    await picked.release().catch(() => {});
+  }
+}
+
+export const pickFile = ({ files }) => explained('Couldn’t open the file.', files.pick);

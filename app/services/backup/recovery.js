@@ -1,0 +1,49 @@
+import { holdsRecords } from '../../rules/backup/snapshots';
+import { openBackup } from './reading';
+import { listSnapshots, writeSnapshot } from './snapshots';
+import { readState } from './state';
+
+const PLACE = 'databases';
+const FIRST_DATABASE = 'toolkit.db';
+
+/** An update that would change the database could not take its snapshot first. */
+export class UnprotectedUpdate extends Error {}
+
+const numberOf = (name) => Number(/^toolkit-(\d+)\.db$/.exec(name)?.[1] ?? 0);
+
+/** Recovery never touches the old file. It fills a new one, then leaves an empty marker of that name. */
+export async function currentDatabase({ files }) {
+  const names = (await files.list(PLACE)).map(({ name }) => name);
+  return names.reduce((best, name) => (numberOf(name) > numberOf(best) ? name : best), FIRST_DATABASE);
+}
+
+export const nextDatabase = async (parts) =>
+  `toolkit-${Math.max(Date.parse(parts.now()), numberOf(await currentDatabase(parts)) + 1)}.db`;
+
+export const switchTo = ({ files }, name) => files.write(PLACE, name, new Uint8Array());
+
+/** The newest snapshot that has records and reads back whole, as a backup. Undefined if there is none. */
+export async function newestGoodSnapshot(parts) {
+  for (const { place, name } of (await listSnapshots(parts)).filter(holdsRecords)) {
+    try {
+      return await openBackup(parts, await parts.files.read(place, name));
+    } catch {
+      // The one before it may be whole.
+    }
+  }
+  return undefined;
+}
+
+/** The old schema may lack tables that this version has. */
+const orNone = (error) => (/no such table/.test(error.message) ? [] : Promise.reject(error));
+
+export async function snapshotBeforeMigration(parts, repository) {
+  try {
+    const state = await repository.transaction((tx) =>
+      readState({ ...tx, list: (name) => tx.list(name).catch(orNone) }),
+    );
+    await writeSnapshot(parts, state, 'migration');
+  } catch (cause) {
+    throw Object.assign(new UnprotectedUpdate(), { cause });
+  }
+}
