@@ -7,7 +7,7 @@ import { AppContext } from './hooks/useApp';
 import { Navigation } from './navigation/Navigation';
 import { GestureRoot } from './platform/GestureRoot';
 import { finishLaunch, prepareLaunch } from './platform/launch';
-import { onLeave } from './platform/lifecycle';
+import { onLeave, onReturn } from './platform/lifecycle';
 import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
 import { startAutomaticBackup } from './store/automaticBackup';
 import { createDamageStore } from './store/damageStore';
@@ -33,7 +33,7 @@ function RunningApp({ app, setOutcome }) {
     const damage = app.shared(createDamageStore);
     const stops = [
       backup.stop,
-      onLeave(backup.leave),
+      onLeave(backup.leave), onReturn(backup.open),
       damage.subscribe(() => setOutcome({ error: damage.get() })),
     ];
     return () => stops.forEach((stop) => stop());

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 /** Calls back when the app stops being in front, which may be the last moment that it runs. */
 export function onLeave(listener) {
@@ -6,20 +6,27 @@ export function onLeave(listener) {
   return () => subscription.remove();
 }
 
-const SLICE_MS = 16;
-let rested = 0;
+export function onReturn(listener) {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => subscription.remove();
+}
 
-/**
- * Long work awaits this between its steps, so that taps and drawing get their turn.
- * It never waits behind another app, where Android stops timers.
- */
-export async function breathe() {
-  if (Math.abs(Date.now() - rested) < SLICE_MS || AppState.currentState !== 'active') return;
+async function nextTimer() {
   let stop;
   await new Promise((resolve) => {
     stop = onLeave(resolve);
     setTimeout(resolve, 0);
   });
   stop();
+}
+
+const SLICE_MS = 16;
+let rested = 0;
+
+/** Long work awaits this between its steps, so that taps and drawing get their turn. */
+export async function breathe() {
+  if (Math.abs(Date.now() - rested) < SLICE_MS) return;
+  // Behind another app Android stops timers, but it still answers a question.
+  await (AppState.currentState === 'active' ? nextTimer() : AccessibilityInfo.isReduceMotionEnabled());
   rested = Date.now();
 }

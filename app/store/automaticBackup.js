@@ -2,16 +2,16 @@ import { LAST_CHANGE } from '../rules/records/collections';
 import { noteUnexported } from '../services/backup/marks';
 import { createSnapshotStore } from './snapshotStore';
 
-const AFTER_LAUNCH_MS = 3000;
+const AFTER_OPENING_MS = 3000;
 const AFTER_CHANGE_MS = 20_000;
 const FIGHT_LULL_MS = 10 * 60_000;
 
-/** Takes snapshots when the app is idle or left. Returns `{ leave, stop }`. */
+/** Takes snapshots soon after the app opens, when it is idle and when it is left, but not during a fight. */
 export function startAutomaticBackup(app) {
   const { records, files } = app;
   const lastChange = () => records.device(LAST_CHANGE);
+  const timers = {};
   let seen = lastChange();
-  let timer;
 
   async function maintain(options) {
     await app.shared(createSnapshotStore).maintain(options);
@@ -20,29 +20,35 @@ export function startAutomaticBackup(app) {
 
   const isLive = ({ status, updatedAt }) =>
     status === 'active' && Math.abs(Date.parse(app.now()) - Date.parse(updatedAt)) < FIGHT_LULL_MS;
-  const inFight = () => records.all('encounters').some(isLive);
 
-  function whenIdle(delay) {
-    clearTimeout(timer);
-    timer = setTimeout(() => (inFight() ? whenIdle(FIGHT_LULL_MS) : maintain()), delay);
+  function schedule(timer, delay) {
+    clearTimeout(timers[timer]);
+    timers[timer] = setTimeout(
+      () => (records.all('encounters').some(isLive) ? schedule('idle', FIGHT_LULL_MS) : maintain()),
+      delay,
+    );
   }
+
+  /** Changes do not put this one off, so the last visit's work is kept before today's mistakes. */
+  const open = () => schedule('opening', AFTER_OPENING_MS);
 
   files.clearShared().catch(() => {});
   // With no data at all, the campaign list needs to know at once whether there are snapshots to offer.
   if (!seen) app.shared(createSnapshotStore).refresh();
-  whenIdle(AFTER_LAUNCH_MS);
+  open();
   const unsubscribe = records.subscribe(() => {
-    if (seen !== lastChange()) whenIdle(AFTER_CHANGE_MS);
+    if (seen !== lastChange()) schedule('idle', AFTER_CHANGE_MS);
     seen = lastChange();
   });
 
   return {
+    open,
     async leave() {
       await records.flush();
       await maintain({ leaving: true });
     },
     stop() {
-      clearTimeout(timer);
+      Object.values(timers).forEach((timer) => clearTimeout(timer));
       unsubscribe();
     },
   };

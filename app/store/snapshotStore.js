@@ -52,7 +52,7 @@ export function createSnapshotStore(app) {
       enqueue(async () => {
         const name = await write(await currentState(app), reason);
         await prune();
-        await refresh();
+        await refresh().catch(report);
         return name;
       }),
 

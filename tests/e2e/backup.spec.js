@@ -109,14 +109,14 @@ test('a failing database leaves the old data, and the import can be tried again'
 test('closing the page in the middle of an import leaves the old data, whole', async ({ app, page }) => {
   await replaceWith(app, largeBackup(1500, 2));
   const before = await stored(app);
-  await pickBackup(app, largeBackup(3000));
+  await pickBackup(app, largeBackup(10_000));
   // By the last batch of notes SQLite's cache has spilled, so the file itself is half rewritten.
   await page.evaluate(() => {
     const send = Worker.prototype.postMessage;
     let batches = 0;
     Worker.prototype.postMessage = function (message, ...rest) {
       if (/^INSERT INTO "notes"/.test(message?.data?.source)) batches += 1;
-      if (batches === 12) window.stalled = true;
+      if (batches === 40) window.stalled = true;
       else send.call(this, message, ...rest);
     };
   });

@@ -67,6 +67,8 @@ function createBackupActions(app) {
   }
 
   async function preview(reason, read) {
+    // An earlier “Merged” must not seem to be about this backup.
+    app.shared(createToastStore).set(null);
     await during('Reading the backup', async (report) => imports.open(await read(report), reason));
     return true;
   }

@@ -10,6 +10,9 @@ function firstOfEach(newestFirst, period, count) {
   return [...firsts.values()].slice(0, count);
 }
 
+/** Those from just before each run of destructive steps. */
+const runStarts = (safety) => safety.filter(({ time }, at) => !(time - safety[at + 1]?.time < HOUR / 4));
+
 /** The heads of all lists, then all their seconds, and so on. */
 const interleaved = (lists) =>
   Array.from({ length: Math.max(...lists.map((list) => list.length)) }, (_, at) =>
@@ -38,6 +41,7 @@ export function thin(newestFirst, { pinned = [], room }) {
     ...months.slice(0, 2),
   ]);
   const wanted = interleaved([
+    runStarts(safety).slice(0, 5),
     automatic.slice(0, 3),
     safety.slice(0, 10),
     firstOfEach(filled, DAY, 7),

@@ -1,7 +1,7 @@
 import { draftsOver, mergeWrites } from '../../rules/backup/choices';
 import { eachList, LISTS } from '../../rules/backup/format';
 import { keyOf } from '../../rules/records/collections';
-import { FOLDER, UNDO } from './marks';
+import { COPIED, FOLDER, UNDO } from './marks';
 import { defaultSettings } from './state';
 
 // Each of these is the whole of one transaction's work, on the raw tables.
@@ -52,7 +52,7 @@ export async function deleteAll(tx) {
   await erase(
     tx,
     'device',
-    remembered.filter(({ id }) => id !== FOLDER),
+    remembered.filter(({ id }) => id !== FOLDER && id !== COPIED),
   );
 }
 

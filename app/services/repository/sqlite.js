@@ -58,6 +58,8 @@ const tablesOf = (db) => ({
 /** Takes an open expo-sqlite connection. `beforeMigration` is given the repository over the old tables. */
 export async function openSqliteRepository(db, { migrations, beforeMigration } = {}) {
   const repository = queuedRepository(tablesOf(db), (work) => atomically(db, work));
+  // Up to 16 MB, so that an import writes each page once.
+  await db.execAsync('PRAGMA cache_size = -16384');
   await migrate(db, { migrations, beforeMigration: () => beforeMigration?.(repository) });
   return repository;
 }
