@@ -24,15 +24,19 @@ function createFeedback(app) {
     }
   }
 
+  /** Shows `text` with an Undo button that commits the `undo` changes. */
+  const offerUndo = (text, undo) =>
+    toast(text, { label: 'Undo', run: () => run(({ records }) => records.commit(undo)) });
+
   /** Runs a service that resolves to its undo changes, then shows `text` with an Undo button. */
   async function runUndoable(text, service, ...args) {
     const undo = await run(service, ...args);
-    if (undo) toast(text, { label: 'Undo', run: () => run(({ records }) => records.commit(undo)) });
+    if (undo) offerUndo(text, undo);
     return Boolean(undo);
   }
 
-  return { run, runUndoable, toast, open: app.shared(createOverlayStore).open };
+  return { run, runUndoable, offerUndo, toast, open: app.shared(createOverlayStore).open };
 }
 
-/** How a screen acts and answers: `{ run, runUndoable, toast, open }`, each of which keeps its identity. */
+/** How a screen acts and answers: `{ run, runUndoable, offerUndo, toast, open }`, each of which keeps its identity. */
 export const useFeedback = () => useShared(createFeedback);

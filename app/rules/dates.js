@@ -14,3 +14,6 @@ export const stampAfter = (previous, now) =>
   previous && Date.parse(previous) >= Date.parse(now)
     ? new Date(Date.parse(previous) + 1).toISOString()
     : now;
+
+/** Takes 'yyyy-MM'. */
+export const showMonth = (month) => format(parseISO(month), 'MMMM yyyy');

@@ -1,5 +1,8 @@
 import { patch, remove, save } from '../rules/records/changes';
 import { LINKED, linkKey } from '../rules/records/collections';
+import { fightsOf } from './campaignSummary';
+import { removalStampId, unlinking } from './links';
+import { noteDraftId } from './notes';
 
 /** Resolves to the new campaign's id. */
 export async function createCampaign({ records, newId, now }, name) {
@@ -14,22 +17,21 @@ export const setCampaignEdition = ({ records }, id, editionOverride) =>
   records.commit([patch('campaigns', id, { editionOverride })]);
 
 /** Deletes a campaign with its notes, links and drafts. Its fights go on without it. Resolves to the undo. */
-export async function deleteCampaign({ records }, id) {
+export async function deleteCampaign(app, id) {
+  const { records } = app;
   await records.flush();
   const notes = await records.load('notes', id);
   return records.commit(() => [
     remove('campaigns', id),
-    ...notes.map((note) => remove('drafts', `notes:${note.id}`)),
+    remove('device', removalStampId(id)),
+    ...notes.map((note) => remove('drafts', noteDraftId(note.id))),
     ...['notes', ...Object.values(LINKED)].map((collection) => remove('drafts', `${collection}:new:${id}`)),
-    ...records
-      .all('encounters')
-      .filter((fight) => fight.campaignId === id)
-      .map((fight) => patch('encounters', fight.id, { campaignId: null })),
+    ...fightsOf(app, id).map((fight) => patch('encounters', fight.id, { campaignId: null })),
   ]);
 }
 
 /** The ids under which an entity may be linked: a bundled item is one thing in both its editions. */
-export const idsOfEntity = ({ records, catalogue }, entityType, entityId) =>
+const idsOfEntity = ({ records, catalogue }, entityType, entityId) =>
   entityType === 'item' && !records.get('customItems', entityId)
     ? [entityId, catalogue.item(entityId)?.counterpartId].filter(Boolean)
     : [entityId];
@@ -50,4 +52,4 @@ export const addLinks = (app, campaignIds, entityType, entityIds) =>
   );
 
 /** Removes the link alone. Resolves to the undo. */
-export const unlink = ({ records }, link) => records.commit([remove('links', linkKey(link))]);
+export const unlink = (app, link) => app.records.commit(unlinking(app, link));

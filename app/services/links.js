@@ -1,9 +1,16 @@
-import { patch, remove, save } from '../rules/records/changes';
+import { patch, remember, remove, save } from '../rules/records/changes';
 import { LINKED, linkKey } from '../rules/records/collections';
 
 /** The change that links a new record to the campaign it was made in, if any. */
 export const linkOnCreate = ({ id, campaignId, isNew }, entityType) =>
   isNew && campaignId ? [save('links', { campaignId, entityType, entityId: id })] : [];
+
+export const removalStampId = (campaignId) => `removedFrom:${campaignId}`;
+
+/** What is removed leaves no `updatedAt` behind, so this change keeps the time for the campaign list. */
+export const stampRemoval = ({ now }, campaignId) => remember(removalStampId(campaignId), now());
+
+export const unlinking = (app, link) => [remove('links', linkKey(link)), stampRemoval(app, link.campaignId)];
 
 const linksTo = (records, entityType, entityId) =>
   records.all('links').filter((link) => link.entityType === entityType && link.entityId === entityId);
@@ -12,13 +19,14 @@ export const campaignsUsing = ({ records }, entityType, entityId) =>
   linksTo(records, entityType, entityId).map((link) => records.get('campaigns', link.campaignId));
 
 /** Deletes a party, group, boss or custom item with its links. Fights keep their copies. Resolves to the undo. */
-export function deleteShared({ records }, entityType, id) {
+export function deleteShared(app, entityType, id) {
+  const { records } = app;
   const collection = LINKED[entityType];
   const isIt = (entry) => entityType === 'boss' && entry.bossId === id;
   return records.commit(() => [
     remove(collection, id),
     remove('drafts', `${collection}:${id}`),
-    ...linksTo(records, entityType, id).map((link) => remove('links', linkKey(link))),
+    ...linksTo(records, entityType, id).flatMap((link) => unlinking(app, link)),
     ...records
       .all('groups')
       .filter((group) => group.bosses.some(isIt))

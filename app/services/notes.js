@@ -1,28 +1,94 @@
-import { dayOf } from '../rules/dates';
-import { newestFirst, nextTitle, withParagraph } from '../rules/notes';
-import { patch, save } from '../rules/records/changes';
+import { dayOf, showDate } from '../rules/dates';
+import { newestFirst, nextTitle, NOTE_SECTIONS, withParagraph } from '../rules/notes';
+import { readDay } from '../rules/notes/typedDay';
+import { patch, remove, save } from '../rules/records/changes';
+import { checkForm } from '../rules/records/forms';
+import { note as noteSchema } from '../rules/records/schemas';
+import { stampRemoval } from './links';
 
-const draftOf = (noteId) => `notes:${noteId}`;
+export const noteDraftId = (noteId) => `notes:${noteId}`;
+
+const sectionsOf = (note) => Object.fromEntries(NOTE_SECTIONS.map(({ key }) => [key, note[key] ?? '']));
+
+const startingFields = ({ records, now }, campaignId) => ({
+  title: nextTitle(records.children('notes', campaignId)),
+  sessionDate: dayOf(now()),
+});
+
+/** The campaign's notes must be loaded before this opens. */
+export const noteForm = {
+  collection: 'notes',
+
+  toValues(app, { id, campaignId }) {
+    const note = app.records.get('notes', id) ?? startingFields(app, campaignId);
+    return { title: note.title, sessionDate: showDate(note.sessionDate), ...sectionsOf(note) };
+  },
+
+  validate(values) {
+    const day = readDay(values.sessionDate);
+    const checked = checkForm(noteSchema, { ...values, sessionDate: day.value });
+    return day.error ? { errors: { ...checked.errors, sessionDate: day.error } } : checked;
+  },
+
+  toChanges: (app, fields, { id, campaignId, isNew }) => [
+    save('notes', { ...fields, id, ...(isNew && { campaignId, createdAt: app.now() }) }),
+  ],
+};
 
 /** Adds to the key events of today's note, making one if need be. Resolves to the undo. */
-export async function appendToTodaysNote({ records, now, newId }, campaignId, text) {
+export async function appendToTodaysNote(app, campaignId, text) {
+  const { records } = app;
   await records.flush();
   await records.load('notes', campaignId);
   return records.commit(() => {
-    const notes = records.children('notes', campaignId);
-    const createdAt = now();
-    const sessionDate = dayOf(createdAt);
-    const note = newestFirst(notes).find((each) => each.sessionDate === sessionDate);
+    const fields = startingFields(app, campaignId);
+    const notes = newestFirst(records.children('notes', campaignId));
+    const note = notes.find((each) => each.sessionDate === fields.sessionDate);
     if (!note) {
-      const title = nextTitle(notes);
-      return [save('notes', { id: newId(), campaignId, title, sessionDate, keyEvents: text, createdAt })];
+      return [
+        save('notes', { ...fields, id: app.newId(), campaignId, keyEvents: text, createdAt: app.now() }),
+      ];
     }
     const added = ({ keyEvents }) => ({ keyEvents: withParagraph(keyEvents, text) });
     // A draft replaces its note once it is complete, so it needs the text too.
-    const draft = records.get('drafts', draftOf(note.id));
+    const draft = records.get('drafts', noteDraftId(note.id));
     return [
       patch('notes', note.id, added(note)),
       ...(draft ? [patch('drafts', draft.id, { values: { ...draft.values, ...added(draft.values) } })] : []),
     ];
   });
+}
+
+/** Resolves to the undo, which brings back the last keystroke too. */
+export async function deleteNote(app, { id, campaignId }) {
+  await app.records.flush();
+  return app.records.commit([
+    remove('notes', id),
+    remove('drafts', noteDraftId(id)),
+    stampRemoval(app, campaignId),
+  ]);
+}
+
+/** A note belongs to one campaign, so another gets copies, which then go their own way. Resolves to the undo. */
+export const copyNotes = ({ records, newId }, noteIds, campaignId) =>
+  records.commit(async (tx) => {
+    const copies = [];
+    for (const id of noteIds) {
+      const note = await tx.get('notes', id);
+      if (note) copies.push(save('notes', { ...note, id: newId(), campaignId }));
+    }
+    return copies;
+  });
+
+const contentOf = (note) => JSON.stringify([note.title, note.sessionDate, sectionsOf(note)]);
+
+/** The other campaigns' notes, newest first, as `{ note, campaign, copied }`. `copied` ones read the same as one here. */
+export async function notesElsewhere({ records }, campaignId) {
+  const notes = await records.read((tx) => tx.list('notes'));
+  const here = new Set(notes.filter((note) => note.campaignId === campaignId).map(contentOf));
+  return newestFirst(notes.filter((note) => note.campaignId !== campaignId)).map((note) => ({
+    note,
+    campaign: records.get('campaigns', note.campaignId),
+    copied: here.has(contentOf(note)),
+  }));
 }

@@ -3,6 +3,8 @@ import { explain } from '../../rules/refusal';
 import { fold, hasWords, searchWords } from '../../rules/text';
 import { Badge, Button, Empty, List, Notice, Row, SearchField, Sheet } from '../Kit';
 
+export const NO_MATCH = { icon: 'magnify', title: 'Nothing matches', text: 'Try fewer or shorter words.' };
+
 /**
  * Chooses several of `rows` (`{ id, title, detail, taken }`) and resolves to what `submit(ids)` does.
  * `taken` says why a row cannot be chosen. If `submit` throws, the message shows and the choice stays.
@@ -53,7 +55,6 @@ export function PickSheet({ title, subtitle, actions, rows, tone, empty, confirm
       />
     </>
   );
-  const noMatch = { icon: 'magnify', title: 'Nothing matches', text: 'Try fewer or shorter words.' };
 
   return (
     <Sheet
@@ -69,7 +70,7 @@ export function PickSheet({ title, subtitle, actions, rows, tone, empty, confirm
       <List
         data={shown}
         renderItem={drawRow}
-        ListEmptyComponent={<Empty {...(rows.length ? noMatch : empty)} />}
+        ListEmptyComponent={<Empty {...(rows.length ? NO_MATCH : empty)} />}
       />
     </Sheet>
   );

@@ -1,5 +1,17 @@
+import { CampaignEntriesScreen } from './CampaignEntriesScreen';
+import { CampaignHubScreen } from './CampaignHubScreen';
 import { CampaignListScreen } from './CampaignListScreen';
+import { CampaignNamesScreen } from './CampaignNamesScreen';
+import { ItemHolderScreen } from './ItemHolderScreen';
+import { MentionsScreen } from './MentionsScreen';
+import { NoteEditorScreen } from './NoteEditorScreen';
 
 export const campaignRoutes = {
   CampaignList: () => CampaignListScreen,
+  CampaignHub: () => CampaignHubScreen,
+  CampaignEntries: () => CampaignEntriesScreen,
+  CampaignNames: () => CampaignNamesScreen,
+  Mentions: () => MentionsScreen,
+  ItemHolder: () => ItemHolderScreen,
+  NoteEditor: () => NoteEditorScreen,
 };

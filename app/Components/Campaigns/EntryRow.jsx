@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { useRecord } from '../../hooks/useRecords';
+import { showDate } from '../../rules/dates';
+import { opening } from '../../rules/excerpt';
+import { entriesOf } from '../../rules/notes/names';
+import { dotted } from '../../rules/text';
+import { describeItem } from '../../services/hub';
+import { noteDraftId } from '../../services/notes';
+import { Badge, Row } from '../Kit';
+import { SharedRow } from '../Shared/SharedRow';
+
+const NAMES_SHOWN = 3;
+
+function NoteRow({ note, ...row }) {
+  const draft = useRecord('drafts', noteDraftId(note.id));
+  const npcs = entriesOf(note.npcs).slice(0, NAMES_SHOWN);
+  const gist = opening(npcs.map(({ name }) => name).join(', ') || note.summary || note.keyEvents);
+  return (
+    <Row
+      {...row}
+      detail={dotted(showDate(note.sessionDate), gist)}
+      detailLines={1}
+      badge={draft ? <Badge text="Draft" /> : null}
+    />
+  );
+}
+
+/** One of a hub's entries. `actions` are `useEntryActions`'. */
+export const EntryRow = memo(function EntryRow({ entry, actions }) {
+  const { type, id, name, record, link } = entry;
+  const onMenu = () => actions.showMenu(entry);
+  const row = { tone: 'wood', title: name, once: true, onPress: () => actions.show(entry), onMenu };
+  if (type === 'note') return <NoteRow note={record} {...row} />;
+  if (type === 'item') {
+    const detail = [describeItem(entry), opening(link.remark)].filter(Boolean).join('\n');
+    return <Row {...row} detail={detail} detailLines={3} />;
+  }
+  return <SharedRow type={type} id={id} campaignId={link.campaignId} onMenu={onMenu} />;
+});

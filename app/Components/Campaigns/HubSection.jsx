@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useRecord } from '../../hooks/useRecords';
+import { LINKED } from '../../rules/records/collections';
+import { grouped } from '../../rules/text';
+import { Chip, Chips, LinkButton, Row, SectionHeader, Stack, Txt } from '../Kit';
+import { EntryRow } from './EntryRow';
+import { HUB_SECTIONS, NAME_LISTS } from './sections';
+
+const ROWS_SHOWN = 3;
+const NAMES_SHOWN = 8;
+
+/** "See all" takes the room of a row, so it never stands in for just one. */
+const firstFew = (rows, few) => (rows.length > few + 1 ? rows.slice(0, few) : rows);
+
+/** The way back to a new record that was left before it could be saved. */
+function DraftRow({ type, campaignId, actions }) {
+  const draft = useRecord('drafts', `${LINKED[type] ?? 'notes'}:new:${campaignId}`);
+  if (!draft) return null;
+  return (
+    <Row
+      tone="dim"
+      icon="pencil"
+      title={`Unfinished ${type}`}
+      detail="Kept as a draft. Tap to finish or discard it."
+      onPress={() => actions.create(type)}
+    />
+  );
+}
+
+export function HubSection({ type, campaignId, entries, actions }) {
+  const navigation = useNavigation();
+  const { title, icon, hint } = HUB_SECTIONS[type];
+  const plural = title.toLowerCase();
+  const shown = firstFew(entries, ROWS_SHOWN);
+  return (
+    <View>
+      <SectionHeader icon={icon} title={title} count={entries.length ? grouped(entries.length) : ''}>
+        <LinkButton
+          title="Link existing"
+          label={`Link existing ${plural}`}
+          onPress={() => actions.linkExisting(type)}
+        />
+        <LinkButton title="New" label={`New ${type}`} once onPress={() => actions.create(type)} />
+      </SectionHeader>
+      <Stack>
+        <DraftRow type={type} campaignId={campaignId} actions={actions} />
+        {shown.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} actions={actions} />
+        ))}
+      </Stack>
+      {entries.length === 0 ? (
+        <Txt kind="small" color="muted" style={styles.hint}>
+          {hint}
+        </Txt>
+      ) : null}
+      {shown.length < entries.length ? (
+        <LinkButton
+          title={`See all ${grouped(entries.length)}`}
+          label={`See all ${plural}`}
+          once
+          style={styles.seeAll}
+          onPress={() => navigation.navigate('CampaignEntries', { id: campaignId, type })}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+/** The NPCs or the locations that a campaign's notes name. */
+export function NameSection({ field, campaignId, names }) {
+  const navigation = useNavigation();
+  if (names.length === 0) return null;
+  const { title, plural, icon } = NAME_LISTS[field];
+  return (
+    <View>
+      <SectionHeader icon={icon} title={title} count={grouped(names.length)}>
+        <LinkButton
+          title="See all"
+          label={`See all ${plural}`}
+          once
+          onPress={() => navigation.navigate('CampaignNames', { id: campaignId, field })}
+        />
+      </SectionHeader>
+      <Chips>
+        {firstFew(names, NAMES_SHOWN).map((name) => (
+          <Chip
+            key={name.id}
+            text={name.name}
+            once
+            onPress={() => navigation.navigate('Mentions', { id: name.id, campaignId, field })}
+          />
+        ))}
+      </Chips>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { paddingBottom: 6 }, seeAll: { marginBottom: -8 } });

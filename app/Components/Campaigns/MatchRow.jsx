@@ -1,0 +1,28 @@
+import { StyleSheet, Text } from 'react-native';
+import { showDate } from '../../rules/dates';
+import { matchingLine } from '../../rules/excerpt';
+import { capitalised } from '../../rules/text';
+import { colors } from '../../theme/palette';
+import { fonts } from '../../theme/type';
+import { Row } from '../Kit';
+import { HUB_SECTIONS } from './sections';
+
+/** A found entry, with the one of its `lines` that best matches the folded `words`. */
+export function MatchRow({ entry, lines, words, ...row }) {
+  const { icon, tone } = HUB_SECTIONS[entry.type];
+  const pieces = matchingLine(lines, words) ?? [];
+  const detail = (
+    <>
+      {entry.type === 'note' ? showDate(entry.record.sessionDate) : capitalised(entry.type)}
+      {pieces.length ? ' · ' : null}
+      {pieces.map(({ text, hit }, at) => (
+        <Text key={at} style={hit && styles.hit}>
+          {text}
+        </Text>
+      ))}
+    </>
+  );
+  return <Row tone={tone} icon={icon} title={entry.name} detail={detail} once {...row} />;
+}
+
+const styles = StyleSheet.create({ hit: { color: colors.gold, fontFamily: fonts.strong } });

@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Frame, Icon, Txt } from '../Kit';
+
+// Named here so that both libraries run when this file loads, not while the rows are being redrawn.
+const Sliding = Animated.View;
+const { Pan } = Gesture;
+
+const BEGINS = 14;
+const DELETES = 80;
+const FURTHEST = 128;
+
+/** Dragging its child far enough to the left calls `onDelete`, which is to ask first. The child slides back. */
+export function SwipeToDelete({ onStart, onDelete, children }) {
+  const offset = useSharedValue(0);
+  const pan = useMemo(
+    () =>
+      Pan()
+        .activeOffsetX(-BEGINS)
+        .failOffsetY([-BEGINS, BEGINS])
+        .onStart(() => {
+          'worklet';
+          scheduleOnRN(onStart);
+        })
+        .onUpdate(({ translationX }) => {
+          'worklet';
+          offset.set(Math.max(-FURTHEST, Math.min(0, translationX)));
+        })
+        .onEnd(({ translationX }, released) => {
+          'worklet';
+          if (released && translationX <= -DELETES) scheduleOnRN(onDelete);
+          offset.set(withTiming(0, { duration: 180 }));
+        }),
+    [offset, onStart, onDelete],
+  );
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const reveal = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.get() / DELETES) }));
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false}>
+        <Sliding aria-hidden style={[StyleSheet.absoluteFill, reveal]}>
+          <Frame tone="foe" style={styles.behind}>
+            <Icon name="delete" color="danger" />
+            <Txt kind="name">Delete</Txt>
+          </Frame>
+        </Sliding>
+        <Sliding style={slide}>{children}</Sliding>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  behind: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+    paddingRight: 18,
+  },
+});

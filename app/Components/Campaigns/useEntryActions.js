@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useApp } from '../../hooks/useApp';
+import { useFeedback } from '../../hooks/useFeedback';
+import { LINKED, linkKey } from '../../rules/records/collections';
+import { counted } from '../../rules/text';
+import { addLinks, unlink } from '../../services/campaigns';
+import { editionFor } from '../../services/editions';
+import { ItemPicker } from '../Items/ItemPicker';
+import { Menu } from '../Kit';
+import { CopyNotes } from '../Notes/CopyNotes';
+import { useNoteActions } from '../Notes/useNoteActions';
+import { useSharedMenu } from '../Shared/useSharedMenu';
+import { LinkExisting } from './LinkExisting';
+import { HUB_SECTIONS } from './sections';
+
+/** What a hub's sections and rows can do. Each takes a section's type, or one of `hubContents`' entries. */
+export function useEntryActions(campaignId) {
+  const app = useApp();
+  const navigation = useNavigation();
+  const { open, runUndoable } = useFeedback();
+  const sharedOptions = useSharedMenu();
+  const notes = useNoteActions();
+
+  return useMemo(() => {
+    const create = (type) => navigation.navigate(HUB_SECTIONS[type].editor, { campaignId });
+
+    const editHolder = ({ link, name }) => navigation.navigate('ItemHolder', { id: linkKey(link), name });
+
+    function show({ type, id, name, record, link }) {
+      const { editor, viewer = editor } = HUB_SECTIONS[type];
+      if (record) navigation.navigate(viewer, { id, campaignId });
+      else editHolder({ link, name });
+    }
+
+    async function linkItems() {
+      const linkedIds = app.records
+        .children('links', campaignId)
+        .filter((link) => link.entityType === 'item')
+        .map((link) => link.entityId);
+      const ids = await open(ItemPicker, { edition: editionFor(app, campaignId), linkedIds });
+      if (ids?.length)
+        runUndoable(`Linked ${counted(ids.length, 'item')}`, addLinks, [campaignId], 'item', ids);
+    }
+
+    function linkExisting(type) {
+      if (type === 'item') linkItems();
+      else open(type === 'note' ? CopyNotes : LinkExisting, { type, campaignId });
+    }
+
+    const linkedOptions = ({ type, id, name, link }) => [
+      type === 'item' && {
+        title: 'Holder and remark',
+        icon: 'hand-coin',
+        onPress: () => editHolder({ link, name }),
+      },
+      {
+        title: 'Unlink',
+        icon: 'link-variant-off',
+        onPress: () => runUndoable(`Unlinked ${name}`, unlink, link),
+      },
+      ...(app.records.get(LINKED[type], id) ? sharedOptions({ type, id, campaignId }) : []),
+    ];
+
+    const noteOptions = ({ record }) => [
+      { title: 'Share as image', icon: 'share-variant', onPress: () => notes.share(record) },
+      { title: 'Delete', icon: 'delete-outline', danger: true, onPress: () => notes.confirmDelete(record) },
+    ];
+
+    const showMenu = (entry) =>
+      open(Menu, {
+        title: entry.name,
+        options: (entry.type === 'note' ? noteOptions : linkedOptions)(entry),
+      });
+
+    return { create, show, linkExisting, showMenu };
+  }, [app, campaignId, navigation, notes, open, runUndoable, sharedOptions]);
+}

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { useFeedback } from '../../hooks/useFeedback';
+import { deleteNote } from '../../services/notes';
+import { Confirm } from '../Kit';
+import { ShareNote } from './ShareNote';
+
+/** What a note's row and its editor can do to it. `confirmDelete` resolves to whether it is gone. */
+export function useNoteActions() {
+  const { open, runUndoable } = useFeedback();
+  return useMemo(
+    () => ({
+      share: (note) => open(ShareNote, { note }),
+      async confirmDelete(note) {
+        const question = { title: 'Delete this note?', text: `“${note.title}” will be deleted.` };
+        const agreed = await open(Confirm, { ...question, confirm: 'Delete', danger: true });
+        return agreed && runUndoable(`Deleted ${note.title}`, deleteNote, note);
+      },
+    }),
+    [open, runUndoable],
+  );
+}

@@ -1,0 +1,23 @@
+import { useEffect, useMemo } from 'react';
+import { hubContents, lazyIndex } from '../services/hub';
+import { useApp } from './useApp';
+import { useDerived } from './useDerived';
+import { useChildren, useRecord } from './useRecords';
+
+/** A campaign and its `contents`, which are undefined until its notes have loaded. */
+export function useHub(campaignId) {
+  useChildren('notes', campaignId);
+  const contents = useDerived((app) => hubContents(app, campaignId));
+  return { campaign: useRecord('campaigns', campaignId), contents };
+}
+
+/** Gives the search index of a hub's entries. It is built after the screen has opened and before the first key. */
+export function useSearchIndex(entries) {
+  const app = useApp();
+  const index = useMemo(() => lazyIndex(app, entries), [app, entries]);
+  useEffect(() => {
+    const timer = setTimeout(index, 100);
+    return () => clearTimeout(timer);
+  }, [index]);
+  return index;
+}

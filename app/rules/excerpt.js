@@ -1,0 +1,60 @@
+import { fold } from './text';
+
+const LEAD = 24;
+const LENGTH = 140;
+
+/** The longest start of `text` that folds to at most `length` characters. Folding drops some and splits others. */
+function unfoldedLength(text, length) {
+  let [low, high] = [0, text.length];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (fold(text.slice(0, middle)).length <= length) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+const splitsPair = (text, at) => /[\udc00-\udfff]/.test(text[at] ?? '');
+
+/** The part of a line around a place in it, starting at a word where it can. */
+function around(line, at) {
+  let start = Math.max(0, at - LEAD);
+  if (start > 0) start += line.slice(start, at).indexOf(' ') + 1;
+  if (splitsPair(line, start)) start -= 1;
+  const end = start + LENGTH + Number(splitsPair(line, start + LENGTH));
+  return `${start > 0 ? '…' : ''}${line.slice(start, end)}${end < line.length ? '…' : ''}`;
+}
+
+const placesOf = (folded, words) =>
+  words
+    .map((word) => [folded.indexOf(word), word.length])
+    .filter(([at]) => at >= 0)
+    .sort((a, b) => a[0] - b[0]);
+
+/**
+ * The line that holds the most of these folded words, shortened to the part that matters,
+ * as `{ text, hit }` pieces. Undefined if no line holds any.
+ */
+export function matchingLine(lines, words) {
+  let best = { places: [] };
+  for (const line of lines) {
+    const places = placesOf(fold(line), words);
+    if (places.length > best.places.length) best = { line, places };
+    if (places.length === words.length) break;
+  }
+  if (best.places.length === 0) return undefined;
+
+  const shown = around(best.line, unfoldedLength(best.line, best.places[0][0])).trim();
+  const pieces = [];
+  let done = 0;
+  for (const [at, length] of placesOf(fold(shown), words)) {
+    const [start, end] = [Math.max(done, unfoldedLength(shown, at)), unfoldedLength(shown, at + length)];
+    if (end <= start) continue;
+    pieces.push({ text: shown.slice(done, start) }, { text: shown.slice(start, end), hit: true });
+    done = end;
+  }
+  return [...pieces, { text: shown.slice(done) }].filter((piece) => piece.text);
+}
+
+/** The start of a long text, for a place that shows only a few lines of it. */
+export const opening = (text) => around(text.trimStart(), 0).trimEnd();

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { Button, EditorScreen, Field, IconButton, Screen } from '../../Components/Kit';
+import { DateField } from '../../Components/Notes/DateField';
+import { PlansCard } from '../../Components/Notes/PlansCard';
+import { useNoteActions } from '../../Components/Notes/useNoteActions';
+import { useApp } from '../../hooks/useApp';
+import { useEditor } from '../../hooks/useEditor';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useChildren } from '../../hooks/useRecords';
+import { latestPlanned, NOTE_SECTIONS } from '../../rules/notes';
+import { noteForm } from '../../services/notes';
+
+const NAMES_HINT = 'One a line. A description can follow a colon or dash.';
+
+const HELP = {
+  summary: { placeholder: 'What happened, in a few lines' },
+  keyEvents: { placeholder: 'Fights, finds and promises' },
+  npcs: { placeholder: 'Ysolde: keeps the ferry', hint: NAMES_HINT },
+  locations: { placeholder: 'The ford - frozen over', hint: NAMES_HINT },
+  plans: { hint: 'Shown at the top of the campaign, and left off shared images.' },
+};
+
+function NoteEditor({ params, notes }) {
+  const { records } = useApp();
+  const navigation = useNavigation();
+  const editor = useEditor(noteForm, params);
+  const { toast } = useFeedback();
+  const { share, confirmDelete } = useNoteActions();
+  const { record } = editor;
+  const previous = useMemo(() => latestPlanned(notes, record), [notes, record]);
+
+  async function shareSaved() {
+    if (await editor.finish()) share(records.get('notes', editor.id));
+    else if (!editor.valid) toast(`${Object.values(editor.errors)[0]}.`);
+  }
+
+  async function remove() {
+    if (await confirmDelete(record)) navigation.goBack();
+  }
+
+  return (
+    <EditorScreen
+      editor={editor}
+      noun="note"
+      title={params.id ? 'Note' : 'New note'}
+      actions={<IconButton icon="share-variant" label="Share as image" once onPress={shareSaved} />}
+    >
+      {previous ? <PlansCard heading="Planned" note={previous} /> : null}
+      <Field label="Title" autoCapitalize="sentences" {...editor.field('title')} />
+      <DateField label="Date" {...editor.field('sessionDate')} error={editor.errors.sessionDate} />
+      {NOTE_SECTIONS.map(({ key, title }) => (
+        <Field key={key} label={title} multiline {...HELP[key]} {...editor.field(key)} />
+      ))}
+      {record ? <Button icon="delete-outline" title="Delete note" once onPress={remove} /> : null}
+    </EditorScreen>
+  );
+}
+
+export function NoteEditorScreen({ route: { params } }) {
+  const notes = useChildren('notes', params.campaignId);
+  return notes ? <NoteEditor params={params} notes={notes} /> : <Screen title="Note" />;
+}
