@@ -9,6 +9,8 @@ async function swipe(app, name, by) {
   const at = (moved) => ({ x: box.x + box.width - 20 - moved, y: box.y + box.height / 2 });
   await send('touchStart', at(0));
   for (let step = 1; step <= 10; step += 1) await send('touchMove', at((by * step) / 10));
+  // A finger that lifts while moving starts a fling, and the browser spends the next tap on stopping it.
+  await app.page.waitForTimeout(150);
   await send('touchEnd');
 }
 
@@ -20,7 +22,7 @@ test('acceptance 1: a fresh install shows the empty state, and a new campaign is
   await createCampaign(app, 'Frost Crown');
   await expect(app.text('Create your first campaign')).toBeHidden();
   await app.restart();
-  await expect(app.button('Frost Crown')).toContainText(/Updated \d+ \w+ \d{4}.*2024/);
+  await expect(app.button('Frost Crown')).toContainText(/2024.*Updated \d+ \w+ \d{4}/);
 });
 
 test('a swipe asks before deleting, a short one does nothing, and Undo restores', async ({ app }) => {

@@ -3,44 +3,86 @@ import { memo, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeCounts } from '../../rules/campaigns';
 import { showDate } from '../../rules/dates';
-import { Badge, Row } from '../Kit';
+import { dotted, grouped } from '../../rules/text';
+import { Badge, Frame, Icon, IconButton, Inline, Tap, Txt } from '../Kit';
+import { HUB_SECTIONS } from './sections';
 import { useCampaignActions } from './useCampaignActions';
+
+const Counts = ({ counts }) => (
+  <View style={styles.counts}>
+    {Object.values(HUB_SECTIONS).map(({ type, icon, title }) => (
+      <View key={type} style={styles.count}>
+        <View style={styles.figure}>
+          <Icon name={icon} size={18} color={counts[type] ? 'gold' : 'muted'} />
+          <Txt kind="name" color={counts[type] ? 'text' : 'muted'}>
+            {grouped(counts[type])}
+          </Txt>
+        </View>
+        <Txt kind="tiny" color="muted">
+          {title}
+        </Txt>
+      </View>
+    ))}
+  </View>
+);
 
 /** A campaign in the list. `Swipe` is `useLateSwipe`'s. */
 export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
   const { id, name, edition, counts, changedAt, fighting } = summary;
   const navigation = useNavigation();
   const { showMenu, confirmDelete } = useCampaignActions();
+  // A swipe with a mouse ends in a press, which must not open the campaign.
   const swiped = useRef(false);
   const onStart = useCallback(() => {
     swiped.current = true;
   }, []);
   const onDelete = useCallback(() => void confirmDelete(id), [confirmDelete, id]);
-
   const updated = `Updated ${showDate(new Date(changedAt).toISOString())}`;
-  const row = (
-    <Row
-      title={name}
-      detail={`${describeCounts(counts) || 'Nothing in it yet'}\n${updated}`}
-      detailLines={4}
-      badge={
-        <View style={styles.badges}>
+
+  const card = (
+    <Frame>
+      <Tap
+        label={name}
+        accessibilityHint={dotted(describeCounts(counts), `${edition} rules`, updated)}
+        once
+        onPressIn={() => (swiped.current = false)}
+        onPress={() => swiped.current || navigation.navigate('CampaignHub', { id })}
+        style={styles.body}
+      >
+        <Txt kind="heading" lines={4} style={styles.name}>
+          {name}
+        </Txt>
+        <Inline wrap>
           <Badge text={edition} />
+          <Txt kind="small" color="muted">
+            {updated}
+          </Txt>
           {fighting ? <Badge text="In a fight" color="danger" /> : null}
-        </View>
-      }
-      once
-      onPressIn={() => (swiped.current = false)}
-      onPress={() => swiped.current || navigation.navigate('CampaignHub', { id })}
-      onMenu={() => showMenu(id)}
-    />
+        </Inline>
+        <Counts counts={counts} />
+      </Tap>
+      <IconButton
+        icon="dots-vertical"
+        color="muted"
+        label={`More for ${name}`}
+        onPress={() => showMenu(id)}
+        style={styles.menu}
+      />
+    </Frame>
   );
-  if (!Swipe) return row;
+  if (!Swipe) return card;
   return (
     <Swipe onStart={onStart} onDelete={onDelete}>
-      {row}
+      {card}
     </Swipe>
   );
 });
 
-const styles = StyleSheet.create({ badges: { alignItems: 'flex-end', gap: 4, marginRight: -8 } });
+const styles = StyleSheet.create({
+  body: { padding: 12, paddingBottom: 8, gap: 6 },
+  name: { marginRight: 32 },
+  menu: { position: 'absolute', top: 2, right: 0 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 4 },
+  count: { flexGrow: 1 },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

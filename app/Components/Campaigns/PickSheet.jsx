@@ -38,8 +38,7 @@ export function PickSheet({ title, subtitle, actions, rows, tone, empty, confirm
       detail={item.detail}
       checked={Boolean(item.taken) || chosen.includes(item.id)}
       badge={item.taken ? <Badge text={item.taken} color="heal" /> : null}
-      disabled={Boolean(item.taken)}
-      onPress={() => toggle(item.id)}
+      onPress={item.taken ? undefined : () => toggle(item.id)}
     />
   );
   const footer = (
