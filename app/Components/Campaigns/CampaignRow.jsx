@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useApp } from '../../hooks/useApp';
 import { describeCounts } from '../../rules/campaigns';
 import { showDate } from '../../rules/dates';
 import { dotted, grouped } from '../../rules/text';
@@ -29,6 +30,7 @@ const Counts = ({ counts }) => (
 /** A campaign in the list. `Swipe` is `useLateSwipe`'s. */
 export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
   const { id, name, edition, counts, changedAt, fighting } = summary;
+  const { records } = useApp();
   const navigation = useNavigation();
   const { showMenu, confirmDelete } = useCampaignActions();
   // A swipe with a mouse ends in a press, which must not open the campaign.
@@ -37,6 +39,11 @@ export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
     swiped.current = true;
   }, []);
   const onDelete = useCallback(() => void confirmDelete(id), [confirmDelete, id]);
+  function touched() {
+    swiped.current = false;
+    // The notes load while the finger is still down. If that fails, the hub tries again and says so.
+    records.load('notes', id).catch(() => {});
+  }
   const updated = `Updated ${showDate(new Date(changedAt).toISOString())}`;
 
   const card = (
@@ -45,7 +52,7 @@ export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
         label={name}
         accessibilityHint={dotted(describeCounts(counts), `${edition} rules`, updated)}
         once
-        onPressIn={() => (swiped.current = false)}
+        onPressIn={touched}
         onPress={() => swiped.current || navigation.navigate('CampaignHub', { id })}
         style={styles.body}
       >

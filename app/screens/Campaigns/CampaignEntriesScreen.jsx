@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { EntryRow } from '../../Components/Campaigns/EntryRow';
 import { MatchRow } from '../../Components/Campaigns/MatchRow';
@@ -8,67 +8,82 @@ import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
 import { Button, Empty, Inline, List, Screen, SearchField } from '../../Components/Kit';
 import { useSearchIndex } from '../../hooks/useHub';
 import { linesOf } from '../../rules/notes';
-import { counted, dotted, searchWords } from '../../rules/text';
+import { searchWords } from '../../rules/text';
 import { searchIndex } from '../../services/hub';
 
-const EVERYTHING = {
-  title: 'Search',
+const NOTHING_TYPED = {
   icon: 'magnify',
-  hint: 'Find a word in any note, party, group, boss or item of this campaign.',
+  title: 'Search this campaign',
+  text: 'Find a word in any of its notes, parties, groups, bosses or items.',
 };
 
+/** A keystroke then changes the words in the rows that are there, and makes no new rows. */
+const byPlace = (_, at) => String(at);
+
+const Matches = memo(function Matches({ index, query, type, actions }) {
+  const words = searchWords(query);
+  // Within one linked section a match keeps its usual row, and so its Run and its menu.
+  const drawMatch = ({ item: { entry, text } }) =>
+    type && type !== 'note' ? (
+      <EntryRow entry={entry} actions={actions} />
+    ) : (
+      <MatchRow entry={entry} lines={linesOf(text)} words={words} onPress={() => actions.show(entry)} />
+    );
+  return (
+    <List
+      data={searchIndex(index(), words)}
+      renderItem={drawMatch}
+      keyExtractor={byPlace}
+      drawDistance={40}
+      ListEmptyComponent={<Empty {...NO_MATCH} />}
+    />
+  );
+});
+
+const Section = memo(function Section({ entries, type, actions }) {
+  const { title, icon, hint } = HUB_SECTIONS[type];
+  return (
+    <List
+      data={entries}
+      renderItem={({ item }) => <EntryRow entry={item} actions={actions} />}
+      ListEmptyComponent={<Empty icon={icon} title={`No ${title.toLowerCase()} yet`} text={hint} />}
+    />
+  );
+});
+
 function Entries({ campaign, contents, type }) {
-  const [query, setQuery] = useState('');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed).trim();
   const actions = useEntryActions(campaign.id);
-  const { title, icon, hint } = HUB_SECTIONS[type] ?? EVERYTHING;
   const entries = useMemo(
     () => (type ? contents.entries[type] : Object.values(contents.entries).flat()),
     [contents, type],
   );
   const index = useSearchIndex(entries);
-  const words = searchWords(query);
-  const searching = words.length > 0;
-  const found = searching ? searchIndex(index(), words) : [];
+  const title = HUB_SECTIONS[type]?.title ?? 'Search';
+  const label = type ? `Search ${title.toLowerCase()}` : NOTHING_TYPED.title;
 
-  const drawMatch = ({ item: { entry, text } }) => (
-    <MatchRow
-      entry={entry}
-      lines={linesOf(text)}
-      words={words}
-      onPress={() => actions.show(entry)}
-      onMenu={() => actions.showMenu(entry)}
-    />
+  const idle = type ? (
+    <Section entries={entries} type={type} actions={actions} />
+  ) : (
+    <Empty {...NOTHING_TYPED} />
   );
-  const drawEntry = ({ item }) => <EntryRow entry={item} actions={actions} />;
-  const idle = { icon, title: type ? `No ${title.toLowerCase()} yet` : 'Search this campaign', text: hint };
-  const footer = type && !searching && (
+  const footer = type && !query && (
     <Inline>
       <Button large grow title="Link existing" onPress={() => actions.linkExisting(type)} />
       <Button large grow once tone="primary" title={`New ${type}`} onPress={() => actions.create(type)} />
     </Inline>
   );
-  const label = type ? `Search ${title.toLowerCase()}` : 'Search this campaign';
 
   return (
     <Screen
       title={title}
-      subtitle={dotted(searching && counted(found.length, 'match', 'matches'), campaign.name)}
+      subtitle={campaign.name}
       scroll={false}
-      pinned={<SearchField label={label} value={query} onChangeText={setQuery} autoFocus={!type} />}
+      pinned={<SearchField label={label} value={typed} onChangeText={setTyped} autoFocus={!type} />}
       footer={footer}
     >
-      {searching ? (
-        // Keyed by place, so a keystroke changes the words in the rows that are there and makes no new ones.
-        <List
-          key="found"
-          data={found}
-          renderItem={drawMatch}
-          keyExtractor={(_, at) => String(at)}
-          ListEmptyComponent={<Empty {...NO_MATCH} />}
-        />
-      ) : (
-        <List data={type ? entries : []} renderItem={drawEntry} ListEmptyComponent={<Empty {...idle} />} />
-      )}
+      {query ? <Matches index={index} query={query} type={type} actions={actions} /> : idle}
     </Screen>
   );
 }
