@@ -2,7 +2,6 @@ import { CampaignEntriesScreen } from './CampaignEntriesScreen';
 import { CampaignHubScreen } from './CampaignHubScreen';
 import { CampaignListScreen } from './CampaignListScreen';
 import { CampaignNamesScreen } from './CampaignNamesScreen';
-import { ItemHolderScreen } from './ItemHolderScreen';
 import { MentionsScreen } from './MentionsScreen';
 import { NoteEditorScreen } from './NoteEditorScreen';
 
@@ -12,6 +11,5 @@ export const campaignRoutes = {
   CampaignEntries: () => CampaignEntriesScreen,
   CampaignNames: () => CampaignNamesScreen,
   Mentions: () => MentionsScreen,
-  ItemHolder: () => ItemHolderScreen,
   NoteEditor: () => NoteEditorScreen,
 };
