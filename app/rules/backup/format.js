@@ -28,7 +28,8 @@ export const countOf = (collection, count) =>
 export const countsOf = (data) => SUMMED.map((name) => data[name].length);
 
 export const describeCounts = (counts) =>
-  dotted(...SUMMED.map((name, at) => counts[at] > 0 && countOf(name, counts[at]).replace(' ', '\u00a0'))) || 'No records';
+  dotted(...SUMMED.map((name, at) => counts[at] > 0 && countOf(name, counts[at]).replace(' ', '\u00a0'))) ||
+  'No records';
 
 export const megabytes = (bytes) => `${Math.round(bytes / 100_000) / 10} MB`;
 

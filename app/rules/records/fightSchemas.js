@@ -25,6 +25,8 @@ export const encounter = f.record({
   manualOrder: f.flag('Manual order'),
   /** The highest number given to each name, so none is reused. */
   numbers: f.listOf('Numbers', f.record({ name: f.line('Name'), last: f.count('Number') })),
+  /** A setup as Run or End made it. Until someone changes it, the next Run may replace it. */
+  disposable: f.flag('Disposable'),
   /** The fight that End opened after this one. */
   followedBy: f.orNull(f.id('Next fight')),
   createdAt: f.instant('The creation time'),
@@ -79,6 +81,31 @@ const defence = f.record({
   when: f.orNull(f.line('Condition')),
 });
 
+const damagePart = {
+  dice: f.record({
+    count: f.integer('Dice', 0, 200),
+    sides: f.integer('Sides', 0, 1000),
+    bonus: f.integer('Bonus', -9999, 9999),
+  }),
+  type: f.orNull(f.line('Damage type')),
+};
+
+const attack = f.record({
+  name: f.line('Name'),
+  toHit: f.integer('To hit', -999, 999),
+  spell: f.flag('Spell'),
+  damage: f.listOf('Damage', f.record(damagePart)),
+  extras: f.listOf(
+    'Extra damage',
+    f.record({
+      ...damagePart,
+      label: f.line('Label'),
+      replaces: f.flag('Replaces'),
+      doubles: f.flag('Doubles'),
+    }),
+  ),
+});
+
 export const combatant = f.record({
   id: f.id(),
   encounterId: f.id('Fight'),
@@ -111,6 +138,7 @@ export const combatant = f.record({
   /** Concentration saves, and saves against conditions, that wait for an answer. */
   concentrationDcs: f.listOf('Concentration saves', f.count('DC')),
   savesDue: f.listOf('Saves', conditionName),
+  attacks: f.listOf('Attacks', attack),
   counters: f.listOf('Counters', counter),
   defences: f.listOf('Defences', defence),
   conditionImmunities: f.listOf('Condition immunities', conditionName),

@@ -1,0 +1,114 @@
+import { concentrationDc } from '../edition';
+import { CONCENTRATING, has, settleConcentration } from './conditions';
+import { changeEach, changeOne, isCharacter } from './fight';
+
+const NO_DEATH_SAVES = { successes: 0, failures: 0 };
+const DCS_KEPT = 20;
+
+/** A character at 0 HP who is not dead. */
+export const isDown = (combatant) => isCharacter(combatant) && combatant.hp === 0 && !combatant.defeated;
+
+export const isStable = (combatant) => isDown(combatant) && combatant.successes === 3;
+
+/** The conditions ("from nonmagical attacks") under which a target's defences would meet these parts. */
+export const conditionalDefences = (combatant, parts) =>
+  combatant.defences.filter(({ type, when }) => when && parts.some((part) => part.type === type));
+
+/**
+ * What damage comes to for one target, and why. `parts` are `{ amount, type }`; `met` lists the conditions
+ * of conditional defences that hold. Each type is halved for a save, then for resistance, then doubled.
+ */
+export function workOutDamage(combatant, { parts, saved, met = [] }) {
+  const byType = new Map();
+  for (const { amount, type } of parts) byType.set(type, (byType.get(type) ?? 0) + amount);
+  const reasons = [];
+  let total = 0;
+  for (const [type, whole] of byType) {
+    const applies = (effect) =>
+      combatant.defences.some(
+        (it) => it.effect === effect && it.type === type && (!it.when || met.includes(it.when)),
+      ) && reasons.push(`${effect} to ${type}`);
+    if (applies('immune')) continue;
+    let amount = saved ? Math.floor(whole / 2) : whole;
+    if (applies('resistant')) amount = Math.floor(amount / 2);
+    total += applies('vulnerable') ? amount * 2 : amount;
+  }
+  const past = Math.max(0, total - combatant.tempHp);
+  return {
+    total,
+    reasons,
+    tempHp: Math.max(0, combatant.tempHp - total),
+    hp: Math.max(0, combatant.hp - past),
+    massive: isCharacter(combatant) && !combatant.defeated && past - combatant.hp >= combatant.maxHp,
+  };
+}
+
+function failDeathSaves(combatant, count) {
+  const failures = Math.min(3, combatant.failures + count);
+  return { failures, successes: isStable(combatant) ? 0 : combatant.successes, defeated: failures === 3 };
+}
+
+/** `targets` are `{ id, saved }`. */
+export function damage(fight, { targets, parts, met, critical }) {
+  return changeEach(fight, (combatant) => {
+    const target = targets.find(({ id }) => id === combatant.id);
+    if (!target || combatant.noHp) return null;
+    const { total, hp, tempHp } = workOutDamage(combatant, { parts, met, saved: target.saved });
+    if (total === 0) return null;
+    const hurt = { ...combatant, hp, tempHp };
+    if (isDown(combatant)) Object.assign(hurt, failDeathSaves(combatant, critical ? 2 : 1));
+    if (hp === 0 && !isCharacter(combatant)) hurt.defeated = true;
+    if (has(combatant, CONCENTRATING)) {
+      const dc = concentrationDc(total, fight.encounter.edition);
+      hurt.concentrationDcs = [...combatant.concentrationDcs, dc].slice(-DCS_KEPT);
+    }
+    return settleConcentration(hurt);
+  });
+}
+
+const healed = ({ hp, maxHp }, amount) => ({
+  hp: Math.max(hp, Math.min(maxHp, hp + amount)),
+  defeated: false,
+  ...NO_DEATH_SAVES,
+});
+
+export const heal = (fight, { ids, amount }) =>
+  changeEach(fight, (combatant) => (amount > 0 && !combatant.noHp ? healed(combatant, amount) : null), ids);
+
+/** Temporary HP does not stack: the higher amount stays. Zero clears it. */
+export const grantTempHp = (fight, { ids, amount }) =>
+  changeEach(
+    fight,
+    ({ noHp, tempHp }) => (noHp ? null : { tempHp: amount && Math.max(amount, tempHp) }),
+    ids,
+  );
+
+/** For a foe that flees or rises again. One that rises at 0 HP has 1. */
+export const setDefeated = (fight, { id, defeated }) =>
+  changeOne(fight, id, (combatant) => {
+    if (combatant.noHp) return null;
+    return defeated
+      ? settleConcentration({ ...combatant, defeated })
+      : healed(combatant, combatant.hp ? 0 : 1);
+  });
+
+/** Sets HP and its maximum outright, as an edit or a long rest does. */
+export function withHp(combatant, hp, maxHp = combatant.maxHp) {
+  const capped = Math.min(hp, maxHp);
+  if (combatant.noHp || capped === combatant.hp) return { ...combatant, maxHp };
+  const defeated = capped === 0 && !isCharacter(combatant);
+  return settleConcentration({ ...combatant, hp: capped, maxHp, defeated, ...NO_DEATH_SAVES });
+}
+
+/** `natural` is the d20's face: 10 or more succeeds. */
+export const deathSave = (fight, { id, natural }) =>
+  changeOne(fight, id, (combatant) => {
+    if (!isDown(combatant) || isStable(combatant)) return null;
+    if (natural === 20) return healed(combatant, 1);
+    if (natural < 10) return failDeathSaves(combatant, natural === 1 ? 2 : 1);
+    const successes = combatant.successes + 1;
+    return { successes, failures: successes === 3 ? 0 : combatant.failures };
+  });
+
+export const stabilise = (fight, { id }) =>
+  changeOne(fight, id, (combatant) => (isDown(combatant) ? { successes: 3, failures: 0 } : null));

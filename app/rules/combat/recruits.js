@@ -1,0 +1,72 @@
+// A recruit is a combatant that has not yet joined a fight: a copy of everything the fight needs from its source.
+import { parseDice, rollDice } from '../dice';
+import { LIMITS } from '../limits';
+import { currentHp } from '../party';
+import { combatant } from '../records/fightSchemas';
+import { accept } from '../records/forms';
+import { readAttacks } from '../statblock/attacks';
+import { readCounters } from '../statblock/counters';
+import { readConditionImmunities, readDefences } from '../statblock/defences';
+
+const LAIR_INITIATIVE = 20;
+
+const recruit = (fields) =>
+  accept(combatant, {
+    encounterId: 'none',
+    initBonus: 0,
+    tempHp: 0,
+    hp: fields.maxHp,
+    noHp: !fields.maxHp,
+    ...fields,
+  });
+
+export function fromCharacter(id, character) {
+  const { name, ac, maxHp, initBonus, level, hpChangedAt } = character;
+  const source = { sourceType: 'character', sourceId: character.id, side: 'ally' };
+  return recruit({ id, ...source, name, ac, maxHp, hp: currentHp(character), initBonus, level, hpChangedAt });
+}
+
+/** What the tracker reads from a stat block. */
+export const readBlock = (block) => ({
+  xp: block.xp,
+  attacks: readAttacks(block).map(({ text, ...attack }) => ({
+    ...attack,
+    spell: /spell attack/i.test(text),
+  })),
+  counters: readCounters(block),
+  defences: readDefences(block),
+  conditionImmunities: readConditionImmunities(block),
+});
+
+/** The block's HP, or with a `die`, its hit dice rolled. */
+export function hpOfBlock(block, die) {
+  const dice = die && parseDice(block.hpDice);
+  return dice ? Math.min(LIMITS.hitPoints, Math.max(1, rollDice(dice, die).total)) : block.hp;
+}
+
+/** A monster, or with `card`, a boss. */
+export function fromBlock(id, block, card = null) {
+  const { name, ac, initBonus } = block;
+  const source = {
+    sourceType: card ? 'boss' : 'monster',
+    sourceId: card?.id ?? block.id,
+    side: 'enemy',
+    card,
+  };
+  return recruit({ id, ...source, name, ac, initBonus, maxHp: block.hp, ...readBlock(block) });
+}
+
+/** With no `maxHp`, it cannot be hurt or defeated. */
+export const manualEntry = (id, { maxHp, ac, initiative = null, ...rest }) =>
+  recruit({
+    id,
+    sourceType: 'manual',
+    maxHp: maxHp ?? 0,
+    ac: ac ?? 0,
+    initiative,
+    typed: initiative !== null,
+    ...rest,
+  });
+
+export const lairAction = (id) =>
+  manualEntry(id, { name: 'Lair action', side: 'enemy', initiative: LAIR_INITIATIVE, losesTies: true });

@@ -1,0 +1,30 @@
+import { counted, grouped } from '../text';
+import { foesOf, isCharacter } from './fight';
+
+export const fightName = (encounter) => encounter.name || 'Fight';
+
+export function summarise(fight) {
+  const defeated = foesOf(fight).filter((foe) => foe.defeated);
+  const characters = fight.combatants.filter(isCharacter);
+  const xp = defeated.reduce((sum, foe) => sum + foe.xp, 0);
+  return {
+    rounds: fight.encounter.round,
+    defeated: defeated.map((foe) => foe.name),
+    fallen: characters.filter((character) => character.defeated).map((character) => character.name),
+    xp,
+    xpEach: characters.length ? Math.floor(xp / characters.length) : null,
+  };
+}
+
+/** The summary as a line for the session's note. */
+export function summaryText(fight) {
+  const { rounds, defeated, fallen, xp, xpEach } = summarise(fight);
+  return [
+    `${fightName(fight.encounter)}: ${counted(rounds, 'round')}.`,
+    defeated.length > 0 && `Defeated: ${defeated.join(', ')}.`,
+    fallen.length > 0 && `Fallen: ${fallen.join(', ')}.`,
+    `${grouped(xp)} XP${xpEach === null ? '' : `, ${grouped(xpEach)} each`}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

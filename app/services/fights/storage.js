@@ -1,0 +1,111 @@
+// A session is one open fight: `{ fight, steps, campaignId }`. `steps` is its history, oldest first.
+import { fightFromRecords, renumber } from '../../rules/combat/fight';
+import { readBlock } from '../../rules/combat/recruits';
+import { stampAfter } from '../../rules/dates';
+import { patch, put, remember, remove } from '../../rules/records/changes';
+import * as schemas from '../../rules/records/fightSchemas';
+import { accept } from '../../rules/records/forms';
+import { sortBy } from '../../rules/text';
+import { editionFor } from '../editions';
+import { blockOf } from './recruiting';
+
+const CURRENT = 'currentFight';
+const HISTORY_KEPT_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** What the disk holds of a fight that has never been saved. */
+export const NOTHING_STORED = { fight: { combatants: [] }, steps: [] };
+
+export const makeCurrent = (id) => remember(CURRENT, id);
+
+export const newestFirst = (encounters) =>
+  sortBy(encounters, (row) => -Date.parse(row.updatedAt ?? row.createdAt));
+
+/** The fight that the Combat tab shows: the last one opened, else the latest under way, else the latest in setup. */
+export function currentFightId({ records }) {
+  const chosen = records.get('encounters', records.device(CURRENT));
+  if (chosen && chosen.status !== 'ended') return chosen.id;
+  const open = newestFirst(records.all('encounters').filter((row) => row.status !== 'ended'));
+  return (open.find((row) => row.status === 'active') ?? open[0])?.id;
+}
+
+export function newSession(app, { campaignId = null, name, partyId } = {}) {
+  const fields = {
+    id: app.newId(),
+    status: 'setup',
+    round: 1,
+    turnIndex: 0,
+    createdAt: app.now(),
+    name,
+    partyId,
+  };
+  const encounter = accept(schemas.encounter, { ...fields, edition: editionFor(app, campaignId) });
+  return { fight: fightFromRecords(encounter, []), steps: [], campaignId };
+}
+
+/** A fight from a backup with only the required fields gains its edition, attacks, counters and XP. */
+async function complete(app, fight, campaignId) {
+  const edition = editionFor(app, campaignId);
+  const combatants = [];
+  for (const combatant of fight.combatants) {
+    const block = await blockOf(app, combatant, edition);
+    const card = combatant.sourceType === 'boss' ? app.records.get('bosses', combatant.sourceId) : null;
+    combatants.push(
+      block ? accept(schemas.combatant, { ...combatant, card, ...readBlock(block) }) : combatant,
+    );
+  }
+  return { encounter: { ...fight.encounter, edition }, combatants };
+}
+
+/** Resolves to `{ session, stored }`: the fight ready to run, and what the disk holds of it. */
+export async function readSession(app, id) {
+  const [encounter, rows, history] = await app.records.read((tx) =>
+    Promise.all([tx.get('encounters', id), tx.list('combatants', id), tx.list('steps', id)]),
+  );
+  const steps = history.sort((a, b) => a.number - b.number);
+  const fight = fightFromRecords(encounter, rows);
+  const ready = renumber(encounter.edition ? fight : await complete(app, fight, encounter.campaignId));
+  return { session: { fight: ready, steps }, stored: { fight, steps } };
+}
+
+function rowChanges(collection, before, after, updatedAt) {
+  const unchanged = new Set(before);
+  const kept = new Set(after.map((row) => row.id));
+  return [
+    ...before.filter((row) => !kept.has(row.id)).map((row) => remove(collection, row.id)),
+    ...after.filter((row) => !unchanged.has(row)).map((row) => put(collection, { ...row, updatedAt })),
+  ];
+}
+
+/** The changes that take the disk from `stored` to `session`: the encounter, and only the rows that differ. */
+export function sessionChanges({ records, now }, stored, { fight, steps, campaignId }) {
+  const old = records.get('encounters', fight.encounter.id);
+  const updatedAt = stampAfter(old?.updatedAt, now());
+  const campaign = records.get('campaigns', old ? old.campaignId : campaignId);
+  return [
+    put('encounters', { ...fight.encounter, campaignId: campaign?.id ?? null, updatedAt }),
+    ...rowChanges('combatants', stored.fight.combatants, fight.combatants, updatedAt),
+    ...rowChanges('steps', stored.steps, steps, updatedAt),
+  ];
+}
+
+/**
+ * Moves characters' stored HP to the 'before' or 'after' side of `sheets` ([{ id, before, after }]),
+ * except where something else has changed it since.
+ */
+export function sheetChanges({ records }, sheets = [], side) {
+  const from = side === 'after' ? 'before' : 'after';
+  return sheets
+    .filter((sheet) => records.get('characters', sheet.id)?.hpChangedAt === sheet[from].hpChangedAt)
+    .map((sheet) => patch('characters', sheet.id, sheet[side]));
+}
+
+/** Drops the undo history of fights that ended over a week ago. */
+export async function oldHistoryChanges({ records, now }, tx) {
+  const cutoff = Date.parse(now()) - HISTORY_KEPT_MS;
+  const changes = [];
+  for (const { parentId, latest } of await tx.tally('steps')) {
+    if (latest >= cutoff || records.get('encounters', parentId)?.status !== 'ended') continue;
+    changes.push(...(await tx.list('steps', parentId)).map((step) => remove('steps', step.id)));
+  }
+  return changes;
+}

@@ -1,0 +1,147 @@
+import { applyCommand, describeCommand } from '../rules/combat/commands';
+import { withEncounter } from '../rules/combat/fight';
+import { applyDiff, diffFights, firstUndone, lastDone } from '../rules/combat/history';
+import { explain } from '../rules/refusal';
+import {
+  currentFightId,
+  makeCurrent,
+  newSession,
+  NOTHING_STORED,
+  readSession,
+  sessionChanges,
+  sheetChanges,
+} from '../services/fights/storage';
+import { createQueue } from '../services/repository/queue';
+import { createStore } from './createStore';
+
+export const UNDO_DEPTH = 500;
+
+const NO_FIGHT = { session: null, stored: NOTHING_STORED };
+
+/** The session after a command, with a step that can undo it, or null if the command changes nothing. */
+export function withCommand(session, command, die, sheets) {
+  const { fight: before, steps } = session;
+  const applied = applyCommand(before, command, die);
+  if (!diffFights(before, applied)) return null;
+  const fight = withEncounter(applied, { disposable: false });
+  const diff = diffFights(before, fight);
+  const number = (lastDone(steps)?.number ?? 0) + 1;
+  const { id: encounterId, round, status } = fight.encounter;
+  const label = describeCommand(command, before, fight);
+  const step = {
+    id: `${encounterId}:${number}`,
+    encounterId,
+    number,
+    type: command.type,
+    label,
+    diff,
+    sheets,
+  };
+  const done = steps.filter((each) => !each.undone);
+  return {
+    ...session,
+    fight,
+    steps: [...done, { ...step, round: status === 'setup' ? 0 : round }].slice(-UNDO_DEPTH),
+  };
+}
+
+/** The session with one step taken back ('before') or done again ('after'). */
+export const withStepAt = (session, step, side) => ({
+  ...session,
+  fight: applyDiff(session.fight, step.diff, side),
+  steps: session.steps.map((each) => (each === step ? { ...step, undone: side === 'before' } : each)),
+});
+
+/**
+ * The open fight: `{ ready, session, failure }`. An action shows at once and is saved behind it, in order.
+ * If a save fails, the fight returns to its last saved state, and the actions that were built on it are dropped.
+ */
+export function createFightStore(app) {
+  const { records } = app;
+  const store = createStore({ ready: false, session: null, failure: null });
+  const enqueue = createQueue();
+  let saved = NO_FIGHT;
+  let epoch = records.epoch();
+  /** Moves whenever the shown fight is replaced, which voids the saves still waiting. */
+  let generation = 0;
+
+  function show(loaded, failure = null) {
+    generation += 1;
+    saved = loaded;
+    store.set({ ready: true, session: loaded.session, failure });
+  }
+
+  async function load() {
+    const id = currentFightId(app);
+    try {
+      show(id ? await readSession(app, id) : NO_FIGHT);
+    } catch {
+      show(NO_FIGHT, 'The fight could not be read. Nothing was changed.');
+    }
+  }
+
+  function change(session, sheets, side) {
+    const mine = generation;
+    const isVoid = () => mine !== generation;
+    store.update({ session, failure: null });
+    enqueue(async () => {
+      try {
+        await records.commit(() => {
+          if (isVoid()) return [];
+          const changes = [...sessionChanges(app, saved.stored, session), ...sheetChanges(app, sheets, side)];
+          return [...changes, makeCurrent(session.fight.encounter.id)];
+        });
+        if (!isVoid()) saved = { session, stored: session };
+      } catch (error) {
+        if (!isVoid()) show(saved, `${explain(error)} The fight is back at its last saved state.`);
+      }
+    });
+  }
+
+  function travel(find, side) {
+    const { session } = store.get();
+    const step = session && find(session.steps);
+    if (step) change(withStepAt(session, step, side), step.sheets, side);
+    return step;
+  }
+
+  const idle = () => enqueue(() => {});
+
+  records.holdUnsaved(idle);
+  records.subscribe(() => {
+    if (epoch === records.epoch()) return;
+    epoch = records.epoch();
+    generation += 1;
+    store.set({ ready: false, session: null, failure: null });
+    enqueue(load);
+  });
+  enqueue(load);
+
+  return {
+    get: store.get,
+    subscribe: store.subscribe,
+    /** Resolves once the fight is loaded and everything shown is saved. */
+    idle,
+    fight: () => store.get().session?.fight,
+
+    /** Applies a command. Returns its step, or undefined if it changed nothing. */
+    dispatch(command, sheets) {
+      if (!store.get().ready) return undefined;
+      const session = withCommand(store.get().session ?? newSession(app), command, app.die, sheets);
+      if (session) change(session, sheets, 'after');
+      return session?.steps.at(-1);
+    },
+    undo: () => travel(lastDone, 'before'),
+    redo: () => travel(firstUndone, 'after'),
+
+    /**
+     * For moving between fights. Once all is saved, `plan({ session, stored })` resolves to changes
+     * or a function for `records.commit`; after those are stored, the fight that is then current is shown.
+     */
+    switchOver: (plan) =>
+      enqueue(async () => {
+        await records.commit(await plan(saved));
+        await load();
+      }),
+  };
+}

@@ -1,0 +1,101 @@
+// Starting, ending and choosing fights. Each of these is one transaction.
+import { applyCommand } from '../../rules/combat/commands';
+import { withEncounter } from '../../rules/combat/fight';
+import { lastDone } from '../../rules/combat/history';
+import { remove } from '../../rules/records/changes';
+import { Refusal } from '../../rules/refusal';
+import { recruit } from '../../services/fights/recruiting';
+import { partyAfter, sheetsAtEnd } from '../../services/fights/sheets';
+import {
+  makeCurrent,
+  newSession,
+  NOTHING_STORED,
+  oldHistoryChanges,
+  readSession,
+  sessionChanges,
+  sheetChanges,
+} from '../../services/fights/storage';
+import { campaignParty } from '../../services/parties';
+import { createFightStore, withCommand, withStepAt } from '../fightStore';
+
+const switchOver = (app, plan) => app.shared(createFightStore).switchOver(plan);
+
+/** A setup that nobody has touched is not worth keeping once another fight takes its place. */
+const dropIfUntouched = (session) =>
+  session?.fight.encounter.disposable ? [remove('encounters', session.fight.encounter.id)] : [];
+
+function openWith(app, session, command) {
+  const filled = applyCommand(session.fight, { type: 'addCombatants', ...command }, app.die);
+  const fight = withEncounter(filled, { disposable: true });
+  return () => [
+    ...sessionChanges(app, NOTHING_STORED, { ...session, fight }),
+    makeCurrent(fight.encounter.id),
+  ];
+}
+
+/** Opens a new setup with the enemies rolled. A fight under way is paused. Resolves to the unknown monsters' ids. */
+export async function startFight(app, { campaignId, partyId: chosenParty, groupId, bossId }) {
+  const { records } = app;
+  await records.flush();
+  const partyId = chosenParty ?? (campaignId ? campaignParty(app, campaignId)?.id : undefined);
+  const name = (records.get('groups', groupId) ?? records.get('bosses', bossId))?.name;
+  const session = newSession(app, { campaignId, name, partyId });
+  const sources = { partyId, groupId, bosses: bossId ? [{ bossId, qty: 1 }] : [] };
+  const { recruits, missing } = await recruit(app, sources, session.fight.encounter.edition);
+  const open = openWith(app, session, {
+    recruits,
+    rollEnemies: true,
+    shareRolls: records.settings().shareRolls,
+  });
+  await switchOver(app, (current) => () => [...dropIfUntouched(current.session), ...open()]);
+  return missing;
+}
+
+export const openFight = (app, id) => switchOver(app, () => [makeCurrent(id)]);
+
+/** Ends the fight, writes the characters' HP back, and opens a setup with the same party. */
+export const endFight = (app) =>
+  switchOver(app, ({ session, stored }) => {
+    if (session?.fight.encounter.status !== 'active') return [];
+    const { fight } = session;
+    const { campaignId, partyId } = app.records.get('encounters', fight.encounter.id);
+    const next = newSession(app, { campaignId, partyId });
+    const sheets = sheetsAtEnd(app, fight);
+    const ended = withCommand(
+      session,
+      { type: 'endCombat', followedBy: next.fight.encounter.id },
+      app.die,
+      sheets,
+    );
+    const open = openWith(app, next, { recruits: partyAfter(app, fight, sheets) });
+    return async (tx) => [
+      ...(await oldHistoryChanges(app, tx)),
+      ...sessionChanges(app, stored, ended),
+      ...sheetChanges(app, sheets, 'after'),
+      ...open(),
+    ];
+  });
+
+/** Takes back an End, with the HP that it wrote. */
+export const undoEnd = (app, id) =>
+  switchOver(app, async (current) => {
+    const { session, stored } = await readSession(app, id);
+    const step = lastDone(session.steps);
+    if (step?.type !== 'endCombat')
+      throw new Refusal('That fight can no longer be reopened: its history is gone.');
+    return () => [
+      ...dropIfUntouched(current.session),
+      ...sessionChanges(app, stored, withStepAt(session, step, 'before')),
+      ...sheetChanges(app, step.sheets, 'before'),
+      makeCurrent(id),
+    ];
+  });
+
+/** Resolves to the changes that bring it back. */
+export async function deleteFight(app, id) {
+  const store = app.shared(createFightStore);
+  await store.idle();
+  const undo = await app.records.commit([remove('encounters', id)]);
+  await store.switchOver(() => []);
+  return undo;
+}
