@@ -33,7 +33,8 @@ function RunningApp({ app, setOutcome }) {
     const damage = app.shared(createDamageStore);
     const stops = [
       backup.stop,
-      onLeave(backup.leave), onReturn(backup.open),
+      onLeave(backup.leave),
+      onReturn(backup.open),
       damage.subscribe(() => setOutcome({ error: damage.get() })),
     ];
     return () => stops.forEach((stop) => stop());

@@ -3,7 +3,7 @@ import { createOverlayStore } from '../store/overlayStore';
 import { createToastStore } from '../store/toastStore';
 import { useShared } from './useApp';
 
-function createFeedback(app) {
+export function createFeedback(app) {
   const toasts = app.shared(createToastStore);
   const running = new Set();
   const toast = (text, action) => toasts.set({ text, action });

@@ -12,8 +12,9 @@ const monsterEntries = (app, edition) => bundledEntries(app, 'monster', edition)
 /**
  * The whole bestiary in `edition`, with search, sort and filters. It fills its parent, a Screen or a tall Sheet.
  * `renderAction(row)` goes at the end of each row, and `idleHeader` above them until something is typed.
+ * With `once={false}`, a double tap picks twice.
  */
-export function MonsterBrowser({ edition, onPick, renderAction, idleHeader, autoFocus }) {
+export function MonsterBrowser({ edition, onPick, renderAction, idleHeader, autoFocus, once = true }) {
   const app = useApp();
   const facets = useMemo(() => monsterFacets(app.catalogue.sources), [app]);
   const browse = useBrowse(monsterEntries, edition, facets);
@@ -26,13 +27,13 @@ export function MonsterBrowser({ edition, onPick, renderAction, idleHeader, auto
         row={row}
         detail={dotted(`CR ${row.cr}`, sortDetail?.(row), `${row.size} ${row.type}`)}
         source={sourceOf(app, row).short}
-        once
+        once={once}
         onPress={() => onPick(row)}
       >
         {renderAction?.(row)}
       </EntryRow>
     ),
-    [app, sortDetail, onPick, renderAction],
+    [app, sortDetail, onPick, renderAction, once],
   );
 
   return (

@@ -1,0 +1,202 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isCharacter } from '../../rules/combat/fight';
+import { isDown, isStable } from '../../rules/combat/hitPoints';
+import { formatDice } from '../../rules/dice';
+import { signed } from '../../rules/text';
+import { RADIUS } from '../../theme/metrics';
+import { colors } from '../../theme/palette';
+import { Button, Chip, Chips, Frame, Icon, IconButton, Tap, Txt } from '../Kit';
+import { ConditionChip } from './ConditionChip';
+import { HpGauge } from './HpGauge';
+import { InitiativeDisc, toneOf } from './InitiativeDisc';
+import { CounterChip, DeathSaveChips } from './Trackers';
+
+const OFF_TURN = ['legendary', 'resistance'];
+
+function stateOf(combatant) {
+  if (combatant.defeated) return isCharacter(combatant) ? 'dead' : 'defeated';
+  if (isDown(combatant)) return isStable(combatant) ? 'unconscious, stable' : 'unconscious';
+  return null;
+}
+
+function Extras({ combatant, tick, offerLair, on }) {
+  const { id, counters, attacks, defeated } = combatant;
+  const active = tick !== undefined;
+  const shown = defeated ? [] : counters.filter((counter) => active || OFF_TURN.includes(counter.kind));
+  const dying = isDown(combatant) && !isStable(combatant);
+  const armed = active && !defeated && attacks.length > 0;
+  if (!shown.length && !dying && !armed) return null;
+  return (
+    <View style={styles.extras}>
+      {dying ? (
+        <Chips>
+          <DeathSaveChips combatant={combatant} active={active} />
+        </Chips>
+      ) : null}
+      {shown.length ? (
+        <Chips scroll={shown.length > 5}>
+          {shown.map((counter) => (
+            <CounterChip key={counter.name} combatant={combatant} counter={counter} tick={tick} />
+          ))}
+          {offerLair ? (
+            <Chip text="Lair" label="Add a lair action" icon="plus" once onPress={on.addLair} />
+          ) : null}
+        </Chips>
+      ) : null}
+      {armed ? (
+        <View style={styles.attacks}>
+          {attacks.map((attack) => (
+            <Button
+              key={attack.name}
+              icon="dice-d20"
+              title={`${attack.name} ${signed(attack.toHit)}${attack.damage[0] ? ` · ${formatDice(attack.damage[0].dice)}` : ''}`}
+              label={`Attack with ${attack.name}`}
+              style={styles.attack}
+              onPress={() => on.attack(id, attack)}
+            />
+          ))}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/**
+ * One combatant. Every prop is a primitive or keeps its identity, so a row is drawn again only when it changes.
+ * `tick` is given to the active row only. `chips` is its conditions' texts, one a line. `target` is 'chosen' in the
+ * condition pad, and 'full' or 'saved' in the damage pad, where `preview` says what would come of the damage.
+ */
+export const CombatantRow = memo(function CombatantRow({
+  combatant,
+  tick,
+  chips,
+  target,
+  preview,
+  hit,
+  narrow,
+  offerLair,
+  on,
+}) {
+  const { id, name, ac, conditions, noHp, defeated } = combatant;
+  const active = tick !== undefined;
+  const state = stateOf(combatant);
+  const hurting = target === 'full' || target === 'saved';
+  const chipTexts = chips.split('\n');
+  const conditionChips = conditions.map((condition, at) => (
+    <ConditionChip
+      key={at}
+      condition={condition}
+      text={chipTexts[at]}
+      label={`${chipTexts[at]} on ${name}`}
+      onPress={() => on.condition(id, condition)}
+    />
+  ));
+  const armour = ac > 0 && !hurting && (
+    <View style={styles.armour} accessible role="img" aria-label={`AC ${ac}`}>
+      <Icon name="shield" size={15} color="muted" />
+      <Txt kind="label" color="muted">
+        {ac}
+      </Txt>
+    </View>
+  );
+  const detail = hurting ? preview : isCharacter(combatant) && state;
+  const chipUnderName = conditions.length === 1 && !detail && !narrow && chips.length <= 14;
+
+  return (
+    <View
+      ref={(view) => on.place(id, view)}
+      role="listitem"
+      style={[styles.ring, active && styles.active, target && styles.target]}
+    >
+      <Frame tone={toneOf(combatant)}>
+        <View style={styles.main}>
+          <InitiativeDisc
+            combatant={combatant}
+            active={active}
+            onPress={() => on.initiative(id)}
+            onLongPress={on.reorder}
+          />
+          <View style={styles.middle}>
+            <Tap
+              label={[name, active && 'active', state, target && 'target', preview]
+                .filter(Boolean)
+                .join(', ')}
+              onPress={() => on.row(id)}
+              style={styles.name}
+            >
+              <Txt
+                kind="name"
+                color={defeated ? 'muted' : 'text'}
+                lines={3}
+                style={defeated && styles.struck}
+              >
+                {name}
+              </Txt>
+              {detail ? (
+                <Txt kind="tiny" color={hurting ? 'text' : 'danger'}>
+                  {detail}
+                </Txt>
+              ) : null}
+              {narrow ? armour : null}
+            </Tap>
+            {chipUnderName ? <View style={styles.loneChip}>{conditionChips}</View> : null}
+          </View>
+          {hurting ? (
+            <Button
+              title="Saved ½"
+              label={`${name} saved`}
+              role="checkbox"
+              aria-checked={target === 'saved'}
+              icon={target === 'saved' ? 'check-bold' : undefined}
+              tone={target === 'saved' ? 'primary' : 'plain'}
+              style={styles.saved}
+              onPress={() => on.saved(id)}
+            />
+          ) : (
+            <IconButton
+              icon="tag-plus-outline"
+              size={22}
+              color="muted"
+              label={`Conditions of ${name}`}
+              onPress={() => on.conditions(id)}
+            />
+          )}
+          {narrow ? null : armour}
+          {noHp ? null : (
+            <View style={hurting && styles.absent}>
+              <HpGauge combatant={combatant} hit={hit} onPress={() => on.hp(id)} />
+            </View>
+          )}
+        </View>
+        {conditions.length && !chipUnderName ? <View style={styles.chips}>{conditionChips}</View> : null}
+        {target ? null : <Extras combatant={combatant} tick={tick} offerLair={offerLair} on={on} />}
+      </Frame>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  ring: { borderWidth: 2, borderColor: colors.clear, borderRadius: RADIUS.frame + 2, marginBottom: 3 },
+  active: { borderColor: colors.gold },
+  target: { borderColor: colors.link },
+  main: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingLeft: 2 },
+  middle: { flex: 1, alignSelf: 'stretch' },
+  name: { flexGrow: 1, minHeight: 28, justifyContent: 'center', paddingLeft: 2, paddingVertical: 2 },
+  struck: { textDecorationLine: 'line-through' },
+  loneChip: { paddingBottom: 4 },
+  armour: { flexDirection: 'row', alignItems: 'center', gap: 1, minWidth: 36 },
+  saved: { marginHorizontal: 6, marginTop: 3 },
+  absent: { display: 'none' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, paddingHorizontal: 8, paddingBottom: 6 },
+  extras: { paddingHorizontal: 8, marginTop: -3 },
+  attacks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    rowGap: 2,
+    paddingTop: 3,
+    paddingBottom: 6,
+  },
+  attack: { flexGrow: 1, maxWidth: '100%' },
+});

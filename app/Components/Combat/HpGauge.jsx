@@ -1,0 +1,85 @@
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { NATIVE_DRIVER } from '../../platform/driver';
+import { motionIsReduced } from '../../theme/motion';
+import { colors } from '../../theme/palette';
+import { Tap, Txt } from '../Kit';
+
+const POP_MS = 900;
+
+/** One true number floats up from the bar, which flashes under it. */
+function Pop({ hit }) {
+  const [progress] = useState(() => new Animated.Value(0));
+  const [finishedWith, setFinishedWith] = useState(hit);
+  const showing = hit !== finishedWith;
+  useEffect(() => {
+    if (!showing) return undefined;
+    progress.setValue(0);
+    const float = Animated.timing(progress, { toValue: 1, duration: POP_MS, useNativeDriver: NATIVE_DRIVER });
+    float.start(({ finished }) => finished && setFinishedWith(hit));
+    return () => float.stop();
+  }, [hit, showing, progress]);
+  if (!showing) return null;
+
+  const over = (inputRange, outputRange) => progress.interpolate({ inputRange, outputRange });
+  const still = motionIsReduced();
+  const rise = {
+    opacity: over([0, 0.6, 1], [1, 1, 0]),
+    transform: [{ translateY: over([0, 1], [4, still ? 4 : -10]) }],
+  };
+  return (
+    <>
+      {still ? null : <Animated.View style={[styles.flash, { opacity: over([0, 0.3, 1], [0.9, 0, 0]) }]} />}
+      <Animated.View aria-hidden style={[styles.pop, rise]}>
+        <Txt kind="dice" color={hit.heals ? 'heal' : 'gold'} lines={1} style={styles.popText}>
+          {hit.text}
+        </Txt>
+      </Animated.View>
+    </>
+  );
+}
+
+const barColor = (share) => (share > 0.6 ? colors.hpHigh : share > 0.3 ? colors.hpMid : colors.hpLow);
+
+export function HpGauge({ combatant: { name, hp, maxHp, tempHp }, hit, onPress }) {
+  const share = Math.min(1, hp / (maxHp || 1));
+  const label = `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
+  return (
+    <Tap label={label} onPress={onPress} style={styles.gauge}>
+      <Txt kind="heading" lines={1} maxFontSizeMultiplier={1.3} style={styles.numbers}>
+        {tempHp ? <Txt kind="label" color="link">{`+${tempHp} `}</Txt> : null}
+        {hp}
+        <Txt kind="small" color="muted">{` /${maxHp}`}</Txt>
+      </Txt>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: barColor(share) }]} />
+      </View>
+      <Pop hit={hit} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  gauge: { minWidth: 88, minHeight: 48, justifyContent: 'center', paddingLeft: 4, paddingRight: 9 },
+  numbers: { textAlign: 'right' },
+  track: { height: 10, padding: 1, borderRadius: 5, backgroundColor: colors.well },
+  fill: { height: 8, borderRadius: 4 },
+  flash: {
+    position: 'absolute',
+    left: 4,
+    right: 9,
+    bottom: 6,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: colors.text,
+  },
+  pop: {
+    position: 'absolute',
+    right: '100%',
+    top: 0,
+    width: 130,
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
+  },
+  popText: { backgroundColor: colors.well, borderRadius: 12, paddingHorizontal: 6, overflow: 'hidden' },
+});

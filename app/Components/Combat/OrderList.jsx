@@ -1,0 +1,102 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFightActions } from '../../hooks/useFight';
+import { dragListProps } from '../../platform/dragList';
+import { dragsByTouch } from '../../platform/inputStyles';
+import { isCharacter } from '../../rules/combat/fight';
+import { GUTTER, RADIUS } from '../../theme/metrics';
+import { colors } from '../../theme/palette';
+import { Frame, IconButton, Tap, Txt } from '../Kit';
+import { CombatantSheet, describeCombatant } from './CombatantSheet';
+import { InitiativeDisc, toneOf } from './InitiativeDisc';
+import { useRolling } from './useRolling';
+
+const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, controls }) {
+  const { open } = useFeedback();
+  const { rollOne } = useRolling();
+  const { id, name, hp, maxHp } = combatant;
+  const wounded = isCharacter(combatant) && hp < maxHp;
+  return (
+    <View style={[styles.ring, marked && styles.marked]}>
+      <Frame tone={toneOf(combatant)} style={styles.row}>
+        <InitiativeDisc
+          combatant={combatant}
+          active={active}
+          onPress={() => controls.open('initiative', id)}
+        />
+        <Tap
+          label={wounded ? `${name}, wounded` : name}
+          onPress={() => open(CombatantSheet, { id })}
+          style={styles.words}
+        >
+          <Txt kind="name" lines={2}>
+            {name}
+          </Txt>
+          <Txt kind="small" color={wounded ? 'danger' : 'muted'} lines={2}>
+            {describeCombatant(combatant)}
+          </Txt>
+        </Tap>
+        <IconButton
+          icon="dice-d20"
+          color="gold"
+          label={`Roll for ${name}`}
+          once
+          onPress={() => rollOne(id)}
+        />
+        <IconButton
+          icon="drag-horizontal-variant"
+          color="muted"
+          label={`Drag ${name}`}
+          style={styles.handle}
+          onPressIn={drag}
+        />
+      </Frame>
+    </View>
+  );
+});
+
+const byId = (combatant) => combatant.id;
+/** A finger must move this far before a drag begins, which leaves scrolling to the list. */
+const ACTIVATION_DISTANCE = 8;
+
+/** The order, for rolling, typing and dragging. A row's own sheet has buttons that move it. */
+export function OrderList({ fight: { combatants, encounter }, markedId, controls }) {
+  const { act } = useFightActions();
+  const renderItem = useCallback(
+    ({ item, drag, isActive }) => (
+      <OrderRow
+        combatant={item}
+        active={item.id === encounter.activeId}
+        marked={isActive || item.id === markedId}
+        drag={drag}
+        controls={controls}
+      />
+    ),
+    [encounter.activeId, markedId, controls],
+  );
+  return (
+    <DraggableFlatList
+      {...dragListProps}
+      data={combatants}
+      keyExtractor={byId}
+      renderItem={renderItem}
+      activationDistance={ACTIVATION_DISTANCE}
+      onDragEnd={({ data, to }) => act({ type: 'moveCombatant', id: data[to].id, to })}
+      containerStyle={styles.list}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingHorizontal: GUTTER - 2 },
+  ring: { borderWidth: 2, borderColor: colors.clear, borderRadius: RADIUS.frame + 2, marginBottom: 3 },
+  marked: { borderColor: colors.link },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
+  words: { flex: 1, minHeight: 52, justifyContent: 'center', paddingLeft: 2, paddingVertical: 3 },
+  handle: { alignSelf: 'stretch', ...dragsByTouch },
+});

@@ -1,0 +1,111 @@
+import { announce, tick } from '../platform/senses';
+import { activeOf, findIn } from '../rules/combat/fight';
+import { firstUndone, lastDone } from '../rules/combat/history';
+import { workOutDamage } from '../rules/combat/hitPoints';
+import { sideEffects } from '../rules/combat/commands';
+import { createStore } from '../store/createStore';
+import { createFightStore } from '../store/fightStore';
+import { endFight, undoEnd } from '../store/fightStore/lifecycle';
+import { createToastStore } from '../store/toastStore';
+import { useShared, useStore } from './useApp';
+import { createFeedback } from './useFeedback';
+import { useRecordStore } from './useRecords';
+
+/** `{ ready, session, failure }` */
+export const useFightState = () => useStore(useShared(createFightStore));
+
+export const useFightCampaignId = (encounterId) =>
+  useRecordStore((records) => records.get('encounters', encounterId)?.campaignId ?? null);
+
+const endedBefore = (records, id) => id && records.all('encounters').find((row) => row.followedBy === id);
+
+/** The fight whose End opened this one. */
+export const useEndedBefore = (encounterId) => useRecordStore((records) => endedBefore(records, encounterId));
+
+/** Each combatant's latest hit or healing, as `{ text, heals }`, for the number that floats from its row. */
+export const createHitsStore = () => createStore({});
+
+function createFightActions(app) {
+  const store = app.shared(createFightStore);
+  const hits = app.shared(createHitsStore);
+  const toasts = app.shared(createToastStore);
+  const { run, toast } = app.shared(createFeedback);
+
+  /** Applies a command and says what else came of it. Returns its step, if it changed anything. */
+  function act(command) {
+    const before = store.fight();
+    const step = store.dispatch(command);
+    if (!step) return undefined;
+    const after = store.fight();
+    const effects = before ? sideEffects(command, before, after) : [];
+    if (effects.length) toast(`${effects.join('. ')}.`);
+    else if (toasts.get()) toasts.set(null);
+    const active = activeOf(after);
+    if (active && (step.diff.encounter?.after.activeId || step.diff.encounter?.after.round)) {
+      announce(`Round ${after.encounter.round}: ${active.name}’s turn`);
+    }
+    tick();
+    return step;
+  }
+
+  const pop = (entries) => hits.update(Object.fromEntries(entries));
+
+  function dealDamage(command) {
+    const results = command.targets.map(({ id, saved }) => {
+      const target = findIn(store.fight(), id);
+      return { target, ...workOutDamage(target, { ...command, saved }) };
+    });
+    act({ type: 'dealDamage', ...command });
+    pop(results.map(({ target, total }) => [target.id, { text: total ? `−${total}` : '0' }]));
+    const felled = results.filter(({ massive }) => massive).map(({ target }) => target);
+    if (!felled.length) return;
+    const markDead = () => felled.forEach(({ id }) => act({ type: 'setDefeated', id, defeated: true }));
+    const names = felled.map(({ name }) => name).join(', ');
+    toast(`Massive damage kills ${names} outright.`, { label: 'Mark dead', run: markDead });
+  }
+
+  function heal(ids, amount) {
+    const before = store.fight();
+    act({ type: 'healDamage', ids, amount });
+    pop(
+      ids.map((id) => [
+        id,
+        { text: `+${findIn(store.fight(), id).hp - findIn(before, id).hp}`, heals: true },
+      ]),
+    );
+  }
+
+  const end = () => run(endFight);
+
+  function redo() {
+    if (firstUndone(store.get().session?.steps ?? [])?.type === 'endCombat') return end();
+    const step = store.redo();
+    return step && toast(`Redid: ${step.label}`);
+  }
+
+  const undid = (label) => toast(`Undid: ${label}`, { label: 'Redo', run: redo });
+
+  async function reopen(id) {
+    const reopened = await run(undoEnd, id);
+    if (reopened) undid('Combat ended');
+    return reopened;
+  }
+
+  function undo() {
+    const { session } = store.get();
+    if (session && lastDone(session.steps)) return undid(store.undo().label);
+    const ended = endedBefore(app.records, session?.fight.encounter.id);
+    return ended && reopen(ended.id);
+  }
+
+  /** For a roll made in the app: acts, and shows the result. */
+  function actAloud(command) {
+    const step = act(command);
+    if (step) toast(step.label);
+  }
+
+  return { act, actAloud, dealDamage, heal, undo, redo, end, reopen, fight: store.fight };
+}
+
+/** Everything that can be done to the open fight. Each function keeps its identity. */
+export const useFightActions = () => useShared(createFightActions);

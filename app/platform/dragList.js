@@ -1,0 +1,2 @@
+/** Extra props for the drag list; see the web twin. */
+export const dragListProps = {};

@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import { Badge, Button, Empty, IconButton, List, Row, Screen } from '../../Components/Kit';
+import { useApp } from '../../hooks/useApp';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFightLauncher } from '../../hooks/useFightLauncher';
+import { useRecords, useRecordStore } from '../../hooks/useRecords';
+import { fightName } from '../../rules/combat/summary';
+import { showDateTime } from '../../rules/dates';
+import { counted, dotted, sortBy } from '../../rules/text';
+import { currentFightId, newestFirst } from '../../services/fights/storage';
+import { deleteFight } from '../../store/fightStore/lifecycle';
+
+const STATUSES = {
+  active: { rank: 0, badge: 'Paused', tone: 'foe', progress: (round) => `round ${round}` },
+  setup: { rank: 1, badge: 'Setup', tone: 'ally', progress: () => '' },
+  ended: { rank: 2, badge: 'Ended', tone: 'dim', progress: (round) => counted(round, 'round') },
+};
+
+export function FightListScreen({ navigation }) {
+  const { records } = useApp();
+  const encounters = useRecords('encounters');
+  const currentId = useRecordStore((_, app) => currentFightId(app));
+  const { start, resume } = useFightLauncher();
+  const { runUndoable } = useFeedback();
+  const fights = useMemo(
+    () => sortBy(newestFirst(encounters), (row) => STATUSES[row.status].rank),
+    [encounters],
+  );
+
+  function drawRow({ item }) {
+    const { id, status, round, campaignId, createdAt } = item;
+    const { badge, tone, progress } = STATUSES[status];
+    const name = fightName(item);
+    return (
+      <Row
+        tone={tone}
+        title={name}
+        label={`${name}, ${id === currentId ? 'Current' : badge}`}
+        detail={dotted(records.get('campaigns', campaignId)?.name, progress(round), showDateTime(createdAt))}
+        badge={id === currentId ? <Badge text="Current" /> : <Badge text={badge} color="muted" />}
+        once
+        onPress={() => (status === 'ended' ? navigation.navigate('FightSummary', { id }) : resume(id))}
+      >
+        <IconButton
+          icon="delete-outline"
+          color="muted"
+          label={`Delete ${name}`}
+          once
+          onPress={() => runUndoable(`Deleted “${name}”`, deleteFight, id)}
+        />
+      </Row>
+    );
+  }
+
+  return (
+    <Screen
+      title="Fights"
+      scroll={false}
+      footer={<Button large once tone="primary" icon="plus" title="New fight" onPress={() => start({})} />}
+    >
+      <List
+        data={fights}
+        extraData={currentId}
+        renderItem={drawRow}
+        ListEmptyComponent={
+          <Empty icon="sword-cross" title="No fights yet" text="Paused and ended fights are kept here." />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Empty, Frame, Inline, Screen, SectionHeader, Txt } from '../../Components/Kit';
+import { useApp } from '../../hooks/useApp';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFightActions, useFightCampaignId } from '../../hooks/useFight';
+import { useLoaded } from '../../hooks/useLoaded';
+import { lastDone } from '../../rules/combat/history';
+import { fightName, summarise, summaryText } from '../../rules/combat/summary';
+import { grouped } from '../../rules/text';
+import { readSession } from '../../services/fights/storage';
+import { appendToTodaysNote } from '../../services/notes';
+
+const Figure = ({ value, caption }) => (
+  <Frame tone="wood" padded accessible role="img" aria-label={`${caption}: ${value}`} style={styles.figure}>
+    <Txt kind="title" color="gold" lines={1}>
+      {grouped(value)}
+    </Txt>
+    <Txt kind="small">{caption}</Txt>
+  </Frame>
+);
+
+export function FightSummaryScreen({ navigation, route: { params } }) {
+  const app = useApp();
+  const { run, toast } = useFeedback();
+  const { reopen } = useFightActions();
+  const campaignId = useFightCampaignId(params.id);
+  const [noted, setNoted] = useState(false);
+  const { value, error } = useLoaded(
+    useCallback((id) => readSession(app, id), [app]),
+    params.id,
+  );
+  if (!value)
+    return <Screen title="Summary">{error ? <Empty title="This fight has been deleted" /> : null}</Screen>;
+
+  const { fight, steps } = value.session;
+  const { rounds, defeated, fallen, xp, xpEach } = summarise(fight);
+
+  async function addToNote() {
+    const undo = await run(appendToTodaysNote, campaignId, summaryText(fight));
+    if (!undo) return;
+    setNoted(true);
+    const takeBack = async () => (await run(({ records }) => records.commit(undo))) && setNoted(false);
+    toast('Added to today’s note', { label: 'Undo', run: takeBack });
+  }
+
+  const footer = (
+    <>
+      {lastDone(steps)?.type === 'endCombat' ? (
+        <Button
+          icon="undo-variant"
+          title="Reopen the fight"
+          once
+          onPress={async () => (await reopen(params.id)) && navigation.popToTop()}
+        />
+      ) : null}
+      {campaignId ? (
+        <Button
+          large
+          once
+          tone="primary"
+          icon={noted ? 'check-bold' : 'notebook'}
+          title={noted ? 'In today’s note' : 'Add to today’s note'}
+          disabled={noted}
+          onPress={addToNote}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <Screen title="Summary" subtitle={fightName(fight.encounter)} footer={footer}>
+      <Inline>
+        <Figure value={rounds} caption={rounds === 1 ? 'Round' : 'Rounds'} />
+        <Figure value={xp} caption="XP" />
+        {xpEach === null ? null : <Figure value={xpEach} caption="XP each" />}
+      </Inline>
+      <SectionHeader icon="skull-outline" title="Defeated" count={defeated.length} />
+      <Txt>{defeated.join(', ') || 'No enemy was defeated.'}</Txt>
+      {fallen.length ? (
+        <>
+          <SectionHeader icon="grave-stone" title="Fallen" count={fallen.length} />
+          <Txt>{fallen.join(', ')}</Txt>
+        </>
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flex: 1, alignItems: 'center', gap: 0, paddingHorizontal: 4 } });

@@ -1,0 +1,122 @@
+import { expect, test } from './support/app';
+import * as f from './support/fight';
+
+async function manualFight(app, entries) {
+  await app.tab('Combat');
+  for (const [at, name] of entries.entries()) await f.addManual(app, name, { hp: 20, initiative: 20 - at });
+}
+
+test('check 2: Roll all gives each character a d20 plus their bonus, highest first', async ({ app }) => {
+  await f.startWithParty(app, f.PARTY.slice(0, 3));
+  await app.tap('Roll all');
+  await expect(app.button(/not set$/)).toHaveCount(0);
+  const order = await f.readOrder(app);
+  const bonuses = { Aria: 2, Borin: 0, Cael: 5 };
+  expect(order).toHaveLength(3);
+  for (const [name, roll] of order)
+    expect(roll - bonuses[name] >= 1 && roll - bonuses[name] <= 20).toBe(true);
+  const rolls = order.map(([, roll]) => roll);
+  expect(rolls).toEqual([...rolls].sort((a, b) => b - a));
+});
+
+test('check 3: a dragged order survives a restart, and a drag mid-fight keeps the turn', async ({ app }) => {
+  await manualFight(app, ['A', 'B', 'C', 'D']);
+  await f.dragRow(app, 'D', 'A');
+  await f.expectOrder(app, ['D', 'A', 'B', 'C']);
+  await app.restart();
+  await app.tab('Combat');
+  await f.expectOrder(app, ['D', 'A', 'B', 'C']);
+
+  await app.tap('Begin combat', 'Next', 'More', 'Reorder or re-roll');
+  await f.dragRow(app, 'C', 'D');
+  await f.expectOrder(app, ['C', 'D', 'A', 'B']);
+  await app.tap('Roll all');
+  await expect(app.heading('Roll again?')).toBeVisible();
+  await app.tap('Cancel', 'Done');
+  await f.expectActive(app, 'A');
+});
+
+test('check 4: Next skips the defeated and counts the round', async ({ app }) => {
+  await manualFight(app, ['A', 'B', 'C']);
+  await app.tap('Begin combat');
+  await expect(app.button('Previous')).toBeDisabled();
+  await app.tap(f.hpOf('B'), ...f.keys(20), 'Damage', 'Next');
+  await f.expectActive(app, 'C');
+  await app.tap('Next');
+  await expect(app.heading('Round 2')).toBeVisible();
+  await app.tap('Next');
+  await f.expectActive(app, 'C');
+});
+
+test('check 5: damage takes temporary HP first', async ({ app }) => {
+  await manualFight(app, ['A']);
+  await app.tap('Begin combat', f.hpOf('A'), '5', 'Temp HP');
+  await f.expectHp(app, 'A', '20 of 20, and 5 temporary');
+  await app.tap(f.hpOf('A'), '8', 'Damage');
+  await f.expectHp(app, 'A', '17 of 20');
+});
+
+test('a negative initiative is typed on the keypad, which moves on to the next blank', async ({ app }) => {
+  await f.startWithParty(app, f.PARTY.slice(0, 2));
+  await app.tap(f.initiativeOf('Aria'), 'Change the sign', '1', 'Set', '0', 'Set');
+  expect(await f.readOrder(app)).toEqual([
+    ['Borin', 0],
+    ['Aria', -1],
+  ]);
+});
+
+test('a double tap begins once and hits once, whatever moves under the finger', async ({ app, page }) => {
+  async function doubleTap(name) {
+    await app.unhurried(app.button(name));
+    const { x, y, width, height } = await app.button(name).boundingBox();
+    await page.mouse.dblclick(x + width / 2, y + height / 2);
+  }
+  await manualFight(app, ['A', 'B']);
+  await doubleTap('Begin combat');
+  await f.expectActive(app, 'A');
+  await app.tap(f.hpOf('B'), '3');
+  await doubleTap('Damage');
+  await f.expectHp(app, 'B', '17 of 20');
+  await f.expectActive(app, 'A');
+});
+
+test('a failed save is shown, and the fight returns to what was saved', async ({ app }) => {
+  await manualFight(app, ['A', 'B']);
+  await app.tap('Begin combat');
+  await app.saved();
+  await app.failWrites();
+  await app.tap(f.hpOf('B'), '3', 'Damage');
+  await expect(app.text('back at its last saved state')).toBeVisible();
+  await f.expectHp(app, 'B', '20 of 20');
+});
+
+test('a new fight pauses the one under way, which can be resumed', async ({ app }) => {
+  await manualFight(app, ['A', 'B']);
+  await app.tap('Begin combat', 'Next', 'More', 'Other fights', 'New fight');
+  await expect(app.text('Who is fighting?')).toBeVisible();
+  await app.tap('More', 'Other fights', 'Fight, Paused');
+  await f.expectActive(app, 'B');
+});
+
+test('four characters fight four goblins and a dragon, across a restart', async ({ app }) => {
+  await f.startWithParty(app);
+  const [goblin] = await f.addMonsters(app, { Goblin: 4, 'Adult Red Dragon': 1 });
+  await app.tap('Roll all', 'Begin combat', f.hpOf('Adult Red Dragon'), ...f.keys(56), 'Damage');
+  const order = await f.readOrder(app);
+  expect(order.map(([name]) => name).sort()).toEqual(
+    [
+      'Adult Red Dragon',
+      'Aria',
+      'Borin',
+      'Cael',
+      'Dara',
+      ...[1, 2, 3, 4].map((n) => `${goblin} ${n}`),
+    ].sort(),
+  );
+  for (let turn = 0; turn < 8; turn += 1) await app.button('Next').tap();
+  await app.restart();
+  await app.tab('Combat');
+  await f.expectActive(app, order[8][0]);
+  expect(await f.readOrder(app)).toEqual(order);
+  await f.expectHp(app, 'Adult Red Dragon', '200 of 256');
+});

@@ -1,0 +1,99 @@
+import { expect } from './app';
+
+const escaped = (name) => name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+
+export const hpOf = (name) => new RegExp(`^HP of ${escaped(name)}:`);
+export const initiativeOf = (name) => new RegExp(`^Initiative of ${escaped(name)}:`);
+/** A row's name, with whatever state follows it. */
+export const rowOf = (name) => new RegExp(`^${escaped(name)}(,|$)`);
+
+/** A digit key for each digit. */
+export const keys = (number) => [...String(number)];
+
+export const PARTY = [
+  ['Aria', 15, 38, '+2', 5],
+  ['Borin', 18, 49, 0, 5],
+  ['Cael', ' 12', 32, 5, 5],
+  ['Dara', 16, 35, '−1', 5],
+];
+
+/** Types a party into the open editor with the keyboard alone. */
+export async function typeParty(app, name, characters) {
+  await expect(app.field('Party name')).toBeFocused();
+  for (const [at, text] of [name, ...characters.flat()].entries()) {
+    if (at) await app.page.keyboard.press('Enter');
+    await app.page.keyboard.type(String(text));
+  }
+}
+
+/** From anywhere to Initiative setup with a new party in it. */
+export async function startWithParty(app, characters = PARTY) {
+  await app.tab('Combat');
+  await app.tap('Add party', 'New party');
+  await typeParty(app, 'The Lantern Company', characters);
+  await app.tap('Start encounter');
+  await expect(app.button(initiativeOf(characters[0][0]))).toBeVisible();
+}
+
+/** Adds the best match for each search, `count` times. Resolves to their names. */
+export async function addMonsters(app, counts) {
+  const names = [];
+  await app.tap('Add monster');
+  for (const [search, count] of Object.entries(counts)) {
+    await app.fill({ 'Search monsters': search });
+    const best = app.button(new RegExp(`^${search}( Warrior)?, SRD`));
+    names.push((await best.getAttribute('aria-label')).split(',')[0]);
+    for (let added = 0; added < count; added += 1) await best.tap();
+  }
+  await app.tap(/^Add \d+$/);
+  await expect(app.button(new RegExp(`^Initiative of ${names[0]}`)).first()).toBeAttached();
+  return names;
+}
+
+export async function addManual(app, name, { hp = '', initiative = '' } = {}) {
+  await app.tap('Add manual entry');
+  await app.fill({ Name: name, HP: hp, Initiative: initiative });
+  await app.tap('Add');
+}
+
+export async function setInitiatives(app, numbers) {
+  for (const [name, number] of Object.entries(numbers))
+    await app.tap(initiativeOf(name), ...keys(number), 'Set');
+  if (await app.button('Close the pad').count()) await app.tap('Close the pad');
+}
+
+/** `[name, initiative]` for each row, from the top. */
+export async function readOrder(app) {
+  const labels = await app.button(/^Initiative of /).evaluateAll((rows) => rows.map((row) => row.ariaLabel));
+  return labels
+    .map((label) => /^Initiative of (.*): (.*)$/.exec(label))
+    .map(([, name, number]) => [name, Number(number)]);
+}
+
+export const expectOrder = (app, names) =>
+  expect.poll(async () => (await readOrder(app)).map(([name]) => name)).toEqual(names);
+
+export const expectActive = (app, name) =>
+  expect(app.button(new RegExp(`^${escaped(name)}, active`))).toBeInViewport();
+
+export const expectHp = (app, name, text) =>
+  expect(app.button(hpOf(name))).toHaveAccessibleName(`HP of ${name}: ${text}`);
+
+/** Drags one row's handle onto another's with a finger. */
+export async function dragRow(app, name, onto) {
+  const centre = async (row) => {
+    const { x, y, width, height } = await app.button(`Drag ${row}`).boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  const [from, to] = [await centre(name), await centre(onto)];
+  const touch = await app.page.context().newCDPSession(app.page);
+  const send = async (type, ...touchPoints) => {
+    await touch.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await app.page.waitForTimeout(type === 'touchMove' ? 30 : 300);
+  };
+  const distance = to.y - from.y + Math.sign(to.y - from.y) * 20;
+  await send('touchStart', from);
+  for (let step = 1; step <= 20; step += 1)
+    await send('touchMove', { x: from.x, y: from.y + (distance * step) / 20 });
+  await send('touchEnd');
+}
