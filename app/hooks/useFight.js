@@ -75,7 +75,10 @@ function createFightActions(app) {
     );
   }
 
-  const end = () => run(endFight);
+  function end() {
+    toasts.set(null);
+    return run(endFight);
+  }
 
   function redo() {
     if (firstUndone(store.get().session?.steps ?? [])?.type === 'endCombat') return end();

@@ -13,6 +13,7 @@ test('check 2: Roll all gives each character a d20 plus their bonus, highest fir
   const order = await f.readOrder(app);
   const bonuses = { Aria: 2, Borin: 0, Cael: 5 };
   expect(order).toHaveLength(3);
+  await expect(app.text('AC 18 · 49 HP')).toBeVisible();
   for (const [name, roll] of order)
     expect(roll - bonuses[name] >= 1 && roll - bonuses[name] <= 20).toBe(true);
   const rolls = order.map(([, roll]) => roll);
@@ -94,7 +95,7 @@ test('a new fight pauses the one under way, which can be resumed', async ({ app 
   await manualFight(app, ['A', 'B']);
   await app.tap('Begin combat', 'Next', 'More', 'Other fights', 'New fight');
   await expect(app.text('Who is fighting?')).toBeVisible();
-  await app.tap('More', 'Other fights', 'Fight, Paused');
+  await app.tap('More', 'Other fights', 'A and 1 more, Paused');
   await f.expectActive(app, 'B');
 });
 

@@ -4,7 +4,6 @@ import { useFightActions } from '../../hooks/useFight';
 import { everyEnemyIsDown } from '../../rules/combat/fight';
 import { lastDone } from '../../rules/combat/history';
 import { canGoBack, canGoOn, upNext } from '../../rules/combat/turns';
-import { dotted } from '../../rules/text';
 import { Button, Empty, Inline, Notice, Screen } from '../Kit';
 import { CombatList } from './CombatList';
 import { ConditionPad } from './ConditionPad';
@@ -36,7 +35,7 @@ const HeaderButtons = memo(function HeaderButtons({ canUndo }) {
   );
 });
 
-const TurnButtons = memo(function TurnButtons({ back, on, reorder }) {
+const TurnButtons = memo(function TurnButtons({ back, on, nextName, reorder }) {
   const { act } = useFightActions();
   const showMenu = useFightMenu(reorder);
   return (
@@ -48,7 +47,7 @@ const TurnButtons = memo(function TurnButtons({ back, on, reorder }) {
         grow
         tone="primary"
         title="Next"
-        iconAfter="chevron-right"
+        caption={nextName}
         disabled={!on}
         onPress={() => act({ type: 'nextTurn' })}
       />
@@ -63,7 +62,6 @@ export function CombatView({ session: { fight, steps }, failure, reorder }) {
   const [pad, controls] = usePad(fight);
   const handlers = useCombatHandlers(controls, reorder);
   const Pad = pad && PADS[pad.kind];
-  const next = upNext(fight);
 
   const footer = (
     <>
@@ -74,17 +72,14 @@ export function CombatView({ session: { fight, steps }, failure, reorder }) {
           actions={[{ title: 'End the fight', once: true, onPress: end }]}
         />
       ) : null}
-      <TurnButtons back={canGoBack(fight)} on={canGoOn(fight)} reorder={reorder} />
+      <TurnButtons back={canGoBack(fight)} on={canGoOn(fight)} nextName={upNext(fight)?.name} reorder={reorder} />
     </>
   );
 
   return (
     <Screen
       title={`Round ${encounter.round}`}
-      subtitle={dotted(
-        combatants.length > 0 && `Turn ${encounter.turnIndex + 1} of ${combatants.length}`,
-        next && `next: ${next.name}`,
-      )}
+      subtitle={combatants.length ? `Turn ${encounter.turnIndex + 1} of ${combatants.length}` : undefined}
       actions={<HeaderButtons canUndo={Boolean(lastDone(steps))} />}
       pinned={failure && <Notice danger text={failure} />}
       scroll={false}

@@ -20,7 +20,8 @@ function stateOf(combatant) {
   return null;
 }
 
-function Extras({ combatant, tick, offerLair, on }) {
+/** A target keeps these, though `inert`, so that no row moves while targets are being tapped. */
+function Extras({ combatant, tick, offerLair, inert, on }) {
   const { id, counters, attacks, defeated } = combatant;
   const active = tick !== undefined;
   const shown = defeated ? [] : counters.filter((counter) => active || OFF_TURN.includes(counter.kind));
@@ -28,14 +29,14 @@ function Extras({ combatant, tick, offerLair, on }) {
   const armed = active && !defeated && attacks.length > 0;
   if (!shown.length && !dying && !armed) return null;
   return (
-    <View style={styles.extras}>
+    <View style={[styles.extras, inert && styles.inert]}>
       {dying ? (
         <Chips>
           <DeathSaveChips combatant={combatant} active={active} />
         </Chips>
       ) : null}
       {shown.length ? (
-        <Chips scroll={shown.length > 5}>
+        <Chips scroll>
           {shown.map((counter) => (
             <CounterChip key={counter.name} combatant={combatant} counter={counter} tick={tick} />
           ))}
@@ -101,7 +102,7 @@ export const CombatantRow = memo(function CombatantRow({
     </View>
   );
   const detail = hurting ? preview : isCharacter(combatant) && state;
-  const chipUnderName = conditions.length === 1 && !detail && !narrow && chips.length <= 14;
+  const chipUnderName = conditions.length === 1 && !state && !narrow && chips.length <= 14;
 
   return (
     <View
@@ -140,7 +141,7 @@ export const CombatantRow = memo(function CombatantRow({
               ) : null}
               {narrow ? armour : null}
             </Tap>
-            {chipUnderName ? <View style={styles.loneChip}>{conditionChips}</View> : null}
+            {chipUnderName && !hurting ? <View style={styles.loneChip}>{conditionChips}</View> : null}
           </View>
           {hurting ? (
             <Button
@@ -170,14 +171,14 @@ export const CombatantRow = memo(function CombatantRow({
           )}
         </View>
         {conditions.length && !chipUnderName ? <View style={styles.chips}>{conditionChips}</View> : null}
-        {target ? null : <Extras combatant={combatant} tick={tick} offerLair={offerLair} on={on} />}
+        <Extras combatant={combatant} tick={tick} offerLair={offerLair} inert={Boolean(target)} on={on} />
       </Frame>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  ring: { borderWidth: 2, borderColor: colors.clear, borderRadius: RADIUS.frame + 2, marginBottom: 3 },
+  ring: { borderWidth: 2, borderColor: colors.clear, borderRadius: RADIUS.frame + 2, paddingBottom: 2, marginBottom: 1 },
   active: { borderColor: colors.gold },
   target: { borderColor: colors.link },
   main: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingLeft: 2 },
@@ -189,6 +190,7 @@ const styles = StyleSheet.create({
   saved: { marginHorizontal: 6, marginTop: 3 },
   absent: { display: 'none' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, paddingHorizontal: 8, paddingBottom: 6 },
+  inert: { pointerEvents: 'none', opacity: 0.5 },
   extras: { paddingHorizontal: 8, marginTop: -3 },
   attacks: {
     flexDirection: 'row',

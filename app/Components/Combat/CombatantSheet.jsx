@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions, useFightState } from '../../hooks/useFight';
@@ -20,7 +21,8 @@ export const describeCombatant = ({ ac, hp, maxHp, noHp, initBonus }) =>
     `${signed(initBonus)} init.`,
   );
 
-function Actions({ fight, combatant, close }) {
+/** `brief` keeps them to a line each, above a stat block. */
+function Actions({ fight, combatant, brief, close }) {
   const { act, actAloud } = useFightActions();
   const { open } = useFeedback();
   const { id, order, defeated, noHp } = combatant;
@@ -37,7 +39,8 @@ function Actions({ fight, combatant, close }) {
   });
   const defeat = isCharacter(combatant) ? 'Mark dead' : 'Mark defeated';
   return (
-    <Chips>
+    <View>
+    <Chips scroll={brief}>
       <Chip icon="pencil" text="Edit" onPress={() => open(EditCombatantDialog, { combatant })} />
       <Chip icon="arrow-up" text="Up" label="Move up" {...move(-1)} />
       <Chip icon="arrow-down" text="Down" label="Move down" {...move(1)} />
@@ -55,10 +58,12 @@ function Actions({ fight, combatant, close }) {
           <DeathSaveChips combatant={combatant} active />
         </>
       ) : null}
+      </Chips>
+      <Chips scroll>
       {combatant.counters.map((counter) => (
         <CounterChip key={counter.name} combatant={combatant} counter={counter} />
       ))}
-    </Chips>
+    </Chips></View>
   );
 }
 
@@ -97,7 +102,7 @@ export function CombatantSheet({ id, close }) {
       close={close}
     >
       <Notice danger text={failure} />
-      {combatant ? <Actions fight={session.fight} combatant={combatant} close={close} /> : null}
+      {combatant ? <Actions fight={session.fight} combatant={combatant} brief={hasBlock} close={close} /> : null}
       {block ? <StatBlock block={block} onRoll={begun ? roll : undefined} /> : null}
       {hasBlock && !block && !loading ? (
         <Notice text={error ? 'Its stat block could not be read.' : 'This app has no stat block for it.'} />

@@ -1,6 +1,6 @@
 import { useFightActions } from '../../hooks/useFight';
 import { findIn } from '../../rules/combat/fight';
-import { signed } from '../../rules/text';
+import { dotted, signed } from '../../rules/text';
 import { Button } from '../Kit';
 import { showInitiative } from './InitiativeDisc';
 import { Keypad } from './Keypad';
@@ -28,7 +28,7 @@ export function InitiativePad({ fight, pad, controls }) {
   return (
     <Panel
       title={name}
-      hint={`Initiative, with its ${signed(initBonus)} counted in${initiative === null ? '' : ` · now ${showInitiative(initiative)}`}`}
+      hint={dotted(`d20 ${signed(initBonus)}, in total`, initiative !== null && `now ${showInitiative(initiative)}`)}
       value={`${pad.negative ? '−' : ''}${pad.digits}`}
       close={controls.close}
     >

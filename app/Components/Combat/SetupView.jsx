@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -50,6 +50,7 @@ export function SetupView({ session, failure, onDone }) {
   const fight = session?.fight;
   const [pad, controls] = usePad(fight);
   const ended = useEndedBefore(fight?.encounter.id);
+  const roomy = useWindowDimensions().width >= 380;
   const empty = !fight?.combatants.length;
   useBack(useIsFocused() ? onDone : null);
 
@@ -74,7 +75,7 @@ export function SetupView({ session, failure, onDone }) {
     <>
       <Inline style={styles.sources}>
         {SOURCES.map(([key, title, label]) => (
-          <Button key={key} title={title} label={label} style={styles.source} onPress={adding[key]} />
+          <Button key={key} tight title={roomy ? `+ ${title}` : title} label={label} style={styles.source} onPress={adding[key]} />
         ))}
       </Inline>
       <Inline>

@@ -7,8 +7,11 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
-/** Tones: `plain`, `primary`, `danger`, `heal`. `large` is a screen's main action; `grow` shares a row. */
-export function Button({ title, label, icon, iconAfter, tone = 'plain', large, grow, style, ...rest }) {
+/**
+ * Tones: `plain`, `primary`, `danger`, `heal`. `large` is a screen's main action; `grow` shares a row;
+ * `tight` fits several in one. `caption` is small print after the title.
+ */
+export function Button({ title, label, icon, iconAfter, caption, tight, tone = 'plain', large, grow, style, ...rest }) {
   const { face, text } = buttons[tone];
   const iconSize = title ? 18 : 22;
   return (
@@ -18,11 +21,16 @@ export function Button({ title, label, icon, iconAfter, tone = 'plain', large, g
       style={[styles.button, grow && { flex: Number(grow) }, style]}
       pressedStyle={styles.sunk}
     >
-      <Gradient colors={face} style={[styles.face, tones[tone], large && styles.large]}>
+      <Gradient colors={face} style={[styles.face, tones[tone], large && styles.large, tight && styles.tight]}>
         {icon ? <Icon name={icon} size={iconSize} color={text} /> : null}
         {title ? (
           <Txt kind={large ? 'heading' : 'label'} color={text} center lines={2} style={styles.title}>
             {title}
+          </Txt>
+        ) : null}
+        {caption ? (
+          <Txt kind="tiny" color={text} lines={2} style={styles.caption}>
+            {caption}
           </Txt>
         ) : null}
         {iconAfter ? <Icon name={iconAfter} size={iconSize} color={text} /> : null}
@@ -64,7 +72,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   large: { minHeight: 51 },
+  tight: { paddingHorizontal: 2 },
   title: { flexShrink: 1 },
+  caption: { flexShrink: 1000, paddingLeft: 3 },
   bare: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
   link: { paddingHorizontal: 8 },
 });

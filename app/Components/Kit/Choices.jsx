@@ -16,8 +16,8 @@ export function Segmented({ label, options, value, onChange }) {
           aria-checked={option.value === value}
           title={option.title}
           tone={option.value === value ? 'primary' : 'plain'}
-          grow
-          style={option.value === value && styles.chosen}
+          tight
+          style={[styles.segment, option.value === value && styles.chosen]}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -84,6 +84,7 @@ export function Stepper({ label, value, min = 0, max, onChange }) {
 
 const styles = StyleSheet.create({
   segments: { flexDirection: 'row', gap: GAP },
+  segment: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
   chosen: { transform: [{ translateY: 2 }] },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: GAP, minHeight: TOUCH },
   words: { flex: 1 },

@@ -87,7 +87,7 @@ export function NumberField({ signed, ...rest }) {
     />
   );
   return (
-    <Field keyboardType="number-pad" returnKeyType="done" selectTextOnFocus after={flip || null} {...rest} />
+    <Field keyboardType="number-pad" returnKeyType="done" after={flip || null} {...rest} />
   );
 }
 

@@ -67,7 +67,7 @@ export function Prompt({
         onChangeText={setText}
         error={error}
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={Boolean(initial)}
         onSubmitEditing={send}
         {...field}
       />

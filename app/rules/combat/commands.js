@@ -1,17 +1,23 @@
-import { counted } from '../text';
+import { counted, sortBy } from '../text';
 import { addCondition, answerConcentration, answerSave, removeCondition, setExhaustion } from './conditions';
 import { rollRecharge, spendCounter } from './counters';
-import { activeOf, findIn, renumber, withEncounter } from './fight';
+import { activeOf, findIn, foesOf, renumber, withEncounter } from './fight';
 import { damage, deathSave, grantTempHp, heal, setDefeated, stabilise, workOutDamage } from './hitPoints';
 import { move, rollAll, rollBlanks, rollOne, setInitiative } from './initiative';
 import { addCombatants, editCombatant, refill, removeCombatant } from './roster';
 import { nextTurn, previousTurn, startTurn } from './turns';
 
+function nameAfterFoes(fight) {
+  const [leader, ...rest] = sortBy(foesOf(fight), (foe) => -foe.xp);
+  return rest.length ? `${leader.name} and ${rest.length} more` : (leader?.name ?? '');
+}
+
 function begin(fight, { shareRolls }, die) {
   if (fight.encounter.status !== 'setup' || !fight.combatants.length) return fight;
   const rolled = rollBlanks(fight, shareRolls, die);
   const first = rolled.combatants.find((combatant) => !combatant.defeated) ?? rolled.combatants[0];
-  return startTurn(withEncounter(rolled, { status: 'active', round: 1, activeId: first.id }));
+  const name = fight.encounter.name || nameAfterFoes(fight);
+  return startTurn(withEncounter(rolled, { status: 'active', round: 1, activeId: first.id, name }));
 }
 
 const end = (fight, { followedBy }) =>
