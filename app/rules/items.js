@@ -16,12 +16,12 @@ export const rarityText = ({ rarity }) => (rarity === 'varies' ? 'Rarity varies'
 
 export const typeText = ({ type, typeNote }) => (typeNote ? `${type} (${typeNote})` : type);
 
-/** "Requires attunement by a wizard", whether the note is "by a wizard", "a wizard" or the whole sentence. */
+/** "Requires attunement by a wizard", whether the note is "by a wizard" or the whole sentence. */
 export function attunementText({ attunement, attunementNote }) {
   if (!attunement) return '';
   const note = (attunementNote ?? '').trim().replace(/^\(?requires attunement\s*(.*?)\)?$/i, '$1');
   if (!note) return 'Requires attunement';
-  return /^[a-z]/.test(note) && /^(by|at|in|with|while|outdoors)\b/.test(note)
-    ? `Requires attunement ${note}`
+  return /^(by|at|in|with|while|outdoors)\b/i.test(note)
+    ? `Requires attunement ${note[0].toLowerCase()}${note.slice(1)}`
     : `Requires attunement: ${note}`;
 }

@@ -1,7 +1,6 @@
 import { toEntry } from '../rules/browse/entries';
 import { ITEM_TYPES } from '../rules/items';
 import { patch, save } from '../rules/records/changes';
-import { linkKey } from '../rules/records/collections';
 import { checkForm } from '../rules/records/forms';
 import { customItem, link } from '../rules/records/schemas';
 import { fold } from '../rules/text';
@@ -32,12 +31,6 @@ export const itemEntries = (app, edition) => [
   ...app.records.all('customItems').map((record) => toEntry(customRow(record))),
   ...bundledEntries(app, 'item', edition),
 ];
-
-/** A campaign's link to an item, under the id of either edition. */
-export const itemLink = ({ records }, campaignId, row) =>
-  [row.id, row.counterpartId]
-    .map((entityId) => records.get('links', linkKey({ campaignId, entityType: 'item', entityId })))
-    .find(Boolean);
 
 export const customItemForm = {
   collection: 'customItems',

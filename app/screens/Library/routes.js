@@ -1,7 +1,17 @@
+import { ItemDetailScreen } from './ItemDetailScreen';
+import { ItemEditorScreen } from './ItemEditorScreen';
+import { ItemListScreen } from './ItemListScreen';
 import { LibraryHomeScreen } from './LibraryHomeScreen';
+import { MonsterListScreen } from './MonsterListScreen';
 import { RecordListScreen } from './RecordListScreen';
+import { StatBlockScreen } from './StatBlockScreen';
 
 export const libraryRoutes = {
   LibraryHome: () => LibraryHomeScreen,
+  MonsterList: () => MonsterListScreen,
+  StatBlock: () => StatBlockScreen,
+  ItemList: () => ItemListScreen,
+  ItemDetail: () => ItemDetailScreen,
+  ItemEditor: () => ItemEditorScreen,
   RecordList: () => RecordListScreen,
 };

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useApp } from '../../hooks/useApp';
+import { sourceOf } from '../../services/browse';
+import { Badge, Empty, Screen, Toggle } from '../Kit';
+import { EditionChoice } from '../Settings/EditionChoice';
+import { soleEdition } from './EntryRow';
+
+function EditionSwitch({ entry: { row, override, view, setAlways } }) {
+  const elsewhere = override && override !== row.edition;
+  return (
+    <View>
+      <EditionChoice value={row.edition} onChange={view} />
+      <Toggle
+        label="Always use this edition"
+        detail={elsewhere ? `Now set to always use ${override}` : undefined}
+        value={override === row.edition}
+        onChange={setAlways}
+      />
+    </View>
+  );
+}
+
+/** The Screen of a `useEntry`: its book, and its edition as a toggle or a badge. `missing` says why it may be gone. */
+export function EntryScreen({ entry, title, missing, actions, footer, children }) {
+  const app = useApp();
+  const navigation = useNavigation();
+  const { row } = entry;
+  if (!row) {
+    return (
+      <Screen title={title}>
+        <Empty
+          icon="help-circle-outline"
+          {...missing}
+          action={{ title: 'Go back', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  const badge = soleEdition(row) ? <Badge text={`${row.edition} only`} /> : null;
+  return (
+    <Screen title={title} subtitle={sourceOf(app, row).title} actions={badge ?? actions} footer={footer}>
+      {row.counterpartId ? <EditionSwitch entry={entry} /> : null}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { attunementText, rarityText, typeText } from '../../rules/items';
+import { dotted } from '../../rules/text';
+import { colors } from '../../theme/palette';
+import { Frame, Icon, Inline, Txt } from '../Kit';
+import { Markdown } from '../Kit/Markdown';
+import { iconOf, inkOf } from './itemLook';
+
+/** A whole item, as the game master reads it. */
+export const ItemText = memo(function ItemText({ item }) {
+  const attunement = attunementText(item);
+  return (
+    <Frame tone="wood" padded>
+      <Inline>
+        <Icon name={iconOf(item)} size={36} color={inkOf(item)} />
+        <View style={styles.words}>
+          <Txt kind="heading" role="heading">
+            {item.name}
+          </Txt>
+          <Txt kind="small" color={inkOf(item)}>
+            {dotted(rarityText(item), typeText(item))}
+          </Txt>
+          {attunement ? (
+            <Txt kind="small" color="muted">
+              {attunement}
+            </Txt>
+          ) : null}
+        </View>
+      </Inline>
+      <View style={styles.rule} />
+      {item.description.trim() ? (
+        <Markdown>{item.description}</Markdown>
+      ) : (
+        <Txt color="muted">No description yet.</Txt>
+      )}
+    </Frame>
+  );
+});
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  rule: { height: 1, marginVertical: 4, backgroundColor: colors.gold, opacity: 0.4 },
+});

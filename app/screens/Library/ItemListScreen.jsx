@@ -1,0 +1,23 @@
+import { useCallback } from 'react';
+import { ItemBrowser } from '../../Components/Items/ItemBrowser';
+import { Button, Screen } from '../../Components/Kit';
+import { useEdition } from '../../hooks/useRecords';
+
+export function ItemListScreen({ navigation }) {
+  const edition = useEdition();
+  const rowProps = useCallback(
+    (row) => ({
+      once: true,
+      onPress: () => navigation.navigate('ItemDetail', { id: row.id, edition: row.edition }),
+    }),
+    [navigation],
+  );
+  const add = (
+    <Button once icon="plus" title="New" label="New item" onPress={() => navigation.navigate('ItemEditor')} />
+  );
+  return (
+    <Screen title="Magic items" actions={add} scroll={false}>
+      <ItemBrowser edition={edition} rowProps={rowProps} />
+    </Screen>
+  );
+}

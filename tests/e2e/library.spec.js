@@ -1,0 +1,85 @@
+import { colors } from '../../app/theme/palette';
+import { builtMonsters } from '../support/builtContent';
+import { expect, test } from './support/app';
+import { sharedPng } from './support/png';
+
+/** The challenge ratings on screen, from the top. */
+const ratings = (app) =>
+  app
+    .text(/^CR [\d/]+ ·/)
+    .evaluateAll((lines) =>
+      lines
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((line) => line.textContent.split(' ')[1]),
+    );
+
+test('check 6: sorted by CR descending, the highest is first and 1/2 is above 1/4', async ({ app }) => {
+  const highest = Math.max(...builtMonsters().map(({ cr }) => Number(cr) || 0));
+  await app.tab('Library');
+  await app.tap('Monsters', /^Sort:/, 'CR', 'Descending', 'Show results');
+  expect((await ratings(app))[0]).toBe(String(highest));
+
+  await app.tap('Filter by CR', '1/4', '1/2', '1/8', 'Show results');
+  await app.fill({ 'Search monsters': 'giant' });
+  await app.tap('Filter by Source', /Document 5\.1/, 'Show results');
+  await expect.poll(async () => [...new Set(await ratings(app))]).toEqual(['1/2', '1/4', '1/8']);
+});
+
+test('details load only when an entry is opened, and a new search starts at the top', async ({
+  app,
+  page,
+}) => {
+  const shards = () =>
+    page.evaluate(
+      () =>
+        performance.getEntriesByType('resource').filter(({ name }) => /(monsters|items)-\d+-/.test(name))
+          .length,
+    );
+  await app.tab('Library');
+  await app.tap('Monsters');
+  await page.mouse.move(190, 500);
+  await page.mouse.wheel(0, 1e6);
+  await expect(app.button(/^Zombie, SRD/)).toBeAttached();
+  await app.fill({ 'Search monsters': 'a' });
+  await expect(app.button(/^Aboleth, SRD/)).toBeInViewport();
+  expect(await shards()).toBe(0);
+
+  await app.tap(/^Aboleth, SRD/);
+  await expect(app.heading('Legendary Actions')).toBeVisible();
+  expect(await shards()).toBe(1);
+});
+
+test('check 9: Share card gives a PNG of the whole card, without its curse', async ({ app, page }) => {
+  await app.tab('Library');
+  await app.tap('Magic items');
+  await app.fill({ 'Search items': 'demon armor' });
+  await app.tap(/^Demon.*Armor, SRD/, 'Share card');
+  const preview = page.getByTestId('share-page');
+  await expect(preview).not.toContainText(/curse/i);
+
+  const png = await sharedPng(app);
+  const box = await preview.boundingBox();
+  expect(png.name).toMatch(/^Demon-.*Armor\.png$/);
+  expect(png.height / png.width).toBeCloseTo(box.height / box.width, 1);
+  expect(png.opaque).toBe(true);
+  expect(png.shareOf(colors.gold, 0, 0.35)).toBeGreaterThan(0.01);
+  expect(png.shareOf(colors.text, 0.5, 0.9)).toBeGreaterThan(0.01);
+
+  await app.tap('Show the curse');
+  await expect(preview).toContainText(/curse/i);
+  const cursed = await sharedPng(app);
+  expect(cursed.height).toBeGreaterThan(png.height);
+  expect(cursed.shareOf(colors.text, 0.8, 0.95)).toBeGreaterThan(0.01);
+});
+
+test('a long item becomes several pages, each drawn to its foot', async ({ app }) => {
+  await app.tab('Library');
+  await app.tap('Magic items', 'New item');
+  await app.fill({ 'Item name': 'Long Scroll', Description: 'The scroll goes on and on. '.repeat(150) });
+  await app.tap('Done');
+  await app.fill({ 'Search items': 'long scroll' });
+  await app.tap('Long Scroll, Custom', 'Share card', 'Next page');
+  const png = await sharedPng(app, 'Share page 2');
+  expect(png.name).toBe('Long-Scroll-2.png');
+  expect(png.shareOf(colors.text, 0.8, 0.92)).toBeGreaterThan(0.01);
+});
