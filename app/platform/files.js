@@ -56,7 +56,7 @@ export const files = {
   async pickFolder() {
     try {
       const { uri, name } = await Directory.pickDirectoryAsync();
-      return { uri, name: decodeURIComponent(name).split(/[:/]/).filter(Boolean).at(-1) };
+      return { uri, name: name.split(/[:/]/).filter(Boolean).at(-1) };
     } catch (error) {
       if (error.code === 'ERR_PICKER_CANCELLED') return undefined;
       throw error;

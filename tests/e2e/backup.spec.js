@@ -89,7 +89,9 @@ test('leaving takes a snapshot, from which one blanked note comes back alone', a
   Object.assign(data.notes[1], { summary: 'Written later.', updatedAt: later });
   await seed(app, data);
   await openSettings(app);
-  await app.tap('Snapshots', /^Daily/, /^2 are newer on this phone/, 'The Broken Bridge', 'Merge 1 change');
+  await app.tap('Snapshots', /^Daily/);
+  await expect(app.text('yours has 20 words, file’s 34')).toBeVisible();
+  await app.tap('The Broken Bridge', 'Merge 1 change');
   await expect(app.button('Undo restore')).toBeVisible();
   const summaries = (await stored(app)).notes.map(({ summary }) => summary);
   expect(summaries.slice(0, 2)).toEqual([sample().data.notes[0].summary, 'Written later.']);
@@ -164,4 +166,18 @@ test('a damaged database is set aside for the newest snapshot', async ({ app, pa
   await page.getByRole('tab', { name: 'Settings' }).waitFor();
   await app.restart();
   expect(await stored(app)).toEqual(before);
+});
+
+test('a deleted campaign comes back from its safety snapshot, with its notes and links', async ({ app }) => {
+  await seed(app, sample().data);
+  const before = await stored(app);
+  await app.tab('Campaigns');
+  await app.tap('More for Sunken Keep', /^Delete/, /^Delete/);
+  await expect(app.button('More for Sunken Keep')).toBeHidden();
+  await openSettings(app);
+  await app.tap('Snapshots', /^Before deleting a campaign/, 'Merge 1 change');
+  await expect(app.button('Undo restore')).toBeVisible();
+  expect(await stored(app)).toEqual(before);
+  await app.tab('Campaigns');
+  await expect(app.button('More for Sunken Keep')).toBeVisible();
 });

@@ -32,7 +32,7 @@ export function BackupReminder() {
     return <Notice text={failure ?? folderFailure} actions={[go('Review', 'SettingsHome')]} />;
   }
   if (!due) return null;
-  const dismiss = { title: 'Later', label: 'Dismiss reminder', onPress: () => run(dismissReminder) };
+  const dismiss = { title: 'Later', label: 'Remind me later', onPress: () => run(dismissReminder) };
   return (
     <Notice text="Two weeks of changes have no export." actions={[go('Back up', 'SettingsHome'), dismiss]} />
   );

@@ -20,6 +20,7 @@ const EXPLAINED = {
   merge: 'Merge adds what is new and keeps the newer copy of anything on both sides. It deletes nothing.',
   replace: 'Replace all leaves only what is in this backup, its settings included. Anything else is erased.',
 };
+const HINT = '\nTick an older copy to take it in place of yours.';
 const KEPT = { id: 'kept' };
 const typeOf = (row) => (row === KEPT ? 'divider' : 'row');
 
@@ -94,7 +95,8 @@ export function ImportPreview({ pending }) {
   const imports = useShared(createImportStore);
   const { plan, choices, reason } = pending;
   const { changes, kept } = useMemo(() => sections(plan), [plan]);
-  const [expanded, setExpanded] = useState({});
+  const hasOlder = kept[0]?.status === 'older';
+  const [expanded, setExpanded] = useState({ [KEPT.id]: reason === 'restore' && hasOlder });
   const onExpand = useCallback((id) => setExpanded((open) => ({ ...open, [id]: !open[id] })), []);
   const onToggle = useCallback((row) => imports.choose(toggled(imports.get().choices, row)), [imports]);
 
@@ -108,7 +110,7 @@ export function ImportPreview({ pending }) {
   const renderItem = ({ item: row }) =>
     row === KEPT ? (
       <Divider
-        text={describeKept(kept)}
+        text={describeKept(kept) + (hasOlder && expanded[KEPT.id] ? HINT : '')}
         expanded={Boolean(expanded[KEPT.id])}
         onPress={() => onExpand(KEPT.id)}
       />

@@ -39,7 +39,7 @@ export const ImportRow = memo(function ImportRow({ row, plan, taken, expanded, o
         tone={toneOf(row, plan.mode)}
         title={title}
         detail={detail}
-        detailLines={4}
+        detailLines={8}
         badge={<Badge {...BADGES[plan.mode][row.status]} />}
         {...(tickable && { label, accessibilityHint: detail, checked: taken, onPress: () => onToggle(row) })}
       >

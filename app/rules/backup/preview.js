@@ -38,6 +38,17 @@ function times({ mine, theirs }) {
   return `yours ${show(instants[0])}, file’s ${show(instants[1])}`;
 }
 
+const NOTE_TEXTS = ['summary', 'keyEvents', 'npcs', 'locations', 'plans'];
+
+/** Two dates do not show which copy of a note was blanked. Its length does. */
+function lengths({ collection, mine, theirs }) {
+  if (collection !== 'notes' || !mine || !theirs) return '';
+  const [yours, files] = [mine, theirs].map(
+    ({ record }) => NOTE_TEXTS.flatMap((field) => record[field].match(/\S+/g) ?? []).length,
+  );
+  return yours === files ? '' : `yours has ${counted(yours, 'word')}, file’s ${grouped(files)}`;
+}
+
 export function rowDetail(row, { rows }) {
   const { noun, parent } = COLLECTIONS[row.collection];
   const record = recordOf(row);
@@ -47,6 +58,7 @@ export function rowDetail(row, { rows }) {
     `${capitalised(noun)}${owner ? ` in ${owner.name}` : ''}${contents(row)}`,
     oldName && oldName !== nameOf(record) && `yours is named ${quoted(oldName)}`,
     row.status !== 'same' && times(row),
+    lengths(row),
   );
 }
 

@@ -27,6 +27,19 @@ export async function compress(backup, breathe) {
   return joined(chunks);
 }
 
+const checksumOf = (gzip) => gzip.subarray(-8).join();
+
+/** fflate does not check gzip's closing checksum, but it writes one, even when it only stores. */
+function checkedGunzip(bytes, take) {
+  const again = new Gzip({ level: 0 }, (chunk, last) => {
+    if (last && checksumOf(chunk) !== checksumOf(bytes)) throw damagedFile();
+  });
+  return new Gunzip((chunk, last) => {
+    take(chunk, last);
+    again.push(chunk, last);
+  });
+}
+
 /** The text of an exported file, or of a compressed snapshot. */
 export async function decode(bytes, breathe, onProgress) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -37,7 +50,7 @@ export async function decode(bytes, breathe, onProgress) {
     pieces.push(decoder.decode(chunk, { stream: !last }));
   }
   const compressed = bytes[0] === 0x1f && bytes[1] === 0x8b;
-  const stream = compressed ? new Gunzip(take) : { push: take };
+  const stream = compressed ? checkedGunzip(bytes, take) : { push: take };
   for (let at = 0; at < bytes.length; at += STEP_BYTES) {
     const last = at + STEP_BYTES >= bytes.length;
     try {

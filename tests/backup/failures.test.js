@@ -1,0 +1,207 @@
+import { newestGoodSnapshot, UnprotectedUpdate } from '../../app/services/backup/recovery';
+import { openBackup } from '../../app/services/backup/reading';
+import { listSnapshots } from '../../app/services/backup/snapshots';
+import { NewerDatabase } from '../../app/services/repository';
+import { MIGRATIONS } from '../../app/services/repository/migrations';
+import { createSnapshotStore } from '../../app/store/snapshotStore';
+import { openApp } from '../../app/store/openApp';
+import { dataOf, importFile, preview } from '../support/backupApp';
+import { largeBackup, sample } from '../support/backups';
+import { createMemoryFiles } from '../support/memoryFiles';
+import { openSqlDatabase } from '../support/sqlDatabase';
+import { createTestApp } from '../support/testApp';
+
+const LATER = [
+  ...MIGRATIONS,
+  (db) => db.execAsync(`UPDATE notes SET body = json_set(body, '$.migrated', 1)`),
+  (db) => db.execAsync(`UPDATE campaigns SET body = json_set(body, '$.migrated', 1)`),
+];
+
+/**
+ * A phone with real SQLite and the sample data. After `failAt(n)` its nth write fails, to a database or a file.
+ * With `crash`, so does everything after it.
+ */
+async function createPhone() {
+  const { now, newId, die, breathe } = await createTestApp();
+  const databases = new Map();
+  const files = createMemoryFiles();
+  const fault = { left: Infinity, crash: false, struck: false };
+  const failing =
+    (write, partly) =>
+    async (...args) => {
+      fault.left -= 1;
+      if (fault.left > 0 || (fault.left < 0 && !fault.crash)) return write(...args);
+      if (!fault.struck) await partly?.(...args);
+      fault.struck = true;
+      throw new Error('database or disk is full');
+    };
+  const halfWrite = (place, name, bytes) =>
+    bytes.length && files.write(place, name, bytes.slice(0, bytes.length / 2));
+  const parts = {
+    ...{ now, newId, die, breathe, content: { monsters: {}, items: {} } },
+    files: {
+      ...files,
+      write: failing(files.write, halfWrite),
+      move: failing(files.move),
+      remove: failing(files.remove),
+    },
+    async openDatabase(name) {
+      if (!databases.has(name)) databases.set(name, await openSqlDatabase());
+      const db = databases.get(name);
+      return { ...db, runAsync: failing(db.runAsync), execAsync: failing(db.execAsync) };
+    },
+  };
+  const phone = {
+    files,
+    databases,
+    fault,
+    open: (options, migrations) => openApp({ ...parts, migrations }, options),
+    failAt: (left, crash) => Object.assign(fault, { left, crash }),
+  };
+  phone.app = await phone.open();
+  await importFile(phone.app, sample().data, 'replace');
+  return phone;
+}
+
+/** Runs `step` once for each of its writes, failing that write. `check(phone, finished)` follows each run. */
+async function atEachWrite(crash, prepare, check) {
+  for (let at = 1; ; at += 1) {
+    const phone = await createPhone();
+    const step = await prepare(phone);
+    phone.failAt(at, crash);
+    const finished = await step().then(
+      () => true,
+      () => false,
+    );
+    const { struck } = phone.fault;
+    phone.failAt(Infinity);
+    // After a crash, SQLite's journal takes back the transaction that was left open.
+    for (const db of crash ? phone.databases.values() : []) await db.execAsync('ROLLBACK').catch(() => {});
+    await check(phone, finished);
+    for (const db of phone.databases.values()) await db.closeAsync();
+    if (struck) continue;
+    expect([finished, at > 3]).toEqual([true, true]);
+    return;
+  }
+}
+
+async function readableSnapshots({ app, files }) {
+  const snapshots = await listSnapshots(app);
+  for (const { place, name } of snapshots) await openBackup(app, await files.read(place, name));
+  return snapshots.map(({ reason }) => reason);
+}
+
+let old;
+beforeAll(async () => {
+  old = await dataOf((await createPhone()).app);
+});
+
+describe.each([
+  ['fails', false],
+  ['is the last before a crash', true],
+])('when any one write %s', (_, crash) => {
+  test.each(['merge', 'replace'])('a %s leaves the old state or the new, whole', async (mode) => {
+    const { data } = sample();
+    const large = largeBackup(260).data;
+    data.campaigns.push(...large.campaigns);
+    data.notes = large.notes.map((note) => ({ ...note, summary: '' }));
+    data.encounters[0].updatedAt = '2027-01-01T00:00:00Z';
+    data.combatants.pop();
+    const { app: model } = await createPhone();
+    await importFile(model, data, mode);
+    const next = await dataOf(model);
+    expect(next).not.toEqual(old);
+
+    await atEachWrite(
+      crash,
+      async ({ app }) => (await preview(app, data, mode)).apply,
+      async (phone, finished) => {
+        const expected = finished ? next : old;
+        expect(phone.app.records.all('campaigns')).toEqual(expected.campaigns);
+        expect(await dataOf(await phone.open())).toEqual(expected);
+      },
+    );
+  });
+
+  test('a snapshot is whole or absent, and an older one goes only once it is there', () =>
+    atEachWrite(
+      crash,
+      async ({ app }) => {
+        await app.shared(createSnapshotStore).maintain();
+        return () => app.shared(createSnapshotStore).take('campaign delete');
+      },
+      async (phone, finished) => {
+        const reasons = await readableSnapshots(phone);
+        expect(reasons.slice(0, 2)).toEqual(finished ? ['campaign delete', 'daily'] : ['daily', 'import']);
+      },
+    ));
+
+  test('a migration is all or nothing, and never runs without its snapshot', () =>
+    atEachWrite(
+      crash,
+      async (phone) => () => phone.open({}, LATER),
+      async (phone) => {
+        const db = phone.databases.get('toolkit.db');
+        const migrated = (await db.getFirstAsync('PRAGMA user_version')).user_version === LATER.length;
+        const data = await dataOf(await phone.open({}, migrated ? LATER : MIGRATIONS));
+        const marked = (list) => list.map((record) => ({ ...record, migrated: 1 }));
+        expect(data).toEqual(
+          migrated ? { ...old, notes: marked(old.notes), campaigns: marked(old.campaigns) } : old,
+        );
+        expect(!migrated || (await readableSnapshots(phone)).includes('migration')).toBe(true);
+      },
+    ));
+
+  test('recovery switches to the new database only once it is full', () =>
+    atEachWrite(
+      crash,
+      async (phone) => () =>
+        phone.open({ startOver: true, backup: { data: { ...old, notes: [] }, drafts: [] } }),
+      async (phone, finished) => {
+        expect(await dataOf(await phone.open())).toEqual(finished ? { ...old, notes: [] } : old);
+      },
+    ));
+});
+
+test('SQLite running out of pages mid-import leaves the old data and says why', async () => {
+  const { app, databases } = await createPhone();
+  const db = databases.get('toolkit.db');
+  await db.execAsync(
+    `PRAGMA max_page_count = ${(await db.getFirstAsync('PRAGMA page_count')).page_count + 4}`,
+  );
+  await expect(importFile(app, largeBackup(400).data, 'replace')).rejects.toThrow(
+    'Nothing was changed. The phone is out of space.',
+  );
+  expect(await dataOf(app)).toEqual(old);
+});
+
+test('a migration whose snapshot fails waits for the user, and one of older tables still gets its snapshot', async () => {
+  const phone = await createPhone();
+  await phone.databases.get('toolkit.db').execAsync('DROP TABLE customItems');
+  const adding = [...MIGRATIONS, (db) => db.execAsync('CREATE TABLE customItems AS SELECT * FROM overrides')];
+  phone.files.full = true;
+  await expect(phone.open({}, adding)).rejects.toBeInstanceOf(UnprotectedUpdate);
+  phone.files.full = false;
+  await phone.open({}, adding);
+  expect((await newestGoodSnapshot(phone.app)).data).toEqual(old);
+
+  phone.files.full = true;
+  const app = await phone.open({ unprotected: true }, [...adding, LATER[1]]);
+  expect((await dataOf(app)).notes[0].migrated).toBe(1);
+});
+
+test('a newer database stays untouched while the newest good snapshot takes over', async () => {
+  const phone = await createPhone();
+  const store = phone.app.shared(createSnapshotStore);
+  await store.take('manual');
+  const spoiled = `snapshots/${await store.take('manual')}`;
+  phone.files.stored.set(spoiled, phone.files.stored.get(spoiled).slice(0, 300));
+  const db = phone.databases.get('toolkit.db');
+  await db.execAsync('PRAGMA user_version = 99');
+  const bytes = Buffer.from(db.raw.export());
+
+  await expect(phone.open()).rejects.toBeInstanceOf(NewerDatabase);
+  await phone.open({ startOver: true, backup: await newestGoodSnapshot(phone.app) });
+  expect(await dataOf(await phone.open())).toEqual(old);
+  expect(bytes.equals(db.raw.export())).toBe(true);
+});

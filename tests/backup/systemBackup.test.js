@@ -1,0 +1,14 @@
+import { releaseConfig } from '../support/nativeConfig';
+
+test('nothing in a release build keeps the database or the snapshots out of the system backup', () => {
+  const { manifest, infoPlist } = releaseConfig();
+  const application = manifest.application[0].$;
+  expect(application['android:allowBackup']).toBe('true');
+  // Any rules file that includes something drops everything else.
+  for (const name of ['fullBackupContent', 'dataExtractionRules', 'backupAgent']) {
+    expect(application).not.toHaveProperty(`android:${name}`);
+  }
+  // These would show the live database in the Files app, where it could be moved or deleted.
+  expect(infoPlist.UIFileSharingEnabled).toBeFalsy();
+  expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBeFalsy();
+});

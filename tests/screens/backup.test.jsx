@@ -1,0 +1,126 @@
+import { render, screen } from '@testing-library/react-native';
+import { Root } from '../../app/Root';
+import { DAY } from '../../app/rules/backup/snapshots';
+import { NewerDatabase } from '../../app/services/repository';
+import { createSnapshotStore } from '../../app/store/snapshotStore';
+import { appWith, createClock, dataOf } from '../support/backupApp';
+import { sample, sampleBytes } from '../support/backups';
+import { press, renderApp, settle } from '../support/renderApp';
+import { createTestApp } from '../support/testApp';
+
+const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+async function inSettings(data = sample().data) {
+  const app = await renderApp(await appWith(data));
+  await press('Settings');
+  return app;
+}
+
+test('the share sheet counts as an export only after “I saved it”', async () => {
+  const app = await inSettings();
+  await press('Export backup');
+  expect(JSON.parse(app.files.shared[0].text).data).toMatchObject(sample().data);
+  await shows(/No export yet/);
+  await press('I saved it');
+  await shows(/Last export: 5 Jan 2027.*No changes since/);
+});
+
+test('a full disk and denied storage each get their message, and count as no export', async () => {
+  const app = await inSettings();
+  app.files.full = true;
+  await press('Export backup');
+  await shows(/out of space/);
+  app.files.pickFolder = async () => ({ uri: 'locked', name: 'Locked' });
+  await press('OK', 'Save to folder');
+  await shows(/Access to storage was denied/);
+  expect(app.records.settings().lastExportAt).toBeNull();
+});
+
+test('an empty backup merges nothing, and warns before it replaces', async () => {
+  const app = await inSettings();
+  app.files.picked = sampleBytes('empty.json');
+  await press('Import backup');
+  expect(await screen.findByLabelText('Merge 0 changes')).toBeDisabled();
+  await press('Replace all');
+  await shows(/would erase everything/);
+  await shows('7 to erase');
+});
+
+test('an import shows in the open screens, and can be undone', async () => {
+  const app = await inSettings({});
+  app.files.picked = sampleBytes('dangling-link.json');
+  await press('Import backup');
+  await shows(/1 link points at nothing/);
+  await press('Merge 6 changes', 'Campaigns');
+  await shows('Frost Crown');
+  await press('Settings', 'Undo import', 'Undo');
+  await shows('The import was undone.');
+  expect((await dataOf(app)).campaigns).toEqual([]);
+});
+
+test('when the safety snapshot fails, nothing is deleted until the user goes on', async () => {
+  const app = await inSettings();
+  app.files.full = true;
+  await press('Delete all data', 'Delete everything');
+  await shows(/out of space.*no snapshot to go back to/);
+  await press('Cancel');
+  expect((await dataOf(app)).notes).toHaveLength(3);
+  await press('Delete all data', 'Delete everything', 'Go on without it');
+  expect((await dataOf(app)).notes).toEqual([]);
+  expect(screen.queryByLabelText('Undo delete')).toBeNull();
+});
+
+test('Settings says when the data nears Android’s limit, and when the folder is lost', async () => {
+  const app = await appWith(sample().data);
+  Object.assign(app.files, { databaseSize: 17_000_000, folder: { uri: 'card', name: 'Backups' } });
+  app.files.createInFolder = () => Promise.reject(new Error('Permission Denial'));
+  await renderApp(app);
+  await press('Settings', 'Daily copy to a folder');
+  await shows(/Your data takes 17 MB/);
+  await shows(/“Backups” can’t be reached/);
+});
+
+test('the campaign list reminds after two weeks, until dismissed', async () => {
+  const clock = createClock();
+  const app = await appWith(sample().data, { now: clock.now });
+  clock.time += 14 * DAY;
+  await renderApp(app);
+  await shows(/Two weeks of changes/);
+  await press('Remind me later');
+  expect(screen.queryByText(/Two weeks of changes/)).toBeNull();
+});
+
+test('a database that has vanished is not taken for a fresh install', async () => {
+  const before = await appWith(sample().data);
+  await before.shared(createSnapshotStore).maintain();
+  const app = await renderApp(await createTestApp({ files: before.files }));
+  await press('Restore', /^Daily, /, 'Merge 7 changes');
+  await shows('Merged 7 changes.');
+  expect((await dataOf(app)).notes).toHaveLength(3);
+});
+
+test('damage that is found while running leads to recovery', async () => {
+  const app = await appWith(sample().data);
+  app.records.read = () => Promise.reject(new Error('database disk image is malformed'));
+  render(<Root boot={async () => app} storage={app} />);
+  await settle();
+  await press('Settings', 'Export backup', 'Recover my data');
+  await shows('Your data could not be opened');
+});
+
+test('recovery refuses a bad file, and starts over only when told to', async () => {
+  const app = await createTestApp();
+  const boot = jest.fn((options) =>
+    options?.startOver ? Promise.resolve(app) : Promise.reject(new NewerDatabase()),
+  );
+  render(<Root boot={boot} storage={app} />);
+  await shows('Your data is from a newer version');
+  app.files.picked = sampleBytes('random.json');
+  await press('Import backup');
+  await shows(/Not a valid backup/);
+  expect(boot).toHaveBeenCalledTimes(1);
+  app.files.picked = sampleBytes('spec-only.json');
+  await press('Import backup', 'Restore this backup');
+  expect(boot.mock.lastCall[0]).toMatchObject({ startOver: true, backup: { data: sample().data } });
+  expect(await screen.findByLabelText('Settings')).toBeOnTheScreen();
+});
