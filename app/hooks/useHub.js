@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { hubContents, lazyIndex } from '../services/hub';
 import { useApp } from './useApp';
 import { useDerived } from './useDerived';
-import { useChildren, useRecord } from './useRecords';
+import { useChildren, useRecord, useRecordStore } from './useRecords';
 
 /** A campaign and its `contents`, which are undefined until its notes have loaded. */
 export function useHub(campaignId) {
@@ -14,7 +14,9 @@ export function useHub(campaignId) {
 /** Gives the search index of a hub's entries. It is built after the screen has opened and before the first key. */
 export function useSearchIndex(entries) {
   const app = useApp();
-  const index = useMemo(() => lazyIndex(app, entries), [app, entries]);
+  // An entry's text also comes from other records, such as a party's characters, so any write makes it stale.
+  const writes = useRecordStore((records) => records.lastWrites());
+  const { index } = useMemo(() => ({ writes, index: lazyIndex(app, entries) }), [app, entries, writes]);
   useEffect(() => {
     const timer = setTimeout(index, 100);
     return () => clearTimeout(timer);

@@ -42,6 +42,20 @@ test('a swipe asks before deleting, a short one does nothing, and Undo restores'
   await expect(app.button('Session 1')).toBeVisible();
 });
 
+test('a swipe with a mouse does not also open the campaign', async ({ app, page }) => {
+  await createCampaign(app, 'Frost Crown');
+  await swipeable(app);
+  const { x, y } = await app.button('Frost Crown').boundingBox();
+  await page.mouse.move(x + 280, y + 60);
+  await page.mouse.down();
+  await page.mouse.move(x + 120, y + 60, { steps: 10 });
+  await page.mouse.up();
+  await app.tap('Cancel');
+  await expect(app.heading('Campaigns')).toBeVisible();
+  await app.tap('Frost Crown');
+  await expect(app.button('New note')).toBeVisible();
+});
+
 test('a row neither moves nor loses a held tap when swiping arrives', async ({ app, page, context }) => {
   await createCampaign(app, 'Frost Crown');
   await app.restart();

@@ -78,7 +78,7 @@ test('Link existing copies notes from another campaign', async () => {
 
 test('a linked item records its holder', async () => {
   await withCampaign();
-  await press('Frost Crown', 'Link existing items', 'Bag of Holding', 'Link 1 item');
+  await press('Frost Crown', 'Link existing items', /^Bag of Holding/, 'Link 1 item');
   await press('More for Bag of Holding', 'Holder and remark', 'Held by Aria', 'Back');
   expect(await screen.findByText('Uncommon · held by Aria')).toBeOnTheScreen();
 });
@@ -92,6 +92,16 @@ test('search shows the matching line, and an NPC leads to their notes', async ()
   shows('In 1 note');
   await press('The Broken Bridge');
   expect(screen.getByLabelText('Summary')).toHaveDisplayValue('We met Éowyn');
+});
+
+test('search follows an edit made from one of its results', async () => {
+  await withCampaign();
+  await press('Frost Crown', 'Search this campaign');
+  await fill({ 'Search this campaign': 'aria' });
+  await press('The Lantern Company');
+  await fill({ 'Character 1 name': 'Aria the Bold' });
+  await press('Done');
+  shows('Party · Aria the Bold');
 });
 
 test('a long section shows its newest rows and See all', async () => {
