@@ -15,7 +15,7 @@ import {
   unlink,
 } from './campaigns';
 import { campaignSummaries, summariseCampaign } from './campaignSummary';
-import { describeItem, hubContents, lazyIndex, notesMentioning, searchIndex } from './hub';
+import { describeItem, hubContents, lazyIndex, namesIn, notesMentioning, searchIndex } from './hub';
 import { appendToTodaysNote, copyNotes, deleteNote, noteForm, notesElsewhere } from './notes';
 import { openSqliteRepository } from './repository';
 
@@ -224,11 +224,10 @@ describe('the hub', () => {
       keyEvents: 'Ann’s forge',
     });
     await add(app, 'notes', { campaignId: id, title: 'No', summary: 'Brann in the annex' });
-    const { npcs, entries } = await hubOf(app, id);
-    expect(notesMentioning(entries.note, npcs[0].id).map(({ entry }) => entry.name)).toEqual([
-      'Yes',
-      'The Broken Bridge',
-    ]);
+    const hub = await hubOf(app, id);
+    expect(
+      notesMentioning(hub.entries.note, namesIn(hub, 'npcs')[0].id).map(({ entry }) => entry.name),
+    ).toEqual(['Yes', 'The Broken Bridge']);
   });
 });
 

@@ -22,9 +22,15 @@ const noteEntry = remembered((note) => ({ type: 'note', id: note.id, name: note.
 const notesView = remembered((notes) => ({
   entries: newestFirst(notes).map(noteEntry),
   planned: latestPlanned(notes),
-  npcs: gatherNames(notes, 'npcs'),
-  locations: gatherNames(notes, 'locations'),
 }));
+
+const gathered = remembered((noteEntries) => {
+  const notes = noteEntries.map(({ record }) => record).reverse();
+  return { npcs: gatherNames(notes, 'npcs'), locations: gatherNames(notes, 'locations') };
+});
+
+/** The 'npcs' or 'locations' in a hub's notes. */
+export const namesIn = (contents, field) => gathered(contents.entries.note)[field];
 
 /** What a campaign links of one type, the most recently linked or changed first. */
 function linkedEntries(app, campaignId, type) {
@@ -50,11 +56,11 @@ function linkedEntries(app, campaignId, type) {
 export function hubContents(app, campaignId) {
   const notes = app.records.children('notes', campaignId);
   if (!notes) return undefined;
-  const { entries: noteEntries, ...fromNotes } = notesView(notes);
+  const { entries: noteEntries, planned } = notesView(notes);
   const entriesOf = (type) => (type === 'note' ? noteEntries : linkedEntries(app, campaignId, type));
   const underWay = fightsOf(app, campaignId).filter((fight) => fight.status === 'active');
   return {
-    ...fromNotes,
+    planned,
     entries: Object.fromEntries(SECTIONS.map(({ type }) => [type, entriesOf(type)])),
     fights: sortBy(underWay, (fight) => -timeOf(fight)),
   };

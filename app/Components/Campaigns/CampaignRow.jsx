@@ -9,6 +9,8 @@ import { Badge, Frame, Icon, IconButton, Inline, Tap, Txt } from '../Kit';
 import { HUB_SECTIONS } from './sections';
 import { useCampaignActions } from './useCampaignActions';
 
+const SWIPE_ECHO_MS = 100;
+
 const Counts = ({ counts }) => (
   <View style={styles.counts}>
     {Object.values(HUB_SECTIONS).map(({ type, icon, title }) => (
@@ -34,16 +36,14 @@ export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
   const navigation = useNavigation();
   const { showMenu, confirmDelete } = useCampaignActions();
   // A swipe with a mouse ends in a press, which must not open the campaign.
-  const swiped = useRef(false);
-  const onStart = useCallback(() => {
-    swiped.current = true;
+  const deafUntil = useRef(0);
+  const onSwiping = useCallback((swiping) => {
+    deafUntil.current = swiping ? Infinity : Date.now() + SWIPE_ECHO_MS;
   }, []);
+  const openHub = () => Date.now() > deafUntil.current && navigation.navigate('CampaignHub', { id });
   const onDelete = useCallback(() => void confirmDelete(id), [confirmDelete, id]);
-  function touched() {
-    swiped.current = false;
-    // The notes load while the finger is still down. If that fails, the hub tries again and says so.
-    records.load('notes', id).catch(() => {});
-  }
+  // The notes load while the finger is still down. If that fails, the hub tries again and says so.
+  const loadEarly = () => records.load('notes', id).catch(() => {});
   const updated = `Updated ${showDate(new Date(changedAt).toISOString())}`;
 
   const card = (
@@ -52,8 +52,8 @@ export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
         label={name}
         accessibilityHint={dotted(describeCounts(counts), `${edition} rules`, updated)}
         once
-        onPressIn={touched}
-        onPress={() => swiped.current || navigation.navigate('CampaignHub', { id })}
+        onPressIn={loadEarly}
+        onPress={openHub}
         style={styles.body}
       >
         <Txt kind="heading" lines={4} style={styles.name}>
@@ -79,7 +79,7 @@ export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
   );
   if (!Swipe) return card;
   return (
-    <Swipe onStart={onStart} onDelete={onDelete}>
+    <Swipe onSwiping={onSwiping} onDelete={onDelete}>
       {card}
     </Swipe>
   );

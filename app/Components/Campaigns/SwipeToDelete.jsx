@@ -14,7 +14,7 @@ const DELETES = 80;
 const FURTHEST = 128;
 
 /** Dragging its child far enough to the left calls `onDelete`, which is to ask first. The child slides back. */
-export function SwipeToDelete({ onStart, onDelete, children }) {
+export function SwipeToDelete({ onSwiping, onDelete, children }) {
   const offset = useSharedValue(0);
   const pan = useMemo(
     () =>
@@ -23,7 +23,7 @@ export function SwipeToDelete({ onStart, onDelete, children }) {
         .failOffsetY([-BEGINS, BEGINS])
         .onStart(() => {
           'worklet';
-          scheduleOnRN(onStart);
+          scheduleOnRN(onSwiping, true);
         })
         .onUpdate(({ translationX }) => {
           'worklet';
@@ -32,9 +32,10 @@ export function SwipeToDelete({ onStart, onDelete, children }) {
         .onEnd(({ translationX }, released) => {
           'worklet';
           if (released && translationX <= -DELETES) scheduleOnRN(onDelete);
+          scheduleOnRN(onSwiping, false);
           offset.set(withTiming(0, { duration: 180 }));
         }),
-    [offset, onStart, onDelete],
+    [offset, onSwiping, onDelete],
   );
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const reveal = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.get() / DELETES) }));

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { HubSection, NameSection } from '../../Components/Campaigns/HubSection';
@@ -9,12 +10,18 @@ import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
 import { Chip, IconButton, Screen } from '../../Components/Kit';
 import { useEdition } from '../../hooks/useRecords';
 import { SECTIONS } from '../../rules/campaigns';
+import { namesIn } from '../../services/hub';
+
+const SECTIONS_AT_FIRST = 3;
 
 function Hub({ campaign: { id, name }, contents }) {
   const navigation = useNavigation();
   const edition = useEdition(id);
   const { showMenu, chooseEdition } = useCampaignActions();
   const actions = useEntryActions(id);
+  // What is usually below the fold is drawn a moment later. Nothing above it moves.
+  const whole = useDeferredValue(true, false);
+  const sections = whole ? SECTIONS : SECTIONS.slice(0, SECTIONS_AT_FIRST);
 
   const header = (
     <View style={styles.header}>
@@ -37,7 +44,7 @@ function Hub({ campaign: { id, name }, contents }) {
   return (
     <Screen title={name} actions={header}>
       <Tonight fights={contents.fights} planned={contents.planned} />
-      {SECTIONS.map(({ type }) => (
+      {sections.map(({ type }) => (
         <HubSection
           key={type}
           type={type}
@@ -46,8 +53,8 @@ function Hub({ campaign: { id, name }, contents }) {
           actions={actions}
         />
       ))}
-      {Object.keys(NAME_LISTS).map((field) => (
-        <NameSection key={field} field={field} campaignId={id} names={contents[field]} />
+      {(whole ? Object.keys(NAME_LISTS) : []).map((field) => (
+        <NameSection key={field} field={field} campaignId={id} names={namesIn(contents, field)} />
       ))}
     </Screen>
   );

@@ -6,12 +6,13 @@ import { NAME_LISTS } from '../../Components/Campaigns/sections';
 import { Empty, List, Row, Screen, SearchField } from '../../Components/Kit';
 import { opening } from '../../rules/excerpt';
 import { byName, fold, hasWords, searchWords } from '../../rules/text';
+import { namesIn } from '../../services/hub';
 
 function Names({ campaign, contents, field }) {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const { title, plural, icon } = NAME_LISTS[field];
-  const names = contents[field];
+  const names = namesIn(contents, field);
   const indexed = useMemo(
     () => byName(names).map((name) => ({ ...name, folded: `${name.id} ${fold(name.description)}` })),
     [names],

@@ -5,14 +5,14 @@ import { MatchRow } from '../../Components/Campaigns/MatchRow';
 import { NAME_LISTS } from '../../Components/Campaigns/sections';
 import { Empty, List, Screen, SectionHeader, Txt } from '../../Components/Kit';
 import { counted } from '../../rules/text';
-import { linesMentioning, notesMentioning } from '../../services/hub';
+import { linesMentioning, namesIn, notesMentioning } from '../../services/hub';
 
 function Mentions({ campaign, contents, field, id }) {
   const navigation = useNavigation();
   const notes = contents.entries.note;
   const found = useMemo(() => notesMentioning(notes, id), [notes, id]);
   const { icon, title } = NAME_LISTS[field];
-  const { name = title, description } = contents[field].find((each) => each.id === id) ?? {};
+  const { name = title, description } = namesIn(contents, field).find((each) => each.id === id) ?? {};
 
   const drawNote = ({ item }) => (
     <MatchRow

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Button, EditorScreen, Field, IconButton, Screen } from '../../Components/Kit';
 import { DateField } from '../../Components/Notes/DateField';
 import { PlansCard } from '../../Components/Notes/PlansCard';
@@ -21,18 +21,26 @@ const HELP = {
   plans: { hint: 'Shown at the top of the campaign, and left off shared images.' },
 };
 
+/** A keystroke redraws only the section that it is in. */
+const Section = memo(function Section({ section: { key, title }, setField, ...field }) {
+  return (
+    <Field label={title} multiline {...HELP[key]} {...field} onChangeText={(text) => setField(key, text)} />
+  );
+});
+
 function NoteEditor({ params, notes }) {
   const { records } = useApp();
   const navigation = useNavigation();
   const editor = useEditor(noteForm, params);
   const { toast } = useFeedback();
   const { share, confirmDelete } = useNoteActions();
-  const { record } = editor;
+  const { record, values, errors } = editor;
+  const [setField] = useState(() => editor.setField);
   const previous = useMemo(() => latestPlanned(notes, record), [notes, record]);
 
   async function shareSaved() {
     if (await editor.finish()) share(records.get('notes', editor.id));
-    else if (!editor.valid) toast(`${Object.values(editor.errors)[0]}.`);
+    else if (!editor.valid) toast(`${Object.values(errors)[0]}.`);
   }
 
   async function remove() {
@@ -48,9 +56,15 @@ function NoteEditor({ params, notes }) {
     >
       {previous ? <PlansCard heading="Planned" note={previous} /> : null}
       <Field label="Title" autoCapitalize="sentences" {...editor.field('title')} />
-      <DateField label="Date" {...editor.field('sessionDate')} error={editor.errors.sessionDate} />
-      {NOTE_SECTIONS.map(({ key, title }) => (
-        <Field key={key} label={title} multiline {...HELP[key]} {...editor.field(key)} />
+      <DateField label="Date" {...editor.field('sessionDate')} error={errors.sessionDate} />
+      {NOTE_SECTIONS.map((section) => (
+        <Section
+          key={section.key}
+          section={section}
+          value={values[section.key]}
+          error={errors[section.key]}
+          setField={setField}
+        />
       ))}
       {record ? <Button icon="delete-outline" title="Delete note" once onPress={remove} /> : null}
     </EditorScreen>
