@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useApp } from '../../hooks/useApp';
+import { useDeviceValue } from '../../hooks/useRecords';
 import { LIMITS } from '../../rules/limits';
 import { check } from '../../rules/records/fields';
 import { initiative as initiativeSchema } from '../../rules/records/fightSchemas';
@@ -28,6 +29,7 @@ function Shortcuts({ title, chips }) {
 export function AddMonsterSheet({ edition, campaignId, begun, close }) {
   const app = useApp();
   const [basket, setBasket] = useState([]);
+  const recentIds = useDeviceValue(RECENT_MONSTERS);
   const [typed, setTyped] = useState('');
   const { value: initiative, errors } = check(initiativeSchema, readInteger(typed));
   const total = basket.reduce((sum, entry) => sum + entry.qty, 0);
@@ -48,9 +50,7 @@ export function AddMonsterSheet({ edition, campaignId, begun, close }) {
 
   const shortcuts = useMemo(() => {
     const { records } = app;
-    const resolved = (records.device(RECENT_MONSTERS) ?? []).map((id) =>
-      resolveEntry(app, 'monster', id, edition),
-    );
+    const resolved = (recentIds ?? []).map((id) => resolveEntry(app, 'monster', id, edition));
     const recent = [...new Set(resolved.filter(Boolean))];
     const links = campaignId ? records.children('links', campaignId) : [];
     const groups = links
@@ -79,7 +79,7 @@ export function AddMonsterSheet({ edition, campaignId, begun, close }) {
         />
       </>
     );
-  }, [app, edition, campaignId, pick, close]);
+  }, [app, recentIds, edition, campaignId, pick, close]);
 
   const add = () =>
     close({ sources: { monsters: basket.map(({ row, qty }) => ({ monsterId: row.id, qty })) }, initiative });

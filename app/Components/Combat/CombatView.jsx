@@ -72,7 +72,12 @@ export function CombatView({ session: { fight, steps }, failure, reorder }) {
           actions={[{ title: 'End the fight', once: true, onPress: end }]}
         />
       ) : null}
-      <TurnButtons back={canGoBack(fight)} on={canGoOn(fight)} nextName={upNext(fight)?.name} reorder={reorder} />
+      <TurnButtons
+        back={canGoBack(fight)}
+        on={canGoOn(fight)}
+        nextName={upNext(fight)?.name}
+        reorder={reorder}
+      />
     </>
   );
 

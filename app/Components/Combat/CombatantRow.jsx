@@ -178,7 +178,13 @@ export const CombatantRow = memo(function CombatantRow({
 });
 
 const styles = StyleSheet.create({
-  ring: { borderWidth: 2, borderColor: colors.clear, borderRadius: RADIUS.frame + 2, paddingBottom: 2, marginBottom: 1 },
+  ring: {
+    borderWidth: 2,
+    borderColor: colors.clear,
+    borderRadius: RADIUS.frame + 2,
+    paddingBottom: 2,
+    marginBottom: 1,
+  },
   active: { borderColor: colors.gold },
   target: { borderColor: colors.link },
   main: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingLeft: 2 },

@@ -40,30 +40,31 @@ function Actions({ fight, combatant, brief, close }) {
   const defeat = isCharacter(combatant) ? 'Mark dead' : 'Mark defeated';
   return (
     <View>
-    <Chips scroll={brief}>
-      <Chip icon="pencil" text="Edit" onPress={() => open(EditCombatantDialog, { combatant })} />
-      <Chip icon="arrow-up" text="Up" label="Move up" {...move(-1)} />
-      <Chip icon="arrow-down" text="Down" label="Move down" {...move(1)} />
-      <Chip icon="delete-outline" text="Remove" color="danger" {...leaving({ type: 'removeCombatant' })} />
-      {noHp || fight.encounter.status === 'setup' ? null : (
-        <Chip
-          icon={defeated ? 'heart-pulse' : 'skull-outline'}
-          text={defeated ? 'Revive' : defeat}
-          {...leaving({ type: 'setDefeated', defeated: !defeated })}
-        />
-      )}
-      {isDown(combatant) && !isStable(combatant) ? (
-        <>
-          <Chip icon="bandage" text="Stabilise" {...leaving({ type: 'stabilise' })} />
-          <DeathSaveChips combatant={combatant} active />
-        </>
-      ) : null}
+      <Chips scroll={brief}>
+        <Chip icon="pencil" text="Edit" onPress={() => open(EditCombatantDialog, { combatant })} />
+        <Chip icon="arrow-up" text="Up" label="Move up" {...move(-1)} />
+        <Chip icon="arrow-down" text="Down" label="Move down" {...move(1)} />
+        <Chip icon="delete-outline" text="Remove" color="danger" {...leaving({ type: 'removeCombatant' })} />
+        {noHp || fight.encounter.status === 'setup' ? null : (
+          <Chip
+            icon={defeated ? 'heart-pulse' : 'skull-outline'}
+            text={defeated ? 'Revive' : defeat}
+            {...leaving({ type: 'setDefeated', defeated: !defeated })}
+          />
+        )}
+        {isDown(combatant) && !isStable(combatant) ? (
+          <>
+            <Chip icon="bandage" text="Stabilise" {...leaving({ type: 'stabilise' })} />
+            <DeathSaveChips combatant={combatant} active />
+          </>
+        ) : null}
       </Chips>
       <Chips scroll>
-      {combatant.counters.map((counter) => (
-        <CounterChip key={counter.name} combatant={combatant} counter={counter} />
-      ))}
-    </Chips></View>
+        {combatant.counters.map((counter) => (
+          <CounterChip key={counter.name} combatant={combatant} counter={counter} />
+        ))}
+      </Chips>
+    </View>
   );
 }
 
@@ -102,7 +103,9 @@ export function CombatantSheet({ id, close }) {
       close={close}
     >
       <Notice danger text={failure} />
-      {combatant ? <Actions fight={session.fight} combatant={combatant} brief={hasBlock} close={close} /> : null}
+      {combatant ? (
+        <Actions fight={session.fight} combatant={combatant} brief={hasBlock} close={close} />
+      ) : null}
       {block ? <StatBlock block={block} onRoll={begun ? roll : undefined} /> : null}
       {hasBlock && !block && !loading ? (
         <Notice text={error ? 'Its stat block could not be read.' : 'This app has no stat block for it.'} />

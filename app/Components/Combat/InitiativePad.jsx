@@ -28,7 +28,10 @@ export function InitiativePad({ fight, pad, controls }) {
   return (
     <Panel
       title={name}
-      hint={dotted(`d20 ${signed(initBonus)}, in total`, initiative !== null && `now ${showInitiative(initiative)}`)}
+      hint={dotted(
+        `d20 ${signed(initBonus)}, in total`,
+        initiative !== null && `now ${showInitiative(initiative)}`,
+      )}
       value={`${pad.negative ? '−' : ''}${pad.digits}`}
       close={controls.close}
     >

@@ -94,7 +94,13 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: GUTTER - 2 },
-  ring: { borderWidth: 2, borderColor: colors.clear, borderRadius: RADIUS.frame + 2, paddingBottom: 2, marginBottom: 1 },
+  ring: {
+    borderWidth: 2,
+    borderColor: colors.clear,
+    borderRadius: RADIUS.frame + 2,
+    paddingBottom: 2,
+    marginBottom: 1,
+  },
   marked: { borderColor: colors.link },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
   words: { flex: 1, minHeight: 52, justifyContent: 'center', paddingLeft: 2, paddingVertical: 3 },

@@ -75,7 +75,14 @@ export function SetupView({ session, failure, onDone }) {
     <>
       <Inline style={styles.sources}>
         {SOURCES.map(([key, title, label]) => (
-          <Button key={key} tight title={roomy ? `+ ${title}` : title} label={label} style={styles.source} onPress={adding[key]} />
+          <Button
+            key={key}
+            tight
+            title={roomy ? `+ ${title}` : title}
+            label={label}
+            style={styles.source}
+            onPress={adding[key]}
+          />
         ))}
       </Inline>
       <Inline>

@@ -11,7 +11,19 @@ import { Txt } from './Txt';
  * Tones: `plain`, `primary`, `danger`, `heal`. `large` is a screen's main action; `grow` shares a row;
  * `tight` fits several in one. `caption` is small print after the title.
  */
-export function Button({ title, label, icon, iconAfter, caption, tight, tone = 'plain', large, grow, style, ...rest }) {
+export function Button({
+  title,
+  label,
+  icon,
+  iconAfter,
+  caption,
+  tight,
+  tone = 'plain',
+  large,
+  grow,
+  style,
+  ...rest
+}) {
   const { face, text } = buttons[tone];
   const iconSize = title ? 18 : 22;
   return (
@@ -21,7 +33,10 @@ export function Button({ title, label, icon, iconAfter, caption, tight, tone = '
       style={[styles.button, grow && { flex: Number(grow) }, style]}
       pressedStyle={styles.sunk}
     >
-      <Gradient colors={face} style={[styles.face, tones[tone], large && styles.large, tight && styles.tight]}>
+      <Gradient
+        colors={face}
+        style={[styles.face, tones[tone], large && styles.large, tight && styles.tight]}
+      >
         {icon ? <Icon name={icon} size={iconSize} color={text} /> : null}
         {title ? (
           <Txt kind={large ? 'heading' : 'label'} color={text} center lines={2} style={styles.title}>

@@ -86,9 +86,7 @@ export function NumberField({ signed, ...rest }) {
       onPress={() => rest.onChangeText(flipSign(rest.value))}
     />
   );
-  return (
-    <Field keyboardType="number-pad" returnKeyType="done" after={flip || null} {...rest} />
-  );
+  return <Field keyboardType="number-pad" returnKeyType="done" after={flip || null} {...rest} />;
 }
 
 export function SearchField({ label, value, onChangeText, ...rest }) {

@@ -1,3 +1,4 @@
+import { compare } from '../text';
 import { changeEach, changeOne, findIn, isCharacter, isEnemy, withEncounter } from './fight';
 
 const TIEBREAK_SIDES = 1_000_000;
@@ -7,6 +8,9 @@ export const rollTiebreak = (die) => die(TIEBREAK_SIDES);
 
 const rollFor = (combatant, die) => Math.max(-HIGHEST, Math.min(HIGHEST, die(20) + combatant.initBonus));
 
+/** Copies that share a roll also share a tiebreak, and act as Goblin 9, Goblin 10. */
+const byNumber = (a, b) => a.name.length - b.name.length || compare(a.name, b.name);
+
 /** Highest first, then the higher bonus, then the stored tiebreak. Those still blank wait at the end. */
 export function byInitiative(a, b) {
   if (a.initiative === null || b.initiative === null)
@@ -15,7 +19,8 @@ export function byInitiative(a, b) {
     b.initiative - a.initiative ||
     a.losesTies - b.losesTies ||
     b.initBonus - a.initBonus ||
-    b.tiebreak - a.tiebreak
+    b.tiebreak - a.tiebreak ||
+    byNumber(a, b)
   );
 }
 

@@ -43,7 +43,11 @@ describe('order', () => {
 
   test('identical monsters can share one roll, and stay in number order', () => {
     const rats = [1, 2, 3, 4].map((n) => foe('Rat', null, { id: `rat${n}` }));
-    const fight = play(setupOf(rats), { type: 'rollAll', shareRolls: true });
+    const fight = play(
+      setupOf(rats),
+      { type: 'moveCombatant', id: 'rat4', to: 0 },
+      { type: 'rollAll', shareRolls: true },
+    );
     expect(new Set(fight.combatants.map((rat) => rat.initiative)).size).toBe(1);
     expect(namesIn(fight)).toEqual(['Rat 1', 'Rat 2', 'Rat 3', 'Rat 4']);
   });

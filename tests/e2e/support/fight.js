@@ -97,3 +97,27 @@ export async function dragRow(app, name, onto) {
     await send('touchMove', { x: from.x, y: from.y + (distance * step) / 20 });
   await send('touchEnd');
 }
+
+/** Makes the next dice land on these faces. */
+export const loadDice = (app, ...faces) =>
+  app.page.evaluate((queue) => {
+    const fair = Crypto.prototype.getRandomValues;
+    crypto.getRandomValues = (words) =>
+      words instanceof Uint32Array && queue.length ? words.fill(queue.shift() - 1) : fair.call(crypto, words);
+  }, faces);
+
+/** A 2014 campaign, so that it runs on either catalogue, with the party and one group of `{ slug: count }`. */
+export function campaignWith(monsters) {
+  const createdAt = '2026-12-01T20:00:00.000Z';
+  const link = (entityType) => ({ campaignId: 'campaign', entityType, entityId: entityType });
+  const entries = Object.entries(monsters).map(([slug, qty]) => ({ monsterId: `srd-2014:${slug}`, qty }));
+  return {
+    campaigns: [{ id: 'campaign', name: 'Frost Crown', editionOverride: '2014', createdAt }],
+    parties: [{ id: 'party', name: 'The Lantern Company', createdAt }],
+    characters: PARTY.map(([name, , maxHp], order) => ({
+      ...{ id: name, partyId: 'party', name, ac: 15, maxHp, initBonus: 0, level: 5, order },
+    })),
+    groups: [{ id: 'group', name: 'Ambush', entries, updatedAt: createdAt }],
+    links: [link('party'), link('group')],
+  };
+}
