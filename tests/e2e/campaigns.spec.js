@@ -1,4 +1,5 @@
 import { expect, test } from './support/app';
+import { exportBackup, seed } from './support/backup';
 import { createCampaign, openNewCampaign } from './support/campaigns';
 
 /** Drags a finger across a row, `by` points to the left. */
@@ -88,28 +89,52 @@ test('an 80-character name with emoji and markup shows as typed on a small phone
   }
 });
 
-test('three taps lead from the campaign list to round 1, and the hub offers Resume', async ({ app }) => {
-  await openNewCampaign(app);
-  await app.tap('New party');
-  await app.fill({
-    'Party name': 'Lanterns',
-    'Character 1 name': 'Aria',
-    'Character 1 AC': 15,
-    'Character 1 max HP': 38,
+const createdAt = '2027-01-01T20:00:00Z';
+const abilities = { str: 19, dex: 10, con: 18, int: 11, wis: 13, cha: 15 };
+const PREPARED = {
+  campaigns: [{ id: 'frost', name: 'Frost Crown', createdAt }],
+  parties: [{ id: 'party', name: 'Lanterns', createdAt }],
+  characters: [{ id: 'aria', partyId: 'party', name: 'Aria', ac: 15, maxHp: 38, initBonus: 2 }],
+  bosses: [{ id: 'boss', name: 'Frost Warden', ac: 15, hp: 150, abilities }],
+  groups: [{ id: 'group', name: 'Twin wardens', entries: [], bosses: [{ bossId: 'boss', qty: 2 }] }],
+  links: ['party', 'group', 'boss'].map((type) => ({
+    campaignId: 'frost',
+    entityType: type,
+    entityId: type,
+  })),
+};
+
+for (const [source, enemy] of [
+  ['Twin wardens', 'Frost Warden 2'],
+  ['Frost Warden', 'Frost Warden'],
+]) {
+  test(`three taps run “${source}”, and the hub then offers Resume`, async ({ app }) => {
+    await seed(app, PREPARED);
+    await app.tap('Frost Crown', `Run ${source}`, 'Begin combat');
+    await expect(app.heading('Round 1')).toBeVisible();
+    await expect(app.text('Aria').first()).toBeVisible();
+    await expect(app.text(enemy).first()).toBeVisible();
+
+    await app.restart();
+    await expect(app.button('Frost Crown')).toContainText('In a fight');
+    await app.tap('Frost Crown', `Resume ${source}`);
+    await expect(app.heading('Round 1')).toBeVisible();
   });
-  await app.tap('Done', 'New boss');
-  await app.fill({ Name: 'Frost Warden', AC: 15, HP: 150 });
-  await app.tap('Done');
-  await app.restart();
+}
 
-  app.taps = 0;
+test('a fight under way goes on after its campaign is deleted', async ({ app }) => {
+  await seed(app, PREPARED);
   await app.tap('Frost Crown', 'Run Frost Warden', 'Begin combat');
-  await expect(app.heading('Round 1')).toBeVisible();
-  expect(app.taps).toBe(3);
-  await expect(app.text('Aria').first()).toBeVisible();
-  await expect(app.text('Frost Warden').first()).toBeVisible();
-
   await app.tab('Campaigns');
-  await app.tap(/^Resume/);
-  await expect(app.heading('Round 1')).toBeVisible();
+  await app.tap('More for Frost Crown', 'Delete');
+  await expect(app.text('1 party, 1 group, 1 boss, 1 fight.')).toBeVisible();
+  await app.tap('Delete');
+  await expect(app.text('Create your first campaign')).toBeVisible();
+  await app.tab('Combat');
+  await app.tap('Next', 'Next');
+  await expect(app.heading('Round 2')).toBeVisible();
+
+  const { data } = (await exportBackup(app)).backup;
+  expect(data).toMatchObject({ campaigns: [], links: [], encounters: [{ campaignId: null, round: 2 }] });
+  expect(data.parties).toHaveLength(1);
 });
