@@ -2,6 +2,7 @@ import { CampaignEntriesScreen } from './CampaignEntriesScreen';
 import { CampaignHubScreen } from './CampaignHubScreen';
 import { CampaignListScreen } from './CampaignListScreen';
 import { CampaignNamesScreen } from './CampaignNamesScreen';
+import { ItemHolderScreen } from './ItemHolderScreen';
 import { MentionsScreen } from './MentionsScreen';
 import { NoteEditorScreen } from './NoteEditorScreen';
 
@@ -11,5 +12,6 @@ export const campaignRoutes = {
   CampaignEntries: () => CampaignEntriesScreen,
   CampaignNames: () => CampaignNamesScreen,
   Mentions: () => MentionsScreen,
+  ItemHolder: () => ItemHolderScreen,
   NoteEditor: () => NoteEditorScreen,
 };
