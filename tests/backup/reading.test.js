@@ -1,6 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { InvalidBackup } from '../../app/rules/backup/failures';
+import { showDateTime } from '../../app/rules/dates';
 import { compress } from '../../app/services/backup/codec';
 import { openBackup, openPicked } from '../../app/services/backup/reading';
 import { backupOf, bytesOf, largeBackup, sample, sampleBytes } from '../support/backups';
@@ -120,4 +121,18 @@ test.each([0, 17, 300])('a snapshot of %d notes reads back, here and in any gzip
   const bytes = await compress(backup, parts.breathe);
   expect((await open(bytes)).data).toMatchObject(backup.data);
   expect(JSON.parse(gunzipSync(bytes))).toEqual(backup);
+});
+
+test.each([
+  ['2026-12-20 20:00:00+0100', true],
+  ['2026-12-20T20:00:00.123456-05:00', true],
+  ['2026-12-20', true],
+  ['2026-12-20 8:00 PM', false],
+  ['2026-12-20 20:00:00 GMT', false],
+])('the time %s is taken only if a screen can show it', async (time, taken) => {
+  const file = sample();
+  file.data.campaigns[0].updatedAt = time;
+  const shown = open(bytesOf(file)).then(({ data }) => showDateTime(data.campaigns[0].updatedAt));
+  if (taken) await expect(shown).resolves.toMatch('Dec 2026');
+  else await expect(shown).rejects.toThrow('“Frost Crown”: The update time must be a date and time');
 });

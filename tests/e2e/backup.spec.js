@@ -181,3 +181,29 @@ test('a deleted campaign comes back from its safety snapshot, with its notes and
   await app.tab('Campaigns');
   await expect(app.button('More for Sunken Keep')).toBeVisible();
 });
+
+test('an imported fight resumes where it was, and an import replaces one that is on screen', async ({
+  app,
+}) => {
+  await openSettings(app);
+  await pickBackup(app, samplePath('spec-only.json'));
+  await app.tap('Merge 7 changes');
+  await expect(app.button('Undo import')).toBeVisible();
+  const turn = async () => {
+    const { encounters, combatants } = await stored(app);
+    const { round, turnIndex } = encounters.find(({ status }) => status === 'active');
+    return [round, combatants.find(({ order }) => order === turnIndex).name];
+  };
+  await app.tab('Combat');
+  await expect(app.heading('Round 2')).toBeVisible();
+  await app.tap('Next');
+  expect(await turn()).toEqual([2, 'Aria']);
+
+  await replaceWith(app, samplePath('spec-only.json'));
+  await app.tab('Combat');
+  await expect(app.button(/^Undo/)).toBeDisabled();
+  expect(await turn()).toEqual([2, 'Frost Warden']);
+  await app.tab('Combat');
+  await app.tap('Next');
+  expect(await turn()).toEqual([2, 'Aria']);
+});

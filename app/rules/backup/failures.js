@@ -11,7 +11,9 @@ export class InvalidBackup extends Refusal {
 }
 
 export const damagedFile = () =>
-  new InvalidBackup('The file is damaged or incomplete. Copy or export it again.');
+  new InvalidBackup(
+    'The file is damaged or incomplete. Copy or export it again. If it was edited, check that it is still JSON.',
+  );
 
 export function refuseIfTooLarge(bytes) {
   if (bytes <= LIMITS.backupBytes) return;

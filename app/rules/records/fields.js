@@ -56,9 +56,13 @@ export function day(label) {
   return v.pipe(v.string(message), v.check(isRealDay, message));
 }
 
+/** `Date.parse` alone also takes forms, such as “8:00 PM”, that no screen could show. */
+const ISO_TIME = /^([T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?)?$/;
+
 export function instant(label) {
   const message = `${label} must be a date and time, such as 2027-01-31T20:00:00Z`;
-  const valid = (value) => isRealDay(value.slice(0, 10)) && !Number.isNaN(Date.parse(value));
+  const valid = (value) =>
+    ISO_TIME.test(value.slice(10)) && isRealDay(value.slice(0, 10)) && !Number.isNaN(Date.parse(value));
   return v.pipe(v.string(message), v.check(valid, message));
 }
 
