@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counted } from '../../rules/text';
 import { GUTTER } from '../../theme/metrics';
@@ -7,6 +7,9 @@ import { FilterBar } from './FilterBar';
 
 /** Rows are keyed by place, so new results redraw the rows on screen and mount none. */
 const byPlace = (_, at) => String(at);
+
+/** How far past its edges a list draws once it is scrolled. Until then, a keystroke pays only for what shows. */
+const DRAW_AHEAD = 250;
 
 function NoResults({ browse, noun }) {
   const query = browse.query.trim();
@@ -30,6 +33,12 @@ export function Browser({ browse, noun, renderItem, idleHeader, autoFocus }) {
   const { all, found, facets, query, sort, chosen } = browse;
   const list = useRef(null);
   const scrolled = useRef(false);
+  const [scrolledThrough, setScrolledThrough] = useState(null);
+
+  function onScroll({ nativeEvent }) {
+    scrolled.current = nativeEvent.contentOffset.y > 0;
+    if (scrolled.current) setScrolledThrough(found);
+  }
 
   useLayoutEffect(() => {
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -62,7 +71,9 @@ export function Browser({ browse, noun, renderItem, idleHeader, autoFocus }) {
         renderItem={renderItem}
         keyExtractor={byPlace}
         keyboardDismissMode="on-drag"
-        onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
+        onScroll={onScroll}
+        drawDistance={scrolledThrough === found ? DRAW_AHEAD : 0}
+        ItemSeparatorComponent={null}
         ListHeaderComponent={idleHeader && !query.trim() ? <View>{idleHeader}</View> : null}
         ListEmptyComponent={found.length ? null : <NoResults browse={browse} noun={noun} />}
       />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
@@ -6,12 +7,24 @@ import { Frame, Tap, Txt } from '../Kit';
 /** The badge of a bundled entry that exists in one edition only. */
 export const soleEdition = (row) => (row.edition && !row.counterpartId ? row.edition : '');
 
+const Origin = memo(function Origin({ only, source }) {
+  return (
+    <View style={styles.origin}>
+      <Txt kind="tiny" color="gold" style={only ? styles.badge : styles.absent}>
+        {only}
+      </Txt>
+      <Txt kind="tiny" color="muted">
+        {source}
+      </Txt>
+    </View>
+  );
+});
+
 /**
  * A catalogue row. Every row has the same views and the same height, so a search or a scroll changes only text.
  * `lead` goes before the words, and children beside the tappable part.
  */
 export function EntryRow({ tone, row, detail, source, lead, children, ...tap }) {
-  const only = soleEdition(row);
   return (
     <Frame tone={tone} style={styles.row}>
       <Tap label={`${row.name}, ${source}`} {...tap} style={styles.body}>
@@ -24,14 +37,7 @@ export function EntryRow({ tone, row, detail, source, lead, children, ...tap }) 
             {detail}
           </Txt>
         </View>
-        <View style={styles.origin}>
-          <Txt kind="tiny" color="gold" style={only ? styles.badge : styles.absent}>
-            {only}
-          </Txt>
-          <Txt kind="tiny" color="muted">
-            {source}
-          </Txt>
-        </View>
+        <Origin only={soleEdition(row)} source={source} />
       </Tap>
       {children}
     </Frame>
@@ -39,7 +45,7 @@ export function EntryRow({ tone, row, detail, source, lead, children, ...tap }) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: GAP },
   body: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 /** In points: a letter of table text, a cell's padding, and the room in a panel on a small phone. */
-const LETTER = 8;
+const LETTER = 8.5;
 const PADDING = 12;
 const ROOM = 290;
 
