@@ -3,7 +3,11 @@ import rows from '../../assets/data/critTables.json';
 export const PERCENTILE_SIDES = 100;
 
 export const CRIT_TABLES = [
-  { id: 'martialCrit', name: 'Martial critical', when: 'After a natural 20 with a weapon.' },
+  {
+    id: 'martialCrit',
+    name: 'Martial critical',
+    when: 'After a natural 20 with a weapon, on top of the doubled dice.',
+  },
   { id: 'martialFumble', name: 'Martial fumble', when: 'After a natural 1 with a weapon.' },
   {
     id: 'arcaneMomentum',

@@ -1,12 +1,12 @@
 import { BackupSection } from '../../Components/Backup/BackupSection';
 import { DeleteAllButton } from '../../Components/Backup/DeleteAllButton';
-import { Screen, SectionHeader, Txt } from '../../Components/Kit';
+import { Row, Screen, SectionHeader, Txt } from '../../Components/Kit';
 import { EditionChoice } from '../../Components/Settings/EditionChoice';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSettings } from '../../hooks/useRecords';
 import { changeSettings } from '../../services/settings';
 
-export function SettingsHomeScreen() {
+export function SettingsHomeScreen({ navigation }) {
   const { defaultEdition } = useSettings();
   const { run } = useFeedback();
   return (
@@ -21,6 +21,8 @@ export function SettingsHomeScreen() {
       <Txt kind="small" color="muted">
         A campaign, a boss or a single Library entry can use the other edition.
       </Txt>
+      <SectionHeader icon="information" title="This app" />
+      <Row title="About" detail="Version, privacy and credits" onPress={() => navigation.navigate('About')} />
       <DeleteAllButton />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { AboutScreen } from './AboutScreen';
 import { ImportBackupScreen } from './ImportBackupScreen';
 import { SettingsHomeScreen } from './SettingsHomeScreen';
 import { SnapshotsScreen } from './SnapshotsScreen';
@@ -6,4 +7,5 @@ export const settingsRoutes = {
   SettingsHome: () => SettingsHomeScreen,
   ImportBackup: () => ImportBackupScreen,
   Snapshots: () => SnapshotsScreen,
+  About: () => AboutScreen,
 };

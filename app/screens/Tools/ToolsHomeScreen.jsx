@@ -1,5 +1,32 @@
 import { Screen } from '../../Components/Kit';
+import { ToolCard } from '../../Components/Tools/ToolCard';
+import { useEdition } from '../../hooks/useRecords';
 
-export function ToolsHomeScreen() {
-  return <Screen title="Tools" />;
+export function ToolsHomeScreen({ navigation }) {
+  const edition = useEdition();
+  return (
+    <Screen title="Tools">
+      <ToolCard
+        tone="foe"
+        icon="dice-multiple"
+        title="Crit tables"
+        detail="Roll a d100 for a critical hit, a fumble or a surge of magic."
+        onPress={() => navigation.navigate('CritTables')}
+      />
+      <ToolCard
+        tone="wood"
+        icon="book-open-page-variant"
+        title="Reference"
+        detail={`Conditions, actions, cover, resting and more, by the ${edition} rules.`}
+        onPress={() => navigation.navigate('Reference')}
+      />
+      <ToolCard
+        tone="ally"
+        icon="music"
+        title="Music"
+        detail="Loops for the tavern, the road, the dungeon and the fight."
+        onPress={() => navigation.navigate('Music')}
+      />
+    </Screen>
+  );
 }

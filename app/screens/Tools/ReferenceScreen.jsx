@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Screen } from '../../Components/Kit';
+import { Markdown } from '../../Components/Kit/Markdown';
+import { EditionChoice } from '../../Components/Settings/EditionChoice';
+import { Accordion } from '../../Components/Tools/Accordion';
+import { useEdition } from '../../hooks/useRecords';
+import { referencePanels } from '../../rules/reference';
+
+const ICONS = {
+  conditions: 'tag-multiple',
+  actions: 'sword-cross',
+  cover: 'wall',
+  resting: 'campfire',
+  dying: 'skull',
+  concentration: 'head-lightbulb',
+  grappling: 'arm-flex',
+  hiding: 'eye-off',
+  light: 'candle',
+  travel: 'map-marker-path',
+  difficulty: 'target',
+};
+
+/** Takes `{ edition }`, and otherwise follows the default. A look at the other edition changes no setting. */
+export function ReferenceScreen({ route }) {
+  const current = useEdition(null, route.params?.edition);
+  const [look, setLook] = useState(null);
+  const edition = look?.from === current ? look.at : current;
+  return (
+    <Screen
+      title="Reference"
+      pinned={
+        <EditionChoice
+          label="Rules edition"
+          value={edition}
+          onChange={(at) => setLook({ from: current, at })}
+        />
+      }
+    >
+      {referencePanels(edition).map(({ id, title, body }) => (
+        <Accordion key={id} icon={ICONS[id]} title={title}>
+          <Markdown>{body}</Markdown>
+        </Accordion>
+      ))}
+    </Screen>
+  );
+}
