@@ -42,6 +42,9 @@ export const CORRECTIONS = {
   'srd-2024:weretiger': beastSpeed('tiger'),
   'srd-2024:werewolf': beastSpeed('wolf'),
 
+  'srd-2014:figurine-of-wondrous-power-ivory-goats': { replace: [['(Rare.***', '(Rare).*** ']] },
+  'a5e:orb-of-dragonkind': { replace: [['*daylight (*', '*daylight* (']] },
+
   'tob:dragonleaf-tree': { replace: [['([', '(']] },
   'tob:nichny': { vulnerabilities: '' },
   'tob:tendril-puppet': { replace: [[/\[rule].*?;|\[\/condition]/g, '']] },

@@ -88,6 +88,7 @@ function toBlocks(lines) {
 export function cleanMarkdown(source) {
   const unescaped = tidy(source)
     .replaceAll('\\*', FOOTNOTE)
+    .replaceAll('an asterisk (*)', `a dagger (${FOOTNOTE})`)
     .replaceAll('\\|', '/')
     .replace(/\\(?=[-.[\]])/g, '')
     .replace(/^> ?/gm, '');
