@@ -112,3 +112,22 @@ test('a nameless item is kept as a draft, not as a record', async () => {
   await press('New item');
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Hums near gold.');
 });
+
+test('a campaign’s item has a holder and a remark, which stay off its card', async () => {
+  const app = await createTestApp();
+  const campaign = await add(app, 'campaigns', { editionOverride: '2014' });
+  const link = { campaignId: campaign.id, entityType: 'item', entityId: 'srd-2024:bag-of-holding' };
+  await add(app, 'links', link);
+  await renderApp(app);
+  await press(campaign.name, 'Bag of Holding');
+  expect(screen.getByLabelText('2014')).toBeChecked();
+  await fill({ 'Held by': ' Aria ', 'Private remark': 'A mimic sleeps inside.' });
+  await press('Share card');
+  expect(card().getByText(/roomier/)).toBeOnTheScreen();
+  expect(card().queryByText(/Aria|mimic/)).toBeNull();
+  await press('Close', 'Back');
+  await settle();
+  expect(app.records.all('links')).toMatchObject([
+    { ...link, holder: 'Aria', remark: 'A mimic sleeps inside.' },
+  ]);
+});

@@ -1,15 +1,10 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counted } from '../../rules/text';
 import { GUTTER } from '../../theme/metrics';
-import { Empty, List, SearchField, Txt } from '../Kit';
+import { Empty, SearchField, Txt } from '../Kit';
 import { FilterBar } from './FilterBar';
-
-/** Rows are keyed by place, so new results redraw the rows on screen and mount none. */
-const byPlace = (_, at) => String(at);
-
-/** How far past its edges a list draws once it is scrolled. Until then, a keystroke pays only for what shows. */
-const DRAW_AHEAD = 250;
+import { Results } from './Results';
 
 function NoResults({ browse, noun }) {
   const query = browse.query.trim();
@@ -32,16 +27,9 @@ function NoResults({ browse, noun }) {
 export function Browser({ browse, noun, renderItem, idleHeader, autoFocus }) {
   const { all, found, facets, query, sort, chosen } = browse;
   const list = useRef(null);
-  const scrolled = useRef(false);
-  const [scrolledThrough, setScrolledThrough] = useState(null);
-
-  function onScroll({ nativeEvent }) {
-    scrolled.current = nativeEvent.contentOffset.y > 0;
-    if (scrolled.current) setScrolledThrough(found);
-  }
 
   useLayoutEffect(() => {
-    if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current.toTop();
   }, [query, sort, chosen]);
 
   return (
@@ -65,17 +53,12 @@ export function Browser({ browse, noun, renderItem, idleHeader, autoFocus }) {
           {counted(found.length, noun)}
         </Txt>
       </View>
-      <List
+      <Results
         ref={list}
-        data={found}
+        found={found}
         renderItem={renderItem}
-        keyExtractor={byPlace}
-        keyboardDismissMode="on-drag"
-        onScroll={onScroll}
-        drawDistance={scrolledThrough === found ? DRAW_AHEAD : 0}
-        ItemSeparatorComponent={null}
-        ListHeaderComponent={idleHeader && !query.trim() ? <View>{idleHeader}</View> : null}
-        ListEmptyComponent={found.length ? null : <NoResults browse={browse} noun={noun} />}
+        header={query.trim() ? null : idleHeader}
+        empty={found.length ? null : <NoResults browse={browse} noun={noun} />}
       />
     </View>
   );

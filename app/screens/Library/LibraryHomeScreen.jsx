@@ -1,13 +1,18 @@
+import { useEffect } from 'react';
 import { Icon, Notice, Row, Screen, SectionHeader } from '../../Components/Kit';
 import { SHARED_TYPES } from '../../Components/Shared/sharedTypes';
 import { useApp } from '../../hooks/useApp';
 import { useRecordStore } from '../../hooks/useRecords';
 import { LINKED } from '../../rules/records/collections';
 import { capitalised, counted } from '../../rules/text';
+import { bundledEntries } from '../../services/browse';
+import { editionFor } from '../../services/editions';
 
 const STARTER =
   'This is the starter catalogue, with the 2014 SRD only. For the 2024 rules and the other books, ' +
   'run “npm run content” with a connection, then build the app again.';
+
+const WARM_AFTER_MS = 100;
 
 const TONES = { party: 'ally', group: 'foe', boss: 'foe', item: 'wood' };
 
@@ -20,15 +25,27 @@ function OwnRecords({ type, onPress }) {
   return <Way tone={TONES[type]} icon={icon} title={capitalised(plural)} detail={detail} onPress={onPress} />;
 }
 
-/** From the books' own counts, so that no index is loaded. */
+/** From the books' own counts, so that the screen waits for no index. */
 function holdings(sources, field, noun) {
   const books = sources.filter((source) => source[field]);
   const total = books.reduce((sum, source) => sum + source[field], 0);
   return `${counted(total, noun)} from ${counted(books.length, 'book')}`;
 }
 
+/** Reads each index and works out its search keys while the user is still choosing where to go. */
+function useWarmIndexes(app) {
+  useEffect(() => {
+    const timers = ['monster', 'item'].map((kind, at) =>
+      setTimeout(() => bundledEntries(app, kind, editionFor(app)), WARM_AFTER_MS * (at + 1)),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [app]);
+}
+
 export function LibraryHomeScreen({ navigation }) {
-  const { kind, sources } = useApp().catalogue;
+  const app = useApp();
+  const { kind, sources } = app.catalogue;
+  useWarmIndexes(app);
   return (
     <Screen title="Library">
       {kind === 'starter' ? <Notice text={STARTER} /> : null}

@@ -1,0 +1,39 @@
+import { render } from '@testing-library/react-native';
+import { StatBlock } from '../../app/Components/Bestiary/StatBlock';
+import { ItemText } from '../../app/Components/Items/ItemText';
+import { cardPages, withoutCurse } from '../../app/rules/itemCard';
+import { builtItems, builtMonsters } from '../support/builtContent';
+import { drawnText } from '../support/drawnText';
+
+// Drawing thousands of entries through the phone's mocked views is slow, and only their text matters here.
+jest.mock('../../app/Components/Kit', () => ({
+  ...Object.fromEntries(['Frame', 'Icon', 'Inline', 'Stack', 'Tap'].map((name) => [name, 'View'])),
+  Txt: 'Text',
+}));
+
+const FAULT =
+  /\b(undefined|null(?! energy)|NaN)\b|\[object|\*\*|__|(^|\s)[*_]\w|\w[*_](\s|$)|\\|\||^#|<\/?\w+>|&\w+;|\]\(|\(\)/m;
+
+function faultsIn(records, draw) {
+  const view = render(draw(records[0]));
+  return records.flatMap((record) => {
+    view.rerender(draw(record));
+    const text = drawnText(view.toJSON());
+    const at = text.includes(record.name) ? text.search(FAULT) : 0;
+    return at < 0 ? [] : [`${record.id}: ${text.slice(Math.max(0, at - 30), at + 30)}`];
+  });
+}
+
+test('every built monster draws with no missing value or raw markup', () => {
+  expect(faultsIn(builtMonsters(), (block) => <StatBlock block={block} />)).toEqual([]);
+});
+
+test('every built item draws with no missing value or raw markup', () => {
+  expect(faultsIn(builtItems(), (item) => <ItemText item={item} />)).toEqual([]);
+});
+
+test('no built item’s card shows a curse label or has a blank page', () => {
+  const wrong = ({ description }) =>
+    cardPages(withoutCurse(description)).some((page) => !page || /(?<![a-z] )\bCursed?[*_]*[.:]/.test(page));
+  expect(builtItems().filter(wrong)).toEqual([]);
+});
