@@ -96,12 +96,12 @@ test('five rounds of four characters against a dragon and six goblins', async ({
     await has(/^Blinded/, 0);
     await app.tap(f.rowOf(DRAGON));
     await f.loadDice(app, 10);
-    await app.tap(/^Roll.* (DEX|Dex)/);
+    await app.tap('Roll Dex save, +6');
     await expect(page.getByTestId('d20-total')).toHaveText('16');
     await app.tap('Close');
     await f.loadDice(app, 1, 1, ...Array(17).fill(1), 6);
     await app.tap(
-      'Roll 18d6 for Fire Breath',
+      /^Roll .*18d6.* for Fire Breath/,
       'Apply to a target',
       f.rowOf('Cael'),
       f.rowOf('Borin'),
