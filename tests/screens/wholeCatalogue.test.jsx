@@ -37,3 +37,11 @@ test('no built item’s card shows a curse label or has a blank page', () => {
     cardPages(withoutCurse(description)).some((page) => !page || /(?<![a-z] )\bCursed?[*_]*[.:]/.test(page));
   expect(builtItems().filter(wrong)).toEqual([]);
 });
+
+test('no built monster lists a legendary action among its bonus actions', () => {
+  const repeats = ({ sections: { bonusActions, legendary } }) =>
+    bonusActions.some((entry) =>
+      legendary.some(({ name, text }) => name === entry.name && text === entry.text),
+    );
+  expect(builtMonsters().filter(repeats)).toEqual([]);
+});

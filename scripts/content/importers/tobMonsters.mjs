@@ -1,6 +1,7 @@
-// The 2023 Tome of Beasts lost its swim and climb speeds, hovering and a few alignments on export,
+// The 2023 Tome of Beasts had its speeds scrambled and lost a few alignments on export,
 // and has no habitats. The first printing of the same creatures supplies them.
 import { nameWords } from '../pairs.mjs';
+import { speedLine } from './monster.mjs';
 import { v1Monster } from './v1Monsters.mjs';
 
 /** Finds a creature's first printing, where "Iron Ghoul" is "Ghoul, Iron" and "Jotun" is "Jotun Giant". */
@@ -18,11 +19,27 @@ function firstPrintingFinder(rows, olderRows) {
   };
 }
 
+const MODES = ['burrow', 'climb', 'fly', 'swim'];
+
+/**
+ * The export filed the last figure of the speed line under `walk`, and the walking speed under `fly` or `burrow`.
+ * Where both figures survive they go back to their places. The rest comes from the first printing.
+ */
+export function tobSpeeds(exported, older) {
+  const walk = exported.fly ?? exported.burrow;
+  if (walk === undefined || exported.walk === undefined) return older.name ? older : exported;
+  const modes = MODES.filter((mode) => exported[mode] || older[mode]);
+  const figures = Object.fromEntries(modes.map((mode) => [mode, older[mode] || exported[mode]]));
+  return { ...figures, walk, [modes.at(-1)]: exported.walk, hover: older.hover };
+}
+
 export function tobMonsters(rows, olderRows) {
   const firstPrinting = firstPrintingFinder(rows, olderRows);
   return rows.map((row) => {
-    const { swim, climb, hover, type, alignment, environments } = firstPrinting(row);
-    const draft = { ...v1Monster(row, { swim, climb, hover }), environments };
+    const older = firstPrinting(row);
+    const { type, alignment, environments } = older;
+    const speed = speedLine(tobSpeeds(JSON.parse(row.speed_json), older));
+    const draft = { ...v1Monster(row), speed, environments };
     // "Giant (Shapechanger, Titan), Neutral" was split at its first comma.
     const [, strayTag] = row.alignment.match(/^(\w+)\)$/) ?? [];
     if (strayTag) return { ...draft, subtype: strayTag, alignment };

@@ -22,7 +22,10 @@ const entries = (json) =>
  * A draft from a row of Open5e's first format. Two fields are not read: the lore in `desc` may be
  * Product Identity, and `perception` is sometimes the bonus and sometimes the passive score.
  */
-export function v1Monster(row, extraSpeeds) {
+export function v1Monster(row) {
+  const legendary = entries(row.legendary_actions_json);
+  // A few rows run on from their bonus actions into their legendary ones.
+  const isOwn = (entry) => !legendary.some(({ name, text }) => name === entry.name && text === entry.text);
   return {
     name: row.name,
     cr: row.challenge_rating,
@@ -34,7 +37,7 @@ export function v1Monster(row, extraSpeeds) {
     acNote: row.armor_desc,
     hp: row.hit_points,
     hpDice: row.hit_dice,
-    speed: speedLine({ ...extraSpeeds, ...parse(row.speed_json) }),
+    speed: speedLine(parse(row.speed_json) ?? {}),
     abilities: byAbility((name) => row[name]),
     saves: bonusList(byAbility((name) => row[`${name}_save`])),
     skills: skillList(row.skills_json),
@@ -48,9 +51,9 @@ export function v1Monster(row, extraSpeeds) {
     sections: {
       traits: entries(row.special_abilities_json),
       actions: entries(row.actions_json),
-      bonusActions: entries(row.bonus_actions_json),
+      bonusActions: entries(row.bonus_actions_json).filter(isOwn),
       reactions: entries(row.reactions_json),
-      legendary: entries(row.legendary_actions_json),
+      legendary,
     },
   };
 }
