@@ -21,19 +21,33 @@ const HELP = {
   plans: { hint: 'Shown at the top of the campaign, and left off shared images.' },
 };
 
-/** A keystroke redraws only the section that it is in. */
-const Section = memo(function Section({ section: { key, title }, setField, ...field }) {
-  return (
-    <Field label={title} multiline {...HELP[key]} {...field} onChangeText={(text) => setField(key, text)} />
-  );
+const FIELDS = [
+  { path: 'title', label: 'Title' },
+  { path: 'sessionDate', label: 'Date', Input: DateField },
+  ...NOTE_SECTIONS.map(({ key, title }) => ({ path: key, label: title, multiline: true, ...HELP[key] })),
+];
+
+// These are memoised so that a keystroke redraws only the field that it is in.
+
+const NoteField = memo(function NoteField({ path, setField, Input = Field, ...field }) {
+  return <Input {...field} onChangeText={(text) => setField(path, text)} />;
+});
+
+const DeleteButton = memo(function DeleteButton({ id }) {
+  const { records } = useApp();
+  const navigation = useNavigation();
+  const { confirmDelete } = useNoteActions();
+  async function remove() {
+    if (await confirmDelete(records.get('notes', id))) navigation.goBack();
+  }
+  return <Button icon="delete-outline" title="Delete note" once onPress={remove} />;
 });
 
 function NoteEditor({ params, notes }) {
   const { records } = useApp();
-  const navigation = useNavigation();
   const editor = useEditor(noteForm, params);
   const { toast } = useFeedback();
-  const { share, confirmDelete } = useNoteActions();
+  const { share } = useNoteActions();
   const { record, values, errors } = editor;
   const [setField] = useState(() => editor.setField);
   const previous = useMemo(() => latestPlanned(notes, record), [notes, record]);
@@ -41,10 +55,6 @@ function NoteEditor({ params, notes }) {
   async function shareSaved() {
     if (await editor.finish()) share(records.get('notes', editor.id));
     else if (!editor.valid) toast(`${Object.values(errors)[0]}.`);
-  }
-
-  async function remove() {
-    if (await confirmDelete(record)) navigation.goBack();
   }
 
   return (
@@ -55,18 +65,16 @@ function NoteEditor({ params, notes }) {
       actions={<IconButton icon="share-variant" label="Share as image" once onPress={shareSaved} />}
     >
       {previous ? <PlansCard heading="Planned" note={previous} /> : null}
-      <Field label="Title" autoCapitalize="sentences" {...editor.field('title')} />
-      <DateField label="Date" {...editor.field('sessionDate')} error={errors.sessionDate} />
-      {NOTE_SECTIONS.map((section) => (
-        <Section
-          key={section.key}
-          section={section}
-          value={values[section.key]}
-          error={errors[section.key]}
+      {FIELDS.map((field) => (
+        <NoteField
+          key={field.path}
+          {...field}
+          value={values[field.path]}
+          error={errors[field.path]}
           setField={setField}
         />
       ))}
-      {record ? <Button icon="delete-outline" title="Delete note" once onPress={remove} /> : null}
+      {record ? <DeleteButton id={record.id} /> : null}
     </EditorScreen>
   );
 }
