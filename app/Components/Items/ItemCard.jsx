@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     borderColor: frames.wood.lit,
   },
-  credit: { marginTop: 10, marginHorizontal: 10 },
+  credit: { minHeight: 17, marginTop: 10, marginHorizontal: 10 },
 });
