@@ -1,11 +1,18 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GAP } from '../../theme/metrics';
+import { memo, useContext } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GAP, ScaleContext } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
+import { type } from '../../theme/type';
 import { Frame, Tap, Txt } from '../Kit';
 
 /** The badge of a bundled entry that exists in one edition only. */
 export const soleEdition = (row) => (row.edition && !row.counterpartId ? row.edition : '');
+
+/** A row's height with its border and the gap below, grown to fit large text. No text grows past 1.6 times. */
+export function useRowHeight() {
+  const growth = useContext(ScaleContext) * Math.min(1.6, useWindowDimensions().fontScale);
+  return Math.max(60, Math.ceil((type.name.lineHeight + type.small.lineHeight) * growth) + 14) + GAP;
+}
 
 const Origin = memo(function Origin({ only, source }) {
   return (
@@ -45,13 +52,13 @@ export function EntryRow({ tone, row, detail, source, lead, children, ...tap }) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginBottom: GAP },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', marginBottom: GAP },
   body: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
-    minHeight: 58,
+    alignSelf: 'stretch',
     paddingHorizontal: 10,
   },
   words: { flex: 1 },

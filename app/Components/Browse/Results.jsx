@@ -1,46 +1,75 @@
 import { memo, useImperativeHandle, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { List } from '../Kit';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GUTTER } from '../../theme/metrics';
+import { useRowHeight } from './EntryRow';
 
-/** How far past its edges the list draws once it is scrolled. Until then, a keystroke pays only for what shows. */
-const DRAW_AHEAD = 200;
+/** Rows drawn past each edge once the list is scrolled. Until then, a keystroke pays only for what shows. */
+const AHEAD = 8;
 
-/** Rows are keyed by place, so new results redraw the rows on screen and mount none. */
-const byPlace = (_, at) => String(at);
+const Place = memo(function Place({ top, height, item, renderItem }) {
+  return <View style={[styles.place, { top, height }]}>{renderItem({ item })}</View>;
+});
 
-/** Most keystrokes late in a word find the same entries again. */
-const drawsTheSame = ({ found, ...before }, next) =>
-  Object.keys(before).every((key) => before[key] === next[key]) &&
-  found.length === next.found.length &&
-  found.every((entry, at) => entry === next.found[at]);
-
-/** The list of found entries. Its ref has `toTop()`. */
+/**
+ * The list of found entries, drawn only where it shows. Its ref has `toTop()`. Rows all have one height, so unlike
+ * the Kit's List it measures nothing, and a keystroke or a scroll redraws only the rows that change.
+ */
 export const Results = memo(function Results({ ref, found, renderItem, header, empty }) {
-  const list = useRef(null);
-  const offset = useRef(0);
-  const [scrolledThrough, setScrolledThrough] = useState(null);
+  const scroller = useRef(null);
+  const headerHeight = useRef(0);
+  const rowHeight = useRowHeight();
+  const [room, setRoom] = useState(useWindowDimensions().height);
+  const [topRow, setTopRow] = useState(null);
 
   useImperativeHandle(ref, () => ({
-    toTop: () => offset.current > 0 && list.current.scrollToOffset({ offset: 0, animated: false }),
+    toTop() {
+      if (topRow === null) return;
+      scroller.current.scrollTo({ y: 0, animated: false });
+      setTopRow(null);
+    },
   }));
 
-  function onScroll({ nativeEvent }) {
-    offset.current = nativeEvent.contentOffset.y;
-    if (offset.current > 0) setScrolledThrough(found);
+  function onScroll({ nativeEvent: { contentOffset } }) {
+    const past = contentOffset.y - (header ? headerHeight.current : 0);
+    setTopRow(contentOffset.y > 0 ? Math.floor(past / rowHeight) : null);
   }
 
+  const slots = Math.ceil(room / rowHeight) + (topRow === null ? 0 : 2 * AHEAD);
+  const first = Math.max(0, Math.min((topRow ?? 0) - AHEAD, found.length - slots));
+  const drawn = found.slice(first, first + slots);
+
   return (
-    <List
-      ref={list}
-      data={found}
-      renderItem={renderItem}
-      keyExtractor={byPlace}
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      scrollEventThrottle={16}
       onScroll={onScroll}
-      drawDistance={scrolledThrough === found ? DRAW_AHEAD : 0}
-      ItemSeparatorComponent={null}
-      ListHeaderComponent={header ? <View>{header}</View> : null}
-      ListEmptyComponent={empty}
-    />
+      onLayout={({ nativeEvent }) => nativeEvent.layout.height && setRoom(nativeEvent.layout.height)}
+      contentContainerStyle={styles.content}
+    >
+      {header ? (
+        <View onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}>
+          {header}
+        </View>
+      ) : null}
+      <View style={{ height: found.length * rowHeight }}>
+        {drawn.map((item, at) => (
+          <Place
+            key={(first + at) % slots}
+            top={(first + at) * rowHeight}
+            height={rowHeight}
+            item={item}
+            renderItem={renderItem}
+          />
+        ))}
+      </View>
+      {empty}
+    </ScrollView>
   );
-}, drawsTheSame);
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingVertical: 4 },
+  place: { position: 'absolute', left: 0, right: 0 },
+});
