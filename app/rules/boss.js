@@ -2,9 +2,9 @@ import { estimateCr } from './challenge';
 import { xpForCr } from './crBands';
 import { resolveEdition } from './edition';
 import { pick } from './equal';
+import { USUAL_LEGENDARY_USES } from './statblock/counters';
+import { abilityModifier } from './statblock/rollable';
 import { counted, dotted } from './text';
-
-export const USUAL_LEGENDARY_USES = 3;
 
 /** The text and the lists that a boss card and a monster hold under the same keys. */
 export const BOSS_LINES = [
@@ -22,8 +22,6 @@ export const BOSS_LINES = [
   'conditionImmunities',
 ];
 export const BOSS_SECTIONS = ['traits', 'actions', 'bonusActions', 'reactions', 'legendary'];
-
-export const abilityModifier = (score) => Math.floor((score - 10) / 2);
 
 /** The override, else the estimate. Empty while there is neither. */
 export const bossCr = (boss) => boss.crOverride ?? estimateCr(boss)?.cr ?? boss.estimatedCr;

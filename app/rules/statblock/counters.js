@@ -1,6 +1,6 @@
 import { entriesOf, shortName, withUniqueNames } from './entries';
 
-const USUAL_LEGENDARY_USES = 3;
+export const USUAL_LEGENDARY_USES = 3;
 const KINDS = ['legendary', 'resistance', 'recharge', 'daily'];
 
 const RECHARGE = /\brecharges?:? (?:on (?:a )?)?([1-6])(?!\d|d\d)/i;

@@ -1,7 +1,9 @@
+import { BossEditorScreen } from './BossEditorScreen';
 import { CampaignEntriesScreen } from './CampaignEntriesScreen';
 import { CampaignHubScreen } from './CampaignHubScreen';
 import { CampaignListScreen } from './CampaignListScreen';
 import { CampaignNamesScreen } from './CampaignNamesScreen';
+import { GroupEditorScreen } from './GroupEditorScreen';
 import { ItemHolderScreen } from './ItemHolderScreen';
 import { MentionsScreen } from './MentionsScreen';
 import { NoteEditorScreen } from './NoteEditorScreen';
@@ -14,4 +16,6 @@ export const campaignRoutes = {
   Mentions: () => MentionsScreen,
   ItemHolder: () => ItemHolderScreen,
   NoteEditor: () => NoteEditorScreen,
+  GroupEditor: () => GroupEditorScreen,
+  BossEditor: () => BossEditorScreen,
 };

@@ -9,10 +9,12 @@ import {
   SectionHeader,
 } from '../../Components/Kit';
 import { CharacterFields } from '../../Components/Parties/CharacterFields';
+import { RunButton } from '../../Components/Shared/RunButton';
+import { SharedMenuButton } from '../../Components/Shared/SharedMenuButton';
+import { UsedBy } from '../../Components/Shared/UsedBy';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFightLauncher } from '../../hooks/useFightLauncher';
 import { useChildren } from '../../hooks/useRecords';
 import { currentHp, isWounded } from '../../rules/party';
 import { put } from '../../rules/records/changes';
@@ -29,7 +31,6 @@ export function PartyEditorScreen({ route: { params = {} } }) {
   const editor = useEditor(partyForm, params);
   const stored = useChildren('characters', editor.id);
   const { open, run, runUndoable, toast } = useFeedback();
-  const { start } = useFightLauncher();
   const rows = useRef([]);
   const [addedId, setAddedId] = useState(null);
   const { characters } = editor.values;
@@ -69,10 +70,6 @@ export function PartyEditorScreen({ route: { params = {} } }) {
       submit: (typed) => setCharacterHp(app, character.id, typed),
     });
 
-  async function startEncounter() {
-    if (await editor.finish()) start({ campaignId: params.campaignId, partyId: editor.id });
-  }
-
   const footer = (
     <Inline>
       {stored.some(isWounded) ? (
@@ -82,14 +79,10 @@ export function PartyEditorScreen({ route: { params = {} } }) {
           onPress={() => runUndoable('Everyone is rested', longRest, editor.id)}
         />
       ) : null}
-      <Button
-        large
-        grow
-        once
-        tone="primary"
-        icon="sword-cross"
+      <RunButton
+        editor={editor}
         title="Start encounter"
-        onPress={startEncounter}
+        fight={{ campaignId: params.campaignId, partyId: editor.id }}
       />
     </Inline>
   );
@@ -97,7 +90,13 @@ export function PartyEditorScreen({ route: { params = {} } }) {
     characters.length && isBlankCharacter(characters.at(-1)) ? characters.length - 1 : characters.length;
 
   return (
-    <EditorScreen editor={editor} noun="party" title={params.id ? 'Party' : 'New party'} footer={footer}>
+    <EditorScreen
+      editor={editor}
+      noun="party"
+      title={params.id ? 'Party' : 'New party'}
+      actions={<SharedMenuButton type="party" id={editor.id} campaignId={params.campaignId} />}
+      footer={footer}
+    >
       <Field
         label="Party name"
         autoFocus={!params.id}
@@ -120,6 +119,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
         />
       ))}
       <Button icon="plus" title="Add character" onPress={() => goToRow(firstFree)} />
+      <UsedBy type="party" id={editor.id} />
     </EditorScreen>
   );
 }

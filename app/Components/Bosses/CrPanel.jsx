@@ -1,0 +1,79 @@
+import { RATINGS, xpForCr } from '../../rules/crBands';
+import { counted, grouped, signed } from '../../rules/text';
+import { useFeedback } from '../../hooks/useFeedback';
+import { Button, Chip, Chips, Frame, Inline, Sheet, Stack, Txt } from '../Kit';
+
+const ADJUSTERS = { ac: ['AC', String], attack: ['Attack', signed], dc: ['Save DC', String] };
+
+function working({ figure, band, baseCr, adjustment }, unit) {
+  const place = figure > band.to ? 'is past the table' : `is in ${band.from}–${band.to}`;
+  const base = `${figure} ${unit} ${place}: CR ${baseCr}.`;
+  if (!adjustment) return `${base} No adjustment.`;
+  const { by, given, expected, steps } = adjustment;
+  const [name, show] = ADJUSTERS[by];
+  const move = steps ? `${counted(Math.abs(steps), 'step')} ${steps > 0 ? 'up' : 'down'}` : 'no step';
+  return `${base} ${name} ${show(given)} against ${show(expected)} expected: ${move}.`;
+}
+
+const Figure = ({ title, text }) => (
+  <Txt kind="small" color="muted">
+    <Txt kind="strong">{title}</Txt>
+    {`\n${text}`}
+  </Txt>
+);
+
+const CrChoice = ({ value, close }) => (
+  <Sheet title="Override the CR" close={close}>
+    <Chips>
+      {RATINGS.map((cr) => (
+        <Chip key={cr} text={cr} label={`CR ${cr}`} selected={cr === value} onPress={() => close(cr)} />
+      ))}
+    </Chips>
+  </Sheet>
+);
+
+/** The estimate with its working, and the override that XP follows. */
+export function CrPanel({ estimate, override, onOverride }) {
+  const { open } = useFeedback();
+  const cr = override ?? estimate?.cr;
+
+  async function choose() {
+    const chosen = await open(CrChoice, { value: override });
+    if (chosen) onOverride(chosen);
+  }
+
+  return (
+    <Frame tone="foe" padded>
+      <Inline>
+        <Stack grow>
+          <Txt kind="heading" color="gold" role="status">
+            {cr ? `CR ${cr} · ${grouped(xpForCr(cr))} XP` : 'Need HP and damage'}
+          </Txt>
+        </Stack>
+        <Button title="Override" label="Override CR" onPress={choose} />
+      </Inline>
+      {estimate ? (
+        <>
+          <Figure title={`Defensive CR ${estimate.defensive.cr}`} text={working(estimate.defensive, 'HP')} />
+          <Figure
+            title={`Offensive CR ${estimate.offensive.cr}`}
+            text={working(estimate.offensive, 'damage')}
+          />
+          <Figure
+            title={`Estimated CR ${estimate.cr}`}
+            text={`The nearest CR to their average, ${estimate.average}.`}
+          />
+        </>
+      ) : null}
+      {override && !estimate ? (
+        <Figure title="Need HP and damage" text="Enter both to see an estimate." />
+      ) : null}
+      {override ? (
+        <Button
+          title={estimate ? 'Accept the estimate' : 'Clear the override'}
+          onPress={() => onOverride(null)}
+        />
+      ) : null}
+    </Frame>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { MonsterPicker } from '../../Components/Bestiary/MonsterPicker';
+import { DifficultyPanel } from '../../Components/Groups/DifficultyPanel';
+import { MemberRow } from '../../Components/Groups/MemberRow';
+import { Button, EditorScreen, Field, Inline, SectionHeader } from '../../Components/Kit';
+import { RecordPicker } from '../../Components/Shared/RecordPicker';
+import { RunButton } from '../../Components/Shared/RunButton';
+import { SharedMenuButton } from '../../Components/Shared/SharedMenuButton';
+import { UsedBy } from '../../Components/Shared/UsedBy';
+import { useApp } from '../../hooks/useApp';
+import { useDerived } from '../../hooks/useDerived';
+import { useEditor } from '../../hooks/useEditor';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useRecordStore } from '../../hooks/useRecords';
+import { describeBoss } from '../../rules/boss';
+import { headCount, withBoss, withMonster } from '../../rules/group';
+import { describeParty } from '../../rules/party';
+import { assessGroup, groupForm } from '../../services/groups';
+import { campaignParty } from '../../services/parties';
+
+export function GroupEditorScreen({ navigation, route: { params = {} } }) {
+  const { campaignId } = params;
+  const app = useApp();
+  const editor = useEditor(groupForm, params);
+  const { open, run, toast } = useFeedback();
+  const [chosenId, setChosenId] = useState(null);
+  const party = useRecordStore(
+    (records) => records.get('parties', chosenId) ?? (campaignId && campaignParty(app, campaignId)),
+  );
+  const assessment = useDerived(() => assessGroup(app, editor.values, { campaignId, partyId: party?.id }));
+  const { edition, monsters, bosses, runnable } = assessment;
+
+  const change = (list, edit) => editor.set((values) => ({ [list]: edit(values[list]) }));
+
+  async function add(list, withOne, picking) {
+    const picked = await picking;
+    if (picked) run(() => change(list, (entries) => withOne(entries, picked)));
+  }
+  const addMonster = () =>
+    add('entries', withMonster, open(MonsterPicker, { edition, title: 'Add monster' }));
+  const addBoss = () =>
+    add('bosses', withBoss, open(RecordPicker, { type: 'boss', title: 'Add boss', describe: describeBoss }));
+
+  function setQuantity(list, at, qty, name) {
+    if (qty > 0) return editor.setField(`${list}.${at}.qty`, qty);
+    const entry = editor.values[list][at];
+    change(list, (entries) => entries.filter((each) => each !== entry));
+    const restore = () => change(list, (entries) => [...entries.slice(0, at), entry, ...entries.slice(at)]);
+    return toast(`Removed ${name}`, { label: 'Undo', run: restore });
+  }
+
+  async function chooseParty() {
+    const describe = ({ id }) => describeParty(app.records.children('characters', id));
+    const chosen = await open(RecordPicker, { type: 'party', title: 'Choose a party', describe });
+    if (chosen) setChosenId(chosen.id);
+  }
+
+  const rows = (list, members, route) =>
+    members.map((member, at) => (
+      <MemberRow
+        key={at}
+        member={member}
+        groupEdition={edition}
+        onOpen={() => navigation.navigate(route, { id: member.id, campaignId })}
+        onQuantity={(qty) => setQuantity(list, at, qty, member.name)}
+      />
+    ));
+
+  return (
+    <EditorScreen
+      editor={editor}
+      noun="group"
+      title={params.id ? 'Group' : 'New group'}
+      actions={<SharedMenuButton type="group" id={editor.id} campaignId={campaignId} />}
+      footer={
+        <Inline>
+          <RunButton
+            editor={editor}
+            disabled={!runnable}
+            fight={{ campaignId, groupId: editor.id, partyId: party?.id }}
+          />
+        </Inline>
+      }
+    >
+      <Field label="Group name" autoFocus={!params.id} {...editor.field('name')} />
+      <DifficultyPanel
+        assessment={assessment}
+        party={party}
+        onChooseParty={chooseParty}
+        onEnterLevels={() => navigation.navigate('PartyEditor', { id: party.id, campaignId })}
+      />
+      <SectionHeader icon="paw" title="Monsters" count={headCount(monsters) || null} />
+      {rows('entries', monsters, 'StatBlock')}
+      <Button once icon="plus" title="Add monster" onPress={addMonster} />
+      <SectionHeader icon="crown" title="Bosses" count={headCount(bosses) || null} />
+      {rows('bosses', bosses, 'BossEditor')}
+      <Button once icon="plus" title="Add boss" onPress={addBoss} />
+      <UsedBy type="group" id={editor.id} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { BOSS_LINES, BOSS_SECTIONS } from '../rules/boss';
+import { estimateCr } from '../rules/challenge';
+import { pick } from '../rules/equal';
+import { save } from '../rules/records/changes';
+import { checkForm } from '../rules/records/forms';
+import { ABILITIES, boss as bossSchema } from '../rules/records/schemas';
+import { readInteger, typedInteger } from '../rules/text';
+import { linkOnCreate } from './links';
+
+const NUMBERS = ['ac', 'hp', 'initBonus', 'legendaryUses', 'dpr', 'attackBonus', 'saveDc'];
+const ZERO_IS_BLANK = ['hp', 'dpr'];
+const RATED = ['hp', 'ac', 'dpr', 'attackBonus', 'saveDc'];
+
+const keyed = (keys, valueOf) => Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
+
+function typedValues(boss) {
+  const shown = (key) => (ZERO_IS_BLANK.includes(key) ? boss[key] || null : (boss[key] ?? null));
+  return {
+    ...keyed(['name', ...BOSS_LINES], (key) => boss[key] ?? ''),
+    ...keyed(NUMBERS, (key) => typedInteger(shown(key))),
+    ...keyed(BOSS_SECTIONS, (key) => boss[key] ?? []),
+    ...keyed(['crOverride', 'editionOverride'], (key) => boss[key] ?? null),
+    abilities: keyed(ABILITIES, (key) => typedInteger(boss.abilities?.[key] ?? 10)),
+  };
+}
+
+export const isBlankEntry = ({ name, text }) => !name.trim() && !text.trim();
+
+export const bossForm = {
+  collection: 'bosses',
+  toValues: ({ records }, { id }) => typedValues(records.get('bosses', id) ?? { ac: 10 }),
+  validate: (values) =>
+    checkForm(
+      bossSchema,
+      { ...values, abilities: keyed(ABILITIES, (key) => readInteger(values.abilities[key])) },
+      NUMBERS,
+    ),
+  toChanges: (_, boss, target) => [
+    save('bosses', {
+      ...boss,
+      ...keyed(BOSS_SECTIONS, (key) => boss[key].filter((entry) => !isBlankEntry(entry))),
+      id: target.id,
+      estimatedCr: estimateCr(boss)?.cr ?? '',
+    }),
+    ...linkOnCreate(target, 'boss'),
+  ],
+};
+
+/** The estimate for a form that may be unfinished. A figure with an error counts as not given. */
+export const estimateTyped = (values, errors) =>
+  estimateCr(keyed(RATED, (key) => (errors[key] ? null : readInteger(values[key]))));
+
+/** A monster as the form's values. Its printed CR becomes the override, since no damage a round is printed. */
+export async function valuesFromMonster({ catalogue }, monsterId) {
+  const monster = await catalogue.loadMonster(monsterId);
+  return typedValues({
+    ...pick(monster, ['name', 'ac', 'hp', 'abilities', 'initBonus', ...BOSS_LINES]),
+    ...monster.sections,
+    legendaryUses: monster.legendaryUses || null,
+    crOverride: monster.cr,
+  });
+}
