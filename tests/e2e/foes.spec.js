@@ -43,10 +43,16 @@ test('a boss started from a monster joins a group, which runs', async ({ app }) 
   await app.page.getByRole('dialog').getByRole('searchbox').fill('goblin warrior');
   await app.tap(app.button(/^Goblin Warrior,/).first());
   await expect(app.text('CR 1/4 · 50 XP')).toBeVisible();
-  await app.tap('Done', 'Back', /^(Saved g|G)roups/, 'New group');
+  await app.tap('Done');
+  await expect(app.heading('Bosses')).toBeVisible();
+  await app.tap('Back', /^Groups/, 'New group');
   await app.fill({ 'Group name': 'Ambush' });
   await app.tap('Add boss', 'Goblin Warrior', 'More Goblin Warrior');
   await expect(app.text('Total 100 XP')).toBeVisible();
+  await app.failWrites();
+  await app.tap('More Goblin Warrior');
+  await expect(app.text('Couldn’t save')).toBeVisible();
+  await app.failWrites(false);
   await app.tap('Run');
-  await expect(app.text('Goblin Warrior 2')).toBeVisible();
+  await expect(app.text('Goblin Warrior 3').first()).toBeVisible();
 });

@@ -1,6 +1,6 @@
+import { useFeedback } from '../../hooks/useFeedback';
 import { RATINGS, xpForCr } from '../../rules/crBands';
 import { counted, grouped, signed } from '../../rules/text';
-import { useFeedback } from '../../hooks/useFeedback';
 import { Button, Chip, Chips, Frame, Inline, Sheet, Stack, Txt } from '../Kit';
 
 const ADJUSTERS = { ac: ['AC', String], attack: ['Attack', signed], dc: ['Save DC', String] };
@@ -52,6 +52,7 @@ export function CrPanel({ estimate, override, onOverride }) {
         </Stack>
         <Button title="Override" label="Override CR" onPress={choose} />
       </Inline>
+      {override ? <Txt kind="small">This CR is an override, and XP follows it.</Txt> : null}
       {estimate ? (
         <>
           <Figure title={`Defensive CR ${estimate.defensive.cr}`} text={working(estimate.defensive, 'HP')} />
