@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Txt } from '../Components/Kit';
+import { MiniPlayer } from '../Components/Music/MiniPlayer';
 import { useShared, useStore } from '../hooks/useApp';
 import { Gradient } from '../platform/Gradient';
 import { createTabsHiddenStore } from '../store/overlayStore';
@@ -41,6 +42,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View style={[hidden ? styles.underPad : styles.underTabs, { paddingBottom: insets.bottom }]}>
+      <MiniPlayer onOpen={() => navigation.navigate(state.routes[state.index].name, { screen: 'Music' })} />
       <View role="tablist" style={[styles.bar, hidden && styles.hidden]}>
         {state.routes.map((route, at) => (
           <Tab

@@ -1,4 +1,5 @@
 import { CritTablesScreen } from './CritTablesScreen';
+import { MusicScreen } from './MusicScreen';
 import { ReferenceScreen } from './ReferenceScreen';
 import { ToolsHomeScreen } from './ToolsHomeScreen';
 
@@ -6,4 +7,5 @@ export const toolRoutes = {
   ToolsHome: () => ToolsHomeScreen,
   CritTables: () => CritTablesScreen,
   Reference: () => ReferenceScreen,
+  Music: () => MusicScreen,
 };
