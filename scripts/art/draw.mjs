@@ -1,8 +1,8 @@
 // Draws the icons and the splash into assets/images/: `node scripts/art/draw.mjs`. Needs `chromium` on PATH.
-import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { PNG } from 'pngjs';
+import { launchOptions } from '../lib/chromium.mjs';
 import { emblem } from './emblem.mjs';
 
 const IMAGES = [
@@ -15,8 +15,7 @@ const IMAGES = [
 const RGB = 2;
 const RGBA = 6;
 
-const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await chromium.launch(launchOptions());
 for (const image of IMAGES) {
   const page = await browser.newPage({ viewport: { width: image.size, height: image.size } });
   await page.setContent(`<body style="margin:0">${emblem(image)}</body>`);
