@@ -51,7 +51,7 @@ const tasks = {
   ios: () => runOnPhone('ios'),
   bench() {
     buildWeb();
-    node('scripts/bench/run.mjs', ...args);
+    tool('playwright', 'test', '--config', 'scripts/bench/config.mjs', ...args);
   },
   music: () => node('scripts/music/render.mjs', ...args),
 };

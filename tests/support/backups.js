@@ -15,14 +15,20 @@ export function backupOf(data) {
 
 export const bytesOf = (backup) => new Uint8Array(Buffer.from(JSON.stringify(backup)));
 
-/** About 2 kB a note, 500 notes a campaign, in made-up words that compress about as well as prose. */
-export function largeBackup(noteCount, seed = 1) {
+/** Seeded `random()`, and `prose(wordCount)` in made-up words that compress about as well as real ones. */
+export function inventor(seed) {
   let state = seed;
   const random = () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
   const letter = () => 'eeeettaaooiinnsshhrrdlcumwfgypbvk'[Math.floor(random() * 33)];
   const words = Array.from({ length: 4000 }, () => Array.from({ length: 2 + random() * 7 }, letter).join(''));
   const prose = (count) =>
     Array.from({ length: count }, () => words[Math.floor(4000 ** random()) - 1]).join(' ');
+  return { random, prose };
+}
+
+/** About 2 kB a note, 500 notes a campaign. */
+export function largeBackup(noteCount, seed = 1) {
+  const { prose } = inventor(seed);
   const updatedAt = '2026-12-01T20:00:00.000Z';
   const campaigns = Array.from({ length: Math.ceil(noteCount / 500) }, (_, at) => ({
     id: `campaign-${seed}-${at}`,
