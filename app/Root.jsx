@@ -12,6 +12,8 @@ import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
 import { startAutomaticBackup } from './store/automaticBackup';
 import { createDamageStore } from './store/damageStore';
 import { ScaleContext, scaleFor } from './theme/metrics';
+// Run at launch, so that the system's answer is in before the first animation asks for it.
+import './theme/motion';
 import { colors } from './theme/palette';
 import { fontFiles } from './theme/type';
 

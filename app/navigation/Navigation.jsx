@@ -27,6 +27,8 @@ const ROUTES = { ...campaignRoutes, ...combatRoutes, ...libraryRoutes, ...toolRo
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.night, card: colors.night } };
 const NO_HEADER = { headerShown: false };
+/** From iOS 26 a swipe anywhere goes back, which would take the drags of a slider or a text selection. */
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
 const NO_TITLE = { enabled: false };
 
 /** After an import every screen starts afresh, so none shows or saves what was there before. */
@@ -48,7 +50,7 @@ const recordId = ({ params }) => params?.id;
 function TabStack({ route }) {
   const { home } = TABS.find((tab) => tab.name === route.name);
   return (
-    <Stack.Navigator initialRouteName={home} screenOptions={NO_HEADER} screenLayout={guardScreen}>
+    <Stack.Navigator initialRouteName={home} screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
       {Object.entries(ROUTES).map(([name, getComponent]) => (
         <Stack.Screen key={name} name={name} getComponent={getComponent} getId={recordId} />
       ))}

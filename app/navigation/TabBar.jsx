@@ -3,6 +3,7 @@ import { Icon, Tap, Txt } from '../Components/Kit';
 import { MiniPlayer } from '../Components/Music/MiniPlayer';
 import { useShared, useStore } from '../hooks/useApp';
 import { Gradient } from '../platform/Gradient';
+import { useKeyboardShown } from '../platform/keyboard';
 import { createTabsHiddenStore } from '../store/overlayStore';
 import { buttons, colors } from '../theme/palette';
 
@@ -33,6 +34,7 @@ function Tab({ name, icon, chosen, first, onPress }) {
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const hidden = useStore(useShared(createTabsHiddenStore));
+  const typing = useKeyboardShown();
 
   function choose(route) {
     // A stack hears this event, and returns to its first screen if its tab is already showing.
@@ -41,7 +43,13 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   }
 
   return (
-    <View style={[hidden ? styles.underPad : styles.underTabs, { paddingBottom: insets.bottom }]}>
+    <View
+      style={[
+        hidden ? styles.underPad : styles.underTabs,
+        { paddingBottom: insets.bottom },
+        typing && styles.hidden,
+      ]}
+    >
       <MiniPlayer onOpen={() => navigation.navigate(state.routes[state.index].name, { screen: 'Music' })} />
       <View role="tablist" style={[styles.bar, hidden && styles.hidden]}>
         {state.routes.map((route, at) => (

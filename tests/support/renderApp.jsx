@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '../../app/Root';
+import { webOnlyParts } from './phoneGuards';
 import { createTestApp } from './testApp';
 
 /** Lets promises and the writes behind them finish. */
@@ -13,11 +14,12 @@ export async function renderApp(given) {
   return app;
 }
 
-/** Presses each control in turn, by its accessible name. */
+/** Presses each control in turn, by its accessible name, and checks that a phone can draw what follows. */
 export async function press(...names) {
   for (const name of names) {
     fireEvent.press(await screen.findByLabelText(name));
     await settle();
+    expect(webOnlyParts(screen.toJSON())).toEqual([]);
   }
 }
 

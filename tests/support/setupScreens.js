@@ -1,3 +1,7 @@
+import { failOnConsole } from './phoneGuards';
+
+failOnConsole();
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -17,7 +17,8 @@ function Wait({ title, percent }) {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.cover, shown && styles.dimmed]}>
+    // A phone drops a view that draws nothing, and taps would then pass through it.
+    <View collapsable={false} style={[StyleSheet.absoluteFill, styles.cover, shown && styles.dimmed]}>
       {shown ? (
         <Frame style={styles.card} role="progressbar" aria-label={title} aria-valuenow={percent}>
           <Txt kind="heading" center>

@@ -58,8 +58,8 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, contr
 });
 
 const byId = (combatant) => combatant.id;
-/** A finger must move this far before a drag begins, which leaves scrolling to the list. */
-const ACTIVATION_DISTANCE = 8;
+/** Further than a phone's list needs to begin scrolling (8 to 10 points), or the drag would take every swipe. */
+const ACTIVATION_DISTANCE = 20;
 
 /** The order, for rolling, typing and dragging. A row's own sheet has buttons that move it. */
 export function OrderList({ fight: { combatants, encounter }, markedId, controls }) {
@@ -83,7 +83,7 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
       keyExtractor={byId}
       renderItem={renderItem}
       activationDistance={ACTIVATION_DISTANCE}
-      onDragEnd={({ data, to }) => act({ type: 'moveCombatant', id: data[to].id, to })}
+      onDragEnd={({ data, to }) => data[to] && act({ type: 'moveCombatant', id: data[to].id, to })}
       containerStyle={styles.list}
       style={styles.list}
       contentContainerStyle={styles.content}

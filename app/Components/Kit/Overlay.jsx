@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShared, useStore } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
 import { NATIVE_DRIVER } from '../../platform/driver';
+import { useKeyboardShown } from '../../platform/keyboard';
 import { createOverlayStore } from '../../store/overlayStore';
 import { COLUMN, GAP, GUTTER, RADIUS } from '../../theme/metrics';
 import { motionIsReduced } from '../../theme/motion';
@@ -17,22 +18,33 @@ import { Txt } from './Txt';
 /**
  * Draws dialogs and sheets over the app. They are plain views, not native modals,
  * so one can follow another, and a share sheet can follow one, on every platform.
+ *
+ * It is also the one place that makes room for the keyboard: a KeyboardAvoidingView that mounts while
+ * the keyboard is already up, as a sheet's would, never learns of it.
  */
 export function OverlayHost({ children }) {
   const overlays = useStore(useShared(createOverlayStore));
   return (
-    <>
-      <View style={styles.fill} aria-hidden={overlays.length > 0}>
-        {children}
-      </View>
-      {overlays.map(({ key, Component, props, close }, at) => (
-        <View key={key} style={StyleSheet.absoluteFill} aria-hidden={at < overlays.length - 1}>
-          <ErrorBoundary onLeave={close}>
-            <Component {...props} close={close} />
-          </ErrorBoundary>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill}>
+        {/* If it could be flattened, each change of aria-hidden would move every native view inside it. */}
+        <View collapsable={false} style={styles.fill} aria-hidden={overlays.length > 0}>
+          {children}
         </View>
-      ))}
-    </>
+        {overlays.map(({ key, Component, props, close }, at) => (
+          <View
+            key={key}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+            aria-hidden={at < overlays.length - 1}
+          >
+            <ErrorBoundary onLeave={close}>
+              <Component {...props} close={close} />
+            </ErrorBoundary>
+          </View>
+        ))}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -47,7 +59,7 @@ function Scrim({ title, close, style, children }) {
   useBack(dismiss);
   const { top } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" role="dialog" aria-modal aria-label={title} style={styles.scrim}>
+    <View role="dialog" aria-modal aria-label={title} style={styles.scrim}>
       {/* The second half of the double tap that opened this must not close it. */}
       <Tap
         label="Dismiss"
@@ -55,7 +67,7 @@ function Scrim({ title, close, style, children }) {
         onPress={() => Date.now() - openedAt > SETTLE_MS && dismiss()}
       />
       <View style={[styles.place, { paddingTop: top + 24 }, style]}>{children}</View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -85,9 +97,10 @@ export function Dialog({ title, close, footer, children }) {
 /** A panel from the bottom edge. `tall` fills the height, as a List (with `scroll={false}`) needs. */
 export function Sheet({ title, subtitle, close, actions, pinned, footer, tall, scroll = true, children }) {
   const { bottom } = useSafeAreaInsets();
+  const typing = useKeyboardShown();
   return (
     <Scrim title={title} close={close}>
-      <View style={[styles.sheet, tall && styles.fill, { paddingBottom: bottom }]}>
+      <View style={[styles.sheet, tall && styles.fill, !typing && { paddingBottom: bottom }]}>
         <View style={styles.header}>
           <View style={styles.fill}>
             <Txt kind="heading" role="heading" lines={2}>

@@ -1,38 +1,41 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../platform/Gradient';
+import { useFieldInSight } from '../../platform/keyboard';
 import { COLUMN, GAP, GUTTER } from '../../theme/metrics';
 import { backdrop } from '../../theme/palette';
 import { IconButton } from './Button';
 import { Toast } from './Toast';
 import { Txt } from './Txt';
 
-/** The night sky behind everything, with a column that is clear of the notch and the keyboard. */
+/** The night sky behind everything, with a column that is clear of the notch. */
 export function Backdrop({ children }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <Gradient colors={backdrop} style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+        {children}
+      </View>
     </Gradient>
   );
 }
 
-export const Scroll = ({ children, ...rest }) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    tabIndex={0}
-    contentContainerStyle={styles.content}
-    {...rest}
-  >
-    {children}
-  </ScrollView>
-);
+export function Scroll({ ref, children, ...rest }) {
+  const fieldInSight = useFieldInSight(ref);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+      {...fieldInSight}
+      {...rest}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /**
  * A screen: a header with Back and `actions`, a `pinned` part that does not scroll, the children,

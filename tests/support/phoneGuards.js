@@ -1,0 +1,32 @@
+import { format } from 'node:util';
+import phoneStyles from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
+import { StyleSheet } from 'react-native';
+
+/** Warnings that libraries print whatever the app does. */
+const THIRD_PARTY = [
+  // react-native-draggable-flatlist
+  /^InteractionManager has been deprecated/,
+  // React, when a timer happens to fire between two steps of a test, as the tab navigator's does.
+  /^An update to \w+ inside a test was not wrapped in act/,
+];
+
+/** Fails a test in which anything else was logged as an error or a warning. */
+export function failOnConsole() {
+  const logged = [];
+  console.error = console.warn = (...parts) => void logged.push(format(...parts));
+  afterEach(() => {
+    expect(logged.splice(0).filter((text) => !THIRD_PARTY.some((known) => known.test(text)))).toEqual([]);
+  });
+}
+
+/** What in a rendered tree (`toJSON()`) a browser would take, and a phone would not. */
+export function webOnlyParts(node, inText = false) {
+  if (typeof node === 'string') return inText ? [] : [`“${node}” is outside a Text`];
+  if (Array.isArray(node)) return node.flatMap((child) => webOnlyParts(child, inText));
+  if (!node) return [];
+  const unknown = Object.keys(StyleSheet.flatten(node.props.style) ?? {}).filter((key) => !phoneStyles[key]);
+  return [
+    ...unknown.map((key) => `A phone has no style “${key}”`),
+    ...webOnlyParts(node.children, node.type === 'Text'),
+  ];
+}
