@@ -5,7 +5,7 @@ const ID = 'app.dungeonmastertoolkit';
 
 const unwanted = ['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'];
 // Only a debug build needs the network, to reach Metro.
-if (process.env.APP_VARIANT === 'release') unwanted.push('INTERNET');
+if (process.env.APP_VARIANT !== 'debug') unwanted.push('INTERNET');
 
 module.exports = {
   name: 'Dungeon Master Toolkit',

@@ -12,7 +12,7 @@ function buildWeb() {
 
 function runOnPhone(platform) {
   const release = args.some((arg) => /release/i.test(arg));
-  if (release) process.env.APP_VARIANT = 'release';
+  process.env.APP_VARIANT = release ? 'release' : 'debug';
   content(...(release ? ['--release'] : []));
   // The native project is made anew, so that a debug build's permissions never reach a release.
   tool('expo', 'prebuild', '--clean', '--platform', platform);

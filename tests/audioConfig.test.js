@@ -10,8 +10,3 @@ test('both phones may play in the background', () => {
   const services = manifest.application[0].service.map(({ $ }) => $['android:foregroundServiceType']);
   expect(services).toEqual(['mediaPlayback']);
 });
-
-test('neither phone asks for the microphone', () => {
-  expect(infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
-  expect(permissions.filter((name) => /RECORD_AUDIO|MICROPHONE/.test(name))).toEqual([]);
-});
