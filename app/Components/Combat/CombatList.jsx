@@ -7,7 +7,7 @@ import { workOutDamage } from '../../rules/combat/hitPoints';
 import { dotted } from '../../rules/text';
 import { GUTTER } from '../../theme/metrics';
 import { CombatantRow } from './CombatantRow';
-import { partsOf } from './usePad';
+import { partsOf, usePad } from './usePad';
 import { useReveal, useRevealer } from './useReveal';
 
 const FIRST_SCREENFUL = 12;
@@ -22,7 +22,8 @@ function previewOf(combatant, pad, saved) {
 }
 
 /** The fight's rows. A large fight shows its first screenful at once, and the rest follow without blocking. */
-export function CombatList({ fight, pad, handlers }) {
+export function CombatList({ fight, controls, handlers }) {
+  const pad = usePad(controls, fight);
   const { combatants, encounter } = fight;
   const hits = useStore(useShared(createHitsStore));
   const { width, fontScale } = useWindowDimensions();

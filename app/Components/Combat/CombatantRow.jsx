@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { drawnWhenSeen } from '../../platform/browserStyles';
 import { isCharacter } from '../../rules/combat/fight';
 import { isDown, isStable } from '../../rules/combat/hitPoints';
 import { formatDice } from '../../rules/dice';
@@ -179,6 +180,7 @@ export const CombatantRow = memo(function CombatantRow({
 
 const styles = StyleSheet.create({
   ring: {
+    ...drawnWhenSeen,
     borderWidth: 2,
     borderColor: colors.clear,
     borderRadius: RADIUS.frame + 2,

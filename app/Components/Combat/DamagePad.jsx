@@ -7,7 +7,7 @@ import { capitalised, counted } from '../../rules/text';
 import { Button, Chip, Chips, Toggle } from '../Kit';
 import { Keypad } from './Keypad';
 import { Panel } from './Panel';
-import { partsOf } from './usePad';
+import { BLANK_PAD, partsOf } from './usePad';
 
 const COMMON = ['fire', 'slashing', 'piercing', 'bludgeoning', 'cold'];
 const TYPES = [null, ...COMMON, ...DAMAGE_TYPES.filter((type) => !COMMON.includes(type))];
@@ -30,33 +30,56 @@ const TypeChips = memo(function TypeChips({ chosen, controls }) {
   );
 });
 
-/** Damage, healing and temporary HP for one or several targets. */
-export function DamagePad({ fight, pad, controls }) {
-  const { act, dealDamage, heal } = useFightActions();
-  const { targets, met, critical, handed } = pad;
+const totalOf = (parts) => parts.reduce((sum, part) => sum + part.amount, 0);
+
+/** They read the pad when pressed, so typing does not redraw them. */
+const ApplyButtons = memo(function ApplyButtons({ controls, canApply, canGrant }) {
+  const { act, dealDamage, heal, fight } = useFightActions();
+  const applying = (apply) => () => {
+    const pad = controls.get();
+    if (!pad) return;
+    controls.close();
+    const targets = pad.targets.filter(({ id }) => findIn(fight(), id));
+    const parts = partsOf(pad);
+    apply({ ...pad, targets, parts, ids: targets.map(({ id }) => id), amount: totalOf(parts) });
+  };
+  const grant = applying(({ ids, amount }) => act({ type: 'grantTempHp', ids, amount }));
+  const mend = applying(({ ids, amount }) => heal(ids, amount));
+  const hurt = applying(({ targets, parts, met, critical }) => dealDamage({ targets, parts, met, critical }));
+  return (
+    <>
+      <Button title="Temp HP" grow once disabled={!canGrant} onPress={grant} />
+      <Button title="+ Heal" label="Heal" tone="heal" grow once disabled={!canApply} onPress={mend} />
+      <Button
+        title="− Damage"
+        label="Damage"
+        tone="danger"
+        grow={2.1}
+        once
+        disabled={!canApply}
+        onPress={hurt}
+      />
+    </>
+  );
+});
+
+/** Damage, healing and temporary HP for one or several targets. With no `pad` it waits, hidden. */
+export const DamagePad = memo(function DamagePad({ fight, pad = BLANK_PAD, controls }) {
+  const { met, critical, handed } = pad;
   const parts = partsOf(pad);
-  const amount = parts.reduce((sum, part) => sum + part.amount, 0);
-  const ids = targets.map((target) => target.id);
-  const chosen = ids.map((id) => findIn(fight, id));
+  const amount = totalOf(parts);
+  const chosen = pad.targets.map(({ id }) => findIn(fight, id));
+  const aimed = chosen.length > 0;
   const offered = [
     ...new Set(chosen.flatMap((each) => conditionalDefences(each, parts)).map(({ when }) => when)),
   ];
 
-  const action = (apply, enabled = amount > 0) => ({
-    once: true,
-    disabled: !enabled || !ids.length,
-    onPress() {
-      if (!controls.get()) return;
-      controls.close();
-      apply();
-    },
-  });
-
   return (
     <Panel
-      title={ids.length ? targetsTitle(chosen) : 'Who is hit?'}
+      title={aimed ? targetsTitle(chosen) : 'Who is hit?'}
       hint="Tap rows to add or remove"
       value={amount}
+      hidden={!fight}
       close={controls.close}
     >
       {handed ? (
@@ -92,20 +115,12 @@ export function DamagePad({ fight, pad, controls }) {
         />
       ) : null}
       <Keypad controls={controls} length={4}>
-        <Button
-          title="Temp HP"
-          grow
-          {...action(() => act({ type: 'grantTempHp', ids, amount }), pad.digits !== '')}
-        />
-        <Button title="+ Heal" label="Heal" tone="heal" grow {...action(() => heal(ids, amount))} />
-        <Button
-          title="− Damage"
-          label="Damage"
-          tone="danger"
-          grow={2.1}
-          {...action(() => dealDamage({ targets, parts, met, critical }))}
+        <ApplyButtons
+          controls={controls}
+          canApply={aimed && amount > 0}
+          canGrant={aimed && pad.digits !== ''}
         />
       </Keypad>
     </Panel>
   );
-}
+});

@@ -25,7 +25,7 @@ function Pop({ hit }) {
   const still = motionIsReduced();
   const rise = {
     opacity: over([0, 0.6, 1], [1, 1, 0]),
-    transform: [{ translateY: over([0, 1], [4, still ? 4 : -10]) }],
+    transform: [{ translateY: over([0, 1], [10, still ? 10 : 0]) }],
   };
   return (
     <>

@@ -1,12 +1,12 @@
-import { memo, useCallback } from 'react';
+import { Fragment, memo, useCallback, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
 import { dragListProps } from '../../platform/dragList';
-import { dragsByTouch } from '../../platform/inputStyles';
+import { dragsByTouch } from '../../platform/browserStyles';
 import { isCharacter } from '../../rules/combat/fight';
-import { GUTTER, RADIUS } from '../../theme/metrics';
+import { GUTTER, RADIUS, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { Frame, IconButton, Tap, Txt } from '../Kit';
 import { CombatantSheet, describeCombatant } from './CombatantSheet';
@@ -45,18 +45,23 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, contr
           once
           onPress={() => rollOne(id)}
         />
-        <IconButton
-          icon="drag-horizontal-variant"
-          color="muted"
-          label={`Drag ${name}`}
-          style={styles.handle}
-          onPressIn={drag}
-        />
+        {drag ? (
+          <IconButton
+            icon="drag-horizontal-variant"
+            color="muted"
+            label={`Drag ${name}`}
+            style={styles.handle}
+            onPressIn={drag}
+          />
+        ) : (
+          <View style={styles.noHandle} />
+        )}
       </Frame>
     </View>
   );
 });
 
+const FIRST_SCREENFUL = 10;
 const byId = (combatant) => combatant.id;
 /** Further than a phone's list needs to begin scrolling (8 to 10 points), or the drag would take every swipe. */
 const ACTIVATION_DISTANCE = 20;
@@ -76,6 +81,18 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
     ),
     [encounter.activeId, markedId, controls],
   );
+  // Dragging is slow to set up, so the first frame shows the same rows without it.
+  const draggable = useDeferredValue(true, false);
+  if (!draggable) {
+    const rows = combatants.slice(0, FIRST_SCREENFUL);
+    return (
+      <View style={[styles.list, styles.content]}>
+        {rows.map((item) => (
+          <Fragment key={item.id}>{renderItem({ item })}</Fragment>
+        ))}
+      </View>
+    );
+  }
   return (
     <DraggableFlatList
       {...dragListProps}
@@ -85,14 +102,16 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
       activationDistance={ACTIVATION_DISTANCE}
       onDragEnd={({ data, to }) => data[to] && act({ type: 'moveCombatant', id: data[to].id, to })}
       containerStyle={styles.list}
-      style={styles.list}
+      style={styles.scroller}
+      windowSize={5}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  list: { flex: 1, overflow: 'hidden' },
+  scroller: { flex: 1 },
   content: { paddingHorizontal: GUTTER - 2 },
   ring: {
     borderWidth: 2,
@@ -104,5 +123,6 @@ const styles = StyleSheet.create({
   marked: { borderColor: colors.link },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
   words: { flex: 1, minHeight: 52, justifyContent: 'center', paddingLeft: 2, paddingVertical: 3 },
+  noHandle: { width: TOUCH },
   handle: { alignSelf: 'stretch', ...dragsByTouch },
 });

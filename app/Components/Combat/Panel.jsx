@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { memo, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShared } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
@@ -7,18 +7,23 @@ import { createTabsHiddenStore } from '../../store/overlayStore';
 import { GUTTER } from '../../theme/metrics';
 import { IconButton, raisedPanel, Txt } from '../Kit';
 
+const CloseButton = memo(function CloseButton({ close }) {
+  return <IconButton icon="close" label="Close the pad" once onPress={close} />;
+});
+
 /** A pad that takes the place of the footer and the tabs, and leaves the rows above it tappable. */
-export function Panel({ title, hint, value, close, children }) {
+export function Panel({ title, hint, value, close, hidden, children }) {
   const tabsHidden = useShared(createTabsHiddenStore);
-  const focused = useIsFocused();
-  useBack(focused ? close : null);
+  const showing = useIsFocused() && !hidden;
+  useBack(showing ? close : null);
   useLayoutEffect(() => {
-    tabsHidden.set(focused);
+    if (!showing) return undefined;
+    tabsHidden.set(true);
     return () => tabsHidden.set(false);
-  }, [tabsHidden, focused]);
+  }, [tabsHidden, showing]);
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, hidden && styles.hidden]}>
       <View style={styles.header}>
         <View style={styles.words}>
           <Txt kind="name" role="heading" lines={1}>
@@ -33,7 +38,7 @@ export function Panel({ title, hint, value, close, children }) {
             {value}
           </Txt>
         )}
-        <IconButton icon="close" label="Close the pad" once onPress={close} />
+        <CloseButton close={close} />
       </View>
       {children}
     </View>
@@ -43,5 +48,6 @@ export function Panel({ title, hint, value, close, children }) {
 const styles = StyleSheet.create({
   panel: { ...raisedPanel, paddingHorizontal: GUTTER, paddingBottom: 8, maxHeight: '68%' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 4, marginRight: -8 },
+  hidden: { display: 'none' },
   words: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { OrderList } from './OrderList';
 import { SetupNotices } from './SetupNotices';
 import { SetupOptionsSheet } from './SetupOptionsSheet';
 import { useAdding } from './useAdding';
-import { usePad } from './usePad';
+import { usePad, usePadControls } from './usePad';
 import { useRolling } from './useRolling';
 
 function describeDifficulty(fight) {
@@ -48,7 +48,8 @@ export function SetupView({ session, failure, onDone }) {
   const { rollAll } = useRolling();
   const adding = useAdding();
   const fight = session?.fight;
-  const [pad, controls] = usePad(fight);
+  const controls = usePadControls();
+  const pad = usePad(controls, fight);
   const ended = useEndedBefore(fight?.encounter.id);
   const roomy = useWindowDimensions().width >= 380;
   const empty = !fight?.combatants.length;

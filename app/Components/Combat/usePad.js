@@ -3,6 +3,8 @@ import { useStore } from '../../hooks/useApp';
 import { findIn } from '../../rules/combat/fight';
 import { createStore } from '../../store/createStore';
 
+export const BLANK_PAD = { targets: [], digits: '', type: null, met: [] };
+
 function createPad() {
   const store = createStore(null);
   const changeTargets = (change) => store.update({ targets: change(store.get().targets) });
@@ -37,17 +39,16 @@ function createPad() {
 /** The damage that a pad holds, as parts. */
 export const partsOf = ({ handed, digits, type }) => handed ?? [{ amount: Number(digits), type }];
 
-/** The pad at the foot of a fight: `[state or null, controls]`. It closes when the one it was opened for leaves. */
-export function usePad(fight) {
-  const [controls] = useState(createPad);
+/** The pad at the foot of a fight. Its state is in a store, so a key redraws only what shows it. */
+export const usePadControls = () => useState(createPad)[0];
+
+/** The pad's state, or null. It closes when the one it was opened for leaves. */
+export function usePad(controls, fight) {
   const pad = useStore(controls);
   const isHere = (id) => Boolean(fight && findIn(fight, id));
   const orphaned = pad?.openerId && !isHere(pad.openerId);
   useEffect(() => {
     if (orphaned) controls.close();
   }, [orphaned, controls]);
-  return [
-    pad && !orphaned ? { ...pad, targets: pad.targets.filter(({ id }) => isHere(id)) } : null,
-    controls,
-  ];
+  return pad && !orphaned ? { ...pad, targets: pad.targets.filter(({ id }) => isHere(id)) } : null;
 }

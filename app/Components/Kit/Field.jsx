@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { growsWithText } from '../../platform/inputStyles';
+import { growsWithText } from '../../platform/browserStyles';
 import { TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { type } from '../../theme/type';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Txt } from './Txt';
+
+/** Text this long needs the field's full height, so it is not measured again on each keystroke. */
+const FILLS_THE_FIELD = 800;
 
 function Input({ before, after, error, multiline, onFocus, onBlur, ...rest }) {
   const [focused, setFocused] = useState(false);
@@ -29,7 +32,11 @@ function Input({ before, after, error, multiline, onFocus, onBlur, ...rest }) {
           setFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, multiline && styles.multiline]}
+        style={[
+          styles.input,
+          multiline && styles.multiline,
+          multiline && (rest.value.length > FILLS_THE_FIELD ? styles.full : styles.growing),
+        ]}
       />
       {after}
     </View>
@@ -145,7 +152,8 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     lineHeight: 23,
     textAlignVertical: 'top',
-    ...growsWithText,
   },
+  growing: { ...growsWithText },
+  full: { height: 320 },
   lens: { paddingLeft: 10 },
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShared, useStore } from '../../hooks/useApp';
 import { createToastStore } from '../../store/toastStore';
@@ -10,7 +10,7 @@ const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
 
 /** The message that follows an action. It floats above a screen's footer, never over it. */
-export function Toast() {
+export const Toast = memo(function Toast() {
   const store = useShared(createToastStore);
   const toast = useStore(store);
   const shown = useIsFocused() && toast;
@@ -36,7 +36,7 @@ export function Toast() {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toast: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: GAP },

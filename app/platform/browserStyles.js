@@ -1,3 +1,4 @@
 /** A phone needs no styles for these; see the web twin. */
 export const growsWithText = {};
 export const dragsByTouch = {};
+export const drawnWhenSeen = {};
