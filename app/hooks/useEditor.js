@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { createEditor } from '../store/editorStore';
+import { openEditor } from '../store/editorStore';
 import { useApp, useStore } from './useApp';
 import { useRecord } from './useRecords';
 
@@ -12,22 +12,48 @@ function withValue(values, [key, ...rest], value) {
   return copy;
 }
 
+/** The ways to change an editor's values. Each keeps its identity, so a keystroke redraws only its own field. */
+function editsOf(editor) {
+  const setters = new Map();
+  const setField = (path, value) => editor.update((values) => withValue(values, path.split('.'), value));
+  const editList = (list, edit) => editor.update((values) => ({ ...values, [list]: edit(values[list]) }));
+  return {
+    setField,
+    editList,
+    setterOf(path) {
+      if (!setters.has(path)) setters.set(path, (value) => setField(path, value));
+      return setters.get(path);
+    },
+    /** Lays fields over the values; given a function, it is passed the latest values. */
+    set: (fields) =>
+      editor.update((values) => ({ ...values, ...(typeof fields === 'function' ? fields(values) : fields) })),
+    /** Takes a row out of a list. Returns it, and the way to put it back. */
+    removeRow(list, at) {
+      const row = editor.get().values[list][at];
+      editList(list, (rows) => rows.filter((_, place) => place !== at));
+      return { row, restore: () => editList(list, (rows) => [...rows.slice(0, at), row, ...rows.slice(at)]) };
+    },
+  };
+}
+
 /** An autosaving form over one record. See `createEditor` for `form` and `target`. */
 export function useEditor(form, target) {
   const app = useApp();
   const navigation = useNavigation();
-  const [editor] = useState(() => createEditor(app, form, target));
+  const [editor] = useState(() => openEditor(app, form, target));
+  const [{ setterOf, ...edits }] = useState(() => editsOf(editor));
   const state = useStore(editor);
   const record = useRecord(form.collection, editor.id);
   const [existed, setExisted] = useState(Boolean(target.id));
-  const [showAll, setShowAll] = useState(state.restored);
+  const [showAll, setShowAll] = useState(false);
   if (record && !existed) setExisted(true);
 
-  useEffect(() => editor.attach(), [editor]);
+  useEffect(() => {
+    const release = editor.attach();
+    return () => void release();
+  }, [editor]);
   useEffect(() => navigation.addListener('blur', editor.flush), [navigation, editor]);
   useEffect(() => navigation.addListener('focus', editor.refresh), [navigation, editor]);
-
-  const setField = (path, value) => editor.set(withValue(editor.get().values, path.split('.'), value));
 
   return {
     ...state,
@@ -37,20 +63,15 @@ export function useEditor(form, target) {
     valid: Object.keys(state.errors).length === 0,
     flush: editor.flush,
     discardDraft: editor.discardDraft,
-    setField,
-    /** Lays fields over the values; given a function, it is passed the latest values. */
-    set(fields) {
-      const { values } = editor.get();
-      editor.set({ ...values, ...(typeof fields === 'function' ? fields(values) : fields) });
-    },
+    ...edits,
     /** The props of a Field. A field that is still blank complains only after `finish`. */
     field(path) {
       const value = valueAt(state.values, path);
       const begun = /[^\s+−-]/.test(value ?? '');
       return {
         value,
-        onChangeText: (text) => setField(path, text),
-        error: showAll || begun || valueAt(record, path) ? state.errors[path] : undefined,
+        onChangeText: setterOf(path),
+        error: showAll || state.restored || begun || valueAt(record, path) ? state.errors[path] : undefined,
       };
     },
     finish() {

@@ -1,4 +1,5 @@
 import { explain } from '../rules/refusal';
+import { takeBack } from '../services/undo';
 import { createOverlayStore } from '../store/overlayStore';
 import { createToastStore } from '../store/toastStore';
 import { useShared } from './useApp';
@@ -24,9 +25,15 @@ export function createFeedback(app) {
     }
   }
 
-  /** Shows `text` with an Undo button that commits the `undo` changes. */
-  const offerUndo = (text, undo) =>
-    toast(text, { label: 'Undo', run: () => run(({ records }) => records.commit(undo)) });
+  /** Shows `text` with an Undo button that takes back what is unchanged since. `onUndone` hears if all of it was. */
+  function offerUndo(text, changes, onUndone) {
+    async function undo() {
+      const whole = await run(takeBack, changes);
+      if (whole) onUndone?.();
+      else if (whole === false) toast('What has changed since then was left as it is.');
+    }
+    toast(text, { label: 'Undo', run: undo });
+  }
 
   /** Runs a service that resolves to its undo changes, then shows `text` with an Undo button. */
   async function runUndoable(text, service, ...args) {

@@ -16,7 +16,7 @@ export const describeCounts = (counts) =>
   );
 
 /** What deleting a campaign takes and what it leaves. */
-export function describeDelete({ name, counts, fights }) {
+export function describeDelete({ name, counts, fights, drafts }) {
   const { note: notes, ...linked } = counts;
   const stays = [describeCounts(linked).replaceAll(' · ', ', '), fights && counted(fights, 'fight')];
   const kept = stays.filter(Boolean).join(', ');
@@ -24,6 +24,7 @@ export function describeDelete({ name, counts, fights }) {
     notes
       ? `“${name}” and its ${counted(notes, 'note')} will be deleted.`
       : `“${name}” will be deleted. It has no notes.`,
+    drafts && `${counted(drafts, 'unfinished draft')} will go with it.`,
     kept && `Kept, but no longer linked to it: ${kept}.`,
   ]
     .filter(Boolean)

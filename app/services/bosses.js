@@ -35,20 +35,20 @@ export const bossForm = {
       { ...values, abilities: keyed(ABILITIES, (key) => readInteger(values.abilities[key])) },
       NUMBERS,
     ),
-  toChanges: (_, boss, target) => [
+  toChanges: (app, boss, target) => [
     save('bosses', {
       ...boss,
       ...keyed(BOSS_SECTIONS, (key) => boss[key].filter((entry) => !isBlankEntry(entry))),
       id: target.id,
       estimatedCr: estimateCr(boss)?.cr ?? '',
     }),
-    ...linkOnCreate(target, 'boss'),
+    ...linkOnCreate(app, target, 'boss'),
   ],
 };
 
-/** The estimate for a form that may be unfinished. A figure with an error counts as not given. */
-export const estimateTyped = (values, errors) =>
-  estimateCr(keyed(RATED, (key) => (errors[key] ? null : readInteger(values[key]))));
+/** What the estimate needs, from a form that may be unfinished. A figure with an error counts as not given. */
+export const ratedFigures = (values, errors) =>
+  keyed(RATED, (key) => (errors[key] ? null : readInteger(values[key])));
 
 /** A monster as the form's values. Its printed CR becomes the override, since no damage a round is printed. */
 export async function valuesFromMonster({ catalogue }, monsterId) {

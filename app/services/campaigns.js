@@ -1,8 +1,8 @@
 import { patch, remove, save } from '../rules/records/changes';
 import { LINKED, linkKey } from '../rules/records/collections';
+import { newDraftIdOf } from '../rules/records/drafts';
 import { fightsOf } from './campaignSummary';
 import { removalStampId, unlinking } from './links';
-import { noteDraftId } from './notes';
 
 /** Resolves to the new campaign's id. */
 export async function createCampaign({ records, newId, now }, name) {
@@ -16,16 +16,22 @@ export const renameCampaign = ({ records }, id, name) => records.commit([patch('
 export const setCampaignEdition = ({ records }, id, editionOverride) =>
   records.commit([patch('campaigns', id, { editionOverride })]);
 
+/** The drafts of new records that were begun in a campaign. */
+export const unfinishedIn = ({ records }, id) =>
+  ['notes', ...Object.values(LINKED)].flatMap(
+    (collection) => records.get('drafts', newDraftIdOf(collection, id)) ?? [],
+  );
+
 /** Deletes a campaign with its notes, links and drafts. Its fights go on without it. Resolves to the undo. */
 export async function deleteCampaign(app, id) {
   const { records } = app;
   await records.flush();
-  const notes = await records.load('notes', id);
+
   return records.commit(() => [
     remove('campaigns', id),
     remove('device', removalStampId(id)),
-    ...notes.map((note) => remove('drafts', noteDraftId(note.id))),
-    ...['notes', ...Object.values(LINKED)].map((collection) => remove('drafts', `${collection}:new:${id}`)),
+
+    ...unfinishedIn(app, id).map((draft) => remove('drafts', draft.id)),
     ...fightsOf(app, id).map((fight) => patch('encounters', fight.id, { campaignId: null })),
   ]);
 }

@@ -2,7 +2,8 @@ import { bossCr, bossXp } from '../rules/boss';
 import { rateEncounter } from '../rules/difficulty';
 import { pick } from '../rules/equal';
 import { creatureXps, totalXp, withMonster } from '../rules/group';
-import { patch, save } from '../rules/records/changes';
+import { save } from '../rules/records/changes';
+import { patchWithDraft } from '../rules/records/drafts';
 import { checkForm } from '../rules/records/forms';
 import { group as groupSchema } from '../rules/records/schemas';
 import { Refusal } from '../rules/refusal';
@@ -15,14 +16,9 @@ export const groupForm = {
   collection: 'groups',
   toValues: ({ records }, { id }) => pick(records.get('groups', id) ?? BLANK, Object.keys(BLANK)),
   validate: (values) => checkForm(groupSchema, values),
-  toChanges: ({ records }, { bosses, ...fields }, target) => [
-    save('groups', {
-      id: target.id,
-      ...fields,
-      // A draft can outlive one of its bosses.
-      bosses: bosses.filter((entry) => records.get('bosses', entry.bossId)),
-    }),
-    ...linkOnCreate(target, 'group'),
+  toChanges: (app, fields, target) => [
+    save('groups', { id: target.id, ...fields }),
+    ...linkOnCreate(app, target, 'group'),
   ],
 };
 
@@ -59,19 +55,16 @@ export function assessGroup(app, group, { campaignId, partyId }) {
 }
 
 /** Adds one of a monster. Resolves to the undo. */
-export function addToGroup({ records, catalogue }, groupId, monsterId) {
+export async function addToGroup({ records, catalogue }, groupId, monsterId) {
+  await records.flush();
   return records.commit(() => {
     const group = records.get('groups', groupId);
     const monster = catalogue.monster(monsterId);
     if (!group) throw new Refusal('That group has been deleted.');
     if (!monster) throw new Refusal('That monster is not in the bestiary.');
-    const grown = ({ entries }) => ({ entries: withMonster(entries, monster) });
-    // An unfinished edit of the group gets it too, or finishing that edit would drop it again.
-    const draft = records.get('drafts', `groups:${groupId}`);
-    return [
-      patch('groups', groupId, grown(group)),
-      ...(draft ? [patch('drafts', draft.id, { values: { ...draft.values, ...grown(draft.values) } })] : []),
-    ];
+    return patchWithDraft(records, 'groups', groupId, ({ entries }) => ({
+      entries: withMonster(entries, monster),
+    }));
   });
 }
 

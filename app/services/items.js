@@ -50,9 +50,9 @@ export const customItemForm = {
   validate: (values) =>
     checkForm(customItem, { ...values, attunementNote: values.attunementNote.trim() || null }),
 
-  toChanges: (_, fields, target) => [
+  toChanges: (app, fields, target) => [
     save('customItems', { ...fields, id: target.id }),
-    ...linkOnCreate(target, 'item'),
+    ...linkOnCreate(app, target, 'item'),
   ],
 };
 

@@ -1,9 +1,12 @@
-import { patch, remember, remove, save } from '../rules/records/changes';
+import { remember, remove, save } from '../rules/records/changes';
 import { LINKED, linkKey } from '../rules/records/collections';
+import { patchWithDraft } from '../rules/records/drafts';
 
-/** The change that links a new record to the campaign it was made in, if any. */
-export const linkOnCreate = ({ id, campaignId, isNew }, entityType) =>
-  isNew && campaignId ? [save('links', { campaignId, entityType, entityId: id })] : [];
+/** The change that links a new record to the campaign it was made in, if that is still there. */
+export const linkOnCreate = ({ records }, { id, campaignId, isNew }, entityType) =>
+  isNew && records.get('campaigns', campaignId)
+    ? [save('links', { campaignId, entityType, entityId: id })]
+    : [];
 
 export const removalStampId = (campaignId) => `removedFrom:${campaignId}`;
 
@@ -19,17 +22,19 @@ export const campaignsUsing = ({ records }, entityType, entityId) =>
   linksTo(records, entityType, entityId).map((link) => records.get('campaigns', link.campaignId));
 
 /** Deletes a party, group, boss or custom item with its links. Fights keep their copies. Resolves to the undo. */
-export function deleteShared(app, entityType, id) {
+export async function deleteShared(app, entityType, id) {
   const { records } = app;
   const collection = LINKED[entityType];
   const isIt = (entry) => entityType === 'boss' && entry.bossId === id;
+  const withoutIt = ({ bosses }) => ({ bosses: bosses.filter((entry) => !isIt(entry)) });
+  await records.flush();
   return records.commit(() => [
     remove(collection, id),
-    remove('drafts', `${collection}:${id}`),
+
     ...linksTo(records, entityType, id).flatMap((link) => unlinking(app, link)),
     ...records
       .all('groups')
       .filter((group) => group.bosses.some(isIt))
-      .map((group) => patch('groups', group.id, { bosses: group.bosses.filter((entry) => !isIt(entry)) })),
+      .flatMap((group) => patchWithDraft(records, 'groups', group.id, withoutIt)),
   ]);
 }

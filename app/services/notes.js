@@ -1,12 +1,11 @@
 import { dayOf, showDate } from '../rules/dates';
 import { newestFirst, nextTitle, NOTE_SECTIONS, withParagraph } from '../rules/notes';
 import { readDay } from '../rules/notes/typedDay';
-import { patch, remove, save } from '../rules/records/changes';
+import { remove, save } from '../rules/records/changes';
+import { patchWithDraft } from '../rules/records/drafts';
 import { checkForm } from '../rules/records/forms';
 import { note as noteSchema } from '../rules/records/schemas';
 import { stampRemoval } from './links';
-
-export const noteDraftId = (noteId) => `notes:${noteId}`;
 
 const sectionsOf = (note) => Object.fromEntries(NOTE_SECTIONS.map(({ key }) => [key, note[key] ?? '']));
 
@@ -49,24 +48,16 @@ export async function appendToTodaysNote(app, campaignId, text) {
         save('notes', { ...fields, id: app.newId(), campaignId, keyEvents: text, createdAt: app.now() }),
       ];
     }
-    const added = ({ keyEvents }) => ({ keyEvents: withParagraph(keyEvents, text) });
-    // A draft replaces its note once it is complete, so it needs the text too.
-    const draft = records.get('drafts', noteDraftId(note.id));
-    return [
-      patch('notes', note.id, added(note)),
-      ...(draft ? [patch('drafts', draft.id, { values: { ...draft.values, ...added(draft.values) } })] : []),
-    ];
+    return patchWithDraft(records, 'notes', note.id, ({ keyEvents }) => ({
+      keyEvents: withParagraph(keyEvents, text),
+    }));
   });
 }
 
 /** Resolves to the undo, which brings back the last keystroke too. */
 export async function deleteNote(app, { id, campaignId }) {
   await app.records.flush();
-  return app.records.commit([
-    remove('notes', id),
-    remove('drafts', noteDraftId(id)),
-    stampRemoval(app, campaignId),
-  ]);
+  return app.records.commit([remove('notes', id), stampRemoval(app, campaignId)]);
 }
 
 /** A note belongs to one campaign, so another gets copies, which then go their own way. Resolves to the undo. */

@@ -44,7 +44,7 @@ export const partyForm = {
     save('parties', { id: target.id, name, ...(target.isNew && { createdAt: app.now() }) }),
     ...removed.map((id) => remove('characters', id)),
     ...characters.map((row, order) => save('characters', { ...row, partyId: target.id, order })),
-    ...linkOnCreate(target, 'party'),
+    ...linkOnCreate(app, target, 'party'),
   ],
 };
 

@@ -18,7 +18,8 @@ function copyName(name, taken) {
 }
 
 /** Copies a party (with its characters), group, boss or custom item, linked to `campaignId` alone. Resolves to the copy. */
-export async function duplicateShared({ records, newId, now }, type, id, campaignId) {
+export async function duplicateShared(app, type, id, campaignId) {
+  const { records, newId, now } = app;
   const collection = LINKED[type];
   const copyId = newId();
   await records.flush();
@@ -30,7 +31,7 @@ export async function duplicateShared({ records, newId, now }, type, id, campaig
     return [
       save(collection, { ...original, id: copyId, name, ...(original.createdAt && { createdAt: now() }) }),
       ...characters.map((row) => save('characters', { ...row, id: newId(), partyId: copyId })),
-      ...linkOnCreate({ id: copyId, campaignId, isNew: true }, type),
+      ...linkOnCreate(app, { id: copyId, campaignId, isNew: true }, type),
     ];
   });
   return records.get(collection, copyId);

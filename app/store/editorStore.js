@@ -1,5 +1,6 @@
 import { equal } from '../rules/equal';
 import { remove, save } from '../rules/records/changes';
+import { draftIdOf, newDraftIdOf } from '../rules/records/drafts';
 import { explain } from '../rules/refusal';
 import { createStore } from './createStore';
 import { createToastStore } from './toastStore';
@@ -8,6 +9,14 @@ const SAVE_WITHIN_MS = 400;
 
 /** Typed work that the disk refused, by draft id. It waits here until its editor opens again. */
 export const createStrandedWork = () => new Map();
+
+const createOpenEditors = () => new Set();
+
+/** The editor for a target. Screens in two tabs share one, so neither can write over the other's text. */
+export function openEditor(app, form, target) {
+  const found = [...app.shared(createOpenEditors)].find((editor) => editor.serves(form, target));
+  return found ?? createEditor(app, form, target);
+}
 
 /**
  * One open editor. What is typed is saved within half a second: to the record when it is valid, else to a draft.
@@ -18,22 +27,24 @@ export function createEditor(app, form, given) {
   const { records } = app;
   const stranded = app.shared(createStrandedWork);
   const epoch = records.epoch();
-  const newDraftId = `${form.collection}:new:${given.campaignId ?? ''}`;
+  const newDraftId = newDraftIdOf(form.collection, given.campaignId);
   const keptUnder = (draftId) => stranded.get(draftId) ?? records.get('drafts', draftId);
   const target = { ...given, id: given.id ?? keptUnder(newDraftId)?.recordId ?? app.newId() };
   const exists = () => Boolean(records.get(form.collection, target.id));
-  const draftId = () => (exists() ? `${form.collection}:${target.id}` : newDraftId);
+  const draftId = () => (exists() ? draftIdOf(form.collection, target.id) : newDraftId);
 
   function fresh() {
     const kept = keptUnder(draftId());
-    const values = kept?.values ?? form.toValues(app, target);
+    const values = { ...form.toValues(app, target), ...kept?.values };
     const errors = form.validate(values, target).errors ?? {};
     return { values, errors, restored: Boolean(kept), dirty: stranded.has(draftId()), failure: null };
   }
 
   const store = createStore(fresh());
   let timer = null;
-  let open = true;
+  let screens = 0;
+  let detach = null;
+  let ownWrite = false;
   let saving = Promise.resolve(true);
   let existed = exists();
 
@@ -44,6 +55,7 @@ export function createEditor(app, form, given) {
     const draft = { id, recordId: target.id, values };
     try {
       await records.commit(async (tx) => {
+        ownWrite = true;
         if (records.epoch() !== epoch || (existed && !exists())) return [];
         const { value } = form.validate(values, target);
         if (!value) return [save('drafts', draft)];
@@ -57,10 +69,11 @@ export function createEditor(app, form, given) {
       store.update({ dirty: store.get().values !== values, failure: null });
       return true;
     } catch (error) {
+      ownWrite = false;
       stranded.set(id, { ...draft, values: store.get().values });
       store.update({ failure: explain(error) });
       const text = `${explain(error)} What you typed is back in its editor until the app closes.`;
-      if (!open) app.shared(createToastStore).set({ text, tone: 'danger' });
+      if (screens === 0) app.shared(createToastStore).set({ text, tone: 'danger' });
       return false;
     }
   }
@@ -73,12 +86,41 @@ export function createEditor(app, form, given) {
     return saving;
   }
 
-  return {
+  /** Takes up changes made elsewhere, unless something here is unsaved. */
+  function refresh() {
+    if (store.get().dirty || !(exists() || keptUnder(draftId()))) return;
+    existed ||= exists();
+    const next = fresh();
+    if (!equal(next.values, store.get().values)) store.set(next);
+  }
+
+  /** Its own writes are not taken up, since they would tidy the text under the cursor. */
+  function follow() {
+    const writes = records.lastWrites();
+    const touchesThis = writes?.get(form.collection)?.has(target.id) || writes?.get('drafts')?.has(draftId());
+    if (touchesThis && !ownWrite) refresh();
+    ownWrite = false;
+  }
+
+  function hold() {
+    const editors = app.shared(createOpenEditors).add(editor);
+    const stops = [records.holdUnsaved(flush), records.subscribe(follow), () => editors.delete(editor)];
+    ownWrite = false;
+    return () => stops.forEach((stop) => stop());
+  }
+
+  const editor = {
     id: target.id,
     get: store.get,
     subscribe: store.subscribe,
-    exists,
     flush,
+    refresh,
+
+    serves(otherForm, { id, campaignId }) {
+      if (otherForm !== form || records.epoch() !== epoch) return false;
+      if (id) return id === target.id;
+      return screens > 0 && !existed && newDraftIdOf(form.collection, campaignId) === newDraftId;
+    },
 
     set(values) {
       store.update({
@@ -90,18 +132,20 @@ export function createEditor(app, form, given) {
       timer ??= setTimeout(flush, SAVE_WITHIN_MS);
     },
 
-    /** Saves even an untouched form. Resolves to whether the record now holds what is shown. */
-    async finish() {
-      const valid = Object.keys(store.get().errors).length === 0;
-      if (valid) store.update({ dirty: true });
-      return (await flush()) && valid;
+    /** Sets `change(values)`. An Undo can come after its screen has closed, and then changes the latest values. */
+    update(change) {
+      if (detach) return editor.set(change(store.get().values));
+      if (records.epoch() !== epoch || (existed && !exists())) return undefined;
+      const latest = openEditor(app, form, existed ? target : given);
+      latest.set(change(latest.get().values));
+      return latest.flush();
     },
 
-    /** Takes up changes made elsewhere, unless something here is unsaved. */
-    refresh() {
-      if (store.get().dirty || !exists() || keptUnder(draftId())) return;
-      const next = fresh();
-      if (!equal(next.values, store.get().values)) store.set(next);
+    /** Saves even an untouched new form or draft. Resolves to whether the record now holds what is shown. */
+    async finish() {
+      const valid = Object.keys(store.get().errors).length === 0;
+      if (valid && (!exists() || keptUnder(draftId()))) store.update({ dirty: true });
+      return (await flush()) && valid;
     },
 
     async discardDraft() {
@@ -112,14 +156,18 @@ export function createEditor(app, form, given) {
       store.set(fresh());
     },
 
-    /** Holds the editor open. The function returned saves and lets go. */
+    /** Holds the editor open for a screen. The function returned saves and lets go. */
     attach() {
-      open = true;
-      const release = records.holdUnsaved(flush);
-      return () => {
-        open = false;
-        flush().then(() => open || release());
+      screens += 1;
+      detach ??= hold();
+      return async () => {
+        screens -= 1;
+        await flush();
+        if (screens > 0) return;
+        detach?.();
+        detach = null;
       };
     },
   };
+  return editor;
 }

@@ -1,7 +1,11 @@
 import { add } from '../../tests/support/builders';
 import { createTestApp } from '../../tests/support/testApp';
+import { put, remove } from '../rules/records/changes';
+import { bossForm } from '../services/bosses';
+import { addToGroup, groupForm } from '../services/groups';
 import { partyForm } from '../services/parties';
-import { createEditor } from './editorStore';
+import { takeBack } from '../services/undo';
+import { createEditor, openEditor } from './editorStore';
 
 const type = (editor, fields) => editor.set({ ...editor.get().values, ...fields });
 const aria = { id: 'aria', name: 'Aria', ac: ' 15', maxHp: '+38', initBonus: '−1', level: '' };
@@ -54,4 +58,73 @@ test('an editor from before an import saves first, and never writes afterwards',
   type(editor, { name: 'Stale' });
   await editor.flush();
   expect(app.records.get('parties', party.id).name).toBe('Imported');
+});
+
+function screenOn(form, target) {
+  const editor = openEditor(app, form, target);
+  const close = editor.attach();
+  return { ...editor, close };
+}
+
+test('two tabs on one record keep each other’s words, also in a draft', async () => {
+  const { id } = await add(app, 'bosses');
+  const [first, second] = [screenOn(bossForm, { id }), screenOn(bossForm, { id })];
+  type(second, { name: '', senses: 'Blindsight' });
+  await second.close();
+  type(first, { name: 'Warden' });
+  await app.records.flush();
+  expect(app.records.get('bosses', id)).toMatchObject({ name: 'Warden', senses: 'Blindsight' });
+});
+
+test('two tabs on a new record share its draft, and the next new one starts blank', async () => {
+  const [first, second] = [screenOn(bossForm, {}), screenOn(bossForm, {})];
+  type(first, { senses: 'Blindsight' });
+  await first.flush();
+  type(second, { name: 'Warden' });
+  await second.flush();
+  expect(app.records.all('bosses')).toMatchObject([{ name: 'Warden', senses: 'Blindsight' }]);
+  expect(screenOn(bossForm, {}).get().values.name).toBe('');
+});
+
+test('an open editor follows a change and its undo, but never tidies its own text', async () => {
+  const { id } = await add(app, 'groups');
+  const editor = screenOn(groupForm, { id });
+  type(editor, { name: 'Ambush ' });
+  await editor.flush();
+  expect(editor.get().values.name).toBe('Ambush ');
+  const undo = await addToGroup(app, id, 'srd-2014:goblin');
+  expect(editor.get().values.entries).toHaveLength(1);
+  await takeBack(app, undo);
+  expect(editor.get().values.entries).toEqual([]);
+});
+
+test('an Undo that outlives its screen changes the latest text, and revives no deleted record', async () => {
+  const { id } = await add(app, 'bosses');
+  const closed = screenOn(bossForm, { id });
+  await closed.close();
+  const reopened = screenOn(bossForm, { id });
+  type(reopened, { senses: 'Newer' });
+  const restore = () => closed.update((values) => ({ ...values, skills: 'Restored' }));
+  await restore();
+  expect(app.records.get('bosses', id)).toMatchObject({ senses: 'Newer', skills: 'Restored' });
+  await reopened.close();
+  await app.records.commit([remove('bosses', id)]);
+  await restore();
+  expect([...app.records.all('bosses'), ...app.records.all('drafts')]).toEqual([]);
+});
+
+test('Done on an untouched record changes nothing, so it cannot win a merge', async () => {
+  const boss = { ...(await add(app, 'bosses')), estimatedCr: '9' };
+  await app.records.commit([put('bosses', boss)]);
+  expect(await screenOn(bossForm, { id: boss.id }).finish()).toBe(true);
+  expect(app.records.get('bosses', boss.id)).toEqual(boss);
+});
+
+test('a new record is saved, unlinked, if its campaign was deleted meanwhile', async () => {
+  const campaign = await add(app, 'campaigns');
+  const editor = screenOn(groupForm, { campaignId: campaign.id });
+  await app.records.commit([remove('campaigns', campaign.id)]);
+  type(editor, { name: 'Ambush' });
+  expect(await editor.finish()).toBe(true);
+  expect(app.records.all('links')).toEqual([]);
 });

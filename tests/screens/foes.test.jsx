@@ -54,3 +54,40 @@ test('a group asks for levels, keeps edits on Back, and its delete names the cam
   await press('Undo');
   expect(app.records.all('links')).toHaveLength(2);
 }, 60_000);
+
+test('a boss’s actions are added, deleted and brought back, and a keystroke redraws only its field', async () => {
+  const app = await createTestApp();
+  const glaive = { name: 'Glaive', text: '+6 to hit' };
+  const { id } = await add(app, 'bosses', { actions: [glaive] });
+  await renderApp(app);
+  await press('Library', /^Bosses/, 'Frost Warden', 'Add action', 'Add trait');
+  const others = () =>
+    ['Speed', 'STR', 'Action 1 text'].map((name) => screen.getByLabelText(name).props.onFocus);
+  const before = others();
+  await fill({ 'Action 2 name': 'Hail', 'Action 2 text': ODD });
+  expect(others()).toEqual(before);
+
+  await press('Delete action 1');
+  expect(screen.getByLabelText('Action 1 name')).toHaveDisplayValue('Hail');
+  await press('Done', 'Frost Warden');
+  await fill({ Senses: 'Typed later' });
+  await press('Undo', 'Done');
+  expect(app.records.get('bosses', id)).toMatchObject({
+    senses: 'Typed later',
+    traits: [],
+    actions: [glaive, { name: 'Hail', text: ODD }],
+  });
+}, 60_000);
+
+test('“Add to group” starts a group, adds to it, and can be undone', async () => {
+  const app = await renderApp();
+  const addGoblin = /^Add to group: Goblin Warrior/;
+  await press('Library', /^Monsters/, addGoblin, 'New group', 'Create');
+  shows(/Name is required/);
+  await fill({ 'Group name': ODD });
+  await press('Create', addGoblin, ODD);
+  const quantities = () => app.records.all('groups').map(({ entries }) => entries.map(({ qty }) => qty));
+  expect(quantities()).toEqual([[2]]);
+  await press('Undo');
+  expect(quantities()).toEqual([[1]]);
+}, 60_000);

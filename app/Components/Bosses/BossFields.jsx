@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
+import { estimateCr } from '../../rules/challenge';
 import { ABILITIES } from '../../rules/records/schemas';
-import { estimateTyped } from '../../services/bosses';
+import { ratedFigures } from '../../services/bosses';
 import { Field, FieldError, Inline, NumberField, SectionHeader } from '../Kit';
 import { CrPanel } from './CrPanel';
 import { EntryFields } from './EntryFields';
@@ -53,16 +55,23 @@ const Numbers = ({ editor, fields }) => (
 
 /** A boss's figures and text, with what the estimate needs first. */
 export function BossFields({ editor }) {
-  const { values, errors } = editor;
+  const { values, errors, setField } = editor;
+  const { hp, ac, dpr, attackBonus, saveDc } = ratedFigures(values, errors);
+  const panel = useMemo(
+    () => (
+      <CrPanel
+        estimate={estimateCr({ hp, ac, dpr, attackBonus, saveDc })}
+        override={values.crOverride}
+        onOverride={(cr) => setField('crOverride', cr)}
+      />
+    ),
+    [hp, ac, dpr, attackBonus, saveDc, values.crOverride, setField],
+  );
   return (
     <>
       <Numbers editor={editor} fields={DEFENCE} />
       <Numbers editor={editor} fields={OFFENCE} />
-      <CrPanel
-        estimate={estimateTyped(values, errors)}
-        override={values.crOverride}
-        onOverride={(crOverride) => editor.set({ crOverride })}
-      />
+      {panel}
       <SectionHeader title="Abilities" />
       <Numbers editor={editor} fields={SCORES.slice(0, 3)} />
       <Numbers editor={editor} fields={SCORES.slice(3)} />
@@ -72,7 +81,15 @@ export function BossFields({ editor }) {
         <Field key={path} label={label} placeholder={placeholder} {...editor.field(path)} />
       ))}
       {SECTIONS.map((list) => (
-        <EntryFields key={list.section} editor={editor} {...list} />
+        <EntryFields
+          key={list.section}
+          {...list}
+          entries={values[list.section]}
+          errors={editor.valid ? undefined : errors}
+          setField={setField}
+          editList={editor.editList}
+          removeRow={editor.removeRow}
+        />
       ))}
       <Numbers editor={editor} fields={LEGENDARY} />
     </>

@@ -1,63 +1,70 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback';
 import { capitalised } from '../../rules/text';
 import { isBlankEntry } from '../../services/bosses';
 import { Field, Frame, IconButton, Inline, LinkButton, SectionHeader } from '../Kit';
 
-/** One of a boss's lists, such as its actions: a name and a text each. */
-export function EntryFields({ editor, section, noun, example }) {
+const Entry = memo(function Entry(props) {
+  const { entry, at, section, noun, example, nameError, textError, autoFocus, setField, onRemove } = props;
+  const field = (key) => ({
+    name: `${capitalised(noun)} ${at + 1} ${key}`,
+    value: entry[key],
+    onChangeText: (text) => setField(`${section}.${at}.${key}`, text),
+  });
+  return (
+    <Frame tone="dim" padded>
+      <Inline top>
+        <Field grow placeholder="Name" autoFocus={autoFocus} error={nameError} {...field('name')} />
+        <IconButton
+          once
+          icon="delete-outline"
+          color="muted"
+          label={`Delete ${noun} ${at + 1}`}
+          onPress={() => onRemove(at)}
+        />
+      </Inline>
+      <Field multiline placeholder={example ?? 'What it does'} error={textError} {...field('text')} />
+    </Frame>
+  );
+});
+
+/** One of a boss's lists, such as its actions: a name and a text each. The functions are `useEditor`'s. */
+export const EntryFields = memo(function EntryFields({ entries, errors, editList, removeRow, ...list }) {
+  const { section, noun } = list;
   const { toast } = useFeedback();
   const [addedAt, setAddedAt] = useState(null);
-  const entries = editor.values[section];
-  const change = (edit) => editor.set((values) => ({ [section]: edit(values[section]) }));
 
   function add() {
     setAddedAt(entries.length);
-    change((list) => [...list, { name: '', text: '' }]);
+    editList(section, (rows) => [...rows, { name: '', text: '' }]);
   }
 
-  function remove(entry, at) {
-    setAddedAt(null);
-    change((list) => list.filter((_, place) => place !== at));
-    const restore = () => change((list) => [...list.slice(0, at), entry, ...list.slice(at)]);
-    if (!isBlankEntry(entry))
-      toast(`Deleted ${entry.name || `the ${noun}`}`, { label: 'Undo', run: restore });
-  }
+  const remove = useCallback(
+    (at) => {
+      setAddedAt(null);
+      const { row, restore } = removeRow(section, at);
+      if (!isBlankEntry(row)) toast(`Deleted ${row.name || `the ${noun}`}`, { label: 'Undo', run: restore });
+    },
+    [noun, removeRow, section, toast],
+  );
 
   return (
     <>
       <SectionHeader title={`${capitalised(noun)}s`} count={entries.length || null}>
         <LinkButton once title="Add" label={`Add ${noun}`} onPress={add} />
       </SectionHeader>
-      {entries.map((entry, at) => {
-        const who = `${capitalised(noun)} ${at + 1}`;
-        return (
-          <Frame key={at} tone="dim" padded>
-            <Inline top>
-              <Field
-                grow
-                name={`${who} name`}
-                placeholder="Name"
-                autoFocus={at === addedAt}
-                {...editor.field(`${section}.${at}.name`)}
-              />
-              <IconButton
-                once
-                icon="delete-outline"
-                color="muted"
-                label={`Delete ${noun} ${at + 1}`}
-                onPress={() => remove(entry, at)}
-              />
-            </Inline>
-            <Field
-              multiline
-              name={`${who} text`}
-              placeholder={example ?? 'What it does'}
-              {...editor.field(`${section}.${at}.text`)}
-            />
-          </Frame>
-        );
-      })}
+      {entries.map((entry, at) => (
+        <Entry
+          key={at}
+          {...list}
+          entry={entry}
+          at={at}
+          nameError={errors?.[`${section}.${at}.name`]}
+          textError={errors?.[`${section}.${at}.text`]}
+          autoFocus={at === addedAt}
+          onRemove={remove}
+        />
+      ))}
     </>
   );
-}
+});

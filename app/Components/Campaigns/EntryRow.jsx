@@ -3,16 +3,17 @@ import { useRecord } from '../../hooks/useRecords';
 import { showDate } from '../../rules/dates';
 import { opening } from '../../rules/excerpt';
 import { entriesOf } from '../../rules/notes/names';
+import { draftIdOf } from '../../rules/records/drafts';
 import { dotted } from '../../rules/text';
 import { describeItem } from '../../services/hub';
-import { noteDraftId } from '../../services/notes';
+
 import { Badge, Row } from '../Kit';
 import { SharedRow } from '../Shared/SharedRow';
 
 const NAMES_SHOWN = 3;
 
 function NoteRow({ note, ...row }) {
-  const draft = useRecord('drafts', noteDraftId(note.id));
+  const draft = useRecord('drafts', draftIdOf('notes', note.id));
   const npcs = entriesOf(note.npcs).slice(0, NAMES_SHOWN);
   const gist = opening(npcs.map(({ name }) => name).join(', ') || note.summary || note.keyEvents);
   return (

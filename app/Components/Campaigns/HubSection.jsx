@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useRecord } from '../../hooks/useRecords';
 import { LINKED } from '../../rules/records/collections';
+import { newDraftIdOf } from '../../rules/records/drafts';
 import { grouped } from '../../rules/text';
 import { Chip, Chips, LinkButton, Row, SectionHeader, Stack, Txt } from '../Kit';
 import { EntryRow } from './EntryRow';
@@ -15,7 +16,7 @@ const firstFew = (rows, few) => (rows.length > few + 1 ? rows.slice(0, few) : ro
 
 /** The way back to a new record that was left before it could be saved. */
 function DraftRow({ type, campaignId, actions }) {
-  const draft = useRecord('drafts', `${LINKED[type] ?? 'notes'}:new:${campaignId}`);
+  const draft = useRecord('drafts', newDraftIdOf(LINKED[type] ?? 'notes', campaignId));
   if (!draft) return null;
   return (
     <Row

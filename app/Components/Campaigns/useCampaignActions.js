@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { describeDelete } from '../../rules/campaigns';
-import { deleteCampaign, renameCampaign } from '../../services/campaigns';
+import { deleteCampaign, renameCampaign, unfinishedIn } from '../../services/campaigns';
 import { summariseCampaign } from '../../services/campaignSummary';
 import { useSafetySnapshot } from '../Backup/useSafetySnapshot';
 import { Confirm, Menu, Prompt } from '../Kit';
@@ -29,7 +29,8 @@ export function useCampaignActions() {
 
     async function confirmDelete(id) {
       const summary = summariseCampaign(app, campaignOf(id));
-      const question = { title: 'Delete this campaign?', text: describeDelete(summary) };
+      const text = describeDelete({ ...summary, drafts: unfinishedIn(app, id).length });
+      const question = { title: 'Delete this campaign?', text };
       if (!(await open(Confirm, { ...question, confirm: 'Delete', danger: true }))) return;
       if (await protect('campaign delete')) await runUndoable(`Deleted ${summary.name}`, deleteCampaign, id);
     }

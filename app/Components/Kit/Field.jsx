@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { growsWithText } from '../../platform/browserStyles';
 import { TOUCH } from '../../theme/metrics';
@@ -54,7 +54,17 @@ export const FieldError = ({ error }) =>
  * A labelled text field with its error. `name` replaces `label` as the accessible name where that must say more.
  * `onNext` makes Return move on without closing the keyboard. `quiet` leaves the error's text to the caller.
  */
-export function Field({ label, name = label, hint, error, quiet, onNext, grow, style, ...rest }) {
+export const Field = memo(function Field({
+  label,
+  name = label,
+  hint,
+  error,
+  quiet,
+  onNext,
+  grow,
+  style,
+  ...rest
+}) {
   const next = onNext && {
     returnKeyType: 'next',
     submitBehavior: 'submit',
@@ -77,13 +87,13 @@ export function Field({ label, name = label, hint, error, quiet, onNext, grow, s
       <FieldError error={!quiet && error} />
     </View>
   );
-}
+});
 
 const flipSign = (text) =>
   /^\s*[-−]/.test(text) ? text.replace(/^\s*[-−]/, '') : `-${text.replace(/^\s*\+?/, '')}`;
 
 /** A Field on the number keypad. Phones' keypads have no minus, so `signed` adds a ± button. */
-export function NumberField({ signed, ...rest }) {
+export const NumberField = memo(function NumberField({ signed, ...rest }) {
   const flip = signed && (
     <IconButton
       icon="plus-minus-variant"
@@ -94,7 +104,7 @@ export function NumberField({ signed, ...rest }) {
     />
   );
   return <Field keyboardType="number-pad" returnKeyType="done" after={flip || null} {...rest} />;
-}
+});
 
 export function SearchField({ label, value, onChangeText, ...rest }) {
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { dayOf, showDate } from '../../rules/dates';
@@ -6,7 +7,7 @@ import { Field, IconButton } from '../Kit';
 import { Calendar } from './Calendar';
 
 /** A Field for a day, which can be typed or picked from a calendar. */
-export function DateField({ value, onChangeText, ...field }) {
+export const DateField = memo(function DateField({ value, onChangeText, ...field }) {
   const { now } = useApp();
   const { open } = useFeedback();
 
@@ -31,4 +32,4 @@ export function DateField({ value, onChangeText, ...field }) {
       after={<IconButton icon="calendar-month" color="gold" label="Pick from a calendar" onPress={pick} />}
     />
   );
-}
+});

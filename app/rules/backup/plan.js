@@ -1,13 +1,14 @@
 import { equal } from '../equal';
 import { COLLECTIONS, keyOf, LINKED, parentOf } from '../records/collections';
+import { draftIdOf } from '../records/drafts';
 import { compare } from '../text';
 import { eachList, LISTS } from './format';
 
 /** What is compared one by one. Combatants go with their fight. */
 const UNITS = LISTS.filter((name) => name !== 'combatants');
 
-/** The same form as a draft's id. */
-export const rowId = (collection, key) => `${collection}:${key}`;
+/** A row has the id of its record's draft, if that has one. */
+export const rowId = draftIdOf;
 
 const ms = (record) => Date.parse(record.updatedAt ?? record.createdAt) || 0;
 

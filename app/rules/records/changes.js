@@ -9,7 +9,7 @@ export const patch = (collection, key, fields) => ({ op: 'patch', collection, ke
 /** Stores a record exactly as given, `updatedAt` included. */
 export const put = (collection, record) => ({ op: 'put', collection, record });
 
-/** Deletes a record and its children. */
+/** Deletes a record, its draft and its children. */
 export const remove = (collection, key) => ({ op: 'remove', collection, key });
 
 /** Remembers a value on this phone only. */

@@ -30,11 +30,9 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
   const assessment = useDerived(() => assessGroup(app, editor.values, { campaignId, partyId: party?.id }));
   const { edition, monsters, bosses, runnable } = assessment;
 
-  const change = (list, edit) => editor.set((values) => ({ [list]: edit(values[list]) }));
-
   async function add(list, withOne, picking) {
     const picked = await picking;
-    if (picked) run(() => change(list, (entries) => withOne(entries, picked)));
+    if (picked) run(() => editor.editList(list, (entries) => withOne(entries, picked)));
   }
   const addMonster = () =>
     add('entries', withMonster, open(MonsterPicker, { edition, title: 'Add monster' }));
@@ -43,9 +41,7 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
 
   function setQuantity(list, at, qty, name) {
     if (qty > 0) return editor.setField(`${list}.${at}.qty`, qty);
-    const entry = editor.values[list][at];
-    change(list, (entries) => entries.filter((each) => each !== entry));
-    const restore = () => change(list, (entries) => [...entries.slice(0, at), entry, ...entries.slice(at)]);
+    const { restore } = editor.removeRow(list, at);
     return toast(`Removed ${name}`, { label: 'Undo', run: restore });
   }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { Button, EditorScreen, Field, IconButton, Screen } from '../../Components/Kit';
 import { DateField } from '../../Components/Notes/DateField';
 import { PlansCard } from '../../Components/Notes/PlansCard';
@@ -27,12 +27,6 @@ const FIELDS = [
   ...NOTE_SECTIONS.map(({ key, title }) => ({ path: key, label: title, multiline: true, ...HELP[key] })),
 ];
 
-// These are memoised so that a keystroke redraws only the field that it is in.
-
-const NoteField = memo(function NoteField({ path, setField, Input = Field, ...field }) {
-  return <Input {...field} onChangeText={(text) => setField(path, text)} />;
-});
-
 const DeleteButton = memo(function DeleteButton({ id }) {
   const { records } = useApp();
   const navigation = useNavigation();
@@ -48,8 +42,8 @@ function NoteEditor({ params, notes }) {
   const editor = useEditor(noteForm, params);
   const { toast } = useFeedback();
   const { share } = useNoteActions();
-  const { record, values, errors } = editor;
-  const [setField] = useState(() => editor.setField);
+  const { record, errors } = editor;
+
   const previous = useMemo(() => latestPlanned(notes, record), [notes, record]);
 
   async function shareSaved() {
@@ -65,14 +59,8 @@ function NoteEditor({ params, notes }) {
       actions={<IconButton icon="share-variant" label="Share as image" once onPress={shareSaved} />}
     >
       {previous ? <PlansCard heading="Planned" note={previous} /> : null}
-      {FIELDS.map((field) => (
-        <NoteField
-          key={field.path}
-          {...field}
-          value={values[field.path]}
-          error={errors[field.path]}
-          setField={setField}
-        />
+      {FIELDS.map(({ path, Input = Field, ...look }) => (
+        <Input key={path} {...look} {...editor.field(path)} error={errors[path]} />
       ))}
       {record ? <DeleteButton id={record.id} /> : null}
     </EditorScreen>

@@ -22,7 +22,7 @@ const Figure = ({ value, caption }) => (
 
 export function FightSummaryScreen({ navigation, route: { params } }) {
   const app = useApp();
-  const { run, toast } = useFeedback();
+  const { run, offerUndo } = useFeedback();
   const { reopen } = useFightActions();
   const campaignId = useFightCampaignId(params.id);
   const [noted, setNoted] = useState(false);
@@ -40,8 +40,7 @@ export function FightSummaryScreen({ navigation, route: { params } }) {
     const undo = await run(appendToTodaysNote, campaignId, summaryText(fight));
     if (!undo) return;
     setNoted(true);
-    const takeBack = async () => (await run(({ records }) => records.commit(undo))) && setNoted(false);
-    toast('Added to today’s note', { label: 'Undo', run: takeBack });
+    offerUndo('Added to today’s note', undo, () => setNoted(false));
   }
 
   const footer = (

@@ -53,10 +53,14 @@ export function PartyEditorScreen({ route: { params = {} } }) {
     const restore = async () => {
       await editor.flush();
       if (record) await app.records.commit([put('characters', record)]);
-      editor.set((values) => ({
-        characters: [...values.characters.slice(0, at), row, ...values.characters.slice(at)],
-        removed: values.removed.filter((id) => id !== row.id),
-      }));
+      editor.set((values) => {
+        // A form that has been read afresh since has the stored row already.
+        const others = values.characters.filter(({ id }) => id !== row.id);
+        return {
+          characters: [...others.slice(0, at), row, ...others.slice(at)],
+          removed: values.removed.filter((id) => id !== row.id),
+        };
+      });
     };
     toast(`Deleted ${row.name || 'the character'}`, { label: 'Undo', run: () => run(restore) });
   }

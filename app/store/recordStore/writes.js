@@ -2,6 +2,7 @@ import { stampAfter } from '../../rules/dates';
 import { changedKeys, pick } from '../../rules/equal';
 import { patch, put, remove } from '../../rules/records/changes';
 import { COLLECTIONS, keyOf, parentOf } from '../../rules/records/collections';
+import { draftIdOf } from '../../rules/records/drafts';
 import { accept } from '../../rules/records/forms';
 import { Refusal } from '../../rules/refusal';
 
@@ -11,6 +12,7 @@ const valid = (collection, record) => accept(COLLECTIONS[collection].schema, rec
  * Works out what a list of changes comes to, without writing.
  * `read(collection, key)` and `children(collection, parentId)` give what is stored.
  * Returns `writes` (collection → key → record, or null for a delete) and the changes that undo them.
+ * Each of those says what was `left`, so that `takeBack` can tell whether it has changed since.
  */
 export async function planWrites(changes, { read, children, now }) {
   const writes = new Map();
@@ -28,12 +30,15 @@ export async function planWrites(changes, { read, children, now }) {
     const changed = old && changedKeys(old, next);
     if (changed?.length === 0) return;
     write(collection, key, { ...next, updatedAt: stampAfter(old?.updatedAt, now) });
-    undo.push(old ? patch(collection, key, pick(old, changed)) : remove(collection, key));
+    const { updatedAt: _, ...left } = old ? pick(next, changed) : next;
+    undo.push({ ...(old ? patch(collection, key, pick(old, changed)) : remove(collection, key)), left });
   }
 
   async function erase(collection, key, old) {
     write(collection, key, null);
-    undo.push(put(collection, old));
+    undo.push({ ...put(collection, old), left: null });
+    const draft = await current('drafts', draftIdOf(collection, key));
+    if (draft) await erase('drafts', draft.id, draft);
     for (const [name, { parent }] of Object.entries(COLLECTIONS)) {
       if (parent?.collection !== collection) continue;
       for (const child of await children(name, key)) await erase(name, keyOf(name, child), child);
