@@ -8,8 +8,18 @@ export const timeOf = (record) => Date.parse(record?.updatedAt) || 0;
 
 const latestOf = (records) => records.reduce((latest, record) => Math.max(latest, timeOf(record)), 0);
 
-export const fightsOf = ({ records }, campaignId) =>
-  records.all('encounters').filter((fight) => fight.campaignId === campaignId);
+/** The fights by campaign, kept for as long as the list of fights is unchanged. */
+const grouping = new WeakMap();
+
+export function fightsOf({ records }, campaignId) {
+  const all = records.all('encounters');
+  if (!grouping.has(all)) {
+    const byCampaign = new Map(all.map((fight) => [fight.campaignId, []]));
+    for (const fight of all) byCampaign.get(fight.campaignId).push(fight);
+    grouping.set(all, byCampaign);
+  }
+  return grouping.get(all).get(campaignId) ?? [];
+}
 
 /** A campaign as the list shows it. It reads no note and no bundled content, so the first screen stays quick. */
 export function summariseCampaign(app, campaign) {

@@ -61,6 +61,8 @@ export async function openRecordStore(repository, now) {
 
   return {
     subscribe: signal.subscribe,
+    /** Keeps its identity until anything changes. */
+    version: signal.get,
     epoch: () => signal.get().epoch,
     /** For a subscriber: what the commit that it is hearing about wrote. Undefined after a rewrite. */
     lastWrites: () => signal.get().writes,

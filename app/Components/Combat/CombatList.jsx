@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShared, useStore } from '../../hooks/useApp';
 import { createHitsStore } from '../../hooks/useFight';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { chipText } from '../../rules/combat/conditions';
 import { workOutDamage } from '../../rules/combat/hitPoints';
 import { dotted } from '../../rules/text';
@@ -29,10 +30,10 @@ export function CombatList({ fight, controls, handlers }) {
   const { width, fontScale } = useWindowDimensions();
   const { reveal, place, holdContent, scrollProps } = useRevealer();
   const on = useMemo(() => ({ ...handlers, place }), [handlers, place]);
-  const drawn = useDeferredValue(Infinity, combatants.length > FIRST_SCREENFUL ? FIRST_SCREENFUL : Infinity);
+  const drawn = useFirstScreenful(combatants, FIRST_SCREENFUL);
   const hasLair = combatants.some((combatant) => combatant.losesTies);
 
-  useReveal(reveal, encounter.activeId, `${encounter.tick} ${drawn}`);
+  useReveal(reveal, encounter.activeId, `${encounter.tick} ${drawn === combatants}`);
   useReveal(reveal, pad?.openerId);
 
   function drawRow(combatant) {
@@ -58,7 +59,7 @@ export function CombatList({ fight, controls, handlers }) {
   return (
     <ScrollView {...scrollProps}>
       <View ref={holdContent} role="list" collapsable={false} style={styles.rows}>
-        {combatants.slice(0, drawn).map(drawRow)}
+        {drawn.map(drawRow)}
       </View>
     </ScrollView>
   );

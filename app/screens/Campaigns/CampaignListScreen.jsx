@@ -5,11 +5,13 @@ import { useLateSwipe } from '../../Components/Campaigns/useLateSwipe';
 import { useNewCampaign } from '../../Components/Campaigns/useNewCampaign';
 import { Button, Empty, Screen } from '../../Components/Kit';
 import { useDerived } from '../../hooks/useDerived';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { campaignSummaries } from '../../services/campaignSummary';
 import { GAP } from '../../theme/metrics';
 
 export function CampaignListScreen() {
   const summaries = useDerived(campaignSummaries);
+  const drawn = useFirstScreenful(summaries, 6);
   const newCampaign = useNewCampaign();
   const [Swipe, touches] = useLateSwipe(summaries.length > 0);
 
@@ -27,7 +29,7 @@ export function CampaignListScreen() {
         />
       ) : null}
       <View style={styles.rows} {...touches}>
-        {summaries.map((summary) => (
+        {drawn.map((summary) => (
           <CampaignRow key={summary.id} summary={summary} Swipe={Swipe} />
         ))}
       </View>
