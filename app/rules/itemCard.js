@@ -1,6 +1,6 @@
-// What goes on an item's card, which players see.
+import { linesOf } from './notes';
 
-const linesOf = (text) => text.split(/\r\n?|\n/);
+// What goes on an item's card, which players see.
 
 /** "Curse." or "Cursed:" as a label, with any emphasis, at the start of a line or of a sentence. */
 const CURSE_LABEL =
@@ -8,17 +8,39 @@ const CURSE_LABEL =
 /** Another property begins. A table's caption or a note still belongs to what came before. */
 const NEXT_LABEL = /^(?:#+ |[*_]{2,3}(?![*_]|Table|Note)[^*_]+(?:[.:][*_]+|[*_]+[.:]))/;
 
-/** A description without its curse: from that label to the next one. The same text if it has none. */
+/** Words that give away a curse on the item or its bearer, not one that it lays on others. */
+const TELLTALE =
+  /\b(?:(?:it|this(?: \w+){1,2}) is|it['’]s)(?: also| \w+ly)? [*_]*cursed\b|\byou remain [*_]*cursed\b|\b(?:result of|frees you from) the curse\b/i;
+/** An unlabelled curse usually opens with the bearer's saving throw. */
+const BEARERS_SAVE = /\byou must (?:succeed|make)\b/i;
+
+export const mentionsCurse = (text) => /curse/i.test(text);
+
+/** Where a curse begins in a line, or -1: at its label, or else at the first sentence that belongs to it. */
+function curseStart(line) {
+  const starts = [line.search(CURSE_LABEL)];
+  if (starts[0] !== 0 && TELLTALE.test(line)) {
+    const first = Math.min(
+      ...[TELLTALE, BEARERS_SAVE].map((words) => line.search(words)).filter((at) => at >= 0),
+    );
+    const stop = Math.max(...['. ', '! ', '? '].map((end) => line.lastIndexOf(end, first)));
+    starts.push(stop < 0 ? 0 : stop + 2);
+  }
+  const found = starts.filter((at) => at >= 0);
+  return found.length ? Math.min(...found) : -1;
+}
+
+/** A description without its curse: from there to the next property that does not speak of it. */
 export function withoutCurse(description) {
   let hiding = false;
   let cursed = false;
   const kept = linesOf(description).flatMap((line) => {
-    if (hiding && !NEXT_LABEL.test(line)) return [];
-    const label = CURSE_LABEL.exec(line);
-    hiding = Boolean(label);
+    if (hiding && (!NEXT_LABEL.test(line) || mentionsCurse(line))) return [];
+    const start = curseStart(line);
+    hiding = start >= 0;
     cursed ||= hiding;
-    if (!label) return [line];
-    return label.index ? [line.slice(0, label.index).trimEnd(), ''] : [];
+    if (!hiding) return [line];
+    return start ? [line.slice(0, start).trimEnd(), ''] : [];
   });
   return cursed ? kept.join('\n').trim() : description;
 }

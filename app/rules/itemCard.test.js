@@ -32,6 +32,22 @@ describe('the curse', () => {
   });
 
   test.each([
+    'Sadly, it is also cursed. It bites.',
+    'This ring is *cursed*: it bites.',
+    'It’s cursed!',
+    'As long as you remain cursed, it bites.',
+    'Each dawn you must succeed on a save. It bites. A wish frees you from the curse.',
+  ])('is left off with no label, from its first sentence: %j', (curse) => {
+    expect(withoutCurse(`A fine ring. ${curse}\n\nHard.`)).toBe('A fine ring.');
+  });
+
+  test('takes a later property that speaks of it', () => {
+    expect(withoutCurse('Fine.\n\n**Curse.** It bites.\n\n**Escape.** A wish ends the curse.')).toBe('Fine.');
+  });
+
+  test.each([
+    'The target is cursed. You must make a gesture.',
+    'Some say it is a cursed relic.',
     'It ends a curse. Nice.',
     'Cast Remove Curse. Nice.',
     'Cursed foes flee.',

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useApp } from '../../hooks/useApp';
-import { CARD_LINES, cardPages, withoutCurse } from '../../rules/itemCard';
+import { CARD_LINES, cardPages, mentionsCurse, withoutCurse } from '../../rules/itemCard';
 import { dotted } from '../../rules/text';
 import { sourceOf } from '../../services/browse';
-import { Toggle } from '../Kit';
+import { Notice, Toggle } from '../Kit';
 import { SharePreview } from '../Sharing/SharePreview';
 import { ItemCard } from './ItemCard';
 
@@ -39,6 +39,9 @@ export function ShareItem({ item, close }) {
           onChange={setShowCurse}
         />
       )}
+      {!showCurse && mentionsCurse(`${item.name} ${safe}`) ? (
+        <Notice text="This card mentions a curse. Read it before you share it." />
+      ) : null}
     </SharePreview>
   );
 }
