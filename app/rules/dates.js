@@ -17,3 +17,6 @@ export const stampAfter = (previous, now) =>
 
 /** Takes 'yyyy-MM'. */
 export const showMonth = (month) => format(parseISO(month), 'MMMM yyyy');
+
+/** An instant in milliseconds, or 0 if there is none. */
+export const ms = (instant) => Date.parse(instant) || 0;

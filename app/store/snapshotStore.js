@@ -4,6 +4,7 @@ import { dueReason } from '../rules/backup/snapshots';
 import { LAST_CHANGE } from '../rules/records/collections';
 import { copyToFolder } from '../services/backup/folder';
 import { UNDO } from '../services/backup/marks';
+import { stowOldDatabases } from '../services/backup/recovery';
 import { listSnapshots, pruneSnapshots, writeSnapshot } from '../services/backup/snapshots';
 import { currentState } from '../services/backup/state';
 import { createQueue } from '../services/repository/queue';
@@ -22,7 +23,10 @@ export function createSnapshotStore(app) {
   }
 
   /** If this fails there are only more snapshots than needed, and the next one tries again. */
-  const prune = () => pruneSnapshots(app, [lastTaken, records.device(UNDO)?.snapshot]).catch(() => {});
+  async function prune() {
+    await stowOldDatabases(app).catch(() => {});
+    await pruneSnapshots(app, [lastTaken, records.device(UNDO)?.snapshot]).catch(() => {});
+  }
 
   async function write(state, reason) {
     const drafts = [...state.drafts, ...app.shared(createStrandedWork).values()];

@@ -162,3 +162,24 @@ test('a preview that the data has outrun is not applied, and keeps its ticks whe
   expect(merged.notes[0].summary).toBe('Just typed');
   expect(merged.groups.map(({ name }) => name)).toEqual(['Ambush at the ford']);
 });
+
+test('a file that reuses combatants’ ids in another fight leaves both fights whole, once', async () => {
+  const { data } = sample();
+  const app = await appWith(data);
+  const { combatants: mine } = await dataOf(app);
+  const [{ id: activeId, name }] = data.combatants;
+  const file = {
+    ...data,
+    encounters: [{ ...data.encounters[0], id: 'other', activeId }],
+    combatants: data.combatants.map((one) => ({ ...one, encounterId: 'other' })),
+  };
+  await importFile(app, file);
+  const { encounters, combatants } = await dataOf(app);
+  expect(combatants.slice(0, mine.length)).toEqual(mine);
+  expect(combatants).toHaveLength(2 * mine.length);
+  expect(combatants.find(({ id }) => id === encounters[1].activeId)).toMatchObject({
+    name,
+    encounterId: 'other',
+  });
+  expect(sections((await preview(app, file)).get().plan).changes).toEqual([]);
+});

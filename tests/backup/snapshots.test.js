@@ -190,3 +190,20 @@ describe('the app', () => {
     expect(unexportedSince(app.records)).toBeNull();
   });
 });
+
+test('a database that recovery set aside leaves the system backup once the limit is near, unchanged', async () => {
+  const app = await appWith({});
+  const { files } = app;
+  const names = ['toolkit.db', 'toolkit.db-journal', 'toolkit-5.db', 'toolkit-7.db', 'toolkit-7.db-journal'];
+  for (const name of names) await files.write('SQLite', name, new Uint8Array([1, 2]));
+  await files.write('databases', 'toolkit-7.db', new Uint8Array());
+  const namesIn = async (place) => (await files.list(place)).map(({ name }) => name);
+  await app.shared(createSnapshotStore).maintain();
+  expect(await namesIn('SQLite')).toEqual(names);
+
+  files.databaseSize = 16_000_000;
+  await app.shared(createSnapshotStore).maintain();
+  expect(await namesIn('SQLite')).toEqual(names.slice(3));
+  expect(await namesIn('overflow')).toEqual(names.slice(0, 3));
+  expect(await files.read('overflow', 'toolkit.db')).toEqual(new Uint8Array([1, 2]));
+});

@@ -1,7 +1,9 @@
+import { ms } from '../dates';
 import { equal } from '../equal';
 import { COLLECTIONS, keyOf, LINKED, parentOf } from '../records/collections';
 import { draftIdOf } from '../records/drafts';
 import { compare } from '../text';
+import { withOwnCombatantIds } from './combatantIds';
 import { eachList, LISTS } from './format';
 
 /** What is compared one by one. Combatants go with their fight. */
@@ -10,7 +12,7 @@ const UNITS = LISTS.filter((name) => name !== 'combatants');
 /** A row has the id of its record's draft, if that has one. */
 export const rowId = draftIdOf;
 
-const ms = (record) => Date.parse(record.updatedAt ?? record.createdAt) || 0;
+const timeOf = (record) => ms(record.updatedAt ?? record.createdAt);
 
 /** Row id → `{ collection, record, members, time }`. */
 function unitsOf(data) {
@@ -21,14 +23,14 @@ function unitsOf(data) {
         collection,
         record,
         members: [],
-        time: ms(record),
+        time: timeOf(record),
       });
     }
   }
   for (const combatant of data.combatants) {
     const fight = units.get(rowId('encounters', combatant.encounterId));
     fight?.members.push(combatant);
-    if (fight) fight.time = Math.max(fight.time, ms(combatant));
+    if (fight) fight.time = Math.max(fight.time, timeOf(combatant));
   }
   return units;
 }
@@ -60,7 +62,8 @@ export const targetIdOf = (link) => rowId(LINKED[link.entityType], link.entityId
  * `skipped` are the file's links that would point at nothing.
  */
 export function planImport(local, file, mode) {
-  const [mine, theirs] = [unitsOf(local), unitsOf(file)];
+  const mine = unitsOf(local);
+  const theirs = unitsOf(mode === 'merge' ? withOwnCombatantIds(file, local) : file);
   const willExist = (id) => theirs.has(id) || (mode === 'merge' && mine.has(id));
   const skipped = [];
   for (const [id, unit] of theirs) {

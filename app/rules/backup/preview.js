@@ -1,4 +1,5 @@
 import { showDate, showDateTime } from '../dates';
+import { NOTE_SECTIONS } from '../notes';
 import { COLLECTIONS } from '../records/collections';
 import { capitalised, counted, dotted, grouped } from '../text';
 import { countOf, LISTS } from './format';
@@ -38,13 +39,11 @@ function times({ mine, theirs }) {
   return `yours ${show(instants[0])}, file’s ${show(instants[1])}`;
 }
 
-const NOTE_TEXTS = ['summary', 'keyEvents', 'npcs', 'locations', 'plans'];
-
 /** Two dates do not show which copy of a note was blanked. Its length does. */
 function lengths({ collection, mine, theirs }) {
   if (collection !== 'notes' || !mine || !theirs) return '';
   const [yours, files] = [mine, theirs].map(
-    ({ record }) => NOTE_TEXTS.flatMap((field) => record[field].match(/\S+/g) ?? []).length,
+    ({ record }) => NOTE_SECTIONS.flatMap(({ key }) => record[key].match(/\S+/g) ?? []).length,
   );
   return yours === files ? '' : `yours has ${counted(yours, 'word')}, file’s ${grouped(files)}`;
 }

@@ -1,8 +1,7 @@
+import { ms } from '../dates';
 import { DAY } from './snapshots';
 
 const PATIENCE = 14 * DAY;
-
-const ms = (instant) => Date.parse(instant) || 0;
 
 export const changedSince = (changedAt, instant) => ms(changedAt) > ms(instant);
 

@@ -1,4 +1,4 @@
-import { dayOf } from '../dates';
+import { dayOf, ms } from '../dates';
 
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
@@ -19,8 +19,6 @@ export const REASONS = {
 export const isSafety = ({ reason }) => !['daily', 'leaving', 'manual'].includes(reason);
 
 export const holdsRecords = ({ counts }) => counts.some(Boolean);
-
-const ms = (instant) => Date.parse(instant) || 0;
 
 /** The name says all that a list needs, so there is no index to damage. `changedAt` is the data's last change. */
 export const snapshotName = ({ takenAt, reason, changedAt, counts }) =>

@@ -1,4 +1,5 @@
 import { holdsRecords } from '../../rules/backup/snapshots';
+import { NEAR_BUDGET_BYTES } from '../../rules/backup/thinning';
 import { openBackup } from './reading';
 import { listSnapshots, writeSnapshot } from './snapshots';
 import { readState } from './state';
@@ -21,6 +22,16 @@ export const nextDatabase = async (parts) =>
   `toolkit-${Math.max(Date.parse(parts.now()), numberOf(await currentDatabase(parts)) + 1)}.db`;
 
 export const switchTo = ({ files }, name) => files.write(PLACE, name, new Uint8Array());
+
+/** Old database files move, unchanged, out of the system backup's sight once they threaten its size limit. */
+export async function stowOldDatabases({ files }) {
+  if ((await files.databaseBytes()) < NEAR_BUDGET_BYTES) return;
+  const current = numberOf(await currentDatabase({ files }));
+  for (const { name } of await files.list('SQLite')) {
+    const database = /^toolkit(-\d+)?\.db/.exec(name)?.[0];
+    if (database && numberOf(database) < current) await files.move('SQLite', name, 'overflow', name);
+  }
+}
 
 /** The newest snapshot that has records and reads back whole, as a backup. Undefined if there is none. */
 export async function newestGoodSnapshot(parts) {
