@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { estimateCr } from './challenge';
-import { CR_BANDS } from './crBands';
+import { CR_BANDS, crValue } from './crBands';
 import { rateEncounter } from './difficulty';
 
 describe('the estimated CR', () => {
@@ -36,6 +37,39 @@ describe('the estimated CR', () => {
     expect(estimateCr({ hp: 6, dpr: 14 }).cr).toBe('1/2');
   });
 
+  const between = (min, max) => fc.integer({ min, max });
+  const anyBoss = fc.record({
+    hp: between(1, 1000),
+    ac: between(1, 38),
+    dpr: between(1, 400),
+    attackBonus: between(-10, 28),
+    saveDc: fc.option(between(1, 38)),
+  });
+
+  test('is a listed CR between its two sides, and none is nearer their average', () =>
+    fc.assert(
+      fc.property(anyBoss, (figures) => {
+        const { defensive, offensive, cr } = estimateCr(figures);
+        const [low, high] = [defensive.cr, offensive.cr].map(crValue).sort((a, b) => a - b);
+        const distance = (rating) => Math.abs(crValue(rating) - (low + high) / 2);
+        expect(distance(cr)).toBe(Math.min(...CR_BANDS.map((band) => distance(band.cr))));
+        expect(crValue(cr) >= low && crValue(cr) <= high).toBe(true);
+      }),
+    ));
+
+  test('never falls when AC, attack bonus or save DC rises', () =>
+    fc.assert(
+      fc.property(
+        anyBoss,
+        fc.constantFrom('ac', 'attackBonus', 'saveDc'),
+        between(1, 2),
+        (figures, key, more) => {
+          const raised = estimateCr({ ...figures, [key]: figures[key] + more });
+          expect(crValue(raised.cr)).toBeGreaterThanOrEqual(crValue(estimateCr(figures).cr));
+        },
+      ),
+    ));
+
   test('needs HP and damage', () => expect([rate({ hp: 0 }), rate({ dpr: null })]).toEqual([null, null]));
 });
 
@@ -66,6 +100,32 @@ describe('difficulty', () => {
       5, 1, 1, 0.5, 1,
     ]);
   });
+
+  test.each([
+    ['2014', ['trivial', 'easy', 'medium', 'hard', 'deadly']],
+    ['2024', ['low', 'moderate', 'high', 'beyond high']],
+  ])(
+    'in %s, another monster never makes it easier, nor a level harder, and order is nothing',
+    (edition, scale) => {
+      const anyXp = fc.constantFrom(...CR_BANDS.slice(0, 14).map((band) => band.xp));
+      const anyLevels = fc.array(fc.integer({ min: 1, max: 19 }), { minLength: 1, maxLength: 8 });
+      const rank = (xps, levels) => scale.indexOf(rate(edition, xps, levels).rating);
+      fc.assert(
+        fc.property(
+          fc.array(anyXp, { minLength: 1, maxLength: 16 }),
+          anyXp,
+          anyLevels,
+          (xps, extra, levels) => {
+            const usual = rank(xps, levels);
+            expect(usual).toBeGreaterThanOrEqual(0);
+            expect(rank([...xps, extra], levels)).toBeGreaterThanOrEqual(usual);
+            expect(rank(xps, [levels[0] + 1, ...levels.slice(1)])).toBeLessThanOrEqual(usual);
+            expect(rank(xps.toReversed(), levels.toReversed())).toBe(usual);
+          },
+        ),
+      );
+    },
+  );
 
   test('never guesses a level', () => {
     expect([rate('2024', [50], [5, null]), rate('2024', [50], [])]).toEqual([null, null]);
