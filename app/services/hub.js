@@ -1,3 +1,4 @@
+import { BOSS_SECTIONS } from '../rules/boss';
 import { SECTIONS } from '../rules/campaigns';
 import { showDate } from '../rules/dates';
 import { latestPlanned, linesOf, newestFirst, NOTE_SECTIONS } from '../rules/notes';
@@ -72,8 +73,6 @@ export const describeItem = ({ record, link }) =>
     link.holder && `held by ${link.holder}`,
   );
 
-const BOSS_LISTS = ['traits', 'actions', 'bonusActions', 'reactions', 'legendary'];
-
 /** For each type, the text that a search covers besides the name. */
 const TEXTS = {
   party: (app, { id }) => app.records.children('characters', id).map((character) => character.name),
@@ -86,7 +85,7 @@ const TEXTS = {
   },
   boss: (app, { record }) => [
     dotted(record.size, record.type, record.alignment),
-    ...BOSS_LISTS.flatMap((list) => record[list].map(({ name, text }) => dotted(name, text))),
+    ...BOSS_SECTIONS.flatMap((list) => record[list].map(({ name, text }) => dotted(name, text))),
   ],
   item: (app, entry) => [
     describeItem(entry),

@@ -2,6 +2,7 @@ import { describeBoss } from '../rules/boss';
 import { describeRoster } from '../rules/group';
 import { describeParty, isWounded } from '../rules/party';
 import { LINKED } from '../rules/records/collections';
+import { draftIdOf } from '../rules/records/drafts';
 import { capitalised, counted, dotted, grouped } from '../rules/text';
 import { editionFor } from './editions';
 import { assessGroup } from './groups';
@@ -41,5 +42,6 @@ export function summarise(app, type, id, campaignId) {
   const record = app.records.get(LINKED[type], id);
   if (!record) return undefined;
   const uses = describeUses(campaignsUsing(app, type, id), campaignId);
-  return { name: record.name, uses, ...SUMMARIES[type](app, record, campaignId) };
+  const drafted = Boolean(app.records.get('drafts', draftIdOf(LINKED[type], id)));
+  return { name: record.name, uses, drafted, ...SUMMARIES[type](app, record, campaignId) };
 }

@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useRecords } from '../../hooks/useRecords';
-import { LINKED } from '../../rules/records/collections';
-import { byName, counted } from '../../rules/text';
-import { addLinks, findLink } from '../../services/campaigns';
-import { summarise } from '../../services/sharedSummaries';
+import { counted } from '../../rules/text';
+import { addLinks } from '../../services/campaigns';
+import { useRecordRows } from '../Shared/RecordPicker';
 import { PickSheet } from './PickSheet';
 import { HUB_SECTIONS } from './sections';
 
@@ -14,17 +12,8 @@ export function LinkExisting({ type, campaignId, close }) {
   const app = useApp();
   const { offerUndo } = useFeedback();
   const { plural, icon, tone } = HUB_SECTIONS[type];
-  const records = useRecords(LINKED[type]);
-  const rows = useMemo(
-    () =>
-      byName(records).map(({ id, name }) => ({
-        id,
-        title: name,
-        detail: summarise(app, type, id, campaignId).facts,
-        taken: findLink(app, campaignId, type, id) && 'Linked',
-      })),
-    [app, campaignId, records, type],
-  );
+  const all = useRecordRows(type, campaignId);
+  const rows = useMemo(() => all.map((row) => ({ ...row, taken: row.linked && 'Linked' })), [all]);
   const link = async (ids) =>
     offerUndo(`Linked ${counted(ids.length, type, plural)}`, await addLinks(app, [campaignId], type, ids));
 

@@ -10,7 +10,7 @@ import { useNewCampaign } from './useNewCampaign';
 /** Links a party, group, boss or item to the chosen campaigns. Resolves to their ids. */
 export function LinkToCampaign({ entityType, entityId, close }) {
   const app = useApp();
-  const { toast } = useFeedback();
+  const { offerUndo } = useFeedback();
   const newCampaign = useNewCampaign();
   const rows = byName(useRecords('campaigns')).map(({ id, name }) => ({
     id,
@@ -19,10 +19,10 @@ export function LinkToCampaign({ entityType, entityId, close }) {
   }));
 
   async function link(ids) {
-    await addLinks(app, ids, entityType, [entityId]);
+    const undo = await addLinks(app, ids, entityType, [entityId]);
     const names =
       ids.length > 1 ? counted(ids.length, 'campaign') : app.records.get('campaigns', ids[0]).name;
-    toast(`Linked to ${names}`);
+    offerUndo(`Linked to ${names}`, undo);
     return ids;
   }
 

@@ -1,22 +1,16 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { explain } from '../../rules/refusal';
-import { fold, hasWords, searchWords } from '../../rules/text';
-import { Badge, Button, Empty, List, Notice, Row, SearchField, Sheet } from '../Kit';
-
-export const NO_MATCH = { icon: 'magnify', title: 'Nothing matches', text: 'Try fewer or shorter words.' };
+import { Badge, Button, Notice, Row } from '../Kit';
+import { SearchSheet } from '../Shared/SearchSheet';
 
 /**
  * Chooses several of `rows` (`{ id, title, detail, taken }`) and resolves to what `submit(ids)` does.
  * `taken` says why a row cannot be chosen. If `submit` throws, the message shows and the choice stays.
  */
-export function PickSheet({ title, subtitle, actions, rows, tone, empty, confirm, submit, close }) {
-  const [query, setQuery] = useState('');
+export function PickSheet({ rows, tone, confirm, submit, close, ...sheet }) {
   const [chosen, setChosen] = useState([]);
   const [failure, setFailure] = useState(null);
   const [busy, setBusy] = useState(false);
-  const folded = useMemo(() => rows.map((row) => fold(`${row.title} ${row.detail ?? ''}`)), [rows]);
-  const words = searchWords(query);
-  const shown = rows.filter((_, at) => hasWords(folded[at], words));
 
   const toggle = (id) =>
     setChosen((ids) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]));
@@ -31,7 +25,7 @@ export function PickSheet({ title, subtitle, actions, rows, tone, empty, confirm
     }
   }
 
-  const drawRow = ({ item }) => (
+  const drawRow = (item) => (
     <Row
       tone={item.taken ? 'dim' : tone}
       title={item.title}
@@ -56,21 +50,12 @@ export function PickSheet({ title, subtitle, actions, rows, tone, empty, confirm
   );
 
   return (
-    <Sheet
-      tall
-      scroll={false}
-      title={title}
-      subtitle={subtitle}
-      actions={actions}
-      close={close}
-      pinned={rows.length ? <SearchField label="Search" value={query} onChangeText={setQuery} /> : null}
+    <SearchSheet
+      rows={rows}
+      drawRow={drawRow}
       footer={rows.length ? footer : null}
-    >
-      <List
-        data={shown}
-        renderItem={drawRow}
-        ListEmptyComponent={<Empty {...(rows.length ? NO_MATCH : empty)} />}
-      />
-    </Sheet>
+      close={close}
+      {...sheet}
+    />
   );
 }

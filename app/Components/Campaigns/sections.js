@@ -2,11 +2,11 @@ import { SECTIONS } from '../../rules/campaigns';
 import { SHARED_TYPES } from '../Shared/sharedTypes';
 
 const LOOKS = {
-  party: { tone: 'ally', hint: 'Add your players’ characters once, for every fight.' },
-  group: { tone: 'foe', hint: 'Prepare a fight now, and run it with one tap.' },
-  boss: { tone: 'foe', hint: 'Write a villain’s stat block and see its challenge rating.' },
+  party: { hint: 'Add your players’ characters once, for every fight.' },
+  group: { hint: 'Prepare a fight now, and run it with one tap.' },
+  boss: { hint: 'Write a villain’s stat block and see its challenge rating.' },
   note: { tone: 'wood', icon: 'notebook', editor: 'NoteEditor', hint: 'Log a session, or plan the next.' },
-  item: { tone: 'wood', viewer: 'ItemDetail', hint: 'Keep track of magic items and who holds them.' },
+  item: { hint: 'Keep track of magic items and who holds them.' },
 };
 
 /** How each of the hub's sections is drawn and opened, by type. */

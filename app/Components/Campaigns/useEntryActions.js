@@ -7,7 +7,7 @@ import { counted } from '../../rules/text';
 import { addLinks, unlink } from '../../services/campaigns';
 import { editionFor } from '../../services/editions';
 import { ItemPicker } from '../Items/ItemPicker';
-import { Menu } from '../Kit';
+import { Confirm, Menu } from '../Kit';
 import { CopyNotes } from '../Notes/CopyNotes';
 import { useNoteActions } from '../Notes/useNoteActions';
 import { useSharedMenu } from '../Shared/useSharedMenu';
@@ -48,6 +48,16 @@ export function useEntryActions(campaignId) {
       else open(type === 'note' ? CopyNotes : LinkExisting, { type, campaignId });
     }
 
+    async function confirmUnlink(name, link) {
+      const text = `Your private remark on “${name}” will be deleted with the link.`;
+      if (
+        link.remark.trim() &&
+        !(await open(Confirm, { title: 'Unlink this item?', text, confirm: 'Unlink', danger: true }))
+      )
+        return;
+      runUndoable(`Unlinked ${name}`, unlink, link);
+    }
+
     const linkedOptions = ({ type, id, name, link }) => [
       type === 'item' && {
         title: 'Holder and remark',
@@ -57,7 +67,7 @@ export function useEntryActions(campaignId) {
       {
         title: 'Unlink',
         icon: 'link-variant-off',
-        onPress: () => runUndoable(`Unlinked ${name}`, unlink, link),
+        onPress: () => confirmUnlink(name, link),
       },
       ...(app.records.get(LINKED[type], id) ? sharedOptions({ type, id, campaignId }) : []),
     ];

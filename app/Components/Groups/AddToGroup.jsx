@@ -1,7 +1,6 @@
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
-import { describeRoster } from '../../rules/group';
-import { addToGroup, assessGroup, startGroup } from '../../services/groups';
+import { addToGroup, startGroup } from '../../services/groups';
 import { Button, Prompt } from '../Kit';
 import { RecordPicker } from '../Shared/RecordPicker';
 
@@ -32,7 +31,7 @@ export function AddToGroup({ monster, campaignId, close }) {
       type="group"
       title="Add to group"
       subtitle={monster.name}
-      describe={(group) => describeRoster(assessGroup(app, group, { campaignId }).members)}
+      campaignId={campaignId}
       onPick={addTo}
       close={close}
       footer={<Button large once tone="primary" icon="plus" title="New group" onPress={addToNew} />}

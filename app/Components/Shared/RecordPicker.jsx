@@ -1,34 +1,42 @@
+import { useMemo } from 'react';
+import { useApp } from '../../hooks/useApp';
+import { useRecords } from '../../hooks/useRecords';
 import { LINKED } from '../../rules/records/collections';
-import { List, Row, SearchField, Sheet } from '../Kit';
-import { NoRecords } from './NoRecords';
-import { SHARED_TYPES } from './sharedTypes';
-import { useNameSearch } from './useNameSearch';
+import { byName, dotted, sortBy } from '../../rules/text';
+import { findLink } from '../../services/campaigns';
+import { summarise } from '../../services/sharedSummaries';
+import { Row } from '../Kit';
+import { SearchSheet } from './SearchSheet';
+import { noneOf, SHARED_TYPES } from './sharedTypes';
 
-/** A searchable sheet of one type's records. Resolves to the one tapped, unless `onPick` takes it instead. */
-export function RecordPicker({ type, describe, close, onPick = close, ...sheet }) {
-  const { plural } = SHARED_TYPES[type];
-  const { all, found, search } = useNameSearch(LINKED[type]);
-  return (
-    <Sheet
-      tall
-      scroll={false}
-      close={close}
-      pinned={all.length ? <SearchField label={`Search ${plural}`} {...search} /> : null}
-      {...sheet}
-    >
-      <List
-        data={found}
-        ListEmptyComponent={<NoRecords type={type} hidden={all.length > 0} />}
-        renderItem={({ item }) => (
-          <Row
-            tone={type === 'party' ? 'ally' : 'foe'}
-            title={item.name}
-            detail={describe(item)}
-            once
-            onPress={() => onPick(item)}
-          />
-        )}
-      />
-    </Sheet>
+/** Every record of a type in name order, as a campaign (if any) sees it: `{ id, title, detail, linked }`. */
+export function useRecordRows(type, campaignId) {
+  const app = useApp();
+  const records = useRecords(LINKED[type]);
+  return useMemo(
+    () =>
+      byName(records).map(({ id, name }) => ({
+        id,
+        title: name,
+        detail: summarise(app, type, id, campaignId).facts,
+        linked: Boolean(findLink(app, campaignId, type, id)),
+      })),
+    [app, campaignId, records, type],
   );
+}
+
+/** Chooses a party, group or boss, the campaign's first. Resolves to `{ id, name }`, unless `onPick` takes that. */
+export function RecordPicker({ type, campaignId, close, onPick = close, ...sheet }) {
+  const all = useRecordRows(type, campaignId);
+  const rows = useMemo(() => sortBy(all, (row) => !row.linked), [all]);
+  const drawRow = ({ id, title, detail, linked }) => (
+    <Row
+      tone={SHARED_TYPES[type].tone}
+      title={title}
+      detail={dotted(detail, linked && 'in this campaign')}
+      once
+      onPress={() => onPick({ id, name: title })}
+    />
+  );
+  return <SearchSheet compact rows={rows} drawRow={drawRow} empty={noneOf(type)} close={close} {...sheet} />;
 }

@@ -9,8 +9,6 @@ import { DifficultyLabel } from '../Groups/DifficultyLabel';
 import { Button, Row } from '../Kit';
 import { SHARED_TYPES } from './sharedTypes';
 
-const TONES = { party: 'ally', group: 'foe', boss: 'foe', item: 'wood' };
-
 /**
  * A party, group, boss or custom item in a list, with Rest or Run. A tap opens it.
  * `onMenu` is given `{ type, id, name }`, so one function can serve every row.
@@ -21,10 +19,11 @@ export const SharedRow = memo(function SharedRow({ type, id, campaignId, onMenu 
   const { start } = useFightLauncher();
   const summary = useDerived((app) => summarise(app, type, id, campaignId));
   if (!summary) return null;
-  const { name, facts, rating, uses, wounded, runnable } = summary;
+  const { name, facts, rating, uses, wounded, runnable, drafted } = summary;
 
   const detail = (
     <>
+      {drafted ? 'Has an unfinished edit · ' : null}
       {facts}
       {rating ? ' · ' : null}
       <DifficultyLabel rating={rating} />
@@ -49,15 +48,15 @@ export const SharedRow = memo(function SharedRow({ type, id, campaignId, onMenu 
       onPress={() => start({ campaignId, [`${type}Id`]: id })}
     />
   );
-  const route = type === 'item' ? 'ItemDetail' : SHARED_TYPES[type].editor;
+  const { tone, editor, viewer = editor } = SHARED_TYPES[type];
 
   return (
     <Row
-      tone={TONES[type]}
+      tone={tone}
       title={name}
       detail={detail}
       detailLines={4}
-      onPress={() => navigation.navigate(route, { id, campaignId })}
+      onPress={() => navigation.navigate(viewer, { id, campaignId })}
       onMenu={onMenu && (() => onMenu({ type, id, name }))}
     >
       {rest || run || null}

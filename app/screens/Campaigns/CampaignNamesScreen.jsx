@@ -1,23 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
-import { NO_MATCH } from '../../Components/Campaigns/PickSheet';
 import { NAME_LISTS } from '../../Components/Campaigns/sections';
 import { Empty, List, Row, Screen, SearchField } from '../../Components/Kit';
+import { NO_MATCH } from '../../Components/Shared/SearchSheet';
+import { useSearch } from '../../hooks/useSearch';
 import { opening } from '../../rules/excerpt';
-import { byName, fold, hasWords, searchWords } from '../../rules/text';
+import { byName } from '../../rules/text';
 import { namesIn } from '../../services/hub';
+
+const textOf = ({ name, description }) => `${name} ${description}`;
 
 function Names({ campaign, contents, field }) {
   const navigation = useNavigation();
-  const [query, setQuery] = useState('');
+
   const { title, plural, icon } = NAME_LISTS[field];
   const names = namesIn(contents, field);
-  const indexed = useMemo(
-    () => byName(names).map((name) => ({ ...name, folded: `${name.id} ${fold(name.description)}` })),
-    [names],
-  );
-  const words = searchWords(query);
+  const sorted = useMemo(() => byName(names), [names]);
+  const { found, search } = useSearch(sorted, textOf);
   const none = { icon, title: `No ${plural} yet`, text: 'List them in a note, one a line.' };
 
   const drawName = ({ item: { id, name, description } }) => (
@@ -35,10 +35,10 @@ function Names({ campaign, contents, field }) {
       title={title}
       subtitle={campaign.name}
       scroll={false}
-      pinned={<SearchField label={`Search ${plural}`} value={query} onChangeText={setQuery} />}
+      pinned={<SearchField label={`Search ${plural}`} {...search} />}
     >
       <List
-        data={indexed.filter(({ folded }) => hasWords(folded, words))}
+        data={found}
         renderItem={drawName}
         ListEmptyComponent={<Empty {...(names.length ? NO_MATCH : none)} />}
       />

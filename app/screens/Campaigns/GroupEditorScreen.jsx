@@ -12,9 +12,7 @@ import { useDerived } from '../../hooks/useDerived';
 import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordStore } from '../../hooks/useRecords';
-import { describeBoss } from '../../rules/boss';
 import { headCount, withBoss, withMonster } from '../../rules/group';
-import { describeParty } from '../../rules/party';
 import { assessGroup, groupForm } from '../../services/groups';
 import { campaignParty } from '../../services/parties';
 
@@ -37,7 +35,7 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
   const addMonster = () =>
     add('entries', withMonster, open(MonsterPicker, { edition, title: 'Add monster' }));
   const addBoss = () =>
-    add('bosses', withBoss, open(RecordPicker, { type: 'boss', title: 'Add boss', describe: describeBoss }));
+    add('bosses', withBoss, open(RecordPicker, { type: 'boss', title: 'Add boss', campaignId }));
 
   function setQuantity(list, at, qty, name) {
     if (qty > 0) return editor.setField(`${list}.${at}.qty`, qty);
@@ -46,8 +44,7 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
   }
 
   async function chooseParty() {
-    const describe = ({ id }) => describeParty(app.records.children('characters', id));
-    const chosen = await open(RecordPicker, { type: 'party', title: 'Choose a party', describe });
+    const chosen = await open(RecordPicker, { type: 'party', title: 'Choose a party', campaignId });
     if (chosen) setChosenId(chosen.id);
   }
 

@@ -14,15 +14,13 @@ const STARTER =
 
 const WARM_AFTER_MS = 100;
 
-const TONES = { party: 'ally', group: 'foe', boss: 'foe', item: 'wood' };
-
 const Way = (row) => <Row once badge={<Icon name="chevron-right" color="muted" />} {...row} />;
 
 function OwnRecords({ type, onPress }) {
-  const { noun, plural, icon } = SHARED_TYPES[type];
+  const { noun, plural, icon, tone } = SHARED_TYPES[type];
   const count = useRecordStore((records) => records.all(LINKED[type]).length);
   const detail = count ? counted(count, noun, plural) : 'None yet';
-  return <Way tone={TONES[type]} icon={icon} title={capitalised(plural)} detail={detail} onPress={onPress} />;
+  return <Way tone={tone} icon={icon} title={capitalised(plural)} detail={detail} onPress={onPress} />;
 }
 
 /** From the books' own counts, so that the screen waits for no index. */

@@ -1,20 +1,25 @@
-import { useCallback } from 'react';
-import { Button, List, Menu, Screen, SearchField } from '../../Components/Kit';
-import { NoRecords } from '../../Components/Shared/NoRecords';
+import { useCallback, useMemo } from 'react';
+import { Button, Empty, List, Menu, Screen, SearchField } from '../../Components/Kit';
+import { NO_MATCH } from '../../Components/Shared/SearchSheet';
 import { SharedRow } from '../../Components/Shared/SharedRow';
-import { SHARED_TYPES } from '../../Components/Shared/sharedTypes';
-import { useNameSearch } from '../../Components/Shared/useNameSearch';
+import { noneOf, SHARED_TYPES } from '../../Components/Shared/sharedTypes';
 import { useSharedMenu } from '../../Components/Shared/useSharedMenu';
 import { LinkToCampaign } from '../../Components/Campaigns/LinkToCampaign';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useRecords } from '../../hooks/useRecords';
+import { useSearch } from '../../hooks/useSearch';
 import { LINKED } from '../../rules/records/collections';
-import { capitalised, counted } from '../../rules/text';
+import { byName, capitalised, counted } from '../../rules/text';
+
+const nameOf = (record) => record.name;
 
 /** Every party, group, boss or custom item, linked or not. */
 export function RecordListScreen({ navigation, route }) {
   const { type } = route.params;
   const { noun, plural, editor } = SHARED_TYPES[type];
-  const { all, found, search } = useNameSearch(LINKED[type]);
+  const all = useRecords(LINKED[type]);
+  const sorted = useMemo(() => byName(all), [all]);
+  const { found, search } = useSearch(sorted, nameOf);
   const optionsFor = useSharedMenu();
   const { open } = useFeedback();
 
@@ -50,7 +55,7 @@ export function RecordListScreen({ navigation, route }) {
       <List
         data={found}
         renderItem={renderItem}
-        ListEmptyComponent={<NoRecords type={type} hidden={all.length > 0} />}
+        ListEmptyComponent={<Empty {...(all.length ? NO_MATCH : noneOf(type))} />}
       />
     </Screen>
   );
