@@ -4,7 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { BackupProgress } from './Components/Backup/BackupProgress';
 import { ErrorBoundary, OverlayHost } from './Components/Kit';
 import { AppContext } from './hooks/useApp';
-import { Navigation } from './navigation/Navigation';
+import { loadFirstScreen, Navigation } from './navigation/Navigation';
 import { GestureRoot } from './platform/GestureRoot';
 import { finishLaunch, prepareLaunch } from './platform/launch';
 import { onLeave, onReturn } from './platform/lifecycle';
@@ -26,6 +26,8 @@ const attempt = (boot, options) =>
 async function launch(boot) {
   const opening = attempt(boot);
   await prepareLaunch(fontFiles);
+  // The database opens on another thread, so this one gets the first screen ready meanwhile.
+  loadFirstScreen();
   return opening;
 }
 

@@ -60,6 +60,9 @@ function TabStack({ route }) {
 
 const drawTabBar = (props) => <TabBar {...props} />;
 
+/** Runs the first screen's modules, which otherwise run when it is first drawn. */
+export const loadFirstScreen = () => ROUTES[TABS[0].home]();
+
 export function Navigation() {
   return (
     <NavigationContainer theme={THEME} documentTitle={NO_TITLE}>
