@@ -30,3 +30,8 @@ export async function fill(values) {
   }
   await settle();
 }
+
+/** Each step is a control to press, or an object of fields to fill. */
+export async function perform(steps) {
+  for (const step of steps) await (step.constructor === Object ? fill(step) : press(step));
+}

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { useDeviceValue } from '../../hooks/useRecords';
+import { whyNoRoom } from '../../rules/combat/roster';
 import { LIMITS } from '../../rules/limits';
 import { check } from '../../rules/records/fields';
 import { initiative as initiativeSchema } from '../../rules/records/fightSchemas';
@@ -26,13 +27,14 @@ function Shortcuts({ title, chips }) {
 }
 
 /** Each tap on a monster adds one to the basket. Resolves to `{ sources, initiative }`. */
-export function AddMonsterSheet({ edition, campaignId, begun, close }) {
+export function AddMonsterSheet({ edition, campaignId, begun, present, close }) {
   const app = useApp();
   const [basket, setBasket] = useState([]);
   const recentIds = useDeviceValue(RECENT_MONSTERS);
   const [typed, setTyped] = useState('');
   const { value: initiative, errors } = check(initiativeSchema, readInteger(typed));
   const total = basket.reduce((sum, entry) => sum + entry.qty, 0);
+  const crowded = whyNoRoom(present, total);
 
   const change = useCallback(
     (row, by) =>
@@ -101,7 +103,7 @@ export function AddMonsterSheet({ edition, campaignId, begun, close }) {
           </Inline>
         ))}
       </ScrollView>
-      <FieldError error={/\d/.test(typed) && errors?.['']} />
+      <FieldError error={crowded ?? (/\d/.test(typed) && errors?.[''])} />
       <Inline>
         <NumberField
           grow
@@ -116,7 +118,7 @@ export function AddMonsterSheet({ edition, campaignId, begun, close }) {
           once
           tone="primary"
           title={`Add ${total}`}
-          disabled={Boolean(errors)}
+          disabled={Boolean(errors ?? crowded)}
           style={styles.add}
           onPress={add}
         />

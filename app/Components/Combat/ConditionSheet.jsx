@@ -9,7 +9,7 @@ import {
 import { findIn } from '../../rules/combat/fight';
 import { conditionRule } from '../../rules/conditionText';
 import { dotted } from '../../rules/text';
-import { Button, Inline, Sheet, Stepper, Txt } from '../Kit';
+import { Button, Inline, Notice, Sheet, Stepper, Txt } from '../Kit';
 
 const CONCENTRATION_RULE =
   'Damage calls for a Constitution save, and the fight shows its DC. It ends at 0 HP or on being incapacitated.';
@@ -17,7 +17,8 @@ const CONCENTRATION_RULE =
 /** A condition's rule in the fight's edition, how long it lasts, and the way to remove it. */
 export function ConditionSheet({ id, condition, close }) {
   const { act } = useFightActions();
-  const fight = useFightState().session?.fight;
+  const { session, failure } = useFightState();
+  const fight = session?.fight;
   const combatant = fight && findIn(fight, id);
   if (!combatant) return <Sheet title={condition} subtitle="No longer in the fight" close={close} />;
   const { edition } = fight.encounter;
@@ -33,6 +34,7 @@ export function ConditionSheet({ id, condition, close }) {
       title={condition}
       subtitle={dotted(combatant.name, rule && `${edition} rules`)}
       close={close}
+      pinned={failure && <Notice danger text={failure} />}
       footer={
         has(combatant, condition) && <Button title="Remove condition" tone="danger" once onPress={remove} />
       }

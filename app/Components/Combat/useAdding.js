@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
+import { whyNoRoom } from '../../rules/combat/roster';
 import { editionFor } from '../../services/editions';
 import { describeMissing } from '../../services/fights/recruiting';
 import { addLairAction, addToFight } from '../../store/fightStore/actions';
@@ -16,6 +17,7 @@ export function useAdding() {
   const { open, run, toast } = useFeedback();
   const { fight } = useFightActions();
   const campaign = () => app.records.get('encounters', fight()?.encounter.id)?.campaignId ?? undefined;
+  const present = () => fight()?.combatants.length ?? 0;
 
   async function add(choice) {
     const missing = choice && (await run(addToFight, choice.sources, choice.initiative));
@@ -34,9 +36,18 @@ export function useAdding() {
     boss: fromRecords('boss', 'BossEditor', (bossId) => ({ bosses: [{ bossId, qty: 1 }] })),
     monster() {
       const { edition = editionFor(app, null), status } = fight()?.encounter ?? {};
-      open(AddMonsterSheet, { edition, campaignId: campaign(), begun: status === 'active' }).then(add);
+      open(AddMonsterSheet, {
+        edition,
+        campaignId: campaign(),
+        begun: status === 'active',
+        present: present(),
+      }).then(add);
     },
-    manual: () => open(ManualEntryDialog),
+    manual() {
+      const crowded = whyNoRoom(present(), 1);
+      if (crowded) toast(crowded);
+      else open(ManualEntryDialog);
+    },
     lair: () => run(addLairAction),
   };
 }

@@ -30,15 +30,20 @@ function numberCopies(fight, recruits) {
   return { named, numbers: [...kept, ...[...last].map(([name, number]) => ({ name, last: number }))] };
 }
 
+/** Why so many cannot join those present, if they cannot. */
+export function whyNoRoom(present, joining) {
+  if (present + joining <= LIMITS.combatants) return null;
+  return `A fight can hold at most ${LIMITS.combatants} combatants, and this would make ${present + joining}.`;
+}
+
 /** Newcomers to a fight under way roll at once; in setup, only enemies do, and only with `rollEnemies`. */
 export function addCombatants(fight, { recruits, rollEnemies, shareRolls, partyId }, die) {
   const isHere = (recruit) =>
     isCharacter(recruit) && fight.combatants.some((each) => each.sourceId === recruit.sourceId);
   const fresh = recruits.filter((recruit) => !isHere(recruit));
   if (!fresh.length) return fight;
-  if (fight.combatants.length + fresh.length > LIMITS.combatants) {
-    throw new Refusal(`A fight can hold at most ${LIMITS.combatants} combatants.`);
-  }
+  const crowded = whyNoRoom(fight.combatants.length, fresh.length);
+  if (crowded) throw new Refusal(crowded);
   const { id: encounterId, status, activeId } = fight.encounter;
   const { named, numbers } = numberCopies(fight, fresh);
   const joining = named.map((recruit) => ({ ...recruit, encounterId, tiebreak: rollTiebreak(die) }));
