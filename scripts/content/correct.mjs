@@ -13,8 +13,19 @@ function editText(record, pairs) {
   return { sections: Object.fromEntries(sections) };
 }
 
-function correctOne(record, { replace, traitsOf, ...fields }, byId) {
-  return {
+function editEntries(sections, edits) {
+  const entries = Object.entries(sections).flatMap(([section, list]) =>
+    list.map((entry) => ({ section, opening: '', ...entry, ...edits[entry.name] })),
+  );
+  const inSection = (wanted) =>
+    entries
+      .filter(({ section }) => section === wanted)
+      .map(({ name, opening, text }) => ({ name, text: opening + text }));
+  return Object.fromEntries(Object.keys(sections).map((section) => [section, inSection(section)]));
+}
+
+function correctOne(record, { replace, entries, traitsOf, ...fields }, byId) {
+  const corrected = {
     ...record,
     ...fields,
     ...(fields.name && identity(record.source, fields.name)),
@@ -22,6 +33,7 @@ function correctOne(record, { replace, traitsOf, ...fields }, byId) {
     ...(replace && editText(record, replace)),
     ...(traitsOf && { sections: { ...record.sections, traits: byId.get(traitsOf).sections.traits } }),
   };
+  return entries ? { ...corrected, sections: editEntries(corrected.sections, entries) } : corrected;
 }
 
 /** Applies a table of corrections in place. One that changes nothing is stale, and stops the build. */

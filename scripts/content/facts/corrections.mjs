@@ -1,5 +1,6 @@
 // One-off corrections, by id. A field replaces the record's own. `replace` holds [pattern, replacement]
-// pairs for its text, and `traitsOf` names the creature whose traits a variant shares.
+// pairs for its text, `entries` gives an entry another name, section or opening words, and `traitsOf`
+// names the creature whose traits a variant shares.
 
 const SILVER = 'bludgeoning, piercing, and slashing from nonmagical attacks not made with silvered weapons';
 const beastSpeed = (beast) => ({ speed: `30 ft., 40 ft. (${beast} form only)` });
@@ -42,9 +43,6 @@ export const CORRECTIONS = {
   'srd-2024:weretiger': beastSpeed('tiger'),
   'srd-2024:werewolf': beastSpeed('wolf'),
 
-  'srd-2014:figurine-of-wondrous-power-ivory-goats': { replace: [['(Rare.***', '(Rare).*** ']] },
-  'a5e:orb-of-dragonkind': { replace: [['*daylight (*', '*daylight* (']] },
-
   'tob:dragonleaf-tree': { replace: [['([', '(']] },
   'tob:nichny': { vulnerabilities: '' },
   'tob:tendril-puppet': { replace: [[/\[rule].*?;|\[\/condition]/g, '']] },
@@ -54,11 +52,17 @@ export const CORRECTIONS = {
   'tob2:moderate-malleable': { immunities: 'psychic', conditionImmunities: 'blinded, prone' },
   'tob2:shadow-giant': { hpDice: '22d12 + 66' },
   'cc:dark-father': { hpDice: '10d8 + 20' },
+  'cc:goreling': { entries: { Multiplying: { section: 'reactions' } } },
+  'cc:kitsune': {
+    replace: [[/ Dagger \(.*/, '']],
+    entries: { Attack: { name: 'Dagger (Humanoid Form Only)', opening: 'Melee or Ranged Weapon Attack: ' } },
+  },
   'cc:wyvern-knight': { immunities: '', conditionImmunities: 'poisoned' },
   'menagerie:black-dragon-wyrmling': { hpDice: '8d8 + 8' },
   'menagerie:cave-bear': { senses: 'darkvision 90 ft., passive Perception 13' },
 
   'srd-2014:figurine-of-wondrous-power-ebony-fly': { attunement: false },
+  'srd-2014:figurine-of-wondrous-power-ivory-goats': { replace: [['(Rare.', '(Rare).']] },
   'srd-2014:horn-of-valhalla-silver': { name: 'Horn of Valhalla (Silver)', attunement: false },
   'srd-2014:ioun-stone-agility': { rarity: 'very rare' },
   'srd-2014:wings-of-flying': { replace: [[/\*\*Sentient Magic Items.*/s, '']] },
@@ -69,6 +73,7 @@ export const CORRECTIONS = {
   'vom:lesser-scroll-of-conjuring': { replace: [[/\w+ Mephit\/|]/g, '']] },
   'vom:umber-beans': { replace: [[/\(Umber Beans#.*?\)/, '']] },
   'a5e:bag-of-beans': headed('| d100 | Effect |'),
+  'a5e:orb-of-dragonkind': { replace: [['daylight (*', 'daylight* (']] },
   'a5e:ring-of-battered-courage': { replace: [[/`.*`/, '(a word is missing in the source)']] },
   'a5e:ring-of-elemental-command': { replace: [[/\*`.*`\* monster/, '*dominate monster*']] },
   'a5e:scimitar-of-speed': { replace: [['[', '']] },

@@ -19,7 +19,7 @@ function isSentence(name) {
 function punctuator(monsterName) {
   const owners = [...COMMON_OWNERS, ...monsterName.toLowerCase().match(/[a-z]+/g)].join('|');
   const possessive = new RegExp(
-    String.raw`\b((?:[Tt]he|[Aa]n?|another|[Ee]ach) (?:(?:${owners}) )?(?:${owners}))s(?= (?!(?:${AFTER_PLURAL})\b)\w)`,
+    String.raw`\b((?:[Tt]he|[Aa]n?|another|[Ee]ach) (?:(?:${owners}) (?!targets))?(?:${owners}))s(?= (?!(?:${AFTER_PLURAL})\b)\w)`,
     'g',
   );
   return (text) =>

@@ -52,6 +52,8 @@ const mendEntry = ({ name, text }) => ({
   name,
   text: text
     .replace(LINK_TARGET, '')
+    .replace(/^- \*\*At Will:\*\* *\n/m, '')
+    .replace(/(First|Second) Failure(?=\*? )/g, '$&:')
     .replace(/(\d)e\/Day/g, '$1/Day')
     .replace(
       /(Attack Roll:.*?(?:reach|range) [\d/]+ (?:ft\.?|feet\.))(?! or range|\.| \W?Hit:) /g,

@@ -13,10 +13,15 @@ function skillList(json) {
 /** Sidebars that came in with SRD 5.1 but appear not to be part of it. */
 const NOT_OPEN_TEXT = /^Variant:|^Hag Coven$|\(Coven Only\)/;
 
+/** A word or two of the page's next heading, left after an entry's last sentence. */
+const NEXT_HEADING = /(?<=[a-z)]\.)\s+[\w+ ]{1,22}$/;
+
+const mendText = (text) => text.replace(/(?<=\. )it: /, 'Hit: ').replace(NEXT_HEADING, '');
+
 const entries = (json) =>
   (parse(json) ?? [])
     .filter(({ name }) => !NOT_OPEN_TEXT.test(name))
-    .map(({ name, desc }) => ({ name, text: desc?.replace(/(?<=\. )it: /, 'Hit: ') }));
+    .map(({ name, desc }) => ({ name, text: mendText(desc ?? '') }));
 
 /**
  * A draft from a row of Open5e's first format. Two fields are not read: the lore in `desc` may be

@@ -22,6 +22,8 @@ function emphasise(marks, text) {
 
 function mendEmphasis(text) {
   const starred = text
+    .replace(/\b([A-Za-z]+)_(?=[a-z])/g, '_$1')
+    .replace(/(?<=\w)\* (?=(foot|level|use)\b)/g, '-')
     .replace(/(?:\*\*_|_\*\*)([^*_]+)(?:_\*\*|\*\*_)/g, '***$1***')
     .replace(/\*\*[^*]+\*\*/g, (bold) => bold.replaceAll('_', ''))
     .replace(/_+([^_*]*)_+/g, (_, inner) => emphasise('*', inner))
@@ -32,9 +34,9 @@ function mendEmphasis(text) {
       if (!open) return footnote ? FOOTNOTE : '';
       return emphasise(open.length < close.length ? open : close, inner);
     })
-    .replace(/(\*+)([^*\s][^*]*[.:,)])\1(?=\w)/g, '$& ')
     .replace(/^\*{2,3}(Cursed?)\.?\*{2,3}\.? /, '***Curse.*** ')
-    .replace(/^(\*{2,3})([^*]+)\1\./, '$1$2.$1');
+    .replace(/^(\*{2,3})([^*]+)\1\./, '$1$2.$1')
+    .replace(/(\*+)([^*\s][^*]*[.:,)])\1(?=\w)/g, '$& ');
 }
 
 function formatTable(lines) {
@@ -91,7 +93,8 @@ export function cleanMarkdown(source) {
     .replaceAll('an asterisk (*)', `a dagger (${FOOTNOTE})`)
     .replaceAll('\\|', '/')
     .replace(/\\(?=[-.[\]])/g, '')
-    .replace(/^> ?/gm, '');
+    .replace(/^> ?|^[-*_ ]{3,}$/gm, '')
+    .replace(/(?<=[a-z,])\n+(?=[a-z])/g, ' ');
   const lines = separateRunOns(unescaped)
     .split('\n')
     .map((line) => simplifyLine(line.trim()))
