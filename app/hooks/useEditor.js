@@ -37,7 +37,8 @@ function editsOf(editor) {
 }
 
 /** An autosaving form over one record. See `createEditor` for `form` and `target`. */
-export function useEditor(form, target) {
+export function useEditor(form, { savedId, ...given }) {
+  const target = { ...given, id: given.id ?? savedId };
   const app = useApp();
   const navigation = useNavigation();
   const [editor] = useState(() => openEditor(app, form, target));
@@ -52,6 +53,12 @@ export function useEditor(form, target) {
     const release = editor.attach();
     return () => void release();
   }, [editor]);
+  // An import restarts every screen. One that has made its record then reopens on it, not on a blank form.
+  useEffect(() => {
+    if (target.id) return undefined;
+    const isMade = () => app.records.get(form.collection, editor.id);
+    return app.records.subscribe(() => isMade() && navigation.setParams({ savedId: editor.id }));
+  }, [app, form, target.id, navigation, editor]);
   useEffect(() => navigation.addListener('blur', editor.flush), [navigation, editor]);
   useEffect(() => navigation.addListener('focus', editor.refresh), [navigation, editor]);
 

@@ -15,7 +15,9 @@ import { useRecordStore } from './useRecords';
 export const useFightState = () => useStore(useShared(createFightStore));
 
 export const useFightCampaignId = (encounterId) =>
-  useRecordStore((records) => records.get('encounters', encounterId)?.campaignId ?? null);
+  useRecordStore(
+    (records) => records.get('campaigns', records.get('encounters', encounterId)?.campaignId)?.id ?? null,
+  );
 
 const endedBefore = (records, id) => id && records.all('encounters').find((row) => row.followedBy === id);
 

@@ -138,3 +138,11 @@ test('a fight under way goes on after its campaign is deleted', async ({ app }) 
   expect(data).toMatchObject({ campaigns: [], links: [], encounters: [{ campaignId: null, round: 2 }] });
   expect(data.parties).toHaveLength(1);
 });
+
+test('Undo stays on the screen beside a long name with no spaces', async ({ app }) => {
+  const name = 'W'.repeat(80);
+  await createCampaign(app, name);
+  await app.tap(`More for ${name}`, 'Delete');
+  await app.tap('Delete');
+  await expect(app.button('Undo')).toBeInViewport({ ratio: 1 });
+});

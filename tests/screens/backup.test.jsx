@@ -5,7 +5,7 @@ import { NewerDatabase } from '../../app/services/repository';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
 import { appWith, createClock, dataOf } from '../support/backupApp';
 import { sample, sampleBytes } from '../support/backups';
-import { press, renderApp, settle } from '../support/renderApp';
+import { fill, press, renderApp, settle } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
 
 const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -123,4 +123,26 @@ test('recovery refuses a bad file, and starts over only when told to', async () 
   await press('Import backup', 'Restore this backup');
   expect(boot.mock.lastCall[0]).toMatchObject({ startOver: true, backup: { data: sample().data } });
   expect(await screen.findByLabelText('Settings')).toBeOnTheScreen();
+});
+
+test('a new note typed just before an import is saved, and its screen still shows it', async () => {
+  const app = await renderApp(await appWith({ campaigns: sample().data.campaigns }));
+  await press('Frost Crown', 'New note');
+  await fill({ Summary: 'Typed just before' });
+  app.files.picked = sampleBytes('spec-only.json');
+  await press('Settings', 'Import backup', /^Merge \d+ changes/);
+  await screen.findByLabelText('Undo import');
+  await press('Campaigns');
+  expect(await screen.findByLabelText('Summary')).toHaveDisplayValue('Typed just before');
+  expect((await dataOf(app)).notes).toHaveLength(4);
+});
+
+test('Settings says that a draft is in no export, and the Library leads back to it', async () => {
+  await renderApp();
+  await press('Library', /^Bosses/, 'New boss');
+  await fill({ AC: '', 'Boss name': 'Tide Witch' });
+  await press('Back', 'Settings');
+  await shows('1 unfinished draft is left out of exports until complete: “Tide Witch”.');
+  await press('Library', 'Unfinished boss');
+  expect(screen.getByLabelText('Boss name')).toHaveDisplayValue('Tide Witch');
 });

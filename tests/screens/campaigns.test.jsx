@@ -148,3 +148,19 @@ test('a deleted note comes back with Undo', async () => {
   await press('Undo');
   expect(await app.repository.get('notes', note.id)).toEqual(note);
 });
+
+test('a new item is linked on save, and unlinking asks before its remark goes', async () => {
+  const { app } = await withCampaign();
+  await press('Frost Crown', 'New item');
+  await fill({ 'Item name': 'Ferry Token', Description: 'Some fear a curse.' });
+  await press('Done', 'Ferry Token');
+  await fill({ 'Private remark': 'Stolen' });
+  await press('Share card');
+  shows(/This card mentions a curse/);
+  await press('Close', 'Back', 'More for Ferry Token', 'Unlink');
+  shows(/private remark on “Ferry Token” will be deleted/);
+  await press('Unlink');
+  expect(app.records.all('links')).toHaveLength(1);
+  await press('Undo');
+  expect(app.records.all('links').at(-1)).toMatchObject({ entityType: 'item', remark: 'Stolen' });
+});

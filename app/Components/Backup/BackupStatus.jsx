@@ -1,6 +1,7 @@
+import { describeUnexported } from '../../rules/backup/preview';
 import { Inline, Frame, Icon, Notice, Stack, Txt } from '../Kit';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useDeviceValue, useSettings } from '../../hooks/useRecords';
+import { useDeviceValue, useRecords, useSettings } from '../../hooks/useRecords';
 import { megabytes } from '../../rules/backup/format';
 import { changedSince } from '../../rules/backup/reminder';
 import { NEAR_BUDGET_BYTES } from '../../rules/backup/thinning';
@@ -35,6 +36,7 @@ export function BackupStatus({ snapshots, databaseBytes, failure }) {
   const { lastExportAt } = useSettings();
   const changed = changedSince(useDeviceValue(LAST_CHANGE), lastExportAt);
   const shared = useDeviceValue(SHARED);
+  const drafts = useRecords('drafts');
   const exported = Boolean(lastExportAt) && !changed;
   return (
     <>
@@ -42,6 +44,11 @@ export function BackupStatus({ snapshots, databaseBytes, failure }) {
         <Fact icon={exported ? 'check-circle' : 'export-variant'} color={exported ? 'heal' : 'gold'}>
           {exportFact(lastExportAt, changed)}
         </Fact>
+        {drafts.length > 0 ? (
+          <Fact icon="pencil" color="gold">
+            {describeUnexported(drafts)}
+          </Fact>
+        ) : null}
         <Fact icon="history" color={snapshots?.length ? 'heal' : 'muted'}>
           {snapshotFact(snapshots)}
         </Fact>

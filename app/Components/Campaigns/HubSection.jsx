@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useRecord } from '../../hooks/useRecords';
-import { LINKED } from '../../rules/records/collections';
-import { newDraftIdOf } from '../../rules/records/drafts';
 import { grouped } from '../../rules/text';
-import { Chip, Chips, LinkButton, Row, SectionHeader, Stack, Txt } from '../Kit';
+import { Chip, Chips, LinkButton, SectionHeader, Stack, Txt } from '../Kit';
+import { DraftRow } from '../Shared/DraftRow';
 import { EntryRow } from './EntryRow';
 import { HUB_SECTIONS, NAME_LISTS } from './sections';
 
@@ -13,21 +11,6 @@ const NAMES_SHOWN = 8;
 
 /** "See all" takes the room of a row, so it never stands in for just one. */
 const firstFew = (rows, few) => (rows.length > few + 1 ? rows.slice(0, few) : rows);
-
-/** The way back to a new record that was left before it could be saved. */
-function DraftRow({ type, campaignId, actions }) {
-  const draft = useRecord('drafts', newDraftIdOf(LINKED[type] ?? 'notes', campaignId));
-  if (!draft) return null;
-  return (
-    <Row
-      tone="dim"
-      icon="pencil"
-      title={`Unfinished ${type}`}
-      detail="Kept as a draft. Tap to finish or discard it."
-      onPress={() => actions.create(type)}
-    />
-  );
-}
 
 export function HubSection({ type, campaignId, entries, actions }) {
   const navigation = useNavigation();
@@ -45,7 +28,7 @@ export function HubSection({ type, campaignId, entries, actions }) {
         <LinkButton title="New" label={`New ${type}`} once onPress={() => actions.create(type)} />
       </SectionHeader>
       <Stack>
-        <DraftRow type={type} campaignId={campaignId} actions={actions} />
+        <DraftRow type={type} campaignId={campaignId} onPress={() => actions.create(type)} />
         {shown.map((entry) => (
           <EntryRow key={entry.id} entry={entry} actions={actions} />
         ))}

@@ -3,7 +3,7 @@ import { capitalised } from '../../rules/text';
 import { fonts } from '../../theme/type';
 import { Txt } from '../Kit';
 
-export const RATING_COLORS = {
+const RATING_COLORS = {
   trivial: 'muted',
   easy: 'heal',
   low: 'heal',

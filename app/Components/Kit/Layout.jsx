@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     minHeight: TOUCH,
   },
-  words: { flex: 1, paddingVertical: 8 },
+  words: { flex: 1, minWidth: 0, paddingVertical: 8 },
 });

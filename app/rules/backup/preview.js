@@ -107,6 +107,11 @@ const firstFew = (names) =>
     ...(names.length > NAMED ? [`${grouped(names.length - NAMED)} more`] : []),
   ]);
 
+const draftNames = (drafts) => firstFew(drafts.map(({ values }) => quoted(nameOf(values) ?? 'untitled')));
+
+export const describeUnexported = (drafts) =>
+  `${counted(drafts.length, 'unfinished draft is', 'unfinished drafts are')} left out of exports until complete: ${draftNames(drafts)}.`;
+
 /** What else the user should know before they confirm, a sentence each. */
 export function cautions({ rows, skipped }, { unknown, drafts }) {
   const place = (link) => {
@@ -115,13 +120,13 @@ export function cautions({ rows, skipped }, { unknown, drafts }) {
       ? `a missing ${link.entityType} in ${quoted(campaign.name)}`
       : 'one in a missing campaign';
   };
-  const draftName = ({ values }) => quoted(nameOf(values) ?? 'untitled');
+
   const links = counted(skipped.length, 'link points at nothing and is', 'links point at nothing and are');
   return [
     skipped.length > 0 && `${links} skipped: ${firstFew(skipped.map(place))}.`,
     unknown.length > 0 &&
       `This version of the app can’t store the file’s ${firstFew(unknown.map(quoted))}. Keep the file, and import it again after an update.`,
     drafts.length > 0 &&
-      `${counted(drafts.length, 'unfinished draft')} will be cleared: ${firstFew(drafts.map(draftName))}.`,
+      `${counted(drafts.length, 'unfinished draft')} will be cleared: ${draftNames(drafts)}.`,
   ].filter(Boolean);
 }

@@ -6,7 +6,7 @@ import { capitalised, fold } from '../text';
 // A facet is one way to filter a list: `valuesOf(row)`, ordered by `rankOf(value)` and shown by `labelOf(value)`.
 // With a `sortKey(row)`, which is null for a row that has no value, it also sorts the list.
 
-export const UNLISTED = 'Unlisted';
+const UNLISTED = 'Unlisted';
 
 const SIZES = ['Tiny', 'Small', 'Medium or Small', 'Medium', 'Large', 'Huge', 'Gargantuan'];
 const ALIGNMENTS = [

@@ -3,7 +3,7 @@ import { RATINGS } from '../crBands';
 import { LIMITS } from '../limits';
 import * as f from './fields';
 
-export const LINK_TYPES = ['party', 'group', 'boss', 'item'];
+const LINK_TYPES = ['party', 'group', 'boss', 'item'];
 export const RARITIES = ['common', 'uncommon', 'rare', 'very rare', 'legendary', 'artifact', 'varies'];
 export const ABILITIES = ['str', 'dex', 'con', 'int', 'wis', 'cha'];
 

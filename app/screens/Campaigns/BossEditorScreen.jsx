@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { MonsterPicker } from '../../Components/Bestiary/MonsterPicker';
 import { StatBlock } from '../../Components/Bestiary/StatBlock';
 import { BossFields } from '../../Components/Bosses/BossFields';
@@ -13,8 +13,8 @@ import { useEdition } from '../../hooks/useRecords';
 import { bossBlock } from '../../rules/boss';
 import { bossForm, valuesFromMonster } from '../../services/bosses';
 
-export function BossEditorScreen({ navigation, route: { params = {} } }) {
-  const { campaignId, monsterId } = params;
+export function BossEditorScreen({ route: { params = {} } }) {
+  const { campaignId } = params;
   const editor = useEditor(bossForm, params);
   const inherited = useEdition(campaignId);
   const edition = useEdition(campaignId, editor.values.editionOverride);
@@ -38,15 +38,6 @@ export function BossEditorScreen({ navigation, route: { params = {} } }) {
     const row = await open(MonsterPicker, { edition, title: 'Start from a monster' });
     if (row) fillFrom(row.id);
   }
-
-  // The parameter is used up, or a restart of the screen after an import would make a second boss.
-  const takeMonster = useEffectEvent((id) => {
-    navigation.setParams({ monsterId: undefined });
-    fillFrom(id);
-  });
-  useEffect(() => {
-    if (monsterId) takeMonster(monsterId);
-  }, [monsterId]);
 
   const boss = showCard && bossForm.validate(editor.values).value;
   const card = boss ? (

@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { Button, Empty, List, Menu, Screen, SearchField } from '../../Components/Kit';
+import { DraftRow } from '../../Components/Shared/DraftRow';
 import { NO_MATCH } from '../../Components/Shared/SearchSheet';
 import { SharedRow } from '../../Components/Shared/SharedRow';
 import { noneOf, SHARED_TYPES } from '../../Components/Shared/sharedTypes';
@@ -22,6 +23,7 @@ export function RecordListScreen({ navigation, route }) {
   const { found, search } = useSearch(sorted, nameOf);
   const optionsFor = useSharedMenu();
   const { open } = useFeedback();
+  const create = () => navigation.navigate(editor);
 
   const renderItem = useCallback(
     ({ item: { id, name } }) => {
@@ -40,17 +42,13 @@ export function RecordListScreen({ navigation, route }) {
       title={capitalised(plural)}
       subtitle={all.length ? counted(all.length, noun, plural) : null}
       scroll={false}
-      pinned={all.length ? <SearchField label={`Search ${plural}`} {...search} /> : null}
-      footer={
-        <Button
-          large
-          once
-          tone="primary"
-          icon="plus"
-          title={`New ${noun}`}
-          onPress={() => navigation.navigate(editor)}
-        />
+      pinned={
+        <>
+          {all.length ? <SearchField label={`Search ${plural}`} {...search} /> : null}
+          <DraftRow type={type} onPress={create} />
+        </>
       }
+      footer={<Button large once tone="primary" icon="plus" title={`New ${noun}`} onPress={create} />}
     >
       <List
         data={found}

@@ -1,0 +1,19 @@
+import { useRecord } from '../../hooks/useRecords';
+import { LINKED } from '../../rules/records/collections';
+import { newDraftIdOf } from '../../rules/records/drafts';
+import { Row } from '../Kit';
+
+/** The way back to a new record or note that was left before it could be saved. */
+export function DraftRow({ type, campaignId, onPress }) {
+  const draft = useRecord('drafts', newDraftIdOf(LINKED[type] ?? 'notes', campaignId));
+  if (!draft) return null;
+  return (
+    <Row
+      tone="dim"
+      icon="pencil"
+      title={`Unfinished ${type}`}
+      detail="Kept as a draft. Tap to finish or discard it."
+      onPress={onPress}
+    />
+  );
+}
