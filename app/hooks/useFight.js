@@ -3,6 +3,7 @@ import { activeOf, findIn } from '../rules/combat/fight';
 import { firstUndone, lastDone } from '../rules/combat/history';
 import { workOutDamage } from '../rules/combat/hitPoints';
 import { sideEffects } from '../rules/combat/commands';
+import { campaignsUsing } from '../services/links';
 import { createStore } from '../store/createStore';
 import { createFightStore } from '../store/fightStore';
 import { endFight, undoEnd } from '../store/fightStore/lifecycle';
@@ -14,10 +15,13 @@ import { useRecordStore } from './useRecords';
 /** `{ ready, session, failure }` */
 export const useFightState = () => useStore(useShared(createFightStore));
 
-export const useFightCampaignId = (encounterId) =>
-  useRecordStore(
-    (records) => records.get('campaigns', records.get('encounters', encounterId)?.campaignId)?.id ?? null,
-  );
+/** The campaign whose notes a fight belongs in: its own, else the only one that has its party. */
+export const useFightCampaign = (encounterId) =>
+  useRecordStore((records, app) => {
+    const { campaignId, partyId } = records.get('encounters', encounterId) ?? {};
+    const linking = campaignsUsing(app, 'party', partyId);
+    return records.get('campaigns', campaignId) ?? (linking.length === 1 ? linking[0] : undefined);
+  });
 
 const endedBefore = (records, id) => id && records.all('encounters').find((row) => row.followedBy === id);
 

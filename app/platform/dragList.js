@@ -1,2 +1,4 @@
-/** Extra props for the drag list; see the web twin. */
-export const dragListProps = {};
+// What the drag list needs in a browser; see the web twin.
+export const dragListStyle = null;
+
+export const useDragListProps = () => null;

@@ -4,6 +4,7 @@ import { applyDiff, diffFights, firstUndone, lastDone } from '../rules/combat/hi
 import { explain } from '../rules/refusal';
 import {
   currentFightId,
+  followEdition,
   makeCurrent,
   newSession,
   NOTHING_STORED,
@@ -68,7 +69,7 @@ export function createFightStore(app) {
   function show(loaded, failure = null) {
     generation += 1;
     saved = loaded;
-    store.set({ ready: true, session: loaded.session, failure });
+    store.set({ ready: true, session: followEdition(app, loaded.session), failure });
   }
 
   async function load() {
@@ -109,7 +110,11 @@ export function createFightStore(app) {
 
   records.holdUnsaved(idle);
   records.subscribe(() => {
-    if (epoch === records.epoch()) return;
+    if (epoch === records.epoch()) {
+      const session = followEdition(app, store.get().session);
+      if (session !== store.get().session) store.update({ session });
+      return;
+    }
     epoch = records.epoch();
     generation += 1;
     store.set({ ready: false, session: null, failure: null });
@@ -137,11 +142,13 @@ export function createFightStore(app) {
     /**
      * For moving between fights. Once all is saved, `plan({ session, stored })` resolves to changes
      * or a function for `records.commit`; after those are stored, the fight that is then current is shown.
+     * Resolves to the changes that undo them.
      */
     switchOver: (plan) =>
       enqueue(async () => {
-        await records.commit(await plan(saved));
+        const undo = await records.commit(await plan(saved));
         await load();
+        return undo;
       }),
   };
 }

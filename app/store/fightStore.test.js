@@ -1,30 +1,14 @@
 import fc from 'fast-check';
 import { add } from '../../tests/support/builders';
-import { foe, hit, mixedRoster, namesIn, randomPlay } from '../../tests/support/fights';
+import { begun, foe, hit, namesIn, opened, randomPlay } from '../../tests/support/fights';
 import { openSqlDatabase } from '../../tests/support/sqlDatabase';
 import { createTestApp } from '../../tests/support/testApp';
 import { patch, remove } from '../rules/records/changes';
 import { setCharacterHp } from '../services/parties';
 import { openSqliteRepository } from '../services/repository';
 import { changeSettings } from '../services/settings';
-import { createFightStore } from './fightStore';
 import { addToFight, chooseRolledHp, takeLongRest } from './fightStore/actions';
 import { endFight, openFight, startFight, undoEnd } from './fightStore/lifecycle';
-
-async function opened(app) {
-  const store = app.shared(createFightStore);
-  await store.idle();
-  return store;
-}
-
-async function begun(recruits = mixedRoster(), options) {
-  const app = await createTestApp(options);
-  const store = await opened(app);
-  store.dispatch({ type: 'addCombatants', recruits });
-  store.dispatch({ type: 'beginCombat' });
-  await store.idle();
-  return { app, store };
-}
 
 test('after any play on SQLite, a restart gives the same fight, which undoes and redoes through every state', () =>
   fc.assert(

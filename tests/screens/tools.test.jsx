@@ -102,8 +102,8 @@ describe('About', () => {
       'What stays on this device',
       'What the system backup copies',
       /invented for the tests/,
-      /Open Font License/,
-      /Pictogrammers/,
+      /Lilita One.*SIL OPEN FONT LICENSE Version 1\.1.*DEALINGS IN THE FONT SOFTWARE/s,
+      /Pictogrammers.*Version 2\.0, January 2004/s,
       /MuseScore_General/,
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();

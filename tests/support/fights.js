@@ -3,7 +3,8 @@ import { applyCommand } from '../../app/rules/combat/commands';
 import { fightFromRecords } from '../../app/rules/combat/fight';
 import { combatant, encounter } from '../../app/rules/records/fightSchemas';
 import { accept } from '../../app/rules/records/forms';
-import { seededDie } from './testApp';
+import { createFightStore } from '../../app/store/fightStore';
+import { createTestApp, seededDie } from './testApp';
 
 /** A recruit whose id is its name, unless one is given. */
 export const foe = (name, initiative = null, fields) =>
@@ -59,6 +60,22 @@ export const mixedRoster = () => [
   hero('Borin', 12, { tempHp: 5 }),
   foe('Lair', 10, { hp: 0, maxHp: 0, noHp: true }),
 ];
+
+/** The app's fight store, once it has loaded. */
+export async function opened(app) {
+  const store = app.shared(createFightStore);
+  await store.idle();
+  return store;
+}
+
+export async function begun(recruits = mixedRoster(), options) {
+  const app = await createTestApp(options);
+  const store = await opened(app);
+  store.dispatch({ type: 'addCombatants', recruits });
+  store.dispatch({ type: 'beginCombat' });
+  await store.idle();
+  return { app, store };
+}
 
 const CONDITIONS = ['Concentrating', 'Poisoned', 'Stunned', 'Exhaustion'];
 

@@ -8,7 +8,7 @@ import { check } from '../../rules/records/fields';
 import { initiative as initiativeSchema } from '../../rules/records/fightSchemas';
 import { readInteger } from '../../rules/text';
 import { resolveEntry } from '../../services/editions';
-import { RECENT_MONSTERS } from '../../store/fightStore/actions';
+import { RECENT_MONSTERS } from '../../services/fights/recruiting';
 import { MonsterBrowser } from '../Bestiary/MonsterBrowser';
 import { Button, Chip, Chips, FieldError, Inline, NumberField, Sheet, Stepper, Txt } from '../Kit';
 

@@ -20,6 +20,7 @@ const HeaderButtons = memo(function HeaderButtons({ canUndo }) {
         icon={roomy ? 'plus' : 'paw'}
         title={roomy ? 'Monster' : ''}
         label="Add monster"
+        once
         onPress={adding.monster}
       />
       <Button title="End" once onPress={end} />

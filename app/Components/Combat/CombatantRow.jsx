@@ -55,6 +55,7 @@ function Extras({ combatant, tick, offerLair, inert, on }) {
               title={`${attack.name} ${signed(attack.toHit)}${attack.damage[0] ? ` · ${formatDice(attack.damage[0].dice)}` : ''}`}
               label={`Attack with ${attack.name}`}
               style={styles.attack}
+              once
               onPress={() => on.attack(id, attack)}
             />
           ))}
@@ -124,6 +125,7 @@ export const CombatantRow = memo(function CombatantRow({
               label={[name, active && 'active', state, target && 'target', preview]
                 .filter(Boolean)
                 .join(', ')}
+              once
               onPress={() => on.row(id)}
               style={styles.name}
             >
@@ -161,6 +163,7 @@ export const CombatantRow = memo(function CombatantRow({
               size={22}
               color="muted"
               label={`Conditions of ${name}`}
+              once
               onPress={() => on.conditions(id)}
             />
           )}

@@ -8,7 +8,7 @@ const REACH = { top: 9, bottom: 9 };
 /** Kept low so that eight rows fit. Its touch area reaches above and below it. */
 export function ConditionChip({ text, condition, ...tap }) {
   return (
-    <Tap hitSlop={REACH} {...tap} style={styles.chip}>
+    <Tap hitSlop={REACH} once {...tap} style={styles.chip}>
       <ConditionShape condition={condition} />
       <Txt kind="tiny" color="arcane" lines={1} style={styles.text}>
         {text}

@@ -55,6 +55,7 @@ function EntryDialog({ title, confirm, initial, rows, validate, submit, close })
 }
 
 const AC = { id: 'ac', label: 'AC' };
+const OPTIONAL_HP = { id: 'maxHp', label: 'HP', placeholder: 'None' };
 
 export function ManualEntryDialog({ close }) {
   const { run } = useFeedback();
@@ -67,7 +68,7 @@ export function ManualEntryDialog({ close }) {
       title="Manual entry"
       confirm="Add"
       initial={{ name: '', side: 'enemy', ac: '', maxHp: '', initBonus: '', initiative: '' }}
-      rows={[[AC, { id: 'maxHp', label: 'HP', placeholder: 'None' }], initiative]}
+      rows={[[AC, OPTIONAL_HP], initiative]}
       validate={checkManualEntry}
       submit={(fields) => run(addManualEntry, fields)}
       close={close}
@@ -78,13 +79,13 @@ export function ManualEntryDialog({ close }) {
 export function EditCombatantDialog({ combatant, close }) {
   const { act } = useFightActions();
   const { id, name, ac, hp, maxHp, noHp } = combatant;
-  const points = noHp ? null : { hp: String(hp), maxHp: String(maxHp) };
+  const points = noHp ? { maxHp: '' } : { hp: String(hp), maxHp: String(maxHp) };
   return (
     <EntryDialog
       title="Edit combatant"
       confirm="Save"
       initial={{ name, side: isEnemy(combatant) ? 'enemy' : 'ally', ac: ac ? String(ac) : '', ...points }}
-      rows={[noHp ? [AC] : [AC, { id: 'hp', label: 'HP' }, { id: 'maxHp', label: 'Max HP' }]]}
+      rows={[noHp ? [AC, OPTIONAL_HP] : [AC, { id: 'hp', label: 'HP' }, { id: 'maxHp', label: 'Max HP' }]]}
       validate={checkEdit}
       submit={(fields) => act({ type: 'editCombatant', id, fields })}
       close={close}

@@ -15,7 +15,7 @@ import { usePad } from './usePad';
 const OTHER_PADS = { conditions: ConditionPad, initiative: InitiativePad };
 
 const MoreButton = memo(function MoreButton({ reorder }) {
-  return <Button large icon="dots-vertical" label="More" onPress={useFightMenu(reorder)} />;
+  return <Button large icon="dots-vertical" label="More" once onPress={useFightMenu(reorder)} />;
 });
 
 const TurnButton = memo(function TurnButton({ command, ...look }) {

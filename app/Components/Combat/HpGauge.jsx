@@ -45,7 +45,7 @@ export function HpGauge({ combatant: { name, hp, maxHp, tempHp }, hit, onPress }
   const share = Math.min(1, hp / (maxHp || 1));
   const label = `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
   return (
-    <Tap label={label} onPress={onPress} style={styles.gauge}>
+    <Tap label={label} once onPress={onPress} style={styles.gauge}>
       <Txt kind="heading" lines={1} maxFontSizeMultiplier={1.3} style={styles.numbers}>
         {tempHp ? <Txt kind="label" color="link">{`+${tempHp} `}</Txt> : null}
         {hp}

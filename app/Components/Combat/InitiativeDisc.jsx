@@ -11,7 +11,7 @@ export const toneOf = (combatant) => (combatant.defeated ? 'dim' : isEnemy(comba
 export function InitiativeDisc({ combatant, active, ...tap }) {
   const { name, initiative } = combatant;
   return (
-    <Tap label={`Initiative of ${name}: ${initiative ?? 'not set'}`} {...tap} style={styles.target}>
+    <Tap label={`Initiative of ${name}: ${initiative ?? 'not set'}`} once {...tap} style={styles.target}>
       <View style={[styles.disc, styles[toneOf(combatant)], active && styles.active]}>
         <Txt kind="name" color={active ? 'ink' : 'text'} maxFontSizeMultiplier={1.2}>
           {showInitiative(initiative)}

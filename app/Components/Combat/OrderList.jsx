@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
-import { dragListProps } from '../../platform/dragList';
+import { dragListStyle, useDragListProps } from '../../platform/dragList';
 import { dragsByTouch } from '../../platform/browserStyles';
 import { isCharacter } from '../../rules/combat/fight';
 import { GUTTER, RADIUS, TOUCH } from '../../theme/metrics';
@@ -28,6 +28,7 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, contr
         />
         <Tap
           label={wounded ? `${name}, wounded` : name}
+          once
           onPress={() => open(CombatantSheet, { id })}
           style={styles.words}
         >
@@ -69,6 +70,7 @@ const ACTIVATION_DISTANCE = 20;
 /** The order, for rolling, typing and dragging. A row's own sheet has buttons that move it. */
 export function OrderList({ fight: { combatants, encounter }, markedId, controls }) {
   const { act } = useFightActions();
+  const dragListProps = useDragListProps();
   const renderItem = useCallback(
     ({ item, drag, isActive }) => (
       <OrderRow
@@ -102,7 +104,7 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
       activationDistance={ACTIVATION_DISTANCE}
       onDragEnd={({ data, to }) => data[to] && act({ type: 'moveCombatant', id: data[to].id, to })}
       containerStyle={styles.list}
-      style={styles.scroller}
+      style={[styles.scroller, dragListStyle]}
       windowSize={5}
       contentContainerStyle={styles.content}
     />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
-import { readThrow, throwDice } from '../../rules/combat/rolls';
+import { critOffer, readThrow, throwDice } from '../../rules/combat/rolls';
 import { formatDice } from '../../rules/dice';
 import { dotted, signed } from '../../rules/text';
 import { Button, Frame, Inline, Notice, Segmented, Sheet, Toggle, Txt } from '../Kit';
@@ -35,21 +35,18 @@ const workingOf = ({ rolls, bonus, amount, type }) =>
 
 /**
  * An attack, a save or plain dice, rolled as it opens.
- * Resolves to `{ parts, critical }` for the keypad, or to the crit `{ table }` to open.
+ * Resolves to `{ parts, critical }` for the keypad, with the crit `table` to open first if one was chosen.
  */
 export function RollSheet({ name, toHit, attack, spell, damage, extras = [], close }) {
   const { die } = useApp();
   const [thrown, setThrown] = useState(() => throwDice({ damage, extras }, die));
   const [mode, setMode] = useState('normal');
   const [chosen, setChosen] = useState([]);
-  const { d20, critical, fumble, parts } = readThrow(thrown, { toHit, attack, mode, chosen });
+  const { d20, critical, parts } = readThrow(thrown, { toHit, attack, mode, chosen });
   const total = parts.reduce((sum, part) => sum + part.amount, 0);
   const types = [...new Set(parts.map((part) => part.type).filter(Boolean))];
-  const [table, tableTitle] = fumble
-    ? ['martialFumble', 'Fumble table']
-    : spell
-      ? ['arcaneMomentum', 'Momentum table']
-      : ['martialCrit', 'Critical table'];
+  const offer = critOffer({ natural: d20?.natural, attack, spell });
+  const handed = { critical, parts: parts.map(({ amount, type }) => ({ amount, type })) };
 
   const footer = (
     <Inline>
@@ -70,7 +67,7 @@ export function RollSheet({ name, toHit, attack, spell, damage, extras = [], clo
           title={`Apply ${total}`}
           label="Apply to a target"
           disabled={!total}
-          onPress={() => close({ critical, parts: parts.map(({ amount, type }) => ({ amount, type })) })}
+          onPress={() => close(handed)}
         />
       ) : null}
     </Inline>
@@ -96,10 +93,16 @@ export function RollSheet({ name, toHit, attack, spell, damage, extras = [], clo
           />
         ) : null}
       </Inline>
-      {critical || fumble ? (
+      {offer ? (
         <Notice
-          text={critical ? 'Natural 20: the damage dice are doubled.' : 'Natural 1: a miss.'}
-          actions={[{ title: tableTitle, onPress: () => close({ table }) }]}
+          text={offer.text}
+          actions={[
+            {
+              title: offer.title,
+              once: true,
+              onPress: () => close({ table: offer.table, ...(critical && total && handed) }),
+            },
+          ]}
         />
       ) : null}
       {extras.map((extra, at) => (

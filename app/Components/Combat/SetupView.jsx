@@ -82,12 +82,13 @@ export function SetupView({ session, failure, onDone }) {
             title={roomy ? `+ ${title}` : title}
             label={label}
             style={styles.source}
+            once
             onPress={adding[key]}
           />
         ))}
       </Inline>
       <Inline>
-        <Button large icon="dice-d20" title="Roll all" disabled={empty} onPress={rollAll} />
+        <Button large icon="dice-d20" title="Roll all" disabled={empty} once onPress={rollAll} />
         <Button
           large
           grow

@@ -28,6 +28,7 @@ export function CounterChip({ combatant: { id, name: owner }, counter, tick }) {
       text={`${name} ${pips(Math.max(0, max - used), max)}`}
       label={`${name} of ${owner}: ${max - used} of ${max} left`}
       color={kind === 'legendary' || kind === 'resistance' ? 'gold' : 'text'}
+      once={max === 1}
       onPress={() => act({ type: 'spendCounter', id, name })}
     />
   );

@@ -54,11 +54,11 @@ export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, on
       {NUMBERS.map(({ key }) => (
         <FieldError key={key} error={editor.field(`characters.${at}.${key}`).error} />
       ))}
-      {stored && isWounded(stored) ? (
+      {stored ? (
         <LinkButton
-          title={`Wounded: ${currentHp(stored)} of ${stored.maxHp} HP`}
+          title={isWounded(stored) ? `Wounded: ${currentHp(stored)} of ${stored.maxHp} HP` : 'At full HP'}
           label={`Current HP of ${stored.name}`}
-          color="danger"
+          color={isWounded(stored) ? 'danger' : 'link'}
           onPress={onSetHp}
         />
       ) : null}

@@ -1,5 +1,5 @@
 import * as f from '../records/fields';
-import { initiative } from '../records/fightSchemas';
+import { combatantName, initiative } from '../records/fightSchemas';
 import { checkForm } from '../records/forms';
 import { armourClass, initiativeBonus, maxHitPoints } from '../records/schemas';
 import { LIMITS } from '../limits';
@@ -19,17 +19,13 @@ export function checkManualEntry(values) {
   return checkForm(schema, filled, ['ac', 'maxHp', 'initBonus', 'initiative']);
 }
 
-/** `values` has `hp` and `maxHp` only for a combatant that has HP. */
+/** `values` has `hp` only for a combatant that has HP. Any other may leave `maxHp` blank. */
 export function checkEdit(values) {
-  const hasHp = 'hp' in values;
-  const hp = hasHp && {
-    maxHp: maxHitPoints,
-    hp: f.integer('HP', 0, readInteger(values.maxHp) || LIMITS.hitPoints),
-  };
-  const { value, errors } = checkForm(
-    f.record({ ...common, ...hp }),
-    values,
-    hasHp ? ['ac', 'hp', 'maxHp'] : ['ac'],
-  );
+  const points =
+    'hp' in values
+      ? { maxHp: maxHitPoints, hp: f.integer('HP', 0, readInteger(values.maxHp) || LIMITS.hitPoints) }
+      : { maxHp: f.orNull(maxHitPoints) };
+  const schema = f.record({ ...common, name: combatantName, ...points });
+  const { value, errors } = checkForm(schema, values, ['ac', ...Object.keys(points)]);
   return errors ? { errors } : { value: { ...value, ac: value.ac ?? 0 } };
 }

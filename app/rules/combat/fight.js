@@ -16,10 +16,14 @@ export const isEnemy = ({ side, sourceType }) =>
 export const foesOf = (fight) =>
   fight.combatants.filter((combatant) => isEnemy(combatant) && !combatant.noHp);
 
-export function everyEnemyIsDown(fight) {
-  const foes = foesOf(fight);
-  return foes.length > 0 && foes.every((foe) => foe.defeated);
-}
+/** Each has a `name` and `xp`. Those whose rows were removed come first. */
+export const defeatedFoes = (fight) => [
+  ...fight.encounter.cleared,
+  ...foesOf(fight).filter((foe) => foe.defeated),
+];
+
+export const everyEnemyIsDown = (fight) =>
+  foesOf(fight).every((foe) => foe.defeated) && defeatedFoes(fight).length > 0;
 
 export const withFields = (record, fields) =>
   changedKeys(record, fields).length ? { ...record, ...fields } : record;

@@ -26,17 +26,33 @@ export function byInitiative(a, b) {
 
 const sorted = (fight) => ({ ...fight, combatants: [...fight.combatants].sort(byInitiative) });
 
+/** Whether someone stands above a higher initiative, as only a drag can bring about. */
+export function isOutOfOrder({ combatants }) {
+  const numbers = combatants.map((each) => each.initiative).filter((number) => number !== null);
+  return numbers.some((number, at) => number > numbers[at - 1]);
+}
+
+/** The place after the last combatant who has an initiative; 0 if nobody has. */
+const endOfNumbers = (combatants) => combatants.findLastIndex((each) => each.initiative !== null) + 1;
+
 /** Moves one combatant to where its initiative puts it. Everyone else keeps their order. */
-export function seat(fight, id) {
+function seat(fight, id) {
   const mover = findIn(fight, id);
   const others = fight.combatants.filter((combatant) => combatant !== mover);
   const isLower = fight.encounter.manualOrder
     ? (other) => other.initiative !== null && byInitiative({ ...mover, initBonus: -Infinity }, other) < 0
     : (other) => byInitiative(mover, other) < 0;
   const at = mover.initiative === null ? -1 : others.findIndex(isLower);
-  others.splice(at < 0 ? others.length : at, 0, mover);
+  const last = (mover.initiative !== null && endOfNumbers(others)) || others.length;
+  others.splice(at < 0 ? last : at, 0, mover);
   return { ...fight, combatants: others };
 }
+
+export const seatAll = (fight, newcomers) =>
+  newcomers.reduce(
+    (soFar, newcomer) => seat({ ...soFar, combatants: [...soFar.combatants, newcomer] }, newcomer.id),
+    fight,
+  );
 
 /** Rolls for those that `wanted` picks, without moving them. With `shareRolls`, copies act together. */
 export function rollThose(fight, wanted, die, shareRolls) {
@@ -56,10 +72,15 @@ export function rollAll(fight, { rollEnemiesOnly, shareRolls }, die) {
   return withEncounter(sorted(rollThose(fight, wanted, die, shareRolls)), { manualOrder: false });
 }
 
-/** Rolls whoever is blank. An order that was dragged stays as it is. */
+/**
+ * Rolls whoever is blank. An order that was dragged stays as it is, except that blanks who were
+ * still waiting below all the numbers take their places as newcomers do.
+ */
 export function rollBlanks(fight, shareRolls, die) {
   const rolled = rollThose(fight, (combatant) => combatant.initiative === null, die, shareRolls);
-  return fight.encounter.manualOrder ? rolled : sorted(rolled);
+  if (!fight.encounter.manualOrder) return sorted(rolled);
+  const end = endOfNumbers(fight.combatants) || fight.combatants.length;
+  return seatAll({ ...rolled, combatants: rolled.combatants.slice(0, end) }, rolled.combatants.slice(end));
 }
 
 export const rollOne = (fight, { id }, die) =>

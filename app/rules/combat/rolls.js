@@ -35,5 +35,19 @@ export function readThrow({ d20s, damage, extras }, { toHit, attack, mode, chose
       };
     },
   );
-  return { d20, critical, fumble: Boolean(attack && d20?.natural === 1), parts };
+  return { d20, critical, parts };
+}
+
+const MOMENTUM = { table: 'arcaneMomentum', title: 'Momentum table' };
+
+/** The crit table that a d20's face leads to, as `{ text, table, title }`, if any. */
+export function critOffer({ natural, attack, spell }) {
+  if (attack && natural === 20) {
+    const table = spell ? MOMENTUM : { table: 'martialCrit', title: 'Critical table' };
+    return { text: 'Natural 20: the damage dice are doubled.', ...table };
+  }
+  if (natural !== 1) return undefined;
+  return attack
+    ? { text: 'Natural 1: a miss.', table: 'martialFumble', title: 'Fumble table' }
+    : { text: 'Natural 1. Against a spell, its caster gains momentum.', ...MOMENTUM };
 }

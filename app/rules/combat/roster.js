@@ -1,19 +1,29 @@
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-import { changeEach, changeOne, isCharacter, isEnemy, placeOf, withEncounter } from './fight';
+import { changeEach, changeOne, findIn, foesOf, isCharacter, isEnemy, placeOf, withEncounter } from './fight';
 import { withHp } from './hitPoints';
-import { rollThose, rollTiebreak, seat } from './initiative';
+import { rollThose, rollTiebreak, seatAll } from './initiative';
 import { canGoOn, nextTurn, stepForward } from './turns';
 
-/** The highest number that a name has had in this fight. A lone "Ogre" counts as the first. */
+/** A lone "Ogre" is the first of its name. "Ogre 3" is the third Ogre, as well as the first "Ogre 3". */
+function numbersIn({ name }) {
+  const [, stem, number] = /^(.+) (\d{1,6})$/.exec(name) ?? [];
+  return [{ name, last: 1 }, ...(stem ? [{ name: stem, last: Number(number) }] : [])];
+}
+
+/** The highest number that a name has had in this fight. */
 function lastNumber(fight, name) {
-  const numberIn = (other) => {
-    if (other.name === name) return 1;
-    const rest = other.name.startsWith(`${name} `) ? other.name.slice(name.length + 1) : '';
-    return /^\d{1,6}$/.test(rest) ? Number(rest) : 0;
-  };
-  const given = fight.encounter.numbers.find((entry) => entry.name === name)?.last ?? 0;
-  return Math.max(given, ...fight.combatants.map(numberIn));
+  const known = [...fight.encounter.numbers, ...fight.combatants.flatMap(numbersIn)];
+  return Math.max(0, ...known.filter((entry) => entry.name === name).map((entry) => entry.last));
+}
+
+/** Keeps the number of a name that is about to go, such as one that was typed or imported. */
+function retireNumber(fight, combatant) {
+  const entry = numbersIn(combatant).at(-1);
+  const { numbers } = fight.encounter;
+  const isKept = numbers.some(({ name, last }) => name === entry.name && last >= entry.last);
+  if (isKept || isCharacter(combatant)) return fight;
+  return withEncounter(fight, { numbers: [...numbers.filter(({ name }) => name !== entry.name), entry] });
 }
 
 function numberCopies(fight, recruits) {
@@ -49,10 +59,7 @@ export function addCombatants(fight, { recruits, rollEnemies, shareRolls, partyI
   const joining = named.map((recruit) => ({ ...recruit, encounterId, tiebreak: rollTiebreak(die) }));
   const rolls = (each) => each.initiative === null && (status === 'active' || (rollEnemies && isEnemy(each)));
   const { combatants } = rollThose({ combatants: joining }, rolls, die, shareRolls);
-  const seated = combatants.reduce(
-    (soFar, newcomer) => seat({ ...soFar, combatants: [...soFar.combatants, newcomer] }, newcomer.id),
-    fight,
-  );
+  const seated = seatAll(fight, combatants);
   return withEncounter(seated, {
     numbers,
     partyId: partyId ?? fight.encounter.partyId,
@@ -76,7 +83,12 @@ function rehangTimers(fight, id) {
 }
 
 export function removeCombatant(fight, { id }) {
-  let left = changeOne(rehangTimers(fight, id), id, () => ({ defeated: true }));
+  const leaver = findIn(fight, id);
+  let left = changeOne(rehangTimers(retireNumber(fight, leaver), id), id, () => ({ defeated: true }));
+  if (leaver.defeated && foesOf(fight).includes(leaver)) {
+    const { name, xp } = leaver;
+    left = withEncounter(left, { cleared: [...fight.encounter.cleared, { name, xp }] });
+  }
   if (fight.encounter.activeId === id) {
     if (fight.combatants.length === 1) left = withEncounter(left, { activeId: null });
     else left = canGoOn(left) ? nextTurn(left) : stepForward(left);
@@ -84,8 +96,13 @@ export function removeCombatant(fight, { id }) {
   return { ...left, combatants: left.combatants.filter((combatant) => combatant.id !== id) };
 }
 
-export const editCombatant = (fight, { id, fields: { hp, maxHp, ...rest } }) =>
-  changeOne(fight, id, (combatant) => ({ ...withHp(combatant, hp ?? combatant.hp, maxHp), ...rest }));
+/** A `maxHp` gives hit points to an entry that had none. */
+export function editCombatant(fight, { id, fields: { hp, maxHp, ...rest } }) {
+  const old = findIn(fight, id);
+  const base = old.noHp && maxHp ? { ...old, noHp: false, hp: maxHp } : old;
+  const edited = { ...withHp(base, hp ?? base.hp, maxHp ?? base.maxHp), ...rest };
+  return changeOne(edited.name === old.name ? fight : retireNumber(fight, old), id, () => edited);
+}
 
 /** Sets several combatants to full HP. `changes` are `{ id, maxHp?, hpChangedAt? }`. */
 export const refill = (fight, { changes }) =>

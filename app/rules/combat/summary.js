@@ -1,10 +1,10 @@
 import { counted, grouped } from '../text';
-import { foesOf, isCharacter } from './fight';
+import { defeatedFoes, isCharacter } from './fight';
 
 export const fightName = (encounter) => encounter.name || 'Fight';
 
 export function summarise(fight) {
-  const defeated = foesOf(fight).filter((foe) => foe.defeated);
+  const defeated = defeatedFoes(fight);
   const characters = fight.combatants.filter(isCharacter);
   const xp = defeated.reduce((sum, foe) => sum + foe.xp, 0);
   return {

@@ -90,15 +90,29 @@ export function stepForward(fight) {
   return startTurn(withEncounter(ended, beside(fight, 1)));
 }
 
+/** Whose turn made a mark, and at which edge. */
+const causeOf = (owner, mark) =>
+  mark.timer ?? { anchorId: owner.id, edge: mark.kind === 'refill' ? 'start' : 'end' };
+
+/** If the order has changed since a mark was made, it waits until Previous reaches the turn that made it. */
 function stepBack(fight) {
   const tick = fight.encounter.tick - 1;
+  const place = beside(fight, -1);
+  const crossed = { start: fight.encounter.activeId, end: place.activeId };
   const isLater = (mark) => mark.tick > tick;
-  const rewind = (combatant) => ({
-    ...combatant.marks.filter(isLater).reduceRight(takeBack, combatant),
-    marks: combatant.marks.filter((mark) => !isLater(mark)),
-  });
+  function rewind(combatant) {
+    const isCrossed = (mark) => {
+      const { anchorId, edge } = causeOf(combatant, mark);
+      return isLater(mark) && crossed[edge] === anchorId;
+    };
+    const waiting = combatant.marks.filter((mark) => !isCrossed(mark));
+    return {
+      ...combatant.marks.filter(isCrossed).reduceRight(takeBack, combatant),
+      marks: waiting.map((mark) => (isLater(mark) ? { ...mark, tick } : mark)),
+    };
+  }
   const rewound = changeEach(fight, (each) => (each.marks.some(isLater) ? rewind(each) : null));
-  return withEncounter(rewound, { ...beside(fight, -1), tick });
+  return withEncounter(rewound, { ...place, tick });
 }
 
 const isStanding = (combatant) => !combatant.defeated;

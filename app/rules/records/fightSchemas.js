@@ -8,6 +8,9 @@ const hitPoints = (label) => f.integer(label, 0, LIMITS.hitPoints);
 /** Counts the places that the turn has moved along the order, less those that it has moved back. */
 const tick = v.nullish(f.integer('Tick', -Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER), 0);
 
+/** Leaves room for a copy's number after the longest name. */
+export const combatantName = f.name('Name', LIMITS.name + 10);
+
 export const initiative = f.orNull(f.integer('Initiative', -99, 99));
 
 export const encounter = f.record({
@@ -25,6 +28,8 @@ export const encounter = f.record({
   manualOrder: f.flag('Manual order'),
   /** The highest number given to each name, so none is reused. */
   numbers: f.listOf('Numbers', f.record({ name: f.line('Name'), last: f.count('Number') })),
+  /** Defeated enemies that were then removed. They still count in the summary. */
+  cleared: f.listOf('Cleared enemies', f.record({ name: f.line('Name'), xp: f.count('XP') })),
   /** A setup as Run or End made it. Until someone changes it, the next Run may replace it. */
   disposable: f.flag('Disposable'),
   /** The fight that End opened after this one. */
@@ -111,7 +116,7 @@ export const combatant = f.record({
   encounterId: f.id('Fight'),
   sourceType: f.oneOf('Source', ['character', 'monster', 'boss', 'manual']),
   sourceId: f.orNull(f.id('Source')),
-  name: f.name('Name', LIMITS.name + 10),
+  name: combatantName,
   initiative,
   initBonus: f.integer('Initiative bonus', -99, 99),
   ac: f.integer('AC', 0, 99),

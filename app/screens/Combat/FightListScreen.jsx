@@ -8,7 +8,7 @@ import { fightName } from '../../rules/combat/summary';
 import { showDateTime } from '../../rules/dates';
 import { counted, dotted, sortBy } from '../../rules/text';
 import { currentFightId, newestFirst } from '../../services/fights/storage';
-import { deleteFight } from '../../store/fightStore/lifecycle';
+import { deleteFight, restoreFight } from '../../store/fightStore/lifecycle';
 
 const STATUSES = {
   active: { rank: 0, badge: 'Paused', tone: 'foe', progress: (round) => `round ${round}` },
@@ -21,11 +21,16 @@ export function FightListScreen({ navigation }) {
   const encounters = useRecords('encounters');
   const currentId = useRecordStore((_, app) => currentFightId(app));
   const { start, resume } = useFightLauncher();
-  const { runUndoable } = useFeedback();
+  const { run, toast } = useFeedback();
   const fights = useMemo(
     () => sortBy(newestFirst(encounters), (row) => STATUSES[row.status].rank),
     [encounters],
   );
+
+  async function remove(id, name) {
+    const undo = await run(deleteFight, id);
+    if (undo) toast(`Deleted “${name}”`, { label: 'Undo', run: () => run(restoreFight, undo) });
+  }
 
   function drawRow({ item }) {
     const { id, status, round, campaignId, createdAt } = item;
@@ -46,7 +51,7 @@ export function FightListScreen({ navigation }) {
           color="muted"
           label={`Delete ${name}`}
           once
-          onPress={() => runUndoable(`Deleted “${name}”`, deleteFight, id)}
+          onPress={() => remove(id, name)}
         />
       </Row>
     );

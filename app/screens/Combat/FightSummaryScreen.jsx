@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Button, Empty, Frame, Inline, Screen, SectionHeader, Txt } from '../../Components/Kit';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFightActions, useFightCampaignId } from '../../hooks/useFight';
+import { useFightActions, useFightCampaign } from '../../hooks/useFight';
 import { useLoaded } from '../../hooks/useLoaded';
 import { lastDone } from '../../rules/combat/history';
 import { fightName, summarise, summaryText } from '../../rules/combat/summary';
-import { grouped } from '../../rules/text';
+import { dotted, grouped } from '../../rules/text';
 import { readSession } from '../../services/fights/storage';
 import { appendToTodaysNote } from '../../services/notes';
 
@@ -24,7 +24,7 @@ export function FightSummaryScreen({ navigation, route: { params } }) {
   const app = useApp();
   const { run, offerUndo } = useFeedback();
   const { reopen } = useFightActions();
-  const campaignId = useFightCampaignId(params.id);
+  const campaign = useFightCampaign(params.id);
   const [noted, setNoted] = useState(false);
   const { value, error } = useLoaded(
     useCallback((id) => readSession(app, id), [app]),
@@ -37,7 +37,7 @@ export function FightSummaryScreen({ navigation, route: { params } }) {
   const { rounds, defeated, fallen, xp, xpEach } = summarise(fight);
 
   async function addToNote() {
-    const undo = await run(appendToTodaysNote, campaignId, summaryText(fight));
+    const undo = await run(appendToTodaysNote, campaign.id, summaryText(fight));
     if (!undo) return;
     setNoted(true);
     offerUndo('Added to today’s note', undo, () => setNoted(false));
@@ -53,7 +53,7 @@ export function FightSummaryScreen({ navigation, route: { params } }) {
           onPress={async () => (await reopen(params.id)) && navigation.popToTop()}
         />
       ) : null}
-      {campaignId ? (
+      {campaign ? (
         <Button
           large
           once
@@ -68,7 +68,7 @@ export function FightSummaryScreen({ navigation, route: { params } }) {
   );
 
   return (
-    <Screen title="Summary" subtitle={fightName(fight.encounter)} footer={footer}>
+    <Screen title="Summary" subtitle={dotted(fightName(fight.encounter), campaign?.name)} footer={footer}>
       <Inline>
         <Figure value={rounds} caption={rounds === 1 ? 'Round' : 'Rounds'} />
         <Figure value={xp} caption="XP" />

@@ -79,6 +79,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
       {stored.some(isWounded) ? (
         <Button
           large
+          once
           title="Long rest"
           onPress={() => runUndoable('Everyone is rested', longRest, editor.id)}
         />

@@ -1,7 +1,11 @@
 import { bossBlock } from '../../rules/boss';
 import { fromBlock, fromCharacter, hpOfBlock } from '../../rules/combat/recruits';
 import { inSeatOrder } from '../../rules/party';
+import { remember } from '../../rules/records/changes';
 import { resolveEntry } from '../editions';
+
+export const RECENT_MONSTERS = 'recentMonsters';
+const RECENT_KEPT = 8;
 
 /** `qty` of one stat block, each with its own id and, if that is switched on, its own rolled HP. */
 function copies(app, block, qty, card) {
@@ -34,6 +38,13 @@ export async function recruit(app, { partyId, groupId, monsters = [], bosses = [
     else missing.push(monsterId);
   }
   return { recruits, missing };
+}
+
+export function rememberMonsters({ records }, recruits) {
+  const used = recruits.filter((each) => each.sourceType === 'monster').map((each) => each.sourceId);
+  const ids = [...new Set([...used, ...(records.device(RECENT_MONSTERS) ?? [])])].slice(0, RECENT_KEPT);
+  // Only a convenience: if the disk refuses this, the fight's own save says so.
+  if (used.length) records.commit([remember(RECENT_MONSTERS, ids)]).catch(() => {});
 }
 
 /** The stat block that a combatant was copied from, or undefined if it has none. */

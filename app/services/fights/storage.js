@@ -1,5 +1,7 @@
 // A session is one open fight: `{ fight, steps, campaignId }`. `steps` is its history, oldest first.
-import { fightFromRecords, renumber } from '../../rules/combat/fight';
+import { conditionNamed } from '../../rules/combat/conditions';
+import { fightFromRecords, isCharacter, renumber, withEncounter } from '../../rules/combat/fight';
+import { isOutOfOrder } from '../../rules/combat/initiative';
 import { readBlock } from '../../rules/combat/recruits';
 import { stampAfter } from '../../rules/dates';
 import { patch, put, remember, remove } from '../../rules/records/changes';
@@ -42,18 +44,29 @@ export function newSession(app, { campaignId = null, name, partyId } = {}) {
   return { fight: fightFromRecords(encounter, []), steps: [], campaignId };
 }
 
-/** A fight from a backup with only the required fields gains its edition, attacks, counters and XP. */
+/** A fight from a backup with only the required fields gains its edition, attacks, counters, XP and flags. */
 async function complete(app, fight, campaignId) {
   const edition = editionFor(app, campaignId);
   const combatants = [];
   for (const combatant of fight.combatants) {
     const block = await blockOf(app, combatant, edition);
     const card = combatant.sourceType === 'boss' ? app.records.get('bosses', combatant.sourceId) : null;
-    combatants.push(
-      block ? accept(schemas.combatant, { ...combatant, card, ...readBlock(block) }) : combatant,
-    );
+    const noHp = combatant.maxHp === 0;
+    const conditions = [...new Set(combatant.conditions.map(conditionNamed))];
+    const read = block && { card, ...readBlock(block) };
+    combatants.push(accept(schemas.combatant, { ...combatant, noHp, conditions, ...read }));
   }
-  return { encounter: { ...fight.encounter, edition }, combatants };
+  return withEncounter({ ...fight, combatants }, { edition, manualOrder: isOutOfOrder(fight) });
+}
+
+/** The setup that End opens may wait for weeks, so until an enemy joins, it takes the edition in force. */
+export function followEdition(app, session) {
+  if (session?.fight.encounter.status !== 'setup') return session;
+  const { encounter, combatants } = session.fight;
+  const edition = editionFor(app, app.records.get('encounters', encounter.id)?.campaignId);
+  if (edition === encounter.edition || encounter.numbers.length || !combatants.every(isCharacter))
+    return session;
+  return { ...session, fight: withEncounter(session.fight, { edition }) };
 }
 
 /** Resolves to `{ session, stored }`: the fight ready to run, and what the disk holds of it. */

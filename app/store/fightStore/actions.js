@@ -1,15 +1,11 @@
 // Actions on the open fight that need the records or the catalogue first.
 import { hpOfBlock, lairAction, manualEntry } from '../../rules/combat/recruits';
-import { remember } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
 import { editionFor } from '../../services/editions';
-import { recruit } from '../../services/fights/recruiting';
+import { recruit, rememberMonsters } from '../../services/fights/recruiting';
 import { restInFight } from '../../services/fights/sheets';
 import { changeSettings } from '../../services/settings';
 import { createFightStore } from '../fightStore';
-
-export const RECENT_MONSTERS = 'recentMonsters';
-const RECENT_KEPT = 8;
 
 const storeOf = (app) => app.shared(createFightStore);
 
@@ -20,13 +16,6 @@ const join = (app, recruits, partyId) =>
     partyId,
     shareRolls: app.records.settings().shareRolls,
   });
-
-function rememberMonsters({ records }, recruits) {
-  const used = recruits.filter((each) => each.sourceType === 'monster').map((each) => each.sourceId);
-  const ids = [...new Set([...used, ...(records.device(RECENT_MONSTERS) ?? [])])].slice(0, RECENT_KEPT);
-  // Only a convenience: if the disk refuses this, the fight's own save says so.
-  if (used.length) records.commit([remember(RECENT_MONSTERS, ids)]).catch(() => {});
-}
 
 /** Adds `sources` (see `recruit`), all at `initiative` if one is given. Resolves to the unknown monsters' ids. */
 export async function addToFight(app, sources, initiative = null) {

@@ -4,7 +4,7 @@ import { withEncounter } from '../../rules/combat/fight';
 import { lastDone } from '../../rules/combat/history';
 import { remove } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
-import { recruit } from '../../services/fights/recruiting';
+import { recruit, rememberMonsters } from '../../services/fights/recruiting';
 import { partyAfter, sheetsAtEnd } from '../../services/fights/sheets';
 import {
   makeCurrent,
@@ -21,8 +21,10 @@ import { createFightStore, withCommand, withStepAt } from '../fightStore';
 const switchOver = (app, plan) => app.shared(createFightStore).switchOver(plan);
 
 /** A setup that nobody has touched is not worth keeping once another fight takes its place. */
-const dropIfUntouched = (session) =>
-  session?.fight.encounter.disposable ? [remove('encounters', session.fight.encounter.id)] : [];
+const dropUntouched = (encounters) =>
+  encounters
+    .filter((row) => row?.disposable && row.status === 'setup')
+    .map((row) => remove('encounters', row.id));
 
 function openWith(app, session, command) {
   const filled = applyCommand(session.fight, { type: 'addCombatants', ...command }, app.die);
@@ -47,7 +49,8 @@ export async function startFight(app, { campaignId, partyId: chosenParty, groupI
     rollEnemies: true,
     shareRolls: records.settings().shareRolls,
   });
-  await switchOver(app, (current) => () => [...dropIfUntouched(current.session), ...open()]);
+  await switchOver(app, () => () => [...dropUntouched(records.all('encounters')), ...open()]);
+  rememberMonsters(app, recruits);
   return missing;
 }
 
@@ -78,24 +81,20 @@ export const endFight = (app) =>
 
 /** Takes back an End, with the HP that it wrote. */
 export const undoEnd = (app, id) =>
-  switchOver(app, async (current) => {
+  switchOver(app, async () => {
     const { session, stored } = await readSession(app, id);
     const step = lastDone(session.steps);
     if (step?.type !== 'endCombat')
       throw new Refusal('That fight can no longer be reopened: its history is gone.');
     return () => [
-      ...dropIfUntouched(current.session),
+      ...dropUntouched([app.records.get('encounters', session.fight.encounter.followedBy)]),
       ...sessionChanges(app, stored, withStepAt(session, step, 'before')),
       ...sheetChanges(app, step.sheets, 'before'),
       makeCurrent(id),
     ];
   });
 
-/** Resolves to the changes that bring it back. */
-export async function deleteFight(app, id) {
-  const store = app.shared(createFightStore);
-  await store.idle();
-  const undo = await app.records.commit([remove('encounters', id)]);
-  await store.switchOver(() => []);
-  return undo;
-}
+/** Resolves to what `restoreFight` needs. */
+export const deleteFight = (app, id) => switchOver(app, () => [remove('encounters', id)]);
+
+export const restoreFight = (app, undo) => switchOver(app, () => undo);
