@@ -37,6 +37,28 @@ test('check 3: a dragged order survives a restart, and a drag mid-fight keeps th
   await f.expectActive(app, 'A');
 });
 
+test('a long, rolled list scrolls by touch, and a row can be dragged past its edge and then back', async ({
+  app,
+}) => {
+  await app.tab('Combat');
+  await f.addMonsters(app, { Goblin: 16 });
+  await app.tap('Roll all');
+  await expect(app.button(/not set$/)).toHaveCount(0);
+  const names = (await f.readOrder(app)).map(([name]) => name);
+  const handle = (at) => app.button(`Drag ${names[at]}`);
+  await f.slide(app, { x: 150, y: 400 }, -150);
+  await expect(handle(0)).not.toBeInViewport();
+
+  await f.slide(app, await f.centreOf(handle(6)), 400, async () => {
+    await expect(handle(15)).toBeInViewport({ ratio: 1 });
+    await app.page.waitForTimeout(1000);
+  });
+  const others = names.filter((_, at) => at !== 6);
+  await f.expectOrder(app, [...others, names[6]]);
+  await f.dragRow(app, names[6], others[12]);
+  await f.expectOrder(app, [...others.slice(0, 12), names[6], ...others.slice(12)]);
+});
+
 test('check 4: Next skips the defeated and counts the round', async ({ app }) => {
   await manualFight(app, ['A', 'B', 'C']);
   await app.tap('Begin combat');
@@ -69,13 +91,14 @@ test('a negative initiative is typed on the keypad, which moves on to the next b
 test('a double tap begins once and hits once, whatever moves under the finger', async ({ app, page }) => {
   async function doubleTap(name) {
     await app.unhurried(app.button(name));
-    const { x, y, width, height } = await app.button(name).boundingBox();
-    await page.mouse.dblclick(x + width / 2, y + height / 2);
+    const { x, y } = await f.centreOf(app.button(name));
+    await page.mouse.dblclick(x, y);
   }
   await manualFight(app, ['A', 'B']);
   await doubleTap('Begin combat');
   await f.expectActive(app, 'A');
-  await app.tap(f.hpOf('B'), '3');
+  await doubleTap(f.hpOf('B'));
+  await app.tap('3');
   await doubleTap('Damage');
   await f.expectHp(app, 'B', '17 of 20');
   await f.expectActive(app, 'A');

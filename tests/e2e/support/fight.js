@@ -79,23 +79,29 @@ export const expectActive = (app, name) =>
 export const expectHp = (app, name, text) =>
   expect(app.button(hpOf(name))).toHaveAccessibleName(`HP of ${name}: ${text}`);
 
-/** Drags one row's handle onto another's with a finger. */
-export async function dragRow(app, name, onto) {
-  const centre = async (row) => {
-    const { x, y, width, height } = await app.button(`Drag ${row}`).boundingBox();
-    return { x: x + width / 2, y: y + height / 2 };
-  };
-  const [from, to] = [await centre(name), await centre(onto)];
+export async function centreOf(control) {
+  const { x, y, width, height } = await control.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Slides a finger up or down from a point, and lifts it once `hold` has resolved. */
+export async function slide(app, from, distance, hold = () => app.page.waitForTimeout(200)) {
   const touch = await app.page.context().newCDPSession(app.page);
   const send = async (type, ...touchPoints) => {
     await touch.send('Input.dispatchTouchEvent', { type, touchPoints });
     await app.page.waitForTimeout(type === 'touchMove' ? 30 : 300);
   };
-  const distance = to.y - from.y + Math.sign(to.y - from.y) * 20;
   await send('touchStart', from);
   for (let step = 1; step <= 20; step += 1)
     await send('touchMove', { x: from.x, y: from.y + (distance * step) / 20 });
+  await hold();
   await send('touchEnd');
+}
+
+/** Drags one row's handle onto another's with a finger. */
+export async function dragRow(app, name, onto) {
+  const [from, to] = [await centreOf(app.button(`Drag ${name}`)), await centreOf(app.button(`Drag ${onto}`))];
+  await slide(app, from, to.y - from.y + Math.sign(to.y - from.y) * 20);
 }
 
 /** Makes the next dice land on these faces. */

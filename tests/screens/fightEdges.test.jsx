@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { startFight } from '../../app/store/fightStore/lifecycle';
+import { add } from '../support/builders';
+import { begun, foe, hero, opened } from '../support/fights';
+import { fill, press, renderApp, settle } from '../support/renderApp';
+import { createTestApp } from '../support/testApp';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+const mockList = { broken: false };
+jest.mock('../../app/screens/Combat/FightListScreen', () => {
+  const { FightListScreen: Actual } = jest.requireActual('../../app/screens/Combat/FightListScreen');
+  function FightListScreen(props) {
+    if (mockList.broken) throw new Error('broken');
+    return <Actual {...props} />;
+  }
+  return { FightListScreen };
+});
+
+const BITE = { name: 'Bite', toHit: 4, damage: [{ dice: { count: 1, sides: 20, bonus: 1 }, type: 'fire' }] };
+
+async function showFight(options) {
+  const { app } = await begun(
+    [foe('Wolf', 15, { attacks: [BITE] }), hero('Aria', 5, { hp: 50, maxHp: 50 })],
+    options,
+  );
+  await renderApp(app);
+  await press('Combat');
+}
+
+test('a screen that crashes can be left, or tried again', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await showFight();
+  mockList.broken = true;
+  await press('More', 'Other fights', 'Go back', 'Next', 'More', 'Other fights');
+  expect(screen.getByText('This screen ran into a problem')).toBeOnTheScreen();
+  mockList.broken = false;
+  await press('Try again');
+  expect(screen.getByLabelText('Wolf, Current')).toBeOnTheScreen();
+  logged.mockRestore();
+});
+
+test('the screen stays awake while a fight is under way, and only then', async () => {
+  jest.clearAllMocks();
+  const tags = (call) => call.mock.calls.map(([tag]) => tag);
+  const held = () => tags(activateKeepAwakeAsync).filter((tag) => !tags(deactivateKeepAwake).includes(tag));
+  await showFight();
+  expect(held()).toHaveLength(1);
+  await press('End');
+  expect(held()).toHaveLength(0);
+  await press('Undo');
+  expect(held()).toHaveLength(1);
+});
+
+test('a critical hit’s damage waits on the keypad while its table is read', async () => {
+  await showFight({ die: (sides) => sides });
+  await press('Attack with Bite', 'Critical table');
+  expect(screen.getByLabelText('Martial critical')).toBeChecked();
+  await press('Back', 'Aria', 'Damage');
+  expect(screen.getByLabelText('HP of Aria: 9 of 50')).toBeOnTheScreen();
+});
+
+test('a fight that is deleted and restored is back on the Combat tab', async () => {
+  await showFight();
+  await press('More', 'Other fights', 'Delete Wolf', 'Undo', 'Back');
+  expect(screen.getByLabelText('Wolf, active')).toBeOnTheScreen();
+});
+
+describe('with a campaign’s party', () => {
+  let app, campaign, party, aria;
+  const stored = () => app.records.children('characters', party.id);
+
+  beforeEach(async () => {
+    app = await createTestApp();
+    campaign = await add(app, 'campaigns');
+    party = await add(app, 'parties');
+    aria = await add(app, 'characters', { partyId: party.id });
+    await add(app, 'characters', { partyId: party.id, name: 'Borin', order: 1 });
+    await add(app, 'links', { campaignId: campaign.id, entityType: 'party', entityId: party.id });
+  });
+
+  test('a fight begun outside the campaign can still go into its note', async () => {
+    await opened(app);
+    await startFight(app, { partyId: party.id });
+    await renderApp(app);
+    await press('Combat', 'Begin combat', 'End', 'Summary', 'Add to today’s note');
+    expect(await app.records.load('notes', campaign.id)).toMatchObject([
+      { keyEvents: expect.stringContaining('1 round') },
+    ]);
+  });
+
+  test('the HP of an unhurt character can be set, and Undo of a deleted row loses no later edit', async () => {
+    await renderApp(app);
+    await press(/^Frost Crown/, /^The Lantern Company/, 'Current HP of Aria');
+    await fill({ 'Current HP, of 38': 12 });
+    await press('Save', 'Delete character 1', 'Back');
+    expect(stored()).toHaveLength(1);
+
+    await press(/^The Lantern Company/);
+    await fill({ 'Character 1 AC': 19 });
+    await press('Undo');
+    await settle();
+    expect(screen.getByLabelText('Character 1 name')).toHaveDisplayValue('Aria');
+    expect(app.records.get('characters', aria.id).currentHp).toBe(12);
+    expect(stored().find(({ name }) => name === 'Borin').ac).toBe(19);
+  });
+});
