@@ -4,13 +4,22 @@ import { integer } from '../rules/records/fields';
 import { accept, checkForm } from '../rules/records/forms';
 import { character, party } from '../rules/records/schemas';
 import { readInteger, sortBy, typedInteger } from '../rules/text';
-import { linkOnCreate } from './links';
+import { campaignsUsing, linkOnCreate, stampRemoval } from './links';
 
 const NUMBERS = ['ac', 'maxHp', 'initBonus', 'level'];
 
 export const blankCharacter = (id) => ({ id, name: '', ac: '', maxHp: '', initBonus: '', level: '' });
 
 export const isBlankCharacter = (row) => ['name', ...NUMBERS].every((key) => row[key].trim() === '');
+
+function removingCharacters(app, partyId, ids) {
+  const stored = ids.filter((id) => app.records.get('characters', id));
+  const campaigns = stored.length ? campaignsUsing(app, 'party', partyId) : [];
+  return [
+    ...stored.map((id) => remove('characters', id)),
+    ...campaigns.map(({ id }) => stampRemoval(app, id)),
+  ];
+}
 
 export const partyForm = {
   collection: 'parties',
@@ -42,7 +51,7 @@ export const partyForm = {
 
   toChanges: (app, { name, characters, removed }, target) => [
     save('parties', { id: target.id, name, ...(target.isNew && { createdAt: app.now() }) }),
-    ...removed.map((id) => remove('characters', id)),
+    ...removingCharacters(app, target.id, removed),
     ...characters.map((row, order) => save('characters', { ...row, partyId: target.id, order })),
     ...linkOnCreate(app, target, 'party'),
   ],

@@ -2,6 +2,7 @@ import { add } from '../../tests/support/builders';
 import { createTestApp } from '../../tests/support/testApp';
 import { put, remove } from '../rules/records/changes';
 import { bossForm } from '../services/bosses';
+import { summariseCampaign } from '../services/campaignSummary';
 import { addToGroup, groupForm } from '../services/groups';
 import { partyForm } from '../services/parties';
 import { takeBack } from '../services/undo';
@@ -127,4 +128,16 @@ test('a new record is saved, unlinked, if its campaign was deleted meanwhile', a
   type(editor, { name: 'Ambush' });
   expect(await editor.finish()).toBe(true);
   expect(app.records.all('links')).toEqual([]);
+});
+
+test('deleting a character moves its campaign’s date, but not its party’s', async () => {
+  const [campaign, party] = [await add(app, 'campaigns'), await add(app, 'parties')];
+  const { id } = await add(app, 'characters', { partyId: party.id });
+  await add(app, 'links', { campaignId: campaign.id, entityType: 'party', entityId: party.id });
+  const before = summariseCampaign(app, campaign).changedAt;
+  const editor = screenOn(partyForm, { id: party.id });
+  type(editor, { characters: [], removed: [id] });
+  await editor.flush();
+  expect(summariseCampaign(app, campaign).changedAt).toBeGreaterThan(before);
+  expect(app.records.get('parties', party.id)).toEqual(party);
 });
