@@ -15,7 +15,7 @@ import {
 import { createQueue } from '../services/repository/queue';
 import { createStore } from './createStore';
 
-export const UNDO_DEPTH = 500;
+const UNDO_DEPTH = 500;
 
 const NO_FIGHT = { session: null, stored: NOTHING_STORED };
 

@@ -14,8 +14,7 @@ export const conditionNamed = (typed) =>
 
 export const has = (combatant, condition) => combatant.conditions.includes(condition);
 
-export const timerOf = (combatant, condition) =>
-  combatant.timers.find((timer) => timer.condition === condition);
+const timerOf = (combatant, condition) => combatant.timers.find((timer) => timer.condition === condition);
 
 export const exhaustionOf = (combatant) =>
   has(combatant, EXHAUSTION) ? Math.max(1, combatant.exhaustion) : 0;
@@ -94,7 +93,7 @@ export const waitingSaves = (fight) =>
     return dc ? [{ combatant, dc }, ...saves] : saves;
   });
 
-export function roundsLeft(fight, timer) {
+function roundsLeft(fight, timer) {
   const stillToAct = placeOf(fight, timer.anchorId) > placeOf(fight, fight.encounter.activeId);
   return Math.max(1, timer.round - fight.encounter.round + (stillToAct ? 1 : 0));
 }

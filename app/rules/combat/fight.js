@@ -25,7 +25,7 @@ export const defeatedFoes = (fight) => [
 export const everyEnemyIsDown = (fight) =>
   foesOf(fight).every((foe) => foe.defeated) && defeatedFoes(fight).length > 0;
 
-export const withFields = (record, fields) =>
+const withFields = (record, fields) =>
   changedKeys(record, fields).length ? { ...record, ...fields } : record;
 
 export const withEncounter = (fight, fields) => ({

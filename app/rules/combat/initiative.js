@@ -12,7 +12,7 @@ const rollFor = (combatant, die) => Math.max(-HIGHEST, Math.min(HIGHEST, die(20)
 const byNumber = (a, b) => a.name.length - b.name.length || compare(a.name, b.name);
 
 /** Highest first, then the higher bonus, then the stored tiebreak. Those still blank wait at the end. */
-export function byInitiative(a, b) {
+function byInitiative(a, b) {
   if (a.initiative === null || b.initiative === null)
     return (a.initiative === null) - (b.initiative === null);
   return (
