@@ -8,9 +8,13 @@ import { finishItem } from './importers/items.mjs';
 import { finishMonster } from './importers/monster.mjs';
 import { pairEditions } from './pairs.mjs';
 import { SOURCES } from './sources.mjs';
+import { slug } from './text/plain.mjs';
 
-const nameKey = ({ id }) => id.slice(id.indexOf(':'));
-const byName = (a, b) => Number(nameKey(a) > nameKey(b)) - Number(nameKey(a) < nameKey(b));
+const sortedByName = (records) =>
+  records
+    .map((record) => [slug(record.name), record])
+    .sort(([a], [b]) => Number(a > b) - Number(a < b))
+    .map(([, record]) => record);
 
 /** A checked catalogue from drafts, given as `{ [source key]: drafts }` for monsters and for items. */
 export function assemble({ kind, drafts, corrections, notices }) {
@@ -34,5 +38,5 @@ export function assemble({ kind, drafts, corrections, notices }) {
     items: drafts.items[key]?.length ?? 0,
   })).filter((source) => source.monsters + source.items > 0);
   const attribution = attributionBlocks(sources, notices);
-  return { kind, sources, attribution, monsters: monsters.sort(byName), items: items.sort(byName) };
+  return { kind, sources, attribution, monsters: sortedByName(monsters), items: sortedByName(items) };
 }

@@ -31,7 +31,7 @@ async function assemble(read, options) {
  */
 export async function buildContent(options) {
   const { root, recipe, env, release, log } = options;
-  if (env.CONTENT && !['full', 'starter'].includes(env.CONTENT)) {
+  if (env.CONTENT && env.CONTENT !== 'starter') {
     throw new ContentError(`CONTENT is "${env.CONTENT}". Set it to "starter", or leave it unset.`);
   }
   const built = builtKind(root, recipe);

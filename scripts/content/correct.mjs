@@ -10,13 +10,17 @@ function editText(record, pairs) {
     section,
     entries.map(({ name, text }) => ({ name, text: edit(text) })),
   ]);
-  return { sections: Object.fromEntries(sections) };
+  return { sections: Object.fromEntries(sections), legendaryIntro: edit(record.legendaryIntro) };
 }
 
 function editEntries(sections, edits) {
-  const entries = Object.entries(sections).flatMap(([section, list]) =>
-    list.map((entry) => ({ section, opening: '', ...entry, ...edits[entry.name] })),
-  );
+  const entries = [];
+  for (const [section, list] of Object.entries(sections)) {
+    for (const entry of list) {
+      if (edits[entry.name]?.continues) entries.at(-1).text += ` ${entry.name}. ${entry.text}`;
+      else entries.push({ section, opening: '', ...entry, ...edits[entry.name] });
+    }
+  }
   const inSection = (wanted) =>
     entries
       .filter(({ section }) => section === wanted)

@@ -1,9 +1,12 @@
 // One-off corrections, by id. A field replaces the record's own. `replace` holds [pattern, replacement]
-// pairs for its text, `entries` gives an entry another name, section or opening words, and `traitsOf`
-// names the creature whose traits a variant shares.
+// pairs for its text, `entries` gives an entry another name, section or opening words, or says that it
+// `continues` the one before, and `traitsOf` names the creature whose traits a variant shares.
 
 const SILVER = 'bludgeoning, piercing, and slashing from nonmagical attacks not made with silvered weapons';
 const beastSpeed = (beast) => ({ speed: `30 ft., 40 ft. (${beast} form only)` });
+const runOn = (...names) => ({
+  entries: Object.fromEntries(names.map((name) => [name, { continues: true }])),
+});
 const headed = (head) => ({ replace: [[/^(\|.*)\n(\| ---.*)/m, `${head}\n$2\n$1`]] });
 
 /** SRD 5.1 faults that Open5e and the starter have in common. */
@@ -50,16 +53,27 @@ export const CORRECTIONS = {
   'tob2:far-dorocha': { acNote: 'natural armor; 18 in dim light or darkness' },
   'tob2:huli-jing': { replace: [['911 (', '11 (']] },
   'tob2:moderate-malleable': { immunities: 'psychic', conditionImmunities: 'blinded, prone' },
-  'tob2:shadow-giant': { hpDice: '22d12 + 66' },
+  'tob2:shadow-giant': { hpDice: '22d12 + 66', ...runOn('Shadow from the Material Plane', 'Plane') },
+  'cc:centaur-chieftain': runOn('Leadership die at a time'),
   'cc:dark-father': { hpDice: '10d8 + 20' },
   'cc:goreling': { entries: { Multiplying: { section: 'reactions' } } },
   'cc:kitsune': {
     replace: [[/ Dagger \(.*/, '']],
     entries: { Attack: { name: 'Dagger (Humanoid Form Only)', opening: 'Melee or Ranged Weapon Attack: ' } },
   },
+  'cc:morko': runOn('Charisma'),
   'cc:wyvern-knight': { immunities: '', conditionImmunities: 'poisoned' },
+  'menagerie:ankheg-queen': { replace: [['ankhegqueenhas', 'ankheg queen has']] },
   'menagerie:black-dragon-wyrmling': { hpDice: '8d8 + 8' },
   'menagerie:cave-bear': { senses: 'darkvision 90 ft., passive Perception 13' },
+  'menagerie:miremuck-goblin-king': { replace: [['replacedwith', 'replaced with']] },
+  'menagerie:shadow-elf-high-priest': { replace: [['priestcan', 'priest can']] },
+  'menagerie:yobbo': {
+    replace: [
+      ['imbuedwith', 'imbued with'],
+      ['random1st', 'random 1st'],
+    ],
+  },
 
   'srd-2014:figurine-of-wondrous-power-ebony-fly': { attunement: false },
   'srd-2014:figurine-of-wondrous-power-ivory-goats': { replace: [['(Rare.', '(Rare).']] },

@@ -63,7 +63,11 @@ const entryName = (name) =>
     .replace(/Recharges? (\d) ?[-–] ?6/, 'Recharge $1–6')
     .replace(/(\d)\/ ?day/i, '$1/Day');
 
-const entry = ({ name, text }) => ({ name: entryName(name), text: plainText(text) });
+/** An entry that announces a list is followed by it. If it ends its section, the export lost the list. */
+const entry = ({ name, text }, at, section) => ({
+  name: entryName(name),
+  text: plainText(text).replace(/:$/, at === section.length - 1 ? ': (missing in the source)' : ':'),
+});
 
 /** A book that states no number, as SRD 5.2's files do not, means three. */
 function legendaryUses(intro) {

@@ -19,6 +19,8 @@ const ACTION_TYPES = {
 };
 /** What is left of a link, before the words that it showed: "Cover|XPHB|Total Cover". */
 const LINK_TARGET = /(?:Short |Long )?[A-Z]\w+(?: \[[^\]]+])?\|XPHB\|/g;
+/** The export adds such a line to every entry that names a spell, even one that offers no choice. */
+const SPELL_LIST = /^- \*\*(?:At Will|\de?\/Day(?: Each)?):\*\* *(.*)/gm;
 
 function limitedName({ name, uses_type: type, uses_param: count, limited_to_form: form }) {
   const recharge = type?.startsWith('RECHARGE') && count && `Recharge ${count}${count < 6 ? '–6' : ''}`;
@@ -52,7 +54,8 @@ const mendEntry = ({ name, text }) => ({
   name,
   text: text
     .replace(LINK_TARGET, '')
-    .replace(/^- \*\*At Will:\*\* *\n/m, '')
+    .replace(SPELL_LIST, (list, spells) => (spells && /following spells/.test(text) ? list : ''))
+    .replaceAll('Hitom', 'Hit or Miss: ')
     .replace(/(First|Second) Failure(?=\*? )/g, '$&:')
     .replace(/(\d)e\/Day/g, '$1/Day')
     .replace(

@@ -16,7 +16,7 @@ export function splitAtHeadings(markdown, depth) {
 
 /** Spaces move outside the marks, where a parser needs them. */
 function emphasise(marks, text) {
-  const [, before, core, after] = text.match(/^( ?)(.*?)( ?)$/);
+  const [, before, core, after] = text.replace(/ (?=[.,;]$)/, '').match(/^( ?)(.*?)( ?)$/);
   return /[\p{L}\d]/u.test(core) ? `${before}${marks}${core}${marks}${after}` : text;
 }
 
@@ -56,9 +56,10 @@ function endAtLastCell(table) {
   return rows.at(-1).length > rows[0].length ? table.replace(/\| ([^|\n]+)$/, '|\n$1') : table;
 }
 
-/** Some sources run a table, a list or a curse on from the sentence before, and the next sentence on from it. */
+/** Some sources run a table, a list or a curse on from what is before, and the next sentence on from it. */
 const separateRunOns = (text) =>
   text
+    .replace(/^(\|.*?\w \|)(?: \|)* (\| d\d+ \|.*\n\|[-:| ]+\n)/gm, '$1\n$2')
     .replace(/^([^|\n]+?) (\|.*\n\|[-:| ]+\n)/gm, '$1\n$2')
     .replace(/^\|.*(?:\n\|.*)+/gm, endAtLastCell)
     .replace(/(?<=[.:]) [-•] (?=[A-Z*])/g, '\n- ')

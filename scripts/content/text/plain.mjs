@@ -25,6 +25,8 @@ export function tidy(text) {
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
     .replace(/\( /g, '(')
+    .replace(/(?<=[a-z]{2},)(?=[a-z]{2})|(?<=[a-z]{2}\.)(?=[A-Z][a-z])|(?<=\d)(?=ft\.|minutes?\b)/g, ' ')
+    .replace(/(?<=\d)(?=foot\b)/g, '-')
     .replace(/ (?=[,.;:)](?:[\s),.]|$))/g, '')
     .trim();
   return /^(false|null|none|[-–—―])$/i.test(tidied) ? '' : tidied;
