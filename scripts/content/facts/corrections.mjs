@@ -3,6 +3,7 @@
 // `continues` the one before, and `traitsOf` names the creature whose traits a variant shares.
 
 const SILVER = 'bludgeoning, piercing, and slashing from nonmagical attacks not made with silvered weapons';
+const MEPHIT_LINKS = { replace: [[/\w+ Mephit\/|]/g, '']] };
 const beastSpeed = (beast) => ({ speed: `30 ft., 40 ft. (${beast} form only)` });
 const runOn = (...names) => ({
   entries: Object.fromEntries(names.map((name) => [name, { continues: true }])),
@@ -84,7 +85,9 @@ export const CORRECTIONS = {
   'srd-2024:figurine-of-wondrous-power-obsidian-stead': {
     name: 'Figurine of Wondrous Power (Obsidian Steed)',
   },
-  'vom:lesser-scroll-of-conjuring': { replace: [[/\w+ Mephit\/|]/g, '']] },
+  'vom:greater-scroll-of-conjuring': MEPHIT_LINKS,
+  'vom:least-scroll-of-conjuring': MEPHIT_LINKS,
+  'vom:lesser-scroll-of-conjuring': MEPHIT_LINKS,
   'vom:umber-beans': { replace: [[/\(Umber Beans#.*?\)/, '']] },
   'a5e:bag-of-beans': headed('| d100 | Effect |'),
   'a5e:orb-of-dragonkind': { replace: [['daylight (*', 'daylight* (']] },

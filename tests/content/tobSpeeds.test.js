@@ -1,5 +1,5 @@
-import { speedLine } from './monster.mjs';
-import { tobSpeeds } from './tobMonsters.mjs';
+import { speedLine } from '../../scripts/content/importers/monster.mjs';
+import { tobSpeeds } from '../../scripts/content/importers/tobMonsters.mjs';
 
 const older = (speeds) => ({ name: 'Pond Drake', ...speeds });
 
