@@ -10,6 +10,7 @@ import {
   TextInput,
   View,
 } from 'react-native';
+import { Frame } from '../../app/Components/Kit';
 import { openFight } from '../support/fightScreen';
 import { webOnlyParts } from '../support/phoneGuards';
 import { press, renderApp, settle } from '../support/renderApp';
@@ -34,6 +35,13 @@ test('the guard finds a number outside a Text, and a style that only a browser h
     'A phone has no style “touchAction”',
     '“0” is outside a Text',
   ]);
+});
+
+test('a frame is a plain view, so that its gradient neither clips its ledge nor lies under its background', () => {
+  render(<Frame />);
+  const { type, props, children } = screen.toJSON();
+  expect([type, StyleSheet.flatten(props.style).boxShadow]).toEqual(['View', expect.any(String)]);
+  expect(children[0].type).toMatch(/LinearGradient/);
 });
 
 test('a sheet that opens while the keyboard is up stays above it, and the tabs step aside', async () => {
