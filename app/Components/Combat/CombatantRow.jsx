@@ -3,17 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { drawnWhenSeen } from '../../platform/browserStyles';
 import { isCharacter } from '../../rules/combat/fight';
 import { isDown, isStable } from '../../rules/combat/hitPoints';
-import { formatDice } from '../../rules/dice';
-import { signed } from '../../rules/text';
 import { RADIUS } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
-import { Button, Chip, Chips, Frame, Icon, IconButton, Tap, Txt } from '../Kit';
+import { Button, Frame, Icon, IconButton, Tap, Txt } from '../Kit';
 import { ConditionChip } from './ConditionChip';
 import { HpGauge } from './HpGauge';
 import { InitiativeDisc, toneOf } from './InitiativeDisc';
-import { CounterChip, DeathSaveChips } from './Trackers';
-
-const OFF_TURN = ['legendary', 'resistance'];
+import { RowExtras } from './RowExtras';
 
 function stateOf(combatant) {
   if (combatant.defeated) return isCharacter(combatant) ? 'dead' : 'defeated';
@@ -21,49 +17,29 @@ function stateOf(combatant) {
   return null;
 }
 
-/** A target keeps these, though `inert`, so that no row moves while targets are being tapped. */
-function Extras({ combatant, tick, offerLair, inert, on }) {
-  const { id, counters, attacks, defeated } = combatant;
-  const active = tick !== undefined;
-  const shown = defeated ? [] : counters.filter((counter) => active || OFF_TURN.includes(counter.kind));
-  const dying = isDown(combatant) && !isStable(combatant);
-  const armed = active && !defeated && attacks.length > 0;
-  if (!shown.length && !dying && !armed) return null;
+const ConditionsButton = memo(function ConditionsButton({ id, name, on }) {
   return (
-    <View style={[styles.extras, inert && styles.inert]}>
-      {dying ? (
-        <Chips>
-          <DeathSaveChips combatant={combatant} active={active} />
-        </Chips>
-      ) : null}
-      {shown.length ? (
-        <Chips scroll>
-          {shown.map((counter) => (
-            <CounterChip key={counter.name} combatant={combatant} counter={counter} tick={tick} />
-          ))}
-          {offerLair ? (
-            <Chip text="Lair" label="Add a lair action" icon="plus" once onPress={on.addLair} />
-          ) : null}
-        </Chips>
-      ) : null}
-      {armed ? (
-        <View style={styles.attacks}>
-          {attacks.map((attack) => (
-            <Button
-              key={attack.name}
-              icon="dice-d20"
-              title={`${attack.name} ${signed(attack.toHit)}${attack.damage[0] ? ` · ${formatDice(attack.damage[0].dice)}` : ''}`}
-              label={`Attack with ${attack.name}`}
-              style={styles.attack}
-              once
-              onPress={() => on.attack(id, attack)}
-            />
-          ))}
-        </View>
-      ) : null}
+    <IconButton
+      icon="tag-plus-outline"
+      size={22}
+      color="muted"
+      label={`Conditions of ${name}`}
+      once
+      onPress={() => on.conditions(id)}
+    />
+  );
+});
+
+const Armour = memo(function Armour({ ac }) {
+  return (
+    <View style={styles.armour} accessible role="img" aria-label={`AC ${ac}`}>
+      <Icon name="shield" size={15} color="muted" />
+      <Txt kind="label" color="muted">
+        {ac}
+      </Txt>
     </View>
   );
-}
+});
 
 /**
  * One combatant. Every prop is a primitive or keeps its identity, so a row is drawn again only when it changes.
@@ -95,14 +71,7 @@ export const CombatantRow = memo(function CombatantRow({
       onPress={() => on.condition(id, condition)}
     />
   ));
-  const armour = ac > 0 && !hurting && (
-    <View style={styles.armour} accessible role="img" aria-label={`AC ${ac}`}>
-      <Icon name="shield" size={15} color="muted" />
-      <Txt kind="label" color="muted">
-        {ac}
-      </Txt>
-    </View>
-  );
+  const armour = ac > 0 && !hurting && <Armour ac={ac} />;
   const detail = hurting ? preview : isCharacter(combatant) && state;
   const chipUnderName = conditions.length === 1 && !state && !narrow && chips.length <= 14;
 
@@ -158,24 +127,17 @@ export const CombatantRow = memo(function CombatantRow({
               onPress={() => on.saved(id)}
             />
           ) : (
-            <IconButton
-              icon="tag-plus-outline"
-              size={22}
-              color="muted"
-              label={`Conditions of ${name}`}
-              once
-              onPress={() => on.conditions(id)}
-            />
+            <ConditionsButton id={id} name={name} on={on} />
           )}
           {narrow ? null : armour}
           {noHp ? null : (
             <View style={hurting && styles.absent}>
-              <HpGauge combatant={combatant} hit={hit} onPress={() => on.hp(id)} />
+              <HpGauge combatant={combatant} hit={hit} onPress={on.hp} />
             </View>
           )}
         </View>
         {conditions.length && !chipUnderName ? <View style={styles.chips}>{conditionChips}</View> : null}
-        <Extras combatant={combatant} tick={tick} offerLair={offerLair} inert={Boolean(target)} on={on} />
+        <RowExtras combatant={combatant} tick={tick} offerLair={offerLair} inert={Boolean(target)} on={on} />
       </Frame>
     </View>
   );
@@ -201,15 +163,4 @@ const styles = StyleSheet.create({
   saved: { marginHorizontal: 6, marginTop: 3 },
   absent: { display: 'none' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, paddingHorizontal: 8, paddingBottom: 6 },
-  inert: { pointerEvents: 'none', opacity: 0.5 },
-  extras: { paddingHorizontal: 8, marginTop: -3 },
-  attacks: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    rowGap: 2,
-    paddingTop: 3,
-    paddingBottom: 6,
-  },
-  attack: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { NATIVE_DRIVER } from '../../platform/driver';
 import { motionIsReduced } from '../../theme/motion';
@@ -41,11 +41,11 @@ function Pop({ hit }) {
 
 const barColor = (share) => (share > 0.6 ? colors.hpHigh : share > 0.3 ? colors.hpMid : colors.hpLow);
 
-export function HpGauge({ combatant: { name, hp, maxHp, tempHp }, hit, onPress }) {
+export const HpGauge = memo(function HpGauge({ combatant: { id, name, hp, maxHp, tempHp }, hit, onPress }) {
   const share = Math.min(1, hp / (maxHp || 1));
   const label = `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
   return (
-    <Tap label={label} once onPress={onPress} style={styles.gauge}>
+    <Tap label={label} once onPress={() => onPress(id)} style={styles.gauge}>
       <Txt kind="heading" lines={1} maxFontSizeMultiplier={1.3} style={styles.numbers}>
         {tempHp ? <Txt kind="label" color="link">{`+${tempHp} `}</Txt> : null}
         {hp}
@@ -57,7 +57,7 @@ export function HpGauge({ combatant: { name, hp, maxHp, tempHp }, hit, onPress }
       <Pop hit={hit} />
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   gauge: { minWidth: 88, minHeight: 48, justifyContent: 'center', paddingLeft: 4, paddingRight: 9 },

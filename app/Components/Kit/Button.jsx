@@ -11,19 +11,7 @@ import { Txt } from './Txt';
  * Tones: `plain`, `primary`, `danger`, `heal`. `large` is a screen's main action; `grow` shares a row;
  * `tight` fits several in one. `caption` is small print after the title.
  */
-export function Button({
-  title,
-  label,
-  icon,
-  iconAfter,
-  caption,
-  tight,
-  tone = 'plain',
-  large,
-  grow,
-  style,
-  ...rest
-}) {
+export function Button({ title, label, icon, caption, tight, tone = 'plain', large, grow, style, ...rest }) {
   const { face, text } = buttons[tone];
   const iconSize = title ? 18 : 22;
   return (
@@ -48,7 +36,6 @@ export function Button({
             {caption}
           </Txt>
         ) : null}
-        {iconAfter ? <Icon name={iconAfter} size={iconSize} color={text} /> : null}
       </Gradient>
     </Tap>
   );

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { ScaleContext, SMALLEST_TEXT } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
@@ -10,7 +10,7 @@ const scaled = ({ fontSize, lineHeight }, scale) => ({
 });
 
 /** All text. `kind` is a key of the theme's `type`, `color` a key of its `colors`, `lines` a limit. */
-export function Txt({ kind = 'body', color = 'text', lines, center, style, ...rest }) {
+export const Txt = memo(function Txt({ kind = 'body', color = 'text', lines, center, style, ...rest }) {
   const scale = useContext(ScaleContext);
   return (
     <Text
@@ -26,7 +26,7 @@ export function Txt({ kind = 'body', color = 'text', lines, center, style, ...re
       ]}
     />
   );
-}
+});
 
 const kinds = StyleSheet.create({ ...type });
 const inks = StyleSheet.create(
