@@ -59,6 +59,23 @@ test('a long, rolled list scrolls by touch, and a row can be dragged past its ed
   await f.expectOrder(app, [...others.slice(0, 12), names[6], ...others.slice(12)]);
 });
 
+test('the last of forty rows can be dragged to the top', async ({ app, page }) => {
+  await app.tab('Combat');
+  const [goblin] = await f.addMonsters(app, { Goblin: 40 });
+  const last = app.button(`Drag ${goblin} 40`);
+  await page.mouse.move(150, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(last).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  const from = await f.centreOf(last);
+  await f.slide(app, from, 20 - from.y, async () => {
+    await expect(app.button(`Drag ${goblin} 1`)).toBeInViewport({ timeout: 30_000 });
+    await page.waitForTimeout(1000);
+  });
+  await expect.poll(async () => (await f.readOrder(app))[0][0]).toBe(`${goblin} 40`);
+});
+
 test('check 4: Next skips the defeated and counts the round', async ({ app }) => {
   await manualFight(app, ['A', 'B', 'C']);
   await app.tap('Begin combat');

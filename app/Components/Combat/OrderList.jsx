@@ -1,4 +1,4 @@
-import { Fragment, memo, useCallback, useDeferredValue } from 'react';
+import { Fragment, memo, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -66,11 +66,14 @@ const FIRST_SCREENFUL = 10;
 const byId = (combatant) => combatant.id;
 /** Further than a phone's list needs to begin scrolling (8 to 10 points), or the drag would take every swipe. */
 const ACTIVATION_DISTANCE = 20;
+/** Screenfuls kept drawn. A row that stops being drawn while it is dragged can never be dropped. */
+const WINDOW = { resting: 5, dragging: 101 };
 
 /** The order, for rolling, typing and dragging. A row's own sheet has buttons that move it. */
 export function OrderList({ fight: { combatants, encounter }, markedId, controls }) {
   const { act } = useFightActions();
   const dragListProps = useDragListProps();
+  const [dragging, setDragging] = useState(false);
   const renderItem = useCallback(
     ({ item, drag, isActive }) => (
       <OrderRow
@@ -83,6 +86,14 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
     ),
     [encounter.activeId, markedId, controls],
   );
+  function lift() {
+    dragListProps?.onDragBegin();
+    setDragging(true);
+  }
+  function drop({ data, to }) {
+    setDragging(false);
+    if (data[to]) act({ type: 'moveCombatant', id: data[to].id, to });
+  }
   // Dragging is slow to set up, so the first frame shows the same rows without it.
   const draggable = useDeferredValue(true, false);
   if (!draggable) {
@@ -102,10 +113,11 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
       keyExtractor={byId}
       renderItem={renderItem}
       activationDistance={ACTIVATION_DISTANCE}
-      onDragEnd={({ data, to }) => data[to] && act({ type: 'moveCombatant', id: data[to].id, to })}
+      onDragBegin={lift}
+      onDragEnd={drop}
       containerStyle={styles.list}
       style={[styles.scroller, dragListStyle]}
-      windowSize={5}
+      windowSize={dragging ? WINDOW.dragging : WINDOW.resting}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,6 +1,6 @@
 import { createRef, useImperativeHandle, useState } from 'react';
 import { currentHp, isWounded } from '../../rules/party';
-import { Field, FieldError, Frame, IconButton, Inline, LinkButton, NumberField } from '../Kit';
+import { Field, FieldError, Frame, IconButton, Inline, NumberField, Txt } from '../Kit';
 
 const NUMBERS = [
   { key: 'ac', label: 'AC', name: 'AC' },
@@ -39,6 +39,13 @@ export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, on
           {...field('name', 0)}
         />
         <IconButton
+          icon="heart-pulse"
+          color="muted"
+          label={`Current HP of ${stored?.name ?? who}`}
+          disabled={!stored}
+          onPress={onSetHp}
+        />
+        <IconButton
           icon="delete-outline"
           color="muted"
           label={`Delete character ${at + 1}`}
@@ -54,13 +61,8 @@ export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, on
       {NUMBERS.map(({ key }) => (
         <FieldError key={key} error={editor.field(`characters.${at}.${key}`).error} />
       ))}
-      {stored ? (
-        <LinkButton
-          title={isWounded(stored) ? `Wounded: ${currentHp(stored)} of ${stored.maxHp} HP` : 'At full HP'}
-          label={`Current HP of ${stored.name}`}
-          color={isWounded(stored) ? 'danger' : 'link'}
-          onPress={onSetHp}
-        />
+      {stored && isWounded(stored) ? (
+        <Txt kind="small" color="danger">{`Wounded: ${currentHp(stored)} of ${stored.maxHp} HP`}</Txt>
       ) : null}
     </Frame>
   );
