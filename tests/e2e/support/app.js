@@ -83,7 +83,7 @@ export const test = base.extend({
   app: async ({ page, context }, runTest) => {
     const faults = [];
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
-    page.on('pageerror', (error) => faults.push(error.stack));
+    page.on('pageerror', (error) => faults.push(error.stack || error.message));
     await context.route(
       (url) => url.hostname !== 'localhost',
       (route) => {
