@@ -11,6 +11,7 @@ export function DurationChoice({ fight, ownerId, value, onChange }) {
     ['Until saved', { kind: 'save' }],
     ['End of turn', { kind: 'turn', edge: 'end', anchorId }],
     ['Start of turn', { kind: 'turn', edge: 'start', anchorId }],
+    ['This turn only', { kind: 'turn', edge: 'end', anchorId: fight.encounter.activeId, thisTurn: true }],
   ];
   const setRounds = (rounds) => onChange({ ...value, rounds });
   return (
@@ -20,7 +21,7 @@ export function DurationChoice({ fight, ownerId, value, onChange }) {
           <Chip
             key={text}
             text={text}
-            selected={duration?.kind === value?.kind && duration?.edge === value?.edge}
+            selected={['kind', 'edge', 'thisTurn'].every((key) => duration?.[key] === value?.[key])}
             onPress={() => onChange(duration)}
           />
         ))}
@@ -32,7 +33,7 @@ export function DurationChoice({ fight, ownerId, value, onChange }) {
           <Chip text="10 minutes" selected={value.rounds === 100} onPress={() => setRounds(100)} />
         </Chips>
       ) : null}
-      {value?.kind === 'turn' ? (
+      {value?.kind === 'turn' && !value.thisTurn ? (
         <Chips scroll>
           <Txt kind="small" color="muted">
             Next turn of

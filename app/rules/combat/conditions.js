@@ -36,8 +36,11 @@ export function settleConcentration(combatant) {
   return broken && has(combatant, CONCENTRATING) ? without(combatant, CONCENTRATING) : combatant;
 }
 
-/** `duration` is `{ kind: 'rounds', rounds }`, `{ kind: 'turn', edge, anchorId }` or `{ kind: 'save' }`. */
-function timerFor(fight, condition, { kind, rounds, edge, anchorId }) {
+/**
+ * `duration` is `{ kind: 'rounds', rounds }`, `{ kind: 'turn', edge, anchorId }` or `{ kind: 'save' }`.
+ * A turn is the anchor's next one, unless `thisTurn` says that it is the one under way.
+ */
+function timerFor(fight, condition, { kind, rounds, edge, anchorId, thisTurn }) {
   const { round, activeId } = fight.encounter;
   if (kind === 'save') return { condition, kind, anchorId: null, edge: null, round: 0 };
   if (kind === 'rounds') {
@@ -49,7 +52,7 @@ function timerFor(fight, condition, { kind, rounds, edge, anchorId }) {
       round: round + rounds,
     };
   }
-  const stillToAct = placeOf(fight, anchorId) > placeOf(fight, activeId);
+  const stillToAct = thisTurn || placeOf(fight, anchorId) > placeOf(fight, activeId);
   return { condition, kind, anchorId, edge, round: stillToAct ? round : round + 1 };
 }
 

@@ -21,7 +21,8 @@ export const conditionalDefences = (combatant, parts) =>
 export function workOutDamage(combatant, { parts, saved, met = [] }) {
   const byType = new Map();
   for (const { amount, type } of parts) byType.set(type, (byType.get(type) ?? 0) + amount);
-  const reasons = [];
+  const petrified = has(combatant, 'Petrified');
+  const reasons = petrified ? ['resistant while Petrified'] : [];
   let total = 0;
   for (const [type, whole] of byType) {
     const applies = (effect) =>
@@ -30,7 +31,7 @@ export function workOutDamage(combatant, { parts, saved, met = [] }) {
       ) && reasons.push(`${effect} to ${type}`);
     if (applies('immune')) continue;
     let amount = saved ? Math.floor(whole / 2) : whole;
-    if (applies('resistant')) amount = Math.floor(amount / 2);
+    if (petrified || applies('resistant')) amount = Math.floor(amount / 2);
     total += applies('vulnerable') ? amount * 2 : amount;
   }
   const past = Math.max(0, total - combatant.tempHp);

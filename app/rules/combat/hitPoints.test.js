@@ -45,6 +45,14 @@ describe('damage types', () => {
     expect(workOutDamage(target, { parts: [{ amount: 27, type }], ...options }).total).toBe(total);
   });
 
+  test('Petrified resists everything, and does not stack with another resistance', () => {
+    const stone = { ...target, conditions: ['Petrified'] };
+    const totals = [null, 'cold', 'poison'].map(
+      (type) => workOutDamage(stone, { parts: [{ amount: 27, type }] }).total,
+    );
+    expect(totals).toEqual([13, 13, 0]);
+  });
+
   test('each type of a mixed hit meets its own defence', () => {
     const parts = [
       [5, 'cold'],

@@ -131,6 +131,7 @@ describe('timers', () => {
     ['the start of a later turn', [until('start', 'C')], 'C 1'],
     ['the end of a later turn', [until('end', 'B')], 'C 1'],
     ['the end of the active one’s next turn', [until('end', 'A')], 'B 2'],
+    ['the end of this turn', [poison({ kind: 'turn', edge: 'end', anchorId: 'A', thisTurn: true })], 'B 1'],
     ['an anchor who is defeated', [until('end', 'B'), hit('B', 99)], 'C 1'],
     ['an anchor who is removed', [until('start', 'B'), remove('B')], 'C 1'],
     ['a last anchor who is removed', [until('end', 'C'), remove('C')], 'A 2'],
