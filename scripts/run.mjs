@@ -53,6 +53,10 @@ const tasks = {
     buildWeb();
     tool('playwright', 'test', '--config', 'scripts/bench/config.mjs', ...args);
   },
+  screenshots() {
+    buildWeb();
+    tool('playwright', 'test', '--config', 'scripts/screenshots/config.mjs');
+  },
   music: () => node('scripts/music/render.mjs', ...args),
 };
 

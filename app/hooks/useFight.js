@@ -37,6 +37,14 @@ function createFightActions(app) {
   const toasts = app.shared(createToastStore);
   const { run, toast } = app.shared(createFeedback);
 
+  function announceTurn({ diff }) {
+    const fight = store.fight();
+    const active = activeOf(fight);
+    if (active && ['activeId', 'round'].some((key) => key in (diff.encounter?.after ?? {}))) {
+      announce(`Round ${fight.encounter.round}: ${active.name}’s turn`);
+    }
+  }
+
   /** Applies a command and says what else came of it. Returns its step, if it changed anything. */
   function act(command) {
     const before = store.fight();
@@ -46,10 +54,7 @@ function createFightActions(app) {
     const effects = before ? sideEffects(command, before, after) : [];
     if (effects.length) toast(`${effects.join('. ')}.`);
     else if (toasts.get()) toasts.set(null);
-    const active = activeOf(after);
-    if (active && (step.diff.encounter?.after.activeId || step.diff.encounter?.after.round)) {
-      announce(`Round ${after.encounter.round}: ${active.name}’s turn`);
-    }
+    announceTurn(step);
     tick();
     return step;
   }
@@ -89,6 +94,7 @@ function createFightActions(app) {
   function redo() {
     if (firstUndone(store.get().session?.steps ?? [])?.type === 'endCombat') return end();
     const step = store.redo();
+    if (step) announceTurn(step);
     return step && toast(`Redid: ${step.label}`);
   }
 
@@ -102,7 +108,11 @@ function createFightActions(app) {
 
   function undo() {
     const { session } = store.get();
-    if (session && lastDone(session.steps)) return undid(store.undo().label);
+    if (session && lastDone(session.steps)) {
+      const step = store.undo();
+      announceTurn(step);
+      return undid(step.label);
+    }
     const ended = endedBefore(app.records, session?.fight.encounter.id);
     return ended && reopen(ended.id);
   }

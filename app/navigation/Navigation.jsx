@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../Components/Kit';
 import { useRecordStore } from '../hooks/useRecords';
+import { covered } from '../platform/covered';
 import { campaignRoutes } from '../screens/Campaigns/routes';
 import { combatRoutes } from '../screens/Combat/routes';
 import { libraryRoutes } from '../screens/Library/routes';
@@ -58,6 +60,16 @@ function TabStack({ route }) {
   );
 }
 
+/** The tabs that are not showing stay drawn, behind the one that is. */
+function TabScene({ children }) {
+  return (
+    <View collapsable={false} style={StyleSheet.absoluteFill} {...covered(!useIsFocused())}>
+      {children}
+    </View>
+  );
+}
+
+const drawScene = ({ children }) => <TabScene>{children}</TabScene>;
 const drawTabBar = (props) => <TabBar {...props} />;
 
 /** Runs the first screen's modules, which otherwise run when it is first drawn. */
@@ -66,7 +78,12 @@ export const loadFirstScreen = () => ROUTES[TABS[0].home]();
 export function Navigation() {
   return (
     <NavigationContainer theme={THEME} documentTitle={NO_TITLE}>
-      <Tabs.Navigator screenOptions={NO_HEADER} tabBar={drawTabBar} backBehavior="history">
+      <Tabs.Navigator
+        screenOptions={NO_HEADER}
+        screenLayout={drawScene}
+        tabBar={drawTabBar}
+        backBehavior="history"
+      >
         {TABS.map(({ name, icon }) => (
           <Tabs.Screen key={name} name={name} component={TabStack} options={{ icon }} />
         ))}

@@ -135,7 +135,7 @@ test('a new fight pauses the one under way, which can be resumed', async ({ app 
   await manualFight(app, ['A', 'B']);
   await app.tap('Begin combat', 'Next', 'More', 'Other fights', 'New fight');
   await expect(app.text('Who is fighting?')).toBeVisible();
-  await app.tap('More', 'Other fights', 'A and 1 more, Paused');
+  await app.tap('More', 'Other fights', /^A and 1 more, .*Paused$/);
   await f.expectActive(app, 'B');
 });
 

@@ -4,7 +4,7 @@ import { fill, press, renderApp, settle } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
 
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-const listed = (counts) => expect(screen.getByHintText(counts)).toBeOnTheScreen();
+const listed = (counts) => expect(screen.getByLabelText(counts)).toBeOnTheScreen();
 
 /** The app on its first screen, with "Frost Crown" holding a party and one note. */
 async function withCampaign(prepare) {
@@ -49,7 +49,7 @@ test('deleting the open campaign returns to the list, and Undo brings it back', 
   await press('Delete');
   await screen.findByText('Create your first campaign');
   await press('Undo');
-  listed(/^1 party · 1 note/);
+  listed(/1 Parties, 0 Groups, 0 Bosses, 1 Notes/);
 });
 
 test('Link existing marks what is linked, and Unlink removes only the link', async () => {
@@ -61,7 +61,7 @@ test('Link existing marks what is linked, and Unlink removes only the link', asy
   expect(app.records.children('links', id)).toHaveLength(1);
   expect(app.records.all('parties')).toHaveLength(2);
   await press('Undo');
-  expect(screen.getByLabelText('Night Watch')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Night Watch, /)).toBeOnTheScreen();
 });
 
 test('Link existing copies notes from another campaign', async () => {
@@ -72,8 +72,8 @@ test('Link existing copies notes from another campaign', async () => {
   await press('Frost Crown', 'Link existing notes', 'Tides', 'Copy 1');
   shows('Copied 1 note');
   await press('Back');
-  listed(/^1 party · 2 notes/);
-  listed(/^1 note/);
+  listed(/1 Parties, 0 Groups, 0 Bosses, 2 Notes/);
+  listed(/0 Parties, 0 Groups, 0 Bosses, 1 Notes/);
 });
 
 test('a linked item records its holder', async () => {

@@ -40,7 +40,7 @@ test('a screen that crashes can be left, or tried again', async () => {
   expect(screen.getByText('This screen ran into a problem')).toBeOnTheScreen();
   mockList.broken = false;
   await press('Try again');
-  expect(screen.getByLabelText('Wolf, Current')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Wolf, .*Current$/)).toBeOnTheScreen();
   logged.mockRestore();
 });
 

@@ -92,7 +92,7 @@ test('Back closes a dialog, then the pad under it, then leaves the tab, then the
   expect(screen.queryByText('Custom condition')).toBeNull();
   expect(screen.getByLabelText('Close the pad')).toBeOnTheScreen();
   await back();
-  expect(screen.getByLabelText('Next')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Next, /)).toBeOnTheScreen();
   await back();
   expect(screen.getByText('Create your first campaign')).toBeOnTheScreen();
   expect(await back()).toBe(false);

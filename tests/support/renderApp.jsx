@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Root } from '../../app/Root';
 import { webOnlyParts } from './phoneGuards';
 import { createTestApp } from './testApp';
@@ -14,10 +14,13 @@ export async function renderApp(given) {
   return app;
 }
 
+/** A control, by its short `label` or its whole accessible name. */
+export const control = (name) => screen.queryByTestId(name) ?? screen.getByLabelText(name);
+
 /** Presses each control in turn, by its accessible name, and checks that a phone can draw what follows. */
 export async function press(...names) {
   for (const name of names) {
-    fireEvent.press(await screen.findByLabelText(name));
+    fireEvent.press(await waitFor(() => control(name)));
     await settle();
     expect(webOnlyParts(screen.toJSON())).toEqual([]);
   }

@@ -41,7 +41,7 @@ export const ImportRow = memo(function ImportRow({ row, plan, taken, expanded, o
         detail={detail}
         detailLines={8}
         badge={<Badge {...BADGES[plan.mode][row.status]} />}
-        {...(tickable && { label, accessibilityHint: detail, checked: taken, onPress: () => onToggle(row) })}
+        {...(tickable && { label, checked: taken, onPress: () => onToggle(row) })}
       >
         {row.children.length > 0 ? (
           <IconButton

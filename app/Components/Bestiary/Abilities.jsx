@@ -14,9 +14,11 @@ export function Abilities({ block, onRoll }) {
     <View style={styles.grid}>
       {ABILITIES.map((key) => {
         const score = block.abilities[key];
+        const scored = `${score} (${signed(abilityModifier(score))})`;
         const label = `${capitalised(key)} save`;
         const tap = onRoll && {
           label: `Roll ${label}, ${signed(saves[key])}`,
+          spoken: [`Roll ${key.toUpperCase()} ${scored}`, `save ${signed(saves[key])}`],
           onPress: () => onRoll({ label, bonus: saves[key], attack: false }),
         };
         return (
@@ -24,7 +26,9 @@ export function Abilities({ block, onRoll }) {
             <Txt kind="label" color="gold">
               {key.toUpperCase()}
             </Txt>
-            <Txt kind="strong" center>{`${score} (${signed(abilityModifier(score))})`}</Txt>
+            <Txt kind="strong" center>
+              {scored}
+            </Txt>
             {withSaves ? (
               <Txt kind="tiny" color={onRoll ? 'link' : 'muted'}>{`Save ${signed(saves[key])}`}</Txt>
             ) : null}

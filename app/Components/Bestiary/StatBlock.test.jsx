@@ -39,7 +39,7 @@ test('saves, to-hit bonuses and dice roll when asked to, and are plain text othe
   const onRoll = jest.fn();
   render(<StatBlock block={block('srd-2014:adult-red-dragon')} onRoll={onRoll} />);
   for (const name of [
-    'Roll Con save, +13',
+    'Roll CON 25 (+7), save +13',
     'Roll +14 to hit for Bite',
     'Roll 63 (18d6) fire damage for Fire Breath',
   ]) {

@@ -34,7 +34,12 @@ const Origin = memo(function Origin({ only, source }) {
 export function EntryRow({ tone, row, detail, source, lead, children, ...tap }) {
   return (
     <Frame tone={tone} style={styles.row}>
-      <Tap label={`${row.name}, ${source}`} {...tap} style={styles.body}>
+      <Tap
+        label={`${row.name}, ${source}`}
+        spoken={[row.name, detail, soleEdition(row), source]}
+        {...tap}
+        style={styles.body}
+      >
         {lead}
         <View style={styles.words}>
           <Txt kind="name" lines={1}>

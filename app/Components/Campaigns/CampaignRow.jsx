@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
-import { describeCounts } from '../../rules/campaigns';
 import { showDate } from '../../rules/dates';
-import { dotted, grouped } from '../../rules/text';
+import { grouped } from '../../rules/text';
 import { Badge, Frame, Icon, IconButton, Inline, Tap, Txt } from '../Kit';
 import { HUB_SECTIONS } from './sections';
 import { useCampaignActions } from './useCampaignActions';
@@ -45,12 +44,13 @@ export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
   // The notes load while the finger is still down. If that fails, the hub tries again and says so.
   const loadEarly = () => records.load('notes', id).catch(() => {});
   const updated = `Updated ${showDate(new Date(changedAt).toISOString())}`;
+  const tallies = Object.values(HUB_SECTIONS).map(({ type, title }) => `${grouped(counts[type])} ${title}`);
 
   const card = (
     <Frame>
       <Tap
         label={name}
-        accessibilityHint={dotted(describeCounts(counts), `${edition} rules`, updated)}
+        spoken={[name, edition, updated, fighting && 'In a fight', ...tallies]}
         once
         onPressIn={loadEarly}
         onPress={openHub}
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   body: { padding: 12, paddingBottom: 8, gap: 6 },
   name: { marginRight: 32 },
   menu: { position: 'absolute', top: 2, right: 0 },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 4 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: 4 },
   count: { flexGrow: 1 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

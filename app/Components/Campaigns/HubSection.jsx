@@ -42,6 +42,7 @@ export function HubSection({ type, campaignId, entries, actions }) {
         <LinkButton
           title={`See all ${grouped(entries.length)}`}
           label={`See all ${plural}`}
+          spoken={[`See all ${grouped(entries.length)} ${plural}`]}
           once
           style={styles.seeAll}
           onPress={() => navigation.navigate('CampaignEntries', { id: campaignId, type })}

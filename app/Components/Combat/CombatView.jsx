@@ -12,7 +12,8 @@ import { usePadControls } from './usePad';
 const HeaderButtons = memo(function HeaderButtons({ canUndo }) {
   const { undo, end } = useFightActions();
   const adding = useAdding();
-  const roomy = useWindowDimensions().width >= 380;
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= 380;
   return (
     <>
       <Button icon="undo-variant" label="Undo" disabled={!canUndo} onPress={undo} />

@@ -94,6 +94,7 @@ export const CombatantRow = memo(function CombatantRow({
               label={[name, active && 'active', state, target && 'target', preview]
                 .filter(Boolean)
                 .join(', ')}
+              spoken={detail ? [name, detail, active && 'active', target && 'target'] : undefined}
               once
               onPress={() => on.row(id)}
               style={styles.name}

@@ -52,7 +52,7 @@ export function ConditionPad({ fight, pad, controls }) {
     });
 
   return (
-    <Panel title={targetsTitle(chosen)} hint="Tap rows to add or remove" close={controls.close}>
+    <Panel title={targetsTitle(chosen)} hint="Tap rows to choose targets" close={controls.close}>
       <DurationChoice fight={fight} ownerId={pad.openerId} value={duration} onChange={setDuration} />
       <ScrollView>
         <Chips>

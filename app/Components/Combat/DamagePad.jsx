@@ -77,7 +77,7 @@ export const DamagePad = memo(function DamagePad({ fight, pad = BLANK_PAD, contr
   return (
     <Panel
       title={aimed ? targetsTitle(chosen) : 'Who is hit?'}
-      hint="Tap rows to add or remove"
+      hint="Tap rows to choose targets"
       value={amount}
       hidden={!fight}
       close={controls.close}

@@ -45,8 +45,8 @@ export const HpGauge = memo(function HpGauge({ combatant: { id, name, hp, maxHp,
   const share = Math.min(1, hp / (maxHp || 1));
   const label = `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
   return (
-    <Tap label={label} once onPress={() => onPress(id)} style={styles.gauge}>
-      <Txt kind="heading" lines={1} maxFontSizeMultiplier={1.3} style={styles.numbers}>
+    <View style={styles.gauge}>
+      <Txt aria-hidden kind="heading" lines={1} maxFontSizeMultiplier={1.3} style={styles.numbers}>
         {tempHp ? <Txt kind="label" color="link">{`+${tempHp} `}</Txt> : null}
         {hp}
         <Txt kind="small" color="muted">{` /${maxHp}`}</Txt>
@@ -55,12 +55,20 @@ export const HpGauge = memo(function HpGauge({ combatant: { id, name, hp, maxHp,
         <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: barColor(share) }]} />
       </View>
       <Pop hit={hit} />
-    </Tap>
+      <Tap
+        label={label}
+        once
+        onPress={() => onPress(id)}
+        style={StyleSheet.absoluteFill}
+        pressedStyle={styles.pressed}
+      />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   gauge: { minWidth: 88, minHeight: 48, justifyContent: 'center', paddingLeft: 4, paddingRight: 9 },
+  pressed: { backgroundColor: colors.shade, borderRadius: 10 },
   numbers: { textAlign: 'right' },
   track: { height: 10, padding: 1, borderRadius: 5, backgroundColor: colors.well },
   fill: { height: 8, borderRadius: 4 },

@@ -29,6 +29,7 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, contr
         <Tap
           label={wounded ? `${name}, wounded` : name}
           once
+          spoken={[name, describeCombatant(combatant), wounded && 'wounded']}
           onPress={() => open(CombatantSheet, { id })}
           style={styles.words}
         >

@@ -66,6 +66,7 @@ export function RollSheet({ name, toHit, attack, spell, damage, extras = [], clo
           tone="primary"
           title={`Apply ${total}`}
           label="Apply to a target"
+          spoken={[`Apply ${total} to a target`]}
           disabled={!total}
           onPress={() => close(handed)}
         />

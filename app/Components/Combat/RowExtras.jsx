@@ -2,9 +2,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isDown, isStable } from '../../rules/combat/hitPoints';
 import { formatDice } from '../../rules/dice';
-import { signed } from '../../rules/text';
+import { dotted, signed } from '../../rules/text';
 import { Button, Chip, Chips } from '../Kit';
 import { CounterChip, DeathSaveChips } from './Trackers';
+
+const titleOf = ({ name, toHit, damage }) =>
+  dotted(`${name} ${signed(toHit)}`, damage[0] && formatDice(damage[0].dice));
 
 const OFF_TURN = ['legendary', 'resistance'];
 
@@ -42,7 +45,8 @@ export const RowExtras = memo(function RowExtras({ combatant, tick, offerLair, i
             <Button
               key={attack.name}
               icon="dice-d20"
-              title={`${attack.name} ${signed(attack.toHit)}${attack.damage[0] ? ` · ${formatDice(attack.damage[0].dice)}` : ''}`}
+              title={titleOf(attack)}
+              spoken={[`Attack with ${titleOf(attack)}`]}
               label={`Attack with ${attack.name}`}
               style={styles.attack}
               once

@@ -19,7 +19,7 @@ export function SavePrompts({ fight }) {
   const more = waiting.length > 1 ? ` (${waiting.length - 1} more)` : '';
   return (
     <Frame tone="wood" style={styles.prompt}>
-      <Txt kind="small" role="status" lines={3} style={styles.words}>
+      <Txt kind="small" role="status" style={styles.words}>
         {dc ? `${name}: concentration save, DC ${dc}${more}` : `${name}: save against ${condition}${more}`}
       </Txt>
       <Button title={dc ? 'Kept' : 'Saved'} tone="heal" once onPress={answer(true)} />
@@ -30,5 +30,5 @@ export function SavePrompts({ fight }) {
 
 const styles = StyleSheet.create({
   prompt: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 5, paddingLeft: 10 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });

@@ -51,7 +51,8 @@ export function SetupView({ session, failure, onDone }) {
   const controls = usePadControls();
   const pad = usePad(controls, fight);
   const ended = useEndedBefore(fight?.encounter.id);
-  const roomy = useWindowDimensions().width >= 380;
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= 380;
   const empty = !fight?.combatants.length;
   useBack(useIsFocused() ? onDone : null);
 

@@ -12,10 +12,12 @@ export function CounterChip({ combatant: { id, name: owner }, counter, tick }) {
   const { act, actAloud } = useFightActions();
   const { kind, name, max, used, rechargeOn } = counter;
   if (tick !== undefined && awaitsRecharge(counter, tick)) {
+    const text = `${name}: roll ${rechargeOn < 6 ? `${rechargeOn}–6` : 6}`;
     return (
       <Chip
-        text={`${name}: roll ${rechargeOn < 6 ? `${rechargeOn}–6` : 6}`}
+        text={text}
         label={`Roll to recharge ${name}`}
+        spoken={[`${text} to recharge`]}
         icon="dice-6"
         color="link"
         once
@@ -55,6 +57,7 @@ export function DeathSaveChips({ combatant: { id, name, successes, failures }, a
       <Chip
         text={`Fails ${pips(failures, 3)}`}
         label={`Death saves failed by ${name}: ${failures}`}
+        spoken={[`Fails of death saves by ${name}: ${failures}`]}
         color="danger"
         {...save(FAILURE)}
       />

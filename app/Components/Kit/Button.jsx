@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Gradient } from '../../platform/Gradient';
-import { RADIUS, TOUCH } from '../../theme/metrics';
+import { DISPLAY_GROWTH, RADIUS, TOUCH } from '../../theme/metrics';
 import { buttons } from '../../theme/palette';
 import { bevels } from './bevel';
 import { Icon } from './Icon';
@@ -17,6 +17,7 @@ export function Button({ title, label, icon, caption, tight, tone = 'plain', lar
   return (
     <Tap
       label={label ?? title}
+      spoken={caption && [label ?? title, caption]}
       {...rest}
       style={[styles.button, grow && { flex: Number(grow) }, style]}
       pressedStyle={styles.sunk}
@@ -27,12 +28,25 @@ export function Button({ title, label, icon, caption, tight, tone = 'plain', lar
       >
         {icon ? <Icon name={icon} size={iconSize} color={text} /> : null}
         {title ? (
-          <Txt kind={large ? 'heading' : 'label'} color={text} center lines={2} style={styles.title}>
+          <Txt
+            kind={large ? 'heading' : 'label'}
+            color={text}
+            center
+            lines={2}
+            maxFontSizeMultiplier={DISPLAY_GROWTH}
+            style={styles.title}
+          >
             {title}
           </Txt>
         ) : null}
         {caption ? (
-          <Txt kind="tiny" color={text} lines={2} style={styles.caption}>
+          <Txt
+            kind="tiny"
+            color={text}
+            lines={2}
+            maxFontSizeMultiplier={DISPLAY_GROWTH}
+            style={styles.caption}
+          >
             {caption}
           </Txt>
         ) : null}
@@ -52,7 +66,7 @@ export function IconButton({ icon, color = 'text', size = 24, style, ...rest }) 
 export function LinkButton({ title, label, color = 'link', style, ...rest }) {
   return (
     <Tap label={label ?? title} {...rest} style={[styles.bare, styles.link, style]}>
-      <Txt kind="strong" color={color}>
+      <Txt kind="strong" color={color} maxFontSizeMultiplier={DISPLAY_GROWTH}>
         {title}
       </Txt>
     </Tap>
@@ -76,7 +90,7 @@ const styles = StyleSheet.create({
   large: { minHeight: 51 },
   tight: { paddingHorizontal: 2 },
   title: { flexShrink: 1 },
-  caption: { flexShrink: 1000, paddingLeft: 3 },
+  caption: { flexShrink: 1000, minWidth: 0, paddingLeft: 3 },
   bare: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
   link: { paddingHorizontal: 8 },
 });

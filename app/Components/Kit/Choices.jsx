@@ -40,6 +40,7 @@ export function Toggle({ label, detail, value, onChange }) {
       role="switch"
       aria-checked={value}
       label={label}
+      spoken={detail && [label, detail]}
       onPress={() => onChange(!value)}
       style={styles.toggle}
     >

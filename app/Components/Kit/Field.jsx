@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { growsWithText } from '../../platform/browserStyles';
-import { TOUCH } from '../../theme/metrics';
+import { DISPLAY_GROWTH, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { type } from '../../theme/type';
 import { IconButton } from './Button';
@@ -74,7 +74,7 @@ export const Field = memo(function Field({
   return (
     <View style={[styles.field, grow && { flex: Number(grow) }, style]}>
       {label ? (
-        <Txt kind="small" color="muted" lines={1} aria-hidden>
+        <Txt kind="small" color="muted" lines={1} maxFontSizeMultiplier={DISPLAY_GROWTH} aria-hidden>
           {label}
         </Txt>
       ) : null}

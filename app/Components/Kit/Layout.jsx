@@ -85,11 +85,14 @@ const styles = StyleSheet.create({
   empty: { alignItems: 'center', gap: 12, paddingVertical: 40, paddingHorizontal: 20 },
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: GAP,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: GAP,
     paddingLeft: 10,
     paddingRight: 6,
     minHeight: TOUCH,
   },
-  words: { flex: 1, minWidth: 0, paddingVertical: 8 },
+  words: { flex: 1, minWidth: '42%', paddingVertical: 8 },
 });

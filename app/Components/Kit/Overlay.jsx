@@ -3,6 +3,7 @@ import { Animated, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'reac
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShared, useStore } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
+import { covered, rememberFocus } from '../../platform/covered';
 import { NATIVE_DRIVER } from '../../platform/driver';
 import { useKeyboardShown } from '../../platform/keyboard';
 import { createOverlayStore } from '../../store/overlayStore';
@@ -28,7 +29,7 @@ export function OverlayHost({ children }) {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill}>
         {/* If it could be flattened, each change of aria-hidden would move every native view inside it. */}
-        <View collapsable={false} style={styles.fill} aria-hidden={overlays.length > 0}>
+        <View collapsable={false} style={styles.fill} {...covered(overlays.length > 0)}>
           {children}
         </View>
         {overlays.map(({ key, Component, props, close }, at) => (
@@ -36,7 +37,7 @@ export function OverlayHost({ children }) {
             key={key}
             collapsable={false}
             style={StyleSheet.absoluteFill}
-            aria-hidden={at < overlays.length - 1}
+            {...covered(at < overlays.length - 1)}
           >
             <ErrorBoundary onLeave={close}>
               <Component {...props} close={close} />
@@ -56,6 +57,8 @@ function Scrim({ title, close, style, children }) {
     Keyboard.dismiss();
     return Date.now();
   });
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
   useBack(dismiss);
   const { top } = useSafeAreaInsets();
   return (

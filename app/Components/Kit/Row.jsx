@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../theme/metrics';
 import { IconButton } from './Button';
@@ -7,8 +8,14 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
+/** The text of a detail line or a Badge. */
+const wordsOf = (node) =>
+  Children.toArray(node)
+    .map((part) => (part.props ? wordsOf(part.props.text ?? part.props.children) : part))
+    .join('');
+
 /**
- * A framed list row, named by its title. `checked` (true or false) makes it a checkbox.
+ * A framed list row, read out whole. `checked` (true or false) makes it a checkbox.
  * `badge` sits inside the tappable part, children (buttons) beside it, and `onMenu` adds "More for <title>".
  */
 export function Row({
@@ -25,7 +32,12 @@ export function Row({
 }) {
   const toggle = checked === undefined ? null : { role: 'checkbox', 'aria-checked': checked };
   const Body = tap.onPress ? Tap : View;
-  const bodyProps = tap.onPress && { label: title, ...toggle, ...tap };
+  const bodyProps = tap.onPress && {
+    label: title,
+    spoken: [tap.label ?? title, wordsOf(detail), wordsOf(badge)],
+    ...toggle,
+    ...tap,
+  };
   return (
     <Frame tone={tone} style={[styles.row, Boolean(children) && !onMenu && styles.inset]}>
       <Body {...bodyProps} style={styles.body}>

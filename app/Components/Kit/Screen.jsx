@@ -4,11 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../platform/Gradient';
 import { useFieldInSight } from '../../platform/keyboard';
-import { COLUMN, GAP, GUTTER } from '../../theme/metrics';
+import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER } from '../../theme/metrics';
 import { backdrop } from '../../theme/palette';
 import { IconButton } from './Button';
 import { Toast } from './Toast';
 import { Txt } from './Txt';
+
+/** A title longer than this is set smaller, on two lines. */
+const LONG_TITLE = 16;
 
 /** The night sky behind everything, with a column that is clear of the notch. */
 export function Backdrop({ children }) {
@@ -56,6 +59,7 @@ export function Screen({
   const navigation = useNavigation();
   const { key } = useRoute();
   const [pushed] = useState(() => navigation.getState().routes[0].key !== key);
+  const long = title?.length > LONG_TITLE;
   return (
     <Backdrop>
       <View style={[styles.header, pushed && styles.pushed]}>
@@ -63,11 +67,16 @@ export function Screen({
           <IconButton icon="chevron-left" size={30} label="Back" onPress={navigation.goBack} />
         ) : null}
         <View style={styles.titles}>
-          <Txt kind="title" role="heading" lines={1}>
+          <Txt
+            kind={long ? 'name' : 'title'}
+            role="heading"
+            lines={long ? 2 : 1}
+            maxFontSizeMultiplier={DISPLAY_GROWTH}
+          >
             {title}
           </Txt>
           {subtitle ? (
-            <Txt kind="small" color="muted" lines={1}>
+            <Txt kind="small" color="muted" lines={1} maxFontSizeMultiplier={DISPLAY_GROWTH}>
               {subtitle}
             </Txt>
           ) : null}

@@ -16,11 +16,13 @@ function isEcho(event, once) {
 }
 
 /**
- * Anything tappable. `label` is its accessible name. After a `once` control, the second half of a double tap
- * is ignored, even if another control has moved under the finger.
+ * Anything tappable. `label` is its name. One that shows more words than that gives them all, in order,
+ * as `spoken`: a screen reader says those, and tests still find it by `label`. After a `once` control,
+ * the second half of a double tap is ignored, even if another control has moved under the finger.
  */
 export function Tap({
   label,
+  spoken,
   role = 'button',
   once,
   onPress,
@@ -31,7 +33,8 @@ export function Tap({
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={spoken ? spoken.filter(Boolean).join(', ') : label}
+      testID={spoken ? label : undefined}
       {...rest}
       onPress={(event) => isEcho(event, once) || onPress?.()}
       style={({ pressed }) => [styles.tap, style, pressed && pressedStyle, rest.disabled && styles.disabled]}

@@ -10,15 +10,17 @@ export function TrackCard({ track, chosen, playing, onPress }) {
   const { name, icon, tone, sounds } = CATEGORIES[track.category];
   const knob = playing ? buttons.primary : buttons.plain;
   const state = playing ? 'Playing on a loop' : 'Paused';
+  const label = `${playing ? 'Pause' : 'Play'} ${name}: ${track.title}`;
+  const note = chosen ? state : sounds;
   return (
-    <Tap label={`${playing ? 'Pause' : 'Play'} ${name}: ${track.title}`} once onPress={onPress}>
+    <Tap label={label} spoken={[label, note]} once onPress={onPress}>
       <Frame tone={tone} style={[styles.card, chosen && styles.chosen]}>
         <Icon name={icon} size={34} color="gold" />
         <View style={styles.words}>
           <Txt kind="heading">{name}</Txt>
           <Txt kind="small">{track.title}</Txt>
           <Txt kind="tiny" color={chosen ? 'gold' : 'muted'}>
-            {chosen ? state : sounds}
+            {note}
           </Txt>
         </View>
         <Gradient colors={knob.face} style={[styles.knob, { borderColor: knob.lit }]}>

@@ -10,7 +10,7 @@ const NUMBERS = [
     label: 'Initiative',
     name: 'initiative bonus',
     signed: true,
-    grow: 1.6,
+    grow: 1.8,
     placeholder: '0',
   },
   { key: 'level', label: 'Level', name: 'level' },

@@ -55,6 +55,7 @@ export const SharedRow = memo(function SharedRow({ type, id, campaignId, onMenu 
       tone={tone}
       title={name}
       detail={detail}
+      spoken={[name, facts, rating, uses]}
       detailLines={4}
       onPress={() => navigation.navigate(viewer, { id, campaignId })}
       onMenu={onMenu && (() => onMenu({ type, id, name }))}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatRange } from '../../rules/critTables';
-import { GAP, RADIUS } from '../../theme/metrics';
+import { DISPLAY_GROWTH, GAP, RADIUS } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { Frame, Icon, Txt } from '../Kit';
 
@@ -18,7 +18,7 @@ export function CritRow({ row, rolled, onLayout }) {
       <Frame tone={rolled ? 'wood' : tone} style={styles.row}>
         <View style={[styles.range, rolled && styles.lit]}>
           {rolled ? <Icon name="dice-d10" size={16} color="ink" /> : null}
-          <Txt kind="label" color={rolled ? 'ink' : 'gold'} lines={1} adjustsFontSizeToFit>
+          <Txt kind="label" color={rolled ? 'ink' : 'gold'} lines={1} maxFontSizeMultiplier={DISPLAY_GROWTH}>
             {range}
           </Txt>
         </View>

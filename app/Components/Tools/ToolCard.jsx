@@ -7,7 +7,7 @@ const MEDAL = 64;
 
 export function ToolCard({ tone, icon, title, detail, onPress }) {
   return (
-    <Tap label={title} onPress={onPress}>
+    <Tap label={title} spoken={[title, detail]} onPress={onPress}>
       <Frame tone={tone} style={styles.card}>
         <View style={styles.medal}>
           <Icon name={icon} size={34} color="gold" />

@@ -40,7 +40,6 @@ export function FightListScreen({ navigation }) {
       <Row
         tone={tone}
         title={name}
-        label={`${name}, ${id === currentId ? 'Current' : badge}`}
         detail={dotted(records.get('campaigns', campaignId)?.name, progress(round), showDateTime(createdAt))}
         badge={id === currentId ? <Badge text="Current" /> : <Badge text={badge} color="muted" />}
         once

@@ -17,9 +17,10 @@ function watchDatabase() {
   };
 }
 
-/** A user's hands and eyes. Controls are found by their exact accessible name. */
+/** A user's hands and eyes. Controls are found by their exact accessible name, or by their short `label`. */
 export function drive(page) {
-  const named = (role) => (name) => page.getByRole(role, { name, exact: true });
+  const named = (role) => (name) =>
+    page.getByRole(role, { name, exact: true }).or(page.getByTestId(name).and(page.getByRole(role)));
   const app = {
     page,
     taps: 0,

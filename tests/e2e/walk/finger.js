@@ -15,7 +15,7 @@ export function installFinger() {
 
   window.finger = {
     reach,
-    labelOf: (control) => control.ariaLabel ?? control.textContent,
+    labelOf: (control) => control.dataset.testid ?? control.ariaLabel ?? control.textContent,
     isField: (control) => control.matches('input,textarea'),
     controls: () =>
       [...document.querySelectorAll(CONTROLS)].filter(

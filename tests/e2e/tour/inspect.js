@@ -1,0 +1,93 @@
+import axe from 'axe-core';
+
+const DAMAGE_NUMBER = '[role=listitem] [aria-hidden][style*=opacity]';
+
+/** Runs in the page: what overflows, is clipped or is too small for a thumb. */
+function layoutFaults() {
+  const THUMB = 44;
+  /** In a fight's rows, condition chips are lower: `hitSlop`, which the web lacks, makes up the rest. */
+  const LOW = 24;
+  const CONTROLS = 'input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+  const faults = [];
+  const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+
+  /** What the user can never scroll to. */
+  function isCutOff(element) {
+    const box = element.getBoundingClientRect();
+    const scrolls = { x: false, y: false };
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      const { overflowX, overflowY } = getComputedStyle(parent);
+      scrolls.x ||= /auto|scroll/.test(overflowX);
+      scrolls.y ||= /auto|scroll/.test(overflowY);
+      const edge = parent.getBoundingClientRect();
+      const root = parent.id === 'root';
+      const holds = root || parent.matches(CONTROLS);
+      const pastSide = box.left < edge.left - 1 || box.right > edge.right + 1;
+      const pastEnd = box.top < edge.top - 1 || box.bottom > edge.bottom + 1;
+      if (!scrolls.x && (holds || overflowX === 'hidden') && pastSide) return true;
+      if (!scrolls.y && (holds || overflowY === 'hidden') && pastEnd) return true;
+      if (root) break;
+    }
+    return false;
+  }
+
+  if (document.documentElement.scrollWidth > innerWidth) faults.push('the page scrolls sideways');
+  for (const control of [...document.querySelectorAll(CONTROLS)].filter(shown)) {
+    const name = control.ariaLabel ?? control.textContent;
+    const { width, height } = control.getBoundingClientRect();
+    if (isCutOff(control)) faults.push(`“${name}” is clipped`);
+    const inSentence = getComputedStyle(control).display.startsWith('inline');
+    const lowest = control.closest('[role=listitem]') ? LOW : THUMB;
+    if (!inSentence && (width < THUMB - 0.5 || height < lowest - 0.5))
+      faults.push(`“${name}” is only ${Math.round(width)}×${Math.round(height)}`);
+  }
+  for (const text of [...document.querySelectorAll('#root :is(div[dir=auto], h1)')].filter(shown)) {
+    if (text.textContent && isCutOff(text)) faults.push(`the text “${text.textContent}” is clipped`);
+  }
+  return faults;
+}
+
+async function accessFaults(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    return violations
+      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html.replace(/ class=".*?"/g, '').slice(0, 200)}`),
+      );
+  });
+}
+
+/** Resolves once two frames are drawn and no dialog is still springing in. */
+const settle = (page) =>
+  page.evaluate(async () => {
+    const outline = () =>
+      JSON.stringify(
+        [...document.querySelectorAll('[role=heading]')].map((each) => each.getBoundingClientRect()),
+      );
+    for (let before; before !== outline();) {
+      before = outline();
+      for (let frame = 0; frame < 3; frame += 1) await new Promise(requestAnimationFrame);
+    }
+  });
+
+/**
+ * Gives `look(name)`, which checks what is on screen at each of `sizes` and adds to `faults`.
+ * With TOUR_SHOTS set to a folder, it also saves a picture of each.
+ */
+export function inspector(app, sizes, faults) {
+  const { page } = app;
+  return async (name) => {
+    await app.saved();
+    await page.waitForFunction((fading) => !document.querySelector(fading), DAMAGE_NUMBER);
+    for (const { title, width, height, withAxe } of sizes) {
+      await page.setViewportSize({ width, height });
+      await settle(page);
+      const found = [...(await page.evaluate(layoutFaults)), ...(withAxe ? await accessFaults(page) : [])];
+      faults.push(...found.map((fault) => `${name}, ${title}: ${fault}`));
+      if (process.env.TOUR_SHOTS)
+        await page.screenshot({ path: `${process.env.TOUR_SHOTS}/${title}/${name}.png` });
+    }
+  };
+}

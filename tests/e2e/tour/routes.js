@@ -1,0 +1,98 @@
+import { backupOf, openSettings, pickBackup } from '../support/backup';
+import * as f from '../support/fight';
+import { laterWorldOf, LONG } from './world';
+
+const { campaign, party, hero, boss, group, note, item, npc } = LONG;
+
+/** In place of a tap: Android's Back, which closes a dialog or a sheet. */
+export const SHUT = Symbol('Escape');
+
+/** Each walks one part of the app. `visit(name, ...taps)` taps, and then checks what is on screen. */
+export const ROUTES = {
+  async campaigns(app, visit) {
+    await visit('campaign list');
+    await visit('new campaign', 'New campaign');
+    await visit('hub', SHUT, campaign);
+    await visit('campaign edition', /^Rules edition/);
+    await visit('campaign menu', SHUT, `More for ${campaign}`);
+    await visit('delete campaign', 'Delete');
+    await visit('campaign search', SHUT, 'Search this campaign');
+    await visit('link existing', 'Back', 'Link existing bosses');
+    await visit('copy notes', SHUT, 'Link existing notes');
+    await visit('item picker', SHUT, 'Link existing items');
+    await visit('item holder', SHUT, `More for ${item}`, 'Holder and remark');
+    await visit('names', 'Back', 'See all NPCs');
+    await visit('mentions', npc);
+    await visit('note', 'Back', 'Back', note);
+    await visit('calendar', 'Pick from a calendar');
+    await visit('share note', SHUT, 'Share as image');
+    await visit('party', SHUT, 'Back', party);
+    await visit('group', 'Back', group);
+    await visit('boss', 'Back', boss);
+    await visit('boss card', 'Stat block');
+    await visit('empty hub', 'Back', 'Back', 'Salt Road');
+  },
+
+  async combat(app, visit) {
+    await app.tap(campaign, `Run ${group}`);
+    await visit('setup');
+    await visit('setup options', 'More', 'Setup options');
+    await visit('add group', SHUT, 'Add group');
+    await visit('manual entry', SHUT, 'Add manual entry');
+    await visit('initiative pad', SHUT, f.initiativeOf(boss), '9', '9');
+    await visit('fight', 'Set', 'Close the pad', 'Begin combat');
+    await f.loadDice(app, 20);
+    await visit('attack', 'Attack with Glaive');
+    await visit('condition pad', SHUT, `Conditions of ${hero}`, 'End of turn');
+    await visit('condition', 'Concentrating', /^Concentrating/);
+    await visit('damage pad', SHUT, f.hpOf(hero), '2');
+    await visit('save prompt', 'Damage');
+    await visit('death saves', 'Kept', f.hpOf(hero), '9', 'Damage');
+    await visit('combatant', f.rowOf(boss));
+    await visit('edit combatant', 'Edit');
+    await visit('add monster', SHUT, SHUT, 'Add monster');
+    await visit('fight menu', SHUT, 'More');
+    await visit('log', 'Log, undo and redo');
+    await visit('ended', SHUT, 'End');
+    await visit('summary', 'Summary');
+    await visit('fights', 'Back', 'More', 'Other fights');
+  },
+
+  async library(app, visit) {
+    await app.tab('Library');
+    await visit('library');
+    await visit('monsters', 'Monsters');
+    await visit('sort', /^Sort:/);
+    await visit('filter', SHUT, 'Filter by CR');
+    await app.tap('Close');
+    await app.fill({ 'Search monsters': 'adult red dragon' });
+    await visit('stat block', /^Adult Red Dragon, SRD/);
+    await visit('add to group', 'Add to group');
+    await visit('items', SHUT, 'Back', 'Back', 'Magic items');
+    await app.fill({ 'Search items': 'ferryman’s lantern of' });
+    await visit('item', `${item}, Custom`);
+    await visit('share item', 'Share card');
+    await visit('link to campaign', SHUT, 'Link to campaign');
+    await visit('item editor', SHUT, 'Edit item');
+    await visit('bosses', 'Back', 'Back', 'Back', 'Bosses');
+  },
+
+  async 'tools and settings'(app, visit) {
+    await app.tab('Tools');
+    await visit('tools');
+    await visit('crit tables', 'Crit tables', 'Roll for me');
+    await visit('reference', 'Back', 'Reference', 'Conditions');
+    await visit('music', 'Back', 'Music', /^Play Tavern/);
+    await app.tap('Close music');
+    await openSettings(app);
+    await visit('settings');
+    await visit('snapshots', 'Snapshots');
+    await visit('about', 'Back', 'About');
+    await visit('delete all', 'Back', 'Delete all data');
+    await app.tap('Cancel');
+    await pickBackup(app, backupOf(laterWorldOf(LONG)));
+    await app.heading('Import backup').waitFor();
+    await visit('import merge');
+    await visit('import replace', 'Replace all');
+  },
+};
