@@ -40,19 +40,19 @@ test('check 8: a boss set to 2014 shows 2014, while another shows 2024', async (
 test('a boss started from a monster joins a group, which runs', async ({ app }) => {
   await openBosses(app);
   await app.tap('New boss', 'Start from a monster');
-  await app.page.getByRole('dialog').getByRole('searchbox').fill('goblin warrior');
-  await app.tap(app.button(/^Goblin Warrior,/).first());
+  await app.page.getByRole('dialog').getByRole('searchbox').fill('skeleton');
+  await app.tap(app.button(/^Skeleton,/).first());
   await expect(app.text('CR 1/4 · 50 XP')).toBeVisible();
   await app.tap('Done');
   await expect(app.heading('Bosses')).toBeVisible();
   await app.tap('Back', /^Groups/, 'New group');
   await app.fill({ 'Group name': 'Ambush' });
-  await app.tap('Add boss', 'Goblin Warrior', 'More Goblin Warrior');
+  await app.tap('Add boss', 'Skeleton', 'More Skeleton');
   await expect(app.text('Total 100 XP')).toBeVisible();
   await app.failWrites();
-  await app.tap('More Goblin Warrior');
+  await app.tap('More Skeleton');
   await expect(app.text('Couldn’t save')).toBeVisible();
   await app.failWrites(false);
   await app.tap('Run');
-  await expect(app.text('Goblin Warrior 3').first()).toBeVisible();
+  await expect(app.text('Skeleton 3').first()).toBeVisible();
 });
