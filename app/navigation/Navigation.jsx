@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../Components/Kit';
 import { useRecordStore } from '../hooks/useRecords';
+import { notDrawn } from '../platform/browserStyles';
 import { covered } from '../platform/covered';
 import { campaignRoutes } from '../screens/Campaigns/routes';
 import { combatRoutes } from '../screens/Combat/routes';
@@ -60,10 +61,11 @@ function TabStack({ route }) {
   );
 }
 
-/** The tabs that are not showing stay drawn, behind the one that is. */
+/** The tabs that are not showing keep their state, behind the one that is. */
 function TabScene({ children }) {
+  const hidden = !useIsFocused();
   return (
-    <View collapsable={false} style={StyleSheet.absoluteFill} {...covered(!useIsFocused())}>
+    <View collapsable={false} style={[StyleSheet.absoluteFill, hidden && styles.hidden]} {...covered(hidden)}>
       {children}
     </View>
   );
@@ -91,3 +93,5 @@ export function Navigation() {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { ...notDrawn } });

@@ -2,3 +2,6 @@
 export const growsWithText = {};
 export const dragsByTouch = {};
 export const drawnWhenSeen = {};
+export const notDrawn = {};
+export const stackedRows = {};
+export const selfContained = {};

@@ -1,3 +1,8 @@
 export const growsWithText = { fieldSizing: 'content' };
 export const dragsByTouch = { touchAction: 'none', cursor: 'grab' };
 export const drawnWhenSeen = { contentVisibility: 'auto', containIntrinsicHeight: 'auto 56px' };
+/** A phone detaches a hidden tab. This does the same, and keeps its scroll position. */
+export const notDrawn = { contentVisibility: 'hidden' };
+/** A flex column lays out every child again when one changes height. */
+export const stackedRows = { display: 'block' };
+export const selfContained = { contain: 'strict' };

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useShared, useStore } from '../../hooks/useApp';
 import { createHitsStore } from '../../hooks/useFight';
 import { useFirstScreenful } from '../../hooks/useFirstScreenful';
+import { selfContained, stackedRows } from '../../platform/browserStyles';
 import { chipText } from '../../rules/combat/conditions';
 import { workOutDamage } from '../../rules/combat/hitPoints';
 import { dotted } from '../../rules/text';
@@ -57,7 +58,7 @@ export function CombatList({ fight, controls, handlers }) {
   }
 
   return (
-    <ScrollView {...scrollProps}>
+    <ScrollView style={styles.scroller} {...scrollProps}>
       <View ref={holdContent} role="list" collapsable={false} style={styles.rows}>
         {drawn.map(drawRow)}
       </View>
@@ -65,4 +66,7 @@ export function CombatList({ fight, controls, handlers }) {
   );
 }
 
-const styles = StyleSheet.create({ rows: { paddingHorizontal: GUTTER - 2, paddingBottom: 4 } });
+const styles = StyleSheet.create({
+  scroller: { flex: 1, ...selfContained },
+  rows: { ...stackedRows, paddingHorizontal: GUTTER - 2, paddingBottom: 4 },
+});
