@@ -145,7 +145,7 @@ export function createEditor(app, form, given) {
     async finish() {
       const valid = Object.keys(store.get().errors).length === 0;
       if (valid && (!exists() || keptUnder(draftId()))) store.update({ dirty: true });
-      return (await flush()) && valid;
+      return (await flush()) && valid && exists();
     },
 
     async discardDraft() {

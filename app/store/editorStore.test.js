@@ -141,3 +141,12 @@ test('deleting a character moves its campaign’s date, but not its party’s', 
   expect(summariseCampaign(app, campaign).changedAt).toBeGreaterThan(before);
   expect(app.records.get('parties', party.id)).toEqual(party);
 });
+
+test('an editor does not report as finished a record that was deleted while it saved', async () => {
+  const party = await add(app, 'parties');
+  const editor = createEditor(app, partyForm, { id: party.id });
+  type(editor, { name: 'Typed during the delete' });
+  app.records.commit([remove('parties', party.id)]);
+  expect(await editor.finish()).toBe(false);
+  expect(app.records.all('parties')).toEqual([]);
+});
