@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { drawnWhenSeen } from '../../platform/browserStyles';
 import { isCharacter } from '../../rules/combat/fight';
 import { isDown, isStable } from '../../rules/combat/hitPoints';
-import { RADIUS } from '../../theme/metrics';
-import { colors } from '../../theme/palette';
 import { Button, Frame, Icon, IconButton, Tap, Txt } from '../Kit';
 import { ConditionChip } from './ConditionChip';
 import { HpGauge } from './HpGauge';
 import { InitiativeDisc, toneOf } from './InitiativeDisc';
 import { RowExtras } from './RowExtras';
+import { rowRing } from './rowRing';
 
 function stateOf(combatant) {
   if (combatant.defeated) return isCharacter(combatant) ? 'dead' : 'defeated';
@@ -79,7 +78,7 @@ export const CombatantRow = memo(function CombatantRow({
     <View
       ref={(view) => on.place(id, view)}
       role="listitem"
-      style={[styles.ring, active && styles.active, target && styles.target]}
+      style={[styles.row, rowRing.ring, active && rowRing.active, target && rowRing.marked]}
     >
       <Frame tone={toneOf(combatant)}>
         <View style={styles.main}>
@@ -145,16 +144,7 @@ export const CombatantRow = memo(function CombatantRow({
 });
 
 const styles = StyleSheet.create({
-  ring: {
-    ...drawnWhenSeen,
-    borderWidth: 2,
-    borderColor: colors.clear,
-    borderRadius: RADIUS.frame + 2,
-    paddingBottom: 2,
-    marginBottom: 1,
-  },
-  active: { borderColor: colors.gold },
-  target: { borderColor: colors.link },
+  row: { ...drawnWhenSeen },
   main: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingLeft: 2 },
   middle: { flex: 1, alignSelf: 'stretch' },
   name: { flexGrow: 1, minHeight: 28, justifyContent: 'center', paddingLeft: 2, paddingVertical: 2 },

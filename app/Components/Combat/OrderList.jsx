@@ -6,11 +6,11 @@ import { useFightActions } from '../../hooks/useFight';
 import { dragListStyle, useDragListProps } from '../../platform/dragList';
 import { dragsByTouch } from '../../platform/browserStyles';
 import { isCharacter } from '../../rules/combat/fight';
-import { GUTTER, RADIUS, TOUCH } from '../../theme/metrics';
-import { colors } from '../../theme/palette';
+import { GUTTER, TOUCH } from '../../theme/metrics';
 import { Frame, IconButton, Tap, Txt } from '../Kit';
 import { CombatantSheet, describeCombatant } from './CombatantSheet';
 import { InitiativeDisc, toneOf } from './InitiativeDisc';
+import { rowRing } from './rowRing';
 import { useRolling } from './useRolling';
 
 const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, controls }) {
@@ -19,7 +19,7 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, contr
   const { id, name, hp, maxHp } = combatant;
   const wounded = isCharacter(combatant) && hp < maxHp;
   return (
-    <View style={[styles.ring, marked && styles.marked]}>
+    <View style={[rowRing.ring, marked && rowRing.marked]}>
       <Frame tone={toneOf(combatant)} style={styles.row}>
         <InitiativeDisc
           combatant={combatant}
@@ -128,14 +128,6 @@ const styles = StyleSheet.create({
   list: { flex: 1, overflow: 'hidden' },
   scroller: { flex: 1 },
   content: { paddingHorizontal: GUTTER - 2 },
-  ring: {
-    borderWidth: 2,
-    borderColor: colors.clear,
-    borderRadius: RADIUS.frame + 2,
-    paddingBottom: 2,
-    marginBottom: 1,
-  },
-  marked: { borderColor: colors.link },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
   words: { flex: 1, minHeight: 52, justifyContent: 'center', paddingLeft: 2, paddingVertical: 3 },
   noHandle: { width: TOUCH },
