@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import tables from './appTables.cjs';
 import { digest, writeWhole } from './inputs/files.mjs';
 
 export const OUTPUT_DIR = 'assets/content';
@@ -26,7 +27,7 @@ export function recipeHash(root) {
     .map((path) => join(folder, path))
     .filter((path) => statSync(path).isFile());
   return digest(
-    Buffer.concat([...paths, join(root, 'app/rules/crBandRows.json')].map((p) => readFileSync(p))),
+    Buffer.concat([...paths.map((path) => readFileSync(path)), Buffer.from(JSON.stringify(tables))]),
   );
 }
 

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
-import CR_BANDS from './crBands.cjs';
 import { HABITATS } from './habitats.mjs';
 import { SOURCES } from './sources.mjs';
-import { ABILITIES, ITEM_TYPES, MONSTER_TYPES, RARITIES, SECTIONS, SIZES } from './vocabulary.mjs';
+import { ABILITIES, CR_BANDS, ITEM_TYPES, MONSTER_TYPES, RARITIES, SECTIONS, SIZES } from './vocabulary.mjs';
 
 const between = (min, max) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 const matching = (pattern) => v.pipe(v.string(), v.regex(pattern));

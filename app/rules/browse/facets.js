@@ -2,13 +2,14 @@ import { crValue } from '../crBands';
 import { EDITIONS } from '../edition';
 import { RARITIES } from '../records/schemas';
 import { capitalised, fold } from '../text';
+import terms from '../terms.json';
 
 // A facet is one way to filter a list: `valuesOf(row)`, ordered by `rankOf(value)` and shown by `labelOf(value)`.
 // With a `sortKey(row)`, which is null for a row that has no value, it also sorts the list.
 
 const UNLISTED = 'Unlisted';
 
-const SIZES = ['Tiny', 'Small', 'Medium or Small', 'Medium', 'Large', 'Huge', 'Gargantuan'];
+const SIZES = terms.sizes;
 const ALIGNMENTS = [
   ...['lawful good', 'neutral good', 'chaotic good', 'lawful neutral', 'neutral', 'chaotic neutral'],
   ...['lawful evil', 'neutral evil', 'chaotic evil', 'unaligned', 'varies', UNLISTED],

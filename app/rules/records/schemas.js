@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { RATINGS } from '../crBands';
 import { LIMITS } from '../limits';
+import terms from '../terms.json';
 import * as f from './fields';
 
 const LINK_TYPES = ['party', 'group', 'boss', 'item'];
 export const RARITIES = ['common', 'uncommon', 'rare', 'very rare', 'legendary', 'artifact', 'varies'];
-export const ABILITIES = ['str', 'dex', 'con', 'int', 'wis', 'cha'];
+export const ABILITIES = Object.keys(terms.abilities);
 
 const { updatedAt } = f;
 const createdAt = f.instant('The creation time');

@@ -1,20 +1,7 @@
+import terms from '../terms.json';
 import { CONDITIONS } from '../conditionText';
 
-export const DAMAGE_TYPES = [
-  'acid',
-  'bludgeoning',
-  'cold',
-  'fire',
-  'force',
-  'lightning',
-  'necrotic',
-  'piercing',
-  'poison',
-  'psychic',
-  'radiant',
-  'slashing',
-  'thunder',
-];
+export const DAMAGE_TYPES = terms.damageTypes;
 
 const WEAPON_TYPES = ['bludgeoning', 'piercing', 'slashing'];
 const FIELDS = { immune: 'immunities', resistant: 'resistances', vulnerable: 'vulnerabilities' };

@@ -1,14 +1,6 @@
 import { SIGN, parseBonus } from '../dice';
+import terms from '../terms.json';
 import { findParts } from './damageParts';
-
-const ABILITIES = {
-  str: 'strength',
-  dex: 'dexterity',
-  con: 'constitution',
-  int: 'intelligence',
-  wis: 'wisdom',
-  cha: 'charisma',
-};
 
 const BONUS = `${SIGN} ?\\d{1,2}(?!\\d|d\\d)`;
 const TO_HIT = new RegExp(`(attack(?: roll)?: ?)(${BONUS}(?: to hit)?)|${BONUS} to hit`, 'gi');
@@ -53,5 +45,5 @@ export function readSaves(block) {
     if (!listed) return [key, abilityModifier(block.abilities?.[key] ?? 10)];
     return [key, parseBonus((listed[1] ?? '+') + listed[2])];
   };
-  return Object.fromEntries(Object.entries(ABILITIES).map(saveOf));
+  return Object.fromEntries(Object.entries(terms.abilities).map(saveOf));
 }

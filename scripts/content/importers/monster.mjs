@@ -1,7 +1,6 @@
-import CR_BANDS from '../crBands.cjs';
 import { foldHabitats } from '../habitats.mjs';
 import { oneLine, plainText, titleCase } from '../text/plain.mjs';
-import { ABILITIES, CONDITIONS, DAMAGE_TYPES, SECTIONS } from '../vocabulary.mjs';
+import { ABILITIES, CONDITIONS, CR_BANDS, DAMAGE_TYPES, SECTIONS } from '../vocabulary.mjs';
 import { identity } from './identity.mjs';
 
 const FRACTIONS = { 0.125: '1/8', 0.25: '1/4', 0.5: '1/2' };
