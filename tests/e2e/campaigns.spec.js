@@ -1,18 +1,12 @@
 import { expect, test } from './support/app';
 import { exportBackup, seed } from './support/backup';
 import { createCampaign, openNewCampaign } from './support/campaigns';
+import { slide } from './support/fight';
 
 /** Drags a finger across a row, `by` points to the left. */
 async function swipe(app, name, by) {
   const box = await app.button(name).boundingBox();
-  const touch = await app.page.context().newCDPSession(app.page);
-  const send = (type, ...touchPoints) => touch.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const at = (moved) => ({ x: box.x + box.width - 20 - moved, y: box.y + box.height / 2 });
-  await send('touchStart', at(0));
-  for (let step = 1; step <= 10; step += 1) await send('touchMove', at((by * step) / 10));
-  // A finger that lifts while moving starts a fling, and the browser spends the next tap on stopping it.
-  await app.page.waitForTimeout(150);
-  await send('touchEnd');
+  await slide(app, { x: box.x + box.width - 20, y: box.y + box.height / 2 }, { x: -by });
 }
 
 const swipeable = (app) =>

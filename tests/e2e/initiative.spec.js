@@ -46,10 +46,10 @@ test('a long, rolled list scrolls by touch, and a row can be dragged past its ed
   await expect(app.button(/not set$/)).toHaveCount(0);
   const names = (await f.readOrder(app)).map(([name]) => name);
   const handle = (at) => app.button(`Drag ${names[at]}`);
-  await f.slide(app, { x: 150, y: 400 }, -150);
+  await f.slide(app, { x: 150, y: 400 }, { y: -150 });
   await expect(handle(0)).not.toBeInViewport();
 
-  await f.slide(app, await f.centreOf(handle(6)), 400, async () => {
+  await f.slide(app, await f.centreOf(handle(6)), { y: 400 }, async () => {
     await expect(handle(15)).toBeInViewport({ ratio: 1 });
     await app.page.waitForTimeout(1000);
   });
@@ -69,7 +69,7 @@ test('the last of forty rows can be dragged to the top', async ({ app, page }) =
     await expect(last).toBeInViewport({ ratio: 1, timeout: 500 });
   }).toPass();
   const from = await f.centreOf(last);
-  await f.slide(app, from, 20 - from.y, async () => {
+  await f.slide(app, from, { y: 20 - from.y }, async () => {
     await expect(app.button(`Drag ${goblin} 1`)).toBeInViewport({ timeout: 30_000 });
     await page.waitForTimeout(1000);
   });

@@ -1,7 +1,7 @@
 import SCORES from '../../scripts/music/scores/index.mjs';
 import { expect, test } from './support/app';
 import { seed } from './support/backup';
-import { campaignWith, hpOf } from './support/fight';
+import { campaignWith, hpOf, slide } from './support/fight';
 
 const TAVERN = 'Play Tavern: The Crooked Flagon';
 
@@ -73,10 +73,7 @@ test('each track plays alone, looping, at a volume that survives a restart', asy
   await openMusic(app);
   const slider = app.page.getByRole('slider', { name: 'Volume' });
   const { x, y, width, height } = await slider.boundingBox();
-  await app.page.mouse.move(x + width - 5, y + height / 2);
-  await app.page.mouse.down();
-  await app.page.mouse.move(x + width / 2, y - 60, { steps: 4 });
-  await app.page.mouse.up();
+  await slide(app, { x: x + width - 5, y: y + height / 2 }, { x: 5 - width / 2, y: -60 });
   await expect(slider).toHaveAttribute('aria-valuenow', '50');
   await app.tap('Quieter');
   await app.restart();

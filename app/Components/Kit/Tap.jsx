@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Pressable } from '../../platform/Pressable';
 
 const ECHO_MS = 350;
 const ECHO_DISTANCE = 20;

@@ -84,8 +84,8 @@ export async function centreOf(control) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Slides a finger up or down from a point, and lifts it once `hold` has resolved. */
-export async function slide(app, from, distance, hold = () => app.page.waitForTimeout(200)) {
+/** Slides a finger from a point by `{ x, y }`, and lifts it once `hold` has resolved. */
+export async function slide(app, from, { x = 0, y = 0 }, hold = () => app.page.waitForTimeout(200)) {
   const touch = await app.page.context().newCDPSession(app.page);
   const send = async (type, ...touchPoints) => {
     await touch.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -93,7 +93,8 @@ export async function slide(app, from, distance, hold = () => app.page.waitForTi
   };
   await send('touchStart', from);
   for (let step = 1; step <= 20; step += 1)
-    await send('touchMove', { x: from.x, y: from.y + (distance * step) / 20 });
+    await send('touchMove', { x: from.x + (x * step) / 20, y: from.y + (y * step) / 20 });
+  // A finger that lifts while moving starts a fling, and the browser spends the next tap on stopping it.
   await hold();
   await send('touchEnd');
 }
@@ -101,7 +102,7 @@ export async function slide(app, from, distance, hold = () => app.page.waitForTi
 /** Drags one row's handle onto another's with a finger. */
 export async function dragRow(app, name, onto) {
   const [from, to] = [await centreOf(app.button(`Drag ${name}`)), await centreOf(app.button(`Drag ${onto}`))];
-  await slide(app, from, to.y - from.y + Math.sign(to.y - from.y) * 20);
+  await slide(app, from, { y: to.y - from.y + Math.sign(to.y - from.y) * 20 });
 }
 
 /** Makes the next dice land on these faces. */
