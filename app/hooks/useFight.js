@@ -28,7 +28,7 @@ const endedBefore = (records, id) => id && records.all('encounters').find((row) 
 /** The fight whose End opened this one. */
 export const useEndedBefore = (encounterId) => useRecordStore((records) => endedBefore(records, encounterId));
 
-/** Each combatant's latest hit or healing, as `{ text, heals }`, for the number that floats from its row. */
+/** Each combatant's latest hit or healing, as `{ text, heals, number }`, for the number that floats from its row. */
 export const createHitsStore = () => createStore({});
 
 function createFightActions(app) {
@@ -59,7 +59,11 @@ function createFightActions(app) {
     return step;
   }
 
-  const pop = (entries) => hits.update(Object.fromEntries(entries));
+  let pops = 0;
+  function pop(entries) {
+    pops += 1;
+    hits.update(Object.fromEntries(entries.map(([id, hit]) => [id, { ...hit, number: pops }])));
+  }
 
   function dealDamage(command) {
     const results = command.targets.map(({ id, saved }) => {

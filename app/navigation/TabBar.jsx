@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Tap, Txt } from '../Components/Kit';
+import { Icon, Standby, Tap, Txt } from '../Components/Kit';
 import { MiniPlayer } from '../Components/Music/MiniPlayer';
 import { useShared, useStore } from '../hooks/useApp';
 import { Gradient } from '../platform/Gradient';
@@ -33,6 +33,7 @@ function Tab({ name, icon, chosen, first, onPress }) {
 }
 
 export function TabBar({ state, descriptors, navigation, insets }) {
+  'use memo';
   const hidden = useStore(useShared(createTabsHiddenStore));
   const typing = useKeyboardShown();
 
@@ -51,7 +52,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       ]}
     >
       <MiniPlayer onOpen={() => navigation.navigate(state.routes[state.index].name, { screen: 'Music' })} />
-      <View role="tablist" style={[styles.bar, hidden && styles.hidden]}>
+      <Standby hidden={hidden} role="tablist" style={styles.bar}>
         {state.routes.map((route, at) => (
           <Tab
             key={route.key}
@@ -62,7 +63,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             onPress={() => choose(route)}
           />
         ))}
-      </View>
+      </Standby>
     </View>
   );
 }

@@ -4,15 +4,15 @@ import { foe } from '../support/fights';
 import { fill, press, renderApp } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
 
-// Every row draws one of these, so they count the rows that are drawn.
+// Notes each row that gets past its memo and is drawn.
 const mockDrawn = [];
-jest.mock('../../app/Components/Combat/InitiativeDisc', () => {
-  const actual = jest.requireActual('../../app/Components/Combat/InitiativeDisc');
-  const InitiativeDisc = (props) => {
+jest.mock('../../app/Components/Combat/CombatantRow', () => {
+  const { CombatantRow } = jest.requireActual('../../app/Components/Combat/CombatantRow');
+  const type = (props) => {
     mockDrawn.push(props.combatant.name);
-    return actual.InitiativeDisc(props);
+    return CombatantRow.type(props);
   };
-  return { ...actual, InitiativeDisc };
+  return { CombatantRow: { ...CombatantRow, type } };
 });
 
 async function drawnBy(...names) {

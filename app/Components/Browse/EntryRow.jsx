@@ -32,6 +32,7 @@ const Origin = memo(function Origin({ only, source }) {
  * `lead` goes before the words, and children beside the tappable part.
  */
 export function EntryRow({ tone, row, detail, source, lead, children, ...tap }) {
+  'use memo';
   return (
     <Frame tone={tone} style={styles.row}>
       <Tap

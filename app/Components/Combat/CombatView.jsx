@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useFightActions } from '../../hooks/useFight';
 import { lastDone } from '../../rules/combat/history';
@@ -9,7 +8,7 @@ import { useAdding } from './useAdding';
 import { useCombatHandlers } from './useCombatHandlers';
 import { usePadControls } from './usePad';
 
-const HeaderButtons = memo(function HeaderButtons({ canUndo }) {
+function HeaderButtons({ canUndo }) {
   const { undo, end } = useFightActions();
   const adding = useAdding();
   const { width, fontScale } = useWindowDimensions();
@@ -27,10 +26,11 @@ const HeaderButtons = memo(function HeaderButtons({ canUndo }) {
       <Button title="End" once onPress={end} />
     </>
   );
-});
+}
 
 /** The fight under way. */
 export function CombatView({ session: { fight, steps }, failure, reorder }) {
+  'use memo';
   const { encounter, combatants } = fight;
   const controls = usePadControls();
   const handlers = useCombatHandlers(controls, reorder);

@@ -16,20 +16,7 @@ function stateOf(combatant) {
   return null;
 }
 
-const ConditionsButton = memo(function ConditionsButton({ id, name, on }) {
-  return (
-    <IconButton
-      icon="tag-plus-outline"
-      size={22}
-      color="muted"
-      label={`Conditions of ${name}`}
-      once
-      onPress={() => on.conditions(id)}
-    />
-  );
-});
-
-const Armour = memo(function Armour({ ac }) {
+function Armour({ ac }) {
   return (
     <View style={styles.armour} accessible role="img" aria-label={`AC ${ac}`}>
       <Icon name="shield" size={15} color="muted" />
@@ -38,7 +25,7 @@ const Armour = memo(function Armour({ ac }) {
       </Txt>
     </View>
   );
-});
+}
 
 /**
  * One combatant. Every prop is a primitive or keeps its identity, so a row is drawn again only when it changes.
@@ -56,9 +43,11 @@ export const CombatantRow = memo(function CombatantRow({
   offerLair,
   on,
 }) {
+  'use memo';
   const { id, name, ac, conditions, noHp, defeated } = combatant;
   const active = tick !== undefined;
   const state = stateOf(combatant);
+  const tone = toneOf(combatant);
   const hurting = target === 'full' || target === 'saved';
   const chipTexts = chips.split('\n');
   const conditionChips = conditions.map((condition, at) => (
@@ -80,10 +69,12 @@ export const CombatantRow = memo(function CombatantRow({
       role="listitem"
       style={[styles.row, rowRing.ring, active && rowRing.active, target && rowRing.marked]}
     >
-      <Frame tone={toneOf(combatant)}>
+      <Frame tone={tone}>
         <View style={styles.main}>
           <InitiativeDisc
-            combatant={combatant}
+            name={name}
+            initiative={combatant.initiative}
+            tone={tone}
             active={active}
             onPress={() => on.initiative(id)}
             onLongPress={on.reorder}
@@ -127,7 +118,14 @@ export const CombatantRow = memo(function CombatantRow({
               onPress={() => on.saved(id)}
             />
           ) : (
-            <ConditionsButton id={id} name={name} on={on} />
+            <IconButton
+              icon="tag-plus-outline"
+              size={22}
+              color="muted"
+              label={`Conditions of ${name}`}
+              once
+              onPress={() => on.conditions(id)}
+            />
           )}
           {narrow ? null : armour}
           {noHp ? null : (

@@ -1,47 +1,44 @@
-import { memo, useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
-import { NATIVE_DRIVER } from '../../platform/driver';
+import { Fragment, memo, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fleeting } from '../../platform/fleeting';
 import { motionIsReduced } from '../../theme/motion';
 import { colors } from '../../theme/palette';
 import { Tap, Txt } from '../Kit';
 
 const POP_MS = 900;
+const Flash = fleeting({ ms: 270 });
+const Rising = fleeting({ ms: POP_MS, hold: 0.6, rise: 10 });
+const Fading = fleeting({ ms: POP_MS, hold: 0.6 });
 
 /** One true number floats up from the bar, which flashes under it. */
 function Pop({ hit }) {
-  const [progress] = useState(() => new Animated.Value(0));
   const [finishedWith, setFinishedWith] = useState(hit);
   const showing = hit !== finishedWith;
   useEffect(() => {
     if (!showing) return undefined;
-    progress.setValue(0);
-    const float = Animated.timing(progress, { toValue: 1, duration: POP_MS, useNativeDriver: NATIVE_DRIVER });
-    float.start(({ finished }) => finished && setFinishedWith(hit));
-    return () => float.stop();
-  }, [hit, showing, progress]);
+    const timer = setTimeout(() => setFinishedWith(hit), POP_MS);
+    return () => clearTimeout(timer);
+  }, [hit, showing]);
   if (!showing) return null;
 
-  const over = (inputRange, outputRange) => progress.interpolate({ inputRange, outputRange });
   const still = motionIsReduced();
-  const rise = {
-    opacity: over([0, 0.6, 1], [1, 1, 0]),
-    transform: [{ translateY: over([0, 1], [10, still ? 10 : 0]) }],
-  };
+  const Figure = still ? Fading : Rising;
   return (
-    <>
-      {still ? null : <Animated.View style={[styles.flash, { opacity: over([0, 0.3, 1], [0.9, 0, 0]) }]} />}
-      <Animated.View aria-hidden style={[styles.pop, rise]}>
+    <Fragment key={hit.number}>
+      {still ? null : <Flash style={styles.flash} />}
+      <Figure aria-hidden style={styles.pop}>
         <Txt kind="dice" color={hit.heals ? 'heal' : 'gold'} lines={1} style={styles.popText}>
           {hit.text}
         </Txt>
-      </Animated.View>
-    </>
+      </Figure>
+    </Fragment>
   );
 }
 
 const barColor = (share) => (share > 0.6 ? colors.hpHigh : share > 0.3 ? colors.hpMid : colors.hpLow);
 
 export const HpGauge = memo(function HpGauge({ combatant: { id, name, hp, maxHp, tempHp }, hit, onPress }) {
+  'use memo';
   const share = Math.min(1, hp / (maxHp || 1));
   const label = `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
   return (

@@ -8,11 +8,11 @@ export const showInitiative = (initiative) => String(initiative ?? '–').replac
 
 export const toneOf = (combatant) => (combatant.defeated ? 'dim' : isEnemy(combatant) ? 'foe' : 'ally');
 
-export function InitiativeDisc({ combatant, active, ...tap }) {
-  const { name, initiative } = combatant;
+export function InitiativeDisc({ name, initiative, tone, active, ...tap }) {
+  'use memo';
   return (
     <Tap label={`Initiative of ${name}: ${initiative ?? 'not set'}`} once {...tap} style={styles.target}>
-      <View style={[styles.disc, styles[toneOf(combatant)], active && styles.active]}>
+      <View style={[styles.disc, styles[tone], active && styles.active]}>
         <Txt kind="name" color={active ? 'ink' : 'text'} maxFontSizeMultiplier={1.2}>
           {showInitiative(initiative)}
         </Txt>

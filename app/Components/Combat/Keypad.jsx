@@ -43,6 +43,7 @@ const Digits = memo(function Digits({ controls, length, signed }) {
 
 /** The app's own number keys, which type into a pad's `digits`, with a column of actions under the thumb. */
 export function Keypad({ children, ...digits }) {
+  'use memo';
   return (
     <View style={styles.row}>
       <Digits {...digits} />

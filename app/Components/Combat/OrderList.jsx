@@ -22,7 +22,9 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, contr
     <View style={[rowRing.ring, marked && rowRing.marked]}>
       <Frame tone={toneOf(combatant)} style={styles.row}>
         <InitiativeDisc
-          combatant={combatant}
+          name={name}
+          initiative={combatant.initiative}
+          tone={toneOf(combatant)}
           active={active}
           onPress={() => controls.open('initiative', id)}
         />

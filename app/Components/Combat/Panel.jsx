@@ -1,18 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShared } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
 import { createTabsHiddenStore } from '../../store/overlayStore';
 import { GUTTER } from '../../theme/metrics';
-import { IconButton, raisedPanel, Txt } from '../Kit';
-
-const CloseButton = memo(function CloseButton({ close }) {
-  return <IconButton icon="close" label="Close the pad" once onPress={close} />;
-});
+import { IconButton, raisedPanel, Standby, Txt } from '../Kit';
 
 /** A pad that takes the place of the footer and the tabs, and leaves the rows above it tappable. */
 export function Panel({ title, hint, value, close, hidden, children }) {
+  'use memo';
   const tabsHidden = useShared(createTabsHiddenStore);
   const showing = useIsFocused() && !hidden;
   useBack(showing ? close : null);
@@ -23,7 +20,7 @@ export function Panel({ title, hint, value, close, hidden, children }) {
   }, [tabsHidden, showing]);
 
   return (
-    <View style={[styles.panel, hidden && styles.hidden]}>
+    <Standby hidden={hidden} style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.words}>
           <Txt kind="name" role="heading" lines={1}>
@@ -38,16 +35,15 @@ export function Panel({ title, hint, value, close, hidden, children }) {
             {value}
           </Txt>
         )}
-        <CloseButton close={close} />
+        <IconButton icon="close" label="Close the pad" once onPress={close} />
       </View>
       {children}
-    </View>
+    </Standby>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { ...raisedPanel, paddingHorizontal: GUTTER, paddingBottom: 8, maxHeight: '68%' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 4, marginRight: -8 },
-  hidden: { display: 'none' },
   words: { flex: 1 },
 });

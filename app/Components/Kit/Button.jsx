@@ -12,6 +12,7 @@ import { Txt } from './Txt';
  * `tight` fits several in one. `caption` is small print after the title.
  */
 export function Button({ title, label, icon, caption, tight, tone = 'plain', large, grow, style, ...rest }) {
+  'use memo';
   const { face, text } = buttons[tone];
   const iconSize = title ? 18 : 22;
   return (
@@ -56,6 +57,7 @@ export function Button({ title, label, icon, caption, tight, tone = 'plain', lar
 }
 
 export function IconButton({ icon, color = 'text', size = 24, style, ...rest }) {
+  'use memo';
   return (
     <Tap {...rest} style={[styles.bare, style]}>
       <Icon name={icon} size={size} color={color} />

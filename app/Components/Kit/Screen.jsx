@@ -56,6 +56,7 @@ export function Screen({
   scrollRef,
   children,
 }) {
+  'use memo';
   const navigation = useNavigation();
   const { key } = useRoute();
   const [pushed] = useState(() => navigation.getState().routes[0].key !== key);

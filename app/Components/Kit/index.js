@@ -14,3 +14,5 @@ export { Row } from './Row';
 export { Backdrop, Screen, Scroll } from './Screen';
 export { Tap } from './Tap';
 export { Txt } from './Txt';
+export { Later } from './Later';
+export { Standby } from './Standby';

@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+import { outOfReach } from '../../platform/browserStyles';
+
+/**
+ * A full-width view at the foot of its parent that comes and goes often. While `hidden` it takes no room but stays
+ * laid out, so it returns at once. With `display: 'none'` it would be built again each time.
+ */
+export function Standby({ hidden, style, ...rest }) {
+  return <View {...rest} collapsable={false} aria-hidden={hidden} style={[style, hidden && styles.hidden]} />;
+}
+
+const styles = StyleSheet.create({
+  hidden: { position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0, ...outOfReach },
+});
