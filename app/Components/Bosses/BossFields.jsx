@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { estimateCr } from '../../rules/challenge';
 import { ABILITIES } from '../../rules/records/schemas';
 import { ratedFigures } from '../../services/bosses';
-import { Field, FieldError, Inline, NumberField, SectionHeader } from '../Kit';
+import { Field, FieldError, Inline, Later, NumberField, SectionHeader } from '../Kit';
 import { CrPanel } from './CrPanel';
 import { EntryFields } from './EntryFields';
 
@@ -72,26 +72,28 @@ export function BossFields({ editor }) {
       <Numbers editor={editor} fields={DEFENCE} />
       <Numbers editor={editor} fields={OFFENCE} />
       {panel}
-      <SectionHeader title="Abilities" />
-      <Numbers editor={editor} fields={SCORES.slice(0, 3)} />
-      <Numbers editor={editor} fields={SCORES.slice(3)} />
-      <Numbers editor={editor} fields={TURNS} />
-      <SectionHeader title="Details" />
-      {LINES.map(([path, label, placeholder]) => (
-        <Field key={path} label={label} placeholder={placeholder} {...editor.field(path)} />
-      ))}
-      {SECTIONS.map((list) => (
-        <EntryFields
-          key={list.section}
-          {...list}
-          entries={values[list.section]}
-          errors={editor.valid ? undefined : errors}
-          setField={setField}
-          editList={editor.editList}
-          removeRow={editor.removeRow}
-        />
-      ))}
-      <Numbers editor={editor} fields={LEGENDARY} />
+      <Later>
+        <SectionHeader title="Abilities" />
+        <Numbers editor={editor} fields={SCORES.slice(0, 3)} />
+        <Numbers editor={editor} fields={SCORES.slice(3)} />
+        <Numbers editor={editor} fields={TURNS} />
+        <SectionHeader title="Details" />
+        {LINES.map(([path, label, placeholder]) => (
+          <Field key={path} label={label} placeholder={placeholder} {...editor.field(path)} />
+        ))}
+        {SECTIONS.map((list) => (
+          <EntryFields
+            key={list.section}
+            {...list}
+            entries={values[list.section]}
+            errors={editor.valid ? undefined : errors}
+            setField={setField}
+            editList={editor.editList}
+            removeRow={editor.removeRow}
+          />
+        ))}
+        <Numbers editor={editor} fields={LEGENDARY} />
+      </Later>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { grouped } from '../../rules/text';
+import { namesIn } from '../../services/hub';
 import { Chip, Chips, LinkButton, SectionHeader, Stack, Txt } from '../Kit';
 import { DraftRow } from '../Shared/DraftRow';
 import { EntryRow } from './EntryRow';
@@ -53,8 +54,9 @@ export function HubSection({ type, campaignId, entries, actions }) {
 }
 
 /** The NPCs or the locations that a campaign's notes name. */
-export function NameSection({ field, campaignId, names }) {
+export function NameSection({ field, campaignId, contents }) {
   const navigation = useNavigation();
+  const names = namesIn(contents, field);
   if (names.length === 0) return null;
   const { title, plural, icon } = NAME_LISTS[field];
   return (

@@ -2,7 +2,16 @@ import { useState } from 'react';
 import { MonsterPicker } from '../../Components/Bestiary/MonsterPicker';
 import { StatBlock } from '../../Components/Bestiary/StatBlock';
 import { BossFields } from '../../Components/Bosses/BossFields';
-import { Button, Confirm, EditorScreen, Field, Inline, Notice, SectionHeader } from '../../Components/Kit';
+import {
+  Button,
+  Confirm,
+  EditorScreen,
+  Field,
+  Inline,
+  Later,
+  Notice,
+  SectionHeader,
+} from '../../Components/Kit';
 import { EditionChoice } from '../../Components/Settings/EditionChoice';
 import { RunButton } from '../../Components/Shared/RunButton';
 import { SharedMenuButton } from '../../Components/Shared/SharedMenuButton';
@@ -50,13 +59,15 @@ export function BossEditorScreen({ route: { params = {} } }) {
       <Field label="Boss name" autoCapitalize="words" {...editor.field('name')} />
       <Button icon="import" title="Start from a monster" once onPress={pickMonster} />
       <BossFields editor={editor} />
-      <SectionHeader title="Edition" />
-      <EditionChoice
-        inherit={`Usual (${inherited})`}
-        value={editor.values.editionOverride}
-        onChange={(editionOverride) => editor.set({ editionOverride })}
-      />
-      <UsedBy type="boss" id={editor.id} />
+      <Later>
+        <SectionHeader title="Edition" />
+        <EditionChoice
+          inherit={`Usual (${inherited})`}
+          value={editor.values.editionOverride}
+          onChange={(editionOverride) => editor.set({ editionOverride })}
+        />
+        <UsedBy type="boss" id={editor.id} />
+      </Later>
     </>
   );
 

@@ -1,40 +1,57 @@
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { BackupReminder } from '../../Components/Backup/BackupReminder';
 import { CampaignRow } from '../../Components/Campaigns/CampaignRow';
 import { useLateSwipe } from '../../Components/Campaigns/useLateSwipe';
 import { useNewCampaign } from '../../Components/Campaigns/useNewCampaign';
 import { Button, Empty, Screen } from '../../Components/Kit';
+import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
-import { useFirstScreenful } from '../../hooks/useFirstScreenful';
+import { useSpareTime } from '../../hooks/useSpareTime';
 import { campaignSummaries } from '../../services/campaignSummary';
-import { GAP } from '../../theme/metrics';
+import { GAP, GUTTER } from '../../theme/metrics';
+
+const NoCampaigns = () => (
+  <Empty
+    icon="map-legend"
+    title="Create your first campaign"
+    text="A campaign keeps your party, prepared fights, bosses, session notes and magic items in one place."
+  />
+);
 
 export function CampaignListScreen() {
   const summaries = useDerived(campaignSummaries);
-  const drawn = useFirstScreenful(summaries, 6);
+  const { catalogue } = useApp();
+  // A hub names monsters and items.
+  useSpareTime(useMemo(() => [catalogue.monster, catalogue.item], [catalogue]));
   const newCampaign = useNewCampaign();
   const [Swipe, touches] = useLateSwipe(summaries.length > 0);
 
   return (
     <Screen
       title="Campaigns"
+      scroll={false}
       footer={<Button large once tone="primary" icon="plus" title="New campaign" onPress={newCampaign} />}
     >
-      <BackupReminder />
-      {summaries.length === 0 ? (
-        <Empty
-          icon="map-legend"
-          title="Create your first campaign"
-          text="A campaign keeps your party, prepared fights, bosses, session notes and magic items in one place."
+      <View style={styles.fill} {...touches}>
+        {/* The Kit's List reuses its rows, which would hand one campaign's open swipe to another. */}
+        <FlatList
+          data={summaries}
+          renderItem={({ item }) => <CampaignRow summary={item} Swipe={Swipe} />}
+          ListHeaderComponent={BackupReminder}
+          ListEmptyComponent={NoCampaigns}
+          initialNumToRender={5}
+          windowSize={3}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.rows}
         />
-      ) : null}
-      <View style={styles.rows} {...touches}>
-        {drawn.map((summary) => (
-          <CampaignRow key={summary.id} summary={summary} Swipe={Swipe} />
-        ))}
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: GAP + 2 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  rows: { paddingHorizontal: GUTTER, paddingBottom: 20, gap: GAP + 2 },
+});

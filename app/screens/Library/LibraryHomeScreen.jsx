@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useMemo } from 'react';
 import { Icon, Notice, Row, Screen, SectionHeader } from '../../Components/Kit';
 import { SHARED_TYPES } from '../../Components/Shared/sharedTypes';
 import { useApp } from '../../hooks/useApp';
 import { useRecordStore } from '../../hooks/useRecords';
+import { useSpareTime } from '../../hooks/useSpareTime';
 import { LINKED } from '../../rules/records/collections';
 import { capitalised, counted } from '../../rules/text';
 import { bundledEntries } from '../../services/browse';
@@ -11,8 +12,6 @@ import { editionFor } from '../../services/editions';
 const STARTER =
   'This is the starter catalogue, with the 2014 SRD only. For the 2024 rules and the other books, ' +
   'run “npm run content” with a connection, then build the app again.';
-
-const WARM_AFTER_MS = 100;
 
 const Way = (row) => <Row once badge={<Icon name="chevron-right" color="muted" />} {...row} />;
 
@@ -30,20 +29,13 @@ function holdings(sources, field, noun) {
   return `${counted(total, noun)} from ${counted(books.length, 'book')}`;
 }
 
-/** Reads each index and works out its search keys while the user is still choosing where to go. */
-function useWarmIndexes(app) {
-  useEffect(() => {
-    const timers = ['monster', 'item'].map((kind, at) =>
-      setTimeout(() => bundledEntries(app, kind, editionFor(app)), WARM_AFTER_MS * (at + 1)),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [app]);
-}
-
 export function LibraryHomeScreen({ navigation }) {
   const app = useApp();
   const { kind, sources } = app.catalogue;
-  useWarmIndexes(app);
+  // Works out each list's search keys.
+  useSpareTime(
+    useMemo(() => ['monster', 'item'].map((list) => () => bundledEntries(app, list, editionFor(app))), [app]),
+  );
   return (
     <Screen title="Library">
       {kind === 'starter' ? <Notice text={STARTER} /> : null}

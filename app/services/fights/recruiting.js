@@ -2,7 +2,7 @@ import { bossBlock } from '../../rules/boss';
 import { fromBlock, fromCharacter, hpOfBlock } from '../../rules/combat/recruits';
 import { inSeatOrder } from '../../rules/party';
 import { remember } from '../../rules/records/changes';
-import { resolveEntry } from '../editions';
+import { editionFor, resolveEntry } from '../editions';
 
 export const RECENT_MONSTERS = 'recentMonsters';
 const RECENT_KEPT = 8;
@@ -38,6 +38,14 @@ export async function recruit(app, { partyId, groupId, monsters = [], bosses = [
     else missing.push(monsterId);
   }
   return { recruits, missing };
+}
+
+/** Starts reading a group's stat blocks. If that fails, `recruit` tries again and says so. */
+export function readAhead(app, groupId, campaignId) {
+  for (const { monsterId } of app.records.get('groups', groupId)?.entries ?? []) {
+    const row = resolveEntry(app, 'monster', monsterId, editionFor(app, campaignId));
+    app.catalogue.loadMonster(row?.id).catch(() => {});
+  }
 }
 
 export function rememberMonsters({ records }, recruits) {
