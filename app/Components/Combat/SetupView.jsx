@@ -137,7 +137,8 @@ export function SetupView({ session, failure, onDone }) {
           />
         </Scroll>
       ) : (
-        <OrderList fight={fight} markedId={pad?.openerId} controls={controls} />
+        // A new fight starts a new list, whose first frame is a quick one.
+        <OrderList key={fight.encounter.id} fight={fight} markedId={pad?.openerId} controls={controls} />
       )}
     </Screen>
   );
