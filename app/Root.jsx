@@ -8,6 +8,7 @@ import { loadFirstScreen, Navigation } from './navigation/Navigation';
 import { GestureRoot } from './platform/GestureRoot';
 import { finishLaunch, prepareLaunch } from './platform/launch';
 import { onLeave, onReturn } from './platform/lifecycle';
+import { prepareLists } from './platform/lists';
 import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
 import { startAutomaticBackup } from './store/automaticBackup';
 import { createDamageStore } from './store/damageStore';
@@ -28,6 +29,7 @@ async function launch(boot) {
   await prepareLaunch(fontFiles);
   // The database opens on another thread, so this one gets the first screen ready meanwhile.
   loadFirstScreen();
+  prepareLists();
   return opening;
 }
 

@@ -140,3 +140,32 @@ test('Undo stays on the screen beside a long name with no spaces', async ({ app 
   await app.tap('Delete');
   await expect(app.button('Undo')).toBeInViewport({ ratio: 1 });
 });
+
+test('a long list of campaigns scrolls to its end, and keeps its place behind a hub', async ({
+  app,
+  page,
+}) => {
+  const campaigns = Array.from({ length: 60 }, (_, at) => {
+    const stamp = new Date(Date.UTC(2026, 0, 100 - at)).toISOString();
+    return { id: `c${at}`, name: `Tale ${at + 1}`, createdAt: stamp, updatedAt: stamp };
+  });
+  await seed(app, { campaigns });
+  await swipeable(app);
+  const scrollTo = (name, step) =>
+    expect(async () => {
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, step);
+      await expect(app.button(name)).toBeInViewport({ ratio: 1, timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+
+  await scrollTo('Tale 60', 700);
+  await app.tap('Tale 60');
+  await expect(app.button('New note')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.button('Tale 60')).toBeInViewport();
+
+  // A change moves a campaign to the top, and so every other row down.
+  await app.tap('Tale 60', 'New note', 'Done', 'Back');
+  await scrollTo('Tale 60', -700);
+  await scrollTo('Tale 59', 700);
+});

@@ -1,0 +1,2 @@
+/** A phone's lists fill themselves on a timer. */
+export function prepareLists() {}
