@@ -24,7 +24,7 @@ export function useLateSwipe(wanted) {
       };
       const arrive = ({ SwipeToDelete }) => stopped || whenQuiet(() => setSwipe(() => SwipeToDelete));
       // If it cannot load, each row's menu still has Delete.
-      whenQuiet(() => import('./SwipeToDelete').then(arrive, () => {}));
+      whenQuiet(() => import('../gestures').then(arrive, () => {}));
       return () => {
         stopped = true;
         clearTimeout(timer);

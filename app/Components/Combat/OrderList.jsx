@@ -1,6 +1,5 @@
-import { Fragment, memo, useCallback, useDeferredValue, useState } from 'react';
+import { Fragment, lazy, memo, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
 import { dragListStyle, useDragListProps } from '../../platform/dragList';
@@ -12,6 +11,8 @@ import { CombatantSheet, describeCombatant } from './CombatantSheet';
 import { InitiativeDisc, toneOf } from './InitiativeDisc';
 import { rowRing } from './rowRing';
 import { useRolling } from './useRolling';
+
+const DraggableFlatList = lazy(async () => ({ default: (await import('../gestures')).DraggableFlatList }));
 
 const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, controls }) {
   const { open } = useFeedback();
