@@ -140,6 +140,21 @@ export function createFightStore(app) {
     redo: () => travel(firstUndone, 'after'),
 
     /**
+     * Shows a new fight, and stores it behind with `plan` for `records.commit`. Resolves when it shows.
+     * If it cannot be stored, the fight before it comes back.
+     */
+    startWith: (session, plan) =>
+      new Promise((shown) => {
+        enqueue(async () => {
+          const before = saved;
+          shown(show({ session, stored: session }));
+          await records
+            .commit(plan)
+            .catch((error) => show(before, `${explain(error)} No fight was started.`));
+        });
+      }),
+
+    /**
      * For moving between fights. Once all is saved, `plan({ session, stored })` resolves to changes
      * or a function for `records.commit`; after those are stored, the fight that is then current is shown.
      * Resolves to the changes that undo them.

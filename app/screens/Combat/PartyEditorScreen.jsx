@@ -15,6 +15,7 @@ import { UsedBy } from '../../Components/Shared/UsedBy';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useChildren } from '../../hooks/useRecords';
 import { currentHp, isWounded } from '../../rules/party';
 import { put } from '../../rules/records/changes';
@@ -26,6 +27,8 @@ import {
   setCharacterHp,
 } from '../../services/parties';
 
+const FIRST_SCREENFUL = 4;
+
 export function PartyEditorScreen({ route: { params = {} } }) {
   const app = useApp();
   const editor = useEditor(partyForm, params);
@@ -34,6 +37,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
   const rows = useRef([]);
   const [addedId, setAddedId] = useState(null);
   const { characters } = editor.values;
+  const drawn = useFirstScreenful(characters, FIRST_SCREENFUL);
   const storedAs = (id) => stored.find((character) => character.id === id);
 
   function goToRow(at) {
@@ -110,7 +114,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
         {...editor.field('name')}
       />
       <SectionHeader icon="account-group" title="Characters" />
-      {characters.map((row, at) => (
+      {drawn.map((row, at) => (
         <CharacterFields
           key={row.id}
           ref={(fields) => void (rows.current[at] = fields)}

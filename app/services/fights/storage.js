@@ -59,11 +59,17 @@ async function complete(app, fight, campaignId) {
   return withEncounter({ ...fight, combatants }, { edition, manualOrder: isOutOfOrder(fight) });
 }
 
+/** A stored fight follows its record, which loses its campaign if that is deleted. */
+function campaignOf(records, { fight, campaignId }) {
+  const stored = records.get('encounters', fight.encounter.id);
+  return records.get('campaigns', stored ? stored.campaignId : campaignId)?.id ?? null;
+}
+
 /** The setup that End opens may wait for weeks, so until an enemy joins, it takes the edition in force. */
 export function followEdition(app, session) {
   if (session?.fight.encounter.status !== 'setup') return session;
   const { encounter, combatants } = session.fight;
-  const edition = editionFor(app, app.records.get('encounters', encounter.id)?.campaignId);
+  const edition = editionFor(app, campaignOf(app.records, session));
   if (edition === encounter.edition || encounter.numbers.length || !combatants.every(isCharacter))
     return session;
   return { ...session, fight: withEncounter(session.fight, { edition }) };
@@ -90,12 +96,12 @@ function rowChanges(collection, before, after, updatedAt) {
 }
 
 /** The changes that take the disk from `stored` to `session`: the encounter, and only the rows that differ. */
-export function sessionChanges({ records, now }, stored, { fight, steps, campaignId }) {
+export function sessionChanges({ records, now }, stored, session) {
+  const { fight, steps } = session;
   const old = records.get('encounters', fight.encounter.id);
   const updatedAt = stampAfter(old?.updatedAt, now());
-  const campaign = records.get('campaigns', old ? old.campaignId : campaignId);
   return [
-    put('encounters', { ...fight.encounter, campaignId: campaign?.id ?? null, updatedAt }),
+    put('encounters', { ...fight.encounter, campaignId: campaignOf(records, session), updatedAt }),
     ...rowChanges('combatants', stored.fight.combatants, fight.combatants, updatedAt),
     ...rowChanges('steps', stored.steps, steps, updatedAt),
   ];

@@ -26,14 +26,15 @@ const dropUntouched = (encounters) =>
     .filter((row) => row?.disposable && row.status === 'setup')
     .map((row) => remove('encounters', row.id));
 
-function openWith(app, session, command) {
+function filledWith(app, session, command) {
   const filled = applyCommand(session.fight, { type: 'addCombatants', ...command }, app.die);
-  const fight = withEncounter(filled, { disposable: true });
-  return () => [
-    ...sessionChanges(app, NOTHING_STORED, { ...session, fight }),
-    makeCurrent(fight.encounter.id),
-  ];
+  return { ...session, fight: withEncounter(filled, { disposable: true }) };
 }
+
+const opening = (app, session) => [
+  ...sessionChanges(app, NOTHING_STORED, session),
+  makeCurrent(session.fight.encounter.id),
+];
 
 /** Opens a new setup with the enemies rolled. A fight under way is paused. Resolves to the unknown monsters' ids. */
 export async function startFight(app, { campaignId, partyId: chosenParty, groupId, bossId }) {
@@ -44,12 +45,13 @@ export async function startFight(app, { campaignId, partyId: chosenParty, groupI
   const session = newSession(app, { campaignId, name, partyId });
   const sources = { partyId, groupId, bosses: bossId ? [{ bossId, qty: 1 }] : [] };
   const { recruits, missing } = await recruit(app, sources, session.fight.encounter.edition);
-  const open = openWith(app, session, {
+  const setup = filledWith(app, session, {
     recruits,
     rollEnemies: true,
     shareRolls: records.settings().shareRolls,
   });
-  await switchOver(app, () => () => [...dropUntouched(records.all('encounters')), ...open()]);
+  const plan = () => [...dropUntouched(records.all('encounters')), ...opening(app, setup)];
+  await app.shared(createFightStore).startWith(setup, plan);
   rememberMonsters(app, recruits);
   return missing;
 }
@@ -70,12 +72,12 @@ export const endFight = (app) =>
       app.die,
       sheets,
     );
-    const open = openWith(app, next, { recruits: partyAfter(app, fight, sheets) });
+    const setup = filledWith(app, next, { recruits: partyAfter(app, fight, sheets) });
     return async (tx) => [
       ...(await oldHistoryChanges(app, tx)),
       ...sessionChanges(app, stored, ended),
       ...sheetChanges(app, sheets, 'after'),
-      ...open(),
+      ...opening(app, setup),
     ];
   });
 

@@ -133,6 +133,43 @@ test('Run drops every untouched setup, and its monsters become recent ones', asy
   expect(app.records.device(RECENT_MONSTERS)).toEqual([store.fight().combatants[0].sourceId]);
 });
 
+describe('Run shows its fight before it is stored', () => {
+  test('and that fight is the one stored, with what was done to it meanwhile', async () => {
+    const { app, store } = await begun();
+    const group = await add(app, 'groups', { entries: GOBLIN.monsters });
+    await startFight(app, { groupId: group.id });
+    expect([namesIn(store.fight()), statuses(app)]).toEqual([['Goblin Warrior'], ['active']]);
+    store.dispatch({ type: 'beginCombat' });
+    await store.idle();
+    expect((await opened(await app.restart())).fight()).toEqual(store.fight());
+  });
+
+  test('in its campaign’s edition', async () => {
+    const { app, store } = await begun();
+    const campaign = await add(app, 'campaigns', { editionOverride: '2014' });
+    await startFight(app, { campaignId: campaign.id });
+    expect([store.fight().encounter.edition, statuses(app)]).toEqual(['2014', ['active']]);
+  });
+
+  test('and the last fight comes back if it cannot be', async () => {
+    const { app, store } = await begun();
+    const last = store.fight();
+    const group = await add(app, 'groups', { entries: GOBLIN.monsters });
+    app.disk.full = true;
+    await startFight(app, { groupId: group.id });
+    store.dispatch({ type: 'beginCombat' });
+    await store.idle();
+    expect(store.fight()).toEqual(last);
+    expect(store.get().failure).toMatch(/out of space.*No fight was started/);
+
+    app.disk.full = false;
+    store.dispatch(hit('Goblin', 1));
+    await store.idle();
+    expect(statuses(app)).toEqual(['active']);
+    expect((await opened(await app.restart())).fight()).toEqual(store.fight());
+  });
+});
+
 test('the setup after End takes the edition in force until an enemy joins', async () => {
   const { app, store } = await begun();
   await endFight(app);
