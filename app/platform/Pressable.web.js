@@ -54,6 +54,11 @@ export function Pressable({ onPress, onPressIn, onLongPress, disabled, style, ..
   // A touch that cannot be cancelled is one that stopped a scroll.
   const lift = (event) =>
     press.current.live && event.cancelable ? finish(event, event.changedTouches[0]) : abandon();
+  function click(event) {
+    // A touch whose control went away under it ends as a click on whatever took its place.
+    const beganElsewhere = event.nativeEvent.pointerType === 'touch' && !('live' in press.current);
+    if (!beganElsewhere) finish(event, event.nativeEvent);
+  }
 
   return (
     <View
@@ -65,7 +70,7 @@ export function Pressable({ onPress, onPressIn, onLongPress, disabled, style, ..
       onPointerCancel={abandon}
       onMouseLeave={abandon}
       onTouchEnd={lift}
-      onClick={(event) => finish(event, event.nativeEvent)}
+      onClick={click}
       onKeyDown={clickByKey}
       style={[!disabled && styles.live, style({ pressed })]}
     />

@@ -59,7 +59,7 @@ test('a row neither moves nor loses a held tap when swiping arrives', async ({ a
   expect(await app.button('Frost Crown').boundingBox()).toEqual(box);
 
   // The finger goes down just as the swipe's code arrives, and stays down.
-  const asked = new Promise((resolve) => page.route(/SwipeToDelete/, resolve));
+  const asked = new Promise((resolve) => page.route(/gestures/, resolve));
   await app.restart();
   const request = await asked;
   const touch = await context.newCDPSession(page);
