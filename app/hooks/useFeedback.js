@@ -1,6 +1,7 @@
 import { explain } from '../rules/refusal';
 import { takeBack } from '../services/undo';
 import { createOverlayStore } from '../store/overlayStore';
+import { createProgressStore } from '../store/progressStore';
 import { createToastStore } from '../store/toastStore';
 import { useShared } from './useApp';
 
@@ -42,8 +43,12 @@ export function createFeedback(app) {
     return Boolean(undo);
   }
 
-  return { run, runUndoable, offerUndo, toast, open: app.shared(createOverlayStore).open };
+  /** The same for a deletion. The app is covered meanwhile, so nothing opens on a record that is about to go. */
+  const runDelete = (name, ...call) =>
+    app.shared(createProgressStore).during('Deleting', () => runUndoable(`Deleted ${name}`, ...call));
+
+  return { run, runUndoable, runDelete, offerUndo, toast, open: app.shared(createOverlayStore).open };
 }
 
-/** How a screen acts and answers: `{ run, runUndoable, offerUndo, toast, open }`, each of which keeps its identity. */
+/** How a screen acts and answers: each of these functions keeps its identity. */
 export const useFeedback = () => useShared(createFeedback);

@@ -1,6 +1,6 @@
 import { createStore } from './createStore';
 
-/** The backup job that the user is waiting for: `{ title, percent }`, or null. */
+/** The backup job or deletion that the user is waiting for: `{ title, percent }`, or null. */
 export function createProgressStore() {
   const store = createStore(null);
   return {

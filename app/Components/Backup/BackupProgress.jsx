@@ -37,7 +37,7 @@ function Wait({ title, percent }) {
   );
 }
 
-/** Covers the app while a backup job runs, so nothing changes under it. A quick job shows nothing. */
+/** Covers the app while a backup job or a deletion runs, so nothing changes under it. A quick job shows nothing. */
 export function BackupProgress() {
   const job = useStore(useShared(createProgressStore));
   return job ? <Wait {...job} /> : null;

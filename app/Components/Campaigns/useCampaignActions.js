@@ -11,7 +11,7 @@ import { CampaignEdition } from './CampaignEdition';
 /** What the list and the hub can do to a campaign, each given its id. */
 export function useCampaignActions() {
   const app = useApp();
-  const { open, runUndoable } = useFeedback();
+  const { open, runDelete } = useFeedback();
   const protect = useSafetySnapshot();
 
   return useMemo(() => {
@@ -32,7 +32,7 @@ export function useCampaignActions() {
       const text = describeDelete({ ...summary, drafts: unfinishedIn(app, id).length });
       const question = { title: 'Delete this campaign?', text };
       if (!(await open(Confirm, { ...question, confirm: 'Delete', danger: true }))) return;
-      if (await protect('campaign delete')) await runUndoable(`Deleted ${summary.name}`, deleteCampaign, id);
+      if (await protect('campaign delete')) await runDelete(summary.name, deleteCampaign, id);
     }
 
     const showMenu = (id) =>
@@ -46,5 +46,5 @@ export function useCampaignActions() {
       });
 
     return { showMenu, chooseEdition, confirmDelete };
-  }, [app, open, protect, runUndoable]);
+  }, [app, open, protect, runDelete]);
 }

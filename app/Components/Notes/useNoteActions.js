@@ -6,16 +6,16 @@ import { ShareNote } from './ShareNote';
 
 /** What a note's row and its editor can do to it. `confirmDelete` resolves to whether it is gone. */
 export function useNoteActions() {
-  const { open, runUndoable } = useFeedback();
+  const { open, runDelete } = useFeedback();
   return useMemo(
     () => ({
       share: (note) => open(ShareNote, { note }),
       async confirmDelete(note) {
         const question = { title: 'Delete this note?', text: `“${note.title}” will be deleted.` };
         const agreed = await open(Confirm, { ...question, confirm: 'Delete', danger: true });
-        return agreed && runUndoable(`Deleted ${note.title}`, deleteNote, note);
+        return agreed && runDelete(note.title, deleteNote, note);
       },
     }),
-    [open, runUndoable],
+    [open, runDelete],
   );
 }

@@ -28,7 +28,7 @@ function deleteWarning(type, name, { campaigns, groups }) {
 export function useSharedMenu() {
   const app = useApp();
   const navigation = useNavigation();
-  const { open, run, runUndoable, toast } = useFeedback();
+  const { open, run, runDelete, toast } = useFeedback();
 
   return useCallback(
     ({ type, id, campaignId, onDeleted }) => {
@@ -51,7 +51,7 @@ export function useSharedMenu() {
           confirm: 'Delete',
           danger: true,
         });
-        if (agreed && (await runUndoable(`Deleted ${name}`, deleteShared, type, id))) onDeleted?.();
+        if (agreed && (await runDelete(name, deleteShared, type, id))) onDeleted?.();
       }
 
       return [
@@ -59,6 +59,6 @@ export function useSharedMenu() {
         { title: 'Delete', icon: 'delete-outline', danger: true, onPress: remove },
       ];
     },
-    [app, navigation, open, run, runUndoable, toast],
+    [app, navigation, open, run, runDelete, toast],
   );
 }
