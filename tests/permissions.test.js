@@ -1,13 +1,15 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { packages } from '../package-lock.json';
 import { releaseConfig } from './support/nativeConfig';
 
 const { permissions, blocked, infoPlist } = releaseConfig();
 
+// What npm installed. The project's own lock file is left out of `npm pack`.
+const { packages } = JSON.parse(readFileSync('node_modules/.package-lock.json', 'utf8'));
+
 /** Gradle merges these into the app's manifest. */
 const askedByLibraries = Object.keys(packages)
   .map((folder) => `${folder}/android/src/main/AndroidManifest.xml`)
-  .filter((path) => path.startsWith('node_modules') && existsSync(path))
+  .filter((path) => existsSync(path))
   .flatMap((path) => readFileSync(path, 'utf8').match(/(?<=android\.permission\.)\w+/g) ?? []);
 
 test('an Android release asks for no internet, microphone or storage, even through a library', () => {
