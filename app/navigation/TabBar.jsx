@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Standby, Tap, Txt } from '../Components/Kit';
 import { MiniPlayer } from '../Components/Music/MiniPlayer';
@@ -7,13 +8,18 @@ import { useKeyboardShown } from '../platform/keyboard';
 import { createTabsHiddenStore } from '../store/overlayStore';
 import { buttons, colors } from '../theme/palette';
 
-function Tab({ name, icon, chosen, first, onPress }) {
+const Tab = memo(function Tab({ routeKey, name, icon, chosen, first, navigation }) {
+  function choose() {
+    // A stack hears this event, and returns to its first screen if its tab is already showing.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!chosen) navigation.navigate(name);
+  }
   return (
     <Tap
       role="tab"
       label={name}
       aria-selected={chosen}
-      onPress={onPress}
+      onPress={choose}
       style={[styles.tab, !first && styles.groove]}
     >
       {chosen ? (
@@ -30,18 +36,12 @@ function Tab({ name, icon, chosen, first, onPress }) {
       </Txt>
     </Tap>
   );
-}
+});
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   'use memo';
   const hidden = useStore(useShared(createTabsHiddenStore));
   const typing = useKeyboardShown();
-
-  function choose(route) {
-    // A stack hears this event, and returns to its first screen if its tab is already showing.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (route !== state.routes[state.index]) navigation.navigate(route.name);
-  }
 
   return (
     <View
@@ -56,11 +56,12 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         {state.routes.map((route, at) => (
           <Tab
             key={route.key}
+            routeKey={route.key}
             name={route.name}
             icon={descriptors[route.key].options.icon}
             chosen={at === state.index}
             first={at === 0}
-            onPress={() => choose(route)}
+            navigation={navigation}
           />
         ))}
       </Standby>

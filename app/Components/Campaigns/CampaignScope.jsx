@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useHub } from '../../hooks/useHub';
 import { Screen } from '../Kit';
 
@@ -10,10 +10,12 @@ import { Screen } from '../Kit';
 export function CampaignScope({ campaignId, Body, ...props }) {
   const navigation = useNavigation();
   const { campaign, contents } = useHub(campaignId);
-  const gone = useIsFocused() && !campaign;
-  useEffect(() => {
-    if (gone) navigation.goBack();
-  }, [gone, navigation]);
+  const gone = !campaign;
+  useFocusEffect(
+    useCallback(() => {
+      if (gone) navigation.goBack();
+    }, [gone, navigation]),
+  );
   if (!campaign || !contents) return <Screen title={campaign?.name} />;
   return <Body campaign={campaign} contents={contents} {...props} />;
 }
