@@ -1,16 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { styleCache } from '../theme/styleCache';
 
-const sheets = new Map();
-
-/** Each gradient becomes a CSS class once, which is cheaper than a style on every element. */
-function styleOf(backgroundImage) {
-  if (!sheets.has(backgroundImage))
-    sheets.set(backgroundImage, StyleSheet.create({ face: { backgroundImage } }));
-  return sheets.get(backgroundImage).face;
-}
+const faceOf = styleCache((towards, colors) => ({
+  backgroundImage: `linear-gradient(to ${towards}, ${colors})`,
+}));
 
 /** expo-linear-gradient measures itself and draws twice in a browser. CSS needs neither. */
 export function Gradient({ colors, start, end, style, ...rest }) {
-  const face = styleOf(`linear-gradient(${end ? 'to bottom right' : 'to bottom'}, ${colors})`);
-  return <View {...rest} style={[style, face]} />;
+  return <View {...rest} style={[style, faceOf(end ? 'bottom right' : 'bottom', colors)]} />;
 }
