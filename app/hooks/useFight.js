@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { announce, tick } from '../platform/senses';
 import { activeOf, findIn } from '../rules/combat/fight';
 import { firstUndone, lastDone } from '../rules/combat/history';
@@ -8,12 +9,24 @@ import { createStore } from '../store/createStore';
 import { createFightStore } from '../store/fightStore';
 import { endFight, undoEnd } from '../store/fightStore/lifecycle';
 import { createToastStore } from '../store/toastStore';
-import { useShared, useStore } from './useApp';
+import { useShared } from './useApp';
 import { createFeedback } from './useFeedback';
 import { useRecordStore } from './useRecords';
 
-/** `{ ready, session, failure }` */
-export const useFightState = () => useStore(useShared(createFightStore));
+const whole = (value) => value;
+
+/**
+ * Follows `{ ready, session, failure }`, or the part that `read` returns. It does so in a hidden screen too,
+ * so that the Combat tab never opens on the fight before.
+ */
+export function useFightState(read = whole) {
+  const store = useShared(createFightStore);
+  return useSyncExternalStore(store.subscribe, () => read(store.get()));
+}
+
+/** Follows the open fight, or the part that `read(fight, steps)` returns. Null while there is none. */
+export const useFight = (read = whole) =>
+  useFightState(({ session }) => session && read(session.fight, session.steps));
 
 /** The campaign whose notes a fight belongs in: its own, else the only one that has its party. */
 export const useFightCampaign = (encounterId) =>

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShared, useStore } from '../../hooks/useApp';
-import { createHitsStore } from '../../hooks/useFight';
+import { createHitsStore, useFight } from '../../hooks/useFight';
 import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { selfContained, stackedRows } from '../../platform/browserStyles';
 import { chipText } from '../../rules/combat/conditions';
@@ -23,14 +23,13 @@ function previewOf(combatant, pad, saved) {
   return dotted(`${before} → ${pool(hp, tempHp)}`, ...reasons);
 }
 
-/** The fight's rows. A large fight shows its first screenful at once, and the rest follow without blocking. */
-export function CombatList({ fight, controls, handlers }) {
+/** A large fight shows its first screenful at once, and the rest follow without blocking. */
+function Rows({ controls, on, reveal }) {
+  const fight = useFight();
   const pad = usePad(controls, fight);
   const { combatants, encounter } = fight;
   const hits = useStore(useShared(createHitsStore));
   const { width, fontScale } = useWindowDimensions();
-  const { reveal, place, holdContent, scrollProps } = useRevealer();
-  const on = useMemo(() => ({ ...handlers, place }), [handlers, place]);
   const drawn = useFirstScreenful(combatants, FIRST_SCREENFUL);
   const hasLair = combatants.some((combatant) => combatant.losesTies);
 
@@ -57,10 +56,16 @@ export function CombatList({ fight, controls, handlers }) {
     );
   }
 
+  return drawn.map(drawRow);
+}
+
+export function CombatList({ controls, handlers }) {
+  const { reveal, place, holdContent, scrollProps } = useRevealer();
+  const on = useMemo(() => ({ ...handlers, place }), [handlers, place]);
   return (
     <ScrollView style={styles.scroller} {...scrollProps}>
       <View ref={holdContent} role="list" collapsable={false} style={styles.rows}>
-        {drawn.map(drawRow)}
+        <Rows controls={controls} on={on} reveal={reveal} />
       </View>
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useFightActions } from '../../hooks/useFight';
+import { useFight, useFightActions, useFightState } from '../../hooks/useFight';
 import { lastDone } from '../../rules/combat/history';
 import { Button, Empty, Notice, Screen } from '../Kit';
 import { CombatList } from './CombatList';
@@ -8,14 +8,23 @@ import { useAdding } from './useAdding';
 import { useCombatHandlers } from './useCombatHandlers';
 import { usePadControls } from './usePad';
 
-function HeaderButtons({ canUndo }) {
-  const { undo, end } = useFightActions();
+const TurnCount = () =>
+  useFight(({ encounter, combatants }) => `Turn ${encounter.turnIndex + 1} of ${combatants.length}`);
+
+function UndoButton() {
+  const { undo } = useFightActions();
+  const canUndo = useFight((_, steps) => Boolean(lastDone(steps)));
+  return <Button icon="undo-variant" label="Undo" disabled={!canUndo} onPress={undo} />;
+}
+
+function HeaderButtons() {
+  const { end } = useFightActions();
   const adding = useAdding();
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= 380;
   return (
     <>
-      <Button icon="undo-variant" label="Undo" disabled={!canUndo} onPress={undo} />
+      <UndoButton />
       <Button
         icon={roomy ? 'plus' : 'paw'}
         title={roomy ? 'Monster' : ''}
@@ -28,24 +37,26 @@ function HeaderButtons({ canUndo }) {
   );
 }
 
-/** The fight under way. */
-export function CombatView({ session: { fight, steps }, failure, reorder }) {
+/** The fight under way. Each part follows what it shows, so an action redraws only what it changes. */
+export function CombatView({ reorder }) {
   'use memo';
-  const { encounter, combatants } = fight;
+  const round = useFight(({ encounter }) => encounter.round);
+  const peopled = useFight(({ combatants }) => combatants.length > 0);
+  const failure = useFightState((state) => state.failure);
   const controls = usePadControls();
   const handlers = useCombatHandlers(controls, reorder);
 
   return (
     <Screen
-      title={`Round ${encounter.round}`}
-      subtitle={combatants.length ? `Turn ${encounter.turnIndex + 1} of ${combatants.length}` : undefined}
-      actions={<HeaderButtons canUndo={Boolean(lastDone(steps))} />}
+      title={`Round ${round}`}
+      subtitle={peopled && <TurnCount />}
+      actions={<HeaderButtons />}
       pinned={failure && <Notice danger text={failure} />}
       scroll={false}
-      panel={<FightControls fight={fight} controls={controls} reorder={reorder} />}
+      panel={<FightControls controls={controls} reorder={reorder} />}
     >
-      {combatants.length ? (
-        <CombatList fight={fight} controls={controls} handlers={handlers} />
+      {peopled ? (
+        <CombatList controls={controls} handlers={handlers} />
       ) : (
         <Empty icon="sword-cross" title="Nobody is left" text="Add a monster, undo, or end the fight." />
       )}

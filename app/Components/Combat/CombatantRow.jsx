@@ -59,7 +59,7 @@ export const CombatantRow = memo(function CombatantRow({
       onPress={() => on.condition(id, condition)}
     />
   ));
-  const armour = ac > 0 && !hurting && <Armour ac={ac} />;
+  const armour = ac > 0 && <Armour ac={ac} />;
   const detail = hurting ? preview : isCharacter(combatant) && state;
   const chipUnderName = conditions.length === 1 && !state && !narrow && chips.length <= 14;
 
@@ -102,7 +102,7 @@ export const CombatantRow = memo(function CombatantRow({
                   {detail}
                 </Txt>
               ) : null}
-              {narrow ? armour : null}
+              {narrow && !hurting ? armour : null}
             </Tap>
             {chipUnderName && !hurting ? <View style={styles.loneChip}>{conditionChips}</View> : null}
           </View>
@@ -117,7 +117,8 @@ export const CombatantRow = memo(function CombatantRow({
               style={styles.saved}
               onPress={() => on.saved(id)}
             />
-          ) : (
+          ) : null}
+          <View style={hurting ? styles.absent : styles.figures}>
             <IconButton
               icon="tag-plus-outline"
               size={22}
@@ -126,13 +127,9 @@ export const CombatantRow = memo(function CombatantRow({
               once
               onPress={() => on.conditions(id)}
             />
-          )}
-          {narrow ? null : armour}
-          {noHp ? null : (
-            <View style={hurting && styles.absent}>
-              <HpGauge combatant={combatant} hit={hit} onPress={on.hp} />
-            </View>
-          )}
+            {narrow ? null : armour}
+            {noHp ? null : <HpGauge combatant={combatant} hit={hit} onPress={on.hp} />}
+          </View>
         </View>
         {conditions.length && !chipUnderName ? <View style={styles.chips}>{conditionChips}</View> : null}
         <RowExtras combatant={combatant} tick={tick} offerLair={offerLair} inert={Boolean(target)} on={on} />
@@ -150,6 +147,7 @@ const styles = StyleSheet.create({
   loneChip: { paddingBottom: 4 },
   armour: { flexDirection: 'row', alignItems: 'center', gap: 1, minWidth: 36 },
   saved: { marginHorizontal: 6, marginTop: 3 },
+  figures: { flexDirection: 'row', alignItems: 'center' },
   absent: { display: 'none' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, paddingHorizontal: 8, paddingBottom: 6 },
 });

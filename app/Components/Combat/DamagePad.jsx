@@ -63,8 +63,9 @@ const ApplyButtons = memo(function ApplyButtons({ controls, canApply, canGrant }
   );
 });
 
-/** Damage, healing and temporary HP for one or several targets. With no `pad` it waits, hidden. */
-export const DamagePad = memo(function DamagePad({ fight, pad = BLANK_PAD, controls }) {
+/** Damage, healing and temporary HP for one or several targets. */
+export const DamagePad = memo(function DamagePad({ fight, pad = BLANK_PAD, controls, hidden }) {
+  'use memo';
   const { met, critical, handed } = pad;
   const parts = partsOf(pad);
   const amount = totalOf(parts);
@@ -79,7 +80,7 @@ export const DamagePad = memo(function DamagePad({ fight, pad = BLANK_PAD, contr
       title={aimed ? targetsTitle(chosen) : 'Who is hit?'}
       hint="Tap rows to choose targets"
       value={amount}
-      hidden={!fight}
+      hidden={hidden}
       close={controls.close}
     >
       {handed ? (

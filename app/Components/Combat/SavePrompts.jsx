@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { useFightActions } from '../../hooks/useFight';
+import { useFight, useFightActions } from '../../hooks/useFight';
 import { waitingSaves } from '../../rules/combat/conditions';
 import { Button, Frame, Txt } from '../Kit';
 
 /** The first save that waits for an answer. It sits above Next and never blocks it. */
-export function SavePrompts({ fight }) {
+export function SavePrompts() {
   const { act } = useFightActions();
-  const waiting = waitingSaves(fight);
+  const waiting = waitingSaves(useFight());
   if (!waiting.length) return null;
   const { combatant, dc, condition } = waiting.find((save) => save.dc) ?? waiting[0];
   const { id, name } = combatant;

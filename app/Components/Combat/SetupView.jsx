@@ -1,9 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useApp } from '../../hooks/useApp';
-import { useBack } from '../../hooks/useBack';
+import { useScreenBack } from '../../hooks/useBack';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useEndedBefore, useFightActions } from '../../hooks/useFight';
+import { useEndedBefore, useFightActions, useFightState } from '../../hooks/useFight';
 import { foesOf, isCharacter } from '../../rules/combat/fight';
 import { lastDone } from '../../rules/combat/history';
 import { rateEncounter } from '../../rules/difficulty';
@@ -40,7 +40,8 @@ const SOURCES = [
 ];
 
 /** Initiative setup. With `onDone`, the same screen reorders a fight that is under way. */
-export function SetupView({ session, failure, onDone }) {
+export function SetupView({ onDone }) {
+  const { session, failure } = useFightState();
   const { records } = useApp();
   const navigation = useNavigation();
   const { open } = useFeedback();
@@ -54,7 +55,7 @@ export function SetupView({ session, failure, onDone }) {
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= 380;
   const empty = !fight?.combatants.length;
-  useBack(useIsFocused() ? onDone : null);
+  useScreenBack(onDone);
 
   const showMenu = () =>
     open(Menu, {

@@ -26,7 +26,7 @@ export const everyEnemyIsDown = (fight) =>
   foesOf(fight).every((foe) => foe.defeated) && defeatedFoes(fight).length > 0;
 
 const withFields = (record, fields) =>
-  changedKeys(record, fields).length ? { ...record, ...fields } : record;
+  fields && changedKeys(record, fields).length ? { ...record, ...fields } : record;
 
 export const withEncounter = (fight, fields) => ({
   ...fight,
@@ -37,7 +37,7 @@ export const withEncounter = (fight, fields) => ({
 export const changeEach = (fight, change, ids) => ({
   ...fight,
   combatants: fight.combatants.map((combatant) =>
-    !ids || ids.includes(combatant.id) ? withFields(combatant, change(combatant) ?? {}) : combatant,
+    !ids || ids.includes(combatant.id) ? withFields(combatant, change(combatant)) : combatant,
   ),
 });
 

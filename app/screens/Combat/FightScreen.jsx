@@ -2,14 +2,14 @@ import { useCallback, useEffect, useState } from 'react';
 import { CombatView } from '../../Components/Combat/CombatView';
 import { SetupView } from '../../Components/Combat/SetupView';
 import { Backdrop } from '../../Components/Kit';
-import { useFightState } from '../../hooks/useFight';
+import { useFight, useFightState } from '../../hooks/useFight';
 import { keepAwake } from '../../platform/keepAwake';
 
 /** The current fight: its setup, or its turns. */
 export function FightScreen() {
-  const { ready, session, failure } = useFightState();
-  const { id, status } = session?.fight.encounter ?? {};
-  const begun = status === 'active';
+  const ready = useFightState((state) => state.ready);
+  const id = useFight(({ encounter }) => encounter.status === 'active' && encounter.id);
+  const begun = Boolean(id);
   const [reorderingId, setReorderingId] = useState(null);
   const reorder = useCallback(() => setReorderingId(id), [id]);
   const stopReordering = useCallback(() => setReorderingId(null), []);
@@ -18,7 +18,6 @@ export function FightScreen() {
   useEffect(() => (begun ? keepAwake() : undefined), [begun]);
 
   if (!ready) return <Backdrop />;
-  if (begun && reorderingId !== id)
-    return <CombatView key={id} session={session} failure={failure} reorder={reorder} />;
-  return <SetupView session={session} failure={failure} onDone={begun ? stopReordering : undefined} />;
+  if (begun && reorderingId !== id) return <CombatView key={id} reorder={reorder} />;
+  return <SetupView onDone={begun ? stopReordering : undefined} />;
 }

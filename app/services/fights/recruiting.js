@@ -40,13 +40,9 @@ export async function recruit(app, { partyId, groupId, monsters = [], bosses = [
   return { recruits, missing };
 }
 
-/** Starts reading a group's stat blocks. If that fails, `recruit` tries again and says so. */
-export function readAhead(app, groupId, campaignId) {
-  for (const { monsterId } of app.records.get('groups', groupId)?.entries ?? []) {
-    const row = resolveEntry(app, 'monster', monsterId, editionFor(app, campaignId));
-    app.catalogue.loadMonster(row?.id).catch(() => {});
-  }
-}
+/** Reads a group's stat blocks before they are wanted. If that fails, Run tries again and says so. */
+export const readAhead = (app, groupId, campaignId) =>
+  recruit(app, { groupId }, editionFor(app, campaignId)).catch(() => {});
 
 export function rememberMonsters({ records }, recruits) {
   const used = recruits.filter((each) => each.sourceType === 'monster').map((each) => each.sourceId);
