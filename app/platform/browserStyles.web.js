@@ -7,4 +7,5 @@ export const notDrawn = { contentVisibility: 'hidden' };
 export const outOfReach = { ...notDrawn, zIndex: -1 };
 /** A flex column lays out every child again when one changes height. */
 export const stackedRows = { display: 'block' };
+/** For a view whose size does not come from its children: a change inside it lays out nothing around it. */
 export const selfContained = { contain: 'strict' };

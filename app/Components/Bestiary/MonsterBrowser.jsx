@@ -3,9 +3,8 @@ import { useApp } from '../../hooks/useApp';
 import { useBrowse } from '../../hooks/useBrowse';
 import { monsterFacets } from '../../rules/browse/facets';
 import { dotted } from '../../rules/text';
-import { bundledEntries, sourceOf } from '../../services/browse';
+import { bundledEntries } from '../../services/browse';
 import { Browser } from '../Browse/Browser';
-import { EntryRow } from '../Browse/EntryRow';
 
 const monsterEntries = (app, edition) => bundledEntries(app, 'monster', edition);
 
@@ -20,27 +19,22 @@ export function MonsterBrowser({ edition, onPick, renderAction, idleHeader, auto
   const browse = useBrowse(monsterEntries, edition, facets);
   const sortDetail = browse.sortFacet?.sortDetail;
 
-  const renderItem = useCallback(
-    ({ item: { row } }) => (
-      <EntryRow
-        tone="foe"
-        row={row}
-        detail={dotted(`CR ${row.cr}`, sortDetail?.(row), `${row.size} ${row.type}`)}
-        source={sourceOf(app, row).short}
-        once={once}
-        onPress={() => onPick(row)}
-      >
-        {renderAction?.(row)}
-      </EntryRow>
-    ),
-    [app, sortDetail, onPick, renderAction, once],
+  const describe = useCallback(
+    (row) => ({
+      detail: dotted(`CR ${row.cr}`, sortDetail?.(row), `${row.size} ${row.type}`),
+      action: renderAction?.(row),
+      once,
+      onPress: () => onPick(row),
+    }),
+    [sortDetail, onPick, renderAction, once],
   );
 
   return (
     <Browser
       browse={browse}
       noun="monster"
-      renderItem={renderItem}
+      tone="foe"
+      describe={describe}
       idleHeader={idleHeader}
       autoFocus={autoFocus}
     />

@@ -24,7 +24,7 @@ function NoResults({ browse, noun }) {
 }
 
 /** The search field, filter chips and list of a `useBrowse`. It fills its parent. */
-export function Browser({ browse, noun, renderItem, idleHeader, autoFocus }) {
+export function Browser({ browse, noun, tone, describe, idleHeader, autoFocus }) {
   const { all, found, facets, query, sort, chosen } = browse;
   const list = useRef(null);
 
@@ -56,7 +56,8 @@ export function Browser({ browse, noun, renderItem, idleHeader, autoFocus }) {
       <Results
         ref={list}
         found={found}
-        renderItem={renderItem}
+        tone={tone}
+        describe={describe}
         header={query.trim() ? null : idleHeader}
         empty={found.length ? null : <NoResults browse={browse} noun={noun} />}
       />

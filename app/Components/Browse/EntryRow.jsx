@@ -1,5 +1,8 @@
-import { memo, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useApp } from '../../hooks/useApp';
+import { selfContained } from '../../platform/browserStyles';
+import { sourceOf } from '../../services/browse';
 import { GAP, ScaleContext } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { type } from '../../theme/type';
@@ -14,50 +17,67 @@ export function useRowHeight() {
   return Math.max(60, Math.ceil((type.name.lineHeight + type.small.lineHeight) * growth) + 14) + GAP;
 }
 
-const Origin = memo(function Origin({ only, source }) {
+const Content = createContext(null);
+
+const Part = ({ name }) => useContext(Content)[name];
+
+const Body = (props) => <Tap {...useContext(Content).tap} {...props} />;
+
+function EditionBadge() {
+  const { only } = useContext(Content);
   return (
-    <View style={styles.origin}>
-      <Txt kind="tiny" color="gold" style={only ? styles.badge : styles.absent}>
-        {only}
-      </Txt>
-      <Txt kind="tiny" color="muted">
-        {source}
-      </Txt>
+    <Txt kind="tiny" color="gold" style={only ? styles.badge : styles.absent}>
+      {only}
+    </Txt>
+  );
+}
+
+const Shell = memo(function Shell({ tone, top, height }) {
+  'use memo';
+  return (
+    <View style={[styles.place, { top, height }]}>
+      <Frame tone={tone} style={styles.row}>
+        <Body style={styles.body}>
+          <Part name="lead" />
+          <View style={styles.words}>
+            <Txt kind="name" lines={1}>
+              <Part name="name" />
+            </Txt>
+            <Txt kind="small" color="muted" lines={1}>
+              <Part name="detail" />
+            </Txt>
+          </View>
+          <View style={styles.origin}>
+            <EditionBadge />
+            <Txt kind="tiny" color="muted">
+              <Part name="source" />
+            </Txt>
+          </View>
+        </Body>
+        <Part name="action" />
+      </Frame>
     </View>
   );
 });
 
 /**
- * A catalogue row. Every row has the same views and the same height, so a search or a scroll changes only text.
- * `lead` goes before the words, and children beside the tappable part.
+ * A catalogue row. Its views are drawn once, and a search or a scroll only puts another entry's words in them.
+ * `describe(row)` gives its `detail`, a `lead` before the words, an `action` beside them, and the props of its Tap.
  */
-export function EntryRow({ tone, row, detail, source, lead, children, ...tap }) {
-  'use memo';
+export const EntryRow = memo(function EntryRow({ row, describe, ...shell }) {
+  const source = sourceOf(useApp(), row).short;
+  const { detail, lead, action, ...rest } = describe(row);
+  const [name, only] = [row.name, soleEdition(row)];
+  const tap = { label: `${name}, ${source}`, spoken: [name, detail, only, source], ...rest };
   return (
-    <Frame tone={tone} style={styles.row}>
-      <Tap
-        label={`${row.name}, ${source}`}
-        spoken={[row.name, detail, soleEdition(row), source]}
-        {...tap}
-        style={styles.body}
-      >
-        {lead}
-        <View style={styles.words}>
-          <Txt kind="name" lines={1}>
-            {row.name}
-          </Txt>
-          <Txt kind="small" color="muted" lines={1}>
-            {detail}
-          </Txt>
-        </View>
-        <Origin only={soleEdition(row)} source={source} />
-      </Tap>
-      {children}
-    </Frame>
+    <Content value={{ name, detail, only, source, lead, action, tap }}>
+      <Shell {...shell} />
+    </Content>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  place: { position: 'absolute', left: 0, right: 0, ...selfContained },
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', marginBottom: GAP },
   body: {
     flex: 1,

@@ -1,42 +1,50 @@
 import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from '../../hooks/useApp';
+import { createStore } from '../../store/createStore';
 import { GUTTER } from '../../theme/metrics';
-import { useRowHeight } from './EntryRow';
+import { EntryRow, useRowHeight } from './EntryRow';
 
 /** Rows drawn past each edge once the list is scrolled. Until then, a keystroke pays only for what shows. */
 const AHEAD = 8;
+/** The least that a title, the search field and the filters take of the window. */
+const ABOVE = 170;
 
-const Place = memo(function Place({ top, height, item, renderItem }) {
-  return <View style={[styles.place, { top, height }]}>{renderItem({ item })}</View>;
-});
+function Rows({ found, room, rowHeight, topRowStore, ...look }) {
+  const topRow = useStore(topRowStore);
+  const slots = Math.ceil(room / rowHeight) + (topRow === null ? 0 : 2 * AHEAD);
+  const first = Math.max(0, Math.min((topRow ?? 0) - AHEAD, found.length - slots));
+  const count = Math.min(slots, found.length);
+  // The row that leaves at one edge stays in its slot, and takes the entry and the place of the one that enters.
+  return Array.from({ length: count }, (_, slot) => {
+    const at = slot + count * Math.ceil((first - slot) / count);
+    return <EntryRow key={slot} top={at * rowHeight} height={rowHeight} row={found[at].row} {...look} />;
+  });
+}
 
 /**
  * The list of found entries, drawn only where it shows. Its ref has `toTop()`. Rows all have one height, so unlike
- * the Kit's List it measures nothing, and a keystroke or a scroll redraws only the rows that change.
+ * the Kit's List it measures nothing. `tone` and `describe` are those of each EntryRow.
  */
-export const Results = memo(function Results({ ref, found, renderItem, header, empty }) {
+export const Results = memo(function Results({ ref, found, header, empty, ...look }) {
   const scroller = useRef(null);
   const headerHeight = useRef(0);
   const rowHeight = useRowHeight();
-  const [room, setRoom] = useState(useWindowDimensions().height);
-  const [topRow, setTopRow] = useState(null);
+  const [room, setRoom] = useState(useWindowDimensions().height - ABOVE);
+  const [topRowStore] = useState(() => createStore(null));
 
   useImperativeHandle(ref, () => ({
     toTop() {
-      if (topRow === null) return;
+      if (topRowStore.get() === null) return;
       scroller.current.scrollTo({ y: 0, animated: false });
-      setTopRow(null);
+      topRowStore.set(null);
     },
   }));
 
   function onScroll({ nativeEvent: { contentOffset } }) {
     const past = contentOffset.y - (header ? headerHeight.current : 0);
-    setTopRow(contentOffset.y > 0 ? Math.floor(past / rowHeight) : null);
+    topRowStore.set(contentOffset.y > 0 ? Math.floor(past / rowHeight) : null);
   }
-
-  const slots = Math.ceil(room / rowHeight) + (topRow === null ? 0 : 2 * AHEAD);
-  const first = Math.max(0, Math.min((topRow ?? 0) - AHEAD, found.length - slots));
-  const drawn = found.slice(first, first + slots);
 
   return (
     <ScrollView
@@ -54,22 +62,11 @@ export const Results = memo(function Results({ ref, found, renderItem, header, e
         </View>
       ) : null}
       <View style={{ height: found.length * rowHeight }}>
-        {drawn.map((item, at) => (
-          <Place
-            key={(first + at) % slots}
-            top={(first + at) * rowHeight}
-            height={rowHeight}
-            item={item}
-            renderItem={renderItem}
-          />
-        ))}
+        <Rows found={found} room={room} rowHeight={rowHeight} topRowStore={topRowStore} {...look} />
       </View>
       {empty}
     </ScrollView>
   );
 });
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingVertical: 4 },
-  place: { position: 'absolute', left: 0, right: 0 },
-});
+const styles = StyleSheet.create({ content: { paddingHorizontal: GUTTER, paddingVertical: 4 } });

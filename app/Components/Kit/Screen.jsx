@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { selfContained } from '../../platform/browserStyles';
 import { Gradient } from '../../platform/Gradient';
 import { useFieldInSight } from '../../platform/keyboard';
 import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER } from '../../theme/metrics';
@@ -17,7 +18,7 @@ const LONG_TITLE = 16;
 export function Backdrop({ children }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <Gradient colors={backdrop} style={styles.fill}>
+    <Gradient colors={backdrop} style={styles.sky}>
       <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {children}
       </View>
@@ -96,6 +97,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
+  sky: { position: 'absolute', inset: 0, ...selfContained },
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 60, paddingHorizontal: GUTTER },
