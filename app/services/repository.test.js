@@ -43,6 +43,13 @@ describe.each([
     expect(await repository.tally('notes')).toEqual([{ parentId: 'a', count: 2, latest: Date.UTC(2027, 1) }]);
   });
 
+  test('lists several collections at once, each in its order', async () => {
+    await repository.upsert('notes', [note('z'), note('y')]);
+    await repository.upsert('customItems', [{ id: 'lamp' }]);
+    const lists = await repository.transaction((tx) => tx.listEach(['customItems', 'groups', 'notes']));
+    expect(lists.map(ids)).toEqual([['lamp'], [], ['z', 'y']]);
+  });
+
   test('keeps one link for each triple', async () => {
     const link = { campaignId: 'a', entityType: 'party', entityId: 'p' };
     await repository.upsert('links', [link, { ...link, entityType: 'boss' }, link]);

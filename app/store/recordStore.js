@@ -23,9 +23,9 @@ export async function openRecordStore(repository, now) {
   let mirrors, loadedParents, noteTally;
 
   const tallyNotes = async (tx) => new Map((await tx.tally('notes')).map((row) => [row.parentId, row]));
-  const readAll = (tx) => Promise.all([tallyNotes(tx), ...AT_START.map((name) => tx.list(name))]);
+  const readAll = (tx) => Promise.all([tallyNotes(tx), tx.listEach(AT_START)]);
 
-  function adopt([tally, ...lists]) {
+  function adopt([tally, lists]) {
     mirrors = Object.fromEntries(NAMES.map((name) => [name, createMirror(name)]));
     AT_START.forEach((name, at) => lists[at].forEach(mirrors[name].set));
     loadedParents = Object.fromEntries(NAMES.map((name) => [name, new Set()]));

@@ -10,6 +10,7 @@ export function createMemoryRepository() {
       [...data[collection].values()]
         .filter((row) => parentId === undefined || row.parentId === parentId)
         .map((row) => JSON.parse(row.body)),
+    listEach: (collections) => Promise.all(collections.map((name) => tables.list(name))),
     async get(collection, key) {
       const row = data[collection].get(key);
       return row && JSON.parse(row.body);

@@ -15,15 +15,21 @@ async function inBatches(rows, write) {
     await write(rows.slice(at, at + ROWS_A_STATEMENT));
 }
 
+/** One string crosses from SQLite and is parsed once, which is far quicker than a row at a time. */
+const joinedBodies = (collection, where = '') =>
+  `(SELECT group_concat(body) FROM (SELECT body FROM ${table(collection)} ${where} ORDER BY rowid)) AS ${table(collection)}`;
+
+const parseBodies = (bodies) => JSON.parse(`[${bodies ?? ''}]`);
+
 const tablesOf = (db) => ({
   async list(collection, parentId) {
     const [where, params] = parentId === undefined ? ['', []] : ['WHERE parent = ?', [parentId]];
-    // One string crosses from SQLite and is parsed once, which is far quicker than a row at a time.
-    const { bodies } = await db.getFirstAsync(
-      `SELECT group_concat(body) AS bodies FROM (SELECT body FROM ${table(collection)} ${where} ORDER BY rowid)`,
-      params,
-    );
-    return JSON.parse(`[${bodies ?? ''}]`);
+    const row = await db.getFirstAsync(`SELECT ${joinedBodies(collection, where)}`, params);
+    return parseBodies(row[collection]);
+  },
+  async listEach(collections) {
+    const row = await db.getFirstAsync(`SELECT ${collections.map((name) => joinedBodies(name))}`, []);
+    return collections.map((name) => parseBodies(row[name]));
   },
   async get(collection, key) {
     const row = await db.getFirstAsync(`SELECT body FROM ${table(collection)} WHERE key = ?`, [key]);
