@@ -27,7 +27,7 @@ export const StatBlock = memo(function StatBlock({ block, onRoll }) {
   const { top, details, sections } = layOutBlock(block);
   const kind = kindLine(block);
   return (
-    <Stack>
+    <Stack testID="stat-block">
       <Frame tone="foe" padded>
         <View>
           <Txt kind="heading">{block.name}</Txt>
