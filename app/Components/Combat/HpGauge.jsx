@@ -1,4 +1,4 @@
-import { Fragment, memo, useEffect, useState } from 'react';
+import { Fragment, memo, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fleeting } from '../../platform/fleeting';
 import { motionIsReduced } from '../../theme/motion';
@@ -10,8 +10,9 @@ const Flash = fleeting({ ms: 270 });
 const Rising = fleeting({ ms: POP_MS, hold: 0.6, rise: 10 });
 const Fading = fleeting({ ms: POP_MS, hold: 0.6 });
 
-/** One true number floats up from the bar, which flashes under it. */
-function Pop({ hit }) {
+/** One true number floats up from the bar, which flashes under it. It follows the frame that shows the new HP. */
+function Pop({ latest }) {
+  const hit = useDeferredValue(latest);
   const [finishedWith, setFinishedWith] = useState(hit);
   const showing = hit !== finishedWith;
   useEffect(() => {
@@ -51,7 +52,7 @@ export const HpGauge = memo(function HpGauge({ combatant: { id, name, hp, maxHp,
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: barColor(share) }]} />
       </View>
-      <Pop hit={hit} />
+      <Pop latest={hit} />
       <Tap
         label={label}
         once
