@@ -49,6 +49,37 @@ test('details load only when an entry is opened, and a new search starts at the 
   expect(await shards()).toBe(1);
 });
 
+test('a list scrolled down and back fills the screen in order, and a tap opens the row under it', async ({
+  app,
+  page,
+}) => {
+  const rowsInSight = () =>
+    page.locator('[aria-label^="Add to group: "]').evaluateAll((buttons) =>
+      buttons
+        .map((button) => ({ name: button.ariaLabel.split(': ')[1], top: button.getBoundingClientRect().top }))
+        .filter(({ top }) => top > 200 && top < 720)
+        .sort((a, b) => a.top - b.top),
+    );
+  await app.tab('Library');
+  await app.tap('Monsters');
+  await page.mouse.move(190, 500);
+  const atFirst = await rowsInSight();
+  const step = atFirst[1].top - atFirst[0].top;
+
+  let rows = atFirst;
+  for (const by of [...Array(10).fill(4), ...Array(8).fill(-5)]) {
+    const stays = rows.at(by > 0 ? -1 : 0);
+    await page.mouse.wheel(0, by * step);
+    await expect.poll(rowsInSight).toContainEqual({ name: stays.name, top: stays.top - by * step });
+    rows = await rowsInSight();
+    expect(rows.map(({ top }) => top)).toEqual(atFirst.map(({ top }) => top));
+  }
+  expect(rows).toEqual(atFirst);
+
+  await page.touchscreen.tap(120, rows[3].top + 20);
+  await expect(page.getByTestId('stat-block').getByText(rows[3].name, { exact: true })).toBeVisible();
+});
+
 test('check 9: Share card gives a PNG of the whole card, without its curse', async ({ app, page }) => {
   await app.tab('Library');
   await app.tap('Magic items');

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { startFight } from '../../app/store/fightStore/lifecycle';
+import { deleteFight, startFight } from '../../app/store/fightStore/lifecycle';
 import { add } from '../support/builders';
 import { begun, foe, hero, opened } from '../support/fights';
 import { fill, press, renderApp, settle } from '../support/renderApp';
@@ -30,6 +30,7 @@ async function showFight(options) {
   );
   await renderApp(app);
   await press('Combat');
+  return app;
 }
 
 test('a screen that crashes can be left, or tried again', async () => {
@@ -68,6 +69,24 @@ test('a fight that is deleted and restored is back on the Combat tab', async () 
   await showFight();
   await press('More', 'Other fights', 'Delete Wolf', 'Undo', 'Back');
   expect(screen.getByLabelText('Wolf, active')).toBeOnTheScreen();
+});
+
+test('the keypad opens blank for its next target, whatever it held before', async () => {
+  await showFight();
+  await press(/^HP of Aria/, 'Fire', '7', 'Damage', /^HP of Wolf/);
+  expect(screen.getByRole('heading', { name: 'Wolf' })).toBeOnTheScreen();
+  expect(screen.getByTestId('pad-value')).toHaveTextContent('0');
+  expect(screen.getByLabelText('Fire')).not.toBeChecked();
+  await press('2', 'Damage');
+  expect(screen.getByLabelText('HP of Aria: 43 of 50')).toBeOnTheScreen();
+});
+
+test('a fight that goes while its tab is hidden leaves an empty setup', async () => {
+  const app = await showFight();
+  await press('Library');
+  await act(() => deleteFight(app, app.records.all('encounters')[0].id));
+  await press('Combat');
+  expect(screen.getByText('Who is fighting?')).toBeOnTheScreen();
 });
 
 describe('with a campaign’s party', () => {
