@@ -33,7 +33,6 @@ function EditionBadge() {
 }
 
 const Shell = memo(function Shell({ tone, top, height }) {
-  'use memo';
   return (
     <View style={[styles.place, { top, height }]}>
       <Frame tone={tone} style={styles.row}>
@@ -61,7 +60,7 @@ const Shell = memo(function Shell({ tone, top, height }) {
 });
 
 /**
- * A catalogue row. Its views are drawn once, and a search or a scroll only puts another entry's words in them.
+ * A catalogue row. Its views are drawn once, and a search only puts another entry's words in them.
  * `describe(row)` gives its `detail`, a `lead` before the words, an `action` beside them, and the props of its Tap.
  */
 export const EntryRow = memo(function EntryRow({ row, describe, ...shell }) {

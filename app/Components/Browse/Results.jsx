@@ -14,12 +14,12 @@ function Rows({ found, room, rowHeight, topRowStore, ...look }) {
   const topRow = useStore(topRowStore);
   const slots = Math.ceil(room / rowHeight) + (topRow === null ? 0 : 2 * AHEAD);
   const first = Math.max(0, Math.min((topRow ?? 0) - AHEAD, found.length - slots));
-  const count = Math.min(slots, found.length);
-  // The row that leaves at one edge stays in its slot, and takes the entry and the place of the one that enters.
-  return Array.from({ length: count }, (_, slot) => {
-    const at = slot + count * Math.ceil((first - slot) / count);
-    return <EntryRow key={slot} top={at * rowHeight} height={rowHeight} row={found[at].row} {...look} />;
-  });
+  // Keyed by place: a search reuses the rows, and a scroll neither reorders them nor changes one under a finger.
+  return found
+    .slice(first, first + slots)
+    .map(({ row }, at) => (
+      <EntryRow key={first + at} top={(first + at) * rowHeight} height={rowHeight} row={row} {...look} />
+    ));
 }
 
 /**

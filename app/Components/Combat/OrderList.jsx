@@ -1,4 +1,4 @@
-import { Fragment, lazy, memo, useCallback, useDeferredValue, useState } from 'react';
+import { Fragment, lazy, memo, Suspense, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
@@ -100,30 +100,30 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
   }
   // Dragging is slow to set up, so the first frame shows the same rows without it.
   const draggable = useDeferredValue(true, false);
-  if (!draggable) {
-    const rows = combatants.slice(0, FIRST_SCREENFUL);
-    return (
-      <View style={[styles.list, styles.content]}>
-        {rows.map((item) => (
-          <Fragment key={item.id}>{renderItem({ item })}</Fragment>
-        ))}
-      </View>
-    );
-  }
+  const plainRows = (
+    <View style={[styles.list, styles.content]}>
+      {combatants.slice(0, FIRST_SCREENFUL).map((item) => (
+        <Fragment key={item.id}>{renderItem({ item })}</Fragment>
+      ))}
+    </View>
+  );
+  if (!draggable) return plainRows;
   return (
-    <DraggableFlatList
-      {...dragListProps}
-      data={combatants}
-      keyExtractor={byId}
-      renderItem={renderItem}
-      activationDistance={ACTIVATION_DISTANCE}
-      onDragBegin={lift}
-      onDragEnd={drop}
-      containerStyle={styles.list}
-      style={[styles.scroller, dragListStyle]}
-      windowSize={dragging ? WINDOW.dragging : WINDOW.resting}
-      contentContainerStyle={styles.content}
-    />
+    <Suspense fallback={plainRows}>
+      <DraggableFlatList
+        {...dragListProps}
+        data={combatants}
+        keyExtractor={byId}
+        renderItem={renderItem}
+        activationDistance={ACTIVATION_DISTANCE}
+        onDragBegin={lift}
+        onDragEnd={drop}
+        containerStyle={styles.list}
+        style={[styles.scroller, dragListStyle]}
+        windowSize={dragging ? WINDOW.dragging : WINDOW.resting}
+        contentContainerStyle={styles.content}
+      />
+    </Suspense>
   );
 }
 

@@ -12,15 +12,7 @@ function createPad() {
     ...store,
     /** `kind` is 'hp', 'conditions' or 'initiative'. An attack's damage opens it with `handed` parts and no target. */
     open: (kind, id, extra) =>
-      store.set({
-        kind,
-        openerId: id,
-        targets: id ? [{ id }] : [],
-        digits: '',
-        type: null,
-        met: [],
-        ...extra,
-      }),
+      store.set({ ...BLANK_PAD, kind, openerId: id, targets: id ? [{ id }] : [], ...extra }),
     close: () => store.set(null),
     isPicking: () => Boolean(store.get()) && store.get().kind !== 'initiative',
     toggleTarget: (id) =>

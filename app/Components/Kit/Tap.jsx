@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pressable } from '../../platform/Pressable';
+import { HiddenContext } from './Standby';
 
 const ECHO_MS = 350;
 const ECHO_DISTANCE = 20;
@@ -31,13 +33,14 @@ export function Tap({
   pressedStyle = styles.pressed,
   ...rest
 }) {
+  const hiddenRef = useContext(HiddenContext);
   return (
     <Pressable
       role={role}
       aria-label={spoken ? spoken.filter(Boolean).join(', ') : label}
       testID={spoken ? label : undefined}
       {...rest}
-      onPress={(event) => isEcho(event, once) || onPress?.()}
+      onPress={(event) => hiddenRef.current || isEcho(event, once) || onPress?.()}
       style={({ pressed }) => [styles.tap, style, pressed && pressedStyle, rest.disabled && styles.disabled]}
     />
   );
