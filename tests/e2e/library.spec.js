@@ -49,17 +49,21 @@ test('details load only when an entry is opened, and a new search starts at the 
   expect(await shards()).toBe(1);
 });
 
-test('a list scrolled down and back fills the screen in order, and a tap opens the row under it', async ({
+test('a list scrolled down and back fills the screen in reading order, and a tap opens the row under it', async ({
   app,
   page,
 }) => {
   const rowsInSight = () =>
-    page.locator('[aria-label^="Add to group: "]').evaluateAll((buttons) =>
-      buttons
-        .map((button) => ({ name: button.ariaLabel.split(': ')[1], top: button.getBoundingClientRect().top }))
-        .filter(({ top }) => top > 200 && top < 720)
-        .sort((a, b) => a.top - b.top),
-    );
+    page
+      .locator('[aria-label^="Add to group: "]')
+      .evaluateAll((buttons) =>
+        buttons
+          .map((button) => ({
+            name: button.ariaLabel.split(': ')[1],
+            top: button.getBoundingClientRect().top,
+          }))
+          .filter(({ top }) => top > 200 && top < 720),
+      );
   await app.tab('Library');
   await app.tap('Monsters');
   await page.mouse.move(190, 500);
@@ -71,8 +75,8 @@ test('a list scrolled down and back fills the screen in order, and a tap opens t
     const stays = rows.at(by > 0 ? -1 : 0);
     await page.mouse.wheel(0, by * step);
     await expect.poll(rowsInSight).toContainEqual({ name: stays.name, top: stays.top - by * step });
+    await expect.poll(rowsInSight).toMatchObject(atFirst.map(({ top }) => ({ top })));
     rows = await rowsInSight();
-    expect(rows.map(({ top }) => top)).toEqual(atFirst.map(({ top }) => top));
   }
   expect(rows).toEqual(atFirst);
 

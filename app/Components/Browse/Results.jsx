@@ -1,26 +1,14 @@
-import { memo, useImperativeHandle, useRef, useState } from 'react';
+import { memo, startTransition, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from '../../hooks/useApp';
-import { createStore } from '../../store/createStore';
 import { GUTTER } from '../../theme/metrics';
 import { EntryRow, useRowHeight } from './EntryRow';
 
 /** Rows drawn past each edge once the list is scrolled. Until then, a keystroke pays only for what shows. */
 const AHEAD = 8;
+/** A scroll brings rows in this many at a time, so most of its frames draw nothing. */
+const BATCH = 4;
 /** The least that a title, the search field and the filters take of the window. */
 const ABOVE = 170;
-
-function Rows({ found, room, rowHeight, topRowStore, ...look }) {
-  const topRow = useStore(topRowStore);
-  const slots = Math.ceil(room / rowHeight) + (topRow === null ? 0 : 2 * AHEAD);
-  const first = Math.max(0, Math.min((topRow ?? 0) - AHEAD, found.length - slots));
-  // Keyed by place: a search reuses the rows, and a scroll neither reorders them nor changes one under a finger.
-  return found
-    .slice(first, first + slots)
-    .map(({ row }, at) => (
-      <EntryRow key={first + at} top={(first + at) * rowHeight} height={rowHeight} row={row} {...look} />
-    ));
-}
 
 /**
  * The list of found entries, drawn only where it shows. Its ref has `toTop()`. Rows all have one height, so unlike
@@ -31,20 +19,29 @@ export const Results = memo(function Results({ ref, found, header, empty, ...loo
   const headerHeight = useRef(0);
   const rowHeight = useRowHeight();
   const [room, setRoom] = useState(useWindowDimensions().height - ABOVE);
-  const [topRowStore] = useState(() => createStore(null));
+  const [topRow, setTopRow] = useState(null);
+  const wantedRow = useRef(null);
 
   useImperativeHandle(ref, () => ({
     toTop() {
-      if (topRowStore.get() === null) return;
+      if (wantedRow.current === null) return;
       scroller.current.scrollTo({ y: 0, animated: false });
-      topRowStore.set(null);
+      setTopRow((wantedRow.current = null));
     },
   }));
 
   function onScroll({ nativeEvent: { contentOffset } }) {
     const past = contentOffset.y - (header ? headerHeight.current : 0);
-    topRowStore.set(contentOffset.y > 0 ? Math.floor(past / rowHeight) : null);
+    const row = contentOffset.y > 0 ? BATCH * Math.round(past / rowHeight / BATCH) : null;
+    if (row !== wantedRow.current) startTransition(() => setTopRow((wantedRow.current = row)));
   }
+
+  const shown = Math.ceil(room / rowHeight);
+  const [first, end] = topRow === null ? [0, shown] : [Math.max(0, topRow - AHEAD), topRow + shown + AHEAD];
+  // Keyed by place: a search reuses the rows, and a scroll neither reorders them nor changes one under a finger.
+  const drawRow = ({ row }, at) => (
+    <EntryRow key={first + at} top={(first + at) * rowHeight} height={rowHeight} row={row} {...look} />
+  );
 
   return (
     <ScrollView
@@ -61,9 +58,7 @@ export const Results = memo(function Results({ ref, found, header, empty, ...loo
           {header}
         </View>
       ) : null}
-      <View style={{ height: found.length * rowHeight }}>
-        <Rows found={found} room={room} rowHeight={rowHeight} topRowStore={topRowStore} {...look} />
-      </View>
+      <View style={{ height: found.length * rowHeight }}>{found.slice(first, end).map(drawRow)}</View>
       {empty}
     </ScrollView>
   );
