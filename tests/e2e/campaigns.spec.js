@@ -9,6 +9,13 @@ async function swipe(app, name, by) {
   await slide(app, { x: box.x + box.width - 20, y: box.y + box.height / 2 }, { x: -by });
 }
 
+/** Done saves before it leaves, and until then Back is still the editor's. */
+async function addNoteAndLeave(app) {
+  await app.tap('New note', 'Done');
+  await expect(app.button('Session 1')).toBeVisible();
+  await app.tap('Back');
+}
+
 const swipeable = (app) =>
   app.page.getByText('Delete', { exact: true }).first().waitFor({ state: 'attached' });
 
@@ -22,7 +29,7 @@ test('acceptance 1: a fresh install shows the empty state, and a new campaign is
 
 test('a swipe asks before deleting, a short one does nothing, and Undo restores', async ({ app }) => {
   await openNewCampaign(app);
-  await app.tap('New note', 'Done', 'Back');
+  await addNoteAndLeave(app);
   await swipeable(app);
   await swipe(app, 'Frost Crown', 50);
   await swipe(app, 'Frost Crown', 180);
@@ -165,7 +172,8 @@ test('a long list of campaigns scrolls to its end, and keeps its place behind a 
   await expect(app.button('Tale 60')).toBeInViewport();
 
   // A change moves a campaign to the top, and so every other row down.
-  await app.tap('Tale 60', 'New note', 'Done', 'Back');
+  await app.tap('Tale 60');
+  await addNoteAndLeave(app);
   await scrollTo('Tale 60', -700);
   await scrollTo('Tale 59', 700);
 });

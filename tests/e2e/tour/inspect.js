@@ -1,6 +1,7 @@
 import axe from 'axe-core';
 
-const DAMAGE_NUMBER = '[role=listitem] [aria-hidden][style*=opacity]';
+/** Runs in the page. A fading damage number has too little contrast for axe. */
+const isStill = () => document.getAnimations().length === 0;
 
 /** Runs in the page: what overflows, is clipped or is too small for a thumb. */
 function layoutFaults() {
@@ -80,7 +81,7 @@ export function inspector(app, sizes, faults) {
   const { page } = app;
   return async (name) => {
     await app.saved();
-    await page.waitForFunction((fading) => !document.querySelector(fading), DAMAGE_NUMBER);
+    await page.waitForFunction(isStill);
     for (const { title, width, height, withAxe } of sizes) {
       await page.setViewportSize({ width, height });
       await settle(page);
