@@ -26,12 +26,11 @@ export function createFeedback(app) {
     }
   }
 
-  /** Shows `text` with an Undo button that takes back what is unchanged since. `onUndone` hears if all of it was. */
-  function offerUndo(text, changes, onUndone) {
+  /** Shows `text` with an Undo button that takes back what is unchanged since. */
+  function offerUndo(text, changes) {
     async function undo() {
       const whole = await run(takeBack, changes);
-      if (whole) onUndone?.();
-      else if (whole === false) toast('What has changed since then was left as it is.');
+      if (whole === false) toast('Couldn’t undo the part that has changed since. It was left as it is.');
     }
     toast(text, { label: 'Undo', run: undo });
   }

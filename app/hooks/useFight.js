@@ -3,7 +3,8 @@ import { announce, tick } from '../platform/senses';
 import { activeOf, findIn } from '../rules/combat/fight';
 import { firstUndone, lastDone } from '../rules/combat/history';
 import { workOutDamage } from '../rules/combat/hitPoints';
-import { sideEffects } from '../rules/combat/commands';
+import { namesOf, sideEffects } from '../rules/combat/commands';
+import { overtakenIn } from '../services/fights/sheets';
 import { campaignsUsing } from '../services/links';
 import { createStore } from '../store/createStore';
 import { createFightStore } from '../store/fightStore';
@@ -103,9 +104,11 @@ function createFightActions(app) {
     );
   }
 
-  function end() {
+  async function end() {
     toasts.set(null);
-    return run(endFight);
+    const overtaken = overtakenIn(app, store.fight());
+    if ((await run(endFight)) && overtaken.length)
+      toast(`${namesOf(overtaken)}: HP changed outside this fight, so that figure is kept.`);
   }
 
   function redo() {
@@ -116,6 +119,9 @@ function createFightActions(app) {
   }
 
   const undid = (label) => toast(`Undid: ${label}`, { label: 'Redo', run: redo });
+
+  // The offer to redo is for the fight as Undo left it.
+  store.subscribe(() => toasts.get()?.action?.run === redo && toasts.set(null));
 
   async function reopen(id) {
     const reopened = await run(undoEnd, id);

@@ -34,16 +34,19 @@ export const noteForm = {
   ],
 };
 
+/** Undefined if there is none, or until the campaign's notes are loaded. */
+export const todaysNote = ({ records, now }, campaignId) =>
+  newestFirst(records.children('notes', campaignId) ?? []).find((note) => note.sessionDate === dayOf(now()));
+
 /** Adds to the key events of today's note, making one if need be. Resolves to the undo. */
 export async function appendToTodaysNote(app, campaignId, text) {
   const { records } = app;
   await records.flush();
   await records.load('notes', campaignId);
   return records.commit(() => {
-    const fields = startingFields(app, campaignId);
-    const notes = newestFirst(records.children('notes', campaignId));
-    const note = notes.find((each) => each.sessionDate === fields.sessionDate);
+    const note = todaysNote(app, campaignId);
     if (!note) {
+      const fields = startingFields(app, campaignId);
       return [
         save('notes', { ...fields, id: app.newId(), campaignId, keyEvents: text, createdAt: app.now() }),
       ];

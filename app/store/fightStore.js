@@ -24,7 +24,8 @@ export function withCommand(session, command, die, sheets) {
   const { fight: before, steps } = session;
   const applied = applyCommand(before, command, die);
   if (!diffFights(before, applied)) return null;
-  const fight = withEncounter(applied, { disposable: false });
+  // A rest is kept with the party, so it gives no reason to keep a setup.
+  const fight = command.type === 'refillHp' ? applied : withEncounter(applied, { disposable: false });
   const diff = diffFights(before, fight);
   const number = (lastDone(steps)?.number ?? 0) + 1;
   const { id: encounterId, round, status } = fight.encounter;

@@ -95,6 +95,17 @@ test('a hardware keyboard cannot work the hidden keypad, or a hidden Next', asyn
   expect(screen.getByLabelText('Wolf, active')).toBeOnTheScreen();
 });
 
+test.each([
+  ['someone joins', ['More', 'Add a lair action']],
+  ['a pad opens', [/^HP of Aria/]],
+])('the offer to redo goes when %s', async (_, steps) => {
+  await showFight();
+  await press('Next', 'Undo');
+  expect(screen.getByLabelText('Redo')).toBeOnTheScreen();
+  await press(...steps);
+  expect(screen.queryByLabelText('Redo')).toBeNull();
+});
+
 test('a fight that goes while its tab is hidden leaves an empty setup', async () => {
   const app = await showFight();
   await press('Library');
@@ -117,13 +128,45 @@ describe('with a campaign’s party', () => {
   });
 
   test('a fight begun outside the campaign can still go into its note', async () => {
-    await opened(app);
-    await startFight(app, { partyId: party.id });
-    await renderApp(app);
-    await press('Combat', 'Begin combat', 'End', 'Summary', 'Add to today’s note');
+    await showSetup();
+    await press('Begin combat', 'End', 'Summary', 'Add to today’s note');
     expect(await app.records.load('notes', campaign.id)).toMatchObject([
       { keyEvents: expect.stringContaining('1 round') },
     ]);
+  });
+
+  async function showSetup() {
+    await opened(app);
+    await startFight(app, { partyId: party.id });
+    await renderApp(app);
+    await press('Combat');
+  }
+
+  test('a summary goes into the note once, and so does a second fight that ends alike', async () => {
+    await showSetup();
+    const fight = ['Begin combat', 'End', 'Summary', 'Add to today’s note', 'Back'];
+    await press(...fight, 'Summary');
+    expect(screen.getByLabelText('In today’s note')).toBeDisabled();
+    await press('Back', ...fight);
+    const [{ keyEvents }] = await app.records.load('notes', campaign.id);
+    expect(keyEvents.match(/1 round/g)).toHaveLength(2);
+  });
+
+  test('with two fights, End says whose later HP it keeps, and no spare setup is left', async () => {
+    await showSetup();
+    await press('Begin combat', /^HP of Aria/, '5', 'Damage');
+    await press('Campaigns', /^Frost Crown/, /^The Lantern Company/, 'Start encounter');
+    expect(screen.getByText(/The last fight is paused/)).toBeOnTheScreen();
+    await press('Begin combat', /^HP of Aria/, '9', 'Damage', 'End', 'Long rest');
+    await press('More', 'Other fights', /Paused$/, 'End');
+    expect(screen.getByText(/^Aria: HP changed outside this fight/)).toBeOnTheScreen();
+    expect(app.records.all('encounters').map(({ status }) => status)).toEqual(['ended', 'ended', 'setup']);
+  });
+
+  test('Link existing says so when everything is linked already', async () => {
+    await renderApp(app);
+    await press(/^Frost Crown/, 'Link existing parties');
+    expect(screen.getByText('There is nothing left to choose here.')).toBeOnTheScreen();
   });
 
   test('the HP of an unhurt character can be set, and Undo of a deleted row loses no later edit', async () => {

@@ -35,7 +35,9 @@ export function PickSheet({ rows, tone, confirm, submit, close, ...sheet }) {
       onPress={item.taken ? undefined : () => toggle(item.id)}
     />
   );
-  const footer = (
+  const footer = rows.every((row) => row.taken) ? (
+    <Notice text="There is nothing left to choose here." actions={[{ title: 'Go back', onPress: close }]} />
+  ) : (
     <>
       <Notice danger text={failure} />
       <Button

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShared } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
 import { createTabsHiddenStore } from '../../store/overlayStore';
+import { createToastStore } from '../../store/toastStore';
 import { GUTTER } from '../../theme/metrics';
 import { IconButton, raisedPanel, Standby, Txt } from '../Kit';
 
@@ -11,13 +12,16 @@ import { IconButton, raisedPanel, Standby, Txt } from '../Kit';
 export function Panel({ title, hint, value, close, hidden, children }) {
   'use memo';
   const tabsHidden = useShared(createTabsHiddenStore);
+  const toasts = useShared(createToastStore);
   const showing = useIsFocused() && !hidden;
   useBack(showing ? close : null);
   useLayoutEffect(() => {
     if (!showing) return undefined;
+    // A message's button would lie over the rows that are about to be tapped.
+    if (toasts.get()?.action) toasts.set(null);
     tabsHidden.set(true);
     return () => tabsHidden.set(false);
-  }, [tabsHidden, showing]);
+  }, [tabsHidden, toasts, showing]);
 
   return (
     <Standby hidden={hidden} style={styles.panel}>

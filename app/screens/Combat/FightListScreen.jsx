@@ -40,7 +40,7 @@ export function FightListScreen({ navigation }) {
       <Row
         tone={tone}
         title={name}
-        detail={dotted(records.get('campaigns', campaignId)?.name, progress(round), showDateTime(createdAt))}
+        detail={dotted(progress(round), showDateTime(createdAt), records.get('campaigns', campaignId)?.name)}
         badge={id === currentId ? <Badge text="Current" /> : <Badge text={badge} color="muted" />}
         once
         onPress={() => (status === 'ended' ? navigation.navigate('FightSummary', { id }) : resume(id))}

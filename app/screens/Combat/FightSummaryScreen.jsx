@@ -1,15 +1,16 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Empty, Frame, Inline, Screen, SectionHeader, Txt } from '../../Components/Kit';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions, useFightCampaign } from '../../hooks/useFight';
 import { useLoaded } from '../../hooks/useLoaded';
+import { useChildren, useRecordStore } from '../../hooks/useRecords';
 import { lastDone } from '../../rules/combat/history';
-import { fightName, summarise, summaryText } from '../../rules/combat/summary';
+import { fightName, summarise } from '../../rules/combat/summary';
 import { dotted, grouped } from '../../rules/text';
+import { isInTodaysNote, noteFight } from '../../services/fights/noting';
 import { readSession } from '../../services/fights/storage';
-import { appendToTodaysNote } from '../../services/notes';
 
 const Figure = ({ value, caption }) => (
   <Frame tone="wood" padded accessible role="img" aria-label={`${caption}: ${value}`} style={styles.figure}>
@@ -20,12 +21,27 @@ const Figure = ({ value, caption }) => (
   </Frame>
 );
 
+function AddToNote({ campaignId, fight }) {
+  const { runUndoable } = useFeedback();
+  const notes = useChildren('notes', campaignId);
+  const noted = useRecordStore((_, app) => isInTodaysNote(app, campaignId, fight));
+  return (
+    <Button
+      large
+      once
+      tone="primary"
+      icon={noted ? 'check-bold' : 'notebook'}
+      title={noted ? 'In today’s note' : 'Add to today’s note'}
+      disabled={noted || !notes}
+      onPress={() => runUndoable('Added to today’s note', noteFight, campaignId, fight)}
+    />
+  );
+}
+
 export function FightSummaryScreen({ navigation, route: { params } }) {
   const app = useApp();
-  const { run, offerUndo } = useFeedback();
   const { reopen } = useFightActions();
   const campaign = useFightCampaign(params.id);
-  const [noted, setNoted] = useState(false);
   const { value, error } = useLoaded(
     useCallback((id) => readSession(app, id), [app]),
     params.id,
@@ -35,13 +51,6 @@ export function FightSummaryScreen({ navigation, route: { params } }) {
 
   const { fight, steps } = value.session;
   const { rounds, defeated, fallen, xp, xpEach } = summarise(fight);
-
-  async function addToNote() {
-    const undo = await run(appendToTodaysNote, campaign.id, summaryText(fight));
-    if (!undo) return;
-    setNoted(true);
-    offerUndo('Added to today’s note', undo, () => setNoted(false));
-  }
 
   const footer = (
     <>
@@ -53,17 +62,7 @@ export function FightSummaryScreen({ navigation, route: { params } }) {
           onPress={async () => (await reopen(params.id)) && navigation.popToTop()}
         />
       ) : null}
-      {campaign ? (
-        <Button
-          large
-          once
-          tone="primary"
-          icon={noted ? 'check-bold' : 'notebook'}
-          title={noted ? 'In today’s note' : 'Add to today’s note'}
-          disabled={noted}
-          onPress={addToNote}
-        />
-      ) : null}
+      {campaign ? <AddToNote campaignId={campaign.id} fight={fight} /> : null}
     </>
   );
 

@@ -15,13 +15,24 @@ const withRecords = (records, fight) =>
     .filter(isCharacter)
     .map((combatant) => [combatant, records.get('characters', combatant.sourceId)]);
 
+const changedSinceJoining = (combatant, stored) => stored?.hpChangedAt !== combatant.hpChangedAt;
+
 /** What End writes back: each character's HP, unless the stored HP changed after they joined. */
 export const sheetsAtEnd = ({ records, now }, fight) =>
   withRecords(records, fight).flatMap(([combatant, stored]) => {
-    if (stored?.hpChangedAt !== combatant.hpChangedAt) return [];
+    if (changedSinceJoining(combatant, stored)) return [];
     const hp = combatant.hp >= combatant.maxHp ? stored.maxHp : combatant.hp;
     return hp === currentHp(stored) ? [] : [sheetFor(stored, hp, now())];
   });
+
+/** The characters whose HP in this fight End will pass over for a later, different figure. */
+export const overtakenIn = ({ records }, fight) =>
+  withRecords(records, fight)
+    .filter(
+      ([combatant, stored]) =>
+        stored && changedSinceJoining(combatant, stored) && currentHp(stored) !== combatant.hp,
+    )
+    .map(([combatant]) => combatant);
 
 /** The party for the fight after this one, as its records stand once `sheets` are written. */
 export function partyAfter({ records, newId }, fight, sheets) {

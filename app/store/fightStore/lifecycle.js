@@ -26,6 +26,9 @@ const dropUntouched = (encounters) =>
     .filter((row) => row?.disposable && row.status === 'setup')
     .map((row) => remove('encounters', row.id));
 
+const openedByEnd = ({ records }) =>
+  records.all('encounters').map((row) => records.get('encounters', row.followedBy));
+
 function filledWith(app, session, command) {
   const filled = applyCommand(session.fight, { type: 'addCombatants', ...command }, app.die);
   return { ...session, fight: withEncounter(filled, { disposable: true }) };
@@ -75,6 +78,7 @@ export const endFight = (app) =>
     const setup = filledWith(app, next, { recruits: partyAfter(app, fight, sheets) });
     return async (tx) => [
       ...(await oldHistoryChanges(app, tx)),
+      ...dropUntouched(openedByEnd(app)),
       ...sessionChanges(app, stored, ended),
       ...sheetChanges(app, sheets, 'after'),
       ...opening(app, setup),

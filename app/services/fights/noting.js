@@ -1,0 +1,20 @@
+import { summaryText } from '../../rules/combat/summary';
+import { remember } from '../../rules/records/changes';
+import { appendToTodaysNote, todaysNote } from '../notes';
+
+/** The fights last added to a note. Their text alone would not do: two fights can end alike. */
+const NOTED = 'notedFights';
+const NOTED_KEPT = 50;
+
+const notedIds = (records) => records.device(NOTED) ?? [];
+
+export const isInTodaysNote = (app, campaignId, fight) =>
+  notedIds(app.records).includes(fight.encounter.id) &&
+  Boolean(todaysNote(app, campaignId)?.keyEvents.includes(summaryText(fight)));
+
+/** Adds a fight's summary to today's note. Resolves to the undo. */
+export async function noteFight(app, campaignId, fight) {
+  const { records } = app;
+  await records.commit([remember(NOTED, [fight.encounter.id, ...notedIds(records)].slice(0, NOTED_KEPT))]);
+  return appendToTodaysNote(app, campaignId, summaryText(fight));
+}
