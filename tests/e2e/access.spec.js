@@ -8,9 +8,7 @@ const { campaign, group, boss } = SHORT;
 test.beforeEach(({ app }) => seed(app, worldOf(SHORT)));
 
 test('a screen reader hears all of a row', async ({ app }) => {
-  await expect(app.button(campaign)).toHaveAccessibleName(
-    /^Frost Crown, 2024, Updated .*1 Parties, 2 Groups/,
-  );
+  await expect(app.button(campaign)).toHaveAccessibleName(/^Frost Crown, 2024, Updated .*1 Party, 2 Groups/);
   await app.tap(campaign);
   await expect(app.button(SHORT.item)).toHaveAccessibleName(/held by Aria/);
   await expect(app.button(group)).toHaveAccessibleName(/2,600\sXP, moderate/);

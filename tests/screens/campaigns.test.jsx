@@ -49,7 +49,7 @@ test('deleting the open campaign returns to the list, and Undo brings it back', 
   await press('Delete');
   await screen.findByText('Create your first campaign');
   await press('Undo');
-  listed(/1 Parties, 0 Groups, 0 Bosses, 1 Notes/);
+  listed(/1 Party, 0 Groups, 0 Bosses, 1 Note,/);
 });
 
 test('Link existing marks what is linked, and Unlink removes only the link', async () => {
@@ -72,8 +72,8 @@ test('Link existing copies notes from another campaign', async () => {
   await press('Frost Crown', 'Link existing notes', 'Tides', 'Copy 1');
   shows('Copied 1 note');
   await press('Back');
-  listed(/1 Parties, 0 Groups, 0 Bosses, 2 Notes/);
-  listed(/0 Parties, 0 Groups, 0 Bosses, 1 Notes/);
+  listed(/1 Party, 0 Groups, 0 Bosses, 2 Notes/);
+  listed(/0 Parties, 0 Groups, 0 Bosses, 1 Note,/);
 });
 
 test('a linked item records its holder', async () => {

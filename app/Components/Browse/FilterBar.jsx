@@ -26,7 +26,7 @@ export const FilterBar = memo(function FilterBar({ entries, facets, sort, onSort
         <Chip
           icon={sort.descending ? 'sort-descending' : 'sort-ascending'}
           color="gold"
-          text={order}
+          text={`Sort: ${order}`}
           label={`Sort: ${order}, ${sort.descending ? 'descending' : 'ascending'}`}
           onPress={() => open(SortSheet, { orders, initial: sort, onChange: onSort })}
         />

@@ -3,16 +3,18 @@ import { memo, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { showDate } from '../../rules/dates';
-import { grouped } from '../../rules/text';
+import { capitalised, grouped } from '../../rules/text';
 import { Badge, Frame, Icon, IconButton, Inline, Tap, Txt } from '../Kit';
 import { HUB_SECTIONS } from './sections';
 import { useCampaignActions } from './useCampaignActions';
 
 const SWIPE_ECHO_MS = 100;
 
+const captionOf = (type, counts) => (counts[type] === 1 ? capitalised(type) : HUB_SECTIONS[type].title);
+
 const Counts = ({ counts }) => (
   <View style={styles.counts}>
-    {Object.values(HUB_SECTIONS).map(({ type, icon, title }) => (
+    {Object.values(HUB_SECTIONS).map(({ type, icon }) => (
       <View key={type} style={styles.count}>
         <View style={styles.figure}>
           <Icon name={icon} size={18} color={counts[type] ? 'gold' : 'muted'} />
@@ -21,7 +23,7 @@ const Counts = ({ counts }) => (
           </Txt>
         </View>
         <Txt kind="tiny" color="muted">
-          {title}
+          {captionOf(type, counts)}
         </Txt>
       </View>
     ))}
@@ -44,7 +46,9 @@ export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
   // The notes load while the finger is still down. If that fails, the hub tries again and says so.
   const loadEarly = () => records.load('notes', id).catch(() => {});
   const updated = `Updated ${showDate(new Date(changedAt).toISOString())}`;
-  const tallies = Object.values(HUB_SECTIONS).map(({ type, title }) => `${grouped(counts[type])} ${title}`);
+  const tallies = Object.keys(HUB_SECTIONS).map(
+    (type) => `${grouped(counts[type])} ${captionOf(type, counts)}`,
+  );
 
   const card = (
     <Frame>

@@ -25,13 +25,7 @@ function HeaderButtons() {
   return (
     <>
       <UndoButton />
-      <Button
-        icon={roomy ? 'plus' : 'paw'}
-        title={roomy ? 'Monster' : ''}
-        label="Add monster"
-        once
-        onPress={adding.monster}
-      />
+      <Button icon="plus" title={roomy ? 'Monster' : ''} label="Add monster" once onPress={adding.monster} />
       <Button title="End" once onPress={end} />
     </>
   );

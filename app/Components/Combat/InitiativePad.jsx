@@ -29,7 +29,7 @@ export function InitiativePad({ fight, pad, controls }) {
     <Panel
       title={name}
       hint={dotted(
-        `d20 ${signed(initBonus)}, in total`,
+        `Type the total of d20 ${signed(initBonus)}`,
         initiative !== null && `now ${showInitiative(initiative)}`,
       )}
       value={`${pad.negative ? '−' : ''}${pad.digits}`}

@@ -3,7 +3,8 @@ import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShared, useStore } from '../../hooks/useApp';
 import { createToastStore } from '../../store/toastStore';
-import { GAP, GUTTER } from '../../theme/metrics';
+import { GAP, GUTTER, RADIUS } from '../../theme/metrics';
+import { colors } from '../../theme/palette';
 import { Notice } from './Layout';
 
 const SHOWN_MS = 4000;
@@ -39,6 +40,17 @@ export const Toast = memo(function Toast() {
 });
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: GAP },
+  toast: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    bottom: GAP,
+    borderWidth: 2,
+    borderRadius: RADIUS.frame + 2,
+    borderColor: colors.text,
+    paddingBottom: 3,
+    backgroundColor: colors.night,
+    boxShadow: `0 0 14px 6px ${colors.scrim}`,
+  },
   passive: { pointerEvents: 'none' },
 });

@@ -26,7 +26,9 @@ function OwnRecords({ type, onPress }) {
 function holdings(sources, field, noun) {
   const books = sources.filter((source) => source[field]);
   const total = books.reduce((sum, source) => sum + source[field], 0);
-  return `${counted(total, noun)} from ${counted(books.length, 'book')}`;
+  // A list has one row for an entry that is in both editions.
+  const both = books.length > 1 ? ', counting both editions' : '';
+  return `${counted(total, noun)} from ${counted(books.length, 'book')}${both}`;
 }
 
 export function LibraryHomeScreen({ navigation }) {
