@@ -15,6 +15,9 @@ export const isInTodaysNote = (app, campaignId, fight) =>
 /** Adds a fight's summary to today's note. Resolves to the undo. */
 export async function noteFight(app, campaignId, fight) {
   const { records } = app;
-  await records.commit([remember(NOTED, [fight.encounter.id, ...notedIds(records)].slice(0, NOTED_KEPT))]);
-  return appendToTodaysNote(app, campaignId, summaryText(fight));
+  const undo = await appendToTodaysNote(app, campaignId, summaryText(fight));
+  const ids = [fight.encounter.id, ...notedIds(records)].slice(0, NOTED_KEPT);
+  // The note has the summary, so a full disk here must not be reported as a failure to add it.
+  await records.commit([remember(NOTED, ids)]).catch(() => {});
+  return undo;
 }
