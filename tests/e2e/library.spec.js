@@ -54,16 +54,14 @@ test('a list scrolled down and back fills the screen in reading order, and a tap
   page,
 }) => {
   const rowsInSight = () =>
-    page
-      .locator('[aria-label^="Add to group: "]')
-      .evaluateAll((buttons) =>
-        buttons
-          .map((button) => ({
-            name: button.ariaLabel.split(': ')[1],
-            top: button.getBoundingClientRect().top,
-          }))
-          .filter(({ top }) => top > 200 && top < 720),
-      );
+    page.locator('[aria-label^="Add to group: "]').evaluateAll((buttons) =>
+      buttons
+        .map((button) => ({
+          name: button.ariaLabel.split(': ')[1],
+          top: button.getBoundingClientRect().top,
+        }))
+        .filter(({ top }) => top > 200 && top < 720),
+    );
   await app.tab('Library');
   await app.tap('Monsters');
   await page.mouse.move(190, 500);
