@@ -35,8 +35,11 @@ export const noteForm = {
 };
 
 /** Undefined if there is none, or until the campaign's notes are loaded. */
-export const todaysNote = ({ records, now }, campaignId) =>
-  newestFirst(records.children('notes', campaignId) ?? []).find((note) => note.sessionDate === dayOf(now()));
+export function todaysNote({ records, now }, campaignId) {
+  const today = dayOf(now());
+  const notes = records.children('notes', campaignId) ?? [];
+  return newestFirst(notes.filter((note) => note.sessionDate === today))[0];
+}
 
 /** Adds to the key events of today's note, making one if need be. Resolves to the undo. */
 export async function appendToTodaysNote(app, campaignId, text) {
