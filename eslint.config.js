@@ -39,6 +39,7 @@ const deviceApis = {
 module.exports = defineConfig([
   { ignores: ['dist/', '.cache/', '.expo/', 'assets/content/', 'android/', 'ios/', 'test-results/'] },
   expo,
+  { rules: { 'import/named': 'error' } },
   {
     files: ['app/**/*.{js,jsx}'],
     ignores: ['**/*.test.*'],

@@ -5,13 +5,13 @@ import { BackupProgress } from './Components/Backup/BackupProgress';
 import { ErrorBoundary, OverlayHost } from './Components/Kit';
 import { AppContext } from './hooks/useApp';
 import { loadFirstScreen, Navigation } from './navigation/Navigation';
-import { GestureRoot } from './platform/GestureRoot';
+import { GestureRoot } from './platform/ui/GestureRoot';
 import { finishLaunch, prepareLaunch } from './platform/launch';
 import { onLeave, onReturn } from './platform/lifecycle';
-import { prepareLists } from './platform/lists';
+import { prepareLists } from './platform/ui/lists';
 import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
 import { startAutomaticBackup } from './store/automaticBackup';
-import { createDamageStore } from './store/damageStore';
+import { createDatabaseCorruptionStore } from './store/databaseCorruptionStore';
 import { ScaleContext, scaleFor } from './theme/metrics';
 // Run at launch, so that the system's answer is in before the first animation asks for it.
 import './theme/motion';
@@ -36,12 +36,12 @@ async function launch(boot) {
 function RunningApp({ app, setOutcome }) {
   useEffect(() => {
     const backup = startAutomaticBackup(app);
-    const damage = app.shared(createDamageStore);
+    const corruption = app.singleton(createDatabaseCorruptionStore);
     const stops = [
       backup.stop,
       onLeave(backup.leave),
       onReturn(backup.open),
-      damage.subscribe(() => setOutcome({ error: damage.get() })),
+      corruption.subscribe(() => setOutcome({ error: corruption.get() })),
     ];
     return () => stops.forEach((stop) => stop());
   }, [app, setOutcome]);

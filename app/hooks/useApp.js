@@ -6,7 +6,7 @@ export const AppContext = createContext(null);
 export const useApp = () => useContext(AppContext);
 
 /** The app's one instance of a store. */
-export const useShared = (create) => useApp().shared(create);
+export const useSingleton = (create) => useApp().singleton(create);
 
 /**
  * Follows a store, or the part that `read` returns, which must keep its identity while unchanged.

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { onBack } from '../platform/back';
+import { onBack } from '../platform/ui/back';
 
 const listen = (handler) => (handler ? onBack(handler) : undefined);
 

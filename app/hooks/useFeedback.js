@@ -3,10 +3,10 @@ import { takeBack } from '../services/undo';
 import { createOverlayStore } from '../store/overlayStore';
 import { createProgressStore } from '../store/progressStore';
 import { createToastStore } from '../store/toastStore';
-import { useShared } from './useApp';
+import { useSingleton } from './useApp';
 
 export function createFeedback(app) {
-  const toasts = app.shared(createToastStore);
+  const toasts = app.singleton(createToastStore);
   const running = new Set();
   const toast = (text, action) => toasts.set({ text, action });
 
@@ -44,10 +44,10 @@ export function createFeedback(app) {
 
   /** The same for a deletion. The app is covered meanwhile, so nothing opens on a record that is about to go. */
   const runDelete = (name, ...call) =>
-    app.shared(createProgressStore).during('Deleting', () => runUndoable(`Deleted ${name}`, ...call));
+    app.singleton(createProgressStore).during('Deleting', () => runUndoable(`Deleted ${name}`, ...call));
 
-  return { run, runUndoable, runDelete, offerUndo, toast, open: app.shared(createOverlayStore).open };
+  return { run, runUndoable, runDelete, offerUndo, toast, open: app.singleton(createOverlayStore).open };
 }
 
 /** How a screen acts and answers: each of these functions keeps its identity. */
-export const useFeedback = () => useShared(createFeedback);
+export const useFeedback = () => useSingleton(createFeedback);

@@ -1,33 +1,34 @@
 import { useSyncExternalStore } from 'react';
-import { announce, tick } from '../platform/senses';
+import { announce } from '../platform/announce';
+import { hapticTick } from '../platform/haptics';
 import { activeOf, findIn } from '../rules/combat/fight';
 import { firstUndone, lastDone } from '../rules/combat/history';
 import { workOutDamage } from '../rules/combat/hitPoints';
 import { namesOf, sideEffects } from '../rules/combat/commands';
-import { overtakenIn } from '../services/fights/sheets';
+import { overtakenIn } from '../services/fights/partyState';
 import { campaignsUsing } from '../services/links';
 import { createStore } from '../store/createStore';
 import { createFightStore } from '../store/fightStore';
 import { endFight, undoEnd } from '../store/fightStore/lifecycle';
 import { createToastStore } from '../store/toastStore';
-import { useShared } from './useApp';
+import { useSingleton } from './useApp';
 import { createFeedback } from './useFeedback';
 import { useRecordStore } from './useRecords';
 
 const whole = (value) => value;
 
 /**
- * Follows `{ ready, session, failure }`, or the part that `read` returns. It does so in a hidden screen too,
+ * Follows `{ ready, openFight, failure }`, or the part that `read` returns. It does so in a hidden screen too,
  * so that the Combat tab never opens on the fight before.
  */
 export function useFightState(read = whole) {
-  const store = useShared(createFightStore);
+  const store = useSingleton(createFightStore);
   return useSyncExternalStore(store.subscribe, () => read(store.get()));
 }
 
 /** Follows the open fight, or the part that `read(fight, steps)` returns. Null while there is none. */
 export const useFight = (read = whole) =>
-  useFightState(({ session }) => session && read(session.fight, session.steps));
+  useFightState(({ openFight }) => openFight && read(openFight.fight, openFight.steps));
 
 /** The campaign whose notes a fight belongs in: its own, else the only one that has its party. */
 export const useFightCampaign = (encounterId) =>
@@ -46,10 +47,10 @@ export const useEndedBefore = (encounterId) => useRecordStore((records) => ended
 export const createHitsStore = () => createStore({});
 
 function createFightActions(app) {
-  const store = app.shared(createFightStore);
-  const hits = app.shared(createHitsStore);
-  const toasts = app.shared(createToastStore);
-  const { run, toast } = app.shared(createFeedback);
+  const store = app.singleton(createFightStore);
+  const hits = app.singleton(createHitsStore);
+  const toasts = app.singleton(createToastStore);
+  const { run, toast } = app.singleton(createFeedback);
 
   function announceTurn({ diff }) {
     const fight = store.fight();
@@ -69,7 +70,7 @@ function createFightActions(app) {
     if (effects.length) toast(`${effects.join('. ')}.`);
     else if (toasts.get()) toasts.set(null);
     announceTurn(step);
-    tick();
+    hapticTick();
     return step;
   }
 
@@ -112,7 +113,7 @@ function createFightActions(app) {
   }
 
   function redo() {
-    if (firstUndone(store.get().session?.steps ?? [])?.type === 'endCombat') return end();
+    if (firstUndone(store.get().openFight?.steps ?? [])?.type === 'endCombat') return end();
     const step = store.redo();
     if (step) announceTurn(step);
     return step && toast(`Redid: ${step.label}`);
@@ -130,13 +131,13 @@ function createFightActions(app) {
   }
 
   function undo() {
-    const { session } = store.get();
-    if (session && lastDone(session.steps)) {
+    const { openFight } = store.get();
+    if (openFight && lastDone(openFight.steps)) {
       const step = store.undo();
       announceTurn(step);
       return undid(step.label);
     }
-    const ended = endedBefore(app.records, session?.fight.encounter.id);
+    const ended = endedBefore(app.records, openFight?.fight.encounter.id);
     return ended && reopen(ended.id);
   }
 
@@ -150,4 +151,4 @@ function createFightActions(app) {
 }
 
 /** Everything that can be done to the open fight. Each function keeps its identity. */
-export const useFightActions = () => useShared(createFightActions);
+export const useFightActions = () => useSingleton(createFightActions);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { describeMissing } from '../services/fights/recruiting';
 import { currentFightId } from '../services/fights/storage';
-import { openFight, startFight } from '../store/fightStore/lifecycle';
+import { switchToFight, startFight } from '../store/fightStore/lifecycle';
 import { useApp } from './useApp';
 import { useFeedback } from './useFeedback';
 
@@ -26,7 +26,7 @@ export function useFightLauncher() {
         else if (missing && pausing)
           toast('The last fight is paused. Find it in the menu, under Other fights.');
       },
-      resume: async (id) => (await run(openFight, id)) && show(),
+      resume: async (id) => (await run(switchToFight, id)) && show(),
     };
   }, [app, navigation, run, toast]);
 }

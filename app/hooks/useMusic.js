@@ -1,10 +1,10 @@
 import { createMusicStore } from '../store/musicStore';
-import { useShared, useStore } from './useApp';
+import { useSingleton, useStore } from './useApp';
 import { useFeedback } from './useFeedback';
 
 /** The music's state, and what a screen can do to it. */
 export function useMusic() {
-  const music = useShared(createMusicStore);
+  const music = useSingleton(createMusicStore);
   const state = useStore(music);
   const { run } = useFeedback();
   const isPlaying = (track) => state.playing && state.track === track;

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { createSnapshotStore } from '../store/snapshotStore';
-import { useShared, useStore } from './useApp';
+import { useSingleton, useStore } from './useApp';
 
 /** The snapshot store's state, read again from the disk whenever the screen is shown. */
 export function useSnapshots() {
-  const store = useShared(createSnapshotStore);
+  const store = useSingleton(createSnapshotStore);
   useFocusEffect(useCallback(() => void store.refresh(), [store]));
   return useStore(store);
 }

@@ -4,10 +4,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../Components/Kit';
 import { useRecordStore } from '../hooks/useRecords';
-import { notDrawn } from '../platform/browserStyles';
-import { covered } from '../platform/covered';
+import { notDrawn } from '../platform/ui/browserStyles';
+import { covered } from '../platform/ui/covered';
 import { campaignRoutes } from '../screens/Campaigns/routes';
 import { combatRoutes } from '../screens/Combat/routes';
+import { editorRoutes } from '../screens/Editors/routes';
 import { libraryRoutes } from '../screens/Library/routes';
 import { settingsRoutes } from '../screens/Settings/routes';
 import { toolRoutes } from '../screens/Tools/routes';
@@ -26,7 +27,14 @@ const TABS = [
 ];
 
 /** Any screen can open in any tab, so Back always returns to where the user was. */
-const ROUTES = { ...campaignRoutes, ...combatRoutes, ...libraryRoutes, ...toolRoutes, ...settingsRoutes };
+const ROUTES = {
+  ...campaignRoutes,
+  ...combatRoutes,
+  ...editorRoutes,
+  ...libraryRoutes,
+  ...toolRoutes,
+  ...settingsRoutes,
+};
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.night, card: colors.night } };
 const NO_HEADER = { headerShown: false };

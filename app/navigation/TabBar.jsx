@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Standby, Tap, Txt } from '../Components/Kit';
 import { MiniPlayer } from '../Components/Music/MiniPlayer';
-import { useShared, useStore } from '../hooks/useApp';
-import { Gradient } from '../platform/Gradient';
-import { useKeyboardShown } from '../platform/keyboard';
+import { useSingleton, useStore } from '../hooks/useApp';
+import { Gradient } from '../platform/ui/Gradient';
+import { useKeyboardShown } from '../platform/ui/keyboard';
 import { createTabsHiddenStore } from '../store/overlayStore';
 import { buttons, colors } from '../theme/palette';
 
@@ -40,7 +40,7 @@ const Tab = memo(function Tab({ routeKey, name, icon, chosen, first, navigation 
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   'use memo';
-  const hidden = useStore(useShared(createTabsHiddenStore));
+  const hidden = useStore(useSingleton(createTabsHiddenStore));
   const typing = useKeyboardShown();
 
   return (

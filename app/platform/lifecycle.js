@@ -24,7 +24,7 @@ const SLICE_MS = 16;
 let rested = 0;
 
 /** Long work awaits this between its steps, so that taps and drawing get their turn. */
-export async function breathe() {
+export async function yieldToUi() {
   if (Math.abs(Date.now() - rested) < SLICE_MS) return;
   // Behind another app Android stops timers, but it still answers a question.
   await (AppState.currentState === 'active' ? nextTimer() : AccessibilityInfo.isReduceMotionEnabled());

@@ -10,7 +10,7 @@ import { editionFor, resolveEntry } from './editions';
 import { itemRow } from './items';
 
 /** The store replaces a record or list when it changes, so what is worked out from one holds for its life. */
-function remembered(work) {
+function weakMemo(work) {
   const known = new WeakMap();
   return (source) => {
     if (!known.has(source)) known.set(source, work(source));
@@ -18,14 +18,14 @@ function remembered(work) {
   };
 }
 
-const noteEntry = remembered((note) => ({ type: 'note', id: note.id, name: note.title, record: note }));
+const noteEntry = weakMemo((note) => ({ type: 'note', id: note.id, name: note.title, record: note }));
 
-const notesView = remembered((notes) => ({
+const notesView = weakMemo((notes) => ({
   entries: newestFirst(notes).map(noteEntry),
   planned: latestPlanned(notes),
 }));
 
-const gathered = remembered((noteEntries) => {
+const gathered = weakMemo((noteEntries) => {
   const notes = noteEntries.map(({ record }) => record).reverse();
   return { npcs: gatherNames(notes, 'npcs'), locations: gatherNames(notes, 'locations') };
 });
@@ -101,7 +101,7 @@ function searchable(app, entry) {
   return { entry, text, foldedName: fold(entry.name), folded: fold(`${entry.name}\n${text}`) };
 }
 
-const searchableNote = remembered((entry) => searchable(null, entry));
+const searchableNote = weakMemo((entry) => searchable(null, entry));
 
 /** A function that gives these entries' search index, which it builds when first called. */
 export function lazyIndex(app, entries) {

@@ -1,4 +1,4 @@
-import { remember, remove, save } from '../rules/records/changes';
+import { setDeviceValue, remove, save } from '../rules/records/changes';
 import { LINKED, linkKey } from '../rules/records/collections';
 import { patchWithDraft } from '../rules/records/drafts';
 
@@ -11,7 +11,7 @@ export const linkOnCreate = ({ records }, { id, campaignId, isNew }, entityType)
 export const removalStampId = (campaignId) => `removedFrom:${campaignId}`;
 
 /** What is removed leaves no `updatedAt` behind, so this change keeps the time for the campaign list. */
-export const stampRemoval = ({ now }, campaignId) => remember(removalStampId(campaignId), now());
+export const stampRemoval = ({ now }, campaignId) => setDeviceValue(removalStampId(campaignId), now());
 
 export const unlinking = (app, link) => [remove('links', linkKey(link)), stampRemoval(app, link.campaignId)];
 
@@ -22,7 +22,7 @@ export const campaignsUsing = ({ records }, entityType, entityId) =>
   linksTo(records, entityType, entityId).map((link) => records.get('campaigns', link.campaignId));
 
 /** Deletes a party, group, boss or custom item with its links. Fights keep their copies. Resolves to the undo. */
-export async function deleteShared(app, entityType, id) {
+export async function deleteRecord(app, entityType, id) {
   const { records } = app;
   const collection = LINKED[entityType];
   const isIt = (entry) => entityType === 'boss' && entry.bossId === id;

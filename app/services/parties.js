@@ -1,7 +1,7 @@
 import { hpFields, inSeatOrder, isWounded } from '../rules/party';
 import { patch, remove, save } from '../rules/records/changes';
 import { integer } from '../rules/records/fields';
-import { accept, checkForm } from '../rules/records/forms';
+import { parseOrThrow, checkForm } from '../rules/records/forms';
 import { character, party } from '../rules/records/schemas';
 import { readInteger, sortBy, typedInteger } from '../rules/text';
 import { campaignsUsing, linkOnCreate, stampRemoval } from './links';
@@ -59,7 +59,7 @@ export const partyForm = {
 
 export function setCharacterHp({ records, now }, id, typed) {
   const stored = records.get('characters', id);
-  const hp = accept(integer('HP', 0, stored.maxHp), readInteger(typed));
+  const hp = parseOrThrow(integer('HP', 0, stored.maxHp), readInteger(typed));
   return records.commit([patch('characters', id, hpFields(stored, hp, now()))]);
 }
 

@@ -1,5 +1,5 @@
 import { LAST_CHANGE } from '../rules/records/collections';
-import { noteUnexported } from '../services/backup/marks';
+import { noteUnexported } from '../services/backup/deviceValues';
 import { createSnapshotStore } from './snapshotStore';
 
 const AFTER_OPENING_MS = 3000;
@@ -14,7 +14,7 @@ export function startAutomaticBackup(app) {
   let seen = lastChange();
 
   async function maintain(options) {
-    await app.shared(createSnapshotStore).maintain(options);
+    await app.singleton(createSnapshotStore).maintain(options);
     await noteUnexported(app).catch(() => {});
   }
 
@@ -34,7 +34,7 @@ export function startAutomaticBackup(app) {
 
   files.clearShared().catch(() => {});
   // With no data at all, the campaign list needs to know at once whether there are snapshots to offer.
-  if (!seen) app.shared(createSnapshotStore).refresh();
+  if (!seen) app.singleton(createSnapshotStore).refresh();
   open();
   const unsubscribe = records.subscribe(() => {
     if (seen !== lastChange()) schedule('idle', AFTER_CHANGE_MS);

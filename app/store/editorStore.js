@@ -14,7 +14,7 @@ const createOpenEditors = () => new Set();
 
 /** The editor for a target. Screens in two tabs share one, so neither can write over the other's text. */
 export function openEditor(app, form, target) {
-  const found = [...app.shared(createOpenEditors)].find((editor) => editor.serves(form, target));
+  const found = [...app.singleton(createOpenEditors)].find((editor) => editor.serves(form, target));
   return found ?? createEditor(app, form, target);
 }
 
@@ -25,7 +25,7 @@ export function openEditor(app, form, target) {
  */
 export function createEditor(app, form, given) {
   const { records } = app;
-  const stranded = app.shared(createStrandedWork);
+  const stranded = app.singleton(createStrandedWork);
   const epoch = records.epoch();
   const newDraftId = newDraftIdOf(form.collection, given.campaignId);
   const keptUnder = (draftId) => stranded.get(draftId) ?? records.get('drafts', draftId);
@@ -73,7 +73,7 @@ export function createEditor(app, form, given) {
       stranded.set(id, { ...draft, values: store.get().values });
       store.update({ failure: explain(error) });
       const text = `${explain(error)} What you typed is back in its editor until the app closes.`;
-      if (screens === 0) app.shared(createToastStore).set({ text, tone: 'danger' });
+      if (screens === 0) app.singleton(createToastStore).set({ text, tone: 'danger' });
       return false;
     }
   }
@@ -103,7 +103,7 @@ export function createEditor(app, form, given) {
   }
 
   function hold() {
-    const editors = app.shared(createOpenEditors).add(editor);
+    const editors = app.singleton(createOpenEditors).add(editor);
     const stops = [records.holdUnsaved(flush), records.subscribe(follow), () => editors.delete(editor)];
     ownWrite = false;
     return () => stops.forEach((stop) => stop());

@@ -6,22 +6,22 @@ import {
   currentFightId,
   followEdition,
   makeCurrent,
-  newSession,
+  newFight,
   NOTHING_STORED,
-  readSession,
-  sessionChanges,
+  readFight,
+  fightChanges,
   sheetChanges,
 } from '../services/fights/storage';
-import { createQueue } from '../services/repository/queue';
+import { createQueue } from '../data/repository/queue';
 import { createStore } from './createStore';
 
 const UNDO_DEPTH = 500;
 
-const NO_FIGHT = { session: null, stored: NOTHING_STORED };
+const NO_FIGHT = { openFight: null, stored: NOTHING_STORED };
 
-/** The session after a command, with a step that can undo it, or null if the command changes nothing. */
-export function withCommand(session, command, die, sheets) {
-  const { fight: before, steps } = session;
+/** The openFight after a command, with a step that can undo it, or null if the command changes nothing. */
+export function withCommand(openFight, command, die, sheets) {
+  const { fight: before, steps } = openFight;
   const applied = applyCommand(before, command, die);
   if (!diffFights(before, applied)) return null;
   // A rest is kept with the party, so it gives no reason to keep a setup.
@@ -41,26 +41,26 @@ export function withCommand(session, command, die, sheets) {
   };
   const done = steps.filter((each) => !each.undone);
   return {
-    ...session,
+    ...openFight,
     fight,
     steps: [...done, { ...step, round: status === 'setup' ? 0 : round }].slice(-UNDO_DEPTH),
   };
 }
 
-/** The session with one step taken back ('before') or done again ('after'). */
-export const withStepAt = (session, step, side) => ({
-  ...session,
-  fight: applyDiff(session.fight, step.diff, side),
-  steps: session.steps.map((each) => (each === step ? { ...step, undone: side === 'before' } : each)),
+/** The openFight with one step taken back ('before') or done again ('after'). */
+export const withStepAt = (openFight, step, side) => ({
+  ...openFight,
+  fight: applyDiff(openFight.fight, step.diff, side),
+  steps: openFight.steps.map((each) => (each === step ? { ...step, undone: side === 'before' } : each)),
 });
 
 /**
- * The open fight: `{ ready, session, failure }`. An action shows at once and is saved behind it, in order.
+ * The open fight: `{ ready, openFight, failure }`. An action shows at once and is saved behind it, in order.
  * If a save fails, the fight returns to its last saved state, and the actions that were built on it are dropped.
  */
 export function createFightStore(app) {
   const { records } = app;
-  const store = createStore({ ready: false, session: null, failure: null });
+  const store = createStore({ ready: false, openFight: null, failure: null });
   const enqueue = createQueue();
   let saved = NO_FIGHT;
   let epoch = records.epoch();
@@ -70,30 +70,30 @@ export function createFightStore(app) {
   function show(loaded, failure = null) {
     generation += 1;
     saved = loaded;
-    store.set({ ready: true, session: followEdition(app, loaded.session), failure });
+    store.set({ ready: true, openFight: followEdition(app, loaded.openFight), failure });
   }
 
   async function load() {
     const id = currentFightId(app);
     try {
-      show(id ? await readSession(app, id) : NO_FIGHT);
+      show(id ? await readFight(app, id) : NO_FIGHT);
     } catch {
       show(NO_FIGHT, 'The fight could not be read. Nothing was changed.');
     }
   }
 
-  function change(session, sheets, side) {
+  function change(openFight, sheets, side) {
     const mine = generation;
     const isVoid = () => mine !== generation;
-    store.update({ session, failure: null });
+    store.update({ openFight, failure: null });
     enqueue(async () => {
       try {
         await records.commit(() => {
           if (isVoid()) return [];
-          const changes = [...sessionChanges(app, saved.stored, session), ...sheetChanges(app, sheets, side)];
-          return [...changes, makeCurrent(session.fight.encounter.id)];
+          const changes = [...fightChanges(app, saved.stored, openFight), ...sheetChanges(app, sheets, side)];
+          return [...changes, makeCurrent(openFight.fight.encounter.id)];
         });
-        if (!isVoid()) saved = { session, stored: session };
+        if (!isVoid()) saved = { openFight, stored: openFight };
       } catch (error) {
         if (!isVoid()) show(saved, `${explain(error)} The fight is back at its last saved state.`);
       }
@@ -101,9 +101,9 @@ export function createFightStore(app) {
   }
 
   function travel(find, side) {
-    const { session } = store.get();
-    const step = session && find(session.steps);
-    if (step) change(withStepAt(session, step, side), step.sheets, side);
+    const { openFight } = store.get();
+    const step = openFight && find(openFight.steps);
+    if (step) change(withStepAt(openFight, step, side), step.sheets, side);
     return step;
   }
 
@@ -112,13 +112,13 @@ export function createFightStore(app) {
   records.holdUnsaved(idle);
   records.subscribe(() => {
     if (epoch === records.epoch()) {
-      const session = followEdition(app, store.get().session);
-      if (session !== store.get().session) store.update({ session });
+      const openFight = followEdition(app, store.get().openFight);
+      if (openFight !== store.get().openFight) store.update({ openFight });
       return;
     }
     epoch = records.epoch();
     generation += 1;
-    store.set({ ready: false, session: null, failure: null });
+    store.set({ ready: false, openFight: null, failure: null });
     enqueue(load);
   });
   enqueue(load);
@@ -128,14 +128,14 @@ export function createFightStore(app) {
     subscribe: store.subscribe,
     /** Resolves once the fight is loaded and everything shown is saved. */
     idle,
-    fight: () => store.get().session?.fight,
+    fight: () => store.get().openFight?.fight,
 
     /** Applies a command. Returns its step, or undefined if it changed nothing. */
     dispatch(command, sheets) {
       if (!store.get().ready) return undefined;
-      const session = withCommand(store.get().session ?? newSession(app), command, app.die, sheets);
-      if (session) change(session, sheets, 'after');
-      return session?.steps.at(-1);
+      const openFight = withCommand(store.get().openFight ?? newFight(app), command, app.die, sheets);
+      if (openFight) change(openFight, sheets, 'after');
+      return openFight?.steps.at(-1);
     },
     undo: () => travel(lastDone, 'before'),
     redo: () => travel(firstUndone, 'after'),
@@ -144,11 +144,11 @@ export function createFightStore(app) {
      * Shows a new fight, and stores it behind with `plan` for `records.commit`. Resolves when it shows.
      * If it cannot be stored, the fight before it comes back.
      */
-    startWith: (session, plan) =>
+    startWith: (openFight, plan) =>
       new Promise((shown) => {
         enqueue(async () => {
           const before = saved;
-          shown(show({ session, stored: session }));
+          shown(show({ openFight, stored: openFight }));
           await records
             .commit(plan)
             .catch((error) => show(before, `${explain(error)} No fight was started.`));
@@ -156,7 +156,7 @@ export function createFightStore(app) {
       }),
 
     /**
-     * For moving between fights. Once all is saved, `plan({ session, stored })` resolves to changes
+     * For moving between fights. Once all is saved, `plan({ openFight, stored })` resolves to changes
      * or a function for `records.commit`; after those are stored, the fight that is then current is shown.
      * Resolves to the changes that undo them.
      */

@@ -16,7 +16,7 @@ import { createProgressStore } from './progressStore';
 export function createImportStore(app) {
   const { records } = app;
   const store = createStore(null);
-  const stranded = app.shared(createStrandedWork);
+  const stranded = app.singleton(createStrandedWork);
   const drafts = () => [...records.all('drafts'), ...stranded.values()];
   /** A new object after every change to backed-up data. */
   const version = () => records.get('device', LAST_CHANGE);
@@ -50,7 +50,7 @@ export function createImportStore(app) {
         await work(tx, report);
         await offerUndo(tx, undo?.snapshot ? { ...undo, at: app.now() } : null);
       });
-    await explained('Nothing was changed.', () => app.shared(createProgressStore).during(title, run));
+    await explained('Nothing was changed.', () => app.singleton(createProgressStore).during(title, run));
     for (const { id } of cleared) stranded.delete(id);
     store.set(null);
   }

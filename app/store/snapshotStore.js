@@ -3,11 +3,11 @@ import { countsOf } from '../rules/backup/format';
 import { dueReason } from '../rules/backup/snapshots';
 import { LAST_CHANGE } from '../rules/records/collections';
 import { copyToFolder } from '../services/backup/folder';
-import { UNDO } from '../services/backup/marks';
+import { UNDO } from '../services/backup/deviceValues';
 import { stowOldDatabases } from '../services/backup/recovery';
 import { listSnapshots, pruneSnapshots, writeSnapshot } from '../services/backup/snapshots';
 import { currentState } from '../services/backup/state';
-import { createQueue } from '../services/repository/queue';
+import { createQueue } from '../data/repository/queue';
 import { createStore } from './createStore';
 import { createStrandedWork } from './editorStore';
 
@@ -29,7 +29,7 @@ export function createSnapshotStore(app) {
   }
 
   async function write(state, reason) {
-    const drafts = [...state.drafts, ...app.shared(createStrandedWork).values()];
+    const drafts = [...state.drafts, ...app.singleton(createStrandedWork).values()];
     lastTaken = await writeSnapshot(app, { ...state, drafts }, reason);
     store.update({ failure: null });
     return lastTaken;

@@ -80,7 +80,7 @@ function packTable(name, records) {
 
 export function writeOutput(root, recipe, { kind, sources, attribution, ...records }) {
   const tables = Object.keys(TABLES).map((name) => packTable(name, records[name]));
-  const entry = `// Written by \`npm run content\`. Read it through app/services/catalogue.js.
+  const entry = `// Written by \`npm run content\`. Read it through app/data/catalogue.js.
 export default {
   kind: '${kind}',
   sources: ${JSON.stringify(sources)},

@@ -1,10 +1,10 @@
 import { newestGoodSnapshot, UnprotectedUpdate } from '../../app/services/backup/recovery';
 import { openBackup } from '../../app/services/backup/reading';
 import { listSnapshots } from '../../app/services/backup/snapshots';
-import { NewerDatabase } from '../../app/services/repository';
-import { MIGRATIONS } from '../../app/services/repository/migrations';
+import { NewerDatabase } from '../../app/data/repository';
+import { MIGRATIONS } from '../../app/data/repository/migrations';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
-import { openApp } from '../../app/store/openApp';
+import { openApp } from '../../app/openApp';
 import { dataOf, importFile, preview } from '../support/backupApp';
 import { largeBackup, sample } from '../support/backups';
 import { createMemoryFiles } from '../support/memoryFiles';
@@ -22,7 +22,7 @@ const LATER = [
  * With `crash`, so does everything after it.
  */
 async function createPhone() {
-  const { now, newId, die, breathe } = await createTestApp();
+  const { now, newId, die, yieldToUi } = await createTestApp();
   const databases = new Map();
   const files = createMemoryFiles();
   const fault = { left: Infinity, crash: false, struck: false };
@@ -38,7 +38,7 @@ async function createPhone() {
   const halfWrite = (place, name, bytes) =>
     bytes.length && files.write(place, name, bytes.slice(0, bytes.length / 2));
   const parts = {
-    ...{ now, newId, die, breathe, content: { monsters: {}, items: {} } },
+    ...{ now, newId, die, yieldToUi, content: { monsters: {}, items: {} } },
     files: {
       ...files,
       write: failing(files.write, halfWrite),
@@ -127,8 +127,8 @@ describe.each([
     atEachWrite(
       crash,
       async ({ app }) => {
-        await app.shared(createSnapshotStore).maintain();
-        return () => app.shared(createSnapshotStore).take('campaign delete');
+        await app.singleton(createSnapshotStore).maintain();
+        return () => app.singleton(createSnapshotStore).take('campaign delete');
       },
       async (phone, finished) => {
         const reasons = await readableSnapshots(phone);
@@ -192,7 +192,7 @@ test('a migration whose snapshot fails waits for the user, and one of older tabl
 
 test('a newer database stays untouched while the newest good snapshot takes over', async () => {
   const phone = await createPhone();
-  const store = phone.app.shared(createSnapshotStore);
+  const store = phone.app.singleton(createSnapshotStore);
   await store.take('manual');
   const spoiled = `snapshots/${await store.take('manual')}`;
   phone.files.stored.set(spoiled, phone.files.stored.get(spoiled).slice(0, 300));

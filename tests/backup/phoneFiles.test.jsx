@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 test('a snapshot goes in the document folder and reads back', async () => {
-  const store = app.shared(createSnapshotStore);
+  const store = app.singleton(createSnapshotStore);
   const name = await store.take('import');
   expect(namesIn(Paths.document, 'snapshots')).toEqual([name]);
   expect((await openBackup(app, await store.read(name))).data).toMatchObject(sample().data);
@@ -32,7 +32,7 @@ test('a snapshot goes in the document folder and reads back', async () => {
 test('one that does not fit goes where Android’s backup does not look', async () => {
   new Directory(Paths.document, 'SQLite').create();
   new File(Paths.document, 'SQLite', 'toolkit.db').write(new Uint8Array(20_000_000));
-  const name = await app.shared(createSnapshotStore).take('import');
+  const name = await app.singleton(createSnapshotStore).take('import');
   expect(namesIn(Paths.document, 'snapshots')).toEqual([]);
   expect(namesIn(Platform.OS === 'android' ? Paths.cache : Paths.document, 'overflow')).toEqual([name]);
 });

@@ -6,7 +6,7 @@ import { compress } from '../../app/services/backup/codec';
 import { openBackup, openPicked } from '../../app/services/backup/reading';
 import { backupOf, bytesOf, largeBackup, sample, sampleBytes } from '../support/backups';
 
-const parts = { breathe: async () => {} };
+const parts = { yieldToUi: async () => {} };
 const open = (bytes) => openBackup(parts, bytes);
 const text = JSON.stringify(sample());
 
@@ -118,7 +118,7 @@ test('a compressed file with one wrong bit is refused, or reads the same', async
 
 test.each([0, 17, 300])('a snapshot of %d notes reads back, here and in any gzip tool', async (count) => {
   const backup = largeBackup(count);
-  const bytes = await compress(backup, parts.breathe);
+  const bytes = await compress(backup, parts.yieldToUi);
   expect((await open(bytes)).data).toMatchObject(backup.data);
   expect(JSON.parse(gunzipSync(bytes))).toEqual(backup);
 });

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { LISTS } from '../../app/rules/backup/format';
-import { put, remember } from '../../app/rules/records/changes';
+import { put, setDeviceValue } from '../../app/rules/records/changes';
 import { COLLECTIONS } from '../../app/rules/records/collections';
 import { prepareExport } from '../../app/services/backup/exporting';
-import { FOLDER, UNDO } from '../../app/services/backup/marks';
+import { FOLDER, UNDO } from '../../app/services/backup/deviceValues';
 import { openBackup } from '../../app/services/backup/reading';
-import { openSqliteRepository } from '../../app/services/repository';
+import { openSqliteRepository } from '../../app/data/repository';
 import { createImportStore } from '../../app/store/importStore';
 import { createEditor } from '../../app/store/editorStore';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
@@ -31,8 +31,8 @@ async function tables({ db }) {
 }
 
 async function undo(app) {
-  const bytes = await app.shared(createSnapshotStore).read(app.records.device(UNDO).snapshot);
-  await app.shared(createImportStore).undo(await openBackup(app, bytes));
+  const bytes = await app.singleton(createSnapshotStore).read(app.records.device(UNDO).snapshot);
+  await app.singleton(createImportStore).undo(await openBackup(app, bytes));
 }
 
 test('export then Replace restores any state exactly, over any other', () =>
@@ -116,8 +116,11 @@ describe('what stays on the phone', () => {
   });
 
   test('Delete all data leaves nothing but the backup folder', async () => {
-    await app.records.commit([remember('recent', ['goblin']), remember(FOLDER, { uri: 'x', name: 'x' })]);
-    await app.shared(createImportStore).deleteAll();
+    await app.records.commit([
+      setDeviceValue('recent', ['goblin']),
+      setDeviceValue(FOLDER, { uri: 'x', name: 'x' }),
+    ]);
+    await app.singleton(createImportStore).deleteAll();
     for (const name of [...LISTS, 'steps', 'drafts']) expect(await app.repository.list(name)).toEqual([]);
     expect(app.records.device('recent')).toBeUndefined();
     expect(app.records.device(FOLDER).uri).toBe('x');

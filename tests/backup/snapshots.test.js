@@ -4,7 +4,7 @@ import { DAY, HOUR, isSafety } from '../../app/rules/backup/snapshots';
 import { thin } from '../../app/rules/backup/thinning';
 import { patch } from '../../app/rules/records/changes';
 import { markExported } from '../../app/services/backup/exporting';
-import { dismissReminder, FOLDER, mark, unexportedSince } from '../../app/services/backup/marks';
+import { dismissReminder, FOLDER, mark, unexportedSince } from '../../app/services/backup/deviceValues';
 import { openBackup } from '../../app/services/backup/reading';
 import { startAutomaticBackup } from '../../app/store/automaticBackup';
 import { createImportStore } from '../../app/store/importStore';
@@ -72,7 +72,7 @@ describe('the app', () => {
   beforeEach(async () => {
     clock = createClock('2027-01-05T09:00:00');
     app = await appWith(data, { now: clock.now });
-    store = app.shared(createSnapshotStore);
+    store = app.singleton(createSnapshotStore);
   });
   afterEach(() => jest.useRealTimers());
 
@@ -116,7 +116,7 @@ describe('the app', () => {
 
   test('keeps the last good daily one after everything is deleted', async () => {
     await store.maintain();
-    await app.shared(createImportStore).deleteAll();
+    await app.singleton(createImportStore).deleteAll();
     clock.time += DAY;
     await store.maintain({ leaving: true });
     expect(store.get().snapshots).toMatchObject([{ reason: 'daily', counts: [2, 1, 2, 1, 3, 0, 1] }]);
@@ -198,11 +198,11 @@ test('a database that recovery set aside leaves the system backup once the limit
   for (const name of names) await files.write('SQLite', name, new Uint8Array([1, 2]));
   await files.write('databases', 'toolkit-7.db', new Uint8Array());
   const namesIn = async (place) => (await files.list(place)).map(({ name }) => name);
-  await app.shared(createSnapshotStore).maintain();
+  await app.singleton(createSnapshotStore).maintain();
   expect(await namesIn('SQLite')).toEqual(names);
 
   files.databaseSize = 16_000_000;
-  await app.shared(createSnapshotStore).maintain();
+  await app.singleton(createSnapshotStore).maintain();
   expect(await namesIn('SQLite')).toEqual(names.slice(3));
   expect(await namesIn('overflow')).toEqual(names.slice(0, 3));
   expect(await files.read('overflow', 'toolkit.db')).toEqual(new Uint8Array([1, 2]));

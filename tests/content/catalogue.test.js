@@ -1,4 +1,4 @@
-import { createCatalogue } from '../../app/services/catalogue';
+import { createCatalogue } from '../../app/data/catalogue';
 import content from '../../assets/content';
 import { builtItems, builtKind, builtMonsters } from '../support/builtContent';
 import { fixtureContent, fixtureItems, fixtureMonsters } from '../support/fixtureContent';

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Root } from '../../app/Root';
 import { DAY } from '../../app/rules/backup/snapshots';
-import { NewerDatabase } from '../../app/services/repository';
+import { NewerDatabase } from '../../app/data/repository';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
 import { appWith, createClock, dataOf } from '../support/backupApp';
 import { sample, sampleBytes } from '../support/backups';
@@ -92,7 +92,7 @@ test('the campaign list reminds after two weeks, until dismissed', async () => {
 
 test('a database that has vanished is not taken for a fresh install', async () => {
   const before = await appWith(sample().data);
-  await before.shared(createSnapshotStore).maintain();
+  await before.singleton(createSnapshotStore).maintain();
   const app = await renderApp(await createTestApp({ files: before.files }));
   await press('Restore', /^Daily, /, 'Merge 7 changes');
   await shows('Merged 7 changes.');

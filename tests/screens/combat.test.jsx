@@ -6,8 +6,8 @@ import { createTestApp } from '../support/testApp';
 
 // Notes each row that gets past its memo and is drawn.
 const mockDrawn = [];
-jest.mock('../../app/Components/Combat/CombatantRow', () => {
-  const { CombatantRow } = jest.requireActual('../../app/Components/Combat/CombatantRow');
+jest.mock('../../app/Components/Combat/Rows/CombatantRow', () => {
+  const { CombatantRow } = jest.requireActual('../../app/Components/Combat/Rows/CombatantRow');
   const type = (props) => {
     mockDrawn.push(props.combatant.name);
     return CombatantRow.type(props);
@@ -50,7 +50,7 @@ test('a party is typed in, joins a monster, and fights', async () => {
 
 test('in a fight of 100, Next and Damage draw only the rows that change', async () => {
   const app = await createTestApp();
-  const store = app.shared(createFightStore);
+  const store = app.singleton(createFightStore);
   await store.idle();
   store.dispatch({
     type: 'addCombatants',

@@ -11,7 +11,7 @@ import {
   View,
 } from 'react-native';
 import { Frame } from '../../app/Components/Kit';
-import { openFight } from '../support/fightScreen';
+import { switchToFight } from '../support/fightScreen';
 import { webOnlyParts } from '../support/phoneGuards';
 import { press, renderApp, settle } from '../support/renderApp';
 
@@ -86,7 +86,7 @@ test('Back closes a dialog, then the pad under it, then leaves the tab, then the
     await settle();
     return handled;
   }
-  await openFight();
+  await switchToFight();
   await press('Conditions of Aria', 'Custom…');
   await back();
   expect(screen.queryByText('Custom condition')).toBeNull();

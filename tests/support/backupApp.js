@@ -19,7 +19,7 @@ export async function appWith(data, parts) {
 
 /** Opens bytes, or a backup's `data`, in the import store, and returns the store. */
 export async function preview(app, file, mode = 'merge') {
-  const imports = app.shared(createImportStore);
+  const imports = app.singleton(createImportStore);
   await imports.open(
     await openBackup(app, file instanceof Uint8Array ? file : bytesOf(backupOf(file))),
     'import',
@@ -30,7 +30,7 @@ export async function preview(app, file, mode = 'merge') {
 
 export async function importFile(app, file, mode) {
   const imports = await preview(app, file, mode);
-  await imports.apply(await app.shared(createSnapshotStore).take('import'));
+  await imports.apply(await app.singleton(createSnapshotStore).take('import'));
 }
 
 /** A clock that stands still until it is set. */

@@ -4,9 +4,9 @@ import { press, renderApp } from './renderApp';
 import { createTestApp } from './testApp';
 
 /** The Combat tab, on a fight of `recruits` that has been through `commands`. Resolves to the app. */
-export async function openFight(commands = [{ type: 'beginCombat' }], recruits = mixedRoster()) {
+export async function switchToFight(commands = [{ type: 'beginCombat' }], recruits = mixedRoster()) {
   const app = await createTestApp();
-  const store = app.shared(createFightStore);
+  const store = app.singleton(createFightStore);
   await store.idle();
   for (const command of [{ type: 'addCombatants', recruits }, ...commands]) store.dispatch(command);
   await store.idle();

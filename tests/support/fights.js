@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { applyCommand } from '../../app/rules/combat/commands';
 import { fightFromRecords } from '../../app/rules/combat/fight';
 import { combatant, encounter } from '../../app/rules/records/fightSchemas';
-import { accept } from '../../app/rules/records/forms';
+import { parseOrThrow } from '../../app/rules/records/forms';
 import { createFightStore } from '../../app/store/fightStore';
 import { createTestApp, seededDie } from './testApp';
 
 /** A recruit whose id is its name, unless one is given. */
 export const foe = (name, initiative = null, fields) =>
-  accept(combatant, {
+  parseOrThrow(combatant, {
     ...{ id: name, encounterId: 'fight', sourceType: 'monster', sourceId: name, name, initiative },
     ...{ initBonus: 0, ac: 12, hp: 20, maxHp: 20, tempHp: 0, ...fields },
   });
@@ -34,7 +34,7 @@ export function setupOf(recruits, edition = '2024') {
     createdAt: '2027-01-01T00:00:00Z',
     edition,
   };
-  return play(fightFromRecords(accept(encounter, fields), []), { type: 'addCombatants', recruits });
+  return play(fightFromRecords(parseOrThrow(encounter, fields), []), { type: 'addCombatants', recruits });
 }
 
 export const fightOf = (recruits, edition) => play(setupOf(recruits, edition), 'beginCombat');
@@ -63,7 +63,7 @@ export const mixedRoster = () => [
 
 /** The app's fight store, once it has loaded. */
 export async function opened(app) {
-  const store = app.shared(createFightStore);
+  const store = app.singleton(createFightStore);
   await store.idle();
   return store;
 }

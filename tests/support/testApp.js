@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createDie } from '../../app/rules/die';
-import { createMemoryRepository } from '../../app/services/repository';
-import { createApp } from '../../app/store/createApp';
+import { createMemoryRepository } from '../../app/data/repository';
+import { createApp } from '../../app/createApp';
 import { fixtureContent } from './fixtureContent';
 import { createMemoryFiles } from './memoryFiles';
 
@@ -35,7 +35,7 @@ export async function createTestApp({ repository = createMemoryRepository(), ...
     newId: randomUUID,
     die: seededDie(),
     files: createMemoryFiles(),
-    breathe: async () => {},
+    yieldToUi: async () => {},
     ...given,
   };
   const app = await createApp({ ...parts, repository: { ...repository, transaction } });

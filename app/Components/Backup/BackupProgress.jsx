@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useShared, useStore } from '../../hooks/useApp';
+import { useSingleton, useStore } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
 import { createProgressStore } from '../../store/progressStore';
 import { colors } from '../../theme/palette';
@@ -39,7 +39,7 @@ function Wait({ title, percent }) {
 
 /** Covers the app while a backup job or a deletion runs, so nothing changes under it. A quick job shows nothing. */
 export function BackupProgress() {
-  const job = useStore(useShared(createProgressStore));
+  const job = useStore(useSingleton(createProgressStore));
   return job ? <Wait {...job} /> : null;
 }
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useShared, useStore } from '../../hooks/useApp';
+import { useSingleton, useStore } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordStore } from '../../hooks/useRecords';
 import { reminderDue } from '../../rules/backup/reminder';
 import { holdsRecords } from '../../rules/backup/snapshots';
 import { LAST_CHANGE } from '../../rules/records/collections';
-import { dismissReminder, unexportedSince } from '../../services/backup/marks';
+import { dismissReminder, unexportedSince } from '../../services/backup/deviceValues';
 import { createSnapshotStore } from '../../store/snapshotStore';
 import { Notice } from '../Kit';
 
@@ -13,7 +13,7 @@ import { Notice } from '../Kit';
 export function BackupReminder() {
   const navigation = useNavigation();
   const { run } = useFeedback();
-  const { snapshots, failure, folderFailure } = useStore(useShared(createSnapshotStore));
+  const { snapshots, failure, folderFailure } = useStore(useSingleton(createSnapshotStore));
   const untouched = useRecordStore((records) => !records.device(LAST_CHANGE));
   const due = useRecordStore((records, app) => {
     const since = unexportedSince(records);

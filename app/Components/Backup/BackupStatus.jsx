@@ -8,7 +8,7 @@ import { NEAR_BUDGET_BYTES } from '../../rules/backup/thinning';
 import { showDateTime } from '../../rules/dates';
 import { LAST_CHANGE } from '../../rules/records/collections';
 import { markExported } from '../../services/backup/exporting';
-import { mark, SHARED } from '../../services/backup/marks';
+import { mark, SHARED } from '../../services/backup/deviceValues';
 
 const Fact = ({ icon, color = 'muted', children }) => (
   <Inline top>

@@ -1,6 +1,6 @@
 import { useFeedback } from '../../hooks/useFeedback';
 import { useDeviceValue } from '../../hooks/useRecords';
-import { FOLDER } from '../../services/backup/marks';
+import { FOLDER } from '../../services/backup/deviceValues';
 import { Menu, Notice, Row } from '../Kit';
 import { useBackupActions } from './useBackupActions';
 

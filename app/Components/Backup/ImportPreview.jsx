@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useShared } from '../../hooks/useApp';
+import { useSingleton } from '../../hooks/useApp';
 import { isTaken, toggled, usualChoices } from '../../rules/backup/choices';
 import { countsOf } from '../../rules/backup/format';
 import { cautions, describeChanges, describeKept, sections } from '../../rules/backup/preview';
@@ -25,7 +25,7 @@ const KEPT = { id: 'kept' };
 const typeOf = (row) => (row === KEPT ? 'divider' : 'row');
 
 function Header({ pending, changes, acted }) {
-  const imports = useShared(createImportStore);
+  const imports = useSingleton(createImportStore);
   const { backup, local, plan } = pending;
   const merging = plan.mode === 'merge';
   const erasesAll = !merging && !countsOf(backup.data).some(Boolean) && countsOf(local).some(Boolean);
@@ -92,7 +92,7 @@ function Footer({ merging, count }) {
 
 /** Shows what a backup would change, by name, and lets the user choose how much of it to take. */
 export function ImportPreview({ pending }) {
-  const imports = useShared(createImportStore);
+  const imports = useSingleton(createImportStore);
   const { plan, choices, reason } = pending;
   const { changes, kept } = useMemo(() => sections(plan), [plan]);
   const hasOlder = kept[0]?.status === 'older';

@@ -2,7 +2,7 @@ import { useApp } from '../../hooks/useApp';
 import { useDeviceValue } from '../../hooks/useRecords';
 import { DAY } from '../../rules/backup/snapshots';
 import { showDateTime } from '../../rules/dates';
-import { UNDO } from '../../services/backup/marks';
+import { UNDO } from '../../services/backup/deviceValues';
 import { Notice } from '../Kit';
 import { useBackupActions } from './useBackupActions';
 

@@ -1,12 +1,12 @@
-import { useShared } from '../../hooks/useApp';
+import { useSingleton } from '../../hooks/useApp';
 import { InvalidBackup, isDamagedDatabase, whyFailed } from '../../rules/backup/failures';
 import { showDateTime } from '../../rules/dates';
-import { remember } from '../../rules/records/changes';
+import { setDeviceValue } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
 import { prepareExport, saveExport, shareExport } from '../../services/backup/exporting';
-import { COPIED, FOLDER, UNDO } from '../../services/backup/marks';
+import { COPIED, FOLDER, UNDO } from '../../services/backup/deviceValues';
 import { openBackup, openPicked, pickFile } from '../../services/backup/reading';
-import { createDamageStore } from '../../store/damageStore';
+import { createDatabaseCorruptionStore } from '../../store/databaseCorruptionStore';
 import { createImportStore } from '../../store/importStore';
 import { createOverlayStore } from '../../store/overlayStore';
 import { createProgressStore } from '../../store/progressStore';
@@ -18,11 +18,11 @@ import { takeSafetySnapshot } from './useSafetySnapshot';
 
 function createBackupActions(app) {
   const { files, records } = app;
-  const imports = app.shared(createImportStore);
-  const snapshots = app.shared(createSnapshotStore);
-  const { during } = app.shared(createProgressStore);
-  const { open } = app.shared(createOverlayStore);
-  const toast = (text) => app.shared(createToastStore).set({ text });
+  const imports = app.singleton(createImportStore);
+  const snapshots = app.singleton(createSnapshotStore);
+  const { during } = app.singleton(createProgressStore);
+  const { open } = app.singleton(createOverlayStore);
+  const toast = (text) => app.singleton(createToastStore).set({ text });
 
   async function tell(title, error) {
     if (error instanceof InvalidBackup) {
@@ -31,7 +31,7 @@ function createBackupActions(app) {
     }
     const action = isDamagedDatabase(error) && 'Recover my data';
     if (await open(Failure, { title, text: whyFailed(error), action }))
-      app.shared(createDamageStore).set(error);
+      app.singleton(createDatabaseCorruptionStore).set(error);
   }
 
   /** An action that shows its failure under `title`, and ignores a repeat while it runs. */
@@ -68,13 +68,13 @@ function createBackupActions(app) {
 
   async function preview(reason, read) {
     // An earlier “Merged” must not seem to be about this backup.
-    app.shared(createToastStore).set(null);
+    app.singleton(createToastStore).set(null);
     await during('Reading the backup', async (report) => imports.open(await read(report), reason));
     return true;
   }
 
   async function setFolder(folder) {
-    await records.commit([remember(FOLDER, folder), remember(COPIED, null)]);
+    await records.commit([setDeviceValue(FOLDER, folder), setDeviceValue(COPIED, null)]);
     await during('Saving', snapshots.maintain);
   }
 
@@ -145,4 +145,4 @@ function createBackupActions(app) {
 }
 
 /** Everything that the user can do with backups, each with its questions, progress and failure message. */
-export const useBackupActions = () => useShared(createBackupActions);
+export const useBackupActions = () => useSingleton(createBackupActions);

@@ -1,4 +1,4 @@
-import { useShared } from '../../hooks/useApp';
+import { useSingleton } from '../../hooks/useApp';
 import { whyFailed } from '../../rules/backup/failures';
 import { createOverlayStore } from '../../store/overlayStore';
 import { createProgressStore } from '../../store/progressStore';
@@ -7,11 +7,11 @@ import { Confirm } from '../Kit';
 
 /** Resolves to `{ snapshot }`, to `{}` if the user goes on without one, or to undefined if they stop. */
 export async function takeSafetySnapshot(app, reason) {
-  const take = () => app.shared(createSnapshotStore).take(reason);
+  const take = () => app.singleton(createSnapshotStore).take(reason);
   try {
-    return { snapshot: await app.shared(createProgressStore).during('Taking a snapshot first', take) };
+    return { snapshot: await app.singleton(createProgressStore).during('Taking a snapshot first', take) };
   } catch (error) {
-    const goOn = await app.shared(createOverlayStore).open(Confirm, {
+    const goOn = await app.singleton(createOverlayStore).open(Confirm, {
       title: 'The safety snapshot failed',
       text: `${whyFailed(error)} Nothing has been changed yet. If you go on, there will be no snapshot to go back to.`,
       confirm: 'Go on without it',
@@ -24,4 +24,4 @@ export async function takeSafetySnapshot(app, reason) {
 const createProtect = (app) => async (reason) => Boolean(await takeSafetySnapshot(app, reason));
 
 /** `protect(reason)` takes a snapshot before a destructive step, and resolves to whether that step may run. */
-export const useSafetySnapshot = () => useShared(createProtect);
+export const useSafetySnapshot = () => useSingleton(createProtect);

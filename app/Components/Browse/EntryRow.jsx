@@ -1,7 +1,7 @@
 import { createContext, memo, useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
-import { selfContained } from '../../platform/browserStyles';
+import { selfContained } from '../../platform/ui/browserStyles';
 import { sourceOf } from '../../services/browse';
 import { GAP, ScaleContext } from '../../theme/metrics';
 import { colors } from '../../theme/palette';

@@ -8,7 +8,7 @@ import { dotted } from '../../rules/text';
 import { describeItem } from '../../services/hub';
 
 import { Badge, Row } from '../Kit';
-import { SharedRow } from '../Shared/SharedRow';
+import { RecordRow } from '../Records/RecordRow';
 
 const NAMES_SHOWN = 3;
 
@@ -36,5 +36,5 @@ export const EntryRow = memo(function EntryRow({ entry, actions }) {
     const detail = [describeItem(entry), opening(link.remark)].filter(Boolean).join('\n');
     return <Row {...row} detail={detail} detailLines={3} />;
   }
-  return <SharedRow type={type} id={id} campaignId={link.campaignId} onMenu={onMenu} />;
+  return <RecordRow type={type} id={id} campaignId={link.campaignId} onMenu={onMenu} />;
 });

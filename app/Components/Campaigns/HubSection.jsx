@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { grouped } from '../../rules/text';
 import { namesIn } from '../../services/hub';
 import { Chip, Chips, LinkButton, SectionHeader, Stack, Txt } from '../Kit';
-import { DraftRow } from '../Shared/DraftRow';
+import { DraftRow } from '../Records/DraftRow';
 import { EntryRow } from './EntryRow';
 import { HUB_SECTIONS, NAME_LISTS } from './sections';
 

@@ -3,8 +3,8 @@ import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { counted } from '../../rules/text';
 import { addLinks } from '../../services/campaigns';
-import { useRecordRows } from '../Shared/RecordPicker';
-import { PickSheet } from './PickSheet';
+import { useRecordRows } from '../Records/RecordPicker';
+import { PickSheet } from '../Records/PickSheet';
 import { HUB_SECTIONS } from './sections';
 
 /** Links parties, groups or bosses to a campaign. */

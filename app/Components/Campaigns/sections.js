@@ -1,5 +1,5 @@
 import { SECTIONS } from '../../rules/campaigns';
-import { SHARED_TYPES } from '../Shared/sharedTypes';
+import { SHARED_TYPES } from '../Records/sharedTypes';
 
 const LOOKS = {
   party: { hint: 'Add your players’ characters once, for every fight.' },

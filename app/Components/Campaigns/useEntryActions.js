@@ -10,7 +10,7 @@ import { ItemPicker } from '../Items/ItemPicker';
 import { Confirm, Menu } from '../Kit';
 import { CopyNotes } from '../Notes/CopyNotes';
 import { useNoteActions } from '../Notes/useNoteActions';
-import { useSharedMenu } from '../Shared/useSharedMenu';
+import { useRecordMenu } from '../Records/useRecordMenu';
 import { LinkExisting } from './LinkExisting';
 import { HUB_SECTIONS } from './sections';
 
@@ -19,7 +19,7 @@ export function useEntryActions(campaignId) {
   const app = useApp();
   const navigation = useNavigation();
   const { open, runUndoable } = useFeedback();
-  const sharedOptions = useSharedMenu();
+  const recordOptions = useRecordMenu();
   const notes = useNoteActions();
 
   return useMemo(() => {
@@ -69,7 +69,7 @@ export function useEntryActions(campaignId) {
         icon: 'link-variant-off',
         onPress: () => confirmUnlink(name, link),
       },
-      ...(app.records.get(LINKED[type], id) ? sharedOptions({ type, id, campaignId }) : []),
+      ...(app.records.get(LINKED[type], id) ? recordOptions({ type, id, campaignId }) : []),
     ];
 
     const noteOptions = ({ record }) => [
@@ -84,5 +84,5 @@ export function useEntryActions(campaignId) {
       });
 
     return { create, show, linkExisting, showMenu };
-  }, [app, campaignId, navigation, notes, open, runUndoable, sharedOptions]);
+  }, [app, campaignId, navigation, notes, open, runUndoable, recordOptions]);
 }

@@ -2,11 +2,11 @@ import { useWindowDimensions } from 'react-native';
 import { useFight, useFightActions, useFightState } from '../../hooks/useFight';
 import { lastDone } from '../../rules/combat/history';
 import { Button, Empty, Notice, Screen } from '../Kit';
-import { CombatList } from './CombatList';
+import { CombatList } from './Rows/CombatList';
 import { FightControls } from './FightControls';
 import { useAdding } from './useAdding';
 import { useCombatHandlers } from './useCombatHandlers';
-import { usePadControls } from './usePad';
+import { usePadControls } from './Pads/usePad';
 
 const TurnCount = () =>
   useFight(({ encounter, combatants }) => `Turn ${encounter.turnIndex + 1} of ${combatants.length}`);

@@ -6,12 +6,12 @@ import { everyEnemyIsDown } from '../../rules/combat/fight';
 import { canGoBack, canGoOn, upNext } from '../../rules/combat/turns';
 import { GAP, GUTTER } from '../../theme/metrics';
 import { Button, Inline, Notice, Standby } from '../Kit';
-import { ConditionPad } from './ConditionPad';
-import { DamagePad } from './DamagePad';
-import { InitiativePad } from './InitiativePad';
+import { ConditionPad } from './Pads/ConditionPad';
+import { DamagePad } from './Pads/DamagePad';
+import { InitiativePad } from './Setup/InitiativePad';
 import { SavePrompts } from './SavePrompts';
 import { useFightMenu } from './useFightMenu';
-import { usePad } from './usePad';
+import { usePad } from './Pads/usePad';
 
 const OTHER_PADS = { conditions: ConditionPad, initiative: InitiativePad };
 

@@ -6,9 +6,9 @@ import { whyNoRoom } from '../../rules/combat/roster';
 import { editionFor } from '../../services/editions';
 import { describeMissing } from '../../services/fights/recruiting';
 import { addLairAction, addToFight } from '../../store/fightStore/actions';
-import { AddMonsterSheet } from './AddMonsterSheet';
-import { ManualEntryDialog } from './EntryDialogs';
-import { SourceSheet } from './SourceSheet';
+import { AddMonsterSheet } from './Sheets/AddMonsterSheet';
+import { ManualEntryDialog } from './Sheets/EntryDialogs';
+import { SourceSheet } from './Sheets/SourceSheet';
 
 /** The ways to add to the open fight, each a function that asks what it needs to. */
 export function useAdding() {

@@ -4,9 +4,9 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
 import { findIn } from '../../rules/combat/fight';
 import { addLairAction } from '../../store/fightStore/actions';
-import { CombatantSheet } from './CombatantSheet';
-import { ConditionSheet } from './ConditionSheet';
-import { RollSheet } from './RollSheet';
+import { CombatantSheet } from './Sheets/CombatantSheet';
+import { ConditionSheet } from './Sheets/ConditionSheet';
+import { RollSheet } from './Sheets/RollSheet';
 
 /** What the parts of a row do. While a pad is choosing targets, a tap anywhere on a row adds or removes it. */
 export function useCombatHandlers(controls, reorder) {

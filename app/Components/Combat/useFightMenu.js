@@ -3,7 +3,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
 import { fightName } from '../../rules/combat/summary';
 import { Menu } from '../Kit';
-import { LogSheet } from './LogSheet';
+import { LogSheet } from './Sheets/LogSheet';
 import { useAdding } from './useAdding';
 
 /** Opens the menu of what a fight under way needs less often. */

@@ -2,7 +2,7 @@ import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { addToGroup, startGroup } from '../../services/groups';
 import { Button, Prompt } from '../Kit';
-import { RecordPicker } from '../Shared/RecordPicker';
+import { RecordPicker } from '../Records/RecordPicker';
 
 /** Puts one of a monster in an existing or a new group. A new group is linked to `campaignId`, if given. */
 export function AddToGroup({ monster, campaignId, close }) {

@@ -1,6 +1,6 @@
 import { capitalised, dotted, grouped } from '../../rules/text';
 import { Button, Frame, Inline, Stack, Txt } from '../Kit';
-import { DifficultyLabel } from './DifficultyLabel';
+import { DifficultyLabel } from '../Records/DifficultyLabel';
 
 function explanation({ difficulty, runnable, edition }, party) {
   if (!party) return 'Choose a party to see how hard this is.';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Gradient } from '../../platform/Gradient';
+import { Gradient } from '../../platform/ui/Gradient';
 import { attunementText, rarityText, typeText } from '../../rules/items';
 import { dotted } from '../../rules/text';
 import { frames } from '../../theme/palette';

@@ -5,7 +5,7 @@ import { CARD_LINES, cardPages, mentionsCurse, withoutCurse } from '../../rules/
 import { dotted } from '../../rules/text';
 import { sourceOf } from '../../services/browse';
 import { Notice, Toggle } from '../Kit';
-import { SharePreview } from '../Sharing/SharePreview';
+import { SharePreview } from '../ShareImage/SharePreview';
 import { ItemCard } from './ItemCard';
 
 /** Previews an item's card and shares it. The curse starts switched off every time. */

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Gradient } from '../../platform/Gradient';
+import { Gradient } from '../../platform/ui/Gradient';
 import { DISPLAY_GROWTH, RADIUS, TOUCH } from '../../theme/metrics';
 import { buttons } from '../../theme/palette';
 import { bevels } from './bevel';

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { growsWithText } from '../../platform/browserStyles';
+import { growsWithText } from '../../platform/ui/browserStyles';
 import { DISPLAY_GROWTH, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { type } from '../../theme/type';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Gradient } from '../../platform/Gradient';
+import { Gradient } from '../../platform/ui/Gradient';
 import { RADIUS } from '../../theme/metrics';
 import { frames } from '../../theme/palette';
 import { bevels } from './bevel';

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Animated, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useShared, useStore } from '../../hooks/useApp';
+import { useSingleton, useStore } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
-import { covered, rememberFocus } from '../../platform/covered';
-import { NATIVE_DRIVER } from '../../platform/driver';
-import { useKeyboardShown } from '../../platform/keyboard';
+import { covered, rememberFocus } from '../../platform/ui/covered';
+import { NATIVE_DRIVER } from '../../platform/ui/driver';
+import { useKeyboardShown } from '../../platform/ui/keyboard';
 import { createOverlayStore } from '../../store/overlayStore';
 import { COLUMN, GAP, GUTTER, RADIUS } from '../../theme/metrics';
 import { motionIsReduced } from '../../theme/motion';
@@ -24,7 +24,7 @@ import { Txt } from './Txt';
  * the keyboard is already up, as a sheet's would, never learns of it.
  */
 export function OverlayHost({ children }) {
-  const overlays = useStore(useShared(createOverlayStore));
+  const overlays = useStore(useSingleton(createOverlayStore));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill}>

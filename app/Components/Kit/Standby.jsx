@@ -1,6 +1,6 @@
 import { createContext, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { outOfReach } from '../../platform/browserStyles';
+import { outOfReach } from '../../platform/ui/browserStyles';
 
 /** A ref to whether the Standby around a control is hidden. A keyboard, or a finger already down, still reaches it. */
 export const HiddenContext = createContext({ current: false });

@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pressable } from '../../platform/Pressable';
+import { Pressable } from '../../platform/ui/Pressable';
 import { HiddenContext } from './Standby';
 
 const ECHO_MS = 350;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShared, useStore } from '../../hooks/useApp';
+import { useSingleton, useStore } from '../../hooks/useApp';
 import { createToastStore } from '../../store/toastStore';
 import { GAP, GUTTER, RADIUS } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
@@ -12,7 +12,7 @@ const SHOWN_WITH_ACTION_MS = 10_000;
 
 /** The message that follows an action. It floats above a screen's footer, never over it. */
 export const Toast = memo(function Toast() {
-  const store = useShared(createToastStore);
+  const store = useSingleton(createToastStore);
   const toast = useStore(store);
   const shown = useIsFocused() && toast;
 

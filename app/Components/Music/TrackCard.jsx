@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Gradient } from '../../platform/Gradient';
+import { Gradient } from '../../platform/ui/Gradient';
 import { RADIUS, TOUCH } from '../../theme/metrics';
 import { buttons, colors } from '../../theme/palette';
 import { Frame, Icon, Tap, Txt } from '../Kit';

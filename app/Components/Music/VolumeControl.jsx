@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gradient } from '../../platform/Gradient';
-import { dragsByTouch } from '../../platform/browserStyles';
+import { Gradient } from '../../platform/ui/Gradient';
+import { dragsByTouch } from '../../platform/ui/browserStyles';
 import { TOUCH } from '../../theme/metrics';
 import { buttons, colors } from '../../theme/palette';
 import { Button, Inline, Txt } from '../Kit';

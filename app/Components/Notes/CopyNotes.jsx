@@ -5,7 +5,7 @@ import { useLoaded } from '../../hooks/useLoaded';
 import { showDate } from '../../rules/dates';
 import { counted, dotted } from '../../rules/text';
 import { copyNotes, notesElsewhere } from '../../services/notes';
-import { PickSheet } from '../Campaigns/PickSheet';
+import { PickSheet } from '../Records/PickSheet';
 
 const NONE = [];
 

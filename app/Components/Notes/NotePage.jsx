@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Gradient } from '../../platform/Gradient';
+import { Gradient } from '../../platform/ui/Gradient';
 import { showDate } from '../../rules/dates';
 import { dotted } from '../../rules/text';
 import { ScaleContext } from '../../theme/metrics';

@@ -4,7 +4,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { isBlank, NOTE_SECTIONS } from '../../rules/notes';
 import { paginate, sectionsToShare } from '../../rules/notes/pages';
 import { Empty, Toggle } from '../Kit';
-import { SharePreview } from '../Sharing/SharePreview';
+import { SharePreview } from '../ShareImage/SharePreview';
 import { NotePage } from './NotePage';
 
 /** Previews a note as images. The choice of sections is never kept, so plans start off every time. */

@@ -109,7 +109,7 @@ const withoutNullTime = (given) => {
  * Checks a whole file with the forms' own schemas. Resolves to `{ exportedAt, data, drafts, unknown }`, where
  * `unknown` names collections that this version cannot store, or rejects with an InvalidBackup.
  */
-export async function readBackup(text, breathe) {
+export async function readBackup(text, yieldToUi) {
   const file = parse(text);
   checkEnvelope(file);
   const problems = createProblems();
@@ -124,7 +124,7 @@ export async function readBackup(text, breathe) {
     data[name] = [];
     for (const [at, given] of (file.data[name] ?? []).entries()) {
       data[name].push(valid(name, given, () => pointTo(name, given, at)));
-      if (at % RECORDS_A_STEP === 0) await breathe();
+      if (at % RECORDS_A_STEP === 0) await yieldToUi();
     }
   }
   data.settings = valid('settings', file.data.settings, () => 'settings');

@@ -3,7 +3,7 @@ import { parseDice, rollDice } from '../dice';
 import { LIMITS } from '../limits';
 import { currentHp } from '../party';
 import { combatant } from '../records/fightSchemas';
-import { accept } from '../records/forms';
+import { parseOrThrow } from '../records/forms';
 import { readAttacks } from '../statblock/attacks';
 import { readCounters } from '../statblock/counters';
 import { readConditionImmunities, readDefences } from '../statblock/defences';
@@ -11,7 +11,7 @@ import { readConditionImmunities, readDefences } from '../statblock/defences';
 const LAIR_INITIATIVE = 20;
 
 const recruit = (fields) =>
-  accept(combatant, {
+  parseOrThrow(combatant, {
     encounterId: 'none',
     initBonus: 0,
     tempHp: 0,

@@ -13,4 +13,4 @@ export const put = (collection, record) => ({ op: 'put', collection, record });
 export const remove = (collection, key) => ({ op: 'remove', collection, key });
 
 /** Remembers a value on this phone only. */
-export const remember = (id, value) => save('device', { id, value });
+export const setDeviceValue = (id, value) => save('device', { id, value });

@@ -18,7 +18,7 @@ export function checkForm(schema, values, integers = []) {
 }
 
 /** One value checked against one schema, or a Refusal. */
-export function accept(schema, input) {
+export function parseOrThrow(schema, input) {
   const { value, errors } = check(schema, input);
   if (errors) throw new Refusal(`${Object.values(errors)[0]}.`);
   return value;

@@ -5,7 +5,7 @@ import { MatchRow } from '../../Components/Campaigns/MatchRow';
 import { HUB_SECTIONS } from '../../Components/Campaigns/sections';
 import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
 import { Button, Empty, Inline, List, Screen, SearchField } from '../../Components/Kit';
-import { NO_MATCH } from '../../Components/Shared/SearchSheet';
+import { NO_MATCH } from '../../Components/Records/SearchSheet';
 import { useSearchIndex } from '../../hooks/useHub';
 import { linesOf } from '../../rules/notes';
 import { searchWords } from '../../rules/text';

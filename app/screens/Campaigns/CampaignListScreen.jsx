@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { BackupReminder } from '../../Components/Backup/BackupReminder';
 import { CampaignRow } from '../../Components/Campaigns/CampaignRow';
 import { useLateSwipe } from '../../Components/Campaigns/useLateSwipe';
-import { useNewCampaign } from '../../Components/Campaigns/useNewCampaign';
+import { useNewCampaign } from '../../Components/Records/useNewCampaign';
 import { Button, Empty, Screen } from '../../Components/Kit';
 import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';

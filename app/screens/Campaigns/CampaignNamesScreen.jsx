@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { NAME_LISTS } from '../../Components/Campaigns/sections';
 import { Empty, List, Row, Screen, SearchField } from '../../Components/Kit';
-import { NO_MATCH } from '../../Components/Shared/SearchSheet';
+import { NO_MATCH } from '../../Components/Records/SearchSheet';
 import { useSearch } from '../../hooks/useSearch';
 import { opening } from '../../rules/excerpt';
 import { byName } from '../../rules/text';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { CombatView } from '../../Components/Combat/CombatView';
-import { SetupView } from '../../Components/Combat/SetupView';
+import { SetupView } from '../../Components/Combat/Setup/SetupView';
 import { Backdrop } from '../../Components/Kit';
 import { useFight, useFightState } from '../../hooks/useFight';
 import { keepAwake } from '../../platform/keepAwake';

@@ -10,7 +10,7 @@ import { lastDone } from '../../rules/combat/history';
 import { fightName, summarise } from '../../rules/combat/summary';
 import { dotted, grouped } from '../../rules/text';
 import { isInTodaysNote, noteFight } from '../../services/fights/noting';
-import { readSession } from '../../services/fights/storage';
+import { readFight } from '../../services/fights/storage';
 
 const Figure = ({ value, caption }) => (
   <Frame tone="wood" padded accessible role="img" aria-label={`${caption}: ${value}`} style={styles.figure}>
@@ -43,13 +43,13 @@ export function FightSummaryScreen({ navigation, route: { params } }) {
   const { reopen } = useFightActions();
   const campaign = useFightCampaign(params.id);
   const { value, error } = useLoaded(
-    useCallback((id) => readSession(app, id), [app]),
+    useCallback((id) => readFight(app, id), [app]),
     params.id,
   );
   if (!value)
     return <Screen title="Summary">{error ? <Empty title="This fight has been deleted" /> : null}</Screen>;
 
-  const { fight, steps } = value.session;
+  const { fight, steps } = value.openFight;
   const { rounds, defeated, fallen, xp, xpEach } = summarise(fight);
 
   const footer = (

@@ -1,4 +1,3 @@
-import { PartyEditorScreen } from './PartyEditorScreen';
 import { FightListScreen } from './FightListScreen';
 import { FightScreen } from './FightScreen';
 import { FightSummaryScreen } from './FightSummaryScreen';
@@ -7,5 +6,4 @@ export const combatRoutes = {
   Fight: () => FightScreen,
   FightList: () => FightListScreen,
   FightSummary: () => FightSummaryScreen,
-  PartyEditor: () => PartyEditorScreen,
 };

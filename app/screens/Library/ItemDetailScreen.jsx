@@ -1,10 +1,10 @@
 import { EntryScreen } from '../../Components/Browse/EntryScreen';
-import { LinkToCampaign } from '../../Components/Campaigns/LinkToCampaign';
+import { LinkToCampaign } from '../../Components/Records/LinkToCampaign';
 import { Holding } from '../../Components/Items/Holding';
 import { ItemText } from '../../Components/Items/ItemText';
 import { ShareItem } from '../../Components/Items/ShareItem';
 import { Button, IconButton, Inline } from '../../Components/Kit';
-import { SharedMenuButton } from '../../Components/Shared/SharedMenuButton';
+import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
 import { useEntry } from '../../hooks/useEntry';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordStore } from '../../hooks/useRecords';
@@ -32,7 +32,7 @@ export function ItemDetailScreen({ navigation, route: { params } }) {
         label="Edit item"
         onPress={() => navigation.navigate('ItemEditor', { id, campaignId })}
       />
-      <SharedMenuButton type="item" id={id} campaignId={campaignId} />
+      <RecordMenuButton type="item" id={id} campaignId={campaignId} />
     </>
   ) : null;
 

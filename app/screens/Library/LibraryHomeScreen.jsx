@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Icon, Notice, Row, Screen, SectionHeader } from '../../Components/Kit';
-import { SHARED_TYPES } from '../../Components/Shared/sharedTypes';
+import { SHARED_TYPES } from '../../Components/Records/sharedTypes';
 import { useApp } from '../../hooks/useApp';
 import { useRecordStore } from '../../hooks/useRecords';
 import { useSpareTime } from '../../hooks/useSpareTime';

@@ -1,11 +1,11 @@
 import { useCallback, useMemo } from 'react';
 import { Button, Empty, List, Menu, Screen, SearchField } from '../../Components/Kit';
-import { DraftRow } from '../../Components/Shared/DraftRow';
-import { NO_MATCH } from '../../Components/Shared/SearchSheet';
-import { SharedRow } from '../../Components/Shared/SharedRow';
-import { noneOf, SHARED_TYPES } from '../../Components/Shared/sharedTypes';
-import { useSharedMenu } from '../../Components/Shared/useSharedMenu';
-import { LinkToCampaign } from '../../Components/Campaigns/LinkToCampaign';
+import { DraftRow } from '../../Components/Records/DraftRow';
+import { NO_MATCH } from '../../Components/Records/SearchSheet';
+import { RecordRow } from '../../Components/Records/RecordRow';
+import { noneOf, SHARED_TYPES } from '../../Components/Records/sharedTypes';
+import { useRecordMenu } from '../../Components/Records/useRecordMenu';
+import { LinkToCampaign } from '../../Components/Records/LinkToCampaign';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecords } from '../../hooks/useRecords';
 import { useSearch } from '../../hooks/useSearch';
@@ -21,7 +21,7 @@ export function RecordListScreen({ navigation, route }) {
   const all = useRecords(LINKED[type]);
   const sorted = useMemo(() => byName(all), [all]);
   const { found, search } = useSearch(sorted, nameOf);
-  const optionsFor = useSharedMenu();
+  const optionsFor = useRecordMenu();
   const { open } = useFeedback();
   const create = () => navigation.navigate(editor);
 
@@ -32,7 +32,7 @@ export function RecordListScreen({ navigation, route }) {
         { title: 'Link to campaign', icon: 'link-variant', onPress: link },
         ...optionsFor({ type, id }),
       ];
-      return <SharedRow type={type} id={id} onMenu={() => open(Menu, { title: name, options })} />;
+      return <RecordRow type={type} id={id} onMenu={() => open(Menu, { title: name, options })} />;
     },
     [type, open, optionsFor],
   );

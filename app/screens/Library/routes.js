@@ -1,5 +1,4 @@
 import { ItemDetailScreen } from './ItemDetailScreen';
-import { ItemEditorScreen } from './ItemEditorScreen';
 import { ItemListScreen } from './ItemListScreen';
 import { LibraryHomeScreen } from './LibraryHomeScreen';
 import { MonsterListScreen } from './MonsterListScreen';
@@ -12,6 +11,5 @@ export const libraryRoutes = {
   StatBlock: () => StatBlockScreen,
   ItemList: () => ItemListScreen,
   ItemDetail: () => ItemDetailScreen,
-  ItemEditor: () => ItemEditorScreen,
   RecordList: () => RecordListScreen,
 };

@@ -3,12 +3,12 @@ import { useCallback, useEffect } from 'react';
 import { ImportPreview } from '../../Components/Backup/ImportPreview';
 import { useBackupActions } from '../../Components/Backup/useBackupActions';
 import { Backdrop } from '../../Components/Kit';
-import { useShared, useStore } from '../../hooks/useApp';
+import { useSingleton, useStore } from '../../hooks/useApp';
 import { createImportStore } from '../../store/importStore';
 
 /** Confirms the backup in the import store, and returns to Settings once there is none. */
 export function ImportBackupScreen({ navigation }) {
-  const imports = useShared(createImportStore);
+  const imports = useSingleton(createImportStore);
   const pending = useStore(imports);
   const { refreshPreview } = useBackupActions();
 

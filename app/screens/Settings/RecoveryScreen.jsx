@@ -5,7 +5,7 @@ import { Backdrop, Button, Empty, Notice, Scroll, Stack } from '../../Components
 import { isOpenElsewhere, relaunch } from '../../platform/instance';
 import { whyFailed } from '../../rules/backup/failures';
 import { UnprotectedUpdate } from '../../services/backup/recovery';
-import { NewerDatabase } from '../../services/repository';
+import { NewerDatabase } from '../../data/repository';
 import { GUTTER } from '../../theme/metrics';
 
 const UNTOUCHED = 'The data file is kept as it is, whatever you choose here.';

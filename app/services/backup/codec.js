@@ -12,7 +12,7 @@ function joined(chunks) {
 }
 
 /** A backup as gzip, a little at a time. */
-export async function compress(backup, breathe) {
+export async function compress(backup, yieldToUi) {
   const chunks = [];
   const gzip = new Gzip({ level: 1, mtime: 0 }, (chunk) => chunks.push(chunk));
   let text = '';
@@ -21,7 +21,7 @@ export async function compress(backup, breathe) {
     if (text.length < STEP_BYTES) continue;
     gzip.push(strToU8(text));
     text = '';
-    await breathe();
+    await yieldToUi();
   }
   gzip.push(strToU8(text), true);
   return joined(chunks);
@@ -41,7 +41,7 @@ function checkedGunzip(bytes, take) {
 }
 
 /** The text of an exported file, or of a compressed snapshot. */
-export async function decode(bytes, breathe, onProgress) {
+export async function decode(bytes, yieldToUi, onProgress) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const pieces = [];
   let size = 0;
@@ -63,7 +63,7 @@ export async function decode(bytes, breathe, onProgress) {
       );
     }
     onProgress?.(at / bytes.length);
-    await breathe();
+    await yieldToUi();
   }
   return pieces.join('');
 }

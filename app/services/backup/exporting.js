@@ -2,9 +2,9 @@ import { strToU8 } from 'fflate';
 import { InvalidBackup, refuseIfTooLarge } from '../../rules/backup/failures';
 import { backupName, envelope, jsonPieces } from '../../rules/backup/format';
 import { readBackup } from '../../rules/backup/validate';
-import { remember, save } from '../../rules/records/changes';
+import { setDeviceValue, save } from '../../rules/records/changes';
 import { writeVerified } from './codec';
-import { SHARED } from './marks';
+import { SHARED } from './deviceValues';
 import { currentState } from './state';
 
 const MIME_TYPE = 'application/json';
@@ -17,7 +17,7 @@ export async function prepareExport(app) {
   const file = { name: backupName(exportedAt), text, bytes: strToU8(text), exportedAt };
   try {
     refuseIfTooLarge(file.bytes.length);
-    await readBackup(text, app.breathe);
+    await readBackup(text, app.yieldToUi);
     return file;
   } catch (error) {
     if (!(error instanceof InvalidBackup)) throw error;
@@ -27,7 +27,7 @@ export async function prepareExport(app) {
 
 /** The export made at this time is now somewhere safe. */
 export const markExported = ({ records }, exportedAt) =>
-  records.commit([save('settings', { lastExportAt: exportedAt }), remember(SHARED, null)]);
+  records.commit([save('settings', { lastExportAt: exportedAt }), setDeviceValue(SHARED, null)]);
 
 /** The file is out, so a full disk here must not be reported as a failed export. */
 const ifPossible = (writing) => writing.catch(() => {});
@@ -38,7 +38,7 @@ export async function shareExport(app, { name, text, exportedAt }) {
   await ifPossible(
     app.files.sharingSaves
       ? markExported(app, exportedAt)
-      : app.records.commit([remember(SHARED, exportedAt)]),
+      : app.records.commit([setDeviceValue(SHARED, exportedAt)]),
   );
 }
 

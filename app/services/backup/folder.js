@@ -2,7 +2,7 @@ import { whyFailed } from '../../rules/backup/failures';
 import { backupName } from '../../rules/backup/format';
 import { isDiskFull } from '../../rules/refusal';
 import { writeVerified } from './codec';
-import { COPIED, FOLDER, mark } from './marks';
+import { COPIED, FOLDER, mark } from './deviceValues';
 
 /** Gives the chosen folder the newest daily snapshot, unless it has it. Resolves to what went wrong, or null. */
 export async function copyToFolder(app, snapshots) {

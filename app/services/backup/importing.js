@@ -1,7 +1,7 @@
 import { draftsOver, mergeWrites } from '../../rules/backup/choices';
 import { eachList, LISTS } from '../../rules/backup/format';
 import { keyOf } from '../../rules/records/collections';
-import { COPIED, FOLDER, UNDO } from './marks';
+import { COPIED, FOLDER, UNDO } from './deviceValues';
 import { defaultSettings } from './state';
 
 // Each of these is the whole of one transaction's work, on the raw tables.

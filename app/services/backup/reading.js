@@ -3,8 +3,8 @@ import { readBackup } from '../../rules/backup/validate';
 import { decode } from './codec';
 
 /** An export's or a snapshot's bytes as a validated backup. Rejects with an InvalidBackup. */
-export const openBackup = async ({ breathe }, bytes, onProgress) =>
-  readBackup(await decode(bytes, breathe, onProgress), breathe);
+export const openBackup = async ({ yieldToUi }, bytes, onProgress) =>
+  readBackup(await decode(bytes, yieldToUi, onProgress), yieldToUi);
 
 /** Reads what `files.pick` gave, unless it is too large, and lets go of the picker's copy. */
 export async function openPicked(app, picked, onProgress) {

@@ -22,13 +22,13 @@ export async function listSnapshots({ files }) {
 }
 
 /** Resolves to the new snapshot's name. It gets that name only once it has been read back whole. */
-export async function writeSnapshot({ files, now, breathe }, { data, drafts, changedAt }, reason) {
+export async function writeSnapshot({ files, now, yieldToUi }, { data, drafts, changedAt }, reason) {
   const names = new Set((await listSnapshots({ files })).map((snapshot) => snapshot.name));
   const nameAt = (takenAt) => snapshotName({ takenAt, reason, changedAt, counts: countsOf(data) });
   let takenAt = now();
   while (names.has(nameAt(takenAt))) takenAt = stampAfter(takenAt, takenAt);
 
-  const bytes = await compress({ ...envelope(data, takenAt), drafts }, breathe);
+  const bytes = await compress({ ...envelope(data, takenAt), drafts }, yieldToUi);
   const file = {
     write: () => files.write('snapshots', UNFINISHED, bytes),
     read: () => files.read('snapshots', UNFINISHED),

@@ -1,8 +1,8 @@
 import { LISTS } from '../../rules/backup/format';
 import { COLLECTIONS, LAST_CHANGE, SETTINGS_KEY } from '../../rules/records/collections';
-import { accept } from '../../rules/records/forms';
+import { parseOrThrow } from '../../rules/records/forms';
 
-export const defaultSettings = () => accept(COLLECTIONS.settings.schema, {});
+export const defaultSettings = () => parseOrThrow(COLLECTIONS.settings.schema, {});
 
 /** `{ data, drafts, changedAt }`, where `data` is what a backup holds. Call it inside a transaction. */
 export async function readState(tx) {

@@ -1,7 +1,7 @@
 import { bossBlock } from '../../rules/boss';
 import { fromBlock, fromCharacter, hpOfBlock } from '../../rules/combat/recruits';
 import { inSeatOrder } from '../../rules/party';
-import { remember } from '../../rules/records/changes';
+import { setDeviceValue } from '../../rules/records/changes';
 import { editionFor, resolveEntry } from '../editions';
 
 export const RECENT_MONSTERS = 'recentMonsters';
@@ -48,7 +48,7 @@ export function rememberMonsters({ records }, recruits) {
   const used = recruits.filter((each) => each.sourceType === 'monster').map((each) => each.sourceId);
   const ids = [...new Set([...used, ...(records.device(RECENT_MONSTERS) ?? [])])].slice(0, RECENT_KEPT);
   // Only a convenience: if the disk refuses this, the fight's own save says so.
-  if (used.length) records.commit([remember(RECENT_MONSTERS, ids)]).catch(() => {});
+  if (used.length) records.commit([setDeviceValue(RECENT_MONSTERS, ids)]).catch(() => {});
 }
 
 /** The stat block that a combatant was copied from, or undefined if it has none. */

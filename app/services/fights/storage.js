@@ -1,12 +1,12 @@
-// A session is one open fight: `{ fight, steps, campaignId }`. `steps` is its history, oldest first.
+// A openFight is one open fight: `{ fight, steps, campaignId }`. `steps` is its history, oldest first.
 import { conditionNamed } from '../../rules/combat/conditions';
 import { fightFromRecords, isCharacter, renumber, withEncounter } from '../../rules/combat/fight';
 import { isOutOfOrder } from '../../rules/combat/initiative';
 import { readBlock } from '../../rules/combat/recruits';
 import { stampAfter } from '../../rules/dates';
-import { patch, put, remember, remove } from '../../rules/records/changes';
+import { patch, put, setDeviceValue, remove } from '../../rules/records/changes';
 import * as schemas from '../../rules/records/fightSchemas';
-import { accept } from '../../rules/records/forms';
+import { parseOrThrow } from '../../rules/records/forms';
 import { sortBy } from '../../rules/text';
 import { editionFor } from '../editions';
 import { blockOf } from './recruiting';
@@ -17,7 +17,7 @@ const HISTORY_KEPT_MS = 7 * 24 * 60 * 60 * 1000;
 /** What the disk holds of a fight that has never been saved. */
 export const NOTHING_STORED = { fight: { combatants: [] }, steps: [] };
 
-export const makeCurrent = (id) => remember(CURRENT, id);
+export const makeCurrent = (id) => setDeviceValue(CURRENT, id);
 
 export const newestFirst = (encounters) =>
   sortBy(encounters, (row) => -Date.parse(row.updatedAt ?? row.createdAt));
@@ -30,7 +30,7 @@ export function currentFightId({ records }) {
   return (open.find((row) => row.status === 'active') ?? open[0])?.id;
 }
 
-export function newSession(app, { campaignId = null, name, partyId } = {}) {
+export function newFight(app, { campaignId = null, name, partyId } = {}) {
   const fields = {
     id: app.newId(),
     status: 'setup',
@@ -40,7 +40,7 @@ export function newSession(app, { campaignId = null, name, partyId } = {}) {
     name,
     partyId,
   };
-  const encounter = accept(schemas.encounter, { ...fields, edition: editionFor(app, campaignId) });
+  const encounter = parseOrThrow(schemas.encounter, { ...fields, edition: editionFor(app, campaignId) });
   return { fight: fightFromRecords(encounter, []), steps: [], campaignId };
 }
 
@@ -54,7 +54,7 @@ async function complete(app, fight, campaignId) {
     const noHp = combatant.maxHp === 0;
     const conditions = [...new Set(combatant.conditions.map(conditionNamed))];
     const read = block && { card, ...readBlock(block) };
-    combatants.push(accept(schemas.combatant, { ...combatant, noHp, conditions, ...read }));
+    combatants.push(parseOrThrow(schemas.combatant, { ...combatant, noHp, conditions, ...read }));
   }
   return withEncounter({ ...fight, combatants }, { edition, manualOrder: isOutOfOrder(fight) });
 }
@@ -66,24 +66,24 @@ function campaignOf(records, { fight, campaignId }) {
 }
 
 /** The setup that End opens may wait for weeks, so until an enemy joins, it takes the edition in force. */
-export function followEdition(app, session) {
-  if (session?.fight.encounter.status !== 'setup') return session;
-  const { encounter, combatants } = session.fight;
-  const edition = editionFor(app, campaignOf(app.records, session));
+export function followEdition(app, openFight) {
+  if (openFight?.fight.encounter.status !== 'setup') return openFight;
+  const { encounter, combatants } = openFight.fight;
+  const edition = editionFor(app, campaignOf(app.records, openFight));
   if (edition === encounter.edition || encounter.numbers.length || !combatants.every(isCharacter))
-    return session;
-  return { ...session, fight: withEncounter(session.fight, { edition }) };
+    return openFight;
+  return { ...openFight, fight: withEncounter(openFight.fight, { edition }) };
 }
 
-/** Resolves to `{ session, stored }`: the fight ready to run, and what the disk holds of it. */
-export async function readSession(app, id) {
+/** Resolves to `{ openFight, stored }`: the fight ready to run, and what the disk holds of it. */
+export async function readFight(app, id) {
   const [encounter, rows, history] = await app.records.read((tx) =>
     Promise.all([tx.get('encounters', id), tx.list('combatants', id), tx.list('steps', id)]),
   );
   const steps = history.sort((a, b) => a.number - b.number);
   const fight = fightFromRecords(encounter, rows);
   const ready = renumber(encounter.edition ? fight : await complete(app, fight, encounter.campaignId));
-  return { session: { fight: ready, steps }, stored: { fight, steps } };
+  return { openFight: { fight: ready, steps }, stored: { fight, steps } };
 }
 
 function rowChanges(collection, before, after, updatedAt) {
@@ -95,13 +95,13 @@ function rowChanges(collection, before, after, updatedAt) {
   ];
 }
 
-/** The changes that take the disk from `stored` to `session`: the encounter, and only the rows that differ. */
-export function sessionChanges({ records, now }, stored, session) {
-  const { fight, steps } = session;
+/** The changes that take the disk from `stored` to `openFight`: the encounter, and only the rows that differ. */
+export function fightChanges({ records, now }, stored, openFight) {
+  const { fight, steps } = openFight;
   const old = records.get('encounters', fight.encounter.id);
   const updatedAt = stampAfter(old?.updatedAt, now());
   return [
-    put('encounters', { ...fight.encounter, campaignId: campaignOf(records, session), updatedAt }),
+    put('encounters', { ...fight.encounter, campaignId: campaignOf(records, openFight), updatedAt }),
     ...rowChanges('combatants', stored.fight.combatants, fight.combatants, updatedAt),
     ...rowChanges('steps', stored.steps, steps, updatedAt),
   ];

@@ -3,11 +3,11 @@ import { hpOfBlock, lairAction, manualEntry } from '../../rules/combat/recruits'
 import { Refusal } from '../../rules/refusal';
 import { editionFor } from '../../services/editions';
 import { recruit, rememberMonsters } from '../../services/fights/recruiting';
-import { restInFight } from '../../services/fights/sheets';
+import { restInFight } from '../../services/fights/partyState';
 import { changeSettings } from '../../services/settings';
 import { createFightStore } from '../fightStore';
 
-const storeOf = (app) => app.shared(createFightStore);
+const storeOf = (app) => app.singleton(createFightStore);
 
 const join = (app, recruits, partyId) =>
   storeOf(app).dispatch({

@@ -5,20 +5,20 @@ import { lastDone } from '../../rules/combat/history';
 import { remove } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
 import { recruit, rememberMonsters } from '../../services/fights/recruiting';
-import { partyAfter, sheetsAtEnd } from '../../services/fights/sheets';
+import { partyAfter, sheetsAtEnd } from '../../services/fights/partyState';
 import {
   makeCurrent,
-  newSession,
+  newFight,
   NOTHING_STORED,
   oldHistoryChanges,
-  readSession,
-  sessionChanges,
+  readFight,
+  fightChanges,
   sheetChanges,
 } from '../../services/fights/storage';
 import { campaignParty } from '../../services/parties';
 import { createFightStore, withCommand, withStepAt } from '../fightStore';
 
-const switchOver = (app, plan) => app.shared(createFightStore).switchOver(plan);
+const switchOver = (app, plan) => app.singleton(createFightStore).switchOver(plan);
 
 /** A setup that nobody has touched is not worth keeping once another fight takes its place. */
 const dropUntouched = (encounters) =>
@@ -29,14 +29,14 @@ const dropUntouched = (encounters) =>
 const openedByEnd = ({ records }) =>
   records.all('encounters').map((row) => records.get('encounters', row.followedBy));
 
-function filledWith(app, session, command) {
-  const filled = applyCommand(session.fight, { type: 'addCombatants', ...command }, app.die);
-  return { ...session, fight: withEncounter(filled, { disposable: true }) };
+function filledWith(app, openFight, command) {
+  const filled = applyCommand(openFight.fight, { type: 'addCombatants', ...command }, app.die);
+  return { ...openFight, fight: withEncounter(filled, { disposable: true }) };
 }
 
-const opening = (app, session) => [
-  ...sessionChanges(app, NOTHING_STORED, session),
-  makeCurrent(session.fight.encounter.id),
+const opening = (app, openFight) => [
+  ...fightChanges(app, NOTHING_STORED, openFight),
+  makeCurrent(openFight.fight.encounter.id),
 ];
 
 /** Opens a new setup with the enemies rolled. A fight under way is paused. Resolves to the unknown monsters' ids. */
@@ -45,32 +45,32 @@ export async function startFight(app, { campaignId, partyId: chosenParty, groupI
   await records.flush();
   const partyId = chosenParty ?? (campaignId ? campaignParty(app, campaignId)?.id : undefined);
   const name = (records.get('groups', groupId) ?? records.get('bosses', bossId))?.name;
-  const session = newSession(app, { campaignId, name, partyId });
+  const openFight = newFight(app, { campaignId, name, partyId });
   const sources = { partyId, groupId, bosses: bossId ? [{ bossId, qty: 1 }] : [] };
-  const { recruits, missing } = await recruit(app, sources, session.fight.encounter.edition);
-  const setup = filledWith(app, session, {
+  const { recruits, missing } = await recruit(app, sources, openFight.fight.encounter.edition);
+  const setup = filledWith(app, openFight, {
     recruits,
     rollEnemies: true,
     shareRolls: records.settings().shareRolls,
   });
   const plan = () => [...dropUntouched(records.all('encounters')), ...opening(app, setup)];
-  await app.shared(createFightStore).startWith(setup, plan);
+  await app.singleton(createFightStore).startWith(setup, plan);
   rememberMonsters(app, recruits);
   return missing;
 }
 
-export const openFight = (app, id) => switchOver(app, () => [makeCurrent(id)]);
+export const switchToFight = (app, id) => switchOver(app, () => [makeCurrent(id)]);
 
 /** Ends the fight, writes the characters' HP back, and opens a setup with the same party. */
 export const endFight = (app) =>
-  switchOver(app, ({ session, stored }) => {
-    if (session?.fight.encounter.status !== 'active') return [];
-    const { fight } = session;
+  switchOver(app, ({ openFight, stored }) => {
+    if (openFight?.fight.encounter.status !== 'active') return [];
+    const { fight } = openFight;
     const { campaignId, partyId } = app.records.get('encounters', fight.encounter.id);
-    const next = newSession(app, { campaignId, partyId });
+    const next = newFight(app, { campaignId, partyId });
     const sheets = sheetsAtEnd(app, fight);
     const ended = withCommand(
-      session,
+      openFight,
       { type: 'endCombat', followedBy: next.fight.encounter.id },
       app.die,
       sheets,
@@ -79,7 +79,7 @@ export const endFight = (app) =>
     return async (tx) => [
       ...(await oldHistoryChanges(app, tx)),
       ...dropUntouched(openedByEnd(app)),
-      ...sessionChanges(app, stored, ended),
+      ...fightChanges(app, stored, ended),
       ...sheetChanges(app, sheets, 'after'),
       ...opening(app, setup),
     ];
@@ -88,13 +88,13 @@ export const endFight = (app) =>
 /** Takes back an End, with the HP that it wrote. */
 export const undoEnd = (app, id) =>
   switchOver(app, async () => {
-    const { session, stored } = await readSession(app, id);
-    const step = lastDone(session.steps);
+    const { openFight, stored } = await readFight(app, id);
+    const step = lastDone(openFight.steps);
     if (step?.type !== 'endCombat')
       throw new Refusal('That fight can no longer be reopened: its history is gone.');
     return () => [
-      ...dropUntouched([app.records.get('encounters', session.fight.encounter.followedBy)]),
-      ...sessionChanges(app, stored, withStepAt(session, step, 'before')),
+      ...dropUntouched([app.records.get('encounters', openFight.fight.encounter.followedBy)]),
+      ...fightChanges(app, stored, withStepAt(openFight, step, 'before')),
       ...sheetChanges(app, step.sheets, 'before'),
       makeCurrent(id),
     ];

@@ -1,0 +1,127 @@
+import { memo } from 'react';
+import { useFightActions } from '../../../hooks/useFight';
+import { findIn } from '../../../rules/combat/fight';
+import { conditionalDefences, isDown } from '../../../rules/combat/hitPoints';
+import { DAMAGE_TYPES } from '../../../rules/statblock/defences';
+import { capitalised, counted } from '../../../rules/text';
+import { Button, Chip, Chips, Toggle } from '../../Kit';
+import { Keypad } from './Keypad';
+import { Panel } from './Panel';
+import { BLANK_PAD, partsOf } from './usePad';
+
+const COMMON = ['fire', 'slashing', 'piercing', 'bludgeoning', 'cold'];
+const TYPES = [null, ...COMMON, ...DAMAGE_TYPES.filter((type) => !COMMON.includes(type))];
+
+export const targetsTitle = (combatants) =>
+  combatants.length === 1 ? combatants[0].name : counted(combatants.length, 'target');
+
+const TypeChips = memo(function TypeChips({ chosen, controls }) {
+  return (
+    <Chips scroll>
+      {TYPES.map((type) => (
+        <Chip
+          key={type}
+          text={capitalised(type ?? 'any')}
+          selected={type === chosen}
+          onPress={() => controls.update({ type })}
+        />
+      ))}
+    </Chips>
+  );
+});
+
+const totalOf = (parts) => parts.reduce((sum, part) => sum + part.amount, 0);
+
+/** They read the pad when pressed, so typing does not redraw them. */
+const ApplyButtons = memo(function ApplyButtons({ controls, canApply, canGrant }) {
+  const { act, dealDamage, heal, fight } = useFightActions();
+  const applying = (apply) => () => {
+    const pad = controls.get();
+    if (!pad) return;
+    controls.close();
+    const targets = pad.targets.filter(({ id }) => findIn(fight(), id));
+    const parts = partsOf(pad);
+    apply({ ...pad, targets, parts, ids: targets.map(({ id }) => id), amount: totalOf(parts) });
+  };
+  const grant = applying(({ ids, amount }) => act({ type: 'grantTempHp', ids, amount }));
+  const mend = applying(({ ids, amount }) => heal(ids, amount));
+  const hurt = applying(({ targets, parts, met, critical }) => dealDamage({ targets, parts, met, critical }));
+  return (
+    <>
+      <Button title="Temp HP" grow once disabled={!canGrant} onPress={grant} />
+      <Button title="+ Heal" label="Heal" tone="heal" grow once disabled={!canApply} onPress={mend} />
+      <Button
+        title="− Damage"
+        label="Damage"
+        tone="danger"
+        grow={2.1}
+        once
+        disabled={!canApply}
+        onPress={hurt}
+      />
+    </>
+  );
+});
+
+/** Damage, healing and temporary HP for one or several targets. */
+export const DamagePad = memo(function DamagePad({ fight, pad = BLANK_PAD, controls, hidden }) {
+  'use memo';
+  const { met, critical, handed } = pad;
+  const parts = partsOf(pad);
+  const amount = totalOf(parts);
+  const chosen = pad.targets.map(({ id }) => findIn(fight, id));
+  const aimed = chosen.length > 0;
+  const offered = [
+    ...new Set(chosen.flatMap((each) => conditionalDefences(each, parts)).map(({ when }) => when)),
+  ];
+
+  return (
+    <Panel
+      title={aimed ? targetsTitle(chosen) : 'Who is hit?'}
+      hint="Tap rows to choose targets"
+      value={amount}
+      hidden={hidden}
+      close={controls.close}
+    >
+      {handed ? (
+        <Chips scroll>
+          {handed.map(({ amount: part, type }, at) => (
+            <Chip
+              key={at}
+              text={`${part} ${type ?? 'damage'}`}
+              label={`Change ${part} ${type ?? 'damage'}`}
+              icon="pencil"
+              onPress={() => controls.update({ handed: undefined, digits: String(amount), type })}
+            />
+          ))}
+        </Chips>
+      ) : (
+        <TypeChips chosen={pad.type} controls={controls} />
+      )}
+      {offered.map((when) => (
+        <Toggle
+          key={when}
+          label={capitalised(when)}
+          value={met.includes(when)}
+          onChange={(on) =>
+            controls.update({ met: on ? [...met, when] : met.filter((each) => each !== when) })
+          }
+        />
+      ))}
+      {chosen.some(isDown) ? (
+        <Toggle
+          label="Critical hit"
+          value={Boolean(critical)}
+          onChange={(on) => controls.update({ critical: on })}
+        />
+      ) : null}
+      <Keypad controls={controls} length={4}>
+        <ApplyButtons
+          controls={controls}
+          canApply={aimed && amount > 0}
+          canGrant={aimed && pad.digits !== ''}
+        />
+      </Keypad>
+    </Panel>
+  );
+});

@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSingleton } from '../../../hooks/useApp';
+import { useBack } from '../../../hooks/useBack';
+import { createTabsHiddenStore } from '../../../store/overlayStore';
+import { createToastStore } from '../../../store/toastStore';
+import { GUTTER } from '../../../theme/metrics';
+import { IconButton, raisedPanel, Standby, Txt } from '../../Kit';
+
+/** A pad that takes the place of the footer and the tabs, and leaves the rows above it tappable. */
+export function Panel({ title, hint, value, close, hidden, children }) {
+  'use memo';
+  const tabsHidden = useSingleton(createTabsHiddenStore);
+  const toasts = useSingleton(createToastStore);
+  const showing = useIsFocused() && !hidden;
+  useBack(showing ? close : null);
+  useLayoutEffect(() => {
+    if (!showing) return undefined;
+    // A message's button would lie over the rows that are about to be tapped.
+    if (toasts.get()?.action) toasts.set(null);
+    tabsHidden.set(true);
+    return () => tabsHidden.set(false);
+  }, [tabsHidden, toasts, showing]);
+
+  return (
+    <Standby hidden={hidden} style={styles.panel}>
+      <View style={styles.header}>
+        <View style={styles.words}>
+          <Txt kind="name" role="heading" lines={1}>
+            {title}
+          </Txt>
+          <Txt kind="tiny" color="muted" lines={1}>
+            {hint}
+          </Txt>
+        </View>
+        {value === undefined ? null : (
+          <Txt kind="dice" color="gold" role="status" testID="pad-value" maxFontSizeMultiplier={1.1}>
+            {value}
+          </Txt>
+        )}
+        <IconButton icon="close" label="Close the pad" once onPress={close} />
+      </View>
+      {children}
+    </Standby>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { ...raisedPanel, paddingHorizontal: GUTTER, paddingBottom: 8, maxHeight: '68%' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 4, marginRight: -8 },
+  words: { flex: 1 },
+});

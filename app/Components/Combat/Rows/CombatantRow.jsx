@@ -1,0 +1,153 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { drawnWhenSeen } from '../../../platform/ui/browserStyles';
+import { isCharacter } from '../../../rules/combat/fight';
+import { isDown, isStable } from '../../../rules/combat/hitPoints';
+import { Button, Frame, Icon, IconButton, Tap, Txt } from '../../Kit';
+import { ConditionChip } from './ConditionChip';
+import { HpGauge } from './HpGauge';
+import { InitiativeDisc, toneOf } from './InitiativeDisc';
+import { RowExtras } from './RowExtras';
+import { rowRing } from './rowRing';
+
+function stateOf(combatant) {
+  if (combatant.defeated) return isCharacter(combatant) ? 'dead' : 'defeated';
+  if (isDown(combatant)) return isStable(combatant) ? 'unconscious, stable' : 'unconscious';
+  return null;
+}
+
+function Armour({ ac }) {
+  return (
+    <View style={styles.armour} accessible role="img" aria-label={`AC ${ac}`}>
+      <Icon name="shield" size={15} color="muted" />
+      <Txt kind="label" color="muted">
+        {ac}
+      </Txt>
+    </View>
+  );
+}
+
+/**
+ * One combatant. Every prop is a primitive or keeps its identity, so a row is drawn again only when it changes.
+ * `tick` is given to the active row only. `chips` is its conditions' texts, one a line. `target` is 'chosen' in the
+ * condition pad, and 'full' or 'saved' in the damage pad, where `preview` says what would come of the damage.
+ */
+export const CombatantRow = memo(function CombatantRow({
+  combatant,
+  tick,
+  chips,
+  target,
+  preview,
+  hit,
+  narrow,
+  offerLair,
+  on,
+}) {
+  'use memo';
+  const { id, name, ac, conditions, noHp, defeated } = combatant;
+  const active = tick !== undefined;
+  const state = stateOf(combatant);
+  const tone = toneOf(combatant);
+  const hurting = target === 'full' || target === 'saved';
+  const chipTexts = chips.split('\n');
+  const conditionChips = conditions.map((condition, at) => (
+    <ConditionChip
+      key={at}
+      condition={condition}
+      text={chipTexts[at]}
+      label={`${chipTexts[at]} on ${name}`}
+      onPress={() => on.condition(id, condition)}
+    />
+  ));
+  const armour = ac > 0 && <Armour ac={ac} />;
+  const detail = hurting ? preview : isCharacter(combatant) && state;
+  const chipUnderName = conditions.length === 1 && !state && !narrow && chips.length <= 14;
+
+  return (
+    <View
+      ref={(view) => on.place(id, view)}
+      role="listitem"
+      style={[styles.row, rowRing.ring, active && rowRing.active, target && rowRing.marked]}
+    >
+      <Frame tone={tone}>
+        <View style={styles.main}>
+          <InitiativeDisc
+            name={name}
+            initiative={combatant.initiative}
+            tone={tone}
+            active={active}
+            onPress={() => on.initiative(id)}
+            onLongPress={on.reorder}
+          />
+          <View style={styles.middle}>
+            <Tap
+              label={[name, active && 'active', state, target && 'target', preview]
+                .filter(Boolean)
+                .join(', ')}
+              spoken={detail ? [name, detail, active && 'active', target && 'target'] : undefined}
+              once
+              onPress={() => on.row(id)}
+              style={styles.name}
+            >
+              <Txt
+                kind="name"
+                color={defeated ? 'muted' : 'text'}
+                lines={3}
+                style={defeated && styles.struck}
+              >
+                {name}
+              </Txt>
+              {detail ? (
+                <Txt kind="tiny" color={hurting ? 'text' : 'danger'}>
+                  {detail}
+                </Txt>
+              ) : null}
+              {narrow && !hurting ? armour : null}
+            </Tap>
+            {chipUnderName && !hurting ? <View style={styles.loneChip}>{conditionChips}</View> : null}
+          </View>
+          {hurting ? (
+            <Button
+              title="Saved ½"
+              label={`${name} saved`}
+              role="checkbox"
+              aria-checked={target === 'saved'}
+              icon={target === 'saved' ? 'check-bold' : undefined}
+              tone={target === 'saved' ? 'primary' : 'plain'}
+              style={styles.saved}
+              onPress={() => on.saved(id)}
+            />
+          ) : null}
+          <View style={hurting ? styles.absent : styles.figures}>
+            <IconButton
+              icon="tag-plus-outline"
+              size={22}
+              color="muted"
+              label={`Conditions of ${name}`}
+              once
+              onPress={() => on.conditions(id)}
+            />
+            {narrow ? null : armour}
+            {noHp ? null : <HpGauge combatant={combatant} hit={hit} onPress={on.hp} />}
+          </View>
+        </View>
+        {conditions.length && !chipUnderName ? <View style={styles.chips}>{conditionChips}</View> : null}
+        <RowExtras combatant={combatant} tick={tick} offerLair={offerLair} inert={Boolean(target)} on={on} />
+      </Frame>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { ...drawnWhenSeen },
+  main: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingLeft: 2 },
+  middle: { flex: 1, alignSelf: 'stretch' },
+  name: { flexGrow: 1, minHeight: 28, justifyContent: 'center', paddingLeft: 2, paddingVertical: 2 },
+  struck: { textDecorationLine: 'line-through' },
+  loneChip: { paddingBottom: 4 },
+  armour: { flexDirection: 'row', alignItems: 'center', gap: 1, minWidth: 36 },
+  saved: { marginHorizontal: 6, marginTop: 3 },
+  figures: { flexDirection: 'row', alignItems: 'center' },
+  absent: { display: 'none' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, paddingHorizontal: 8, paddingBottom: 6 },
+});

@@ -1,0 +1,91 @@
+import { Fragment, memo, useDeferredValue, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createFadeOut } from '../../../platform/ui/createFadeOut';
+import { motionIsReduced } from '../../../theme/motion';
+import { colors } from '../../../theme/palette';
+import { Tap, Txt } from '../../Kit';
+
+const POP_MS = 900;
+const Flash = createFadeOut({ ms: 270 });
+const Rising = createFadeOut({ ms: POP_MS, hold: 0.6, rise: 10 });
+const Fading = createFadeOut({ ms: POP_MS, hold: 0.6 });
+
+/** One true number floats up from the bar, which flashes under it. It follows the frame that shows the new HP. */
+function Pop({ latest }) {
+  const hit = useDeferredValue(latest);
+  const [finishedWith, setFinishedWith] = useState(hit);
+  const showing = hit !== finishedWith;
+  useEffect(() => {
+    if (!showing) return undefined;
+    const timer = setTimeout(() => setFinishedWith(hit), POP_MS);
+    return () => clearTimeout(timer);
+  }, [hit, showing]);
+  if (!showing) return null;
+
+  const still = motionIsReduced();
+  const Figure = still ? Fading : Rising;
+  return (
+    <Fragment key={hit.number}>
+      {still ? null : <Flash style={styles.flash} />}
+      <Figure aria-hidden style={styles.pop}>
+        <Txt kind="dice" color={hit.heals ? 'heal' : 'gold'} lines={1} style={styles.popText}>
+          {hit.text}
+        </Txt>
+      </Figure>
+    </Fragment>
+  );
+}
+
+const barColor = (share) => (share > 0.6 ? colors.hpHigh : share > 0.3 ? colors.hpMid : colors.hpLow);
+
+export const HpGauge = memo(function HpGauge({ combatant: { id, name, hp, maxHp, tempHp }, hit, onPress }) {
+  'use memo';
+  const share = Math.min(1, hp / (maxHp || 1));
+  const label = `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
+  return (
+    <View style={styles.gauge}>
+      <Txt aria-hidden kind="heading" lines={1} maxFontSizeMultiplier={1.3} style={styles.numbers}>
+        {tempHp ? <Txt kind="label" color="link">{`+${tempHp} `}</Txt> : null}
+        {hp}
+        <Txt kind="small" color="muted">{` /${maxHp}`}</Txt>
+      </Txt>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: barColor(share) }]} />
+      </View>
+      <Pop latest={hit} />
+      <Tap
+        label={label}
+        once
+        onPress={() => onPress(id)}
+        style={StyleSheet.absoluteFill}
+        pressedStyle={styles.pressed}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  gauge: { minWidth: 88, minHeight: 48, justifyContent: 'center', paddingLeft: 4, paddingRight: 9 },
+  pressed: { backgroundColor: colors.shade, borderRadius: 10 },
+  numbers: { textAlign: 'right' },
+  track: { height: 10, padding: 1, borderRadius: 5, backgroundColor: colors.well },
+  fill: { height: 8, borderRadius: 4 },
+  flash: {
+    position: 'absolute',
+    left: 4,
+    right: 9,
+    bottom: 6,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: colors.text,
+  },
+  pop: {
+    position: 'absolute',
+    right: '100%',
+    top: 0,
+    width: 130,
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
+  },
+  popText: { backgroundColor: colors.well, borderRadius: 12, paddingHorizontal: 6, overflow: 'hidden' },
+});

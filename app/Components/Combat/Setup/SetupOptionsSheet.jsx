@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useApp } from '../../../hooks/useApp';
+import { useSettings } from '../../../hooks/useRecords';
+import { explain } from '../../../rules/refusal';
+import { changeSettings } from '../../../services/settings';
+import { chooseRolledHp } from '../../../store/fightStore/actions';
+import { Notice, Sheet, Toggle } from '../../Kit';
+
+export function SetupOptionsSheet({ close }) {
+  const app = useApp();
+  const settings = useSettings();
+  const [failure, setFailure] = useState(null);
+  const option = (key, change = (value) => changeSettings(app, { [key]: value })) => ({
+    value: settings[key],
+    onChange: (value) =>
+      change(value).then(
+        () => setFailure(null),
+        (error) => setFailure(explain(error)),
+      ),
+  });
+  return (
+    <Sheet title="Setup options" subtitle="Remembered for every fight" close={close}>
+      <Notice danger text={failure} />
+      <Toggle
+        label="Roll enemies only"
+        detail="Roll all leaves the players to roll their own."
+        {...option('rollEnemiesOnly')}
+      />
+      <Toggle
+        label="One roll for identical monsters"
+        detail="They act one after another."
+        {...option('shareRolls')}
+      />
+      <Toggle
+        label="Rolled HP"
+        detail="Each monster rolls its hit dice, instead of the average."
+        {...option('rollHp', (on) => chooseRolledHp(app, on))}
+      />
+    </Sheet>
+  );
+}

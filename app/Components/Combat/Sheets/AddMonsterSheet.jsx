@@ -1,0 +1,136 @@
+import { useCallback, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useApp } from '../../../hooks/useApp';
+import { useDeviceValue } from '../../../hooks/useRecords';
+import { whyNoRoom } from '../../../rules/combat/roster';
+import { LIMITS } from '../../../rules/limits';
+import { check } from '../../../rules/records/fields';
+import { initiative as initiativeSchema } from '../../../rules/records/fightSchemas';
+import { readInteger } from '../../../rules/text';
+import { resolveEntry } from '../../../services/editions';
+import { RECENT_MONSTERS } from '../../../services/fights/recruiting';
+import { MonsterBrowser } from '../../Bestiary/MonsterBrowser';
+import { Button, Chip, Chips, FieldError, Inline, NumberField, Sheet, Stepper, Txt } from '../../Kit';
+
+function Shortcuts({ title, chips }) {
+  if (!chips.length) return null;
+  return (
+    <Chips scroll>
+      <Txt kind="small" color="muted">
+        {title}
+      </Txt>
+      {chips.map(({ id, ...chip }) => (
+        <Chip key={id} icon="plus" {...chip} />
+      ))}
+    </Chips>
+  );
+}
+
+/** Each tap on a monster adds one to the basket. Resolves to `{ sources, initiative }`. */
+export function AddMonsterSheet({ edition, campaignId, begun, present, close }) {
+  const app = useApp();
+  const [basket, setBasket] = useState([]);
+  const recentIds = useDeviceValue(RECENT_MONSTERS);
+  const [typed, setTyped] = useState('');
+  const { value: initiative, errors } = check(initiativeSchema, readInteger(typed));
+  const total = basket.reduce((sum, entry) => sum + entry.qty, 0);
+  const crowded = whyNoRoom(present, total);
+
+  const change = useCallback(
+    (row, by) =>
+      setBasket((entries) => {
+        const all = entries.some((entry) => entry.row === row) ? entries : [{ row, qty: 0 }, ...entries];
+        return all
+          .map((entry) =>
+            entry.row === row ? { row, qty: Math.min(LIMITS.quantity, entry.qty + by) } : entry,
+          )
+          .filter((entry) => entry.qty > 0);
+      }),
+    [],
+  );
+  const pick = useCallback((row) => change(row, 1), [change]);
+
+  const shortcuts = useMemo(() => {
+    const { records } = app;
+    const resolved = (recentIds ?? []).map((id) => resolveEntry(app, 'monster', id, edition));
+    const recent = [...new Set(resolved.filter(Boolean))];
+    const links = campaignId ? records.children('links', campaignId) : [];
+    const groups = links
+      .filter((link) => link.entityType === 'group')
+      .map((link) => records.get('groups', link.entityId));
+    return (
+      <>
+        <Shortcuts
+          title="Recent"
+          chips={recent.map((row) => ({
+            id: row.id,
+            text: row.name,
+            label: `Recent: ${row.name}`,
+            onPress: () => pick(row),
+          }))}
+        />
+        <Shortcuts
+          title="Groups"
+          chips={groups.map(({ id, name }) => ({
+            id,
+            text: name,
+            label: `Group: ${name}`,
+            once: true,
+            onPress: () => close({ sources: { groupId: id } }),
+          }))}
+        />
+      </>
+    );
+  }, [app, recentIds, edition, campaignId, pick, close]);
+
+  const add = () =>
+    close({ sources: { monsters: basket.map(({ row, qty }) => ({ monsterId: row.id, qty })) }, initiative });
+
+  const footer = total > 0 && (
+    <>
+      <ScrollView style={styles.basket} keyboardShouldPersistTaps="handled">
+        {basket.map(({ row, qty }) => (
+          <Inline key={row.id}>
+            <Txt kind="name" lines={1} style={styles.grow}>
+              {row.name}
+            </Txt>
+            <Stepper
+              label={row.name}
+              value={qty}
+              max={LIMITS.quantity}
+              onChange={(to) => change(row, to - qty)}
+            />
+          </Inline>
+        ))}
+      </ScrollView>
+      <FieldError error={crowded ?? (/\d/.test(typed) && errors?.[''])} />
+      <Inline>
+        <NumberField
+          grow
+          signed
+          name="Initiative"
+          placeholder={begun ? 'Initiative: roll' : 'Initiative: later'}
+          value={typed}
+          onChangeText={setTyped}
+        />
+        <Button
+          large
+          once
+          tone="primary"
+          title={`Add ${total}`}
+          disabled={Boolean(errors ?? crowded)}
+          style={styles.add}
+          onPress={add}
+        />
+      </Inline>
+    </>
+  );
+
+  return (
+    <Sheet tall scroll={false} title="Add monster" close={close} footer={footer}>
+      <MonsterBrowser edition={edition} onPick={pick} once={false} idleHeader={shortcuts} autoFocus />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ basket: { maxHeight: 110 }, grow: { flex: 1 }, add: { minWidth: 110 } });

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { explain } from '../../rules/refusal';
+import { Badge, Button, Notice, Row } from '../Kit';
+import { SearchSheet } from './SearchSheet';
+
+/**
+ * Chooses several of `rows` (`{ id, title, detail, taken }`) and resolves to what `submit(ids)` does.
+ * `taken` says why a row cannot be chosen. If `submit` throws, the message shows and the choice stays.
+ */
+export function PickSheet({ rows, tone, confirm, submit, close, ...sheet }) {
+  const [chosen, setChosen] = useState([]);
+  const [failure, setFailure] = useState(null);
+  const [busy, setBusy] = useState(false);
+
+  const toggle = (id) =>
+    setChosen((ids) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]));
+
+  async function send() {
+    setBusy(true);
+    try {
+      close(await submit(chosen));
+    } catch (error) {
+      setFailure(explain(error));
+      setBusy(false);
+    }
+  }
+
+  const drawRow = (item) => (
+    <Row
+      tone={item.taken ? 'dim' : tone}
+      title={item.title}
+      detail={item.detail}
+      checked={Boolean(item.taken) || chosen.includes(item.id)}
+      badge={item.taken ? <Badge text={item.taken} color="heal" /> : null}
+      onPress={item.taken ? undefined : () => toggle(item.id)}
+    />
+  );
+  const footer = rows.every((row) => row.taken) ? (
+    <Notice text="There is nothing left to choose here." actions={[{ title: 'Go back', onPress: close }]} />
+  ) : (
+    <>
+      <Notice danger text={failure} />
+      <Button
+        large
+        once
+        tone="primary"
+        title={chosen.length ? `${confirm} ${chosen.length}` : confirm}
+        disabled={busy || chosen.length === 0}
+        onPress={send}
+      />
+    </>
+  );
+
+  return (
+    <SearchSheet
+      rows={rows}
+      drawRow={drawRow}
+      footer={rows.length ? footer : null}
+      close={close}
+      {...sheet}
+    />
+  );
+}

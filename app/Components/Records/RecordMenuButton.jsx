@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useRecord } from '../../hooks/useRecords';
+import { LINKED } from '../../rules/records/collections';
+import { IconButton, Menu } from '../Kit';
+import { useRecordMenu } from './useRecordMenu';
+
+/** The menu in the header of a record's own screen, which a delete leaves. Nothing until the record is stored. */
+export function RecordMenuButton({ type, id, campaignId }) {
+  const navigation = useNavigation();
+  const record = useRecord(LINKED[type], id);
+  const optionsFor = useRecordMenu();
+  const { open } = useFeedback();
+  if (!record) return null;
+  const onDeleted = () => navigation.isFocused() && navigation.goBack();
+  return (
+    <IconButton
+      icon="dots-vertical"
+      label={`More for ${record.name}`}
+      onPress={() =>
+        open(Menu, { title: record.name, options: optionsFor({ type, id, campaignId, onDeleted }) })
+      }
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useDerived } from '../../hooks/useDerived';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFightLauncher } from '../../hooks/useFightLauncher';
+import { longRest } from '../../services/parties';
+import { summarise } from '../../services/sharedSummaries';
+import { DifficultyLabel } from './DifficultyLabel';
+import { Button, Row } from '../Kit';
+import { SHARED_TYPES } from './sharedTypes';
+
+/**
+ * A party, group, boss or custom item in a list, with Rest or Run. A tap opens it.
+ * `onMenu` is given `{ type, id, name }`, so one function can serve every row.
+ */
+export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu }) {
+  const navigation = useNavigation();
+  const { runUndoable } = useFeedback();
+  const { start } = useFightLauncher();
+  const summary = useDerived((app) => summarise(app, type, id, campaignId));
+  if (!summary) return null;
+  const { name, facts, rating, uses, wounded, runnable, drafted } = summary;
+
+  const detail = (
+    <>
+      {drafted ? 'Has an unfinished edit · ' : null}
+      {facts}
+      {rating ? ' · ' : null}
+      <DifficultyLabel rating={rating} />
+      {uses ? ` · ${uses}` : null}
+    </>
+  );
+  const rest = wounded && (
+    <Button
+      once
+      title="Rest"
+      label={`Long rest for ${name}`}
+      onPress={() => runUndoable(`${name} is rested`, longRest, id)}
+    />
+  );
+  const run = runnable && (
+    <Button
+      once
+      tone="primary"
+      icon="sword-cross"
+      title="Run"
+      label={`Run ${name}`}
+      onPress={() => start({ campaignId, [`${type}Id`]: id })}
+    />
+  );
+  const { tone, editor, viewer = editor } = SHARED_TYPES[type];
+
+  return (
+    <Row
+      tone={tone}
+      title={name}
+      detail={detail}
+      spoken={[name, facts, rating, uses]}
+      detailLines={4}
+      onPress={() => navigation.navigate(viewer, { id, campaignId })}
+      onMenu={onMenu && (() => onMenu({ type, id, name }))}
+    >
+      {rest || run || null}
+    </Row>
+  );
+});

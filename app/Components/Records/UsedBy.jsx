@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useApp } from '../../hooks/useApp';
+import { useDerived } from '../../hooks/useDerived';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useRecord } from '../../hooks/useRecords';
+import { LINKED } from '../../rules/records/collections';
+import { usesOf } from '../../services/records';
+import { LinkToCampaign } from './LinkToCampaign';
+import { Chip, Chips, LinkButton, SectionHeader, Txt } from '../Kit';
+import { SHARED_TYPES } from './sharedTypes';
+
+/** The campaigns that use a record (and the groups that hold a boss), with "Link to campaign". Nothing until it is stored. */
+export const UsedBy = memo(function UsedBy({ type, id }) {
+  const navigation = useNavigation();
+  const { catalogue } = useApp();
+  const { open } = useFeedback();
+  const record = useRecord(LINKED[type], id);
+  const { campaigns, groups } = useDerived((app) => usesOf(app, type, id));
+  if (!record && !(type === 'item' && catalogue.item(id))) return null;
+
+  const chip = (user, route, icon, noun) => (
+    <Chip
+      key={user.id}
+      icon={icon}
+      text={user.name}
+      label={`Open the ${noun} ${user.name}`}
+      onPress={() => navigation.navigate(route, { id: user.id }, { pop: true })}
+    />
+  );
+
+  return (
+    <View>
+      <SectionHeader icon="link-variant" title="Used by">
+        <LinkButton
+          title="Link to campaign"
+          onPress={() => open(LinkToCampaign, { entityType: type, entityId: id })}
+        />
+      </SectionHeader>
+      {campaigns.length === 0 ? (
+        <Txt kind="small" color="muted">
+          No campaign uses this yet.
+        </Txt>
+      ) : null}
+      <Chips>
+        {campaigns.map((user) => chip(user, 'CampaignHub', 'map-legend', 'campaign'))}
+        {groups.map((user) => chip(user, 'GroupEditor', SHARED_TYPES.group.icon, 'group'))}
+      </Chips>
+    </View>
+  );
+});

@@ -1,0 +1,22 @@
+import { createCatalogue } from './data/catalogue';
+import { openRecordStore } from './data/records';
+
+/** Everything that services and stores work with. The clock, ids, dice and files are passed in. */
+export async function createApp({ repository, content, now, newId, die, files, yieldToUi }) {
+  const made = new Map();
+  const app = {
+    records: await openRecordStore(repository, now),
+    catalogue: createCatalogue(content),
+    now,
+    newId,
+    die,
+    files,
+    yieldToUi,
+    /** This app's one instance of a store, made when first asked for. */
+    singleton(create) {
+      if (!made.has(create)) made.set(create, create(app));
+      return made.get(create);
+    },
+  };
+  return app;
+}

@@ -1,0 +1,81 @@
+import { stampAfter } from '../../rules/dates';
+import { changedKeys, pick } from '../../rules/equal';
+import { patch, put, remove } from '../../rules/records/changes';
+import { COLLECTIONS, keyOf, parentOf } from '../../rules/records/collections';
+import { draftIdOf } from '../../rules/records/drafts';
+import { parseOrThrow } from '../../rules/records/forms';
+import { Refusal } from '../../rules/refusal';
+
+const valid = (collection, record) => parseOrThrow(COLLECTIONS[collection].schema, record);
+
+/**
+ * Works out what a list of changes comes to, without writing.
+ * `read(collection, key)` and `children(collection, parentId)` give what is stored.
+ * Returns `writes` (collection → key → record, or null for a delete) and the changes that undo them.
+ * Each of those says what was `left`, so that `takeBack` can tell whether it has changed since.
+ */
+export async function planWrites(changes, { read, children, now }) {
+  const writes = new Map();
+  const undo = [];
+
+  const write = (collection, key, record) => {
+    if (!writes.has(collection)) writes.set(collection, new Map());
+    writes.get(collection).set(key, record);
+  };
+  const current = async (collection, key) =>
+    writes.get(collection)?.has(key) ? writes.get(collection).get(key) : read(collection, key);
+
+  async function lay(collection, key, fields, old) {
+    const next = valid(collection, { ...old, ...fields, updatedAt: old?.updatedAt });
+    const changed = old && changedKeys(old, next);
+    if (changed?.length === 0) return;
+    write(collection, key, { ...next, updatedAt: stampAfter(old?.updatedAt, now) });
+    const { updatedAt: _, ...left } = old ? pick(next, changed) : next;
+    undo.push({ ...(old ? patch(collection, key, pick(old, changed)) : remove(collection, key)), left });
+  }
+
+  async function erase(collection, key, old) {
+    write(collection, key, null);
+    undo.push({ ...put(collection, old), left: null });
+    const draft = await current('drafts', draftIdOf(collection, key));
+    if (draft) await erase('drafts', draft.id, draft);
+    for (const [name, { parent }] of Object.entries(COLLECTIONS)) {
+      if (parent?.collection !== collection) continue;
+      for (const child of await children(name, key)) await erase(name, keyOf(name, child), child);
+    }
+  }
+
+  for (const { op, collection, record, fields, key = keyOf(collection, record) } of changes) {
+    if (op === 'put') {
+      write(collection, key, valid(collection, record));
+      continue;
+    }
+    const old = await current(collection, key);
+    if (op === 'remove') {
+      if (old) await erase(collection, key, old);
+    } else if (op === 'save' || old) {
+      await lay(collection, key, record ?? fields, old);
+    }
+  }
+
+  for (const [collection, rows] of writes) {
+    const { parent } = COLLECTIONS[collection];
+    for (const record of parent ? rows.values() : []) {
+      if (record && !(await current(parent.collection, parentOf(collection, record)))) {
+        throw new Refusal(`Couldn’t save: its ${COLLECTIONS[parent.collection].noun} has been deleted.`);
+      }
+    }
+  }
+
+  return { writes, undo: undo.reverse() };
+}
+
+export async function storeWrites(tx, writes) {
+  for (const [collection, rows] of writes) {
+    await tx.delete(
+      collection,
+      [...rows.keys()].filter((key) => !rows.get(key)),
+    );
+    await tx.upsert(collection, [...rows.values()].filter(Boolean));
+  }
+}

@@ -1,0 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a screen reader say this. */
+export const announce = (text) => AccessibilityInfo.announceForAccessibility(text);

@@ -1,0 +1,134 @@
+import { useRef, useState } from 'react';
+import {
+  Button,
+  EditorScreen,
+  Field,
+  Inline,
+  NumberField,
+  Prompt,
+  SectionHeader,
+} from '../../Components/Kit';
+import { CharacterFields } from '../../Components/Parties/CharacterFields';
+import { RunButton } from '../../Components/Records/RunButton';
+import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
+import { UsedBy } from '../../Components/Records/UsedBy';
+import { useApp } from '../../hooks/useApp';
+import { useEditor } from '../../hooks/useEditor';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
+import { useChildren } from '../../hooks/useRecords';
+import { currentHp, isWounded } from '../../rules/party';
+import { put } from '../../rules/records/changes';
+import {
+  blankCharacter,
+  isBlankCharacter,
+  longRest,
+  partyForm,
+  setCharacterHp,
+} from '../../services/parties';
+
+const FIRST_SCREENFUL = 4;
+
+export function PartyEditorScreen({ route: { params = {} } }) {
+  const app = useApp();
+  const editor = useEditor(partyForm, params);
+  const stored = useChildren('characters', editor.id);
+  const { open, run, runUndoable, toast } = useFeedback();
+  const rows = useRef([]);
+  const [addedId, setAddedId] = useState(null);
+  const { characters } = editor.values;
+  const drawn = useFirstScreenful(characters, FIRST_SCREENFUL);
+  const storedAs = (id) => stored.find((character) => character.id === id);
+
+  function goToRow(at) {
+    if (at < characters.length) return rows.current[at].focus();
+    const row = blankCharacter(app.newId());
+    setAddedId(row.id);
+    return editor.set({ characters: [...characters, row] });
+  }
+
+  function removeRow(row, at) {
+    const record = storedAs(row.id);
+    editor.set(({ removed }) => ({
+      characters: characters.filter((each) => each !== row),
+      removed: [...removed, row.id],
+    }));
+    if (isBlankCharacter(row)) return;
+    const restore = async () => {
+      await editor.flush();
+      if (record) await app.records.commit([put('characters', record)]);
+      editor.set((values) => {
+        // A form that has been read afresh since has the stored row already.
+        const others = values.characters.filter(({ id }) => id !== row.id);
+        return {
+          characters: [...others.slice(0, at), row, ...others.slice(at)],
+          removed: values.removed.filter((id) => id !== row.id),
+        };
+      });
+    };
+    toast(`Deleted ${row.name || 'the character'}`, { label: 'Undo', run: () => run(restore) });
+  }
+
+  const setHp = (character) =>
+    open(Prompt, {
+      title: character.name,
+      label: `Current HP, of ${character.maxHp}`,
+      Input: NumberField,
+      initial: String(currentHp(character)),
+      submit: (typed) => setCharacterHp(app, character.id, typed),
+    });
+
+  const footer = (
+    <Inline>
+      {stored.some(isWounded) ? (
+        <Button
+          large
+          once
+          title="Long rest"
+          onPress={() => runUndoable('Everyone is rested', longRest, editor.id)}
+        />
+      ) : null}
+      <RunButton
+        editor={editor}
+        title="Start encounter"
+        fight={{ campaignId: params.campaignId, partyId: editor.id }}
+      />
+    </Inline>
+  );
+  const firstFree =
+    characters.length && isBlankCharacter(characters.at(-1)) ? characters.length - 1 : characters.length;
+
+  return (
+    <EditorScreen
+      editor={editor}
+      noun="party"
+      title={params.id ? 'Party' : 'New party'}
+      actions={<RecordMenuButton type="party" id={editor.id} campaignId={params.campaignId} />}
+      footer={footer}
+    >
+      <Field
+        label="Party name"
+        autoFocus={!params.id}
+        autoCapitalize="words"
+        onNext={() => goToRow(0)}
+        {...editor.field('name')}
+      />
+      <SectionHeader icon="account-group" title="Characters" />
+      {drawn.map((row, at) => (
+        <CharacterFields
+          key={row.id}
+          ref={(fields) => void (rows.current[at] = fields)}
+          editor={editor}
+          at={at}
+          stored={storedAs(row.id)}
+          autoFocus={row.id === addedId}
+          onNext={() => goToRow(at + 1)}
+          onRemove={() => removeRow(row, at)}
+          onSetHp={() => setHp(storedAs(row.id))}
+        />
+      ))}
+      <Button icon="plus" title="Add character" onPress={() => goToRow(firstFree)} />
+      <UsedBy type="party" id={editor.id} />
+    </EditorScreen>
+  );
+}

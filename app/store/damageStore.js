@@ -1,4 +1,0 @@
-import { createStore } from './createStore';
-
-/** Set to an error when the running app finds its database damaged. Root then shows recovery. */
-export const createDamageStore = () => createStore(null);

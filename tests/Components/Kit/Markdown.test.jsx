@@ -1,0 +1,40 @@
+import { render, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import { fonts } from '../../../app/theme/type';
+import { Markdown } from '../../../app/Components/Kit/Markdown';
+
+const show = (...lines) => render(<Markdown>{lines.join('\n')}</Markdown>);
+
+test('headings, bold text and lists are drawn without their marks', () => {
+  show('## Curse', '', '**Heavy.** It drags.', '', '- one', '- two');
+  expect(screen.getByRole('heading', { name: 'Curse' })).toBeOnTheScreen();
+  expect(screen.getByText('Heavy. It drags.')).toBeOnTheScreen();
+  expect(screen.getByText('Heavy.')).toHaveStyle({ fontFamily: fonts.strong });
+  expect(screen.getByText('two')).toBeOnTheScreen();
+});
+
+test.each([
+  '<b>bold</b> <img src="x.png">',
+  '![a map](http://localhost/map.png)',
+  '[a link](http://localhost/)',
+  '<http://localhost/>',
+  '[note]: http://localhost/',
+])('%s stays as typed, with nothing to load or open', (text) => {
+  show(text);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+  expect(screen.UNSAFE_root.findAll((node) => node.props.onPress)).toEqual([]);
+});
+
+test('a narrow table has its headings once', () => {
+  show('| d4 | Weather |', '|---|---|', '| 1 | Fog |', '| 2 | |');
+  expect(screen.getAllByText('Weather')).toHaveLength(1);
+  expect(screen.getByText('Fog')).toBeOnTheScreen();
+});
+
+test('a table too wide for a phone repeats its headings beside each row', () => {
+  const row = (word) => `|${` ${word} |`.repeat(5)} Z${word} |`;
+  show(row('Heading'), '|---|---|---|---|---|---|', row('first'), row('second'));
+  expect(screen.getAllByText('ZHeading')).toHaveLength(2);
+  expect(screen.getByText('Zsecond')).toBeOnTheScreen();
+});

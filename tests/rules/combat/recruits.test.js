@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { builtMonsters } from '../../support/builtContent';
+import { sample } from '../../support/backups';
+import { fightOf } from '../../support/fights';
+import { seededDie } from '../../support/testApp';
+import { bossBlock } from '../../../app/rules/boss';
+import { check } from '../../../app/rules/records/fields';
+import { combatant } from '../../../app/rules/records/fightSchemas';
+import { parseOrThrow } from '../../../app/rules/records/forms';
+import { boss } from '../../../app/rules/records/schemas';
+import { fromBlock, hpOfBlock } from '../../../app/rules/combat/recruits';
+import { critOffer, readThrow, throwDice } from '../../../app/rules/combat/rolls';
+
+const die = seededDie();
+
+/** What is wrong with a block in a fight: it must be fit to store, and each attack must roll to numbers. */
+function faultsOf(block, card) {
+  const [joined] = fightOf([fromBlock('id', block, card)]).combatants;
+  const rolled = joined.attacks.flatMap((attack) => {
+    const chosen = attack.extras.map((_, at) => at);
+    const { d20, parts } = readThrow(throwDice(attack, die), {
+      ...attack,
+      attack: true,
+      mode: 'normal',
+      chosen,
+    });
+    return [d20.total, ...parts.map((part) => part.amount)];
+  });
+  const { errors = {} } = check(combatant, { ...joined, maxHp: hpOfBlock(block, die) });
+  return [...Object.values(errors), ...rolled.filter((number) => !Number.isInteger(number))];
+}
+
+test('every monster in the built catalogue can join a fight, be hurt and attack', () => {
+  const unfit = builtMonsters().filter((block) => !block.hp || faultsOf(block).length);
+  expect(unfit.map((block) => block.id)).toEqual([]);
+});
+
+test('a boss can join a fight whatever its card says', () => {
+  const number = fc.oneof(fc.nat(12), fc.nat(99_999));
+  const word = fc.oneof(
+    fc.constantFrom(
+      'Melee Attack Roll:',
+      'to hit,',
+      'Hit:',
+      'fire damage',
+      'plus',
+      'or',
+      'if',
+      '(Recharge 5–6)',
+      '.',
+    ),
+    fc.constantFrom('x'.repeat(150), 'fire from', 'Legendary Resistance', 'Spellcasting'),
+    number.map((n) => `+${n}`),
+    number.map((n) => `(${n}/Day)`),
+    fc.tuple(number, number, number).map(([a, b, c]) => `Hit: ${a}d${b} + ${c} cold damage`),
+  );
+  const words = (maxLength) => fc.array(word, { minLength: 1, maxLength }).map((list) => list.join(' '));
+  const text = words(9).map((rest) => `+5 to hit. ${rest}`);
+  const actions = fc.array(fc.record({ name: words(1), text }), { maxLength: 3 });
+  const [base] = sample().data.bosses;
+  fc.assert(
+    fc.property(fc.record({ actions, resistances: words(9) }), (fields) => {
+      const card = parseOrThrow(boss, { ...base, ...fields });
+      expect(faultsOf(bossBlock(card, '2024'), card)).toEqual([]);
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test.each([
+  [{ natural: 20, attack: true }, 'martialCrit'],
+  [{ natural: 20, attack: true, spell: true }, 'arcaneMomentum'],
+  [{ natural: 1, attack: true }, 'martialFumble'],
+  [{ natural: 1 }, 'arcaneMomentum'],
+  [{ natural: 20 }, undefined],
+  [{ natural: 19, attack: true }, undefined],
+])('the roll %j offers the table %s', (roll, table) => expect(critOffer(roll)?.table).toBe(table));
