@@ -10,7 +10,7 @@ const screens = (platform) => ({
       '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native.*|expo.*|@expo.*|@react-navigation|@shopify|standard-navigation)/)',
+    '/node_modules/(?!(.*react-native.*|expo.*|@expo.*|@react-navigation|@shopify|standard-navigation|saxen)/)',
   ],
 });
 
@@ -23,6 +23,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{app,scripts,tests}/**/*.test.js'],
       transform: { '\\.m?jsx?$': 'babel-jest' },
+      transformIgnorePatterns: ['/node_modules/(?!saxen/)'],
       setupFiles: ['<rootDir>/tests/support/seedProperties.js'],
     },
     screens('ios'),
