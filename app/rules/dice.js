@@ -1,14 +1,25 @@
+// Dice are `{ count, sides, bonus }`. A sum with several kinds of dice also has `more: [{ count, sides }]`,
+// where a negative count is subtracted. A flat number has a count of 0.
+
 const MAX_COUNT = 200;
 const MAX_SIDES = 1000;
 const MAX_BONUS = 9999;
+const MAX_TERMS = 20;
 
-/** Regex source for a sign: people and books write minus as a hyphen, an en dash or a true minus. */
-export const SIGN = '[-+−–]';
+/** Regex source for a sign: people and books write minus as a hyphen, any dash or a true minus. */
+export const SIGN = '[-+−‐‑‒–—―]';
 
-/** Regex source for dice such as "2d6 + 3". In "1d8 + 2d6", the 2 is not a bonus. */
-export const DICE = `\\d*d\\d+(?: ?${SIGN} ?\\d+(?!\\d|d\\d))?`;
+const DIE = '\\d{0,6}d\\d{1,6}';
+const TERM = `(?:${DIE}|\\d{1,6})`;
 
-const WHOLE = new RegExp(`^(?:(\\d*)d(\\d+)(${SIGN}\\d+)?|(\\d+))$`, 'i');
+/** Regex source for a sum that holds dice, as it stands in a sentence: "2d6 + 3", "1d12 + 1d8 + 4". */
+export const DICE = `(?:\\d{1,6} ?\\+ ?)?${DIE}(?: ?${SIGN} ?${TERM}(?!\\d|d\\d| ?\\(\\d*d\\d)){0,${MAX_TERMS}}`;
+
+/** Regex source for any sum that is set apart, as in brackets. There "plus" is a sign too. */
+export const SUM = `${TERM}(?: ?(?:${SIGN}|plus|minus) ?${TERM}){0,${MAX_TERMS - 1}}`;
+
+const WHOLE = new RegExp(`^\\+? ?${SUM}$`);
+const TERMS = new RegExp(`(${SIGN}|minus)? ?(?:(\\d*)d(\\d+)|(\\d+))`, 'g');
 
 /** "+6" or "− 1" as a number. */
 export function parseBonus(text) {
@@ -16,33 +27,68 @@ export function parseBonus(text) {
   return text.trim().startsWith('+') ? size : 0 - size;
 }
 
-/** "2d6 + 2" as {count, sides, bonus}, or null. A flat "1" has a count of 0. */
+const termsOf = ({ count, sides, more = [] }) => (count ? [{ count, sides }, ...more] : more);
+
+/** Dice of one kind and sign are counted together, and those that are added come first. */
+function fromTerms(terms, bonus) {
+  const merged = [];
+  for (const { count, sides } of terms) {
+    const same = merged.find((term) => term.sides === sides && term.count * count > 0);
+    if (same) same.count += count;
+    else if (count) merged.push({ count, sides });
+  }
+  const [first = { count: 0, sides: 0 }, ...added] = merged.filter(({ count }) => count > 0);
+  const more = [...added, ...merged.filter(({ count }) => count < 0)];
+  return { ...first, bonus, ...(more.length > 0 && { more }) };
+}
+
+/** Any sum of dice and numbers, such as "1d12 + 4 plus 1d8", as dice. Null if it is none, or is past the limits. */
 export function parseDice(text) {
-  const match = WHOLE.exec(
-    String(text ?? '')
-      .trim()
-      .replace(/\s*([-+−–])\s*/, '$1'),
-  );
-  if (!match) return null;
-  const [, count, sides, bonus, flat] = match;
-  if (flat) return Number(flat) <= MAX_BONUS ? { count: 0, sides: 0, bonus: Number(flat) } : null;
+  const plain = String(text ?? '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (!WHOLE.test(plain)) return null;
 
-  const dice = { count: Number(count || 1), sides: Number(sides), bonus: bonus ? parseBonus(bonus) : 0 };
-  const within = (value, max) => value >= 1 && value <= max;
+  const terms = [];
+  let bonus = 0;
+  for (const [, sign = '+', count, sides, flat] of plain.matchAll(TERMS)) {
+    const factor = sign === '+' ? 1 : -1;
+    if (flat) bonus += factor * Number(flat);
+    else terms.push({ count: factor * Number(count || 1), sides: Number(sides) });
+  }
   const sensible =
-    within(dice.count, MAX_COUNT) && within(dice.sides, MAX_SIDES) && Math.abs(dice.bonus) <= MAX_BONUS;
-  return sensible ? dice : null;
+    terms.every(({ count, sides }) => count !== 0 && sides >= 1 && sides <= MAX_SIDES) &&
+    terms.reduce((sum, { count }) => sum + Math.abs(count), 0) <= MAX_COUNT &&
+    Math.abs(bonus) <= MAX_BONUS;
+  return sensible ? fromTerms(terms, bonus) : null;
 }
 
-export function formatDice({ count, sides, bonus }) {
-  if (count === 0) return String(bonus);
-  return `${count}d${sides}${bonus > 0 ? '+' : ''}${bonus || ''}`;
+export function formatDice(dice) {
+  const terms = termsOf(dice).map(({ count, sides }) => `${count}d${sides}`);
+  const parts = dice.count ? [...terms, dice.bonus || ''] : [String(dice.bonus), ...terms];
+  return parts.filter(Boolean).join('+').replaceAll('+-', '-');
 }
 
-/** `die(sides)` gives 1 to sides. A critical hit doubles the dice and not the bonus. */
-export function rollDice({ count, sides, bonus }, die, { critical = false } = {}) {
-  const rolls = Array.from({ length: critical ? count * 2 : count }, () => die(sides));
-  const total = rolls.reduce((sum, roll) => sum + roll, bonus);
+/** `dice` with `extra` added so many times, as when a spell is cast from a higher slot. */
+export function addDice(dice, extra, times = 1) {
+  const added = termsOf(extra).map(({ count, sides }) => ({ count: count * times, sides }));
+  return fromTerms([...termsOf(dice), ...added], dice.bonus + extra.bonus * times);
+}
+
+/** Rounded down, as stat blocks print it. */
+export const averageOf = (dice) =>
+  Math.floor(termsOf(dice).reduce((sum, { count, sides }) => sum + (count * (sides + 1)) / 2, dice.bonus));
+
+/**
+ * `die(sides)` gives 1 to sides. A critical hit doubles the dice and not the bonus. A die that is
+ * subtracted is negative in `rolls`.
+ */
+export function rollDice(dice, die, { critical = false } = {}) {
+  const rolls = termsOf(dice).flatMap(({ count, sides }) =>
+    Array.from({ length: Math.abs(count) * (critical ? 2 : 1) }, () => Math.sign(count) * die(sides)),
+  );
+  const total = rolls.reduce((sum, roll) => sum + roll, dice.bonus);
   return { total: Math.max(0, total), rolls };
 }
 

@@ -10,7 +10,7 @@ const PREAMBLE = '(?:.{0,60}?(?:[.,:;()]|melee|ranged|attack|weapon|spell) ?)??'
 const OPENINGS = [
   new RegExp(`attack(?: roll)?[:.] ?${BONUS}(?: to hit)?`),
   new RegExp(`^${PREAMBLE}${BONUS} to hit(?! (?:with spell|and damage))`),
-  new RegExp(`^${PREAMBLE}(?:to hit:? ?)?${BONUS}(?=[,;:]| \\(?\\d*d\\d|$)`),
+  new RegExp(`^${PREAMBLE}(?:to hit:? ?)?${BONUS}(?=[,;:]| ?(?:[/|]|${SIGN})? ?\\(?\\d*d\\d|$)`),
 ];
 const HIT = /\b(?:hit:|on a hit[,:]?) ?/;
 const NOT_TARGETING = /\b(?:dc|save|saving|if|when|is|takes?)\b/;

@@ -1,10 +1,12 @@
-import { DICE, parseDice } from '../dice';
-import { DAMAGE_TYPES } from './defences';
+import { DICE, SUM, parseDice } from '../dice';
+import { DAMAGE_TYPES, WEAPON_TYPES } from './defences';
 
 const TYPE = `(?:${DAMAGE_TYPES.join('|')})\\b`;
-const AMOUNT = `(?:\\b\\d+ ?)?\\( ?(${DICE}) ?\\)|\\b(${DICE})\\b|\\b(\\d+)(?= (?:${TYPE}|damage\\b))`;
+const BRACKETED = `(?:\\b\\d{1,6} ?)?\\( ?(?=[^()d]{0,30}d\\d)(${SUM}) ?\\)`;
+const AMOUNT = `${BRACKETED}|\\b(${DICE})\\b|\\b(\\d{1,6})(?= (?:${TYPE}|damage\\b))`;
 const CHOICE_OF_TYPES = `${TYPE}(?:(?:,? ${TYPE}){0,12}(?: damage)?,? or ${TYPE})?`;
 const PART = new RegExp(`(?:${AMOUNT})(?: (?:magical )?(${CHOICE_OF_TYPES}))?( damage\\b| dmg\\b)?`, 'gi');
+const LAST_DICE = /^(.*d\d.*?)( ?\+ ?)(\d*d\d.*)$/i;
 
 /**
  * Every amount in a text, such as "7 (2d6) fire damage", "2d10+4 slashing" or "1 piercing damage".
@@ -12,15 +14,18 @@ const PART = new RegExp(`(?:${AMOUNT})(?: (?:magical )?(${CHOICE_OF_TYPES}))?( d
  * `isDamage` says that the text calls it damage, by that word or by a type.
  */
 export function findParts(text) {
-  return [...text.matchAll(PART)].map((match) => {
+  return [...text.matchAll(PART)].flatMap((match) => {
     const [whole, bracketed, bare, flat, types, damageWord] = match;
-    const type = types?.toLowerCase();
-    return {
-      start: match.index,
-      end: match.index + whole.length,
-      dice: parseDice(bracketed ?? bare ?? flat),
-      type: DAMAGE_TYPES.includes(type) ? type : null,
-      isDamage: Boolean(types || damageWord),
-    };
+    const type = DAMAGE_TYPES.find((each) => each === types?.toLowerCase()) ?? null;
+    const start = match.index;
+    const part = { start, end: start + whole.length, type, isDamage: Boolean(types || damageWord) };
+    // In a typed "1d8+3 + 2d6 fire", the fire is added to a weapon whose own type was left out.
+    const [, weapon, plus, added] =
+      (type && !WEAPON_TYPES.includes(type) && LAST_DICE.exec(bare ?? '')) || [];
+    if (!added) return { ...part, dice: parseDice(bracketed ?? bare ?? flat) };
+    return [
+      { ...part, end: start + weapon.length, dice: parseDice(weapon), type: null },
+      { ...part, start: start + weapon.length + plus.length, dice: parseDice(added) },
+    ];
   });
 }

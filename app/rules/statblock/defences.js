@@ -3,7 +3,7 @@ import { CONDITIONS } from '../conditionText';
 
 export const DAMAGE_TYPES = terms.damageTypes;
 
-const WEAPON_TYPES = ['bludgeoning', 'piercing', 'slashing'];
+export const WEAPON_TYPES = ['bludgeoning', 'piercing', 'slashing'];
 const FIELDS = { immune: 'immunities', resistant: 'resistances', vulnerable: 'vulnerabilities' };
 const FILLER = ['and', 'damage'];
 const OPENS_A_CONDITION =

@@ -35,6 +35,14 @@ test('every monster in the built catalogue can join a fight, be hurt and attack'
   expect(unfit.map((block) => block.id)).toEqual([]);
 });
 
+test('an attack with two kinds of dice keeps both in a fight, and a critical hit doubles both', () => {
+  const actions = [{ name: 'Axe', text: '+6 to hit. Hit: 15 (1d12 + 4 plus 1d8) slashing' }];
+  const [attack] = fromBlock('id', { ...builtMonsters()[0], sections: { actions } }).attacks;
+  const thrown = throwDice(attack, (sides) => sides);
+  const { parts } = readThrow(thrown, { ...attack, attack: true, mode: 'normal', chosen: [] });
+  expect(parts).toEqual([{ type: 'slashing', rolls: [12, 8, 12, 8], bonus: 4, amount: 44 }]);
+});
+
 test('a boss can join a fight whatever its card says', () => {
   const number = fc.oneof(fc.nat(12), fc.nat(99_999));
   const word = fc.oneof(

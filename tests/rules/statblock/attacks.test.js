@@ -22,6 +22,10 @@ test('an attack has its short name, bonus, damage and text', () => {
 
 test.each([
   ['1 piercing damage.', '1 piercing'],
+  ['2 (1d6 — 1) piercing', '1d6-1 piercing'],
+  ['15 (1d12 + 4 plus 1d8) slashing', '1d12+1d8+4 slashing'],
+  ['15 (1d12 + 1d8 + 4) fire damage.', '1d12+1d8+4 fire'],
+  ['(1d12 + 1d8 + 4)', '1d12+1d8+4 null'],
   ['1 (1d4 − 1) slashing damage, and the target is soaked.', '1d4-1 slashing'],
   ['5 (1d6 + 2) cold damage plus 2 (1d4) acid damage and 1 fire damage.', '1d6+2 cold, 1d4 acid, 1 fire'],
   ['5 (2d4) cold damage, and the target takes 2 (1d4) acid damage.', '2d4 cold, 1d4 acid'],
@@ -92,6 +96,9 @@ test.each([
   ['+6 to hit, 2d10+4 slashing', '2d10+4 slashing'],
   ['+6 TO HIT: 2D10 + 4 Slashing + 1d6 Fire', '2d10+4 slashing, 1d6 fire'],
   ['Melee, +6 to hit, reach 10 ft. 2d10+4 slashing, 1d6 fire.', '2d10+4 slashing, 1d6 fire'],
+  ['+6 / 2d6+4', '2d6+4 null'],
+  ['+6 — 1d12 + 1d8 + 4 slashing', '1d12+1d8+4 slashing'],
+  ['+6, 1d8+3 + 12d6 fire', '1d8+3 null, 12d6 fire'],
   ['+6, 1d8+2d6 fire', '1d8 null, 2d6 fire'],
   ['To hit: +6, damage: 3d6', '3d6 null'],
   ['Attack +6; 3d6 cold dmg, knocks prone', '3d6 cold'],
