@@ -6,8 +6,6 @@ export default defineConfig({
   globalSetup: './tests/e2e/support/serve.mjs',
   fullyParallel: true,
   workers: 2,
-  // Timing steers the random walk. A test that passes only on its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

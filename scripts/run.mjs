@@ -33,6 +33,11 @@ const tasks = {
     buildWeb();
     tool('playwright', 'test', ...args);
   },
+  walk() {
+    buildWeb();
+    process.env.WALK = 'full';
+    tool('playwright', 'test', 'randomWalk', ...args);
+  },
   lint() {
     content();
     tool('eslint', '--max-warnings', '0', '.');

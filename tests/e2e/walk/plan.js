@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { backupOf, samplePath } from '../support/backup';
 import { campaignWith } from '../support/fight';
 
-/** Every route's name, so that a new screen fails the walk until an errand leads to it. */
+/** Every route's name, so that a new screen fails a test until an errand leads to it. */
 export const ROUTES = readdirSync('app/screens').flatMap((folder) =>
   readFileSync(`app/screens/${folder}/routes.js`, 'utf8').match(/(?<=^ {2})\w+(?=:)/gm),
 );

@@ -1,6 +1,7 @@
 /**
  * Runs in the page: about `length` taps from `seed`, as errands from `plan` with random taps after each.
  * `record` holds what earlier legs reached, and is returned with this leg added. It stops at the first fault.
+ * Timing also steers the walk, so losing the way is never a fault: it restocks, or ends the leg early.
  */
 export async function walkLeg({ seed, length, plan, record }) {
   const { finger, disk, scheduler } = window;
@@ -27,12 +28,21 @@ export async function walkLeg({ seed, length, plan, record }) {
   const frame = () => new Promise(requestAnimationFrame);
   const pause = () => scheduler.postTask(() => {}, { priority: 'background' });
 
+  /** Waits out the database, and any job that covers the app. */
+  async function untilFree() {
+    const deadline = Date.now() + 60_000;
+    while (!record.fault && (disk.pending || !finger.controls().some(finger.reach))) {
+      if (Date.now() > deadline) record.fault = 'The app took no taps for a minute';
+      await frame();
+    }
+  }
+
   async function note(what) {
     trail.push(what.slice(0, 120));
     trail.splice(0, trail.length - 40);
     await pause();
     // The next tap often comes while a write is under way, but writes do not pile up.
-    if (random() < 0.1) while (disk.pending) await frame();
+    if (random() < 0.1) await untilFree();
     record.fault ??= finger.fault() || undefined;
   }
 
@@ -53,7 +63,7 @@ export async function walkLeg({ seed, length, plan, record }) {
       const text = random() < 0.6 ? usual : oneOf(plan.awkwardTexts);
       finger.type(control, text);
       if (random() < 0.2) finger.key('Enter', control);
-      record.typed += 1;
+      reached.typing = true;
       return note(`${place}: typed in ${label}: ${JSON.stringify(text)}`);
     }
     finger.tap(control, point);
@@ -85,17 +95,17 @@ export async function walkLeg({ seed, length, plan, record }) {
       const point = finger.reach(control);
       if (point) return touch(control, point);
     }
-    // A backup job covers the app while it runs.
-    return frame();
+    return untilFree();
   }
 
   /** Taps a control by its name, once it shows. */
   async function follow(step) {
     const fits = (text) => (typeof step === 'string' ? text === step : step.test(text));
-    for (let waited = 0; waited < (restocking ? 2000 : 20); waited += disk.pending ? 0 : 1) {
+    for (let frames = 0; frames < (restocking ? 200 : 20); frames += 1) {
       const found = finger.controls().filter((each) => fits(finger.labelOf(each)));
       const control = found.find(finger.reach);
       if (control) return touch(control).then(() => true);
+      await untilFree();
       await frame();
     }
     return false;
@@ -111,8 +121,9 @@ export async function walkLeg({ seed, length, plan, record }) {
 
   async function restock(way) {
     restocking = true;
-    if (!(await run(way))) record.fault ??= 'The stock could not be imported';
+    const done = await run(way);
     restocking = false;
+    return done;
   }
 
   const end = record.taps + length;
@@ -127,7 +138,7 @@ export async function walkLeg({ seed, length, plan, record }) {
       }
     } else if (!reached[goal] || (lost += 1) % 3 === 0) {
       // A merge keeps what the walk has made, but only a clean start is sure to open the way.
-      await restock(reached[goal] && lost % 6 ? plan.merge : plan.replace);
+      if (!(await restock(reached[goal] && lost % 6 ? plan.merge : plan.replace))) break;
     }
   }
   return record;
