@@ -7,13 +7,13 @@ import { buildContent } from './buildContent.mjs';
 import { ContentError } from './ContentError.mjs';
 import { OUTPUT_DIR, recipeHash } from './output.mjs';
 
-const USAGE = 'Usage: npm run content -- [--release] [--print monsters|items]';
+const USAGE = 'Usage: npm run content -- [--release] [--print monsters|items|spells]';
 const root = fileURLToPath(new URL('../..', import.meta.url));
 
 function readFlags() {
   try {
     const { values } = parseArgs({ options: { print: { type: 'string' }, release: { type: 'boolean' } } });
-    if ([undefined, 'monsters', 'items'].includes(values.print)) return values;
+    if ([undefined, 'monsters', 'items', 'spells'].includes(values.print)) return values;
     throw new Error(`Cannot print "${values.print}".`);
   } catch (error) {
     throw new ContentError(`${error.message}\n${USAGE}`);

@@ -45,7 +45,8 @@ export async function buildContent(options) {
   if (kind !== built) {
     const catalogue = await assemble(read, options);
     writeOutput(root, recipe, catalogue);
-    log(`Built ${catalogue.monsters.length} monsters and ${catalogue.items.length} magic items.`);
+    const { monsters, items, spells } = catalogue;
+    log(`Built ${monsters.length} monsters, ${items.length} magic items and ${spells.length} spells.`);
   }
   if (!read) log(`The starter catalogue (SRD 5.1 only) is in use. ${HOW_TO_GET_ALL}`);
   return kind;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ContentError } from './ContentError.mjs';
 import { modifier, xpForCr } from './importers/monster.mjs';
-import { ItemSchema, MonsterSchema } from './schemas.mjs';
+import { ItemSchema, MonsterSchema, SpellSchema } from './schemas.mjs';
 import { isTableRule, tableCells } from './text/plain.mjs';
 import { CONDITIONS, DAMAGE_TYPES } from './vocabulary.mjs';
 
@@ -50,7 +50,7 @@ const MONSTER_CHECKS = {
     strings(sections)
       .flatMap((text) => text.match(/\d+ \(\d+d\d+( ?[+-] ?\d+)?\)/g) ?? [])
       .find((roll) => parseInt(roll, 10) > 3 * averageOf(roll.split('(')[1])),
-  xp: ({ cr, xp }) => xp !== xpForCr(cr) && `${xp} for CR ${cr}`,
+  xp: ({ cr, xp }) => xp !== xpForCr(cr) && !(cr === '0' && xp === 0) && `${xp} for CR ${cr}`,
   saves: ({ saves, abilities }) =>
     saves.match(/\w+ [+-]\d+/g)?.find((save) => {
       const [ability, bonus] = save.toLowerCase().split(' ');
@@ -72,14 +72,26 @@ const MONSTER_CHECKS = {
     ].find((text) => text.split('(').length !== text.split(')').length),
 };
 
-const ITEM_CHECKS = {
+const DESCRIPTION_CHECKS = {
   markup: ({ description }) => firstMatch([description.replace(EMPHASIS, '')], /\*/),
   table: ({ description }) =>
     firstMatch(
       description.split('\n\n').filter((block) => block.includes('|') && isBrokenTable(block)),
       /\|/,
     ),
+};
+
+const ITEM_CHECKS = {
+  ...DESCRIPTION_CHECKS,
   attunement: ({ attunement, attunementNote }) => !attunement && attunementNote,
+};
+
+const SPELL_CHECKS = {
+  ...DESCRIPTION_CHECKS,
+  scaling: ({ level, description, higherLevel }) =>
+    firstMatch([description], /Higher[- ]Level|Cantrip Upgrade/) ??
+    firstMatch([higherLevel], new RegExp(`level above (?!${level})\\d`)),
+  'lost text': ({ description }) => firstMatch([description], /[:,]$/),
 };
 
 function faultsOf(records, schema, checks) {
@@ -94,10 +106,11 @@ function faultsOf(records, schema, checks) {
 }
 
 /** Stops the build on any fault that `exceptions`, lists of ids by check, does not name. */
-export function checkCatalogue({ monsters, items }, exceptions = {}) {
+export function checkCatalogue({ monsters = [], items = [], spells = [] }, exceptions = {}) {
   const faults = [
     ...faultsOf(monsters, MonsterSchema, MONSTER_CHECKS),
     ...faultsOf(items, ItemSchema, ITEM_CHECKS),
+    ...faultsOf(spells, SpellSchema, SPELL_CHECKS),
   ];
   const lines = faults
     .filter(({ id, check }) => !exceptions[check]?.includes(id))

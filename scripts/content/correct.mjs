@@ -5,7 +5,10 @@ import { cleanMarkdown } from './text/markdown.mjs';
 
 function editText(record, pairs) {
   const edit = (text) => pairs.reduce((edited, [pattern, by]) => edited.replace(pattern, by), text);
-  if (!record.sections) return { description: cleanMarkdown(edit(record.description)) };
+  if (!record.sections) {
+    const fields = ['description', 'higherLevel'].filter((field) => field in record);
+    return Object.fromEntries(fields.map((field) => [field, cleanMarkdown(edit(record[field]))]));
+  }
   const sections = Object.entries(record.sections).map(([section, entries]) => [
     section,
     entries.map(({ name, text }) => ({ name, text: edit(text) })),
@@ -28,15 +31,19 @@ function editEntries(sections, edits) {
   return Object.fromEntries(Object.keys(sections).map((section) => [section, inSection(section)]));
 }
 
-function correctOne(record, { replace, entries, traitsOf, ...fields }, byId) {
+function correctOne(record, { replace, entries, traitsOf, lostTrait, ...fields }, byId) {
   const corrected = {
     ...record,
     ...fields,
     ...(fields.name && identity(record.source, fields.name)),
     ...(fields.cr && { xp: xpForCr(fields.cr) }),
-    ...(replace && editText(record, replace)),
+    ...(replace && editText({ ...record, ...fields }, replace)),
     ...(traitsOf && { sections: { ...record.sections, traits: byId.get(traitsOf).sections.traits } }),
   };
+  if (lostTrait) {
+    const traits = [...corrected.sections.traits, { name: lostTrait, text: '(missing in the source)' }];
+    corrected.sections = { ...corrected.sections, traits };
+  }
   return entries ? { ...corrected, sections: editEntries(corrected.sections, entries) } : corrected;
 }
 

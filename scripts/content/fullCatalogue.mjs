@@ -1,7 +1,9 @@
 import { assemble } from './assemble.mjs';
 import { CORRECTIONS } from './facts/corrections.mjs';
+import { SPELL_CORRECTIONS } from './facts/spellCorrections.mjs';
 import { v1Item, v2Item } from './importers/items.mjs';
 import { menagerieMonster } from './importers/menagerieMonsters.mjs';
+import { srd2014Spell, srd2024Spells } from './importers/spells.mjs';
 import { srd2024Items } from './importers/srd2024Items.mjs';
 import { srd2024Monsters } from './importers/srd2024Monsters.mjs';
 import { tobMonsters } from './importers/tobMonsters.mjs';
@@ -32,12 +34,17 @@ export function fullCatalogue(read) {
     cc: rows('v1/cc/Monster').map((row) => v1Monster(row)),
     menagerie: rows('v1/menagerie/Monster').map(menagerieMonster),
   };
+  const lostItems = rows('v1/wotc-srd/MagicItem').filter(({ name }) => name === 'Berserker Axe');
   const items = {
-    'srd-2014': srd(2014, 'MagicItem').map(v2Item),
+    'srd-2014': [...srd(2014, 'MagicItem').map(v2Item), ...lostItems.map(v1Item)],
     'srd-2024': srd2024Items(srd(2024, 'MagicItem'), chapter('07_magic_items')),
     vom: rows('v2/kobold-press/vom/MagicItem').map(v2Item),
     a5e: rows('v1/a5e/MagicItem').map(v1Item),
     toh: rows('v1/toh/MagicItem').map(v1Item),
+  };
+  const spells = {
+    'srd-2014': srd(2014, 'Spell').map(srd2014Spell),
+    'srd-2024': srd2024Spells(chapter('08_b_spellsaz')),
   };
 
   const books = SOURCES.filter(({ folder }) => folder);
@@ -49,5 +56,11 @@ export function fullCatalogue(read) {
     statements: { 'srd-2024': chapter('01_legal_information').match(/^> (.*)/m)[1], a5e: copyrights.a5e },
     ogl: rows('v2/License').find(({ pk }) => pk === 'ogl-10a').desc,
   };
-  return assemble({ kind: 'full', drafts: { monsters, items }, corrections: CORRECTIONS, notices });
+  return assemble({
+    kind: 'full',
+    drafts: { monsters, items, spells },
+    corrections: CORRECTIONS,
+    spellCorrections: SPELL_CORRECTIONS,
+    notices,
+  });
 }

@@ -17,6 +17,11 @@ const TABLES = {
     worded: ['edition', 'source', 'type', 'rarity', 'attunement'],
     shardSize: 96,
   },
+  spells: {
+    plain: ['id', 'name', 'counterpartId', 'level'],
+    worded: ['edition', 'source', 'school', 'concentration', 'ritual', 'classes'],
+    shardSize: 48,
+  },
 };
 
 /** Changes whenever the build's code, its facts, its lock file or the CR table does. */

@@ -1,7 +1,17 @@
 import * as v from 'valibot';
 import { HABITATS } from './habitats.mjs';
 import { SOURCES } from './sources.mjs';
-import { ABILITIES, CR_BANDS, ITEM_TYPES, MONSTER_TYPES, RARITIES, SECTIONS, SIZES } from './vocabulary.mjs';
+import {
+  ABILITIES,
+  CLASSES,
+  CR_BANDS,
+  ITEM_TYPES,
+  MONSTER_TYPES,
+  RARITIES,
+  SCHOOLS,
+  SECTIONS,
+  SIZES,
+} from './vocabulary.mjs';
 
 const between = (min, max) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 const matching = (pattern) => v.pipe(v.string(), v.regex(pattern));
@@ -52,4 +62,21 @@ export const ItemSchema = v.strictObject({
   attunement: v.boolean(),
   attunementNote: v.string(),
   description: filled,
+});
+
+export const SpellSchema = v.strictObject({
+  ...identity,
+  level: between(0, 9),
+  school: v.picklist(SCHOOLS),
+  castingTime: matching(/^((1 )?(action|bonus action|reaction)|\d+ (minute|hour)s?)\b/i),
+  range: matching(/^(Self|Touch|Sight|Special|Unlimited|\d+ (feet|miles?))$/),
+  components: matching(/^([VS](, |$))*(M \(.+\))?$/),
+  duration: matching(
+    /^(Instantaneous|Special|Until dispelled( or triggered)?|(Concentration, up to )?\d+ (round|minute|hour|day)s?)$/,
+  ),
+  concentration: v.boolean(),
+  ritual: v.boolean(),
+  classes: v.pipe(v.array(v.picklist(CLASSES)), v.nonEmpty()),
+  description: filled,
+  higherLevel: v.string(),
 });

@@ -43,6 +43,7 @@ beforeEach(async () => {
       starter: await packStarter(at('.cache/starter')),
     }),
     'facts/corrections.mjs': 'export const CORRECTIONS = {}, STARTER_CORRECTIONS = {}, ENDS_IN_LORE = {};',
+    'facts/spellCorrections.mjs': 'export const SPELL_CORRECTIONS = {}, STARTER_SPELL_CORRECTIONS = {};',
     'facts/starterItems.mjs': 'export const VARIANT_IDS = {}, NOT_IN_OPEN5E = [];',
   };
   for (const [path, text] of Object.entries(replaced)) writeWhole(at(`scripts/content/${path}`), text);
@@ -56,13 +57,17 @@ afterEach(async () => {
 test('builds every source, and --print gives one whole record a line and nothing else', async () => {
   const { code, out, said } = await build(['--release', '--print', 'monsters']);
   expect([code, manifest().kind]).toEqual([0, 'full']);
-  expect(said).toContain('Built 6 monsters and 5 magic items.');
+  expect(said).toContain('Built 6 monsters, 5 magic items and 2 spells.');
   expect(parseLines(out)).toMatchObject([
     { id: 'srd-2014:kettle-crab', counterpartId: 'srd-2024:kettle-crab', sections: { traits: [] } },
     { id: 'srd-2024:kettle-crab', counterpartId: 'srd-2014:kettle-crab', habitats: ['Coast'] },
     ...['tob', 'tob2', 'cc', 'menagerie'].map((source) => ({ source, edition: '2014' })),
   ]);
   expect(parseLines((await build(['--print', 'items'])).out)).toHaveLength(5);
+  expect(parseLines((await build(['--print', 'spells'])).out)).toMatchObject([
+    { id: 'srd-2014:scalding-steam', counterpartId: 'srd-2024:scalding-steam', level: 2 },
+    { id: 'srd-2024:scalding-steam', description: 'The kettle sings.' },
+  ]);
 });
 
 test('attributes each source that is built in, and no other', async () => {
@@ -107,13 +112,13 @@ test('without Open5e it builds the starter and says so, then tries again and kee
   expect((await build()).said).toMatch(/Could not download .*HTTP 404/);
   expect(await build()).toMatchObject({ code: 0, said: expect.stringMatching(STARTER_NOTICE) });
   expect(manifest().kind).toBe('starter');
-  const starterIds = [...idsIn('monsters'), ...idsIn('items')];
-  expect(starterIds).toEqual(['srd-2014:kettle-crab', 'srd-2014:patient-ladle']);
+  const starterIds = ['monsters', 'items', 'spells'].flatMap(idsIn);
+  expect(starterIds).toEqual(['srd-2014:kettle-crab', 'srd-2014:patient-ladle', 'srd-2014:scalding-steam']);
 
   host.files = OPEN5E_FILES;
   expect((await build()).said).not.toMatch(STARTER_NOTICE);
   expect(manifest().kind).toBe('full');
-  expect([...idsIn('monsters'), ...idsIn('items')]).toEqual(expect.arrayContaining(starterIds));
+  expect(['monsters', 'items', 'spells'].flatMap(idsIn)).toEqual(expect.arrayContaining(starterIds));
 });
 
 test('CONTENT=starter never asks for Open5e', async () => {
@@ -148,7 +153,7 @@ test('a starter that is altered, or cannot be had, is named', async () => {
 });
 
 test.each([
-  [['--print', 'spells'], {}, /Cannot print "spells"\.\nUsage/],
+  [['--print', 'feats'], {}, /Cannot print "feats"\.\nUsage/],
   [['--fast'], {}, /--fast.*\nUsage/],
   [[], { CONTENT: 'startr' }, /CONTENT is "startr"/],
 ])('%j with %j is refused before any work', async (flags, settings, message) => {

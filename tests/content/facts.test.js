@@ -8,11 +8,12 @@ import { modifier } from '../../scripts/content/importers/monster.mjs';
 import { obtainStarter } from '../../scripts/content/inputs/starter.mjs';
 import lock from '../../scripts/content/sources.lock.json';
 import { starterCatalogue } from '../../scripts/content/starterCatalogue.mjs';
-import { builtItems, builtMonsters, describeFull } from '../support/builtContent';
+import { builtItems, builtMonsters, builtSpells, describeFull } from '../support/builtContent';
 
 const monsters = builtMonsters();
 const items = builtItems();
-const byId = new Map([...monsters, ...items].map((record) => [record.id, record]));
+const spells = builtSpells();
+const byId = new Map([...monsters, ...items, ...spells].map((record) => [record.id, record]));
 const from = (source, records = monsters) => records.filter((record) => record.source === source);
 const entriesOf = ({ sections }) => Object.values(sections).flat();
 const idsWith = (list, isMatch) => list.filter((one) => entriesOf(one).some(isMatch)).map(({ id }) => id);
@@ -25,6 +26,11 @@ describe('either catalogue', () => {
     ['azer', { ac: 17 }],
     ['lizardfolk', { ac: 15 }],
     ['cult-fanatic', { hp: 33 }],
+    ['frog', { cr: '0', xp: 0 }],
+    ['sea-horse', { cr: '0', xp: 0 }],
+    ['berserker-axe', { type: 'Weapon', attunement: true }],
+    ['bless', { classes: ['Cleric', 'Paladin'], duration: 'Concentration, up to 1 minute' }],
+    ['burning-hands', { classes: ['Sorcerer', 'Wizard'] }],
     ['vampire', { cr: '13', legendaryUses: 3 }],
   ])('has the 2014 %s with %j', (name, facts) => {
     expect(byId.get(`srd-2014:${name}`)).toMatchObject(facts);
@@ -36,6 +42,22 @@ describe('either catalogue', () => {
       idsWith(from('srd-2014'), ({ name }) => /Breath( Weapons)?$/.test(name) && !/Hold/.test(name)),
     ).toEqual([]);
     expect(idsWith(monsters, ({ name }) => name.startsWith('Variant'))).toEqual([]);
+  });
+
+  test('has 319 spells of SRD 5.1, with their paragraphs and tables', () => {
+    const withText = (pattern) =>
+      from('srd-2014', spells).filter(({ description }) => pattern.test(description));
+    expect(from('srd-2014', spells)).toHaveLength(319);
+    expect(withText(/\n/).length).toBeGreaterThan(220);
+    expect(withText(/^\| --- /m).map(({ name }) => name)).toEqual([
+      'Animate Objects',
+      'Confusion',
+      'Control Weather',
+      'Creation',
+      'Reincarnate',
+      'Scrying',
+      'Teleport',
+    ]);
   });
 
   test('gives every SRD creature a habitat', () => {
@@ -56,7 +78,7 @@ describeFull('the facts of every source', () => {
         content.sources.map(({ key }) => [key, [from(key).length, from(key, items).length]]),
       ),
     ).toEqual({
-      'srd-2014': [322, 499],
+      'srd-2014': [322, 500],
       'srd-2024': [331, 764],
       tob: [408, 0],
       tob2: [383, 0],
@@ -68,9 +90,10 @@ describeFull('the facts of every source', () => {
     });
   });
 
-  test('312 creatures and 448 items pair across editions', () => {
+  test('312 creatures, 449 items and 319 spells pair across editions', () => {
     const pairs = (records) => from('srd-2014', records).filter(({ counterpartId }) => counterpartId).length;
-    expect([pairs(monsters), pairs(items)]).toEqual([312, 448]);
+    expect([pairs(monsters), pairs(items), pairs(spells)]).toEqual([312, 449, 319]);
+    expect(from('srd-2024', spells)).toHaveLength(339);
   });
 
   test.each([
@@ -78,6 +101,15 @@ describeFull('the facts of every source', () => {
     ['srd-2024:lich', { initBonus: 17, legendaryUses: 3 }],
     ['srd-2024:octopus', { abilities: { con: 11, cha: 4 }, saves: '' }],
     ['srd-2024:skeleton', { vulnerabilities: 'bludgeoning' }],
+    ['srd-2024:black-pudding', { sections: { reactions: [{ name: 'Split' }] } }],
+    ['srd-2024:clay-golem', { speed: '30 ft.' }],
+    ['srd-2024:scrying', { castingTime: '10 minutes' }],
+    ['srd-2024:thunderwave', { level: 1 }],
+    ['srd-2024:greater-invisibility', { description: expect.stringContaining('Invisible') }],
+    ['srd-2024:chain-lightning', { higherLevel: expect.stringContaining('above 6') }],
+    ['srd-2024:summon-dragon', { description: expect.stringContaining('**AC**') }],
+    ['vom:warlocks-aegis', { attunement: true }],
+    ['vom:wraithstone', { description: expect.stringMatching(/missing in the source\)$/) }],
     ['srd-2024:cat', { size: 'Tiny' }],
     ['srd-2024:holy-avenger-longsword', { attunementNote: 'by a Paladin' }],
     ['srd-2024:ring-of-telekinesis', { rarity: 'very rare' }],
@@ -96,6 +128,14 @@ describeFull('the facts of every source', () => {
     expect(idsWith(revised, ({ text }) => text.includes('Attack Roll:') && !text.includes('Hit:'))).toEqual(
       [],
     );
+  });
+
+  test('SRD 5.2 has its cast levels, its counts in a lair, and a word on what the hags lost', () => {
+    const revised = from('srd-2024');
+    const lists = revised.flatMap(entriesOf).flatMap(({ text }) => text.match(/^•.*/gm) ?? []);
+    expect(lists.join().match(/\(level \d version\)/g)).toHaveLength(35);
+    expect(revised.filter(({ legendaryIntro }) => legendaryIntro.includes('3 (4 in Lair)'))).toHaveLength(27);
+    expect(idsWith(revised, ({ name }) => name === 'Coven Magic')).toHaveLength(3);
   });
 
   test('no entry has words run together or an empty spell list', () => {
@@ -118,6 +158,6 @@ describeFull('the facts of every source', () => {
     const starter = starterCatalogue(await obtainStarter({ root: process.cwd(), lock }));
     const figures = ({ id, cr, xp, ac, hp, abilities, saves }) => ({ id, cr, xp, ac, hp, abilities, saves });
     expect(starter.monsters.map(figures)).toEqual(from('srd-2014').map(figures));
-    expect(starter.items.filter(({ id }) => !byId.has(id))).toEqual([]);
+    expect([...starter.items, ...starter.spells].filter(({ id }) => !byId.has(id))).toEqual([]);
   });
 });

@@ -121,3 +121,12 @@ describe("an id's slug", () => {
     );
   });
 });
+
+test.each([
+  ['When you attune to this ladle, it warms.', true, ''],
+  ['You must be a cook to attune to this ladle.', true, 'by a cook'],
+  ['It stirs. ***Second Helping (Requires Attunement).*** It serves.', true, 'for Second Helping'],
+  ['It ends your attunement to any spoon.', false, ''],
+])('"%s" decides attunement where the item\'s line is silent', (desc, attunement, attunementNote) => {
+  expect(finishItem('toh', v1Item(v1ItemRow({ desc })))).toMatchObject({ attunement, attunementNote });
+});

@@ -13,6 +13,7 @@ const records = (file) =>
 export const builtKind = JSON.parse(read('manifest.json')).kind;
 
 export const builtMonsters = () => records('monsters.ndjson');
+export const builtSpells = () => records('spells.ndjson');
 export const builtItems = () => records('items.ndjson');
 
 /** `describe` for checks that need every source. On the starter they are skipped, with a notice. */

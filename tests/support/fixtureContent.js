@@ -1,40 +1,12 @@
 // A small catalogue in the built one's shape. The text and figures are invented for the tests.
-import { xpForCr } from '../../app/rules/crBands';
+import { byName } from '../../app/rules/text';
+import { identity, monster } from './fixtureRecords';
+import { fixtureCasters, fixtureSpells } from './fixtureSpells';
 
 const MONSTER_INDEX =
   'id name edition source counterpartId cr xp size type alignment habitats ac hp initBonus';
 const ITEM_INDEX = 'id name edition source counterpartId type rarity attunement';
-
-function identity(id, name) {
-  const [source] = id.split(':');
-  return { id, name, source, edition: source === 'srd-2024' ? '2024' : '2014', counterpartId: null };
-}
-
-const monster = (id, name, { sections, ...fields }) => ({
-  ...identity(id, name),
-  xp: xpForCr(fields.cr),
-  size: 'Medium',
-  subtype: '',
-  alignment: 'unaligned',
-  habitats: [],
-  acNote: '',
-  initBonus: 0,
-  speed: '30 ft.',
-  abilities: { str: 10, dex: 10, con: 10, int: 10, wis: 10, cha: 10 },
-  saves: '',
-  skills: '',
-  senses: 'passive Perception 10',
-  languages: '',
-  resistances: '',
-  immunities: '',
-  vulnerabilities: '',
-  conditionImmunities: '',
-  gear: '',
-  legendaryUses: 0,
-  legendaryIntro: '',
-  ...fields,
-  sections: { traits: [], actions: [], bonusActions: [], reactions: [], legendary: [], ...sections },
-});
+const SPELL_INDEX = 'id name edition source counterpartId level school concentration ritual classes';
 
 const item = (id, name, fields) => ({
   ...identity(id, name),
@@ -253,6 +225,7 @@ const source = (key, title, short, licence) => ({
   licence,
   monsters: fixtureMonsters.filter((record) => record.source === key).length,
   items: fixtureItems.filter((record) => record.source === key).length,
+  spells: fixtureSpells.filter((record) => record.source === key).length,
 });
 
 export const fixtureContent = {
@@ -265,5 +238,12 @@ export const fixtureContent = {
   ],
   monsters: table(fixtureMonsters, MONSTER_INDEX),
   items: table(fixtureItems, ITEM_INDEX),
+  spells: table(fixtureSpells, SPELL_INDEX),
   attribution: lazy([{ title: 'Test catalogue', text: 'These entries were invented for the tests.' }]),
+};
+
+/** The same catalogue with a spellcaster of each edition among its monsters. */
+export const fixtureContentWithCasters = {
+  ...fixtureContent,
+  monsters: table(byName([...fixtureMonsters, ...fixtureCasters]), MONSTER_INDEX),
 };

@@ -65,6 +65,8 @@ const SECTIONS = {
   bonusActions: 'Bonus Actions',
   reactions: 'Reactions',
   legendary: 'Legendary Actions',
+  mythic: 'Mythic Actions',
+  lair: 'Lair Actions',
 };
 
 const legendaryIntro = (block) =>

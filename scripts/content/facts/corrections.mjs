@@ -1,6 +1,8 @@
 // One-off corrections, by id. A field replaces the record's own. `replace` holds [pattern, replacement]
 // pairs for its text, `entries` gives an entry another name, section or opening words, or says that it
-// `continues` the one before, and `traitsOf` names the creature whose traits a variant shares.
+// `continues` the one before, `traitsOf` names the creature whose traits a variant shares, and `lostTrait`
+// names a trait that the source lacks.
+import { CAST_LEVEL_CORRECTIONS } from './castLevels.mjs';
 
 const SILVER = 'bludgeoning, piercing, and slashing from nonmagical attacks not made with silvered weapons';
 const MEPHIT_LINKS = { replace: [[/\w+ Mephit\/|]/g, '']] };
@@ -8,6 +10,7 @@ const beastSpeed = (beast) => ({ speed: `30 ft., 40 ft. (${beast} form only)` })
 const runOn = (...names) => ({
   entries: Object.fromEntries(names.map((name) => [name, { continues: true }])),
 });
+const hag = (id) => ({ [id]: { ...CAST_LEVEL_CORRECTIONS[id], lostTrait: 'Coven Magic' } });
 const headed = (head) => ({ replace: [[/^(\|.*)\n(\| ---.*)/m, `${head}\n$2\n$1`]] });
 
 /** SRD 5.1 faults that Open5e and the starter have in common. */
@@ -16,6 +19,8 @@ const SRD_2014 = {
   'srd-2014:blink-dog': { senses: 'passive Perception 13' },
   'srd-2014:cult-fanatic': { hp: 33, hpDice: '6d8 + 6' },
   'srd-2014:doppelganger': { alignment: 'neutral' },
+  'srd-2014:frog': { xp: 0 },
+  'srd-2014:sea-horse': { xp: 0 },
 };
 
 export const CORRECTIONS = {
@@ -40,7 +45,15 @@ export const CORRECTIONS = {
   'srd-2014:young-blue-dragon': { speed: '40 ft., burrow 20 ft., fly 80 ft.' },
   'srd-2014:zombie': { immunities: 'poison' },
 
+  ...CAST_LEVEL_CORRECTIONS,
+  ...hag('srd-2024:green-hag'),
+  ...hag('srd-2024:night-hag'),
+  ...hag('srd-2024:sea-hag'),
+  'srd-2024:black-pudding': { entries: { Parry: { name: 'Split' } } },
+  'srd-2024:clay-golem': { speed: '30 ft.' },
   'srd-2024:octopus': { abilities: { str: 4, dex: 15, con: 11, int: 3, wis: 10, cha: 4 }, saves: '' },
+  'srd-2024:seahorse': { xp: 0 },
+  'srd-2024:shrieker-fungus': { xp: 0 },
   'srd-2024:swarm-of-insects': { speed: "20 ft., climb or fly 20 ft. (GM's choice)" },
   'srd-2024:werebear': { speed: '30 ft., 40 ft. (bear form only), climb 30 ft. (bear form only)' },
   'srd-2024:wereboar': beastSpeed('boar'),
@@ -89,6 +102,7 @@ export const CORRECTIONS = {
   'vom:least-scroll-of-conjuring': MEPHIT_LINKS,
   'vom:lesser-scroll-of-conjuring': MEPHIT_LINKS,
   'vom:umber-beans': { replace: [[/\(Umber Beans#.*?\)/, '']] },
+  'vom:wraithstone': { replace: [[/:$/, ': (missing in the source)']] },
   'a5e:bag-of-beans': headed('| d100 | Effect |'),
   'a5e:orb-of-dragonkind': { replace: [['daylight (*', 'daylight* (']] },
   'a5e:ring-of-battered-courage': { replace: [[/`.*`/, '(a word is missing in the source)']] },

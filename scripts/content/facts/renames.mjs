@@ -34,6 +34,7 @@ export const RENAMED_MONSTERS = {
 /** The same for items, where the two names do not share their words. Model-labelled. */
 export const RENAMED_ITEMS = {
   'Armor of Vulnerability': 'Armor of Vulnerability (Plate Armor)',
+  'Berserker Axe': 'Berserker Battleaxe',
   'Deck of Many Things': 'Mysterious Deck',
   'Demon Armor': 'Demon Plate Armor',
   'Elven Chain': 'Elven Chain Shirt',
@@ -42,3 +43,6 @@ export const RENAMED_ITEMS = {
   Oathbow: 'Oathbow (Longbow)',
   'Orb of Dragonkind': 'Dragon Orb',
 };
+
+/** The same for spells. Model-labelled. */
+export const RENAMED_SPELLS = { 'Branding Smite': 'Shining Smite', Feeblemind: 'Befuddlement' };

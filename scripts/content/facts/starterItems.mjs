@@ -26,4 +26,4 @@ export const VARIANT_IDS = Object.fromEntries(
 );
 
 /** Open5e's SRD 5.1 has these in no form, so the starter leaves them out. */
-export const NOT_IN_OPEN5E = ['Ammunition, +1, +2, or +3', 'Armor, +1, +2, or +3', 'Berserker Axe'];
+export const NOT_IN_OPEN5E = ['Ammunition, +1, +2, or +3', 'Armor, +1, +2, or +3'];

@@ -10,6 +10,27 @@ const TYPE_ALIASES = {
   'Wondrous Items': ['Wondrous Item', ''],
 };
 
+/** Words that show an item to need attunement where its own line does not, each with the note that it implies. */
+const ATTUNEMENT_IN_TEXT = [
+  [/([A-Z][\w']+(?: [A-Z]\w+)*) \(Requires Attunement\)/, 'for $1'],
+  [/You must be (an? \w+) to attune to this/, 'by $1'],
+  [/\b(?:when|while|once) you(?: are)? attuned? to (?:this|the|it)\b/i, ''],
+];
+
+function attunementOf({ attunement, attunementNote, description }) {
+  if (attunement) {
+    return {
+      attunement: true,
+      attunementNote: oneLine(attunementNote).replace(/^requires attunement ?/i, ''),
+    };
+  }
+  const [words, note] = ATTUNEMENT_IN_TEXT.find(([pattern]) => pattern.test(description)) ?? [];
+  return {
+    attunement: Boolean(words),
+    attunementNote: words ? description.match(words)[0].replace(words, note) : '',
+  };
+}
+
 /** Every importer's draft passes through here, so that all sources share one shape and one spelling. */
 export function finishItem(source, draft) {
   const [, base, note] = draft.type.match(/^(.*?)(?: \((.*)\))?$/);
@@ -22,8 +43,7 @@ export function finishItem(source, draft) {
     type,
     typeNote: (note ?? impliedNote).toLowerCase(),
     rarity: severalRarities ? 'varies' : rarity,
-    attunement: Boolean(draft.attunement),
-    attunementNote: oneLine(draft.attunementNote).replace(/^requires attunement ?/i, ''),
+    ...attunementOf(draft),
     description: cleanMarkdown(`${severalRarities ? `*Rarity: ${rarity}.*\n` : ''}${draft.description}`),
   };
 }

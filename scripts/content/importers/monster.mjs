@@ -74,9 +74,14 @@ function legendaryUses(intro) {
   return count === 'one' ? 1 : Number(count);
 }
 
-const standardIntro = (uses) =>
-  `Legendary action uses: ${uses}. It can take one of these right after another creature's turn, ` +
-  'and gets all its uses back when its own turn starts.';
+/** In SRD 5.2, a creature with more Legendary Resistance in its lair has one more legendary action there too. */
+function standardIntro(uses, { traits }) {
+  const inLair = traits.some(({ name }) => /^Legendary Resistance.* in Lair/.test(name));
+  return (
+    `Legendary action uses: ${uses}${inLair ? ` (${uses + 1} in Lair)` : ''}. It can take one of these right ` +
+    "after another creature's turn, and gets all its uses back when its own turn starts."
+  );
+}
 
 /** Every importer's draft passes through here, so that all sources share one shape and one spelling. */
 export function finishMonster(source, draft) {
@@ -113,7 +118,7 @@ export function finishMonster(source, draft) {
     conditionImmunities: defenceList(draft.conditionImmunities),
     gear: oneLine(draft.gear),
     legendaryUses: uses,
-    legendaryIntro: uses ? intro || standardIntro(uses) : '',
+    legendaryIntro: uses ? intro || standardIntro(uses, sections) : '',
     sections,
   };
 }

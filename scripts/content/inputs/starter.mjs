@@ -26,7 +26,7 @@ function tableRows(database, table) {
   return values.map((row) => Object.fromEntries(columns.map((column, at) => [column, row[at]])));
 }
 
-/** The rows of the starter's two tables, from the cache or else from npm. */
+/** The rows of the starter's tables, from the cache or else from npm. */
 export async function obtainStarter({ root, lock, env, log }) {
   const { name, version, integrity, database: path } = lock.starter;
   const folder = join(root, '.cache/starter');
@@ -40,7 +40,11 @@ export async function obtainStarter({ root, lock, env, log }) {
   }
   const { Database } = await initSqlJs();
   const database = new Database(readFromTarball(tarball, path));
-  const tables = { monsters: tableRows(database, 'monsters'), items: tableRows(database, 'magic_items') };
+  const tables = {
+    monsters: tableRows(database, 'monsters'),
+    items: tableRows(database, 'magic_items'),
+    spells: tableRows(database, 'spells'),
+  };
   database.close();
   return tables;
 }

@@ -25,17 +25,20 @@ export const OPEN5E_FILES = {
   ]),
   'data/v1/a5e/MagicItem.json': table(rows.v1ItemRow()),
   'data/v1/toh/MagicItem.json': table(rows.v1ItemRow()),
+  'data/v1/wotc-srd/MagicItem.json': table(),
   'data/v2/License.json': table({ pk: 'ogl-10a', desc: '1. Be fair.\nEND OF LICENSE' }),
   'data/v2/kobold-press/tob/Creature.json': table(),
   'data/v2/kobold-press/vom/MagicItem.json': table(rows.v2ItemRow()),
   [`${SRD}/srd-2014/Creature.json`]: table(rows.v2CreatureRow({ environments: ['coast'] })),
   [`${SRD}/srd-2014/MagicItem.json`]: table(rows.v2ItemRow()),
+  [`${SRD}/srd-2014/Spell.json`]: table(rows.v2SpellRow()),
   [`${SRD}/srd-2024/Creature.json`]: table(rows.v2CreatureRow()),
   [`${SRD}/srd-2024/CreatureAction.json`]: table(),
   [`${SRD}/srd-2024/CreatureTrait.json`]: table(),
   [`${SRD}/srd-2024/MagicItem.json`]: table(rows.v2ItemRow()),
   [`${CHAPTERS}/01_legal_information.md`]: '# Legal\n\n> Statement of the revised rules.\n',
   [`${CHAPTERS}/07_magic_items.md`]: '# Items\n',
+  [`${CHAPTERS}/08_b_spellsaz.md`]: rows.markdownSpell(),
   [`${CHAPTERS}/13_monsters_az.md`]: rows.markdownBlock(),
   [`${CHAPTERS}/14_animals.md`]: '# Animals\n',
 };
@@ -45,10 +48,14 @@ export const OPEN5E_LOCK = {
   files: Object.fromEntries(Object.entries(OPEN5E_FILES).map(([path, text]) => [path, digest(text)])),
 };
 
-/** Packs a starter of one monster and one item as `folder`/crumbs-1.0.0.tgz, and returns its lock entry. */
+/** Packs a starter of one record a table as `folder`/crumbs-1.0.0.tgz, and returns its lock entry. */
 export async function packStarter(folder) {
   const database = new (await initSqlJs()).Database();
-  const tables = { monsters: rows.starterMonsterRow(), magic_items: rows.starterItemRow() };
+  const tables = {
+    monsters: rows.starterMonsterRow(),
+    magic_items: rows.starterItemRow(),
+    spells: rows.starterSpellRow(),
+  };
   for (const [name, row] of Object.entries(tables)) {
     const columns = Object.keys(row);
     database.run(`CREATE TABLE ${name} ("${columns.join('", "')}")`);

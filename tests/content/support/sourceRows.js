@@ -109,3 +109,52 @@ export const starterItemRow = (fields) => ({
   description: 'Wondrous item, uncommon\nIt stirs until told to stop.',
   ...fields,
 });
+
+export const v2SpellRow = (fields) => ({
+  name: 'Scalding Steam',
+  level: 2,
+  school: 'evocation',
+  casting_time: 'bonus-action',
+  range_text: '60 feet',
+  verbal: true,
+  material: true,
+  material_specified: 'A tea leaf.',
+  duration: '1 minute',
+  concentration: true,
+  ritual: false,
+  classes: ['srd_wizard', 'srd_bard'],
+  desc: 'The target makes a dexterity saving throw against 2d6 fire damage.',
+  higher_level: '',
+  ...fields,
+});
+
+export const starterSpellRow = (fields) => ({
+  id: 1,
+  name: 'Scalding Steam',
+  level: 2,
+  school: 'Evocation',
+  casting_time: '1 bonus action',
+  range: '60 feet',
+  components_v: 1,
+  components_m: 1,
+  material_description: 'A tea leaf.',
+  duration: 'Up to 1 minute',
+  concentration: 1,
+  ritual: 0,
+  classes: '["Bard","Wizard"]',
+  description: v2SpellRow().desc,
+  ...fields,
+});
+
+export const markdownSpell = (text = '\n\nThe kettle sings.') => `### S Spells
+
+#### **Scalding Steam**
+
+*Level 2 Evocation (Bard, Wizard)*
+
+**Casting Time:** 10 minutes or Ritual **Range:** 60 feet
+
+**Component:** V, M (a tea leaf)
+
+**Duration:** Concentration, up to 1 minute${text}
+`;
