@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { BackupProgress } from './Components/Backup/BackupProgress';
 import { ErrorBoundary, OverlayHost } from './Components/Kit';
 import { AppContext } from './hooks/useApp';
 import { loadFirstScreen, Navigation } from './navigation/Navigation';
-import { GestureRoot } from './platform/ui/GestureRoot';
 import { finishLaunch, prepareLaunch } from './platform/launch';
 import { onLeave, onReturn } from './platform/lifecycle';
 import { prepareLists } from './platform/ui/lists';
@@ -66,7 +66,7 @@ export function Root({ boot, storage }) {
   }, [launching]);
 
   return (
-    <GestureRoot style={styles.root}>
+    <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ScaleContext value={scale}>
@@ -83,7 +83,7 @@ export function Root({ boot, storage }) {
           </ErrorBoundary>
         </ScaleContext>
       </SafeAreaProvider>
-    </GestureRoot>
+    </GestureHandlerRootView>
   );
 }
 

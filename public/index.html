@@ -20,6 +20,11 @@
       #root {
         display: flex;
       }
+      /* A phone keeps a covered screen laid out. Here the stack hides it, and its lists would lose their place. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

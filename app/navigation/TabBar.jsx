@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Standby, Tap, Txt } from '../Components/Kit';
+import { Icon, Tap, Txt } from '../Components/Kit';
 import { MiniPlayer } from '../Components/Music/MiniPlayer';
 import { useSingleton, useStore } from '../hooks/useApp';
 import { Gradient } from '../platform/ui/Gradient';
@@ -52,7 +52,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       ]}
     >
       <MiniPlayer onOpen={() => navigation.navigate(state.routes[state.index].name, { screen: 'Music' })} />
-      <Standby hidden={hidden} role="tablist" style={styles.bar}>
+      <View role="tablist" style={[styles.bar, hidden && styles.hidden]}>
         {state.routes.map((route, at) => (
           <Tab
             key={route.key}
@@ -64,7 +64,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             navigation={navigation}
           />
         ))}
-      </Standby>
+      </View>
     </View>
   );
 }

@@ -76,6 +76,32 @@ test('the last of forty rows can be dragged to the top', async ({ app, page }) =
   await expect.poll(async () => (await f.readOrder(app))[0][0]).toBe(`${goblin} 40`);
 });
 
+test('in a fight of fifty the active row is always in view, also after a restart and another screen', async ({
+  app,
+}) => {
+  await app.tab('Combat');
+  await f.addMonsters(app, { Goblin: 50 });
+  await app.tap('Begin combat');
+  const expectInView = () => expect(app.button(/^Attack with /).last()).toBeInViewport({ ratio: 1 });
+  const expectFewDrawn = async () => expect(await app.button(/^HP of /).count()).toBeLessThan(35);
+  for (let turn = 1; turn <= 50; turn += 1) {
+    await app.button('Next').tap();
+    if (turn % 7 === 0) await expectInView();
+  }
+  await expect(app.text('Turn 1 of 50')).toBeVisible();
+  await expectInView();
+  await app.tap('Previous');
+  await expectInView();
+  await app.tap('More', 'Other fights', 'Back');
+  await expectInView();
+  await expectFewDrawn();
+  await app.restart();
+  await app.tab('Combat');
+  await expect(app.text('Turn 50 of 50')).toBeVisible();
+  await expectInView();
+  await expectFewDrawn();
+});
+
 test('check 4: Next skips the defeated and counts the round', async ({ app }) => {
   await manualFight(app, ['A', 'B', 'C']);
   await app.tap('Begin combat');

@@ -59,7 +59,7 @@ test('in a fight of 100, Next and Damage draw only the rows that change', async 
   store.dispatch({ type: 'beginCombat' });
   await renderApp(app);
   await press('Combat');
-  await screen.findByLabelText(/^HP of Rat#99/);
+  await screen.findByLabelText(/^HP of Rat#9:/);
   expect(await drawnBy('Next')).toEqual(['Rat#0', 'Rat#1']);
-  expect(await drawnBy(/^HP of Rat#50/, '3', 'Damage')).toEqual(['Rat#50']);
+  expect(await drawnBy(/^HP of Rat#5:/, '3', 'Damage')).toEqual(['Rat#5']);
 });

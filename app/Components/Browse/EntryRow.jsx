@@ -1,7 +1,6 @@
 import { createContext, memo, useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
-import { selfContained } from '../../platform/ui/browserStyles';
 import { sourceOf } from '../../services/browse';
 import { GAP, ScaleContext } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
@@ -76,7 +75,7 @@ export const EntryRow = memo(function EntryRow({ row, describe, ...shell }) {
 });
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: 0, right: 0, ...selfContained },
+  place: { position: 'absolute', left: 0, right: 0 },
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', marginBottom: GAP },
   body: {
     flex: 1,

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { Animated, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSingleton, useStore } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
 import { covered, rememberFocus } from '../../platform/ui/covered';
-import { NATIVE_DRIVER } from '../../platform/ui/driver';
 import { useKeyboardShown } from '../../platform/ui/keyboard';
 import { createOverlayStore } from '../../store/overlayStore';
 import { COLUMN, GAP, GUTTER, RADIUS } from '../../theme/metrics';
@@ -74,17 +74,13 @@ function Scrim({ title, close, style, children }) {
   );
 }
 
+const GROW_IN = { animationName: { from: { transform: [{ scale: 0.92 }] } }, animationDuration: 120 };
+
 /** A question in the middle of the screen, with its buttons in `footer`. */
 export function Dialog({ title, close, footer, children }) {
-  const [scale] = useState(() => new Animated.Value(motionIsReduced() ? 1 : 0.92));
-  useEffect(() => {
-    const spring = Animated.spring(scale, { toValue: 1, speed: 40, useNativeDriver: NATIVE_DRIVER });
-    spring.start();
-    return () => spring.stop();
-  }, [scale]);
   return (
     <Scrim title={title} close={close} style={styles.middle}>
-      <Animated.View style={[styles.dialog, { transform: [{ scale }] }]}>
+      <Animated.View style={[styles.dialog, !motionIsReduced() && GROW_IN]}>
         <View style={styles.plaque}>
           <Txt kind="heading" color="ink" role="heading" center lines={3}>
             {title}

@@ -2,7 +2,6 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { selfContained } from '../../platform/ui/browserStyles';
 import { Gradient } from '../../platform/ui/Gradient';
 import { useFieldInSight } from '../../platform/ui/keyboard';
 import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER } from '../../theme/metrics';
@@ -97,7 +96,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  sky: { position: 'absolute', inset: 0, ...selfContained },
+  sky: { position: 'absolute', inset: 0 },
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 60, paddingHorizontal: GUTTER },

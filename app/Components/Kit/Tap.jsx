@@ -1,7 +1,5 @@
-import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pressable } from '../../platform/ui/Pressable';
-import { HiddenContext } from './Standby';
 
 const ECHO_MS = 350;
 const ECHO_DISTANCE = 20;
@@ -33,14 +31,13 @@ export function Tap({
   pressedStyle = styles.pressed,
   ...rest
 }) {
-  const hiddenRef = useContext(HiddenContext);
   return (
     <Pressable
       role={role}
       aria-label={spoken ? spoken.filter(Boolean).join(', ') : label}
       testID={spoken ? label : undefined}
       {...rest}
-      onPress={(event) => hiddenRef.current || isEcho(event, once) || onPress?.()}
+      onPress={(event) => isEcho(event, once) || onPress?.()}
       style={({ pressed }) => [styles.tap, style, pressed && pressedStyle, rest.disabled && styles.disabled]}
     />
   );

@@ -13,6 +13,5 @@ export { List } from './List';
 export { Dialog, OverlayHost, raisedPanel, Sheet } from './Overlay';
 export { Row } from './Row';
 export { Backdrop, Screen, Scroll } from './Screen';
-export { Standby } from './Standby';
 export { Tap } from './Tap';
 export { Txt } from './Txt';

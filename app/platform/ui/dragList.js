@@ -1,4 +1,5 @@
 // What the drag list needs in a browser; see the web twin.
 export const dragListStyle = null;
+export const dragListProps = null;
 
-export const useDragListProps = () => null;
+export function refreshRowsInView() {}

@@ -62,9 +62,13 @@ export async function setInitiatives(app, numbers) {
   if (await app.button('Close the pad').count()) await app.tap('Close the pad');
 }
 
-/** `[name, initiative]` for each row, from the top. */
+/** `[name, initiative]` for each drawn row, from the top. */
 export async function readOrder(app) {
-  const labels = await app.button(/^Initiative of /).evaluateAll((rows) => rows.map((row) => row.ariaLabel));
+  const labels = await app.button(/^Initiative of /).evaluateAll((discs) => {
+    // A fight's list reuses its rows, so they are in no order in the DOM. A setup's are in order.
+    const top = (disc) => disc.closest('[role=listitem]')?.getBoundingClientRect().y ?? 0;
+    return discs.sort((a, b) => top(a) - top(b)).map((disc) => disc.ariaLabel);
+  });
   return labels
     .map((label) => /^Initiative of (.*): (.*)$/.exec(label))
     .map(([, name, number]) => [name, Number(number)]);

@@ -7,7 +7,7 @@ import { capitalised, counted } from '../../../rules/text';
 import { Button, Chip, Chips, Toggle } from '../../Kit';
 import { Keypad } from './Keypad';
 import { Panel } from './Panel';
-import { BLANK_PAD, partsOf } from './usePad';
+import { partsOf } from './usePad';
 
 const COMMON = ['fire', 'slashing', 'piercing', 'bludgeoning', 'cold'];
 const TYPES = [null, ...COMMON, ...DAMAGE_TYPES.filter((type) => !COMMON.includes(type))];
@@ -64,7 +64,7 @@ const ApplyButtons = memo(function ApplyButtons({ controls, canApply, canGrant }
 });
 
 /** Damage, healing and temporary HP for one or several targets. */
-export const DamagePad = memo(function DamagePad({ fight, pad = BLANK_PAD, controls, hidden }) {
+export function DamagePad({ fight, pad, controls }) {
   'use memo';
   const { met, critical, handed } = pad;
   const parts = partsOf(pad);
@@ -80,7 +80,6 @@ export const DamagePad = memo(function DamagePad({ fight, pad = BLANK_PAD, contr
       title={aimed ? targetsTitle(chosen) : 'Who is hit?'}
       hint="Tap rows to choose targets"
       value={amount}
-      hidden={hidden}
       close={controls.close}
     >
       {handed ? (
@@ -124,4 +123,4 @@ export const DamagePad = memo(function DamagePad({ fight, pad = BLANK_PAD, contr
       </Keypad>
     </Panel>
   );
-});
+}

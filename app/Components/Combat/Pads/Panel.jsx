@@ -6,14 +6,14 @@ import { useBack } from '../../../hooks/useBack';
 import { createTabsHiddenStore } from '../../../store/overlayStore';
 import { createToastStore } from '../../../store/toastStore';
 import { GUTTER } from '../../../theme/metrics';
-import { IconButton, raisedPanel, Standby, Txt } from '../../Kit';
+import { IconButton, raisedPanel, Txt } from '../../Kit';
 
 /** A pad that takes the place of the footer and the tabs, and leaves the rows above it tappable. */
-export function Panel({ title, hint, value, close, hidden, children }) {
+export function Panel({ title, hint, value, close, children }) {
   'use memo';
   const tabsHidden = useSingleton(createTabsHiddenStore);
   const toasts = useSingleton(createToastStore);
-  const showing = useIsFocused() && !hidden;
+  const showing = useIsFocused();
   useBack(showing ? close : null);
   useLayoutEffect(() => {
     if (!showing) return undefined;
@@ -24,7 +24,7 @@ export function Panel({ title, hint, value, close, hidden, children }) {
   }, [tabsHidden, toasts, showing]);
 
   return (
-    <Standby hidden={hidden} style={styles.panel}>
+    <View style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.words}>
           <Txt kind="name" role="heading" lines={1}>
@@ -42,7 +42,7 @@ export function Panel({ title, hint, value, close, hidden, children }) {
         <IconButton icon="close" label="Close the pad" once onPress={close} />
       </View>
       {children}
-    </Standby>
+    </View>
   );
 }
 

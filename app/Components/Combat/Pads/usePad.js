@@ -3,7 +3,7 @@ import { useStore } from '../../../hooks/useApp';
 import { findIn } from '../../../rules/combat/fight';
 import { createStore } from '../../../store/createStore';
 
-export const BLANK_PAD = { targets: [], digits: '', type: null, met: [] };
+const BLANK_PAD = { targets: [], digits: '', type: null, met: [] };
 
 function createPad() {
   const store = createStore(null);

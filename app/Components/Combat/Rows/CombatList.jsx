@@ -1,18 +1,14 @@
-import { useMemo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSingleton, useStore } from '../../../hooks/useApp';
 import { createHitsStore, useFight } from '../../../hooks/useFight';
-import { useFirstScreenful } from '../../../hooks/useFirstScreenful';
-import { selfContained, stackedRows } from '../../../platform/ui/browserStyles';
 import { chipText } from '../../../rules/combat/conditions';
 import { workOutDamage } from '../../../rules/combat/hitPoints';
 import { dotted } from '../../../rules/text';
 import { GUTTER } from '../../../theme/metrics';
+import { List } from '../../Kit';
 import { CombatantRow } from './CombatantRow';
 import { partsOf, usePad } from '../Pads/usePad';
-import { useReveal, useRevealer } from './useReveal';
-
-const FIRST_SCREENFUL = 12;
+import { useReveal } from './useReveal';
 
 function previewOf(combatant, pad, saved) {
   const parts = partsOf(pad);
@@ -23,20 +19,17 @@ function previewOf(combatant, pad, saved) {
   return dotted(`${before} → ${pool(hp, tempHp)}`, ...reasons);
 }
 
-/** A large fight shows its first screenful at once, and the rest follow without blocking. */
-function Rows({ controls, on, reveal }) {
+/** The order of a fight under way. It keeps the active row in view, and the row that a pad was opened for. */
+export function CombatList({ controls, handlers }) {
   const fight = useFight();
   const pad = usePad(controls, fight);
   const { combatants, encounter } = fight;
   const hits = useStore(useSingleton(createHitsStore));
   const { width, fontScale } = useWindowDimensions();
-  const drawn = useFirstScreenful(combatants, FIRST_SCREENFUL);
   const hasLair = combatants.some((combatant) => combatant.losesTies);
+  const listProps = useReveal(encounter, pad?.openerId);
 
-  useReveal(reveal, encounter.activeId, `${encounter.tick} ${drawn === combatants}`);
-  useReveal(reveal, pad?.openerId);
-
-  function drawRow(combatant) {
+  function drawRow({ item: combatant }) {
     const active = combatant.id === encounter.activeId;
     const target = pad?.targets.find(({ id }) => id === combatant.id);
     const hurting = target && pad.kind === 'hp';
@@ -51,27 +44,21 @@ function Rows({ controls, on, reveal }) {
         hit={hits[combatant.id]}
         narrow={width / fontScale < 350}
         offerLair={!hasLair && combatant.counters[0]?.kind === 'legendary'}
-        on={on}
+        on={handlers}
       />
     );
   }
 
-  return drawn.map(drawRow);
-}
-
-export function CombatList({ controls, handlers }) {
-  const { reveal, place, holdContent, scrollProps } = useRevealer();
-  const on = useMemo(() => ({ ...handlers, place }), [handlers, place]);
   return (
-    <ScrollView style={styles.scroller} {...scrollProps}>
-      <View ref={holdContent} role="list" collapsable={false} style={styles.rows}>
-        <Rows controls={controls} on={on} reveal={reveal} />
-      </View>
-    </ScrollView>
+    <List
+      {...listProps}
+      role="list"
+      data={combatants}
+      renderItem={drawRow}
+      ItemSeparatorComponent={null}
+      contentContainerStyle={styles.rows}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  scroller: { flex: 1, ...selfContained },
-  rows: { ...stackedRows, paddingHorizontal: GUTTER - 2, paddingBottom: 4 },
-});
+const styles = StyleSheet.create({ rows: { paddingHorizontal: GUTTER - 2, paddingBottom: 4 } });

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { drawnWhenSeen } from '../../../platform/ui/browserStyles';
 import { isCharacter } from '../../../rules/combat/fight';
 import { isDown, isStable } from '../../../rules/combat/hitPoints';
 import { Button, Frame, Icon, IconButton, Tap, Txt } from '../../Kit';
@@ -64,11 +63,7 @@ export const CombatantRow = memo(function CombatantRow({
   const chipUnderName = conditions.length === 1 && !state && !narrow && chips.length <= 14;
 
   return (
-    <View
-      ref={(view) => on.place(id, view)}
-      role="listitem"
-      style={[styles.row, rowRing.ring, active && rowRing.active, target && rowRing.marked]}
-    >
+    <View role="listitem" style={[rowRing.ring, active && rowRing.active, target && rowRing.marked]}>
       <Frame tone={tone}>
         <View style={styles.main}>
           <InitiativeDisc
@@ -139,7 +134,6 @@ export const CombatantRow = memo(function CombatantRow({
 });
 
 const styles = StyleSheet.create({
-  row: { ...drawnWhenSeen },
   main: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingLeft: 2 },
   middle: { flex: 1, alignSelf: 'stretch' },
   name: { flexGrow: 1, minHeight: 28, justifyContent: 'center', paddingLeft: 2, paddingVertical: 2 },

@@ -1,18 +1,23 @@
-import { Fragment, memo, useDeferredValue, useEffect, useState } from 'react';
+import { Fragment, memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createFadeOut } from '../../../platform/ui/createFadeOut';
+import Animated from 'react-native-reanimated';
 import { motionIsReduced } from '../../../theme/motion';
 import { colors } from '../../../theme/palette';
 import { Tap, Txt } from '../../Kit';
 
 const POP_MS = 900;
-const Flash = createFadeOut({ ms: 270 });
-const Rising = createFadeOut({ ms: POP_MS, hold: 0.6, rise: 10 });
-const Fading = createFadeOut({ ms: POP_MS, hold: 0.6 });
+const animation = (animationName, animationDuration) => ({
+  animationName,
+  animationDuration,
+  animationFillMode: 'both',
+});
+const LATE_FADE = { '60%': { opacity: 1 }, to: { opacity: 0 } };
+const FLASH = animation({ to: { opacity: 0 } }, 270);
+const FADE = animation(LATE_FADE, POP_MS);
+const RISE = animation({ from: { transform: [{ translateY: 10 }] }, ...LATE_FADE }, POP_MS);
 
-/** One true number floats up from the bar, which flashes under it. It follows the frame that shows the new HP. */
-function Pop({ latest }) {
-  const hit = useDeferredValue(latest);
+/** The amount of each new hit floats up from the bar, which flashes under it. */
+function Pop({ hit }) {
   const [finishedWith, setFinishedWith] = useState(hit);
   const showing = hit !== finishedWith;
   useEffect(() => {
@@ -23,15 +28,14 @@ function Pop({ latest }) {
   if (!showing) return null;
 
   const still = motionIsReduced();
-  const Figure = still ? Fading : Rising;
   return (
     <Fragment key={hit.number}>
-      {still ? null : <Flash style={styles.flash} />}
-      <Figure aria-hidden style={styles.pop}>
+      {still ? null : <Animated.View style={[styles.flash, FLASH]} />}
+      <Animated.View aria-hidden style={[styles.pop, still ? FADE : RISE]}>
         <Txt kind="dice" color={hit.heals ? 'heal' : 'gold'} lines={1} style={styles.popText}>
           {hit.text}
         </Txt>
-      </Figure>
+      </Animated.View>
     </Fragment>
   );
 }
@@ -52,7 +56,8 @@ export const HpGauge = memo(function HpGauge({ combatant: { id, name, hp, maxHp,
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: barColor(share) }]} />
       </View>
-      <Pop latest={hit} />
+      {/* The list reuses a row for another combatant, whose last hit is not a new one. */}
+      <Pop key={id} hit={hit} />
       <Tap
         label={label}
         once

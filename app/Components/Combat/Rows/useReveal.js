@@ -5,45 +5,54 @@ import { motionIsReduced } from '../../../theme/motion';
 const LOOK_AHEAD = 64;
 
 function createReveal() {
-  const rows = new Map();
-  let scroller, content, wanted;
-  let top = 0;
-  let height = 0;
+  let list, wantedId;
+  let lastHeight = 0;
 
-  function reveal(id = wanted) {
-    wanted = id;
-    if (!content || !height) return;
-    rows.get(id)?.measureLayout(content, (_, y, __, rowHeight) => {
-      const least = Math.min(y, y + rowHeight + LOOK_AHEAD - height);
-      const to = Math.min(y, Math.max(top, least));
-      // A glide suits a step to the next row. A leap, as to the top of a new round, is instant.
-      if (to !== top)
-        scroller?.scrollTo({ y: to, animated: Math.abs(to - top) < height && !motionIsReduced() });
-    });
+  function placeOfWanted() {
+    const index = list?.props.data.findIndex((row) => row.id === wantedId);
+    const layout = list?.getLayout(index);
+    if (!layout) return null;
+    const top = layout.y - list.getAbsoluteLastScrollOffset();
+    return { index, top, bottom: top + layout.height };
   }
 
-  return {
-    reveal,
-    place: (id, view) => void (view ? rows.set(id, view) : rows.delete(id)),
-    holdContent: (view) => void (content = view),
-    scrollProps: {
-      ref: (view) => void (scroller = view),
-      scrollEventThrottle: 32,
-      onScroll: ({ nativeEvent }) => void (top = nativeEvent.contentOffset.y),
-      onLayout({ nativeEvent }) {
-        const shrank = !height || nativeEvent.layout.height < height;
-        height = nativeEvent.layout.height;
-        if (shrank) reveal();
-      },
-    },
-  };
+  function scroll() {
+    const row = placeOfWanted();
+    if (!row) return;
+    const { index, top, bottom } = row;
+    const { height } = list.getWindowSize();
+    const overflow = bottom + LOOK_AHEAD - height;
+    const by = Math.min(top, Math.max(0, overflow));
+    if (Math.abs(by) < 1) return;
+    // A step to the next row glides. A leap, as to the top of a new round, is instant, and goes by index
+    // because the heights of the rows on the way are only estimates.
+    if (Math.abs(by) < height)
+      list.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + by, animated: !motionIsReduced() });
+    else list.scrollToIndex({ index, animated: false });
+  }
+
+  function reveal(id) {
+    wantedId = id;
+    // The active row grows, and a scroll before the next frame would stop at the list's old end.
+    requestAnimationFrame(scroll);
+  }
+
+  function onLayout({ nativeEvent: { layout } }) {
+    const row = placeOfWanted();
+    const wasInSight = row && row.bottom > 0 && row.top < lastHeight;
+    if (layout.height < lastHeight && wasInSight) reveal(wantedId);
+    lastHeight = layout.height;
+  }
+
+  return { reveal, listProps: { ref: (given) => void (list = given), onLayout } };
 }
 
-export const useRevealer = () => useState(createReveal)[0];
-
-/** Keeps a row in view whenever `id` or `cue` changes. */
-export function useReveal(reveal, id, cue) {
+/** The props of a List that scrolls to the active row on each turn (`tick`), and to the row that opens a pad. */
+export function useReveal({ activeId, tick }, openerId) {
+  const [{ reveal, listProps }] = useState(createReveal);
+  useEffect(() => reveal(activeId), [reveal, activeId, tick]);
   useEffect(() => {
-    if (id) reveal(id);
-  }, [reveal, id, cue]);
+    if (openerId) reveal(openerId);
+  }, [reveal, openerId]);
+  return listProps;
 }

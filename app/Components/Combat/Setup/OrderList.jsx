@@ -1,20 +1,20 @@
-import { Fragment, lazy, memo, Suspense, useCallback, useDeferredValue, useState } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightActions } from '../../../hooks/useFight';
-import { dragListStyle, useDragListProps } from '../../../platform/ui/dragList';
+import { dragListStyle } from '../../../platform/ui/dragList';
 import { dragsByTouch } from '../../../platform/ui/browserStyles';
 import { isCharacter } from '../../../rules/combat/fight';
-import { GUTTER, TOUCH } from '../../../theme/metrics';
+import { GUTTER } from '../../../theme/metrics';
 import { Frame, IconButton, Tap, Txt } from '../../Kit';
 import { CombatantSheet, describeCombatant } from '../Sheets/CombatantSheet';
 import { InitiativeDisc, toneOf } from '../Rows/InitiativeDisc';
 import { rowRing } from '../Rows/rowRing';
 import { useRolling } from '../useRolling';
+import { useRowDrag } from './useRowDrag';
 
-const DraggableFlatList = lazy(async () => ({ default: (await import('../../gestures')).DraggableFlatList }));
-
-const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, controls }) {
+const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, settle, controls }) {
   const { open } = useFeedback();
   const { rollOne } = useRolling();
   const { id, name, hp, maxHp } = combatant;
@@ -50,34 +50,25 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, contr
           once
           onPress={() => rollOne(id)}
         />
-        {drag ? (
-          <IconButton
-            icon="drag-horizontal-variant"
-            color="muted"
-            label={`Drag ${name}`}
-            style={styles.handle}
-            onPressIn={drag}
-          />
-        ) : (
-          <View style={styles.noHandle} />
-        )}
+        <IconButton
+          icon="drag-horizontal-variant"
+          color="muted"
+          label={`Drag ${name}`}
+          style={styles.handle}
+          onPressIn={drag}
+          onPress={settle}
+        />
       </Frame>
     </View>
   );
 });
 
-const FIRST_SCREENFUL = 10;
 const byId = (combatant) => combatant.id;
-/** Further than a phone's list needs to begin scrolling (8 to 10 points), or the drag would take every swipe. */
-const ACTIVATION_DISTANCE = 20;
-/** Screenfuls kept drawn. A row that stops being drawn while it is dragged can never be dropped. */
-const WINDOW = { resting: 5, dragging: 101 };
 
 /** The order, for rolling, typing and dragging. A row's own sheet has buttons that move it. */
 export function OrderList({ fight: { combatants, encounter }, markedId, controls }) {
   const { act } = useFightActions();
-  const dragListProps = useDragListProps();
-  const [dragging, setDragging] = useState(false);
+  const { settle, listProps } = useRowDrag((id, to) => act({ type: 'moveCombatant', id, to }));
   const renderItem = useCallback(
     ({ item, drag, isActive }) => (
       <OrderRow
@@ -85,45 +76,22 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
         active={item.id === encounter.activeId}
         marked={isActive || item.id === markedId}
         drag={drag}
+        settle={settle}
         controls={controls}
       />
     ),
-    [encounter.activeId, markedId, controls],
+    [encounter.activeId, markedId, settle, controls],
   );
-  function lift() {
-    dragListProps?.onDragBegin();
-    setDragging(true);
-  }
-  function drop({ data, to }) {
-    setDragging(false);
-    if (data[to]) act({ type: 'moveCombatant', id: data[to].id, to });
-  }
-  // Dragging is slow to set up, so the first frame shows the same rows without it.
-  const draggable = useDeferredValue(true, false);
-  const plainRows = (
-    <View style={[styles.list, styles.content]}>
-      {combatants.slice(0, FIRST_SCREENFUL).map((item) => (
-        <Fragment key={item.id}>{renderItem({ item })}</Fragment>
-      ))}
-    </View>
-  );
-  if (!draggable) return plainRows;
   return (
-    <Suspense fallback={plainRows}>
-      <DraggableFlatList
-        {...dragListProps}
-        data={combatants}
-        keyExtractor={byId}
-        renderItem={renderItem}
-        activationDistance={ACTIVATION_DISTANCE}
-        onDragBegin={lift}
-        onDragEnd={drop}
-        containerStyle={styles.list}
-        style={[styles.scroller, dragListStyle]}
-        windowSize={dragging ? WINDOW.dragging : WINDOW.resting}
-        contentContainerStyle={styles.content}
-      />
-    </Suspense>
+    <DraggableFlatList
+      {...listProps}
+      data={combatants}
+      keyExtractor={byId}
+      renderItem={renderItem}
+      containerStyle={styles.list}
+      style={[styles.scroller, dragListStyle]}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
@@ -133,6 +101,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER - 2 },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
   words: { flex: 1, minHeight: 52, justifyContent: 'center', paddingLeft: 2, paddingVertical: 3 },
-  noHandle: { width: TOUCH },
   handle: { alignSelf: 'stretch', ...dragsByTouch },
 });

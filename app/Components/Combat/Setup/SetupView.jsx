@@ -138,7 +138,7 @@ export function SetupView({ onDone }) {
           />
         </Scroll>
       ) : (
-        // A new fight starts a new list, whose first frame is a quick one.
+        // A new fight starts at the top of a new list.
         <OrderList key={fight.encounter.id} fight={fight} markedId={pad?.openerId} controls={controls} />
       )}
     </Screen>

@@ -1,2 +1,0 @@
-/** Whether animations can run off the JavaScript thread. */
-export const NATIVE_DRIVER = true;
