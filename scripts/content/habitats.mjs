@@ -1,3 +1,4 @@
+import { BOOK_HABITATS } from './facts/bookHabitats.mjs';
 import { HABITAT_LABELS } from './facts/habitatLabels.mjs';
 import { slug } from './text/plain.mjs';
 
@@ -33,7 +34,13 @@ const LABELS = Object.entries(HABITAT_LABELS)
 
 const labelled = (name) => LABELS.find(([phrase]) => `-${slug(name)}-`.includes(phrase))?.[1] ?? [];
 
-/** Gives a creature without habitats its counterpart's, our own label if it is in an SRD, or a namesake's. */
+const BOOK_LABELS = new Map(
+  Object.entries(BOOK_HABITATS).flatMap(([habitats, names]) =>
+    names.split(';').map((name) => [slug(name), habitats.split(', ')]),
+  ),
+);
+
+/** Gives a creature without habitats its counterpart's, our label for the SRDs, a namesake's, or our label for its book. */
 export function fillHabitats(monsters) {
   const byId = new Map(monsters.map((monster) => [monster.id, monster]));
   const fill = (find) => {
@@ -45,5 +52,5 @@ export function fillHabitats(monsters) {
   fill(({ source, name }) => (source.startsWith('srd-') ? labelled(name) : []));
   const placed = monsters.filter(({ habitats }) => habitats.length).reverse();
   const byName = new Map(placed.map(({ name, habitats }) => [slug(name), habitats]));
-  fill(({ name }) => byName.get(slug(name)));
+  fill(({ name }) => byName.get(slug(name)) ?? BOOK_LABELS.get(slug(name)));
 }

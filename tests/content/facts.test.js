@@ -60,10 +60,8 @@ describe('either catalogue', () => {
     ]);
   });
 
-  test('gives every SRD creature a habitat', () => {
-    expect(monsters.filter(({ source, habitats }) => source.startsWith('srd') && !habitats.length)).toEqual(
-      [],
-    );
+  test('gives every creature a habitat', () => {
+    expect(monsters.filter(({ habitats }) => !habitats.length)).toEqual([]);
   });
 
   test('has every item that the starter knows under the id of a variant', () => {
@@ -114,6 +112,7 @@ describeFull('the facts of every source', () => {
     ['srd-2024:holy-avenger-longsword', { attunementNote: 'by a Paladin' }],
     ['srd-2024:ring-of-telekinesis', { rarity: 'very rare' }],
     ['tob:adult-flame-dragon', { speed: '40 ft., climb 40 ft., fly 80 ft.' }],
+    ['menagerie:yeti', { habitats: ['Arctic', 'Mountain'] }],
     ['menagerie:ankheg-queen', { legendaryUses: 1, alignment: '' }],
   ])('%s has %j', (id, facts) => {
     expect(byId.get(id)).toMatchObject(facts);
