@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** A layer may import only from the layers after it. */
-const LAYERS = ['navigation', 'screens', 'Components', 'hooks', 'store', 'services', 'rules'];
+const LAYERS = ['navigation', 'screens', 'Components', 'hooks', 'store', 'services', 'data', 'rules'];
 const zones = [
   ...LAYERS.slice(1).map((layer, at) => ({
     target: `./app/${layer}`,

@@ -1,12 +1,13 @@
-import { createCatalogue } from './data/catalogue';
-import { openRecordStore } from './data/records';
+import { createLibrary } from './data/library';
+import { openRecords } from './data/records';
 
 /** Everything that services and stores work with. The clock, ids, dice and files are passed in. */
 export async function createApp({ repository, content, now, newId, die, files, yieldToUi }) {
   const made = new Map();
+  const records = await openRecords(repository, now);
   const app = {
-    records: await openRecordStore(repository, now),
-    catalogue: createCatalogue(content),
+    records,
+    library: createLibrary(content, records),
     now,
     newId,
     die,

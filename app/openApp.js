@@ -1,7 +1,4 @@
-import { replacement } from './rules/backup/choices';
-import { eachList } from './rules/backup/format';
-import { planImport } from './rules/backup/plan';
-import { replace } from './services/backup/importing';
+import { restoreWhole } from './services/backup/importing';
 import { currentDatabase, nextDatabase, snapshotBeforeMigration, switchTo } from './services/backup/recovery';
 import { openSqliteRepository } from './data/repository';
 import { createApp } from './createApp';
@@ -20,16 +17,7 @@ export async function openApp(
   const beforeMigration = unprotected ? undefined : (old) => snapshotBeforeMigration(parts, old);
   const repository = await openSqliteRepository(await openDatabase(name), { migrations, beforeMigration });
   const app = await createApp({ ...parts, repository });
-  if (backup) {
-    const data = replacement(
-      planImport(
-        eachList(() => []),
-        backup.data,
-        'replace',
-      ),
-    );
-    await app.records.rewrite((tx) => replace(tx, { ...backup, data }));
-  }
+  if (backup) await restoreWhole(app, backup);
   if (startOver) await switchTo(parts, name);
   return app;
 }

@@ -11,6 +11,8 @@ function unpackRows(columns) {
   return rows;
 }
 
+const EMPTY_TABLE = { index: () => ({ id: [] }) };
+
 /** Nothing is read until it is asked for. Row `n` has its details in shard `n / shardSize`. */
 function openTable({ index, shardSize, shards }) {
   let rows;
@@ -36,21 +38,15 @@ function openTable({ index, shardSize, shards }) {
 }
 
 /**
- * The bundled monsters and magic items, read-only. `content` is the default export of
- * `assets/content`. Lists hold slim rows sorted by name, and `load…` gives the whole record.
+ * The bundled entries, as a read-only provider of the library. `content` is the default export of
+ * `assets/content`, with a table for each type under its plural. Its rows are sorted by name.
  */
 export function createCatalogue(content) {
-  const monsters = openTable(content.monsters);
-  const items = openTable(content.items);
+  const tables = {};
+  const tableOf = (type) => (tables[type] ??= openTable(content[`${type}s`] ?? EMPTY_TABLE));
   return {
-    kind: content.kind,
-    sources: content.sources,
-    monsters: monsters.list,
-    monster: monsters.find,
-    loadMonster: monsters.load,
-    items: items.list,
-    item: items.find,
-    loadItem: items.load,
-    loadAttribution: async () => (await content.attribution()).default,
+    list: (type) => tableOf(type).list(),
+    find: (type, id) => tableOf(type).find(id),
+    load: (type, id) => tableOf(type).load(id),
   };
 }

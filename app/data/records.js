@@ -1,94 +1,113 @@
-import { COLLECTIONS, LAST_CHANGE, parentOf, SETTINGS_KEY } from '../rules/records/collections';
-import { check } from '../rules/records/fields';
-import { createQueue } from './repository/queue';
-import { createStore } from '../store/createStore';
-import { createMirror } from './records/mirror';
+import { COLLECTIONS } from '../rules/kinds';
+import { LAST_CHANGE } from '../rules/kinds/deviceValue';
+import { SETTINGS_KEY } from '../rules/kinds/settings';
+import { upgradeRecord } from '../rules/records/upgrade';
+import { createListeners } from './listeners';
+import { createQueue } from './queue';
+import { createCache, loadsAtStart } from './records/cache';
 import { planWrites, storeWrites } from './records/writes';
-
-const NAMES = Object.keys(COLLECTIONS);
-const AT_START = NAMES.filter((name) => !COLLECTIONS[name].memory);
 
 const isUserData = (collection) => !COLLECTIONS[collection].local && collection !== 'settings';
 
+export const defaultSettings = () => upgradeRecord('settings', {});
+
 /**
- * The stored records, mirrored in memory so that screens read them without waiting.
- * The mirror changes only after the disk has, so a failed write leaves both as they were.
+ * The stored records, cached in memory so that screens read them without waiting.
+ * The cache changes only after the disk has, so a failed write leaves both as they were.
  */
-export async function openRecordStore(repository, now) {
+export async function openRecords(repository, now) {
   const enqueue = createQueue();
-  /** `epoch` moves when everything is rewritten. */
-  const signal = createStore({ epoch: 0 });
+  const listeners = createListeners();
   const unsaved = new Set();
-  const defaultSettings = check(COLLECTIONS.settings.schema, {}).value;
-  let mirrors, loadedParents, noteTally;
+  const usualSettings = defaultSettings();
+  let cache = createCache();
+  let version = { epoch: 0 };
 
-  const tallyNotes = async (tx) => new Map((await tx.tally('notes')).map((row) => [row.parentId, row]));
-  const readAll = (tx) => Promise.all([tallyNotes(tx), tx.listEach(AT_START)]);
-
-  function adopt([tally, lists]) {
-    mirrors = Object.fromEntries(NAMES.map((name) => [name, createMirror(name)]));
-    AT_START.forEach((name, at) => lists[at].forEach(mirrors[name].set));
-    loadedParents = Object.fromEntries(NAMES.map((name) => [name, new Set()]));
-    noteTally = tally;
+  function publish(next) {
+    version = { epoch: version.epoch, ...next };
+    listeners.notify();
   }
 
-  const inMemory = (collection, parentId) =>
-    !COLLECTIONS[collection].memory || loadedParents[collection].has(parentId);
-
-  const stored = (tx) => ({
+  const storedIn = (tx) => ({
     now: now(),
     read: (collection, key) =>
-      mirrors[collection].get(key) ?? (COLLECTIONS[collection].memory && tx.get(collection, key)),
-    children: (collection, parentId) =>
-      inMemory(collection, parentId) ? mirrors[collection].list(parentId) : tx.list(collection, parentId),
+      cache.get(collection, key) ?? (loadsAtStart(collection) ? undefined : tx.get(collection, key)),
+    list: (collection, parentId) => cache.children(collection, parentId) ?? tx.list(collection, parentId),
   });
 
   const changeStamp = () => ({ id: LAST_CHANGE, value: now(), updatedAt: now() });
 
   async function write(tx, plan) {
     const changes = typeof plan === 'function' ? await plan(tx) : plan;
-    const { writes, undo } = await planWrites(changes, stored(tx));
+    const { writes, undo } = await planWrites(changes, storedIn(tx));
     if ([...writes.keys()].some(isUserData)) {
       writes.set('device', new Map(writes.get('device')).set(LAST_CHANGE, changeStamp()));
     }
     await storeWrites(tx, writes);
-    return { writes, undo, tally: writes.has('notes') ? await tallyNotes(tx) : noteTally };
+    return { writes, undo, updateCache: await cache.readAfterWrites(tx, writes) };
   }
+
+  /** Resolves to what `cached()` gives, once every earlier write is done and `read` has filled it in. */
+  const loadOnce = (cached, read) =>
+    enqueue(async () => {
+      if (!cached()) {
+        (await repository.read(read))();
+        publish({ writes: new Map() });
+      }
+      return cached();
+    });
 
   const flush = () => Promise.all([...unsaved].map((save) => save()));
 
-  adopt(await repository.transaction(readAll));
+  (await repository.read(cache.readAtStart))();
 
   return {
-    subscribe: signal.subscribe,
+    subscribe: listeners.subscribe,
     /** Keeps its identity until anything changes. */
-    version: signal.get,
-    epoch: () => signal.get().epoch,
+    version: () => version,
+    /** Moves when everything is rewritten. */
+    epoch: () => version.epoch,
     /** For a subscriber: what the commit that it is hearing about wrote. Undefined after a rewrite. */
-    lastWrites: () => signal.get().writes,
+    lastWrites: () => version.writes,
 
-    get: (collection, key) => mirrors[collection].get(key),
-    all: (collection) => mirrors[collection].list(),
-    /** Undefined until `load` has brought in an on-demand collection's rows for this parent. */
-    children: (collection, parentId) =>
-      inMemory(collection, parentId) ? mirrors[collection].list(parentId) : undefined,
-    settings: () => mirrors.settings.get(SETTINGS_KEY) ?? defaultSettings,
-    device: (id) => mirrors.device.get(id)?.value,
-    /** campaignId → { count, latest (in milliseconds) }, known without loading any note. */
-    noteTally: () => noteTally,
+    /** A whole record. That of a large kind needs `loadWhole` first, and a note needs `load`. */
+    get: (collection, key) => cache.get(collection, key),
+    /** The same, but a large kind's index row. That is here if anything refers to it, or has loaded it. */
+    find: (collection, key) => cache.find(collection, key),
+    /** For a large kind these are index rows, and undefined until `loadIndex`. */
+    all: (collection) => cache.all(collection),
+    /** For a 'byParent' kind, undefined until `load`. */
+    children: (collection, parentId) => cache.children(collection, parentId),
+    /** For a 'byParent' kind: parent id → { count, latest (in milliseconds) }, known without loading any record. */
+    tally: (collection) => cache.tally(collection),
+    settings: () => cache.get('settings', SETTINGS_KEY) ?? usualSettings,
+    device: (id) => cache.get('device', id)?.value,
 
+    // These three wait for the queue, so never await one inside a commit's plan: use its `tx`.
     load: (collection, parentId) =>
-      enqueue(async () => {
-        if (!inMemory(collection, parentId)) {
-          (await repository.list(collection, parentId)).forEach(mirrors[collection].set);
-          loadedParents[collection].add(parentId);
-          signal.update({ writes: new Map() });
-        }
-        return mirrors[collection].list(parentId);
-      }),
+      loadOnce(
+        () => cache.children(collection, parentId),
+        (tx) => cache.readChildren(tx, collection, parentId),
+      ),
+    loadIndex: (collection) =>
+      loadOnce(
+        () => cache.all(collection),
+        (tx) => cache.readIndex(tx, collection),
+      ),
+    /** Resolves to a whole record for each key, or undefined where there is none. */
+    async loadWhole(collection, keys) {
+      const missing = () => keys.filter((key) => key && !cache.get(collection, key));
+      if (COLLECTIONS[collection].index && missing().length > 0) {
+        await loadOnce(
+          () => missing().length === 0,
+          (tx) => cache.readWhole(tx, collection, missing()),
+        );
+      }
+      return keys.map((key) => cache.get(collection, key));
+    },
 
     /** One consistent read of the database, after every write asked for so far. */
-    read: (work) => enqueue(() => repository.transaction(work)),
+    read: (work) => enqueue(() => repository.read(work)),
 
     /**
      * Validates and stores changes, all or none. Resolves to the changes that undo them (except for `put`).
@@ -96,15 +115,9 @@ export async function openRecordStore(repository, now) {
      */
     commit: (plan) =>
       enqueue(async () => {
-        const { writes, undo, tally } = await repository.transaction((tx) => write(tx, plan));
-        for (const [collection, rows] of writes) {
-          for (const [key, record] of rows) {
-            if (!record) mirrors[collection].drop(key);
-            else if (inMemory(collection, parentOf(collection, record))) mirrors[collection].set(record);
-          }
-        }
-        noteTally = tally;
-        signal.update({ writes });
+        const { writes, undo, updateCache } = await repository.transaction((tx) => write(tx, plan));
+        updateCache();
+        publish({ writes });
         return undo;
       }),
 
@@ -115,17 +128,19 @@ export async function openRecordStore(repository, now) {
     },
     flush,
 
-    /** For an import: saves what editors hold, runs `work` on the raw tables, then reloads every screen. */
+    /** For an import: saves what editors hold, runs `work` on the tables, then reloads every screen. */
     async rewrite(work) {
       await flush();
       await enqueue(async () => {
-        const everything = await repository.transaction(async (tx) => {
+        const fresh = createCache();
+        const fill = await repository.transaction(async (tx) => {
           await work(tx);
           await tx.upsert('device', [changeStamp()]);
-          return readAll(tx);
+          return fresh.readAtStart(tx);
         });
-        adopt(everything);
-        signal.set({ epoch: signal.get().epoch + 1 });
+        fill();
+        cache = fresh;
+        publish({ epoch: version.epoch + 1 });
       });
     },
   };

@@ -1,25 +1,33 @@
 import { useMemo, useState } from 'react';
 import { filterEntries, searchEntries, sortEntries } from '../rules/browse/entries';
+import { browseEntries } from '../services/browse';
 import { useApp } from './useApp';
-import { useRecords } from './useRecords';
+import { useOnDemand, useRecords } from './useRecords';
 
 const BY_NAME = { key: 'name', descending: false };
 const NO_FILTERS = {};
+const NO_ROWS = [];
+
+const loadList = ({ library }, type) => library.loadList(type);
 
 /**
- * A searched, sorted and filtered list of `entriesOf(app, edition)`. Each step is kept, so a keystroke only searches.
+ * A searched, sorted and filtered list of one of the library's types, less the rows that `includes` refuses.
+ * Each step is kept, so a keystroke only searches.
  * Matches are ranked until the user chooses an order.
  */
-export function useBrowse(entriesOf, edition, facets) {
+export function useBrowse(type, edition, facets, includes = Boolean) {
   const app = useApp();
   const overrides = useRecords('overrides');
-  const customItems = useRecords('customItems');
+  const rows = useOnDemand((_, { library }) => library.list(type), loadList, type);
   const [query, setQuery] = useState('');
   const [sort, setSort] = useState(BY_NAME);
   const [chosen, setChosen] = useState(NO_FILTERS);
 
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- `entriesOf` reads both collections through `app`.
-  const all = useMemo(() => entriesOf(app, edition), [entriesOf, app, edition, overrides, customItems]);
+  const all = useMemo(
+    () => browseEntries(app, type, (rows ?? NO_ROWS).filter(includes), edition),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `browseEntries` reads the overrides through `app`.
+    [app, type, rows, includes, edition, overrides],
+  );
   const sortFacet = facets.find((facet) => facet.key === sort.key);
   const listed = useMemo(
     () => sortEntries(filterEntries(all, facets, chosen), sortFacet, sort.descending),
@@ -29,6 +37,7 @@ export function useBrowse(entriesOf, edition, facets) {
   const found = useMemo(() => searchEntries(listed, query, ranked), [listed, query, ranked]);
 
   return {
+    loading: !rows,
     all,
     found,
     facets,

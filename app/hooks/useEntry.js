@@ -2,31 +2,27 @@ import { useCallback, useState } from 'react';
 import { idInEdition, pairId } from '../rules/edition';
 import { setEditionOverride } from '../services/browse';
 import { editionFor, resolveEntry } from '../services/editions';
-import { itemRow } from '../services/items';
 import { useApp } from './useApp';
 import { useFeedback } from './useFeedback';
 import { useLoaded } from './useLoaded';
 import { useRecord, useRecordStore } from './useRecords';
 
-const KINDS = {
-  monster: { resolve: (app, id, edition) => resolveEntry(app, 'monster', id, edition), load: 'loadMonster' },
-  item: { resolve: itemRow, load: 'loadItem' },
-};
-
 /**
- * The 'monster' or 'item' that a screen shows: its `row` at once, and the `whole` record when it has loaded.
+ * The library's entry that a screen shows: its `row`, at once if it is listed, and the `whole` when it has loaded.
  * It opens in `edition` if that is given, or else as resolved. `view` changes only what is shown.
  */
-export function useEntry(kind, { id, campaignId, edition }) {
-  const { catalogue } = useApp();
+export function useEntry(type, { id, campaignId, edition }) {
+  const { library } = useApp();
   const { run } = useFeedback();
   const [viewed, view] = useState(edition);
-  const resolved = useRecordStore((_, app) => KINDS[kind].resolve(app, id, editionFor(app, campaignId)));
-  const row = viewed && resolved?.counterpartId ? catalogue[kind](idInEdition(resolved, viewed)) : resolved;
+  const resolved = useRecordStore((_, app) => resolveEntry(app, type, id, editionFor(app, campaignId)));
+  const row =
+    viewed && resolved?.counterpartId ? library.find(type, idInEdition(resolved, viewed)) : resolved;
   const override = useRecord('overrides', row && pairId(row))?.edition;
 
-  const load = useCallback(async (key) => key && catalogue[KINDS[kind].load](key), [catalogue, kind]);
-  const { value, error } = useLoaded(load, row?.custom ? undefined : row?.id);
+  // An own entry's row is new after each edit, so the row is the key.
+  const load = useCallback((listed) => library.load(type, listed?.id ?? id), [library, type, id]);
+  const { value: whole, error, loading } = useLoaded(load, row);
   if (error) throw error;
 
   function setAlways(always) {
@@ -34,5 +30,5 @@ export function useEntry(kind, { id, campaignId, edition }) {
     return run(setEditionOverride, row, always ? row.edition : null);
   }
 
-  return { row, whole: row?.custom ? row : value, override, view, setAlways };
+  return { row, whole, loading, override, view, setAlways };
 }

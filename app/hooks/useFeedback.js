@@ -1,4 +1,4 @@
-import { explain } from '../rules/refusal';
+import { reportError } from '../services/errors';
 import { takeBack } from '../services/undo';
 import { createOverlayStore } from '../store/overlayStore';
 import { createProgressStore } from '../store/progressStore';
@@ -19,7 +19,7 @@ export function createFeedback(app) {
     try {
       return (await service(app, ...args)) ?? true;
     } catch (error) {
-      toasts.set({ text: explain(error), tone: 'danger' });
+      toasts.set({ text: reportError(error, service.name || 'an action'), tone: 'danger' });
       return undefined;
     } finally {
       running.delete(call);

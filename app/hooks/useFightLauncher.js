@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { describeMissing } from '../services/fights/recruiting';
 import { currentFightId } from '../services/fights/storage';
-import { switchToFight, startFight } from '../store/fightStore/lifecycle';
+import { startFight, switchToFight } from '../store/fightActions';
 import { useApp } from './useApp';
 import { useFeedback } from './useFeedback';
 

@@ -1,12 +1,13 @@
 import { useEffect, useMemo } from 'react';
-import { hubContents, lazyIndex } from '../services/hub';
+import { logAs } from '../services/errors';
+import { hubContents, isHubLoaded, lazyIndex, loadHub, loadSearchText } from '../services/hub';
 import { useApp } from './useApp';
 import { useDerived } from './useDerived';
-import { useChildren, useRecord, useRecordStore } from './useRecords';
+import { useOnDemand, useRecord, useRecordStore } from './useRecords';
 
 /** A campaign and its `contents`, which are undefined until its notes have loaded. */
 export function useHub(campaignId) {
-  useChildren('notes', campaignId);
+  useOnDemand((_, app) => isHubLoaded(app, campaignId) || undefined, loadHub, campaignId);
   const contents = useDerived((app) => hubContents(app, campaignId));
   return { campaign: useRecord('campaigns', campaignId), contents };
 }
@@ -17,6 +18,7 @@ export function useSearchIndex(entries) {
   // An entry's text also comes from other records, such as a party's characters, so any write makes it stale.
   const writes = useRecordStore((records) => records.lastWrites());
   const { index } = useMemo(() => ({ writes, index: lazyIndex(app, entries) }), [app, entries, writes]);
+  useEffect(() => void loadSearchText(app, entries).catch(logAs('loading text to search')), [app, entries]);
   useEffect(() => {
     const timer = setTimeout(index, 100);
     return () => clearTimeout(timer);

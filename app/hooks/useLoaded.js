@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { reportError } from '../services/errors';
 
 /** What `load(key)` resolves to: `{ value, error, loading }`. `load` must keep its identity. */
 export function useLoaded(load, key) {
@@ -8,7 +9,10 @@ export function useLoaded(load, key) {
     const settle = (outcome) => wanted && setResult({ key, ...outcome });
     load(key).then(
       (value) => settle({ value }),
-      (error) => settle({ error }),
+      (error) => {
+        reportError(error, 'loading');
+        settle({ error });
+      },
     );
     return () => {
       wanted = false;

@@ -28,18 +28,27 @@ export const bossCr = (boss) => boss.crOverride ?? estimateCr(boss)?.cr ?? boss.
 
 export const bossXp = (boss) => xpForCr(bossCr(boss));
 
-/** A boss card in the shape of a whole monster, where `edition` is in force. Its own override wins. */
-export function bossBlock(boss, edition) {
-  const legendaryUses = boss.legendary.length ? (boss.legendaryUses ?? USUAL_LEGENDARY_USES) : 0;
+/** A boss card's index fields in the shape of a monster's row, where `edition` is in force. Its own override wins. */
+export function bossRow(boss, edition) {
+  const cr = bossCr(boss);
   return {
-    ...pick(boss, ['id', 'name', 'ac', 'hp', 'abilities', ...BOSS_LINES]),
+    ...pick(boss, ['id', 'name', 'size', 'type', 'alignment', 'ac', 'hp']),
     edition: resolveEdition({ entry: boss.editionOverride, fallback: edition }),
     source: null,
     counterpartId: null,
-    cr: bossCr(boss),
-    xp: bossXp(boss),
-    subtype: '',
+    cr,
+    xp: xpForCr(cr),
     habitats: [],
+  };
+}
+
+/** A whole boss card in the shape of a whole monster. */
+export function bossBlock(boss, edition) {
+  const legendaryUses = boss.legendary.length ? (boss.legendaryUses ?? USUAL_LEGENDARY_USES) : 0;
+  return {
+    ...bossRow(boss, edition),
+    ...pick(boss, ['abilities', ...BOSS_LINES]),
+    subtype: '',
     acNote: '',
     hpDice: '',
     gear: '',

@@ -1,9 +1,12 @@
-/** Deep equality of JSON values. */
+/** Deep equality of JSON values. As in JSON, a field that is undefined is the same as one that is missing. */
 export function equal(a, b) {
   if (a === b) return true;
   if (!a || !b || typeof a !== 'object' || typeof b !== 'object') return false;
-  const keys = Object.keys(a);
-  return keys.length === Object.keys(b).length && keys.every((key) => equal(a[key], b[key]));
+  if (Array.isArray(a) !== Array.isArray(b)) return false;
+  if (Array.isArray(a)) return a.length === b.length && a.every((item, at) => equal(item, b[at]));
+  for (const key in a) if (!equal(a[key], Object.hasOwn(b, key) ? b[key] : undefined)) return false;
+  for (const key in b) if (b[key] !== undefined && !Object.hasOwn(a, key)) return false;
+  return true;
 }
 
 export const pick = (object, keys) => Object.fromEntries(keys.map((key) => [key, object[key]]));

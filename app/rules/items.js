@@ -1,4 +1,4 @@
-import { capitalised } from './text';
+import { capitalised, fold } from './text';
 
 export const ITEM_TYPES = [
   'Armor',
@@ -11,6 +11,18 @@ export const ITEM_TYPES = [
   'Weapon',
   'Wondrous Item',
 ];
+
+export const RARITIES = ['common', 'uncommon', 'rare', 'very rare', 'legendary', 'artifact', 'varies'];
+
+const listedType = (type) => ITEM_TYPES.find((listed) => fold(listed) === fold(type)) ?? type;
+
+/** A custom item, or its index row, in a bundled one's shape. It has no edition. */
+export const customItemEntry = (item) => ({
+  ...item,
+  edition: null,
+  typeNote: '',
+  type: listedType(item.type),
+});
 
 export const rarityText = ({ rarity }) => (rarity === 'varies' ? 'Rarity varies' : capitalised(rarity));
 

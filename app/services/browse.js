@@ -3,21 +3,20 @@ import { pairId } from '../rules/edition';
 import { remove, save } from '../rules/records/changes';
 import { resolveEntry } from './editions';
 
-/** One entry for each bundled 'monster' or 'item', however many editions have it. */
-export function bundledEntries(app, kind, edition) {
-  const { catalogue } = app;
-  return catalogue[`${kind}s`]()
+/** One list entry for each of the library's `rows`, however many editions have it. */
+export function browseEntries(app, type, rows, edition) {
+  return rows
     .filter((row) => pairId(row) === row.id)
     .map((first) => {
       if (!first.counterpartId) return toEntry(first);
-      const row = resolveEntry(app, kind, first.id, edition);
-      return toEntry(row, catalogue[kind](row.counterpartId));
+      const row = resolveEntry(app, type, first.id, edition);
+      return toEntry(row, app.library.find(type, row.counterpartId));
     });
 }
 
 /** The book that a row is from, as `{ title, short }`. */
-export const sourceOf = ({ catalogue }, row) =>
-  catalogue.sources.find((source) => source.key === row.source) ?? {
+export const sourceOf = ({ library }, row) =>
+  library.sources.find((source) => source.key === row.source) ?? {
     title: 'Your own item',
     short: 'Custom',
   };

@@ -1,6 +1,6 @@
-import { SECTIONS } from '../rules/campaigns';
-import { LINKED } from '../rules/records/collections';
+import { childKindsOf, HUB_KINDS, kindOfType } from '../rules/kinds';
 import { sortBy } from '../rules/text';
+import { weakMemo } from '../rules/weakMemo';
 import { editionFor } from './editions';
 import { removalStampId } from './links';
 
@@ -8,31 +8,29 @@ export const timeOf = (record) => Date.parse(record?.updatedAt) || 0;
 
 const latestOf = (records) => records.reduce((latest, record) => Math.max(latest, timeOf(record)), 0);
 
-/** The fights by campaign, kept for as long as the list of fights is unchanged. */
-const grouping = new WeakMap();
+const byCampaign = weakMemo((fights) => {
+  const groups = new Map(fights.map((fight) => [fight.campaignId, []]));
+  for (const fight of fights) groups.get(fight.campaignId).push(fight);
+  return groups;
+});
 
-export function fightsOf({ records }, campaignId) {
-  const all = records.all('encounters');
-  if (!grouping.has(all)) {
-    const byCampaign = new Map(all.map((fight) => [fight.campaignId, []]));
-    for (const fight of all) byCampaign.get(fight.campaignId).push(fight);
-    grouping.set(all, byCampaign);
-  }
-  return grouping.get(all).get(campaignId) ?? [];
-}
+export const fightsOf = ({ records }, campaignId) =>
+  byCampaign(records.all('encounters')).get(campaignId) ?? [];
 
 /** A campaign as the list shows it. It reads no note and no bundled content, so the first screen stays quick. */
 export function summariseCampaign(app, campaign) {
   const { records } = app;
   const links = records.children('links', campaign.id);
   const fights = fightsOf(app, campaign.id);
-  const notes = records.noteTally().get(campaign.id);
-  const counts = { ...Object.fromEntries(SECTIONS.map(({ type }) => [type, 0])), note: notes?.count ?? 0 };
+  const tallies = HUB_KINDS.map(({ collection }) => records.tally(collection)?.get(campaign.id));
+  const counts = Object.fromEntries(HUB_KINDS.map(({ type }, at) => [type, tallies[at]?.count ?? 0]));
   const inside = [campaign, records.get('device', removalStampId(campaign.id)), ...links, ...fights];
   for (const { entityType, entityId } of links) {
     counts[entityType] += 1;
-    inside.push(records.get(LINKED[entityType], entityId));
-    if (entityType === 'party') inside.push(...records.children('characters', entityId));
+    const { collection } = kindOfType(entityType);
+    inside.push(records.find(collection, entityId));
+    for (const child of childKindsOf(collection))
+      inside.push(...records.children(child.collection, entityId));
   }
   return {
     id: campaign.id,
@@ -41,7 +39,9 @@ export function summariseCampaign(app, campaign) {
     counts,
     fights: fights.length,
     fighting: fights.some((fight) => fight.status === 'active'),
-    changedAt: Math.max(latestOf(inside), notes?.latest ?? 0) || Date.parse(campaign.createdAt),
+    changedAt:
+      Math.max(latestOf(inside), ...tallies.map((tally) => tally?.latest ?? 0)) ||
+      Date.parse(campaign.createdAt),
   };
 }
 

@@ -9,12 +9,12 @@ export const editionFor = ({ records }, campaignId, entry) =>
   });
 
 /**
- * The index row to show or run for a bundled 'monster' or 'item' where `edition` is in force:
- * its own override wins. Undefined for an id that the catalogue lacks.
+ * The index row to show or run for one of the library's entries where `edition` is in force:
+ * its own override wins. Undefined for an id that the library lacks.
  */
-export function resolveEntry({ records, catalogue }, kind, id, edition) {
-  const row = catalogue[kind](id);
+export function resolveEntry({ records, library }, type, id, edition) {
+  const row = library.find(type, id);
   if (!row) return undefined;
   const entry = records.get('overrides', pairId(row))?.edition;
-  return catalogue[kind](idInEdition(row, resolveEdition({ entry, fallback: edition })));
+  return library.find(type, idInEdition(row, resolveEdition({ entry, fallback: edition })));
 }

@@ -4,23 +4,9 @@ import { pick } from '../rules/equal';
 import { creatureXps, totalXp, withMonster } from '../rules/group';
 import { save } from '../rules/records/changes';
 import { patchWithDraft } from '../rules/records/drafts';
-import { checkForm } from '../rules/records/forms';
-import { group as groupSchema } from '../rules/records/schemas';
 import { Refusal } from '../rules/refusal';
 import { editionFor, resolveEntry } from './editions';
 import { linkOnCreate } from './links';
-
-const BLANK = { name: '', entries: [], bosses: [] };
-
-export const groupForm = {
-  collection: 'groups',
-  toValues: ({ records }, { id }) => pick(records.get('groups', id) ?? BLANK, Object.keys(BLANK)),
-  validate: (values) => checkForm(groupSchema, values),
-  toChanges: (app, fields, target) => [
-    save('groups', { id: target.id, ...fields }),
-    ...linkOnCreate(app, target, 'group'),
-  ],
-};
 
 function monsterMember(app, { monsterId, qty }, edition) {
   const row = resolveEntry(app, 'monster', monsterId, edition);
@@ -29,7 +15,7 @@ function monsterMember(app, { monsterId, qty }, edition) {
 }
 
 function bossMember(app, { bossId, qty }, campaignId) {
-  const boss = app.records.get('bosses', bossId);
+  const boss = app.records.find('bosses', bossId);
   if (!boss) return { id: bossId, name: 'Deleted boss', qty, xp: 0, missing: true };
   const edition = editionFor(app, campaignId, boss.editionOverride);
   return { id: bossId, name: boss.name, cr: bossCr(boss), xp: bossXp(boss), edition, qty };
@@ -55,11 +41,11 @@ export function assessGroup(app, group, { campaignId, partyId }) {
 }
 
 /** Adds one of a monster. Resolves to the undo. */
-export async function addToGroup({ records, catalogue }, groupId, monsterId) {
+export async function addToGroup({ records, library }, groupId, monsterId) {
   await records.flush();
   return records.commit(() => {
     const group = records.get('groups', groupId);
-    const monster = catalogue.monster(monsterId);
+    const monster = library.find('monster', monsterId);
     if (!group) throw new Refusal('That group has been deleted.');
     if (!monster) throw new Refusal('That monster is not in the bestiary.');
     return patchWithDraft(records, 'groups', groupId, ({ entries }) => ({
@@ -71,8 +57,9 @@ export async function addToGroup({ records, catalogue }, groupId, monsterId) {
 /** Makes a group of one monster, linked to the campaign if there is one. Resolves to its name as stored. */
 export async function startGroup(app, { name, monsterId, campaignId }) {
   const target = { id: app.newId(), campaignId, isNew: true };
-  await app.records.commit(
-    groupForm.toChanges(app, { ...BLANK, name, entries: [{ monsterId, qty: 1 }] }, target),
-  );
+  await app.records.commit([
+    save('groups', { id: target.id, name, entries: [{ monsterId, qty: 1 }] }),
+    ...linkOnCreate(app, target, 'group'),
+  ]);
   return app.records.get('groups', target.id).name;
 }

@@ -1,29 +1,13 @@
-import { BOSS_SECTIONS } from '../rules/boss';
-import { SECTIONS } from '../rules/campaigns';
-import { showDate } from '../rules/dates';
-import { latestPlanned, linesOf, newestFirst, NOTE_SECTIONS } from '../rules/notes';
+import { HUB_KINDS, LINKABLE_KINDS, targetsOf } from '../rules/kinds';
+import { latestPlanned, linesOf } from '../rules/notes';
 import { gatherNames, mentions } from '../rules/notes/names';
-import { LINKED } from '../rules/records/collections';
-import { byName, capitalised, dotted, fold, hasWords, sortBy } from '../rules/text';
+import { byName, fold, hasWords, sortBy } from '../rules/text';
+import { weakMemo } from '../rules/weakMemo';
 import { fightsOf, timeOf } from './campaignSummary';
 import { editionFor, resolveEntry } from './editions';
-import { itemRow } from './items';
+import { HUB_SECTIONS, RECORD_TYPES } from './kinds';
 
-/** The store replaces a record or list when it changes, so what is worked out from one holds for its life. */
-function weakMemo(work) {
-  const known = new WeakMap();
-  return (source) => {
-    if (!known.has(source)) known.set(source, work(source));
-    return known.get(source);
-  };
-}
-
-const noteEntry = weakMemo((note) => ({ type: 'note', id: note.id, name: note.title, record: note }));
-
-const notesView = weakMemo((notes) => ({
-  entries: newestFirst(notes).map(noteEntry),
-  planned: latestPlanned(notes),
-}));
+const plannedNote = weakMemo(latestPlanned);
 
 const gathered = weakMemo((noteEntries) => {
   const notes = noteEntries.map(({ record }) => record).reverse();
@@ -33,79 +17,79 @@ const gathered = weakMemo((noteEntries) => {
 /** The 'npcs' or 'locations' in a hub's notes. */
 export const namesIn = (contents, field) => gathered(contents.entries.note)[field];
 
-/** What a campaign links of one type, the most recently linked or changed first. */
-function linkedEntries(app, campaignId, type) {
+/** What a campaign links of one kind, the most recently linked or changed first. */
+function linkedEntries(app, campaignId, { type, collection, noun }) {
   const edition = editionFor(app, campaignId);
   const entries = app.records
     .children('links', campaignId)
     .filter((link) => link.entityType === type)
     .flatMap((link) => {
-      const id = link.entityId;
-      const record = type === 'item' ? itemRow(app, id, edition) : app.records.get(LINKED[type], id);
-      // An item that this build's catalogue lacks keeps its row, so its holder and remark stay in reach.
-      return record || type === 'item'
-        ? [{ type, id, name: record?.name ?? 'Unknown item', record, link }]
+      const [{ key: id, mustExist }] = targetsOf('links', link);
+      const record = mustExist ? app.records.find(collection, id) : resolveEntry(app, type, id, edition);
+      // An entry that this phone's library lacks keeps its row, so its holder and remark stay in reach.
+      return record || !mustExist
+        ? [{ type, id, name: record?.name ?? `Unknown ${noun}`, record, link }]
         : [];
     });
   return sortBy(byName(entries), ({ link, record }) => -Math.max(timeOf(link), timeOf(record)));
 }
 
+/** For a kind that a campaign owns, turns its records into entries. Each keeps its identity while its record does. */
+const ownedEntries = weakMemo(({ type, sort }) => {
+  const entryOf = weakMemo((record) => ({ type, id: record.id, name: record.name ?? record.title, record }));
+  return weakMemo((records) => sort(records).map(entryOf));
+});
+
+const OWNED_KINDS = HUB_KINDS.filter((kind) => kind.parent);
+
+export const isHubLoaded = ({ records }, campaignId) =>
+  OWNED_KINDS.every(({ collection }) => records.children(collection, campaignId));
+
+export const loadHub = ({ records }, campaignId) =>
+  Promise.all(OWNED_KINDS.map(({ collection }) => records.load(collection, campaignId)));
+
 /**
- * Everything that a hub shows, or undefined until its notes are loaded.
+ * Everything that a hub shows, or undefined until `loadHub` is done.
  * `entries` has, for each section's type, a list of `{ type, id, name, record, link }`.
  */
 export function hubContents(app, campaignId) {
-  const notes = app.records.children('notes', campaignId);
-  if (!notes) return undefined;
-  const { entries: noteEntries, planned } = notesView(notes);
-  const entriesOf = (type) => (type === 'note' ? noteEntries : linkedEntries(app, campaignId, type));
+  if (!isHubLoaded(app, campaignId)) return undefined;
+  const entriesOf = (section) =>
+    section.parent
+      ? ownedEntries(section)(app.records.children(section.collection, campaignId))
+      : linkedEntries(app, campaignId, section);
   const underWay = fightsOf(app, campaignId).filter((fight) => fight.status === 'active');
   return {
-    planned,
-    entries: Object.fromEntries(SECTIONS.map(({ type }) => [type, entriesOf(type)])),
+    planned: plannedNote(app.records.children('notes', campaignId)),
+    entries: Object.fromEntries(HUB_SECTIONS.map((section) => [section.type, entriesOf(section)])),
     fights: sortBy(underWay, (fight) => -timeOf(fight)),
   };
 }
 
-export const describeItem = ({ record, link }) =>
-  dotted(
-    record ? capitalised(record.rarity) : `${link.entityId} is not in this app’s catalogue`,
-    link.holder && `held by ${link.holder}`,
-  );
-
-/** For each type, the text that a search covers besides the name. */
-const TEXTS = {
-  party: (app, { id }) => app.records.children('characters', id).map((character) => character.name),
-  group(app, { record, link }) {
-    const edition = editionFor(app, link.campaignId);
-    return [
-      ...record.entries.map(({ monsterId }) => resolveEntry(app, 'monster', monsterId, edition)?.name),
-      ...record.bosses.map(({ bossId }) => app.records.get('bosses', bossId)?.name),
-    ];
-  },
-  boss: (app, { record }) => [
-    dotted(record.size, record.type, record.alignment),
-    ...BOSS_SECTIONS.flatMap((list) => record[list].map(({ name, text }) => dotted(name, text))),
-  ],
-  item: (app, entry) => [
-    describeItem(entry),
-    entry.record?.type,
-    entry.link.remark,
-    entry.record?.description,
-  ],
-  note: (app, { record }) => [...NOTE_SECTIONS.map(({ key }) => record[key]), showDate(record.sessionDate)],
-};
-
 function searchable(app, entry) {
-  const text = TEXTS[entry.type](app, entry).filter(Boolean).join('\n');
+  const text = RECORD_TYPES[entry.type].searchText(app, entry).filter(Boolean).join('\n');
   return { entry, text, foldedName: fold(entry.name), folded: fold(`${entry.name}\n${text}`) };
 }
 
-const searchableNote = weakMemo((entry) => searchable(null, entry));
+/** An entry that is not linked takes its text from its own record alone, so that can be kept. */
+const searchableOwned = weakMemo((entry) => searchable(null, entry));
+
+/** A search covers the whole text of large records, which is not in memory until this has read it. */
+export const loadSearchText = ({ records }, entries) =>
+  Promise.all(
+    LINKABLE_KINDS.map(({ type, collection }) =>
+      records.loadWhole(
+        collection,
+        entries
+          .filter((entry) => entry.type === type && records.find(collection, entry.id))
+          .map(({ id }) => id),
+      ),
+    ),
+  );
 
 /** A function that gives these entries' search index, which it builds when first called. */
 export function lazyIndex(app, entries) {
-  const indexed = (entry) => (entry.type === 'note' ? searchableNote(entry) : searchable(app, entry));
+  const indexed = (entry) => (entry.link ? searchable(app, entry) : searchableOwned(entry));
   let index;
   return () => (index ??= entries.map(indexed));
 }
@@ -119,7 +103,7 @@ export function searchIndex(index, words) {
 /** The indexed notes that mention an NPC or a location, by its folded name. */
 export const notesMentioning = (noteEntries, id) =>
   noteEntries
-    .map(searchableNote)
+    .map(searchableOwned)
     .filter(({ folded }) => folded.includes(id.split(' ')[0]) && mentions(folded, id));
 
 export const linesMentioning = ({ text }, id) => linesOf(text).filter((line) => mentions(fold(line), id));

@@ -1,38 +1,16 @@
-import { dayOf, showDate } from '../rules/dates';
+import { dayOf } from '../rules/dates';
 import { newestFirst, nextTitle, NOTE_SECTIONS, withParagraph } from '../rules/notes';
-import { readDay } from '../rules/notes/typedDay';
 import { remove, save } from '../rules/records/changes';
 import { patchWithDraft } from '../rules/records/drafts';
-import { checkForm } from '../rules/records/forms';
-import { note as noteSchema } from '../rules/records/schemas';
 import { stampRemoval } from './links';
 
-const sectionsOf = (note) => Object.fromEntries(NOTE_SECTIONS.map(({ key }) => [key, note[key] ?? '']));
+export const sectionsOf = (note) =>
+  Object.fromEntries(NOTE_SECTIONS.map(({ key }) => [key, note[key] ?? '']));
 
-const startingFields = ({ records, now }, campaignId) => ({
+export const newNoteFields = ({ records, now }, campaignId) => ({
   title: nextTitle(records.children('notes', campaignId)),
   sessionDate: dayOf(now()),
 });
-
-/** The campaign's notes must be loaded before this opens. */
-export const noteForm = {
-  collection: 'notes',
-
-  toValues(app, { id, campaignId }) {
-    const note = app.records.get('notes', id) ?? startingFields(app, campaignId);
-    return { title: note.title, sessionDate: showDate(note.sessionDate), ...sectionsOf(note) };
-  },
-
-  validate(values) {
-    const day = readDay(values.sessionDate);
-    const checked = checkForm(noteSchema, { ...values, sessionDate: day.value });
-    return day.error ? { errors: { ...checked.errors, sessionDate: day.error } } : checked;
-  },
-
-  toChanges: (app, fields, { id, campaignId, isNew }) => [
-    save('notes', { ...fields, id, ...(isNew && { campaignId, createdAt: app.now() }) }),
-  ],
-};
 
 /** Undefined if there is none, or until the campaign's notes are loaded. */
 export function todaysNote({ records, now }, campaignId) {
@@ -49,7 +27,7 @@ export async function appendToTodaysNote(app, campaignId, text) {
   return records.commit(() => {
     const note = todaysNote(app, campaignId);
     if (!note) {
-      const fields = startingFields(app, campaignId);
+      const fields = newNoteFields(app, campaignId);
       return [
         save('notes', { ...fields, id: app.newId(), campaignId, keyEvents: text, createdAt: app.now() }),
       ];

@@ -1,9 +1,11 @@
+import { childKindsOf, kindOfType, targetsOf } from '../rules/kinds';
 import { LIMITS } from '../rules/limits';
-import { save } from '../rules/records/changes';
-import { LINKED } from '../rules/records/collections';
+import { remove, save } from '../rules/records/changes';
+import { draftIdOf } from '../rules/records/drafts';
 import { Refusal } from '../rules/refusal';
-import { byName } from '../rules/text';
-import { campaignsUsing, linkOnCreate } from './links';
+import { byName, counted } from '../rules/text';
+import { RECORD_TYPES } from './kinds';
+import { campaignsUsing, linkOnCreate, stampRemoval } from './links';
 
 const COPY_MARK = / \(copy(?: \d+)?\)$/;
 
@@ -17,31 +19,63 @@ function copyName(name, taken) {
   }
 }
 
-/** Copies a party (with its characters), group, boss or custom item, linked to `campaignId` alone. Resolves to the copy. */
+/** Copies a record with its children, linked to `campaignId` alone. Resolves to the copy. */
 export async function duplicateRecord(app, type, id, campaignId) {
   const { records, newId, now } = app;
-  const collection = LINKED[type];
+  const { collection, noun } = kindOfType(type);
   const copyId = newId();
   await records.flush();
-  await records.commit(() => {
-    const original = records.get(collection, id);
-    if (!original) throw new Refusal(`That ${type} has been deleted.`);
+  await records.loadIndex(collection);
+  await records.commit(async (tx) => {
+    const original = await tx.get(collection, id);
+    if (!original) throw new Refusal(`That ${noun} has been deleted.`);
     const name = copyName(original.name, new Set(records.all(collection).map((record) => record.name)));
-    const characters = type === 'party' ? records.children('characters', id) : [];
+    const children = childKindsOf(collection).flatMap((child) =>
+      records
+        .children(child.collection, id)
+        .map((row) => save(child.collection, { ...row, id: newId(), [child.parent.field]: copyId })),
+    );
     return [
       save(collection, { ...original, id: copyId, name, ...(original.createdAt && { createdAt: now() }) }),
-      ...characters.map((row) => save('characters', { ...row, id: newId(), partyId: copyId })),
+      ...children,
       ...linkOnCreate(app, { id: copyId, campaignId, isNew: true }, type),
     ];
   });
   return records.get(collection, copyId);
 }
 
+/** Deletes a record with its links. Fights keep their copies. Resolves to the undo. */
+export async function deleteRecord(app, type, id) {
+  await app.records.flush();
+  return app.records.commit(() => [
+    remove(kindOfType(type).collection, id),
+    ...campaignsUsing(app, type, id).map((campaign) => stampRemoval(app, campaign.id)),
+  ]);
+}
+
 /** The campaigns that link a record, and the groups that hold it, by name. */
 export function usesOf(app, type, id) {
-  const holdsIt = (group) => group.bosses.some((entry) => entry.bossId === id);
+  const { collection } = kindOfType(type);
+  const holdsIt = (group) =>
+    targetsOf('groups', group).some((target) => target.collection === collection && target.key === id);
   return {
     campaigns: byName(campaignsUsing(app, type, id)),
-    groups: type === 'boss' ? byName(app.records.all('groups').filter(holdsIt)) : [],
+    groups: byName(app.records.all('groups').filter(holdsIt)),
   };
+}
+
+function describeUses(campaigns, campaignId) {
+  const others = campaigns.filter((campaign) => campaign.id !== campaignId).length;
+  if (campaignId) return others > 0 ? `also in ${counted(others, 'other')}` : '';
+  return others > 0 ? `in ${counted(others, 'campaign')}` : 'not linked';
+}
+
+/** What a list says of a record, seen from a campaign or from none. Undefined once it is deleted. */
+export function summariseRecord(app, type, id, campaignId) {
+  const { collection, summary } = RECORD_TYPES[type];
+  const record = app.records.find(collection, id);
+  if (!record) return undefined;
+  const uses = describeUses(campaignsUsing(app, type, id), campaignId);
+  const drafted = Boolean(app.records.get('drafts', draftIdOf(collection, id)));
+  return { name: record.name, uses, drafted, ...summary(app, record, campaignId) };
 }

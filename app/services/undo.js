@@ -1,5 +1,5 @@
 import { equal, pick } from '../rules/equal';
-import { COLLECTIONS, keyOf, LINKED } from '../rules/records/collections';
+import { COLLECTIONS, keyOf, kindOfType } from '../rules/kinds';
 import { draftIdOf } from '../rules/records/drafts';
 
 /** Whether a record is still as the undone change `left` it: with those fields, or for null, gone. */
@@ -11,7 +11,8 @@ async function isAsLeft(tx, { op, collection, record, left, key = keyOf(collecti
 }
 
 /** An item that is not stored may be in a catalogue. */
-const targetOf = ({ entityType, entityId }) => entityType !== 'item' && [LINKED[entityType], entityId];
+const targetOf = ({ entityType, entityId }) =>
+  entityType !== 'item' && [kindOfType(entityType).collection, entityId];
 
 /**
  * Commits the changes that undo an earlier commit, except where that would overwrite later work or leave

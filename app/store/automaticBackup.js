@@ -1,5 +1,6 @@
-import { LAST_CHANGE } from '../rules/records/collections';
+import { LAST_CHANGE } from '../rules/kinds/deviceValue';
 import { noteUnexported } from '../services/backup/deviceValues';
+import { logAs } from '../services/errors';
 import { createSnapshotStore } from './snapshotStore';
 
 const AFTER_OPENING_MS = 3000;
@@ -15,7 +16,7 @@ export function startAutomaticBackup(app) {
 
   async function maintain(options) {
     await app.singleton(createSnapshotStore).maintain(options);
-    await noteUnexported(app).catch(() => {});
+    await noteUnexported(app).catch(logAs('noting unexported changes'));
   }
 
   const isLive = ({ status, updatedAt }) =>
@@ -32,7 +33,7 @@ export function startAutomaticBackup(app) {
   /** Changes do not put this one off, so the last visit's work is kept before today's mistakes. */
   const open = () => schedule('opening', AFTER_OPENING_MS);
 
-  files.clearShared().catch(() => {});
+  files.clearShared().catch(logAs('removing shared files'));
   // With no data at all, the campaign list needs to know at once whether there are snapshots to offer.
   if (!seen) app.singleton(createSnapshotStore).refresh();
   open();

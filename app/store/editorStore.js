@@ -1,7 +1,8 @@
 import { equal } from '../rules/equal';
-import { remove, save } from '../rules/records/changes';
-import { draftIdOf, newDraftIdOf } from '../rules/records/drafts';
-import { explain } from '../rules/refusal';
+import { remove } from '../rules/records/changes';
+import { draftIdOf, newDraftIdOf, upgradeDraft } from '../rules/records/drafts';
+import { formChanges } from '../services/editing';
+import { reportError } from '../services/errors';
 import { createStore } from './createStore';
 import { createToastStore } from './toastStore';
 
@@ -21,7 +22,8 @@ export function openEditor(app, form, target) {
 /**
  * One open editor. What is typed is saved within half a second: to the record when it is valid, else to a draft.
  * `form` is `{ collection, toValues(app, target), validate(values, target), toChanges(app, parsed, target, tx) }`.
- * `validate` returns `{ value }` or `{ errors }`. `target` is `{ id, campaignId, … }`, with no id for a new record.
+ * `validate` returns `{ value }` or `{ errors }`. For `blankRows`, see `upgradeDraft`.
+ * `target` is `{ id, campaignId, … }`, with no id for a new record.
  */
 export function createEditor(app, form, given) {
   const { records } = app;
@@ -35,7 +37,7 @@ export function createEditor(app, form, given) {
 
   function fresh() {
     const kept = keptUnder(draftId());
-    const values = { ...form.toValues(app, target), ...kept?.values };
+    const values = upgradeDraft(kept?.values ?? {}, form.toValues(app, target), form.blankRows);
     const errors = form.validate(values, target).errors ?? {};
     return { values, errors, restored: Boolean(kept), dirty: stranded.has(draftId()), failure: null };
   }
@@ -54,15 +56,10 @@ export function createEditor(app, form, given) {
     const id = draftId();
     const draft = { id, recordId: target.id, values };
     try {
-      await records.commit(async (tx) => {
+      await records.commit((tx) => {
         ownWrite = true;
         if (records.epoch() !== epoch || (existed && !exists())) return [];
-        const { value } = form.validate(values, target);
-        if (!value) return [save('drafts', draft)];
-        return [
-          ...(await form.toChanges(app, value, { ...target, isNew: !exists() }, tx)),
-          remove('drafts', id),
-        ];
+        return formChanges(app, form, draft, { ...target, isNew: !exists() }, tx);
       });
       existed ||= exists();
       stranded.delete(id);
@@ -71,8 +68,9 @@ export function createEditor(app, form, given) {
     } catch (error) {
       ownWrite = false;
       stranded.set(id, { ...draft, values: store.get().values });
-      store.update({ failure: explain(error) });
-      const text = `${explain(error)} What you typed is back in its editor until the app closes.`;
+      const failure = reportError(error, 'saving a form');
+      store.update({ failure });
+      const text = `${failure} What you typed is back in its editor until the app closes.`;
       if (screens === 0) app.singleton(createToastStore).set({ text, tone: 'danger' });
       return false;
     }

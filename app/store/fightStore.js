@@ -1,58 +1,20 @@
-import { applyCommand, describeCommand } from '../rules/combat/commands';
-import { withEncounter } from '../rules/combat/fight';
-import { applyDiff, diffFights, firstUndone, lastDone } from '../rules/combat/history';
-import { explain } from '../rules/refusal';
+import { createQueue } from '../data/queue';
+import { firstUndone, lastDone } from '../rules/combat/history';
+import { withCommand, withStepAt } from '../rules/combat/steps';
+import { reportError } from '../services/errors';
+import { characterPatches } from '../services/fights/partyState';
 import {
   currentFightId,
+  fightChanges,
   followEdition,
   makeCurrent,
   newFight,
   NOTHING_STORED,
   readFight,
-  fightChanges,
-  sheetChanges,
 } from '../services/fights/storage';
-import { createQueue } from '../data/repository/queue';
 import { createStore } from './createStore';
 
-const UNDO_DEPTH = 500;
-
 const NO_FIGHT = { openFight: null, stored: NOTHING_STORED };
-
-/** The openFight after a command, with a step that can undo it, or null if the command changes nothing. */
-export function withCommand(openFight, command, die, sheets) {
-  const { fight: before, steps } = openFight;
-  const applied = applyCommand(before, command, die);
-  if (!diffFights(before, applied)) return null;
-  // A rest is kept with the party, so it gives no reason to keep a setup.
-  const fight = command.type === 'refillHp' ? applied : withEncounter(applied, { disposable: false });
-  const diff = diffFights(before, fight);
-  const number = (lastDone(steps)?.number ?? 0) + 1;
-  const { id: encounterId, round, status } = fight.encounter;
-  const label = describeCommand(command, before, fight);
-  const step = {
-    id: `${encounterId}:${number}`,
-    encounterId,
-    number,
-    type: command.type,
-    label,
-    diff,
-    sheets,
-  };
-  const done = steps.filter((each) => !each.undone);
-  return {
-    ...openFight,
-    fight,
-    steps: [...done, { ...step, round: status === 'setup' ? 0 : round }].slice(-UNDO_DEPTH),
-  };
-}
-
-/** The openFight with one step taken back ('before') or done again ('after'). */
-export const withStepAt = (openFight, step, side) => ({
-  ...openFight,
-  fight: applyDiff(openFight.fight, step.diff, side),
-  steps: openFight.steps.map((each) => (each === step ? { ...step, undone: side === 'before' } : each)),
-});
 
 /**
  * The open fight: `{ ready, openFight, failure }`. An action shows at once and is saved behind it, in order.
@@ -77,12 +39,13 @@ export function createFightStore(app) {
     const id = currentFightId(app);
     try {
       show(id ? await readFight(app, id) : NO_FIGHT);
-    } catch {
+    } catch (error) {
+      reportError(error, 'reading a fight');
       show(NO_FIGHT, 'The fight could not be read. Nothing was changed.');
     }
   }
 
-  function change(openFight, sheets, side) {
+  function change(openFight, partyChanges, side) {
     const mine = generation;
     const isVoid = () => mine !== generation;
     store.update({ openFight, failure: null });
@@ -90,12 +53,16 @@ export function createFightStore(app) {
       try {
         await records.commit(() => {
           if (isVoid()) return [];
-          const changes = [...fightChanges(app, saved.stored, openFight), ...sheetChanges(app, sheets, side)];
+          const changes = [
+            ...fightChanges(app, saved.stored, openFight),
+            ...characterPatches(app, partyChanges, side),
+          ];
           return [...changes, makeCurrent(openFight.fight.encounter.id)];
         });
         if (!isVoid()) saved = { openFight, stored: openFight };
       } catch (error) {
-        if (!isVoid()) show(saved, `${explain(error)} The fight is back at its last saved state.`);
+        const why = reportError(error, 'saving a fight');
+        if (!isVoid()) show(saved, `${why} The fight is back at its last saved state.`);
       }
     });
   }
@@ -103,7 +70,7 @@ export function createFightStore(app) {
   function travel(find, side) {
     const { openFight } = store.get();
     const step = openFight && find(openFight.steps);
-    if (step) change(withStepAt(openFight, step, side), step.sheets, side);
+    if (step) change(withStepAt(openFight, step, side), step.partyChanges, side);
     return step;
   }
 
@@ -131,10 +98,10 @@ export function createFightStore(app) {
     fight: () => store.get().openFight?.fight,
 
     /** Applies a command. Returns its step, or undefined if it changed nothing. */
-    dispatch(command, sheets) {
+    dispatch(command, partyChanges) {
       if (!store.get().ready) return undefined;
-      const openFight = withCommand(store.get().openFight ?? newFight(app), command, app.die, sheets);
-      if (openFight) change(openFight, sheets, 'after');
+      const openFight = withCommand(store.get().openFight ?? newFight(app), command, app.die, partyChanges);
+      if (openFight) change(openFight, partyChanges, 'after');
       return openFight?.steps.at(-1);
     },
     undo: () => travel(lastDone, 'before'),
@@ -151,7 +118,9 @@ export function createFightStore(app) {
           shown(show({ openFight, stored: openFight }));
           await records
             .commit(plan)
-            .catch((error) => show(before, `${explain(error)} No fight was started.`));
+            .catch((error) =>
+              show(before, `${reportError(error, 'starting a fight')} No fight was started.`),
+            );
         });
       }),
 

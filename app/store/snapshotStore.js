@@ -1,19 +1,15 @@
+import { createQueue } from '../data/queue';
 import { whyFailed } from '../rules/backup/failures';
-import { countsOf } from '../rules/backup/format';
-import { dueReason } from '../rules/backup/snapshots';
-import { LAST_CHANGE } from '../rules/records/collections';
 import { copyToFolder } from '../services/backup/folder';
-import { UNDO } from '../services/backup/deviceValues';
-import { stowOldDatabases } from '../services/backup/recovery';
-import { listSnapshots, pruneSnapshots, writeSnapshot } from '../services/backup/snapshots';
-import { currentState } from '../services/backup/state';
-import { createQueue } from '../data/repository/queue';
+import { listSnapshots } from '../services/backup/snapshots';
+import { freeRoom, takeSnapshot, takeSnapshotIfDue } from '../services/backup/snapshotting';
+import { reportError } from '../services/errors';
 import { createStore } from './createStore';
 import { createStrandedWork } from './editorStore';
 
 /** The snapshots on this phone (undefined until listed), and what last went wrong. One job runs at a time. */
 export function createSnapshotStore(app) {
-  const { files, records } = app;
+  const { files } = app;
   const store = createStore({ snapshots: undefined, databaseBytes: 0, failure: null, folderFailure: null });
   const enqueue = createQueue();
   let lastTaken;
@@ -22,29 +18,18 @@ export function createSnapshotStore(app) {
     store.update({ snapshots: await listSnapshots(app), databaseBytes: await files.databaseBytes() });
   }
 
-  /** If this fails there are only more snapshots than needed, and the next one tries again. */
-  async function prune() {
-    await stowOldDatabases(app).catch(() => {});
-    await pruneSnapshots(app, [lastTaken, records.device(UNDO)?.snapshot]).catch(() => {});
-  }
+  const unsaved = () => app.singleton(createStrandedWork).values();
 
-  async function write(state, reason) {
-    const drafts = [...state.drafts, ...app.singleton(createStrandedWork).values()];
-    lastTaken = await writeSnapshot(app, { ...state, drafts }, reason);
+  function taken(name) {
+    if (!name) return;
+    lastTaken = name;
     store.update({ failure: null });
-    return lastTaken;
   }
 
-  async function takeIfDue(leaving) {
-    const changedAt = records.device(LAST_CHANGE);
-    const reason = dueReason(await listSnapshots(app), { now: app.now(), changedAt, leaving });
-    if (!reason) return;
-    const state = await currentState(app);
-    // An empty snapshot would only take the place of the last good daily one.
-    if (countsOf(state.data).some(Boolean)) await write(state, reason);
+  function report(error) {
+    reportError(error, 'taking a snapshot');
+    store.update({ failure: `The last snapshot failed. ${whyFailed(error)}` });
   }
-
-  const report = (error) => store.update({ failure: `The last snapshot failed. ${whyFailed(error)}` });
 
   return {
     get: store.get,
@@ -54,8 +39,9 @@ export function createSnapshotStore(app) {
     /** Resolves to the new snapshot's name, or rejects. */
     take: (reason) =>
       enqueue(async () => {
-        const name = await write(await currentState(app), reason);
-        await prune();
+        const name = await takeSnapshot(app, reason, unsaved);
+        taken(name);
+        await freeRoom(app, lastTaken);
         await refresh().catch(report);
         return name;
       }),
@@ -63,8 +49,8 @@ export function createSnapshotStore(app) {
     /** Takes an automatic snapshot if one is due, prunes, and feeds the chosen folder. A failure goes in the state. */
     maintain: ({ leaving = false } = {}) =>
       enqueue(async () => {
-        await takeIfDue(leaving).catch(report);
-        await prune();
+        await takeSnapshotIfDue(app, leaving, unsaved).then(taken, report);
+        await freeRoom(app, lastTaken);
         await refresh();
         store.update({ folderFailure: await copyToFolder(app, store.get().snapshots) });
       }).catch(report),

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { PACKED_FIGHTS } from '../../app/data/repository/packedFights';
 import { LISTS } from '../../app/rules/backup/format';
+import { COLLECTIONS } from '../../app/rules/kinds';
 import { put, setDeviceValue } from '../../app/rules/records/changes';
-import { COLLECTIONS } from '../../app/rules/records/collections';
 import { prepareExport } from '../../app/services/backup/exporting';
 import { FOLDER, UNDO } from '../../app/services/backup/deviceValues';
 import { openBackup } from '../../app/services/backup/reading';
@@ -25,7 +26,7 @@ async function tables({ db }) {
   for (const { name } of await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table'")) {
     if (['steps', 'drafts', 'device'].includes(name)) continue;
     const rows = await db.getAllAsync(`SELECT * FROM "${name}" ORDER BY rowid`);
-    found[name] = rows.map((row) => ({ ...row, body: JSON.parse(row.body) }));
+    found[name] = rows.map((row) => (name === PACKED_FIGHTS ? row : { ...row, body: JSON.parse(row.body) }));
   }
   return found;
 }
@@ -51,7 +52,7 @@ test('export then Replace restores any state exactly, over any other', () =>
 test('a backup holds every table but the three that stay on the phone', async () => {
   const app = await onSqlite({});
   const { data } = JSON.parse((await prepareExport(app)).text);
-  expect(Object.keys(data).sort()).toEqual(Object.keys(await tables(app)).sort());
+  expect([...Object.keys(data), PACKED_FIGHTS].sort()).toEqual(Object.keys(await tables(app)).sort());
   expect(Object.keys(COLLECTIONS).filter((name) => COLLECTIONS[name].local)).toEqual([
     'steps',
     'drafts',

@@ -4,7 +4,12 @@ import { DAY, HOUR, isSafety } from '../../app/rules/backup/snapshots';
 import { thin } from '../../app/rules/backup/thinning';
 import { patch } from '../../app/rules/records/changes';
 import { markExported } from '../../app/services/backup/exporting';
-import { dismissReminder, FOLDER, mark, unexportedSince } from '../../app/services/backup/deviceValues';
+import {
+  dismissReminder,
+  FOLDER,
+  storeDeviceValue,
+  unexportedSince,
+} from '../../app/services/backup/deviceValues';
 import { openBackup } from '../../app/services/backup/reading';
 import { startAutomaticBackup } from '../../app/store/automaticBackup';
 import { createImportStore } from '../../app/store/importStore';
@@ -153,7 +158,7 @@ describe('the app', () => {
 
   test('copies each daily one to the chosen folder, reports lost access, and catches up', async () => {
     const folder = (app.files.folder = { uri: 'card', name: 'Backups' });
-    await mark(app, FOLDER, folder);
+    await storeDeviceValue(app, FOLDER, folder);
     await store.maintain();
     await store.maintain();
     const [copy, ...others] = await app.files.list('card');

@@ -11,23 +11,26 @@ describe('the catalogue', () => {
     const catalogue = createCatalogue({ ...fixtureContent, monsters });
     expect(index).not.toHaveBeenCalled();
 
-    expect(catalogue.monsters()).toBe(catalogue.monsters());
-    expect(catalogue.monster('srd-2014:goblin')).toMatchObject({ name: 'Goblin', hp: 7 });
-    expect(catalogue.monster('srd-2014:goblin')).not.toHaveProperty('sections');
+    expect(catalogue.list('monster')).toBe(catalogue.list('monster'));
+    expect(catalogue.find('monster', 'srd-2014:goblin')).toMatchObject({ name: 'Goblin', hp: 7 });
+    expect(catalogue.find('monster', 'srd-2014:goblin')).not.toHaveProperty('sections');
     expect(index).toHaveBeenCalledTimes(1);
     expect(shard).not.toHaveBeenCalled();
 
-    const goblin = await catalogue.loadMonster('srd-2014:goblin');
+    const goblin = await catalogue.load('monster', 'srd-2014:goblin');
     expect(goblin).toEqual(fixtureMonsters.find(({ name }) => name === 'Goblin'));
-    expect(await catalogue.loadMonster('srd-2014:goblin')).toBe(goblin);
+    expect(await catalogue.load('monster', 'srd-2014:goblin')).toBe(goblin);
   });
 
   test.each(['', '__proto__', 'constructor', 'length', 'srd-2014:nobody', null, undefined])(
     'has nothing under the id %p',
     async (id) => {
       const catalogue = createCatalogue(fixtureContent);
-      expect([catalogue.monster(id), catalogue.item(id)]).toEqual([undefined, undefined]);
-      expect([await catalogue.loadMonster(id), await catalogue.loadItem(id)]).toEqual([undefined, undefined]);
+      expect([catalogue.find('monster', id), catalogue.find('item', id)]).toEqual([undefined, undefined]);
+      expect([await catalogue.load('monster', id), await catalogue.load('item', id)]).toEqual([
+        undefined,
+        undefined,
+      ]);
     },
   );
 
@@ -37,15 +40,15 @@ describe('the catalogue', () => {
       ...fixtureContent,
       items: { ...fixtureContent.items, shards: [shard] },
     });
-    await expect(catalogue.loadItem(fixtureItems[0].id)).rejects.toThrow('lost');
-    expect(await catalogue.loadItem(fixtureItems[0].id)).toEqual(fixtureItems[0]);
+    await expect(catalogue.load('item', fixtureItems[0].id)).rejects.toThrow('lost');
+    expect(await catalogue.load('item', fixtureItems[0].id)).toEqual(fixtureItems[0]);
   });
 
   test('gives back every built record from its index and shards', async () => {
     const catalogue = createCatalogue(content);
-    const loadAll = (rows, load) => Promise.all(rows.map(({ id }) => load(id)));
-    expect(catalogue.kind).toBe(builtKind);
-    expect(await loadAll(catalogue.monsters(), catalogue.loadMonster)).toEqual(builtMonsters());
-    expect(await loadAll(catalogue.items(), catalogue.loadItem)).toEqual(builtItems());
+    const loadAll = (type) => Promise.all(catalogue.list(type).map(({ id }) => catalogue.load(type, id)));
+    expect(content.kind).toBe(builtKind);
+    expect(await loadAll('monster')).toEqual(builtMonsters());
+    expect(await loadAll('item')).toEqual(builtItems());
   });
 });

@@ -34,7 +34,7 @@ test('children go with their parent, come back with its undo, and cannot be orph
   await expect(app.records.commit([save('notes', note)])).rejects.toThrow('its campaign has been deleted');
   await app.records.commit(undo);
   expect(await app.records.load('notes', campaign.id)).toEqual([note]);
-  expect(app.records.noteTally().get(campaign.id).count).toBe(1);
+  expect(app.records.tally('notes').get(campaign.id).count).toBe(1);
 });
 
 test('undoing a change takes back only the fields that it changed', async () => {

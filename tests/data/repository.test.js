@@ -1,16 +1,19 @@
+import { PACKED_FIGHTS } from '../../app/data/repository/packedFights';
+import { COLLECTIONS } from '../../app/rules/kinds';
+import { upgradeRecord } from '../../app/rules/records/upgrade';
 import { openSqlDatabase } from '../support/sqlDatabase';
-import { COLLECTIONS } from '../../app/rules/records/collections';
 import { explain } from '../../app/rules/refusal';
 import { createMemoryRepository, NewerDatabase, openSqliteRepository } from '../../app/data/repository';
 import { MIGRATIONS } from '../../app/data/repository/migrations';
 
-const note = (id, fields) => ({
-  id,
-  campaignId: 'a',
-  title: id,
-  updatedAt: '2027-01-01T00:00:00.000Z',
-  ...fields,
-});
+const note = (id, fields) =>
+  upgradeRecord('notes', {
+    id,
+    campaignId: 'a',
+    title: id,
+    updatedAt: '2027-01-01T00:00:00.000Z',
+    ...fields,
+  });
 const ids = (rows) => rows.map((row) => row.id);
 
 describe.each([
@@ -91,11 +94,11 @@ describe('the SQLite database', () => {
     expect(await repository.get('notes', 'n')).toEqual(note('n'));
   });
 
-  test('has a table for each collection and no other', async () => {
+  test('has a table for each collection, one for packed fights, and no other', async () => {
     const db = await openSqlDatabase();
     await openSqliteRepository(db);
     const tables = await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table'");
-    expect(tables.map((row) => row.name).sort()).toEqual(Object.keys(COLLECTIONS).sort());
+    expect(tables.map((row) => row.name).sort()).toEqual([...Object.keys(COLLECTIONS), PACKED_FIGHTS].sort());
   });
 
   test('a migration runs once, after the safety step has seen the old data', async () => {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { deleteFight, startFight } from '../../app/store/fightStore/lifecycle';
+import { deleteFight, startFight } from '../../app/store/fightActions';
 import { add } from '../support/builders';
 import { begun, foe, hero, opened } from '../support/fights';
 import { fill, press, renderApp, settle } from '../support/renderApp';

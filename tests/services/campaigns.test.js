@@ -1,35 +1,30 @@
+import { COLLECTIONS, keyOf } from '../../app/rules/kinds';
+import { describeItem } from '../../app/services/items';
+import { noteForm } from '../../app/services/kinds/note';
+import { addLinks, unlink } from '../../app/services/links';
 import { add } from '../support/builders';
 import { openSqlDatabase } from '../support/sqlDatabase';
 import { createTestApp } from '../support/testApp';
 import { describeDelete } from '../../app/rules/campaigns';
 import { patch, save } from '../../app/rules/records/changes';
-import { COLLECTIONS, keyOf } from '../../app/rules/records/collections';
 import { searchWords, sortBy } from '../../app/rules/text';
 import { createEditor } from '../../app/store/editorStore';
 import {
-  addLinks,
   createCampaign,
   deleteCampaign,
   renameCampaign,
   setCampaignEdition,
-  unlink,
 } from '../../app/services/campaigns';
 import { campaignSummaries, summariseCampaign } from '../../app/services/campaignSummary';
 import {
-  describeItem,
   hubContents,
   lazyIndex,
+  loadSearchText,
   namesIn,
   notesMentioning,
   searchIndex,
 } from '../../app/services/hub';
-import {
-  appendToTodaysNote,
-  copyNotes,
-  deleteNote,
-  noteForm,
-  notesElsewhere,
-} from '../../app/services/notes';
+import { appendToTodaysNote, copyNotes, deleteNote, notesElsewhere } from '../../app/services/notes';
 import { openSqliteRepository } from '../../app/data/repository';
 
 const BAG = 'srd-2014:bag-of-holding';
@@ -224,7 +219,9 @@ describe('the hub', () => {
     ['.*', []],
   ])('a search for “%s” finds %j', async (query, types) => {
     const { app, id } = await world();
-    const index = lazyIndex(app, Object.values((await hubOf(app, id)).entries).flat())();
+    const entries = Object.values((await hubOf(app, id)).entries).flat();
+    await loadSearchText(app, entries);
+    const index = lazyIndex(app, entries)();
     expect(searchIndex(index, searchWords(query)).map(({ entry }) => entry.type)).toEqual(types);
   });
 

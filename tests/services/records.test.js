@@ -1,16 +1,15 @@
+import { kindOfType, LINKABLE_KINDS } from '../../app/rules/kinds';
 import { add } from '../support/builders';
 import { createTestApp } from '../support/testApp';
-import { LINKED } from '../../app/rules/records/collections';
 import { addToGroup } from '../../app/services/groups';
-import { deleteRecord } from '../../app/services/links';
-import { duplicateRecord } from '../../app/services/records';
+import { deleteRecord, duplicateRecord } from '../../app/services/records';
 
-test.each(Object.keys(LINKED))(
+test.each(LINKABLE_KINDS.map(({ type }) => type))(
   'deleting a %s removes its links, spares fights and is undone',
   async (entityType) => {
     const app = await createTestApp();
     const { id: campaignId } = await add(app, 'campaigns');
-    const { id } = await add(app, LINKED[entityType]);
+    const { id } = await add(app, kindOfType(entityType).collection);
     await add(app, 'links', { campaignId, entityType, entityId: id });
     await add(app, 'encounters', {
       id: 'fight',
@@ -34,7 +33,7 @@ test.each(Object.keys(LINKED))(
     expect(await app.repository.get('combatants', 'copy')).toEqual(copy);
     await app.records.commit(undo);
     expect(app.records.all('links')).toMatchObject([{ entityId: id }]);
-    expect(app.records.get(LINKED[entityType], id)).toBeDefined();
+    expect(app.records.get(kindOfType(entityType).collection, id)).toBeDefined();
   },
 );
 

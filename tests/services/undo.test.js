@@ -1,11 +1,13 @@
+import { linkKey } from '../../app/rules/kinds/link';
+import { noteForm } from '../../app/services/kinds/note';
+import { deleteRecord } from '../../app/services/records';
 import { add } from '../support/builders';
 import { createTestApp } from '../support/testApp';
 import { patch } from '../../app/rules/records/changes';
-import { linkKey } from '../../app/rules/records/collections';
 import { createEditor } from '../../app/store/editorStore';
-import { addLinks, deleteCampaign, unlink } from '../../app/services/campaigns';
-import { deleteRecord } from '../../app/services/links';
-import { appendToTodaysNote, copyNotes, noteForm } from '../../app/services/notes';
+import { deleteCampaign } from '../../app/services/campaigns';
+import { addLinks, unlink } from '../../app/services/links';
+import { appendToTodaysNote, copyNotes } from '../../app/services/notes';
 import { takeBack } from '../../app/services/undo';
 
 let app, campaignId;

@@ -1,10 +1,11 @@
+import { bossForm } from '../../app/services/kinds/boss';
+import { groupForm } from '../../app/services/kinds/group';
+import { partyForm } from '../../app/services/kinds/party';
 import { add } from '../support/builders';
 import { createTestApp } from '../support/testApp';
 import { put, remove } from '../../app/rules/records/changes';
-import { bossForm } from '../../app/services/bosses';
 import { summariseCampaign } from '../../app/services/campaignSummary';
-import { addToGroup, groupForm } from '../../app/services/groups';
-import { partyForm } from '../../app/services/parties';
+import { addToGroup } from '../../app/services/groups';
 import { takeBack } from '../../app/services/undo';
 import { createEditor, openEditor } from '../../app/store/editorStore';
 
@@ -83,7 +84,7 @@ test('two tabs on a new record share its draft, and the next new one starts blan
   await first.flush();
   type(second, { name: 'Warden' });
   await second.flush();
-  expect(app.records.all('bosses')).toMatchObject([{ name: 'Warden', senses: 'Blindsight' }]);
+  expect(await app.repository.list('bosses')).toMatchObject([{ name: 'Warden', senses: 'Blindsight' }]);
   expect(screenOn(bossForm, {}).get().values.name).toBe('');
 });
 
@@ -111,7 +112,7 @@ test('an Undo that outlives its screen changes the latest text, and revives no d
   await reopened.close();
   await app.records.commit([remove('bosses', id)]);
   await restore();
-  expect([...app.records.all('bosses'), ...app.records.all('drafts')]).toEqual([]);
+  expect([...(await app.repository.list('bosses')), ...app.records.all('drafts')]).toEqual([]);
 });
 
 test('Done on an untouched record changes nothing, so it cannot win a merge', async () => {

@@ -1,4 +1,13 @@
 import fc from 'fast-check';
+import {
+  addToFight,
+  deleteFight,
+  endFight,
+  restoreFight,
+  startFight,
+  switchToFight,
+  undoEnd,
+} from '../../app/store/fightActions';
 import { dataOf, importFile } from '../support/backupApp';
 import { sample } from '../support/backups';
 import { add } from '../support/builders';
@@ -7,15 +16,6 @@ import { createTestApp } from '../support/testApp';
 import { deleteCampaign } from '../../app/services/campaigns';
 import { RECENT_MONSTERS } from '../../app/services/fights/recruiting';
 import { changeSettings } from '../../app/services/settings';
-import { addToFight } from '../../app/store/fightStore/actions';
-import {
-  deleteFight,
-  endFight,
-  switchToFight,
-  restoreFight,
-  startFight,
-  undoEnd,
-} from '../../app/store/fightStore/lifecycle';
 
 const GOBLIN = { monsters: [{ monsterId: 'srd-2014:goblin', qty: 1 }] };
 const named = (store, name) => store.fight().combatants.find((each) => each.name === name);

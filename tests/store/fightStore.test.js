@@ -1,4 +1,13 @@
 import fc from 'fast-check';
+import {
+  addToFight,
+  chooseRolledHp,
+  endFight,
+  startFight,
+  switchToFight,
+  takeLongRest,
+  undoEnd,
+} from '../../app/store/fightActions';
 import { add } from '../support/builders';
 import { begun, foe, hit, namesIn, opened, randomPlay } from '../support/fights';
 import { openSqlDatabase } from '../support/sqlDatabase';
@@ -7,8 +16,6 @@ import { patch, remove } from '../../app/rules/records/changes';
 import { setCharacterHp } from '../../app/services/parties';
 import { openSqliteRepository } from '../../app/data/repository';
 import { changeSettings } from '../../app/services/settings';
-import { addToFight, chooseRolledHp, takeLongRest } from '../../app/store/fightStore/actions';
-import { endFight, switchToFight, startFight, undoEnd } from '../../app/store/fightStore/lifecycle';
 
 test('after any play on SQLite, a restart gives the same fight, which undoes and redoes through every state', () =>
   fc.assert(

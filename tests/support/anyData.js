@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { LISTS } from '../../app/rules/backup/format';
-import { COLLECTIONS, keyOf, LINKED } from '../../app/rules/records/collections';
+import { COLLECTIONS, keyOf, kindOfType } from '../../app/rules/kinds';
 
 /** The last two are one instant, and sort before the first as text. */
 const TIMES = [
@@ -44,7 +44,8 @@ function connect(drawn) {
     const records = drawn[name].map(([record, own, other]) => {
       const parentId = parent && choose(parent.collection, other);
       const id = name === 'combatants' ? `${parentId}-${own}` : `${name}-${own}`;
-      const identity = name === 'links' ? { entityId: choose(LINKED[record.entityType], own) } : { id };
+      const identity =
+        name === 'links' ? { entityId: choose(kindOfType(record.entityType).collection, own) } : { id };
       const links = { ...identity, ...(parent && { [parent.field]: parentId }) };
       return Object.values(links).every(Boolean) && { ...record, ...links };
     });

@@ -1,9 +1,10 @@
+import { keyOf } from '../../app/rules/kinds';
 import { save } from '../../app/rules/records/changes';
-import { keyOf } from '../../app/rules/records/collections';
 
 const createdAt = '2026-12-01T20:00:00.000Z';
 
-const USUAL = {
+/** A kind that users edit needs a line here, for the contract in `tests/services/kinds.test.js`. */
+export const USUAL = {
   campaigns: { name: 'Frost Crown', createdAt },
   parties: { name: 'The Lantern Company', createdAt },
   characters: { name: 'Aria', ac: 15, maxHp: 38, initBonus: 2 },

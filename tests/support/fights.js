@@ -1,14 +1,15 @@
 import fc from 'fast-check';
 import { applyCommand } from '../../app/rules/combat/commands';
 import { fightFromRecords } from '../../app/rules/combat/fight';
-import { combatant, encounter } from '../../app/rules/records/fightSchemas';
+import { combatantKind } from '../../app/rules/kinds/combatant';
+import { encounterKind } from '../../app/rules/kinds/encounter';
 import { parseOrThrow } from '../../app/rules/records/forms';
 import { createFightStore } from '../../app/store/fightStore';
 import { createTestApp, seededDie } from './testApp';
 
 /** A recruit whose id is its name, unless one is given. */
 export const foe = (name, initiative = null, fields) =>
-  parseOrThrow(combatant, {
+  parseOrThrow(combatantKind.schema, {
     ...{ id: name, encounterId: 'fight', sourceType: 'monster', sourceId: name, name, initiative },
     ...{ initBonus: 0, ac: 12, hp: 20, maxHp: 20, tempHp: 0, ...fields },
   });
@@ -34,7 +35,10 @@ export function setupOf(recruits, edition = '2024') {
     createdAt: '2027-01-01T00:00:00Z',
     edition,
   };
-  return play(fightFromRecords(parseOrThrow(encounter, fields), []), { type: 'addCombatants', recruits });
+  return play(fightFromRecords(parseOrThrow(encounterKind.schema, fields), []), {
+    type: 'addCombatants',
+    recruits,
+  });
 }
 
 export const fightOf = (recruits, edition) => play(setupOf(recruits, edition), 'beginCombat');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { COLLECTIONS } from '../../app/rules/records/collections';
+import { COLLECTIONS } from '../../app/rules/kinds';
 
 export const OUT_OF_SPACE = /the phone is out of space/i;
 

@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 import phoneStyles from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
 import { StyleSheet } from 'react-native';
+import { errorLog } from '../../app/platform/errorLog';
 
 /** Warnings that libraries print whatever the app does. */
 const THIRD_PARTY = [
@@ -16,6 +17,15 @@ export function failOnConsole() {
   console.error = console.warn = (...parts) => void logged.push(format(...parts));
   afterEach(() => {
     expect(logged.splice(0).filter((text) => !THIRD_PARTY.some((known) => known.test(text)))).toEqual([]);
+  });
+}
+
+/** Fails a test in which the app caught a mistake in its own code, and only logged it. */
+export function failOnLoggedBugs() {
+  afterEach(async () => {
+    const bugs = errorLog.get().filter((entry) => /^(Type|Reference)Error/m.test(entry));
+    await errorLog.clear();
+    expect(bugs).toEqual([]);
   });
 }
 

@@ -1,6 +1,7 @@
-import { failOnConsole } from './phoneGuards';
+import { failOnConsole, failOnLoggedBugs } from './phoneGuards';
 
 failOnConsole();
+failOnLoggedBugs();
 
 jest.mock(
   'react-native-safe-area-context',

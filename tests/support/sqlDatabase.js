@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 /** Real SQLite behind the expo-sqlite calls that the app uses. `raw` is the sql.js database. */
 export async function openSqlDatabase(bytes) {
-  const raw = new (await initSqlJs()).Database(bytes);
+  const raw = new (await initSqlJs()).Database(bytes && Uint8Array.from(bytes));
   function rows(sql, params = []) {
     const statement = raw.prepare(sql, params);
     try {

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createDie } from '../../app/rules/die';
-import { createMemoryRepository } from '../../app/data/repository';
+import { createMemoryRepository, openSqliteRepository } from '../../app/data/repository';
 import { createApp } from '../../app/createApp';
 import { fixtureContent } from './fixtureContent';
 import { createMemoryFiles } from './memoryFiles';
+import { openSqlDatabase } from './sqlDatabase';
 
 /** A repeatable die. */
 export function seededDie(seed = 1) {
@@ -40,4 +41,10 @@ export async function createTestApp({ repository = createMemoryRepository(), ...
   };
   const app = await createApp({ ...parts, repository: { ...repository, transaction } });
   return Object.assign(app, { disk, repository, restart: () => createTestApp({ ...parts, repository }) });
+}
+
+/** The same on real SQLite, which is `app.db`. `bytes` are a database file to start from. */
+export async function createSqliteApp(bytes, parts) {
+  const db = await openSqlDatabase(bytes);
+  return Object.assign(await createTestApp({ ...parts, repository: await openSqliteRepository(db) }), { db });
 }

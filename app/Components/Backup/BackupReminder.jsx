@@ -4,7 +4,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordStore } from '../../hooks/useRecords';
 import { reminderDue } from '../../rules/backup/reminder';
 import { holdsRecords } from '../../rules/backup/snapshots';
-import { LAST_CHANGE } from '../../rules/records/collections';
+import { LAST_CHANGE } from '../../rules/kinds/deviceValue';
 import { dismissReminder, unexportedSince } from '../../services/backup/deviceValues';
 import { createSnapshotStore } from '../../store/snapshotStore';
 import { Notice } from '../Kit';

@@ -1,4 +1,5 @@
 import { describeUnexported } from '../../rules/backup/preview';
+import { LAST_CHANGE } from '../../rules/kinds/deviceValue';
 import { Inline, Frame, Icon, Notice, Stack, Txt } from '../Kit';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useDeviceValue, useRecords, useSettings } from '../../hooks/useRecords';
@@ -6,9 +7,8 @@ import { megabytes } from '../../rules/backup/format';
 import { changedSince } from '../../rules/backup/reminder';
 import { NEAR_BUDGET_BYTES } from '../../rules/backup/thinning';
 import { showDateTime } from '../../rules/dates';
-import { LAST_CHANGE } from '../../rules/records/collections';
 import { markExported } from '../../services/backup/exporting';
-import { mark, SHARED } from '../../services/backup/deviceValues';
+import { SHARED, storeDeviceValue } from '../../services/backup/deviceValues';
 
 const Fact = ({ icon, color = 'muted', children }) => (
   <Inline top>
@@ -61,7 +61,7 @@ export function BackupStatus({ snapshots, databaseBytes, failure }) {
           text={`Did you save the export of ${showDateTime(shared)}?`}
           actions={[
             { title: 'I saved it', once: true, onPress: () => run(markExported, shared) },
-            { title: 'No', once: true, onPress: () => run(mark, SHARED, null) },
+            { title: 'No', once: true, onPress: () => run(storeDeviceValue, SHARED, null) },
           ]}
         />
       ) : null}

@@ -38,7 +38,7 @@ function Header({ pending, changes, acted }) {
         {EXPLAINED[plan.mode]}
       </Txt>
       {erasesAll ? <Notice danger text="This backup is empty. Replace all would erase everything." /> : null}
-      {cautions(plan, { unknown: backup.unknown, drafts: imports.draftsToClear(pending) }).map((text) => (
+      {cautions(plan, { ...backup, drafts: imports.draftsToClear(pending) }).map((text) => (
         <Notice key={text} text={text} />
       ))}
       <Inline style={styles.line}>

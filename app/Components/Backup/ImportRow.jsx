@@ -28,8 +28,8 @@ function toneOf({ status }, mode) {
 
 /** One record in the import preview. In a merge, one that the file would change can be ticked. */
 export const ImportRow = memo(function ImportRow({ row, plan, taken, expanded, onToggle, onExpand }) {
-  const { catalogue } = useApp();
-  const title = rowTitle(row, plan, (id) => (catalogue.item(id) ?? catalogue.monster(id))?.name);
+  const { library } = useApp();
+  const title = rowTitle(row, plan, (id) => (library.find('item', id) ?? library.find('monster', id))?.name);
   const detail = rowDetail(row, plan);
   const tickable = plan.mode === 'merge' && !['same', 'absent'].includes(row.status);
   const label = row.collection === 'links' ? `Link to ${title}` : title;

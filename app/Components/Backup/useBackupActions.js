@@ -1,11 +1,12 @@
 import { useSingleton } from '../../hooks/useApp';
 import { InvalidBackup, isDamagedDatabase, whyFailed } from '../../rules/backup/failures';
 import { showDateTime } from '../../rules/dates';
-import { setDeviceValue } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
 import { prepareExport, saveExport, shareExport } from '../../services/backup/exporting';
-import { COPIED, FOLDER, UNDO } from '../../services/backup/deviceValues';
+import { UNDO } from '../../services/backup/deviceValues';
+import { setCopyFolder } from '../../services/backup/folder';
 import { openBackup, openPicked, pickFile } from '../../services/backup/reading';
+import { reportError } from '../../services/errors';
 import { createDatabaseCorruptionStore } from '../../store/databaseCorruptionStore';
 import { createImportStore } from '../../store/importStore';
 import { createOverlayStore } from '../../store/overlayStore';
@@ -43,6 +44,7 @@ function createBackupActions(app) {
       try {
         return await work(...args);
       } catch (error) {
+        reportError(error, title);
         tell(title, error);
         return undefined;
       } finally {
@@ -74,7 +76,7 @@ function createBackupActions(app) {
   }
 
   async function setFolder(folder) {
-    await records.commit([setDeviceValue(FOLDER, folder), setDeviceValue(COPIED, null)]);
+    await setCopyFolder(app, folder);
     await during('Saving', snapshots.maintain);
   }
 

@@ -1,5 +1,6 @@
 import { useSingleton } from '../../hooks/useApp';
 import { whyFailed } from '../../rules/backup/failures';
+import { reportError } from '../../services/errors';
 import { createOverlayStore } from '../../store/overlayStore';
 import { createProgressStore } from '../../store/progressStore';
 import { createSnapshotStore } from '../../store/snapshotStore';
@@ -11,6 +12,7 @@ export async function takeSafetySnapshot(app, reason) {
   try {
     return { snapshot: await app.singleton(createProgressStore).during('Taking a snapshot first', take) };
   } catch (error) {
+    reportError(error, 'taking a snapshot');
     const goOn = await app.singleton(createOverlayStore).open(Confirm, {
       title: 'The safety snapshot failed',
       text: `${whyFailed(error)} Nothing has been changed yet. If you go on, there will be no snapshot to go back to.`,

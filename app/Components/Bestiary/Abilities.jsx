@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ABILITIES } from '../../rules/records/schemas';
+import { ABILITIES } from '../../rules/abilities';
 import { abilityModifier, readSaves } from '../../rules/statblock/rollable';
 import { capitalised, signed } from '../../rules/text';
 import { colors } from '../../theme/palette';

@@ -3,10 +3,9 @@ import { useApp } from '../../hooks/useApp';
 import { useBrowse } from '../../hooks/useBrowse';
 import { monsterFacets } from '../../rules/browse/facets';
 import { dotted } from '../../rules/text';
-import { bundledEntries } from '../../services/browse';
 import { Browser } from '../Browse/Browser';
 
-const monsterEntries = (app, edition) => bundledEntries(app, 'monster', edition);
+const isBundled = (row) => !row.custom;
 
 /**
  * The whole bestiary in `edition`, with search, sort and filters. It fills its parent, a Screen or a tall Sheet.
@@ -15,8 +14,8 @@ const monsterEntries = (app, edition) => bundledEntries(app, 'monster', edition)
  */
 export function MonsterBrowser({ edition, onPick, renderAction, idleHeader, autoFocus, once = true }) {
   const app = useApp();
-  const facets = useMemo(() => monsterFacets(app.catalogue.sources), [app]);
-  const browse = useBrowse(monsterEntries, edition, facets);
+  const facets = useMemo(() => monsterFacets(app.library.sources), [app]);
+  const browse = useBrowse('monster', edition, facets, isBundled);
   const sortDetail = browse.sortFacet?.sortDetail;
 
   const describe = useCallback(

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
+import { ABILITIES } from '../../rules/abilities';
 import { estimateCr } from '../../rules/challenge';
-import { ABILITIES } from '../../rules/records/schemas';
-import { ratedFigures } from '../../services/bosses';
+import { ratedFigures } from '../../services/kinds/boss';
 import { Field, FieldError, Inline, Later, NumberField, SectionHeader } from '../Kit';
 import { CrPanel } from './CrPanel';
 import { EntryFields } from './EntryFields';

@@ -1,7 +1,7 @@
 import { memo, useCallback, useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback';
 import { capitalised } from '../../rules/text';
-import { isBlankEntry } from '../../services/bosses';
+import { isBlankEntry } from '../../services/kinds/boss';
 import { Field, Frame, IconButton, Inline, LinkButton, SectionHeader } from '../Kit';
 
 const Entry = memo(function Entry(props) {

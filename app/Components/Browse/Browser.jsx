@@ -50,7 +50,7 @@ export function Browser({ browse, noun, tone, describe, idleHeader, autoFocus })
           onChoose={browse.setChosen}
         />
         <Txt kind="tiny" color="muted" role="status">
-          {counted(found.length, noun)}
+          {browse.loading ? 'Loading…' : counted(found.length, noun)}
         </Txt>
       </View>
       <Results
@@ -59,7 +59,7 @@ export function Browser({ browse, noun, tone, describe, idleHeader, autoFocus })
         tone={tone}
         describe={describe}
         header={query.trim() ? null : idleHeader}
-        empty={found.length ? null : <NoResults browse={browse} noun={noun} />}
+        empty={found.length || browse.loading ? null : <NoResults browse={browse} noun={noun} />}
       />
     </View>
   );

@@ -26,6 +26,7 @@ export function EntryScreen({ entry, title, missing, actions, footer, children }
   const app = useApp();
   const navigation = useNavigation();
   const { row } = entry;
+  if (!row && entry.loading) return <Screen title={title} />;
   if (!row) {
     return (
       <Screen title={title}>

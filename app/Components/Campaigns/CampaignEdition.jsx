@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useRecord, useSettings } from '../../hooks/useRecords';
-import { explain } from '../../rules/refusal';
 import { setCampaignEdition } from '../../services/campaigns';
+import { reportError } from '../../services/errors';
 import { Button, Dialog, FieldError, Txt } from '../Kit';
 import { EditionChoice } from '../Settings/EditionChoice';
 
@@ -15,7 +15,7 @@ export function CampaignEdition({ id, close }) {
   const choose = (edition) =>
     setCampaignEdition(app, id, edition).then(
       () => setFailure(null),
-      (error) => setFailure(explain(error)),
+      (error) => setFailure(reportError(error, 'setting an edition')),
     );
   return (
     <Dialog title="Rules edition" close={close} footer={<Button title="Done" once onPress={close} />}>

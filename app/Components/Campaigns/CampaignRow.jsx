@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { showDate } from '../../rules/dates';
 import { capitalised, grouped } from '../../rules/text';
+import { HUB_SECTIONS, RECORD_TYPES } from '../../services/kinds';
 import { Badge, Frame, Icon, IconButton, Inline, Tap, Txt } from '../Kit';
-import { HUB_SECTIONS } from './sections';
 import { useCampaignActions } from './useCampaignActions';
 
 const SWIPE_ECHO_MS = 100;
 
-const captionOf = (type, counts) => (counts[type] === 1 ? capitalised(type) : HUB_SECTIONS[type].title);
+const captionOf = (type, counts) => (counts[type] === 1 ? capitalised(type) : RECORD_TYPES[type].title);
 
 const Counts = ({ counts }) => (
   <View style={styles.counts}>
-    {Object.values(HUB_SECTIONS).map(({ type, icon }) => (
+    {HUB_SECTIONS.map(({ type, icon }) => (
       <View key={type} style={styles.count}>
         <View style={styles.figure}>
           <Icon name={icon} size={18} color={counts[type] ? 'gold' : 'muted'} />
@@ -46,9 +46,7 @@ export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
   // The notes load while the finger is still down. If that fails, the hub tries again and says so.
   const loadEarly = () => records.load('notes', id).catch(() => {});
   const updated = `Updated ${showDate(new Date(changedAt).toISOString())}`;
-  const tallies = Object.keys(HUB_SECTIONS).map(
-    (type) => `${grouped(counts[type])} ${captionOf(type, counts)}`,
-  );
+  const tallies = HUB_SECTIONS.map(({ type }) => `${grouped(counts[type])} ${captionOf(type, counts)}`);
 
   const card = (
     <Frame>

@@ -5,8 +5,8 @@ import { opening } from '../../rules/excerpt';
 import { entriesOf } from '../../rules/notes/names';
 import { draftIdOf } from '../../rules/records/drafts';
 import { dotted } from '../../rules/text';
-import { describeItem } from '../../services/hub';
 
+import { describeItem } from '../../services/items';
 import { Badge, Row } from '../Kit';
 import { RecordRow } from '../Records/RecordRow';
 

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { grouped } from '../../rules/text';
 import { namesIn } from '../../services/hub';
+import { RECORD_TYPES } from '../../services/kinds';
 import { Chip, Chips, LinkButton, SectionHeader, Stack, Txt } from '../Kit';
 import { DraftRow } from '../Records/DraftRow';
 import { EntryRow } from './EntryRow';
-import { HUB_SECTIONS, NAME_LISTS } from './sections';
+import { NAME_LISTS } from './nameLists';
 
 const ROWS_SHOWN = 3;
 const NAMES_SHOWN = 8;
@@ -15,7 +16,7 @@ const firstFew = (rows, few) => (rows.length > few + 1 ? rows.slice(0, few) : ro
 
 export function HubSection({ type, campaignId, entries, actions }) {
   const navigation = useNavigation();
-  const { title, icon, hint } = HUB_SECTIONS[type];
+  const { title, icon, hint } = RECORD_TYPES[type];
   const plural = title.toLowerCase();
   const shown = firstFew(entries, ROWS_SHOWN);
   return (

@@ -2,21 +2,22 @@ import { useMemo } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { counted } from '../../rules/text';
-import { addLinks } from '../../services/campaigns';
+import { RECORD_TYPES } from '../../services/kinds';
+import { addLinks } from '../../services/links';
 import { useRecordRows } from '../Records/RecordPicker';
 import { PickSheet } from '../Records/PickSheet';
-import { HUB_SECTIONS } from './sections';
 
 /** Links parties, groups or bosses to a campaign. */
 export function LinkExisting({ type, campaignId, close }) {
   const app = useApp();
   const { offerUndo } = useFeedback();
-  const { plural, icon, tone } = HUB_SECTIONS[type];
+  const { plural, icon, tone } = RECORD_TYPES[type];
   const all = useRecordRows(type, campaignId);
-  const rows = useMemo(() => all.map((row) => ({ ...row, taken: row.linked && 'Linked' })), [all]);
+  const rows = useMemo(() => all?.map((row) => ({ ...row, taken: row.linked && 'Linked' })), [all]);
   const link = async (ids) =>
     offerUndo(`Linked ${counted(ids.length, type, plural)}`, await addLinks(app, [campaignId], type, ids));
 
+  if (!rows) return null;
   return (
     <PickSheet
       title={`Link ${plural}`}

@@ -2,14 +2,14 @@ import { StyleSheet, Text } from 'react-native';
 import { showDate } from '../../rules/dates';
 import { matchingLine } from '../../rules/excerpt';
 import { capitalised } from '../../rules/text';
+import { RECORD_TYPES } from '../../services/kinds';
 import { colors } from '../../theme/palette';
 import { fonts } from '../../theme/type';
 import { Row } from '../Kit';
-import { HUB_SECTIONS } from './sections';
 
 /** A found entry, with the one of its `lines` that best matches the folded `words`. */
 export function MatchRow({ entry, lines, words, ...row }) {
-  const { icon, tone } = HUB_SECTIONS[entry.type];
+  const { icon, tone } = RECORD_TYPES[entry.type];
   const pieces = matchingLine(lines, words) ?? [];
   const detail = (
     <>

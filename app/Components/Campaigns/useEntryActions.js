@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
-import { LINKED, linkKey } from '../../rules/records/collections';
+import { kindOfType } from '../../rules/kinds';
+import { linkKey } from '../../rules/kinds/link';
 import { counted } from '../../rules/text';
-import { addLinks, unlink } from '../../services/campaigns';
 import { editionFor } from '../../services/editions';
+import { RECORD_TYPES } from '../../services/kinds';
+import { addLinks, unlink } from '../../services/links';
 import { ItemPicker } from '../Items/ItemPicker';
 import { Confirm, Menu } from '../Kit';
 import { CopyNotes } from '../Notes/CopyNotes';
 import { useNoteActions } from '../Notes/useNoteActions';
 import { useRecordMenu } from '../Records/useRecordMenu';
 import { LinkExisting } from './LinkExisting';
-import { HUB_SECTIONS } from './sections';
 
 /** What a hub's sections and rows can do. Each takes a section's type, or one of `hubContents`' entries. */
 export function useEntryActions(campaignId) {
@@ -23,12 +24,12 @@ export function useEntryActions(campaignId) {
   const notes = useNoteActions();
 
   return useMemo(() => {
-    const create = (type) => navigation.navigate(HUB_SECTIONS[type].editor, { campaignId });
+    const create = (type) => navigation.navigate(RECORD_TYPES[type].editor, { campaignId });
 
     const editHolder = ({ link, name }) => navigation.navigate('ItemHolder', { id: linkKey(link), name });
 
     function show({ type, id, name, record, link }) {
-      const { editor, viewer = editor } = HUB_SECTIONS[type];
+      const { editor, viewer = editor } = RECORD_TYPES[type];
       if (record) navigation.navigate(viewer, { id, campaignId });
       else editHolder({ link, name });
     }
@@ -69,7 +70,7 @@ export function useEntryActions(campaignId) {
         icon: 'link-variant-off',
         onPress: () => confirmUnlink(name, link),
       },
-      ...(app.records.get(LINKED[type], id) ? recordOptions({ type, id, campaignId }) : []),
+      ...(app.records.find(kindOfType(type).collection, id) ? recordOptions({ type, id, campaignId }) : []),
     ];
 
     const noteOptions = ({ record }) => [

@@ -5,7 +5,7 @@ import { useFightActions } from '../../hooks/useFight';
 import { whyNoRoom } from '../../rules/combat/roster';
 import { editionFor } from '../../services/editions';
 import { describeMissing } from '../../services/fights/recruiting';
-import { addLairAction, addToFight } from '../../store/fightStore/actions';
+import { addLairAction, addToFight } from '../../store/fightActions';
 import { AddMonsterSheet } from './Sheets/AddMonsterSheet';
 import { ManualEntryDialog } from './Sheets/EntryDialogs';
 import { SourceSheet } from './Sheets/SourceSheet';

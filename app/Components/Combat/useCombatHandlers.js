@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
 import { findIn } from '../../rules/combat/fight';
-import { addLairAction } from '../../store/fightStore/actions';
+import { addLairAction } from '../../store/fightActions';
 import { CombatantSheet } from './Sheets/CombatantSheet';
 import { ConditionSheet } from './Sheets/ConditionSheet';
 import { RollSheet } from './Sheets/RollSheet';

@@ -1,7 +1,7 @@
 import { useEditor } from '../../hooks/useEditor';
 import { useChildren, useRecord, useRecordStore } from '../../hooks/useRecords';
+import { linkKey } from '../../rules/kinds/link';
 import { inSeatOrder } from '../../rules/party';
-import { linkKey } from '../../rules/records/collections';
 import { holdingForm } from '../../services/items';
 import { campaignParty } from '../../services/parties';
 import { Chip, Chips, Field, Frame, Notice, Txt } from '../Kit';

@@ -3,12 +3,11 @@ import { useBrowse } from '../../hooks/useBrowse';
 import { ITEM_FACETS } from '../../rules/browse/facets';
 import { rarityText } from '../../rules/items';
 import { dotted } from '../../rules/text';
-import { itemEntries } from '../../services/items';
 import { Browser } from '../Browse/Browser';
 
 /** Bundled and custom items, with search and filters. `rowProps(row)` says what each row does. */
 export function ItemBrowser({ edition, rowProps }) {
-  const browse = useBrowse(itemEntries, edition, ITEM_FACETS);
+  const browse = useBrowse('item', edition, ITEM_FACETS);
   const describe = useCallback(
     (row) => ({
       detail: dotted(rarityText(row), row.type, row.attunement && 'Attunement'),

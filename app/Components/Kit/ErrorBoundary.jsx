@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { logError } from '../../platform/errorLog';
 import { Button } from './Button';
 import { Empty } from './Layout';
 import { Backdrop, Scroll } from './Screen';
@@ -9,6 +10,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { crashed: true };
+  }
+
+  componentDidCatch(error) {
+    logError(error, 'drawing a screen');
   }
 
   retry = () => this.setState({ crashed: false });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { explain } from '../../rules/refusal';
+import { reportError } from '../../services/errors';
 import { Button } from './Button';
 import { Field } from './Field';
 import { Icon } from './Icon';
@@ -51,7 +51,7 @@ export function Prompt({
     try {
       close((await submit(text)) ?? true);
     } catch (failure) {
-      setError(explain(failure));
+      setError(reportError(failure, 'answering a prompt'));
       setBusy(false);
     }
   }

@@ -2,7 +2,7 @@ import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecords } from '../../hooks/useRecords';
 import { byName, counted } from '../../rules/text';
-import { addLinks, findLink } from '../../services/campaigns';
+import { addLinks, findLink } from '../../services/links';
 import { LinkButton } from '../Kit';
 import { PickSheet } from './PickSheet';
 import { useNewCampaign } from './useNewCampaign';

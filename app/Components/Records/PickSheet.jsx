@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { explain } from '../../rules/refusal';
+import { reportError } from '../../services/errors';
 import { Badge, Button, Notice, Row } from '../Kit';
 import { SearchSheet } from './SearchSheet';
 
@@ -20,7 +20,7 @@ export function PickSheet({ rows, tone, confirm, submit, close, ...sheet }) {
     try {
       close(await submit(chosen));
     } catch (error) {
-      setFailure(explain(error));
+      setFailure(reportError(error, 'storing a choice'));
       setBusy(false);
     }
   }

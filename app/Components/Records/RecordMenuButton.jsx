@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecord } from '../../hooks/useRecords';
-import { LINKED } from '../../rules/records/collections';
+import { kindOfType } from '../../rules/kinds';
 import { IconButton, Menu } from '../Kit';
 import { useRecordMenu } from './useRecordMenu';
 
 /** The menu in the header of a record's own screen, which a delete leaves. Nothing until the record is stored. */
 export function RecordMenuButton({ type, id, campaignId }) {
   const navigation = useNavigation();
-  const record = useRecord(LINKED[type], id);
+  const record = useRecord(kindOfType(type).collection, id);
   const optionsFor = useRecordMenu();
   const { open } = useFeedback();
   if (!record) return null;

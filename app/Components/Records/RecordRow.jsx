@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { useDerived } from '../../hooks/useDerived';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightLauncher } from '../../hooks/useFightLauncher';
+import { RECORD_TYPES } from '../../services/kinds';
 import { longRest } from '../../services/parties';
-import { summarise } from '../../services/sharedSummaries';
+import { summariseRecord } from '../../services/records';
 import { DifficultyLabel } from './DifficultyLabel';
 import { Button, Row } from '../Kit';
-import { SHARED_TYPES } from './sharedTypes';
 
 /**
  * A party, group, boss or custom item in a list, with Rest or Run. A tap opens it.
@@ -17,7 +17,7 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu 
   const navigation = useNavigation();
   const { runUndoable } = useFeedback();
   const { start } = useFightLauncher();
-  const summary = useDerived((app) => summarise(app, type, id, campaignId));
+  const summary = useDerived((app) => summariseRecord(app, type, id, campaignId));
   if (!summary) return null;
   const { name, facts, rating, uses, wounded, runnable, drafted } = summary;
 
@@ -48,7 +48,7 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu 
       onPress={() => start({ campaignId, [`${type}Id`]: id })}
     />
   );
-  const { tone, editor, viewer = editor } = SHARED_TYPES[type];
+  const { tone, editor, viewer = editor } = RECORD_TYPES[type];
 
   return (
     <Row

@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecord } from '../../hooks/useRecords';
-import { LINKED } from '../../rules/records/collections';
+import { kindOfType } from '../../rules/kinds';
+import { RECORD_TYPES } from '../../services/kinds';
 import { usesOf } from '../../services/records';
 import { LinkToCampaign } from './LinkToCampaign';
 import { Chip, Chips, LinkButton, SectionHeader, Txt } from '../Kit';
-import { SHARED_TYPES } from './sharedTypes';
 
 /** The campaigns that use a record (and the groups that hold a boss), with "Link to campaign". Nothing until it is stored. */
 export const UsedBy = memo(function UsedBy({ type, id }) {
   const navigation = useNavigation();
-  const { catalogue } = useApp();
   const { open } = useFeedback();
-  const record = useRecord(LINKED[type], id);
+  const record = useRecord(kindOfType(type).collection, id);
   const { campaigns, groups } = useDerived((app) => usesOf(app, type, id));
-  if (!record && !(type === 'item' && catalogue.item(id))) return null;
+  if (!record) return null;
 
   const chip = (user, route, icon, noun) => (
     <Chip
@@ -45,7 +43,7 @@ export const UsedBy = memo(function UsedBy({ type, id }) {
       ) : null}
       <Chips>
         {campaigns.map((user) => chip(user, 'CampaignHub', 'map-legend', 'campaign'))}
-        {groups.map((user) => chip(user, 'GroupEditor', SHARED_TYPES.group.icon, 'group'))}
+        {groups.map((user) => chip(user, 'GroupEditor', RECORD_TYPES.group.icon, 'group'))}
       </Chips>
     </View>
   );

@@ -2,20 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
-import { LINKED } from '../../rules/records/collections';
-import { deleteRecord } from '../../services/links';
-import { duplicateRecord, usesOf } from '../../services/records';
+import { childKindsOf } from '../../rules/kinds';
+import { RECORD_TYPES } from '../../services/kinds';
+import { deleteRecord, duplicateRecord, usesOf } from '../../services/records';
 import { Confirm } from '../Kit';
-import { SHARED_TYPES } from './sharedTypes';
 
 const quoted = (records) => records.map((record) => `“${record.name}”`).join(', ');
 
 function deleteWarning(type, name, { campaigns, groups }) {
+  const { collection, joinsFights } = RECORD_TYPES[type];
+  const children = childKindsOf(collection).map(({ plural }) => `, with its ${plural}`);
   return [
-    `“${name}” will be deleted${type === 'party' ? ', with its characters' : ''}.`,
+    `“${name}” will be deleted${children.join('')}.`,
     campaigns.length ? `It will be unlinked from ${quoted(campaigns)}.` : 'No campaign links to it.',
     groups.length > 0 && `It will leave the ${groups.length > 1 ? 'groups' : 'group'} ${quoted(groups)}.`,
-    type !== 'item' && 'Fights keep their own copies.',
+    joinsFights && 'Fights keep their own copies.',
   ]
     .filter(Boolean)
     .join(' ');
@@ -32,7 +33,7 @@ export function useRecordMenu() {
 
   return useCallback(
     ({ type, id, campaignId, onDeleted }) => {
-      const { noun, editor } = SHARED_TYPES[type];
+      const { collection, ownNoun, editor } = RECORD_TYPES[type];
 
       async function duplicate() {
         const copy = await run(duplicateRecord, type, id, campaignId);
@@ -43,10 +44,10 @@ export function useRecordMenu() {
 
       async function remove() {
         await app.records.flush();
-        const { name } = app.records.get(LINKED[type], id);
+        const { name } = app.records.find(collection, id);
         const text = deleteWarning(type, name, usesOf(app, type, id));
         const agreed = await open(Confirm, {
-          title: `Delete this ${noun}?`,
+          title: `Delete this ${ownNoun}?`,
           text,
           confirm: 'Delete',
           danger: true,

@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { capturePng } from '../../platform/capture';
 import { shareFile } from '../../platform/share';
 import { fileName } from '../../rules/fileName';
+import { logAs, reportError } from '../../services/errors';
 import { colors } from '../../theme/palette';
 import { Button, IconButton, Inline, Notice, Sheet, Txt } from '../Kit';
 
@@ -49,12 +50,15 @@ export function SharePreview({ title, name, pages, close, children }) {
   /** Resolves to what went wrong, if anything did. */
   async function drawAndShare() {
     if (height.current * PixelRatio.get() > TALLEST_PIXELS) return TOO_TALL;
-    const uri = await capturePng(page.current).catch(() => null);
+    const uri = await capturePng(page.current).catch(logAs('drawing an image'));
     if (!uri) return NOT_DRAWN;
     const file = { name: fileName(name, several ? `-${at + 1}.png` : '.png'), mimeType: 'image/png', uri };
     return shareFile(file).then(
       () => null,
-      () => NOT_SHARED,
+      (error) => {
+        reportError(error, 'sharing an image');
+        return NOT_SHARED;
+      },
     );
   }
 

@@ -1,4 +1,4 @@
-import { keyOf, parentOf } from '../../rules/records/collections';
+import { keyOf, parentOf } from '../../rules/kinds';
 
 const ALL = Symbol('all');
 

@@ -1,7 +1,7 @@
 import { stampAfter } from '../../rules/dates';
 import { changedKeys, pick } from '../../rules/equal';
+import { childKindsOf, COLLECTIONS, keyOf, parentOf, referencesTo } from '../../rules/kinds';
 import { patch, put, remove } from '../../rules/records/changes';
-import { COLLECTIONS, keyOf, parentOf } from '../../rules/records/collections';
 import { draftIdOf } from '../../rules/records/drafts';
 import { parseOrThrow } from '../../rules/records/forms';
 import { Refusal } from '../../rules/refusal';
@@ -10,11 +10,11 @@ const valid = (collection, record) => parseOrThrow(COLLECTIONS[collection].schem
 
 /**
  * Works out what a list of changes comes to, without writing.
- * `read(collection, key)` and `children(collection, parentId)` give what is stored.
+ * `read(collection, key)` and `list(collection, parentId?)` give what is stored.
  * Returns `writes` (collection → key → record, or null for a delete) and the changes that undo them.
  * Each of those says what was `left`, so that `takeBack` can tell whether it has changed since.
  */
-export async function planWrites(changes, { read, children, now }) {
+export async function planWrites(changes, { read, list, now }) {
   const writes = new Map();
   const undo = [];
 
@@ -25,7 +25,17 @@ export async function planWrites(changes, { read, children, now }) {
   const current = async (collection, key) =>
     writes.get(collection)?.has(key) ? writes.get(collection).get(key) : read(collection, key);
 
-  async function lay(collection, key, fields, old) {
+  /** The stored records, as the changes so far have left them. */
+  async function currentList(collection, parentId) {
+    const stored = await list(collection, parentId);
+    const written = writes.get(collection);
+    if (!written) return stored;
+    const latest = (record, key = keyOf(collection, record)) =>
+      written.has(key) ? written.get(key) : record;
+    return stored.map((record) => latest(record)).filter(Boolean);
+  }
+
+  async function mergeRecord(collection, key, fields, old) {
     const next = valid(collection, { ...old, ...fields, updatedAt: old?.updatedAt });
     const changed = old && changedKeys(old, next);
     if (changed?.length === 0) return;
@@ -39,9 +49,30 @@ export async function planWrites(changes, { read, children, now }) {
     undo.push({ ...put(collection, old), left: null });
     const draft = await current('drafts', draftIdOf(collection, key));
     if (draft) await erase('drafts', draft.id, draft);
-    for (const [name, { parent }] of Object.entries(COLLECTIONS)) {
-      if (parent?.collection !== collection) continue;
-      for (const child of await children(name, key)) await erase(name, keyOf(name, child), child);
+    for (const { collection: name } of childKindsOf(collection)) {
+      for (const child of await currentList(name, key)) await erase(name, keyOf(name, child), child);
+    }
+    for (const reference of referencesTo(collection)) await detach(reference, key);
+  }
+
+  /** Takes a deleted record out of the records and drafts that refer to it. */
+  async function detach({ collection, idsIn, required, without }, id) {
+    const refers = (record) => idsIn(record).includes(id);
+    for (const record of (await currentList(collection)).filter(refers)) {
+      const key = keyOf(collection, record);
+      await (required
+        ? erase(collection, key, record)
+        : mergeRecord(collection, key, without(record, id), record));
+    }
+    if (required) return;
+    for (const draft of await currentList('drafts')) {
+      if (!draft.id.startsWith(draftIdOf(collection, '')) || !refers(draft.values)) continue;
+      await mergeRecord(
+        'drafts',
+        draft.id,
+        { values: { ...draft.values, ...without(draft.values, id) } },
+        draft,
+      );
     }
   }
 
@@ -54,7 +85,7 @@ export async function planWrites(changes, { read, children, now }) {
     if (op === 'remove') {
       if (old) await erase(collection, key, old);
     } else if (op === 'save' || old) {
-      await lay(collection, key, record ?? fields, old);
+      await mergeRecord(collection, key, record ?? fields, old);
     }
   }
 

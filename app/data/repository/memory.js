@@ -1,5 +1,6 @@
-import { COLLECTIONS, keyOf, parentOf } from '../../rules/records/collections';
-import { queuedRepository } from './queue';
+import { pick } from '../../rules/equal';
+import { COLLECTIONS, indexFieldsOf, keyOf, parentOf } from '../../rules/kinds';
+import { createRepository } from './createRepository';
 
 export function createMemoryRepository() {
   const eachTable = (make) => Object.fromEntries(Object.keys(COLLECTIONS).map((name) => [name, make(name)]));
@@ -11,10 +12,14 @@ export function createMemoryRepository() {
         .filter((row) => parentId === undefined || row.parentId === parentId)
         .map((row) => JSON.parse(row.body)),
     listEach: (collections) => Promise.all(collections.map((name) => tables.list(name))),
-    async get(collection, key) {
-      const row = data[collection].get(key);
-      return row && JSON.parse(row.body);
-    },
+    getMany: async (collection, keys) =>
+      keys
+        .filter((key) => data[collection].has(key))
+        .map((key) => JSON.parse(data[collection].get(key).body)),
+    index: async (collection, keys) =>
+      (await (keys ? tables.getMany(collection, keys) : tables.list(collection))).map((record) =>
+        pick(record, indexFieldsOf(collection)),
+      ),
     async upsert(collection, records) {
       for (const record of records) {
         data[collection].set(keyOf(collection, record), {
@@ -38,7 +43,7 @@ export function createMemoryRepository() {
     },
   };
 
-  return queuedRepository(tables, async (work) => {
+  return createRepository(tables, async (work) => {
     const before = eachTable((name) => new Map(data[name]));
     try {
       return await work();

@@ -1,7 +1,9 @@
 import { atomically } from './atomically';
+import { packFights } from './packedFights';
 
 export class NewerDatabase extends Error {}
 
+/** The table of a kind of record. */
 const table = (name) => `
   CREATE TABLE "${name}" (key TEXT PRIMARY KEY NOT NULL, parent TEXT, updated INTEGER NOT NULL, body TEXT NOT NULL);
   CREATE INDEX "${name}_by_parent" ON "${name}" (parent, updated);`;
@@ -13,6 +15,17 @@ const FIRST_TABLES =
 export const MIGRATIONS = [
   // Auto-vacuum, set below, lets the file shrink after a delete: the system backup has a size limit.
   (db) => db.execAsync(FIRST_TABLES.split(' ').map(table).join('')),
+
+  async (db) => {
+    await db.execAsync(
+      'CREATE TABLE packedFights (fight TEXT PRIMARY KEY NOT NULL, tails TEXT NOT NULL, body BLOB NOT NULL)',
+    );
+    const ended = await db.getAllAsync("SELECT key FROM encounters WHERE body ->> 'status' = 'ended'", []);
+    await packFights(
+      db,
+      ended.map((row) => row.key),
+    );
+  },
 ];
 
 /** Brings a database up to date in one transaction. `beforeMigration` runs first if there is data to protect. */

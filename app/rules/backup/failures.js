@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { isDiskFull, Refusal } from '../refusal';
+import { BUG_MESSAGE, isBug, isDiskFull, Refusal } from '../refusal';
 import { megabytes } from './format';
 
 /** A file that cannot be imported. */
@@ -28,6 +28,7 @@ export const isDamagedDatabase = (error) => /malformed|not a database/i.test(err
 /** Why storage failed, as a sentence or two that say what to do. */
 export function whyFailed(error) {
   if (error instanceof Refusal) return error.message;
+  if (isBug(error)) return BUG_MESSAGE;
   if (isDiskFull(error)) return 'The phone is out of space. Free some and try again.';
   if (isDamagedDatabase(error)) return 'Some of the data on this phone is damaged.';
   if (/permission|denied|denial|EACCES|EPERM|Security|NotAllowed/i.test(`${error?.name} ${error?.message}`)) {
@@ -41,6 +42,7 @@ export async function explained(opening, work) {
   try {
     return await work();
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal(`${opening} ${whyFailed(error)}`);
+    if (error instanceof Refusal) throw error;
+    throw Object.assign(new Refusal(`${opening} ${whyFailed(error)}`), { cause: error });
   }
 }

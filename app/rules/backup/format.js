@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { COLLECTIONS } from '../records/collections';
-import { counted, dotted } from '../text';
+import { COLLECTIONS, KINDS } from '../kinds';
+import { counted, dotted, sortBy } from '../text';
 
 export const FORMAT = 'gm-toolkit-backup';
 export const VERSION = 1;
@@ -17,13 +17,14 @@ export const envelope = (data, exportedAt) => ({ format: FORMAT, version: VERSIO
 
 export const backupName = (instant) => `${FORMAT}-${format(parseISO(instant), 'yyyy-MM-dd-HHmmss')}.json`;
 
-/** What a summary counts. A snapshot's name holds the counts in this order, so add only at the end. */
-const SUMMED = ['campaigns', 'parties', 'groups', 'bosses', 'notes', 'customItems', 'encounters'];
-
-const PLURALS = { parties: 'parties', bosses: 'bosses' };
+/** What a summary counts. A snapshot's name holds the counts in this order, so a kind's position never changes. */
+const SUMMED = sortBy(
+  KINDS.filter((kind) => kind.countPosition !== undefined),
+  (kind) => kind.countPosition,
+).map((kind) => kind.collection);
 
 export const countOf = (collection, count) =>
-  counted(count, COLLECTIONS[collection].noun, PLURALS[collection]);
+  counted(count, COLLECTIONS[collection].noun, COLLECTIONS[collection].plural);
 
 export const countsOf = (data) => SUMMED.map((name) => data[name].length);
 

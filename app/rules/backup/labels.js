@@ -1,5 +1,5 @@
 import { showDateTime } from '../dates';
-import { COLLECTIONS } from '../records/collections';
+import { COLLECTIONS } from '../kinds';
 
 const SHOWN = 60;
 

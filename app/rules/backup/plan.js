@@ -1,6 +1,6 @@
 import { ms } from '../dates';
 import { equal } from '../equal';
-import { COLLECTIONS, keyOf, LINKED, parentOf } from '../records/collections';
+import { COLLECTIONS, keyOf, kindOfType, parentOf, targetsOf } from '../kinds';
 import { draftIdOf } from '../records/drafts';
 import { compare } from '../text';
 import { withOwnCombatantIds } from './combatantIds';
@@ -51,7 +51,7 @@ function parentIdOf({ collection, record }) {
   return parent && rowId(parent.collection, parentOf(collection, record));
 }
 
-export const targetIdOf = (link) => rowId(LINKED[link.entityType], link.entityId);
+export const targetIdOf = (link) => rowId(kindOfType(link.entityType).collection, link.entityId);
 
 /**
  * Compares a file's data with this phone's, for 'merge' or 'replace'. Returns `{ mode, rows, skipped, file }`.
@@ -68,8 +68,8 @@ export function planImport(local, file, mode) {
   const skipped = [];
   for (const [id, unit] of theirs) {
     if (unit.collection !== 'links') continue;
-    // An item that is in neither place may be in a catalogue, so its link stays.
-    const leads = unit.record.entityType === 'item' || willExist(targetIdOf(unit.record));
+    const needed = targetsOf('links', unit.record).filter((target) => target.mustExist);
+    const leads = needed.every(({ collection, key }) => willExist(rowId(collection, key)));
     if (leads && willExist(parentIdOf(unit))) continue;
     skipped.push(unit.record);
     theirs.delete(id);

@@ -1,6 +1,6 @@
 import { showDate, showDateTime } from '../dates';
+import { COLLECTIONS } from '../kinds';
 import { NOTE_SECTIONS } from '../notes';
-import { COLLECTIONS } from '../records/collections';
 import { capitalised, counted, dotted, grouped } from '../text';
 import { countOf, LISTS } from './format';
 import { fightName, nameOf, quoted } from './labels';
@@ -113,7 +113,7 @@ export const describeUnexported = (drafts) =>
   `${counted(drafts.length, 'unfinished draft is', 'unfinished drafts are')} left out of exports until complete: ${draftNames(drafts)}.`;
 
 /** What else the user should know before they confirm, a sentence each. */
-export function cautions({ rows, skipped }, { unknown, drafts }) {
+export function cautions({ rows, skipped }, { unknown, unknownLinks = [], drafts }) {
   const place = (link) => {
     const campaign = recordOf(rows.get(rowId('campaigns', link.campaignId)));
     return campaign
@@ -122,8 +122,11 @@ export function cautions({ rows, skipped }, { unknown, drafts }) {
   };
 
   const links = counted(skipped.length, 'link points at nothing and is', 'links point at nothing and are');
+  const unknownTypes = [...new Set(unknownLinks.map((link) => quoted(link.entityType)))];
   return [
     skipped.length > 0 && `${links} skipped: ${firstFew(skipped.map(place))}.`,
+    unknownLinks.length > 0 &&
+      `${counted(unknownLinks.length, 'link is', 'links are')} skipped, as this version of the app can’t link ${firstFew(unknownTypes)}. Keep the file, and import it again after an update.`,
     unknown.length > 0 &&
       `This version of the app can’t store the file’s ${firstFew(unknown.map(quoted))}. Keep the file, and import it again after an update.`,
     drafts.length > 0 &&

@@ -1,5 +1,5 @@
+import { COLLECTIONS, keyOf, LINKABLE_KINDS, parentOf } from '../kinds';
 import { LIMITS } from '../limits';
-import { COLLECTIONS, keyOf, parentOf } from '../records/collections';
 import { check, instant } from '../records/fields';
 import { capitalised, grouped } from '../text';
 import { damagedFile, InvalidBackup } from './failures';
@@ -105,25 +105,41 @@ const withoutNullTime = (given) => {
   return rest;
 };
 
+/** A record of an older shape, in today's. One too broken to upgrade is left for its schema to report. */
+function upgraded(collection, given) {
+  try {
+    return COLLECTIONS[collection].upgrade?.(given) ?? given;
+  } catch {
+    return given;
+  }
+}
+
+/** A later version can link kinds of record that this one lacks. */
+const isUnknownLink = (link) =>
+  typeof link?.entityType === 'string' && !LINKABLE_KINDS.some(({ type }) => type === link.entityType);
+
 /**
- * Checks a whole file with the forms' own schemas. Resolves to `{ exportedAt, data, drafts, unknown }`, where
- * `unknown` names collections that this version cannot store, or rejects with an InvalidBackup.
+ * Checks a whole file with the forms' own schemas. Rejects with an InvalidBackup, or resolves to
+ * `{ exportedAt, data, drafts, unknown, unknownLinks }`. The last two are the collections and the links
+ * that this version cannot store.
  */
 export async function readBackup(text, yieldToUi) {
   const file = parse(text);
   checkEnvelope(file);
   const problems = createProblems();
   function valid(name, given, where) {
-    const { value, errors } = check(COLLECTIONS[name].schema, withoutNullTime(given));
+    const { value, errors } = check(COLLECTIONS[name].schema, upgraded(name, withoutNullTime(given)));
     if (errors) problems.add(where(), Object.values(errors)[0]);
     return value;
   }
 
   const data = {};
+  const unknownLinks = [];
   for (const name of LISTS) {
     data[name] = [];
     for (const [at, given] of (file.data[name] ?? []).entries()) {
-      data[name].push(valid(name, given, () => pointTo(name, given, at)));
+      if (name === 'links' && isUnknownLink(given)) unknownLinks.push(given);
+      else data[name].push(valid(name, given, () => pointTo(name, given, at)));
       if (at % RECORDS_A_STEP === 0) await yieldToUi();
     }
   }
@@ -133,5 +149,5 @@ export async function readBackup(text, yieldToUi) {
   problems.refuse();
 
   const unknown = Object.keys(file.data).filter((name) => !Object.hasOwn(data, name));
-  return { exportedAt: file.exportedAt, data, drafts: draftsOf(file), unknown };
+  return { exportedAt: file.exportedAt, data, drafts: draftsOf(file), unknown, unknownLinks };
 }

@@ -1,6 +1,6 @@
 import { crValue } from '../crBands';
 import { EDITIONS } from '../edition';
-import { RARITIES } from '../records/schemas';
+import { RARITIES } from '../items';
 import { capitalised, fold } from '../text';
 import terms from '../terms.json';
 

@@ -1,7 +1,7 @@
+import { combatantName, initiative } from '../kinds/combatant';
 import * as f from '../records/fields';
-import { combatantName, initiative } from '../records/fightSchemas';
+import { armourClass, initiativeBonus, maxHitPoints } from '../records/fields';
 import { checkForm } from '../records/forms';
-import { armourClass, initiativeBonus, maxHitPoints } from '../records/schemas';
 import { LIMITS } from '../limits';
 import { readInteger } from '../text';
 

@@ -1,8 +1,8 @@
 // A recruit is a combatant that has not yet joined a fight: a copy of everything the fight needs from its source.
 import { parseDice, rollDice } from '../dice';
+import { combatantKind } from '../kinds/combatant';
 import { LIMITS } from '../limits';
 import { currentHp } from '../party';
-import { combatant } from '../records/fightSchemas';
 import { parseOrThrow } from '../records/forms';
 import { readAttacks } from '../statblock/attacks';
 import { readCounters } from '../statblock/counters';
@@ -11,7 +11,7 @@ import { readConditionImmunities, readDefences } from '../statblock/defences';
 const LAIR_INITIATIVE = 20;
 
 const recruit = (fields) =>
-  parseOrThrow(combatant, {
+  parseOrThrow(combatantKind.schema, {
     encounterId: 'none',
     initBonus: 0,
     tempHp: 0,

@@ -17,3 +17,20 @@ export function patchWithDraft(records, collection, key, fieldsFrom) {
       : []),
   ];
 }
+
+const isObject = (value) => Boolean(value) && typeof value === 'object' && !Array.isArray(value);
+
+/**
+ * A draft's values, with the fields that its form has gained since, taken from the form's `fresh` values.
+ * A row of a list takes them from the stored row with its id, or else from `blankRows[list]`.
+ */
+export function upgradeDraft(values, fresh, blankRows = {}) {
+  const upgraded = { ...fresh, ...values };
+  for (const [key, value] of Object.entries(values)) {
+    if (isObject(value) && isObject(fresh[key])) upgraded[key] = upgradeDraft(value, fresh[key]);
+    if (!blankRows[key]) continue;
+    const storedRow = ({ id }) => id && fresh[key].find((row) => row.id === id);
+    upgraded[key] = value.map((row) => ({ ...(storedRow(row) || blankRows[key]), ...row }));
+  }
+  return upgraded;
+}

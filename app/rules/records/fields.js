@@ -69,6 +69,16 @@ export function instant(label) {
 /** The store stamps every record that it saves. A backup file may leave the stamp out. */
 export const updatedAt = v.optional(instant('The update time'));
 
+export const createdAt = instant('The creation time');
+
+export const armourClass = integer('AC', 1, 40);
+export const maxHitPoints = integer('Max HP', 1, LIMITS.hitPoints);
+export const initiativeBonus = integer('Initiative bonus', -10, 20);
+export const level = orNull(integer('Level', 1, 20));
+
+/** Anything that stays on this phone and out of backups. */
+export const localRecord = record({ id: v.string(), updatedAt });
+
 /** `{ value }`, or `{ errors }` with the first message for each dotted path. */
 export function check(schema, input) {
   const result = v.safeParse(schema, input);

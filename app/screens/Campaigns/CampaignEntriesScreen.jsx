@@ -2,7 +2,6 @@ import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { EntryRow } from '../../Components/Campaigns/EntryRow';
 import { MatchRow } from '../../Components/Campaigns/MatchRow';
-import { HUB_SECTIONS } from '../../Components/Campaigns/sections';
 import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
 import { Button, Empty, Inline, List, Screen, SearchField } from '../../Components/Kit';
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
@@ -10,6 +9,7 @@ import { useSearchIndex } from '../../hooks/useHub';
 import { linesOf } from '../../rules/notes';
 import { searchWords } from '../../rules/text';
 import { searchIndex } from '../../services/hub';
+import { RECORD_TYPES } from '../../services/kinds';
 
 const NOTHING_TYPED = {
   icon: 'magnify',
@@ -41,7 +41,7 @@ const Matches = memo(function Matches({ index, query, type, actions }) {
 });
 
 const Section = memo(function Section({ entries, type, actions }) {
-  const { title, icon, hint } = HUB_SECTIONS[type];
+  const { title, icon, hint } = RECORD_TYPES[type];
   return (
     <List
       data={entries}
@@ -60,7 +60,7 @@ function Entries({ campaign, contents, type }) {
     [contents, type],
   );
   const index = useSearchIndex(entries);
-  const title = HUB_SECTIONS[type]?.title ?? 'Search';
+  const title = RECORD_TYPES[type]?.title ?? 'Search';
   const label = type ? `Search ${title.toLowerCase()}` : NOTHING_TYPED.title;
 
   const idle = type ? (

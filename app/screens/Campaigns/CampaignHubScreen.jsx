@@ -1,35 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { HubSection, NameSection } from '../../Components/Campaigns/HubSection';
-import { NAME_LISTS } from '../../Components/Campaigns/sections';
+import { NAME_LISTS } from '../../Components/Campaigns/nameLists';
 import { Tonight } from '../../Components/Campaigns/Tonight';
 import { useCampaignActions } from '../../Components/Campaigns/useCampaignActions';
 import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
 import { Chip, IconButton, Later, Screen } from '../../Components/Kit';
-import { useApp } from '../../hooks/useApp';
 import { useEdition } from '../../hooks/useRecords';
-import { useSpareTime } from '../../hooks/useSpareTime';
-import { SECTIONS } from '../../rules/campaigns';
-import { readAhead } from '../../services/fights/recruiting';
+import { HUB_SECTIONS } from '../../services/kinds';
 
 const SECTIONS_AT_FIRST = 3;
-const GROUPS_READ_AHEAD = 4;
 
 function Hub({ campaign: { id, name }, contents }) {
-  const app = useApp();
   const navigation = useNavigation();
   const edition = useEdition(id);
   const { showMenu, chooseEdition } = useCampaignActions();
   const actions = useEntryActions(id);
-  const groups = contents.entries.group;
-  useSpareTime(
-    useMemo(
-      () => groups.slice(0, GROUPS_READ_AHEAD).map((group) => () => readAhead(app, group.id, id)),
-      [app, groups, id],
-    ),
-  );
 
   const drawSection = ({ type }) => (
     <HubSection key={type} type={type} campaignId={id} entries={contents.entries[type]} actions={actions} />
@@ -56,9 +43,9 @@ function Hub({ campaign: { id, name }, contents }) {
   return (
     <Screen title={name} actions={header}>
       <Tonight fights={contents.fights} planned={contents.planned} />
-      {SECTIONS.slice(0, SECTIONS_AT_FIRST).map(drawSection)}
+      {HUB_SECTIONS.slice(0, SECTIONS_AT_FIRST).map(drawSection)}
       <Later>
-        {SECTIONS.slice(SECTIONS_AT_FIRST).map(drawSection)}
+        {HUB_SECTIONS.slice(SECTIONS_AT_FIRST).map(drawSection)}
         {Object.keys(NAME_LISTS).map((field) => (
           <NameSection key={field} field={field} campaignId={id} contents={contents} />
         ))}

@@ -1,13 +1,10 @@
-import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { BackupReminder } from '../../Components/Backup/BackupReminder';
 import { CampaignRow } from '../../Components/Campaigns/CampaignRow';
 import { useLateSwipe } from '../../Components/Campaigns/useLateSwipe';
 import { useNewCampaign } from '../../Components/Records/useNewCampaign';
 import { Button, Empty, Screen } from '../../Components/Kit';
-import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
-import { useSpareTime } from '../../hooks/useSpareTime';
 import { campaignSummaries } from '../../services/campaignSummary';
 import { GAP, GUTTER } from '../../theme/metrics';
 
@@ -21,9 +18,6 @@ const NoCampaigns = () => (
 
 export function CampaignListScreen() {
   const summaries = useDerived(campaignSummaries);
-  const { catalogue } = useApp();
-  // A hub names monsters and items.
-  useSpareTime(useMemo(() => [catalogue.monster, catalogue.item], [catalogue]));
   const newCampaign = useNewCampaign();
   const [Swipe, touches] = useLateSwipe(summaries.length > 0);
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
-import { NAME_LISTS } from '../../Components/Campaigns/sections';
+import { NAME_LISTS } from '../../Components/Campaigns/nameLists';
 import { Empty, List, Row, Screen, SearchField } from '../../Components/Kit';
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
 import { useSearch } from '../../hooks/useSearch';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { MatchRow } from '../../Components/Campaigns/MatchRow';
-import { NAME_LISTS } from '../../Components/Campaigns/sections';
+import { NAME_LISTS } from '../../Components/Campaigns/nameLists';
 import { Empty, List, Screen, SectionHeader, Txt } from '../../Components/Kit';
 import { counted } from '../../rules/text';
 import { linesMentioning, namesIn, notesMentioning } from '../../services/hub';

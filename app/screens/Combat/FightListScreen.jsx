@@ -8,7 +8,7 @@ import { fightName } from '../../rules/combat/summary';
 import { showDateTime } from '../../rules/dates';
 import { counted, dotted, sortBy } from '../../rules/text';
 import { currentFightId, newestFirst } from '../../services/fights/storage';
-import { deleteFight, restoreFight } from '../../store/fightStore/lifecycle';
+import { deleteFight, restoreFight } from '../../store/fightActions';
 
 const STATUSES = {
   active: { rank: 0, badge: 'Paused', tone: 'foe', progress: (round) => `round ${round}` },

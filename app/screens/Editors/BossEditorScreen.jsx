@@ -12,6 +12,7 @@ import {
   Notice,
   SectionHeader,
 } from '../../Components/Kit';
+import { WholeRecord } from '../../Components/Records/WholeRecord';
 import { EditionChoice } from '../../Components/Settings/EditionChoice';
 import { RunButton } from '../../Components/Records/RunButton';
 import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
@@ -20,9 +21,9 @@ import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useEdition } from '../../hooks/useRecords';
 import { bossBlock } from '../../rules/boss';
-import { bossForm, valuesFromMonster } from '../../services/bosses';
+import { bossForm, valuesFromMonster } from '../../services/kinds/boss';
 
-export function BossEditorScreen({ route: { params = {} } }) {
+function BossEditor({ params = {} }) {
   const { campaignId } = params;
   const editor = useEditor(bossForm, params);
   const inherited = useEdition(campaignId);
@@ -94,3 +95,9 @@ export function BossEditorScreen({ route: { params = {} } }) {
     </EditorScreen>
   );
 }
+
+export const BossEditorScreen = ({ route: { params } }) => (
+  <WholeRecord collection="bosses" params={params}>
+    <BossEditor params={params} />
+  </WholeRecord>
+);

@@ -13,7 +13,8 @@ import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordStore } from '../../hooks/useRecords';
 import { headCount, withBoss, withMonster } from '../../rules/group';
-import { assessGroup, groupForm } from '../../services/groups';
+import { assessGroup } from '../../services/groups';
+import { groupForm } from '../../services/kinds/group';
 import { campaignParty } from '../../services/parties';
 
 export function GroupEditorScreen({ navigation, route: { params = {} } }) {

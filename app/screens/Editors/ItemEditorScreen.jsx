@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { Chip, Chips, EditorScreen, Field, Toggle, Txt } from '../../Components/Kit';
 import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
 import { UsedBy } from '../../Components/Records/UsedBy';
+import { WholeRecord } from '../../Components/Records/WholeRecord';
 import { useEditor } from '../../hooks/useEditor';
-import { ITEM_TYPES } from '../../rules/items';
-import { RARITIES } from '../../rules/records/schemas';
+import { ITEM_TYPES, RARITIES } from '../../rules/items';
 import { capitalised } from '../../rules/text';
-import { customItemForm } from '../../services/items';
+import { customItemForm } from '../../services/kinds/customItem';
 
 const DESCRIPTION_HINT =
   'Markdown works: **bold**, lists and tables. A paragraph that starts with “Curse.” is left off the shared card, with what follows it.';
@@ -33,7 +33,7 @@ function OneOf({ label, options, value, onChangeText }) {
   );
 }
 
-export function ItemEditorScreen({ route: { params = {} } }) {
+function ItemEditor({ params = {} }) {
   const editor = useEditor(customItemForm, params);
   const { attunement } = editor.values;
   return (
@@ -64,3 +64,9 @@ export function ItemEditorScreen({ route: { params = {} } }) {
     </EditorScreen>
   );
 }
+
+export const ItemEditorScreen = ({ route: { params } }) => (
+  <WholeRecord collection="customItems" params={params}>
+    <ItemEditor params={params} />
+  </WholeRecord>
+);

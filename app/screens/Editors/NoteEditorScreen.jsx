@@ -9,7 +9,7 @@ import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useChildren } from '../../hooks/useRecords';
 import { latestPlanned, NOTE_SECTIONS } from '../../rules/notes';
-import { noteForm } from '../../services/notes';
+import { noteForm } from '../../services/kinds/note';
 
 const NAMES_HINT = 'One a line. A description can follow a colon or dash.';
 

@@ -18,14 +18,8 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useChildren } from '../../hooks/useRecords';
 import { currentHp, isWounded } from '../../rules/party';
-import { put } from '../../rules/records/changes';
-import {
-  blankCharacter,
-  isBlankCharacter,
-  longRest,
-  partyForm,
-  setCharacterHp,
-} from '../../services/parties';
+import { blankCharacter, isBlankCharacter, partyForm } from '../../services/kinds/party';
+import { longRest, restoreCharacter, setCharacterHp } from '../../services/parties';
 
 const FIRST_SCREENFUL = 4;
 
@@ -56,7 +50,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
     if (isBlankCharacter(row)) return;
     const restore = async () => {
       await editor.flush();
-      if (record) await app.records.commit([put('characters', record)]);
+      if (record) await restoreCharacter(app, record);
       editor.set((values) => {
         // A form that has been read afresh since has the stored row already.
         const others = values.characters.filter(({ id }) => id !== row.id);

@@ -9,8 +9,8 @@ import { useEntry } from '../../hooks/useEntry';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordStore } from '../../hooks/useRecords';
 import { pairId } from '../../rules/edition';
-import { linkKey } from '../../rules/records/collections';
-import { findLink } from '../../services/campaigns';
+import { linkKey } from '../../rules/kinds/link';
+import { findLink } from '../../services/links';
 
 const MISSING = {
   title: 'This item isn’t here',

@@ -1,13 +1,8 @@
-import { useMemo } from 'react';
 import { Icon, Notice, Row, Screen, SectionHeader } from '../../Components/Kit';
-import { SHARED_TYPES } from '../../Components/Records/sharedTypes';
 import { useApp } from '../../hooks/useApp';
-import { useRecordStore } from '../../hooks/useRecords';
-import { useSpareTime } from '../../hooks/useSpareTime';
-import { LINKED } from '../../rules/records/collections';
+import { useRecords } from '../../hooks/useRecords';
 import { capitalised, counted } from '../../rules/text';
-import { bundledEntries } from '../../services/browse';
-import { editionFor } from '../../services/editions';
+import { LIBRARY_TYPES, RECORD_TYPES } from '../../services/kinds';
 
 const STARTER =
   'This is the starter catalogue, with the 2014 SRD only. For the 2024 rules and the other books, ' +
@@ -16,9 +11,9 @@ const STARTER =
 const Way = (row) => <Row once badge={<Icon name="chevron-right" color="muted" />} {...row} />;
 
 function OwnRecords({ type, onPress }) {
-  const { noun, plural, icon, tone } = SHARED_TYPES[type];
-  const count = useRecordStore((records) => records.all(LINKED[type]).length);
-  const detail = count ? counted(count, noun, plural) : 'None yet';
+  const { collection, ownNoun: noun, ownPlural: plural, icon, tone } = RECORD_TYPES[type];
+  const count = useRecords(collection)?.length;
+  const detail = count ? counted(count, noun, plural) : count === 0 ? 'None yet' : 'Counting…';
   return <Way tone={tone} icon={icon} title={capitalised(plural)} detail={detail} onPress={onPress} />;
 }
 
@@ -33,14 +28,10 @@ function holdings(sources, field, noun) {
 
 export function LibraryHomeScreen({ navigation }) {
   const app = useApp();
-  const { kind, sources } = app.catalogue;
-  // Works out each list's search keys.
-  useSpareTime(
-    useMemo(() => ['monster', 'item'].map((list) => () => bundledEntries(app, list, editionFor(app))), [app]),
-  );
+  const { isStarter, sources } = app.library;
   return (
     <Screen title="Library">
-      {kind === 'starter' ? <Notice text={STARTER} /> : null}
+      {isStarter ? <Notice text={STARTER} /> : null}
       <SectionHeader title="Look something up" />
       <Way
         tone="foe"
@@ -57,7 +48,7 @@ export function LibraryHomeScreen({ navigation }) {
         onPress={() => navigation.navigate('ItemList')}
       />
       <SectionHeader title="Your own" />
-      {Object.keys(LINKED).map((type) => (
+      {LIBRARY_TYPES.map(({ type }) => (
         <OwnRecords key={type} type={type} onPress={() => navigation.navigate('RecordList', { type })} />
       ))}
     </Screen>

@@ -1,24 +1,26 @@
 import { useCallback, useMemo } from 'react';
 import { Button, Empty, List, Menu, Screen, SearchField } from '../../Components/Kit';
 import { DraftRow } from '../../Components/Records/DraftRow';
+import { noneOf } from '../../Components/Records/noneOf';
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
 import { RecordRow } from '../../Components/Records/RecordRow';
-import { noneOf, SHARED_TYPES } from '../../Components/Records/sharedTypes';
 import { useRecordMenu } from '../../Components/Records/useRecordMenu';
 import { LinkToCampaign } from '../../Components/Records/LinkToCampaign';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecords } from '../../hooks/useRecords';
 import { useSearch } from '../../hooks/useSearch';
-import { LINKED } from '../../rules/records/collections';
 import { byName, capitalised, counted } from '../../rules/text';
+import { RECORD_TYPES } from '../../services/kinds';
 
+const NONE = [];
 const nameOf = (record) => record.name;
 
 /** Every party, group, boss or custom item, linked or not. */
 export function RecordListScreen({ navigation, route }) {
   const { type } = route.params;
-  const { noun, plural, editor } = SHARED_TYPES[type];
-  const all = useRecords(LINKED[type]);
+  const { collection, ownNoun: noun, ownPlural: plural, editor } = RECORD_TYPES[type];
+  const loaded = useRecords(collection);
+  const all = loaded ?? NONE;
   const sorted = useMemo(() => byName(all), [all]);
   const { found, search } = useSearch(sorted, nameOf);
   const optionsFor = useRecordMenu();
@@ -53,7 +55,7 @@ export function RecordListScreen({ navigation, route }) {
       <List
         data={found}
         renderItem={renderItem}
-        ListEmptyComponent={<Empty {...(all.length ? NO_MATCH : noneOf(type))} />}
+        ListEmptyComponent={loaded && <Empty {...(all.length ? NO_MATCH : noneOf(type))} />}
       />
     </Screen>
   );

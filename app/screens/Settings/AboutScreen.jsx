@@ -2,6 +2,7 @@ import fontNotices from '../../../assets/data/fontNotices.json';
 import soundfontNotice from '../../../assets/data/soundfontNotice.json';
 import manifest from '../../../package.json';
 import { Frame, Notice, Screen, SectionHeader, Txt } from '../../Components/Kit';
+import { ErrorLogSection } from '../../Components/Settings/ErrorLogSection';
 import { Accordion } from '../../Components/Tools/Accordion';
 import { useApp } from '../../hooks/useApp';
 import { useLoaded } from '../../hooks/useLoaded';
@@ -15,8 +16,8 @@ const drawNotice = ({ title, text }) => (
 );
 
 export function AboutScreen() {
-  const { catalogue } = useApp();
-  const content = useLoaded(catalogue.loadAttribution);
+  const { library } = useApp();
+  const content = useLoaded(library.loadAttribution);
   return (
     <Screen title="About">
       <Frame tone="wood" padded>
@@ -43,6 +44,8 @@ export function AboutScreen() {
           happened, so export a backup before you change phones.
         </Txt>
       </Frame>
+
+      <ErrorLogSection version={manifest.version} />
 
       <SectionHeader icon="bookshelf" title="Game content" />
       <Notice

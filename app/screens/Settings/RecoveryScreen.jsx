@@ -6,6 +6,7 @@ import { isOpenElsewhere, relaunch } from '../../platform/instance';
 import { whyFailed } from '../../rules/backup/failures';
 import { UnprotectedUpdate } from '../../services/backup/recovery';
 import { NewerDatabase } from '../../data/repository';
+import { reportError } from '../../services/errors';
 import { GUTTER } from '../../theme/metrics';
 
 const UNTOUCHED = 'The data file is kept as it is, whatever you choose here.';
@@ -40,6 +41,7 @@ export function RecoveryScreen({ error, storage, retry, recover }) {
     try {
       await work();
     } catch (cause) {
+      reportError(cause, 'recovering');
       setFailure(whyFailed(cause));
     }
     setBusy(false);

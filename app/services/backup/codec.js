@@ -2,6 +2,7 @@ import { Gunzip, Gzip, strToU8 } from 'fflate';
 import { damagedFile, InvalidBackup, refuseIfTooLarge } from '../../rules/backup/failures';
 import { jsonPieces } from '../../rules/backup/format';
 import { Refusal } from '../../rules/refusal';
+import { logAs } from '../errors';
 
 const STEP_BYTES = 32_768;
 
@@ -77,7 +78,7 @@ export async function writeVerified(file, bytes) {
     for (let at = 0; same && at < bytes.length; at += 1) same = stored[at] === bytes[at];
     if (!same) throw new Refusal('The file did not read back as it was written. The storage may be failing.');
   } catch (error) {
-    await file.remove().catch(() => {});
+    await file.remove().catch(logAs('removing a half-written file'));
     throw error;
   }
 }

@@ -1,6 +1,6 @@
 import { firstUnexported } from '../../rules/backup/reminder';
+import { LAST_CHANGE } from '../../rules/kinds/deviceValue';
 import { setDeviceValue } from '../../rules/records/changes';
-import { LAST_CHANGE } from '../../rules/records/collections';
 
 // What this phone remembers about its backups, as device values.
 
@@ -15,7 +15,7 @@ export const SHARED = 'backup.shared';
 const UNEXPORTED = 'backup.unexportedSince';
 const DISMISSED = 'backup.reminderDismissed';
 
-export const mark = ({ records }, id, value) => records.commit([setDeviceValue(id, value)]);
+export const storeDeviceValue = ({ records }, id, value) => records.commit([setDeviceValue(id, value)]);
 
 export const unexportedSince = (records) =>
   firstUnexported({
@@ -28,7 +28,7 @@ export const unexportedSince = (records) =>
 /** Holds on to the first change since the last export, before later ones hide it. */
 export async function noteUnexported(app) {
   const since = unexportedSince(app.records);
-  if (since && since !== app.records.device(UNEXPORTED)) await mark(app, UNEXPORTED, since);
+  if (since && since !== app.records.device(UNEXPORTED)) await storeDeviceValue(app, UNEXPORTED, since);
 }
 
-export const dismissReminder = (app) => mark(app, DISMISSED, app.now());
+export const dismissReminder = (app) => storeDeviceValue(app, DISMISSED, app.now());

@@ -3,6 +3,7 @@ import { InvalidBackup, refuseIfTooLarge } from '../../rules/backup/failures';
 import { backupName, envelope, jsonPieces } from '../../rules/backup/format';
 import { readBackup } from '../../rules/backup/validate';
 import { setDeviceValue, save } from '../../rules/records/changes';
+import { logAs } from '../errors';
 import { writeVerified } from './codec';
 import { SHARED } from './deviceValues';
 import { currentState } from './state';
@@ -30,7 +31,7 @@ export const markExported = ({ records }, exportedAt) =>
   records.commit([save('settings', { lastExportAt: exportedAt }), setDeviceValue(SHARED, null)]);
 
 /** The file is out, so a full disk here must not be reported as a failed export. */
-const ifPossible = (writing) => writing.catch(() => {});
+const ifPossible = (writing) => writing.catch(logAs('recording an export'));
 
 /** A download counts as an export. A share sheet counts once the user says that they saved the file. */
 export async function shareExport(app, { name, text, exportedAt }) {

@@ -1,8 +1,10 @@
 import { whyFailed } from '../../rules/backup/failures';
 import { backupName } from '../../rules/backup/format';
+import { setDeviceValue } from '../../rules/records/changes';
 import { isDiskFull } from '../../rules/refusal';
+import { reportError } from '../errors';
 import { writeVerified } from './codec';
-import { COPIED, FOLDER, mark } from './deviceValues';
+import { COPIED, FOLDER, storeDeviceValue } from './deviceValues';
 
 /** Gives the chosen folder the newest daily snapshot, unless it has it. Resolves to what went wrong, or null. */
 export async function copyToFolder(app, snapshots) {
@@ -17,9 +19,14 @@ export async function copyToFolder(app, snapshots) {
     const bytes = await files.read(daily.place, daily.name);
     const name = `${backupName(daily.takenAt)}.gz`;
     await writeVerified(await files.createInFolder(folder.uri, name, 'application/gzip'), bytes);
-    await mark(app, COPIED, daily.name);
+    await storeDeviceValue(app, COPIED, daily.name);
     return null;
   } catch (error) {
+    reportError(error, 'copying to the backup folder');
     return isDiskFull(error) ? `The daily copy to “${folder.name}” failed. ${whyFailed(error)}` : lost;
   }
 }
+
+/** Chooses the folder for daily copies, or with null stops them. */
+export const setCopyFolder = ({ records }, folder) =>
+  records.commit([setDeviceValue(FOLDER, folder), setDeviceValue(COPIED, null)]);

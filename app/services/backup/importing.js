@@ -1,10 +1,13 @@
-import { draftsOver, mergeWrites } from '../../rules/backup/choices';
+import { defaultSettings } from '../../data/records';
+import { draftsOver, mergeWrites, replacement, takenRows, usualChoices } from '../../rules/backup/choices';
+import { explained } from '../../rules/backup/failures';
 import { eachList, LISTS } from '../../rules/backup/format';
-import { keyOf } from '../../rules/records/collections';
+import { planImport } from '../../rules/backup/plan';
+import { keyOf } from '../../rules/kinds';
+import { LAST_CHANGE } from '../../rules/kinds/deviceValue';
+import { Refusal } from '../../rules/refusal';
 import { COPIED, FOLDER, UNDO } from './deviceValues';
-import { defaultSettings } from './state';
-
-// Each of these is the whole of one transaction's work, on the raw tables.
+import { currentState } from './state';
 
 const RECORDS_A_STEP = 250;
 
@@ -27,18 +30,20 @@ async function store(tx, lists, onProgress) {
 }
 
 /** Adds and overwrites the plan's taken `rows`. */
-export async function merge(tx, { rows, now }, onProgress) {
+async function merge(tx, { rows, now }, onProgress) {
   const { lists, replacedFights } = mergeWrites(rows, now);
-  for (const { record, members } of replacedFights) {
-    await erase(tx, 'combatants', members);
-    await erase(tx, 'steps', await tx.list('steps', record.id));
-  }
+  await erase(
+    tx,
+    'combatants',
+    replacedFights.flatMap((fight) => fight.members),
+  );
+  for (const { record } of replacedFights) await erase(tx, 'steps', await tx.list('steps', record.id));
   await erase(tx, 'drafts', draftsOver(rows, await tx.list('drafts')));
   await store(tx, lists, onProgress);
 }
 
 /** Leaves exactly this data and these drafts. */
-export async function replace(tx, { data, drafts }, onProgress) {
+async function replace(tx, { data, drafts }, onProgress) {
   for (const name of [...LISTS, 'steps', 'drafts']) await tx.clear(name);
   await store(tx, data, onProgress);
   await tx.upsert('settings', [data.settings]);
@@ -46,15 +51,69 @@ export async function replace(tx, { data, drafts }, onProgress) {
 }
 
 /** Leaves a fresh install, but for the choice of backup folder. */
-export async function deleteAll(tx) {
+async function clearAll(tx) {
   await replace(tx, { data: { ...eachList(() => []), settings: defaultSettings() }, drafts: [] });
-  const remembered = await tx.list('device');
+  const values = await tx.list('device');
   await erase(
     tx,
     'device',
-    remembered.filter(({ id }) => id !== FOLDER && id !== COPIED),
+    values.filter(({ id }) => id !== FOLDER && id !== COPIED),
   );
 }
 
-/** Stored with the change that it undoes, so neither can exist without the other. Null offers no undo. */
-export const offerUndo = (tx, value) => tx.upsert('device', [{ id: UNDO, value }]);
+/** One transaction. The offer to undo it, `{ snapshot, reason }`, is stored with it, so neither exists without the other. */
+const rewrite = (app, work, undo) =>
+  explained('Nothing was changed.', () =>
+    app.records.rewrite(async (tx) => {
+      await work(tx);
+      await tx.upsert('device', [{ id: UNDO, value: undo?.snapshot ? { ...undo, at: app.now() } : null }]);
+    }),
+  );
+
+/** A new object after every change to backed-up data. */
+const dataVersion = ({ records }) => records.get('device', LAST_CHANGE);
+
+/** A backup beside this phone's data: `{ backup, reason, local, seen, plan, choices }`. */
+export async function compareBackup(app, { backup, reason }, mode) {
+  await app.records.flush();
+  const seen = dataVersion(app);
+  const { data: local } = await currentState(app);
+  const plan = planImport(local, backup.data, mode);
+  return { backup, reason, local, seen, plan, choices: usualChoices(plan) };
+}
+
+/** The same again, with the ticks that still apply. Undefined if the data has not changed. */
+export async function compareAgain(app, pending) {
+  if (pending.seen === dataVersion(app)) return undefined;
+  const next = await compareBackup(app, pending, pending.plan.mode);
+  for (const { id, status } of next.plan.rows.values()) {
+    if (pending.plan.rows.get(id)?.status !== status) continue;
+    if (pending.choices.has(id)) next.choices.add(id);
+    else next.choices.delete(id);
+  }
+  return next;
+}
+
+/** Carries out what `compareBackup` gave. `snapshot` is the safety one, taken just before. */
+export function applyImport(app, { backup, reason, plan, choices, seen }, snapshot, onProgress) {
+  function work(tx) {
+    if (seen !== dataVersion(app))
+      throw new Refusal('Your data changed a moment ago. Check the list and try again.');
+    return plan.mode === 'merge'
+      ? merge(tx, { rows: takenRows(plan, choices), now: app.now() }, onProgress)
+      : replace(tx, { data: replacement(plan), drafts: backup.drafts }, onProgress);
+  }
+  return rewrite(app, work, { snapshot, reason });
+}
+
+/** Leaves exactly what a backup holds, with no offer to undo. */
+export function restoreWhole(app, { data, drafts }, onProgress) {
+  const plan = planImport(
+    eachList(() => []),
+    data,
+    'replace',
+  );
+  return rewrite(app, (tx) => replace(tx, { data: replacement(plan), drafts }, onProgress));
+}
+
+export const deleteAllData = (app, snapshot) => rewrite(app, clearAll, { snapshot, reason: 'delete' });

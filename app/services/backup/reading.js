@@ -1,5 +1,6 @@
 import { explained, refuseIfTooLarge } from '../../rules/backup/failures';
 import { readBackup } from '../../rules/backup/validate';
+import { logAs } from '../errors';
 import { decode } from './codec';
 
 /** An export's or a snapshot's bytes as a validated backup. Rejects with an InvalidBackup. */
@@ -12,7 +13,7 @@ export async function openPicked(app, picked, onProgress) {
     refuseIfTooLarge(picked.size);
     return await openBackup(app, await explained('Couldn’t read the file.', picked.read), onProgress);
   } finally {
-    await picked.release().catch(() => {});
+    await picked.release().catch(logAs('removing a picked file'));
   }
 }
 

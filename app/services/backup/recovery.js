@@ -1,5 +1,6 @@
 import { holdsRecords } from '../../rules/backup/snapshots';
 import { NEAR_BUDGET_BYTES } from '../../rules/backup/thinning';
+import { reportError } from '../errors';
 import { openBackup } from './reading';
 import { listSnapshots, writeSnapshot } from './snapshots';
 import { readState } from './state';
@@ -38,21 +39,17 @@ export async function newestGoodSnapshot(parts) {
   for (const { place, name } of (await listSnapshots(parts)).filter(holdsRecords)) {
     try {
       return await openBackup(parts, await parts.files.read(place, name));
-    } catch {
+    } catch (error) {
       // The one before it may be whole.
+      reportError(error, 'reading a snapshot');
     }
   }
   return undefined;
 }
 
-/** The old schema may lack tables that this version has. */
-const orNone = (error) => (/no such table/.test(error.message) ? [] : Promise.reject(error));
-
 export async function snapshotBeforeMigration(parts, repository) {
   try {
-    const state = await repository.transaction((tx) =>
-      readState({ ...tx, list: (name) => tx.list(name).catch(orNone) }),
-    );
+    const state = await repository.read(readState);
     await writeSnapshot(parts, state, 'migration');
   } catch (cause) {
     throw Object.assign(new UnprotectedUpdate(), { cause });

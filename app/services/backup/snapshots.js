@@ -34,7 +34,7 @@ export async function writeSnapshot({ files, now, yieldToUi }, { data, drafts, c
     read: () => files.read('snapshots', UNFINISHED),
     remove: () => files.remove('snapshots', UNFINISHED),
   };
-  await file.remove().catch(() => {});
+  if ((await files.list('snapshots')).some(({ name }) => name === UNFINISHED)) await file.remove();
   await writeVerified(file, bytes);
   await files.move('snapshots', UNFINISHED, 'snapshots', nameAt(takenAt));
   return nameAt(takenAt);

@@ -1,8 +1,7 @@
+import { defaultSettings } from '../../data/records';
 import { LISTS } from '../../rules/backup/format';
-import { COLLECTIONS, LAST_CHANGE, SETTINGS_KEY } from '../../rules/records/collections';
-import { parseOrThrow } from '../../rules/records/forms';
-
-export const defaultSettings = () => parseOrThrow(COLLECTIONS.settings.schema, {});
+import { LAST_CHANGE } from '../../rules/kinds/deviceValue';
+import { SETTINGS_KEY } from '../../rules/kinds/settings';
 
 /** `{ data, drafts, changedAt }`, where `data` is what a backup holds. Call it inside a transaction. */
 export async function readState(tx) {

@@ -1,5 +1,6 @@
 import { summaryText } from '../../rules/combat/summary';
 import { setDeviceValue } from '../../rules/records/changes';
+import { logAs } from '../errors';
 import { appendToTodaysNote, todaysNote } from '../notes';
 
 /** The fights last added to a note. Their text alone would not do: two fights can end alike. */
@@ -18,6 +19,6 @@ export async function noteFight(app, campaignId, fight) {
   const undo = await appendToTodaysNote(app, campaignId, summaryText(fight));
   const ids = [fight.encounter.id, ...notedIds(records)].slice(0, NOTED_KEPT);
   // The note has the summary, so a full disk here must not be reported as a failure to add it.
-  await records.commit([setDeviceValue(NOTED, ids)]).catch(() => {});
+  await records.commit([setDeviceValue(NOTED, ids)]).catch(logAs('marking a fight as noted'));
   return undo;
 }

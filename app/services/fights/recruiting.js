@@ -2,7 +2,8 @@ import { bossBlock } from '../../rules/boss';
 import { fromBlock, fromCharacter, hpOfBlock } from '../../rules/combat/recruits';
 import { inSeatOrder } from '../../rules/party';
 import { setDeviceValue } from '../../rules/records/changes';
-import { editionFor, resolveEntry } from '../editions';
+import { resolveEntry } from '../editions';
+import { logAs } from '../errors';
 
 export const RECENT_MONSTERS = 'recentMonsters';
 const RECENT_KEPT = 8;
@@ -22,40 +23,44 @@ function copies(app, block, qty, card) {
  * and `bosses` as [{ bossId, qty }]. `missing` lists the ids that the catalogue lacks.
  */
 export async function recruit(app, { partyId, groupId, monsters = [], bosses = [] }, edition) {
-  const { records, catalogue } = app;
+  const { records, library } = app;
   const group = records.get('groups', groupId);
   const characters = partyId ? inSeatOrder(records.children('characters', partyId)) : [];
   const recruits = characters.map((character) => fromCharacter(app.newId(), character));
   const missing = [];
 
   for (const { bossId, qty } of [...bosses, ...(group?.bosses ?? [])]) {
-    const card = records.get('bosses', bossId);
+    const [card] = await records.loadWhole('bosses', [bossId]);
     if (card) recruits.push(...copies(app, bossBlock(card, edition), qty, card));
   }
   for (const { monsterId, qty } of [...monsters, ...(group?.entries ?? [])]) {
     const row = resolveEntry(app, 'monster', monsterId, edition);
-    if (row) recruits.push(...copies(app, await catalogue.loadMonster(row.id), qty));
+    if (row) recruits.push(...copies(app, await library.load('monster', row.id), qty));
     else missing.push(monsterId);
   }
   return { recruits, missing };
 }
 
-/** Reads a group's stat blocks before they are wanted. If that fails, Run tries again and says so. */
-export const readAhead = (app, groupId, campaignId) =>
-  recruit(app, { groupId }, editionFor(app, campaignId)).catch(() => {});
-
-export function rememberMonsters({ records }, recruits) {
+export function recentMonsterChanges({ records }, recruits) {
   const used = recruits.filter((each) => each.sourceType === 'monster').map((each) => each.sourceId);
   const ids = [...new Set([...used, ...(records.device(RECENT_MONSTERS) ?? [])])].slice(0, RECENT_KEPT);
-  // Only a convenience: if the disk refuses this, the fight's own save says so.
-  if (used.length) records.commit([setDeviceValue(RECENT_MONSTERS, ids)]).catch(() => {});
+  return used.length ? [setDeviceValue(RECENT_MONSTERS, ids)] : [];
+}
+
+/** Only a convenience: if the disk refuses this, the fight's own save says so. */
+export const rememberMonsters = (app, recruits) =>
+  void app.records.commit(() => recentMonsterChanges(app, recruits)).catch(logAs('remembering monsters'));
+
+/** A boss's card as it was on joining or, for a fight from a backup that lacks it, as it is now. */
+export async function cardOf({ records }, { card, sourceType, sourceId }) {
+  if (card || sourceType !== 'boss') return card;
+  return (await records.loadWhole('bosses', [sourceId]))[0];
 }
 
 /** The stat block that a combatant was copied from, or undefined if it has none. */
-export async function blockOf({ records, catalogue }, combatant, edition) {
-  if (combatant.sourceType === 'monster') return catalogue.loadMonster(combatant.sourceId);
-  const card =
-    combatant.card ?? (combatant.sourceType === 'boss' && records.get('bosses', combatant.sourceId));
+export async function blockOf(app, combatant, edition) {
+  if (combatant.sourceType === 'monster') return app.library.load('monster', combatant.sourceId);
+  const card = await cardOf(app, combatant);
   return card ? bossBlock(card, card.editionOverride ?? edition) : undefined;
 }
 

@@ -1,15 +1,17 @@
-// A openFight is one open fight: `{ fight, steps, campaignId }`. `steps` is its history, oldest first.
+// An open fight is `{ fight, steps, campaignId }`. `steps` is its history, oldest first.
 import { conditionNamed } from '../../rules/combat/conditions';
 import { fightFromRecords, isCharacter, renumber, withEncounter } from '../../rules/combat/fight';
 import { isOutOfOrder } from '../../rules/combat/initiative';
 import { readBlock } from '../../rules/combat/recruits';
+import { upgradeFight } from '../../rules/combat/upgradeFight';
 import { stampAfter } from '../../rules/dates';
-import { patch, put, setDeviceValue, remove } from '../../rules/records/changes';
-import * as schemas from '../../rules/records/fightSchemas';
+import { combatantKind } from '../../rules/kinds/combatant';
+import { encounterKind } from '../../rules/kinds/encounter';
+import { put, remove, setDeviceValue } from '../../rules/records/changes';
 import { parseOrThrow } from '../../rules/records/forms';
 import { sortBy } from '../../rules/text';
 import { editionFor } from '../editions';
-import { blockOf } from './recruiting';
+import { blockOf, cardOf } from './recruiting';
 
 const CURRENT = 'currentFight';
 const HISTORY_KEPT_MS = 7 * 24 * 60 * 60 * 1000;
@@ -40,7 +42,7 @@ export function newFight(app, { campaignId = null, name, partyId } = {}) {
     name,
     partyId,
   };
-  const encounter = parseOrThrow(schemas.encounter, { ...fields, edition: editionFor(app, campaignId) });
+  const encounter = parseOrThrow(encounterKind.schema, { ...fields, edition: editionFor(app, campaignId) });
   return { fight: fightFromRecords(encounter, []), steps: [], campaignId };
 }
 
@@ -50,11 +52,11 @@ async function complete(app, fight, campaignId) {
   const combatants = [];
   for (const combatant of fight.combatants) {
     const block = await blockOf(app, combatant, edition);
-    const card = combatant.sourceType === 'boss' ? app.records.get('bosses', combatant.sourceId) : null;
+    const card = await cardOf(app, combatant);
     const noHp = combatant.maxHp === 0;
     const conditions = [...new Set(combatant.conditions.map(conditionNamed))];
     const read = block && { card, ...readBlock(block) };
-    combatants.push(parseOrThrow(schemas.combatant, { ...combatant, noHp, conditions, ...read }));
+    combatants.push(parseOrThrow(combatantKind.schema, { ...combatant, noHp, conditions, ...read }));
   }
   return withEncounter({ ...fight, combatants }, { edition, manualOrder: isOutOfOrder(fight) });
 }
@@ -77,13 +79,18 @@ export function followEdition(app, openFight) {
 
 /** Resolves to `{ openFight, stored }`: the fight ready to run, and what the disk holds of it. */
 export async function readFight(app, id) {
-  const [encounter, rows, history] = await app.records.read((tx) =>
-    Promise.all([tx.get('encounters', id), tx.list('combatants', id), tx.list('steps', id)]),
+  const [[encounter], combatants, storedSteps] = await app.records.read(({ asStored }) =>
+    Promise.all([
+      asStored.getMany('encounters', [id]),
+      asStored.list('combatants', id),
+      asStored.list('steps', id),
+    ]),
   );
-  const steps = history.sort((a, b) => a.number - b.number);
-  const fight = fightFromRecords(encounter, rows);
+  const { fight, steps, outdated } = upgradeFight({ encounter, combatants, steps: storedSteps });
+  // The next save then writes every row of an outdated fight, so old and new shapes never mix on disk.
+  const stored = outdated ? { fight: { combatants }, steps: storedSteps } : { fight, steps };
   const ready = renumber(encounter.edition ? fight : await complete(app, fight, encounter.campaignId));
-  return { openFight: { fight: ready, steps }, stored: { fight, steps } };
+  return { openFight: { fight: ready, steps }, stored };
 }
 
 function rowChanges(collection, before, after, updatedAt) {
@@ -105,17 +112,6 @@ export function fightChanges({ records, now }, stored, openFight) {
     ...rowChanges('combatants', stored.fight.combatants, fight.combatants, updatedAt),
     ...rowChanges('steps', stored.steps, steps, updatedAt),
   ];
-}
-
-/**
- * Moves characters' stored HP to the 'before' or 'after' side of `sheets` ([{ id, before, after }]),
- * except where something else has changed it since.
- */
-export function sheetChanges({ records }, sheets = [], side) {
-  const from = side === 'after' ? 'before' : 'after';
-  return sheets
-    .filter((sheet) => records.get('characters', sheet.id)?.hpChangedAt === sheet[from].hpChangedAt)
-    .map((sheet) => patch('characters', sheet.id, sheet[side]));
 }
 
 /** Drops the undo history of fights that ended over a week ago. */

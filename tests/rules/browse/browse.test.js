@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createTestApp } from '../../support/testApp';
-import { bundledEntries, setEditionOverride } from '../../../app/services/browse';
+import { browseEntries, setEditionOverride } from '../../../app/services/browse';
 import { crValue, RATINGS } from '../../../app/rules/crBands';
 import {
   facetValues,
@@ -17,11 +17,13 @@ const named = (source, name) => toEntry({ id: `${source}:${name}`, name });
 
 let app, facets;
 const facet = (key) => facets.find((each) => each.key === key);
-const monsters = (edition = '2024') => sortEntries(bundledEntries(app, 'monster', edition));
+const monsters = (edition = '2024') =>
+  sortEntries(browseEntries(app, 'monster', app.library.list('monster'), edition));
 
 beforeEach(async () => {
   app = await createTestApp();
-  facets = monsterFacets(app.catalogue.sources);
+  await app.library.loadList('monster');
+  facets = monsterFacets(app.library.sources);
 });
 
 test('a creature in both editions is one row, found by either name', () => {
@@ -30,7 +32,7 @@ test('a creature in both editions is one row, found by either name', () => {
 });
 
 test('an override changes its own row only, until it is cleared', async () => {
-  const goblin = app.catalogue.monster('srd-2024:goblin-warrior');
+  const goblin = app.library.find('monster', 'srd-2024:goblin-warrior');
   await setEditionOverride(app, goblin, '2014');
   expect(ids(monsters())).toEqual(expect.arrayContaining(['srd-2014:goblin', 'srd-2024:adult-red-dragon']));
   await setEditionOverride(app, goblin, null);

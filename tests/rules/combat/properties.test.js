@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { combatantKind } from '../../../app/rules/kinds/combatant';
+import { encounterKind } from '../../../app/rules/kinds/encounter';
 import { fightOf, mixedRoster, play, randomPlay } from '../../support/fights';
 import { check } from '../../../app/rules/records/fields';
-import * as schemas from '../../../app/rules/records/fightSchemas';
 import { describeCommand } from '../../../app/rules/combat/commands';
 import { activeOf, findIn, isCharacter } from '../../../app/rules/combat/fight';
 import { applyDiff, diffFights } from '../../../app/rules/combat/history';
@@ -71,9 +72,9 @@ test(
 test(
   'every state is valid to store, and every timer hangs on someone present',
   always((_, __, fight) => {
-    expect(check(schemas.encounter, fight.encounter).errors).toBeUndefined();
+    expect(check(encounterKind.schema, fight.encounter).errors).toBeUndefined();
     for (const each of fight.combatants) {
-      expect(check(schemas.combatant, each)).toEqual({ value: each });
+      expect(check(combatantKind.schema, each)).toEqual({ value: each });
       for (const timer of each.timers) {
         expect(each.conditions).toContain(timer.condition);
         if (timer.anchorId) expect(findIn(fight, timer.anchorId)).toBeDefined();

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
+import { bossKind } from '../../../app/rules/kinds/boss';
+import { combatantKind } from '../../../app/rules/kinds/combatant';
 import { builtMonsters } from '../../support/builtContent';
 import { sample } from '../../support/backups';
 import { fightOf } from '../../support/fights';
 import { seededDie } from '../../support/testApp';
 import { bossBlock } from '../../../app/rules/boss';
 import { check } from '../../../app/rules/records/fields';
-import { combatant } from '../../../app/rules/records/fightSchemas';
 import { parseOrThrow } from '../../../app/rules/records/forms';
-import { boss } from '../../../app/rules/records/schemas';
 import { fromBlock, hpOfBlock } from '../../../app/rules/combat/recruits';
 import { critOffer, readThrow, throwDice } from '../../../app/rules/combat/rolls';
 
@@ -26,7 +26,7 @@ function faultsOf(block, card) {
     });
     return [d20.total, ...parts.map((part) => part.amount)];
   });
-  const { errors = {} } = check(combatant, { ...joined, maxHp: hpOfBlock(block, die) });
+  const { errors = {} } = check(combatantKind.schema, { ...joined, maxHp: hpOfBlock(block, die) });
   return [...Object.values(errors), ...rolled.filter((number) => !Number.isInteger(number))];
 }
 
@@ -68,7 +68,7 @@ test('a boss can join a fight whatever its card says', () => {
   const [base] = sample().data.bosses;
   fc.assert(
     fc.property(fc.record({ actions, resistances: words(9) }), (fields) => {
-      const card = parseOrThrow(boss, { ...base, ...fields });
+      const card = parseOrThrow(bossKind.schema, { ...base, ...fields });
       expect(faultsOf(bossBlock(card, '2024'), card)).toEqual([]);
     }),
     { numRuns: 300 },

@@ -3,7 +3,7 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { foesOf, isCharacter } from '../../../rules/combat/fight';
 import { namesOf } from '../../../rules/combat/commands';
 import { counted } from '../../../rules/text';
-import { takeLongRest } from '../../../store/fightStore/actions';
+import { takeLongRest } from '../../../store/fightActions';
 import { Notice } from '../../Kit';
 
 /** The fight that just ended, until the next one has enemies, and who is still wounded. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useApp } from '../../../hooks/useApp';
 import { useSettings } from '../../../hooks/useRecords';
-import { explain } from '../../../rules/refusal';
+import { reportError } from '../../../services/errors';
 import { changeSettings } from '../../../services/settings';
-import { chooseRolledHp } from '../../../store/fightStore/actions';
+import { chooseRolledHp } from '../../../store/fightActions';
 import { Notice, Sheet, Toggle } from '../../Kit';
 
 export function SetupOptionsSheet({ close }) {
@@ -15,7 +15,7 @@ export function SetupOptionsSheet({ close }) {
     onChange: (value) =>
       change(value).then(
         () => setFailure(null),
-        (error) => setFailure(explain(error)),
+        (error) => setFailure(reportError(error, 'changing a setup option')),
       ),
   });
   return (

@@ -3,7 +3,7 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightActions } from '../../../hooks/useFight';
 import { checkEdit, checkManualEntry } from '../../../rules/combat/entryForms';
 import { isEnemy } from '../../../rules/combat/fight';
-import { addManualEntry } from '../../../store/fightStore/actions';
+import { addManualEntry } from '../../../store/fightActions';
 import { Dialog, DialogButtons, Field, Inline, NumberField, Segmented } from '../../Kit';
 
 const SIDES = [

@@ -1,11 +1,13 @@
-import { BOSS_LINES, BOSS_SECTIONS } from '../rules/boss';
-import { estimateCr } from '../rules/challenge';
-import { pick } from '../rules/equal';
-import { save } from '../rules/records/changes';
-import { checkForm } from '../rules/records/forms';
-import { ABILITIES, boss as bossSchema } from '../rules/records/schemas';
-import { readInteger, typedInteger } from '../rules/text';
-import { linkOnCreate } from './links';
+import { ABILITIES } from '../../rules/abilities';
+import { BOSS_LINES, BOSS_SECTIONS, describeBoss } from '../../rules/boss';
+import { estimateCr } from '../../rules/challenge';
+import { pick } from '../../rules/equal';
+import { bossKind } from '../../rules/kinds/boss';
+import { save } from '../../rules/records/changes';
+import { checkForm } from '../../rules/records/forms';
+import { dotted, readInteger, typedInteger } from '../../rules/text';
+import { editionFor } from '../editions';
+import { linkOnCreate } from '../links';
 
 const NUMBERS = ['ac', 'hp', 'initBonus', 'legendaryUses', 'dpr', 'attackBonus', 'saveDc'];
 const ZERO_IS_BLANK = ['hp', 'dpr'];
@@ -31,7 +33,7 @@ export const bossForm = {
   toValues: ({ records }, { id }) => typedValues(records.get('bosses', id) ?? { ac: 10 }),
   validate: (values) =>
     checkForm(
-      bossSchema,
+      bossKind.schema,
       { ...values, abilities: keyed(ABILITIES, (key) => readInteger(values.abilities[key])) },
       NUMBERS,
     ),
@@ -51,8 +53,8 @@ export const ratedFigures = (values, errors) =>
   keyed(RATED, (key) => (errors[key] ? null : readInteger(values[key])));
 
 /** A monster as the form's values. Its printed CR becomes the override, since no damage a round is printed. */
-export async function valuesFromMonster({ catalogue }, monsterId) {
-  const monster = await catalogue.loadMonster(monsterId);
+export async function valuesFromMonster({ library }, monsterId) {
+  const monster = await library.load('monster', monsterId);
   return typedValues({
     ...pick(monster, ['name', 'ac', 'hp', 'abilities', 'initBonus', ...BOSS_LINES]),
     ...monster.sections,
@@ -60,3 +62,29 @@ export async function valuesFromMonster({ catalogue }, monsterId) {
     crOverride: monster.cr,
   });
 }
+
+export const bossType = {
+  kind: bossKind,
+  form: bossForm,
+  icon: 'crown',
+  tone: 'foe',
+  editor: 'BossEditor',
+  about: 'A boss card is a stat block of your own, with an estimated challenge rating.',
+  hint: 'Write a villain’s stat block and see its challenge rating.',
+  joinsFights: true,
+
+  summary(app, boss, campaignId) {
+    // A campaign shows its own edition once, so there only an override is worth a word.
+    const edition = campaignId ? boss.editionOverride : editionFor(app, campaignId, boss.editionOverride);
+    return { facts: dotted(describeBoss(boss), edition), runnable: true };
+  },
+
+  searchText({ records }, { id, record }) {
+    const card = records.get('bosses', id);
+    const entries = card ? BOSS_SECTIONS.flatMap((list) => card[list]) : [];
+    return [
+      dotted(record.size, record.type, record.alignment),
+      ...entries.map(({ name, text }) => dotted(name, text)),
+    ];
+  },
+};

@@ -1,42 +1,16 @@
 import * as v from 'valibot';
 import { LIMITS } from '../limits';
-import * as f from './fields';
-import { boss, level } from './schemas';
+import * as f from '../records/fields';
+import { bossKind } from './boss';
+import { tick } from './encounter';
 
 const conditionName = f.name('A condition', LIMITS.condition);
 const hitPoints = (label) => f.integer(label, 0, LIMITS.hitPoints);
-/** Counts the places that the turn has moved along the order, less those that it has moved back. */
-const tick = v.nullish(f.integer('Tick', -Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER), 0);
 
 /** Leaves room for a copy's number after the longest name. */
 export const combatantName = f.name('Name', LIMITS.name + 10);
 
 export const initiative = f.orNull(f.integer('Initiative', -99, 99));
-
-export const encounter = f.record({
-  id: f.id(),
-  campaignId: f.orNull(f.id('Campaign')),
-  status: f.oneOf('Status', ['setup', 'active', 'ended']),
-  round: f.integer('Round', 1, 999_999),
-  turnIndex: f.integer('Turn', 0, 999_999),
-  /** Whose turn it is. Where a file has none, `turnIndex` decides. */
-  activeId: f.orNull(f.id('Active combatant')),
-  tick,
-  name: f.line('Name'),
-  edition: f.orNull(f.edition),
-  partyId: f.orNull(f.id('Party')),
-  manualOrder: f.flag('Manual order'),
-  /** The highest number given to each name, so none is reused. */
-  numbers: f.listOf('Numbers', f.record({ name: f.line('Name'), last: f.count('Number') })),
-  /** Defeated enemies that were then removed. They still count in the summary. */
-  cleared: f.listOf('Cleared enemies', f.record({ name: f.line('Name'), xp: f.count('XP') })),
-  /** A setup as Run or End made it. Until someone changes it, the next Run may replace it. */
-  disposable: f.flag('Disposable'),
-  /** The fight that End opened after this one. */
-  followedBy: f.orNull(f.id('Next fight')),
-  createdAt: f.instant('The creation time'),
-  updatedAt: f.updatedAt,
-});
 
 /** Ends at one edge of the anchor's turn, in `round` or later. A `save` timer has no anchor. */
 const timer = f.record({
@@ -114,7 +88,7 @@ const attack = f.record({
   ),
 });
 
-export const combatant = f.record({
+const schema = f.record({
   id: f.id(),
   encounterId: f.id('Fight'),
   sourceType: f.oneOf('Source', ['character', 'monster', 'boss', 'manual']),
@@ -135,7 +109,7 @@ export const combatant = f.record({
   typed: f.flag('Typed initiative'),
   tiebreak: f.count('Tiebreak'),
   losesTies: f.flag('Loses ties'),
-  level,
+  level: f.level,
   xp: f.count('XP'),
   hpChangedAt: f.orNull(f.instant('The HP change time')),
   exhaustion: v.nullish(f.integer('Exhaustion', 0, 6), 0),
@@ -151,6 +125,15 @@ export const combatant = f.record({
   defences: f.listOf('Defences', defence),
   conditionImmunities: f.listOf('Condition immunities', conditionName),
   /** The boss card as it was on joining. */
-  card: f.orNull(boss),
+  card: f.orNull(bossKind.schema),
   updatedAt: f.updatedAt,
 });
+
+export const combatantKind = {
+  collection: 'combatants',
+  schema,
+  noun: 'combatant',
+  plural: 'combatants',
+  parent: { collection: 'encounters', field: 'encounterId' },
+  loads: 'never',
+};

@@ -1,0 +1,4 @@
+export function onUncaughtError(listener) {
+  window.addEventListener('error', (event) => event.error && listener(event.error, 'uncaught'));
+  window.addEventListener('unhandledrejection', (event) => listener(event.reason, 'unhandled rejection'));
+}

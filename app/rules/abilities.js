@@ -1,0 +1,3 @@
+import terms from './terms.json';
+
+export const ABILITIES = Object.keys(terms.abilities);

@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+import * as f from '../records/fields';
+import { optionalReference } from '../records/references';
+
+/** Counts the places that the turn has moved along the order, less those that it has moved back. */
+export const tick = v.nullish(f.integer('Tick', -Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER), 0);
+
+const schema = f.record({
+  id: f.id(),
+  campaignId: f.orNull(f.id('Campaign')),
+  status: f.oneOf('Status', ['setup', 'active', 'ended']),
+  round: f.integer('Round', 1, 999_999),
+  turnIndex: f.integer('Turn', 0, 999_999),
+  /** Whose turn it is. Where a file has none, `turnIndex` decides. */
+  activeId: f.orNull(f.id('Active combatant')),
+  tick,
+  name: f.line('Name'),
+  edition: f.orNull(f.edition),
+  partyId: f.orNull(f.id('Party')),
+  manualOrder: f.flag('Manual order'),
+  /** The highest number given to each name, so none is reused. */
+  numbers: f.listOf('Numbers', f.record({ name: f.line('Name'), last: f.count('Number') })),
+  /** Defeated enemies that were then removed. They still count in the summary. */
+  cleared: f.listOf('Cleared enemies', f.record({ name: f.line('Name'), xp: f.count('XP') })),
+  /** A setup as Run or End made it. Until someone changes it, the next Run may replace it. */
+  disposable: f.flag('Disposable'),
+  /** The fight that End opened after this one. */
+  followedBy: f.orNull(f.id('Next fight')),
+  createdAt: f.createdAt,
+  updatedAt: f.updatedAt,
+});
+
+export const encounterKind = {
+  collection: 'encounters',
+  schema,
+  noun: 'fight',
+  plural: 'fights',
+  countPosition: 6,
+  references: [optionalReference('campaigns', 'campaignId')],
+};

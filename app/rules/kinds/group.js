@@ -1,0 +1,24 @@
+import { LIMITS } from '../limits';
+import * as f from '../records/fields';
+import { listReference } from '../records/references';
+
+const quantity = f.integer('Quantity', 1, LIMITS.quantity);
+
+const schema = f.record({
+  id: f.id(),
+  name: f.name(),
+  entries: f.listOf('Entries', f.record({ monsterId: f.id('Monster'), qty: quantity })),
+  bosses: f.listOf('Bosses', f.record({ bossId: f.id('Boss'), qty: quantity })),
+  updatedAt: f.updatedAt,
+});
+
+export const groupKind = {
+  collection: 'groups',
+  schema,
+  noun: 'group',
+  plural: 'groups',
+  type: 'group',
+  inHub: true,
+  countPosition: 2,
+  references: [listReference('bosses', { list: 'bosses', field: 'bossId' })],
+};

@@ -1,0 +1,73 @@
+import { bossKind } from './boss';
+import { campaignKind } from './campaign';
+import { characterKind } from './character';
+import { combatantKind } from './combatant';
+import { customItemKind } from './customItem';
+import { deviceValueKind } from './deviceValue';
+import { draftKind } from './draft';
+import { encounterKind } from './encounter';
+import { groupKind } from './group';
+import { linkKindFor } from './link';
+import { noteKind } from './note';
+import { overrideKind } from './override';
+import { partyKind } from './party';
+import { settingsKind } from './settings';
+import { stepKind } from './step';
+
+// docs/architecture.md says what each field of a kind means, and how to add one.
+
+/** Parents come before their children. The hub's sections and a backup's lists keep this order. */
+const LISTED = [
+  partyKind,
+  characterKind,
+  groupKind,
+  bossKind,
+  encounterKind,
+  combatantKind,
+  noteKind,
+  customItemKind,
+  overrideKind,
+  settingsKind,
+  stepKind,
+  draftKind,
+  deviceValueKind,
+];
+
+export const HUB_KINDS = LISTED.filter((kind) => kind.inHub);
+
+/** A campaign owns its notes, and links to the rest of what its hub shows. */
+export const LINKABLE_KINDS = HUB_KINDS.filter((kind) => !kind.parent);
+
+export const KINDS = [campaignKind, linkKindFor(LINKABLE_KINDS), ...LISTED];
+
+/** Each kind by its collection's name. */
+export const COLLECTIONS = Object.fromEntries(KINDS.map((kind) => [kind.collection, kind]));
+
+const BY_TYPE = new Map(KINDS.filter((kind) => kind.type).map((kind) => [kind.type, kind]));
+
+/** Undefined for a type that this version lacks. */
+export const kindOfType = (type) => BY_TYPE.get(type);
+
+export const keyOf = (collection, record) => COLLECTIONS[collection].key?.(record) ?? record.id;
+
+export function parentOf(collection, record) {
+  const { parent } = COLLECTIONS[collection];
+  return parent ? record[parent.field] : null;
+}
+
+export const childKindsOf = (collection) => KINDS.filter((kind) => kind.parent?.collection === collection);
+
+/** Every reference to a collection, each with the `collection` that it is from. */
+export const referencesTo = (target) =>
+  KINDS.flatMap(({ collection, references = [] }) =>
+    references.filter(({ to }) => to === target).map((reference) => ({ ...reference, collection })),
+  );
+
+/** The records that one refers to, as `{ collection, key, mustExist }`. */
+export const targetsOf = (collection, record) =>
+  (COLLECTIONS[collection].references ?? []).flatMap(({ to, idsIn, required, mayBeElsewhere }) =>
+    idsIn(record).map((key) => ({ collection: to, key, mustExist: Boolean(required && !mayBeElsewhere) })),
+  );
+
+/** The fields of a large kind that are kept in memory. */
+export const indexFieldsOf = (collection) => ['id', 'updatedAt', ...COLLECTIONS[collection].index];

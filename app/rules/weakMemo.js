@@ -1,0 +1,8 @@
+/** Works something out once for each object. Records and lists are never mutated, so the result holds for their life. */
+export function weakMemo(work) {
+  const known = new WeakMap();
+  return (source) => {
+    if (!known.has(source)) known.set(source, work(source));
+    return known.get(source);
+  };
+}

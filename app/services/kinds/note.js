@@ -1,0 +1,41 @@
+import { showDate } from '../../rules/dates';
+import { noteKind } from '../../rules/kinds/note';
+import { newestFirst, NOTE_SECTIONS } from '../../rules/notes';
+import { readDay } from '../../rules/notes/typedDay';
+import { save } from '../../rules/records/changes';
+import { checkForm } from '../../rules/records/forms';
+import { newNoteFields, sectionsOf } from '../notes';
+
+/** The campaign's notes must be loaded before this opens. */
+export const noteForm = {
+  collection: 'notes',
+
+  toValues(app, { id, campaignId }) {
+    const note = app.records.get('notes', id) ?? newNoteFields(app, campaignId);
+    return { title: note.title, sessionDate: showDate(note.sessionDate), ...sectionsOf(note) };
+  },
+
+  validate(values) {
+    const day = readDay(values.sessionDate);
+    const checked = checkForm(noteKind.schema, { ...values, sessionDate: day.value });
+    return day.error ? { errors: { ...checked.errors, sessionDate: day.error } } : checked;
+  },
+
+  toChanges: (app, fields, { id, campaignId, isNew }) => [
+    save('notes', { ...fields, id, ...(isNew && { campaignId, createdAt: app.now() }) }),
+  ],
+};
+
+export const noteType = {
+  kind: noteKind,
+  form: noteForm,
+  icon: 'notebook',
+  tone: 'wood',
+  editor: 'NoteEditor',
+  hint: 'Log a session, or plan the next.',
+  sort: (notes) => newestFirst(notes),
+  searchText: (_, { record }) => [
+    ...NOTE_SECTIONS.map(({ key }) => record[key]),
+    showDate(record.sessionDate),
+  ],
+};

@@ -1,0 +1,61 @@
+// Runs the use cases of `services/fights/` on the open fight.
+import { remove } from '../rules/records/changes';
+import { Refusal } from '../rules/refusal';
+import {
+  lairActionCommand,
+  manualEntryCommand,
+  monsterHpCommand,
+  prepareAdding,
+} from '../services/fights/commands';
+import { planEnd, planStart, planUndoEnd } from '../services/fights/lifecycle';
+import { restInFight } from '../services/fights/partyState';
+import { rememberMonsters } from '../services/fights/recruiting';
+import { makeCurrent } from '../services/fights/storage';
+import { changeSettings } from '../services/settings';
+import { createFightStore } from './fightStore';
+
+const storeOf = (app) => app.singleton(createFightStore);
+
+/** Opens a new setup. A fight under way is paused. Resolves to the unknown monsters' ids. */
+export async function startFight(app, sources) {
+  const { setup, plan, missing } = await planStart(app, sources);
+  await storeOf(app).startWith(setup, plan);
+  return missing;
+}
+
+export const switchToFight = (app, id) => storeOf(app).switchOver(() => [makeCurrent(id)]);
+
+export const endFight = (app) => storeOf(app).switchOver((saved) => planEnd(app, saved));
+
+export const undoEnd = (app, id) => storeOf(app).switchOver(() => planUndoEnd(app, id));
+
+/** Resolves to what `restoreFight` needs. */
+export const deleteFight = (app, id) => storeOf(app).switchOver(() => [remove('encounters', id)]);
+
+export const restoreFight = (app, undo) => storeOf(app).switchOver(() => undo);
+
+/** Resolves to the unknown monsters' ids. */
+export async function addToFight(app, sources, initiative) {
+  const { command, missing } = await prepareAdding(app, storeOf(app).fight(), sources, initiative);
+  if (!storeOf(app).dispatch(command) && command.recruits.length) {
+    throw new Refusal('They are already in this fight.');
+  }
+  rememberMonsters(app, command.recruits);
+  return missing;
+}
+
+export const addManualEntry = (app, fields) => storeOf(app).dispatch(manualEntryCommand(app, fields));
+
+export const addLairAction = (app) => storeOf(app).dispatch(lairActionCommand(app));
+
+export function takeLongRest(app) {
+  const { command, partyChanges } = restInFight(app, storeOf(app).fight());
+  storeOf(app).dispatch(command, partyChanges);
+}
+
+/** Chooses rolled or average HP, and applies it to a fight in setup. */
+export async function chooseRolledHp(app, rollHp) {
+  await changeSettings(app, { rollHp });
+  const fight = storeOf(app).fight();
+  if (fight?.encounter.status === 'setup') storeOf(app).dispatch(await monsterHpCommand(app, fight, rollHp));
+}
