@@ -5,3 +5,6 @@ region.style.cssText = 'position:fixed;top:0;width:1px;height:1px;overflow:hidde
 export function announce(text) {
   region.textContent = text;
 }
+
+/** A browser speaks the roles `alert` and `status` by itself. */
+export function announceLiveRegion() {}

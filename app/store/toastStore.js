@@ -9,5 +9,14 @@ export function createToastStore({ records }) {
     if (epoch !== records.epoch()) store.set(null);
     epoch = records.epoch();
   });
-  return store;
+
+  let count = 0;
+  const isCurrent = (id) => store.get()?.id === id;
+  return {
+    ...store,
+    set: (toast) => store.set(toast && { ...toast, id: ++count }),
+    /** Ties a message to the screen that has shown it. */
+    pin: (id, screenKey) => isCurrent(id) && store.update({ screenKey }),
+    dismiss: (id) => isCurrent(id) && store.set(null),
+  };
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-/** Makes each style that `make` gives only once, so that it keeps its identity and a browser gets a class for it. */
+/** Makes each style that `make` gives only once, so that it keeps its identity. */
 export function styleCache(make) {
   const made = new Map();
   return (...args) => {

@@ -17,12 +17,14 @@ export const fontFiles = {
 export const type = {
   title: { fontFamily: fonts.display, fontSize: 25, lineHeight: 30 },
   heading: { fontFamily: fonts.display, fontSize: 20, lineHeight: 25 },
+  section: { fontFamily: fonts.display, fontSize: 18, lineHeight: 23 },
   name: { fontFamily: fonts.display, fontSize: 17, lineHeight: 22 },
   label: { fontFamily: fonts.display, fontSize: 15, lineHeight: 19 },
   tab: { fontFamily: fonts.display, fontSize: 13, lineHeight: 16 },
   dice: { fontFamily: fonts.dice, fontSize: 32, lineHeight: 40 },
   body: { fontFamily: fonts.body, fontSize: 15, lineHeight: 23 },
   strong: { fontFamily: fonts.strong, fontSize: 15, lineHeight: 23 },
+  smallStrong: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 19 },
   small: { fontFamily: fonts.body, fontSize: 13, lineHeight: 19 },
   tiny: { fontFamily: fonts.body, fontSize: 12, lineHeight: 17 },
 };

@@ -5,13 +5,7 @@ import { sharedPng } from './support/png';
 
 /** The challenge ratings on screen, from the top. */
 const ratings = (app) =>
-  app
-    .text(/^CR [\d/]+ ·/)
-    .evaluateAll((lines) =>
-      lines
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((line) => line.textContent.split(' ')[1]),
-    );
+  app.button(/^CR [\d/]+, /).evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(/[ ,]/)[1]));
 
 test('check 6: sorted by CR descending, the highest is first and 1/2 is above 1/4', async ({ app }) => {
   const highest = Math.max(...builtMonsters().map(({ cr }) => Number(cr) || 0));

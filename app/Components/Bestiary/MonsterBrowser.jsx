@@ -4,6 +4,7 @@ import { useBrowse } from '../../hooks/useBrowse';
 import { monsterFacets } from '../../rules/browse/facets';
 import { dotted } from '../../rules/text';
 import { Browser } from '../Browse/Browser';
+import { Medallion } from '../Kit';
 
 const isBundled = (row) => !row.custom;
 
@@ -20,7 +21,9 @@ export function MonsterBrowser({ edition, onPick, renderAction, idleHeader, auto
 
   const describe = useCallback(
     (row) => ({
-      detail: dotted(`CR ${row.cr}`, sortDetail?.(row), `${row.size} ${row.type}`),
+      lead: <Medallion text={row.cr} tone="foe" />,
+      leadSays: `CR ${row.cr}`,
+      detail: dotted(sortDetail?.(row), `${row.size} ${row.type}`),
       action: renderAction?.(row),
       once,
       onPress: () => onPick(row),
@@ -32,7 +35,6 @@ export function MonsterBrowser({ edition, onPick, renderAction, idleHeader, auto
     <Browser
       browse={browse}
       noun="monster"
-      tone="foe"
       describe={describe}
       idleHeader={idleHeader}
       autoFocus={autoFocus}

@@ -28,7 +28,7 @@ export const StatBlock = memo(function StatBlock({ block, onRoll }) {
   const kind = kindLine(block);
   return (
     <Stack testID="stat-block">
-      <Frame tone="foe" padded>
+      <Frame padded>
         <View>
           <Txt kind="heading">{block.name}</Txt>
           {kind ? (

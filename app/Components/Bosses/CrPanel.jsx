@@ -1,7 +1,7 @@
 import { useFeedback } from '../../hooks/useFeedback';
 import { RATINGS, xpForCr } from '../../rules/crBands';
 import { counted, grouped, signed } from '../../rules/text';
-import { Button, Chip, Chips, Frame, Inline, Sheet, Stack, Txt } from '../Kit';
+import { Button, Chip, Chips, Frame, Inline, LiveText, Sheet, Stack, Txt } from '../Kit';
 
 const ADJUSTERS = { ac: ['AC', String], attack: ['Attack', signed], dc: ['Save DC', String] };
 
@@ -43,12 +43,12 @@ export function CrPanel({ estimate, override, onOverride }) {
   }
 
   return (
-    <Frame tone="foe" padded>
+    <Frame padded>
       <Inline>
         <Stack grow>
-          <Txt kind="heading" color="gold" role="status">
+          <LiveText quietAtFirst kind="heading" color="gold">
             {cr ? `CR ${cr} · ${grouped(xpForCr(cr))} XP` : 'Need HP and damage'}
-          </Txt>
+          </LiveText>
         </Stack>
         <Button title="Override" label="Override CR" onPress={choose} />
       </Inline>

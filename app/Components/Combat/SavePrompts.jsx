@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useFight, useFightActions } from '../../hooks/useFight';
 import { waitingSaves } from '../../rules/combat/conditions';
-import { Button, Frame, Txt } from '../Kit';
+import { Button, Frame, LiveText } from '../Kit';
 
 /** The first save that waits for an answer. It sits above Next and never blocks it. */
 export function SavePrompts() {
@@ -19,9 +19,9 @@ export function SavePrompts() {
   const more = waiting.length > 1 ? ` (${waiting.length - 1} more)` : '';
   return (
     <Frame tone="wood" style={styles.prompt}>
-      <Txt kind="small" role="status" style={styles.words}>
+      <LiveText kind="small" style={styles.words}>
         {dc ? `${name}: concentration save, DC ${dc}${more}` : `${name}: save against ${condition}${more}`}
-      </Txt>
+      </LiveText>
       <Button title={dc ? 'Kept' : 'Saved'} tone="heal" once onPress={answer(true)} />
       <Button title={dc ? 'Lost' : 'Failed'} tone="danger" once onPress={answer(false)} />
     </Frame>

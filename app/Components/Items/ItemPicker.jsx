@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { pairId } from '../../rules/edition';
 import { counted } from '../../rules/text';
-import { Button, Sheet, Tick } from '../Kit';
+import { Button, Sheet } from '../Kit';
 import { ItemBrowser } from './ItemBrowser';
 
 /** Resolves to the ids of the newly chosen items. One that is in both editions has the same id in either. */
@@ -14,9 +14,7 @@ export function ItemPicker({ edition, linkedIds, close }) {
       const linked = [row.id, row.counterpartId].some((each) => linkedIds.includes(each));
       const checked = linked || ids.includes(id);
       return {
-        role: 'checkbox',
-        'aria-checked': checked,
-        lead: <Tick checked={checked} />,
+        checked,
         onPress: () => setIds(checked ? ids.filter((each) => each !== id) : [...ids, id]),
         ...(linked && { disabled: true, detail: 'Already linked' }),
       };

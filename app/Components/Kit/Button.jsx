@@ -1,53 +1,69 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gradient } from '../../platform/ui/Gradient';
 import { DISPLAY_GROWTH, RADIUS, TOUCH } from '../../theme/metrics';
 import { buttons } from '../../theme/palette';
-import { bevels } from './bevel';
+import { styleCache } from '../../theme/styleCache';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
+const HIGHLIGHT = 2;
+const LEDGE = 3;
+
 /**
- * Tones: `plain`, `primary`, `danger`, `heal`. `large` is a screen's main action; `grow` shares a row;
- * `tight` fits several in one. `caption` is small print after the title.
+ * Tones: `plain`, `primary` (one a screen), `danger`, `heal`. `large` is a screen's main action; `grow` shares a row;
+ * `tight` fits several in one. Small print goes after the title as `caption`, or under it as `detail`.
+ * `mark` is a gold sign after the title, such as the uses left.
  */
-export function Button({ title, label, icon, caption, tight, tone = 'plain', large, grow, style, ...rest }) {
+export function Button({
+  title,
+  label,
+  icon,
+  mark,
+  caption,
+  detail,
+  tight,
+  tone = 'plain',
+  large,
+  grow,
+  style,
+  ...rest
+}) {
   'use memo';
   const { face, text } = buttons[tone];
-  const iconSize = title ? 18 : 22;
+  const kind = large ? 'heading' : 'label';
+  const print = { color: text, center: true, lines: 2, maxFontSizeMultiplier: DISPLAY_GROWTH };
+  const heading = title ? (
+    <Txt kind={kind} {...print} style={styles.shrink}>
+      {title}
+      {mark ? <Txt kind={kind} color="gold" maxFontSizeMultiplier={DISPLAY_GROWTH}>{` ${mark}`}</Txt> : null}
+    </Txt>
+  ) : null;
   return (
     <Tap
       label={label ?? title}
-      spoken={caption && [label ?? title, caption]}
+      spoken={caption || detail ? [label ?? title, caption, detail] : undefined}
       {...rest}
       style={[styles.button, grow && { flex: Number(grow) }, style]}
       pressedStyle={styles.sunk}
     >
       <Gradient
         colors={face}
-        style={[styles.face, tones[tone], large && styles.large, tight && styles.tight]}
+        style={[styles.face, bevelOf(tone), large && styles.large, tight && styles.tight]}
       >
-        {icon ? <Icon name={icon} size={iconSize} color={text} /> : null}
-        {title ? (
-          <Txt
-            kind={large ? 'heading' : 'label'}
-            color={text}
-            center
-            lines={2}
-            maxFontSizeMultiplier={DISPLAY_GROWTH}
-            style={styles.title}
-          >
-            {title}
-          </Txt>
-        ) : null}
+        {icon ? <Icon name={icon} size={title ? 18 : 22} color={text} /> : null}
+        {detail ? (
+          <View style={styles.lines}>
+            {heading}
+            <Txt kind="tiny" {...print}>
+              {detail}
+            </Txt>
+          </View>
+        ) : (
+          heading
+        )}
         {caption ? (
-          <Txt
-            kind="tiny"
-            color={text}
-            lines={2}
-            maxFontSizeMultiplier={DISPLAY_GROWTH}
-            style={styles.caption}
-          >
+          <Txt kind="tiny" {...print} center={false} style={styles.caption}>
             {caption}
           </Txt>
         ) : null}
@@ -68,16 +84,20 @@ export function IconButton({ icon, color = 'text', size = 24, style, ...rest }) 
 export function LinkButton({ title, label, color = 'link', style, ...rest }) {
   return (
     <Tap label={label ?? title} {...rest} style={[styles.bare, styles.link, style]}>
-      <Txt kind="strong" color={color} maxFontSizeMultiplier={DISPLAY_GROWTH}>
+      <Txt color={color} maxFontSizeMultiplier={DISPLAY_GROWTH}>
         {title}
       </Txt>
     </Tap>
   );
 }
 
-const tones = bevels(buttons, 3);
+// Both are shadows, which taper round the corners. Borders of two colours would meet there in a stub.
+const bevelOf = styleCache((tone) => ({
+  backgroundColor: buttons[tone].face[1],
+  boxShadow: `0 -${HIGHLIGHT}px 0 ${buttons[tone].lit}, 0 ${LEDGE}px 0 ${buttons[tone].ledge}`,
+}));
 const styles = StyleSheet.create({
-  button: { minWidth: TOUCH, minHeight: TOUCH, paddingBottom: 3 },
+  button: { minWidth: TOUCH, minHeight: TOUCH, paddingTop: HIGHLIGHT, paddingBottom: LEDGE },
   sunk: { transform: [{ translateY: 2 }, { scale: 0.96 }] },
   face: {
     flexGrow: 1,
@@ -85,13 +105,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: 9,
-    borderWidth: 2,
+    paddingHorizontal: 11,
     borderRadius: RADIUS.button,
   },
-  large: { minHeight: 51 },
-  tight: { paddingHorizontal: 2 },
-  title: { flexShrink: 1 },
+  large: { minHeight: 49 },
+  tight: { paddingHorizontal: 4 },
+  shrink: { flexShrink: 1 },
+  lines: { flexShrink: 1, paddingVertical: 5 },
   caption: { flexShrink: 1000, minWidth: 0, paddingLeft: 3 },
   bare: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
   link: { paddingHorizontal: 8 },

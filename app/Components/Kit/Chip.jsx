@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { TOUCH } from '../../theme/metrics';
+import { RADIUS, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -16,25 +16,62 @@ export function Badge({ text, color = 'gold', label }) {
   );
 }
 
-/** A tappable pill. With `selected` (true or false) it is a toggle. */
-export function Chip({ text, label, icon, selected, color = 'text', ...rest }) {
-  const ink = selected ? 'ink' : color;
+/**
+ * A tappable pill. With `selected` (true or false) it is a toggle, whose rim is thick and gold when chosen.
+ * `mark` is a gold sign after the text, such as ×2. `detail` is a second line, and `large` gives a chip of one
+ * line the same height. `grow` shares a row.
+ */
+export function Chip({
+  text,
+  label,
+  icon,
+  mark,
+  detail,
+  large,
+  grow,
+  selected,
+  color = 'text',
+  iconColor,
+  ...rest
+}) {
   const toggle = selected === undefined ? null : { role: 'checkbox', 'aria-checked': selected };
+  const tall = Boolean(large || detail);
+  const kind = tall ? 'smallStrong' : 'small';
   return (
-    <Tap label={label ?? text} {...toggle} {...rest} style={styles.target}>
-      <View style={[styles.chip, selected && styles.selected]}>
-        {icon ? <Icon name={icon} size={16} color={ink} /> : null}
-        <Txt kind="small" color={ink} lines={1} style={styles.text}>
-          {text}
-        </Txt>
+    <Tap
+      label={label ?? text}
+      spoken={mark || detail ? [label ?? text, mark, detail] : undefined}
+      {...toggle}
+      {...rest}
+      style={[styles.target, grow && styles.grow]}
+    >
+      <View style={[styles.chip, tall && styles.tall, selected && styles.selected]}>
+        <View style={styles.firstLine}>
+          {icon ? <Icon name={icon} size={16} color={iconColor ?? color} /> : null}
+          {text ? (
+            <Txt kind={kind} color={color} center lines={large ? 2 : 1} style={styles.text}>
+              {text}
+            </Txt>
+          ) : null}
+          {mark ? (
+            <Txt kind={kind} color="gold">
+              {mark}
+            </Txt>
+          ) : null}
+        </View>
+        {detail ? (
+          <Txt kind="small" color="muted" center lines={1}>
+            {detail}
+          </Txt>
+        ) : null}
       </View>
     </Tap>
   );
 }
 
-/** Chips that wrap, or with `scroll`, stay on one line. */
-export function Chips({ scroll, children }) {
-  if (!scroll) return <View style={styles.wrap}>{children}</View>;
+/** Chips that wrap, or with `scroll`, stay on one line. `large` is for chips that fill their touch target. */
+export function Chips({ scroll, large, children }) {
+  if (!scroll) return <View style={[styles.wrap, large && styles.spaced]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -52,19 +89,22 @@ const pill = { borderWidth: 1, borderColor: colors.line, backgroundColor: colors
 const styles = StyleSheet.create({
   badge: { ...pill, borderRadius: 12, paddingHorizontal: 8, paddingVertical: 2, maxWidth: '100%' },
   target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  grow: { flexGrow: 1, flexShrink: 1 },
   chip: {
     ...pill,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
     minHeight: 34,
-    borderRadius: 11,
-    paddingHorizontal: 10,
+    borderRadius: RADIUS.frame,
+    paddingHorizontal: 9,
+    paddingVertical: 2,
   },
-  selected: { backgroundColor: colors.gold, borderColor: colors.gold },
+  tall: { minHeight: TOUCH },
+  // The padding gives up what the rim takes, so choosing a chip moves nothing.
+  selected: { borderWidth: 2, borderColor: colors.gold, paddingHorizontal: 8, paddingVertical: 1 },
+  firstLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
   text: { flexShrink: 1 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  spaced: { rowGap: 6 },
   strip: { flexGrow: 0, flexShrink: 0 },
   line: { gap: 6, alignItems: 'center' },
 });

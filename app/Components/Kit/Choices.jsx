@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, TOUCH } from '../../theme/metrics';
-import { Button, IconButton } from './Button';
+import { IconButton } from './Button';
+import { Chip } from './Chip';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
@@ -10,14 +11,13 @@ export function Segmented({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       {options.map((option) => (
-        <Button
+        <Chip
           key={option.title}
           role="radio"
-          aria-checked={option.value === value}
-          title={option.title}
-          tone={option.value === value ? 'primary' : 'plain'}
-          tight
-          style={[styles.segment, option.value === value && styles.chosen]}
+          selected={option.value === value}
+          text={option.title}
+          large
+          grow
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -66,7 +66,7 @@ export function Stepper({ label, value, min = 0, max, onChange }) {
   const step = (by, icon, word) => (
     <IconButton
       icon={icon}
-      color="gold"
+      color="link"
       label={`${word} ${label}`}
       disabled={value + by < min || value + by > max}
       onPress={() => onChange(value + by)}
@@ -74,19 +74,17 @@ export function Stepper({ label, value, min = 0, max, onChange }) {
   );
   return (
     <View style={styles.stepper}>
-      {step(-1, 'minus-circle', 'Fewer')}
+      {step(-1, 'minus-circle-outline', 'Fewer')}
       <Txt kind="heading" center style={styles.count}>
         {value}
       </Txt>
-      {step(1, 'plus-circle', 'More')}
+      {step(1, 'plus-circle-outline', 'More')}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  segments: { flexDirection: 'row', gap: GAP },
-  segment: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
-  chosen: { transform: [{ translateY: 2 }] },
+  segments: { flexDirection: 'row', gap: 6 },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: GAP, minHeight: TOUCH },
   words: { flex: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },

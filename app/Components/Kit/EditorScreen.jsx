@@ -9,7 +9,7 @@ function statusOf({ failure, dirty, valid, record, restored, touched }) {
   if (failure) return 'Not saved';
   if (dirty) return 'Saving…';
   if (valid) return record ? 'Saved' : 'Saves as you type';
-  return restored || touched ? 'Kept as a draft until it is complete' : 'Saves as you type';
+  return restored || touched ? 'A draft until complete' : 'Saves as you type';
 }
 
 /** The Screen of a `useEditor` form: says whether it is saved, offers a retry, and has Done. */

@@ -1,11 +1,12 @@
 import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { growsWithText } from '../../platform/ui/browserStyles';
-import { DISPLAY_GROWTH, TOUCH } from '../../theme/metrics';
+import { DISPLAY_GROWTH, RADIUS, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { type } from '../../theme/type';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { LiveText } from './Live';
 import { Txt } from './Txt';
 
 /** Text this long needs the field's full height, so it is not measured again on each keystroke. */
@@ -45,9 +46,9 @@ function Input({ before, after, error, multiline, onFocus, onBlur, ...rest }) {
 
 export const FieldError = ({ error }) =>
   error ? (
-    <Txt kind="small" color="danger" role="alert">
+    <LiveText alert kind="small" color="danger">
       {error}
-    </Txt>
+    </LiveText>
   ) : null;
 
 /**
@@ -139,11 +140,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,
-    borderRadius: 10,
+    borderRadius: RADIUS.frame,
     borderColor: colors.line,
     backgroundColor: colors.well,
   },
-  focused: { borderColor: colors.gold },
+  focused: { borderColor: colors.gold, boxShadow: `0 0 0 1px ${colors.gold}` },
   wrong: { borderColor: colors.danger },
   input: {
     flex: 1,

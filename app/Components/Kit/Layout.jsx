@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, TOUCH } from '../../theme/metrics';
-import { Button, LinkButton } from './Button';
+import { Button, IconButton, LinkButton } from './Button';
 import { Frame } from './Frame';
 import { Icon } from './Icon';
+import { LiveText } from './Live';
 import { Txt } from './Txt';
 
 /** Children side by side. `top` aligns fields whose errors may differ in height. */
@@ -15,12 +16,11 @@ export const Stack = ({ grow, style, ...rest }) => (
   <View {...rest} style={[styles.stack, grow && styles.grow, style]} />
 );
 
-/** A section's title, with its count and its links as children. */
-export function SectionHeader({ icon, title, count, children }) {
+/** A section's title and count, with its LinkButtons as children. */
+export function SectionHeader({ title, color, count, children }) {
   return (
     <View style={styles.section}>
-      {icon ? <Icon name={icon} color="gold" /> : null}
-      <Txt kind="heading" role="heading" style={styles.shrink}>
+      <Txt kind="section" color={color} role="heading" style={styles.shrink}>
         {title}
       </Txt>
       <Txt kind="small" color="muted" style={styles.count}>
@@ -49,18 +49,28 @@ export function Empty({ icon, title, text, action }) {
   );
 }
 
-/** An inline message. `danger` is a failure, announced at once. `actions` are `{ title, onPress }`. */
-export function Notice({ text, danger, actions = [] }) {
+/** An inline message, which is also spoken. `danger` is a failure. `actions` are `{ title, onPress }`. */
+export function Notice({ text, danger, actions = [], onDismiss }) {
   if (!text) return null;
   return (
     <Frame tone={danger ? 'foe' : 'wood'} style={styles.notice}>
       <Icon name={danger ? 'alert-circle' : 'information'} size={20} color={danger ? 'danger' : 'gold'} />
-      <Txt kind="small" role={danger ? 'alert' : 'status'} style={styles.words}>
+      <LiveText kind="small" alert={danger} style={styles.words}>
         {text}
-      </Txt>
+      </LiveText>
       {actions.map((action) => (
         <LinkButton key={action.title} color="gold" {...action} />
       ))}
+      {onDismiss ? (
+        <IconButton
+          icon="close"
+          size={20}
+          label="Dismiss the message"
+          once
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      ) : null}
     </Frame>
   );
 }
@@ -81,7 +91,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
   },
   count: { flexGrow: 1 },
-  links: { flexDirection: 'row', alignItems: 'center' },
+  links: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -GAP },
   empty: { alignItems: 'center', gap: 12, paddingVertical: 40, paddingHorizontal: 20 },
   notice: {
     flexDirection: 'row',
@@ -94,5 +104,6 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     minHeight: TOUCH,
   },
+  dismiss: { marginLeft: -GAP, marginRight: -6 },
   words: { flex: 1, minWidth: '42%', paddingVertical: 8 },
 });

@@ -9,7 +9,7 @@ import { useKeyboardShown } from '../../platform/ui/keyboard';
 import { createOverlayStore } from '../../store/overlayStore';
 import { COLUMN, GAP, GUTTER, RADIUS } from '../../theme/metrics';
 import { motionIsReduced } from '../../theme/motion';
-import { buttons, colors } from '../../theme/palette';
+import { buttons, colors, frames } from '../../theme/palette';
 import { IconButton } from './Button';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Scroll } from './Screen';
@@ -132,7 +132,7 @@ export const raisedPanel = {
   borderTopLeftRadius: RADIUS.sheet,
   borderTopRightRadius: RADIUS.sheet,
   borderTopWidth: 2,
-  borderColor: buttons.plain.lit,
+  borderColor: frames.ally.lit,
 };
 
 const styles = StyleSheet.create({
@@ -147,7 +147,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderRadius: RADIUS.sheet,
     borderWidth: 2,
-    borderColor: buttons.plain.lit,
+    borderColor: frames.ally.lit,
     backgroundColor: colors.panel,
   },
   plaque: {
@@ -159,7 +159,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADIUS.button,
     backgroundColor: colors.gold,
-    boxShadow: `0 3px 0 ${buttons.primary.edge}`,
+    boxShadow: `0 3px 0 ${buttons.primary.ledge}`,
   },
   sheet: { ...raisedPanel, width: '100%', maxWidth: COLUMN, flexShrink: 1 },
   header: {

@@ -1,50 +1,60 @@
-import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../theme/metrics';
 import { IconButton } from './Button';
 import { Tick } from './Choices';
-import { Frame } from './Frame';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
+import { textOf } from './textOf';
 import { Txt } from './Txt';
+import { WELL_INSET, WellItem } from './Well';
 
-/** The text of a detail line or a Badge. */
-const wordsOf = (node) =>
-  Children.toArray(node)
-    .map((part) => (part.props ? wordsOf(part.props.text ?? part.props.children) : part))
-    .join('');
+/** An icon button at the end of a Row. Its touch target reaches the well's side. */
+export const RowAction = (button) => <IconButton color="link" {...button} style={styles.action} />;
 
 /**
- * A framed list row, read out whole. `checked` (true or false) makes it a checkbox.
- * `badge` sits inside the tappable part, children (buttons) beside it, and `onMenu` adds "More for <title>".
+ * A row of a well, read out whole. It opens with an `icon` or any `lead`, such as a Medallion, and `checked` (true or
+ * false) makes it a checkbox. `detail` goes under the title; `overline`, such as a date, goes over it and sets the
+ * title as reading text. `badge` and `chevron` are inside the tappable part, children (buttons) are beside it, and
+ * `onMenu` adds "More for <title>".
  */
 export function Row({
-  tone,
+  lead,
   icon,
+  iconColor = 'gold',
+  overline,
   title,
+  titleKind,
   detail,
   detailLines = 2,
   badge,
+  chevron,
   checked,
   onMenu,
   children,
   ...tap
 }) {
   const toggle = checked === undefined ? null : { role: 'checkbox', 'aria-checked': checked };
+  const name = textOf(title);
   const Body = tap.onPress ? Tap : View;
   const bodyProps = tap.onPress && {
-    label: title,
-    spoken: [tap.label ?? title, wordsOf(detail), wordsOf(badge)],
+    label: name,
+    spoken: tap.spoken ?? [tap.label ?? name, textOf(overline), textOf(detail), textOf(badge)],
     ...toggle,
     ...tap,
   };
   return (
-    <Frame tone={tone} style={[styles.row, Boolean(children) && !onMenu && styles.inset]}>
+    <WellItem style={styles.row}>
       <Body {...bodyProps} style={styles.body}>
         {toggle ? <Tick checked={checked} /> : null}
-        {icon ? <Icon name={icon} size={24} color="gold" /> : null}
+        {lead}
+        {icon ? <Icon name={icon} size={20} color={iconColor} /> : null}
         <View style={styles.words}>
-          <Txt kind="name" lines={2}>
+          {overline ? (
+            <Txt kind="small" color="muted" lines={1}>
+              {overline}
+            </Txt>
+          ) : null}
+          <Txt kind={titleKind ?? (overline ? 'body' : 'name')} lines={2}>
             {title}
           </Txt>
           {detail ? (
@@ -54,27 +64,19 @@ export function Row({
           ) : null}
         </View>
         {badge}
+        {chevron ? <Icon name="chevron-right" color="muted" /> : null}
       </Body>
       {children}
       {onMenu ? (
-        <IconButton icon="dots-vertical" color="muted" label={`More for ${title}`} onPress={onMenu} />
+        <RowAction icon="dots-vertical" color="muted" label={`More for ${name}`} onPress={onMenu} />
       ) : null}
-    </Frame>
+    </WellItem>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  inset: { paddingRight: GAP },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: 56,
-    paddingVertical: 7,
-    paddingLeft: 12,
-    paddingRight: 10,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 9, minHeight: 56, paddingVertical: 7 },
   words: { flex: 1 },
+  action: { marginLeft: -GAP, marginRight: -WELL_INSET },
 });

@@ -77,7 +77,7 @@ export function Screen({
             {title}
           </Txt>
           {subtitle ? (
-            <Txt kind="small" color="muted" lines={1} maxFontSizeMultiplier={DISPLAY_GROWTH}>
+            <Txt kind="small" color="muted" lines={2} maxFontSizeMultiplier={DISPLAY_GROWTH}>
               {subtitle}
             </Txt>
           ) : null}
@@ -85,10 +85,8 @@ export function Screen({
         {actions}
       </View>
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
-      <View style={styles.fill}>
-        {scroll ? <Scroll ref={scrollRef}>{children}</Scroll> : children}
-        <Toast />
-      </View>
+      <View style={styles.fill}>{scroll ? <Scroll ref={scrollRef}>{children}</Scroll> : children}</View>
+      <Toast />
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       {panel}
     </Backdrop>

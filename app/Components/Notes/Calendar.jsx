@@ -4,7 +4,7 @@ import { showDate, showMonth } from '../../rules/dates';
 import { monthAfter, monthOf, weeksOf } from '../../rules/notes/calendar';
 import { TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
-import { IconButton, LinkButton, Sheet, Tap, Txt } from '../Kit';
+import { IconButton, LinkButton, LiveText, Sheet, Tap, Txt } from '../Kit';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -46,9 +46,9 @@ export function Calendar({ chosen, today, close }) {
       <View style={styles.month}>
         <View style={styles.week}>
           {turn(-1, 'chevron-left', 'Previous month')}
-          <Txt kind="heading" center aria-live="polite" style={styles.fill}>
+          <LiveText quietAtFirst kind="heading" center style={styles.fill}>
             {showMonth(month)}
-          </Txt>
+          </LiveText>
           {turn(1, 'chevron-right', 'Next month')}
         </View>
         <View style={styles.week} aria-hidden>

@@ -7,7 +7,6 @@ import { Frame, Icon, Txt } from '../Kit';
 /** One result. Being `rolled` never changes its size, so the rows stay where they were measured. */
 export function CritRow({ row, rolled, onLayout }) {
   const range = formatRange(row);
-  const tone = row.table === 'martialFumble' ? 'foe' : 'ally';
   return (
     <View
       accessible
@@ -15,7 +14,7 @@ export function CritRow({ row, rolled, onLayout }) {
       aria-label={`${rolled ? 'Rolled: ' : ''}${range}, ${row.title}. ${row.effect}`}
       onLayout={onLayout}
     >
-      <Frame tone={rolled ? 'wood' : tone} style={styles.row}>
+      <Frame tone={rolled ? 'wood' : 'ally'} style={styles.row}>
         <View style={[styles.range, rolled && styles.lit]}>
           {rolled ? <Icon name="dice-d10" size={16} color="ink" /> : null}
           <Txt kind="label" color={rolled ? 'ink' : 'gold'} lines={1} maxFontSizeMultiplier={DISPLAY_GROWTH}>

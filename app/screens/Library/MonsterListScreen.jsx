@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { MonsterBrowser } from '../../Components/Bestiary/MonsterBrowser';
 import { AddToGroup } from '../../Components/Groups/AddToGroup';
-import { IconButton, Screen } from '../../Components/Kit';
+import { RowAction, Screen } from '../../Components/Kit';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useEdition } from '../../hooks/useRecords';
 
@@ -14,10 +14,9 @@ export function MonsterListScreen({ navigation }) {
   );
   const addButton = useCallback(
     (monster) => (
-      <IconButton
+      <RowAction
         once
-        icon="plus-circle"
-        color="gold"
+        icon="plus-circle-outline"
         label={`Add to group: ${monster.name}`}
         onPress={() => open(AddToGroup, { monster })}
       />

@@ -1,6 +1,15 @@
 import { useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, FieldError, Inline, NumberField, Screen, Segmented, Txt } from '../../Components/Kit';
+import {
+  Button,
+  FieldError,
+  Inline,
+  LiveText,
+  NumberField,
+  Screen,
+  Segmented,
+  Txt,
+} from '../../Components/Kit';
 import { CritRow } from '../../Components/Tools/CritRow';
 import { useCritRoll } from '../../hooks/useCritRoll';
 import { CRIT_TABLES, critRows } from '../../rules/critTables';
@@ -11,7 +20,7 @@ const TABS = CRIT_TABLES.map(({ id, name }) => ({ value: id, title: name }));
 
 function Outcome({ roll, row, error }) {
   if (error) return <FieldError error={error} />;
-  if (row) return <Txt kind="name" color="gold">{`${roll}: ${row.title}`}</Txt>;
+  if (row) return <LiveText kind="name" color="gold">{`${roll}: ${row.title}`}</LiveText>;
   return (
     <Txt kind="small" color="muted">
       Type what your dice show, or roll here.
@@ -39,7 +48,7 @@ function CritTables({ firstTable }) {
   const footer = (
     <>
       {/* Always there: a footer that grew during the scroll would cut off the last row. */}
-      <View aria-live="polite" style={styles.outcome}>
+      <View style={styles.outcome}>
         <Outcome {...crit} />
       </View>
       <Inline>

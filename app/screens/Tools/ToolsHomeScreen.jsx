@@ -7,7 +7,7 @@ export function ToolsHomeScreen({ navigation }) {
   return (
     <Screen title="Tools">
       <ToolCard
-        tone="foe"
+        tone="ally"
         icon="dice-multiple"
         title="Crit tables"
         detail="Roll a d100 for a critical hit, a fumble or a surge of magic."

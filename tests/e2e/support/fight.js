@@ -42,7 +42,7 @@ export async function addMonsters(app, counts) {
   for (const [search, count] of Object.entries(counts)) {
     await app.fill({ 'Search monsters': search });
     const best = app.button(new RegExp(`^${search}( Warrior)?, SRD`));
-    names.push((await best.getAttribute('aria-label')).split(',')[0]);
+    names.push((await best.getAttribute('data-testid')).split(',')[0]);
     for (let added = 0; added < count; added += 1) await best.tap();
   }
   await app.tap(/^Add \d+$/);

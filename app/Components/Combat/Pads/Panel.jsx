@@ -6,7 +6,7 @@ import { useBack } from '../../../hooks/useBack';
 import { createTabsHiddenStore } from '../../../store/overlayStore';
 import { createToastStore } from '../../../store/toastStore';
 import { GUTTER } from '../../../theme/metrics';
-import { IconButton, raisedPanel, Txt } from '../../Kit';
+import { IconButton, LiveText, raisedPanel, Txt } from '../../Kit';
 
 /** A pad that takes the place of the footer and the tabs, and leaves the rows above it tappable. */
 export function Panel({ title, hint, value, close, children }) {
@@ -17,7 +17,7 @@ export function Panel({ title, hint, value, close, children }) {
   useBack(showing ? close : null);
   useLayoutEffect(() => {
     if (!showing) return undefined;
-    // A message's button would lie over the rows that are about to be tapped.
+    // The rows need the room, and an offer about the last action is now out of date.
     if (toasts.get()?.action) toasts.set(null);
     tabsHidden.set(true);
     return () => tabsHidden.set(false);
@@ -35,9 +35,9 @@ export function Panel({ title, hint, value, close, children }) {
           </Txt>
         </View>
         {value === undefined ? null : (
-          <Txt kind="dice" color="gold" role="status" testID="pad-value" maxFontSizeMultiplier={1.1}>
+          <LiveText quietAtFirst kind="dice" color="gold" testID="pad-value" maxFontSizeMultiplier={1.1}>
             {value}
-          </Txt>
+          </LiveText>
         )}
         <IconButton icon="close" label="Close the pad" once onPress={close} />
       </View>

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isCharacter } from '../../../rules/combat/fight';
 import { isDown, isStable } from '../../../rules/combat/hitPoints';
-import { Button, Frame, Icon, IconButton, Tap, Txt } from '../../Kit';
+import { Chip, Frame, Icon, IconButton, Tap, Txt } from '../../Kit';
 import { ConditionChip } from './ConditionChip';
 import { HpGauge } from './HpGauge';
 import { InitiativeDisc, toneOf } from './InitiativeDisc';
@@ -63,8 +63,8 @@ export const CombatantRow = memo(function CombatantRow({
   const chipUnderName = conditions.length === 1 && !state && !narrow && chips.length <= 14;
 
   return (
-    <View role="listitem" style={[rowRing.ring, active && rowRing.active, target && rowRing.marked]}>
-      <Frame tone={tone}>
+    <View role="listitem" style={rowRing.room}>
+      <Frame tone={tone} style={[active && rowRing.active, target && rowRing.marked]}>
         <View style={styles.main}>
           <InitiativeDisc
             name={name}
@@ -102,16 +102,15 @@ export const CombatantRow = memo(function CombatantRow({
             {chipUnderName && !hurting ? <View style={styles.loneChip}>{conditionChips}</View> : null}
           </View>
           {hurting ? (
-            <Button
-              title="Saved ½"
-              label={`${name} saved`}
-              role="checkbox"
-              aria-checked={target === 'saved'}
-              icon={target === 'saved' ? 'check-bold' : undefined}
-              tone={target === 'saved' ? 'primary' : 'plain'}
-              style={styles.saved}
-              onPress={() => on.saved(id)}
-            />
+            <View style={styles.saved}>
+              <Chip
+                large
+                text="Saved ½"
+                label={`${name} saved`}
+                selected={target === 'saved'}
+                onPress={() => on.saved(id)}
+              />
+            </View>
           ) : null}
           <View style={hurting ? styles.absent : styles.figures}>
             <IconButton
@@ -140,7 +139,7 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
   loneChip: { paddingBottom: 4 },
   armour: { flexDirection: 'row', alignItems: 'center', gap: 1, minWidth: 36 },
-  saved: { marginHorizontal: 6, marginTop: 3 },
+  saved: { flexDirection: 'row', marginHorizontal: 6 },
   figures: { flexDirection: 'row', alignItems: 'center' },
   absent: { display: 'none' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, paddingHorizontal: 8, paddingBottom: 6 },

@@ -6,8 +6,7 @@ import { dotted, signed } from '../../../rules/text';
 import { Button, Chip, Chips } from '../../Kit';
 import { CounterChip, DeathSaveChips } from './Trackers';
 
-const titleOf = ({ name, toHit, damage }) =>
-  dotted(`${name} ${signed(toHit)}`, damage[0] && formatDice(damage[0].dice));
+const figuresOf = ({ toHit, damage }) => dotted(signed(toHit), damage[0] && formatDice(damage[0].dice));
 
 const OFF_TURN = ['legendary', 'resistance'];
 
@@ -44,9 +43,8 @@ export const RowExtras = memo(function RowExtras({ combatant, tick, offerLair, i
           {attacks.map((attack) => (
             <Button
               key={attack.name}
-              icon="dice-d20"
-              title={titleOf(attack)}
-              spoken={[`Attack with ${titleOf(attack)}`]}
+              title={attack.name}
+              detail={figuresOf(attack)}
               label={`Attack with ${attack.name}`}
               style={styles.attack}
               once
@@ -70,5 +68,5 @@ const styles = StyleSheet.create({
     paddingTop: 3,
     paddingBottom: 6,
   },
-  attack: { flexGrow: 1, maxWidth: '100%' },
+  attack: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

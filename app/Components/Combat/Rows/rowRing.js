@@ -1,16 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../../../theme/metrics';
 import { colors } from '../../../theme/palette';
 
-/** The ring around a combatant's row. It always takes its space, so lighting it moves nothing. */
+const ring = (color) => ({ borderColor: color, boxShadow: `0 0 0 1px ${color}` });
+
+/** `room` goes around a combatant's Frame, for its ledge and ring. The ring is a shadow, so lighting it moves nothing. */
 export const rowRing = StyleSheet.create({
-  ring: {
-    borderWidth: 2,
-    borderColor: colors.clear,
-    borderRadius: RADIUS.frame + 2,
-    paddingBottom: 2,
-    marginBottom: 1,
-  },
-  active: { borderColor: colors.gold },
-  marked: { borderColor: colors.link },
+  room: { padding: 2, paddingBottom: 5 },
+  active: ring(colors.gold),
+  marked: ring(colors.link),
 });

@@ -20,8 +20,8 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, settl
   const { id, name, hp, maxHp } = combatant;
   const wounded = isCharacter(combatant) && hp < maxHp;
   return (
-    <View style={[rowRing.ring, marked && rowRing.marked]}>
-      <Frame tone={toneOf(combatant)} style={styles.row}>
+    <View style={rowRing.room}>
+      <Frame tone={toneOf(combatant)} style={[styles.row, marked && rowRing.marked]}>
         <InitiativeDisc
           name={name}
           initiative={combatant.initiative}
@@ -45,7 +45,7 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, settl
         </Tap>
         <IconButton
           icon="dice-d20"
-          color="gold"
+          color="link"
           label={`Roll for ${name}`}
           once
           onPress={() => rollOne(id)}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useApp } from '../../../hooks/useApp';
 import { critOffer, readThrow, throwDice } from '../../../rules/combat/rolls';
 import { formatDice } from '../../../rules/dice';
 import { dotted, signed } from '../../../rules/text';
-import { Button, Frame, Inline, Notice, Segmented, Sheet, Toggle, Txt } from '../../Kit';
+import { Button, Frame, Inline, LiveView, Notice, Segmented, Sheet, Toggle, Txt } from '../../Kit';
 
 const MODES = [
   { value: 'disadvantage', title: 'Disadvantage' },
@@ -15,7 +15,7 @@ const MODES = [
 function Result({ total, caption, working, testID }) {
   return (
     <Frame tone="dim" padded style={styles.result}>
-      <View accessible role="status" style={styles.centred}>
+      <LiveView accessible says={`${total} ${caption}`} style={styles.centred}>
         <Txt kind="dice" color="gold" testID={testID}>
           {String(total).replace('-', '−')}
         </Txt>
@@ -25,7 +25,7 @@ function Result({ total, caption, working, testID }) {
         <Txt kind="tiny" color="muted" center lines={4}>
           {working}
         </Txt>
-      </View>
+      </LiveView>
     </Frame>
   );
 }
@@ -40,6 +40,7 @@ const workingOf = ({ rolls, bonus, amount, type }) =>
 export function RollSheet({ name, toHit, attack, spell, damage, extras = [], close }) {
   const { die } = useApp();
   const [thrown, setThrown] = useState(() => throwDice({ damage, extras }, die));
+  const [throws, setThrows] = useState(1);
   const [mode, setMode] = useState('normal');
   const [chosen, setChosen] = useState([]);
   const { d20, critical, parts } = readThrow(thrown, { toHit, attack, mode, chosen });
@@ -47,6 +48,11 @@ export function RollSheet({ name, toHit, attack, spell, damage, extras = [], clo
   const types = [...new Set(parts.map((part) => part.type).filter(Boolean))];
   const offer = critOffer({ natural: d20?.natural, attack, spell });
   const handed = { critical, parts: parts.map(({ amount, type }) => ({ amount, type })) };
+
+  function rollAgain() {
+    setThrown(throwDice({ damage, extras }, die));
+    setThrows(throws + 1);
+  }
 
   const footer = (
     <Inline>
@@ -56,7 +62,7 @@ export function RollSheet({ name, toHit, attack, spell, damage, extras = [], clo
         label="Roll again"
         title={parts.length ? '' : 'Roll again'}
         grow={!parts.length}
-        onPress={() => setThrown(throwDice({ damage, extras }, die))}
+        onPress={rollAgain}
       />
       {parts.length ? (
         <Button
@@ -76,7 +82,8 @@ export function RollSheet({ name, toHit, attack, spell, damage, extras = [], clo
 
   return (
     <Sheet title={name} close={close} footer={footer}>
-      <Inline style={styles.results}>
+      {/* The key has a new roll spoken even when it comes to the same total. */}
+      <Inline key={throws} style={styles.results}>
         {d20 ? (
           <Result
             testID="d20-total"
