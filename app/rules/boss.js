@@ -10,21 +10,48 @@ import { counted, dotted } from './text';
 export const BOSS_LINES = [
   'size',
   'type',
+  'subtype',
   'alignment',
+  'acNote',
+  'hpDice',
   'speed',
   'saves',
   'skills',
   'senses',
   'languages',
+  'gear',
   'resistances',
   'immunities',
   'vulnerabilities',
   'conditionImmunities',
 ];
-export const BOSS_SECTIONS = ['traits', 'actions', 'bonusActions', 'reactions', 'legendary'];
+export const BOSS_SECTIONS = [
+  'traits',
+  'actions',
+  'bonusActions',
+  'reactions',
+  'legendary',
+  'mythic',
+  'lair',
+];
 
-/** The override, else the estimate. Empty while there is neither. */
-export const bossCr = (boss) => boss.crOverride ?? estimateCr(boss)?.cr ?? boss.estimatedCr;
+/** What the estimate is worked out from. */
+export const RATED_FIGURES = ['hp', 'ac', 'dpr', 'attackBonus', 'saveDc'];
+
+/** The printed CR of the monster that a card was copied from, until one of the rated figures is changed. */
+export function copiedCr(boss) {
+  const { basedOn } = boss;
+  return basedOn && RATED_FIGURES.every((key) => (boss[key] || 0) === (basedOn[key] || 0))
+    ? basedOn.cr
+    : null;
+}
+
+/** The override, else an unchanged copy's CR, else the estimate. Empty while there is none of these. */
+export const bossCr = (boss) => boss.crOverride ?? copiedCr(boss) ?? estimateCr(boss)?.cr ?? boss.estimatedCr;
+
+/** The initiative bonus of a card that has none typed. */
+export const usualInitiative = ({ abilities, initExtra }) =>
+  abilityModifier(abilities.dex) + (initExtra ?? 0);
 
 export const bossXp = (boss) => xpForCr(bossCr(boss));
 
@@ -32,14 +59,21 @@ export const bossXp = (boss) => xpForCr(bossCr(boss));
 export function bossRow(boss, edition) {
   const cr = bossCr(boss);
   return {
-    ...pick(boss, ['id', 'name', 'size', 'type', 'alignment', 'ac', 'hp']),
+    ...pick(boss, ['id', 'name', 'size', 'type', 'alignment', 'ac', 'hp', 'habitats']),
     edition: resolveEdition({ entry: boss.editionOverride, fallback: edition }),
     source: null,
     counterpartId: null,
     cr,
     xp: xpForCr(cr),
-    habitats: [],
   };
+}
+
+function legendaryIntro(uses, usesInLair) {
+  if (!uses) return '';
+  const count = usesInLair
+    ? `Legendary action uses: ${uses} (${usesInLair} in Lair)`
+    : counted(uses, 'legendary action');
+  return `${count} a round, taken after other creatures’ turns.`;
 }
 
 /** A whole boss card in the shape of a whole monster. */
@@ -47,16 +81,10 @@ export function bossBlock(boss, edition) {
   const legendaryUses = boss.legendary.length ? (boss.legendaryUses ?? USUAL_LEGENDARY_USES) : 0;
   return {
     ...bossRow(boss, edition),
-    ...pick(boss, ['abilities', ...BOSS_LINES]),
-    subtype: '',
-    acNote: '',
-    hpDice: '',
-    gear: '',
-    initBonus: boss.initBonus ?? abilityModifier(boss.abilities.dex),
+    ...pick(boss, ['abilities', 'description', ...BOSS_LINES]),
+    initBonus: boss.initBonus ?? usualInitiative(boss),
     legendaryUses,
-    legendaryIntro: legendaryUses
-      ? `${counted(legendaryUses, 'legendary action')} a round, taken after other creatures’ turns.`
-      : '',
+    legendaryIntro: legendaryIntro(legendaryUses, boss.legendaryUsesInLair),
     sections: pick(boss, BOSS_SECTIONS),
   };
 }

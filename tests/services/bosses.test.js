@@ -1,12 +1,34 @@
+import { bossBlock, bossCr, BOSS_LINES } from '../../app/rules/boss';
+import { equal, pick } from '../../app/rules/equal';
 import { bossForm, valuesFromMonster } from '../../app/services/kinds/boss';
 import { builtMonsters } from '../support/builtContent';
 
-test('every monster in the catalogue starts a valid boss with its CR', async () => {
+const KEPT = ['name', 'cr', 'ac', 'hp', 'initBonus', 'abilities', 'habitats', 'sections', ...BOSS_LINES];
+
+async function cardOf(monster, typed = {}) {
+  const values = await valuesFromMonster({ library: { load: async () => monster } }, monster.id);
+  return { estimatedCr: '', ...bossForm.validate({ ...values, ...typed }).value };
+}
+
+const goblin = () => builtMonsters().find(({ id }) => id === 'srd-2014:goblin');
+
+test('a copy of any monster in the catalogue is that monster, with no override', async () => {
   const faults = [];
   for (const monster of builtMonsters()) {
-    const values = await valuesFromMonster({ library: { load: async () => monster } }, monster.id);
-    const { value, errors } = bossForm.validate(values);
-    if (value?.crOverride !== monster.cr) faults.push([monster.id, errors]);
+    const card = await cardOf(monster);
+    const same = equal(pick(bossBlock(card, monster.edition), KEPT), pick(monster, KEPT));
+    if (!same || card.crOverride) faults.push(monster.id);
   }
   expect(faults).toEqual([]);
+});
+
+test('a copy’s CR follows a changed figure', async () => {
+  expect(bossCr(await cardOf(goblin(), { hp: '150', dpr: '5', attackBonus: '4' }))).toBe('3');
+});
+
+test('a copy’s initiative follows a new Dexterity, and keeps what it had above it', async () => {
+  const abilities = { str: '8', dex: '20', con: '10', int: '10', wis: '8', cha: '8' };
+  const initiativeOf = async (monster) => bossBlock(await cardOf(monster, { abilities }), '2014').initBonus;
+  expect(await initiativeOf(goblin())).toBe(5);
+  expect(await initiativeOf({ ...goblin(), initBonus: goblin().initBonus + 3 })).toBe(8);
 });

@@ -1,8 +1,10 @@
-import { useMemo } from 'react';
 import { ABILITIES } from '../../rules/abilities';
+import { copiedCr } from '../../rules/boss';
 import { estimateCr } from '../../rules/challenge';
+import terms from '../../rules/terms.json';
+import { signed } from '../../rules/text';
 import { ratedFigures } from '../../services/kinds/boss';
-import { Field, FieldError, Inline, Later, NumberField, SectionHeader } from '../Kit';
+import { Chip, Chips, Field, FieldError, Inline, Later, NumberField, SectionHeader } from '../Kit';
 import { CrPanel } from './CrPanel';
 import { EntryFields } from './EntryFields';
 
@@ -15,18 +17,32 @@ const OFFENCE = [
   { path: 'attackBonus', label: 'Attack bonus', signed: true },
   { path: 'saveDc', label: 'Save DC' },
 ];
-const TURNS = [{ path: 'initBonus', label: 'Initiative bonus', signed: true, placeholder: 'As Dexterity' }];
-const LEGENDARY = [{ path: 'legendaryUses', label: 'Legendary actions a round', placeholder: '3' }];
+const initiative = (extra) => [
+  {
+    path: 'initBonus',
+    label: 'Initiative bonus',
+    signed: true,
+    placeholder: extra ? `As Dexterity ${signed(extra)}` : 'As Dexterity',
+  },
+];
+const LEGENDARY = [
+  { path: 'legendaryUses', label: 'Legendary actions a round', placeholder: '3', grow: 2 },
+  { path: 'legendaryUsesInLair', label: 'In its lair' },
+];
 const SCORES = ABILITIES.map((key) => ({ path: `abilities.${key}`, label: key.toUpperCase() }));
 const LINES = [
   ['size', 'Size'],
   ['type', 'Type'],
+  ['subtype', 'Tags', 'Such as goblinoid'],
   ['alignment', 'Alignment'],
+  ['acNote', 'AC note', 'Such as natural armor'],
+  ['hpDice', 'Hit dice', 'Such as 12d10 + 48'],
   ['speed', 'Speed'],
   ['saves', 'Saves', 'Such as Con +7, Wis +4'],
   ['skills', 'Skills'],
   ['senses', 'Senses'],
   ['languages', 'Languages'],
+  ['gear', 'Gear'],
   ['resistances', 'Resistances', 'Damage types, such as cold, fire'],
   ['immunities', 'Immunities'],
   ['vulnerabilities', 'Vulnerabilities'],
@@ -38,6 +54,8 @@ const SECTIONS = [
   { section: 'bonusActions', noun: 'bonus action' },
   { section: 'reactions', noun: 'reaction' },
   { section: 'legendary', noun: 'legendary action' },
+  { section: 'mythic', noun: 'mythic action' },
+  { section: 'lair', noun: 'lair action' },
 ];
 
 const Numbers = ({ editor, fields }) => (
@@ -53,30 +71,45 @@ const Numbers = ({ editor, fields }) => (
   </>
 );
 
+function Habitats({ chosen, onChange }) {
+  const flip = (habitat) =>
+    onChange(
+      chosen.includes(habitat) ? chosen.filter((each) => each !== habitat) : [...chosen, habitat].sort(),
+    );
+  return (
+    <Chips>
+      {[...new Set([...terms.habitats, ...chosen])].map((habitat) => (
+        <Chip
+          key={habitat}
+          text={habitat}
+          selected={chosen.includes(habitat)}
+          onPress={() => flip(habitat)}
+        />
+      ))}
+    </Chips>
+  );
+}
+
 /** A boss's figures and text, with what the estimate needs first. */
 export function BossFields({ editor }) {
   const { values, errors, setField } = editor;
-  const { hp, ac, dpr, attackBonus, saveDc } = ratedFigures(values, errors);
-  const panel = useMemo(
-    () => (
-      <CrPanel
-        estimate={estimateCr({ hp, ac, dpr, attackBonus, saveDc })}
-        override={values.crOverride}
-        onOverride={(cr) => setField('crOverride', cr)}
-      />
-    ),
-    [hp, ac, dpr, attackBonus, saveDc, values.crOverride, setField],
-  );
+  const figures = ratedFigures(values, errors);
   return (
     <>
       <Numbers editor={editor} fields={DEFENCE} />
       <Numbers editor={editor} fields={OFFENCE} />
-      {panel}
+      <CrPanel
+        estimate={estimateCr(figures)}
+        copied={copiedCr({ ...figures, basedOn: values.basedOn })}
+        basedOn={values.basedOn}
+        override={values.crOverride}
+        onOverride={(cr) => setField('crOverride', cr)}
+      />
       <Later>
         <SectionHeader title="Abilities" />
         <Numbers editor={editor} fields={SCORES.slice(0, 3)} />
         <Numbers editor={editor} fields={SCORES.slice(3)} />
-        <Numbers editor={editor} fields={TURNS} />
+        <Numbers editor={editor} fields={initiative(values.initExtra)} />
         <SectionHeader title="Details" />
         {LINES.map(([path, label, placeholder]) => (
           <Field key={path} label={label} placeholder={placeholder} {...editor.field(path)} />
@@ -93,6 +126,9 @@ export function BossFields({ editor }) {
           />
         ))}
         <Numbers editor={editor} fields={LEGENDARY} />
+        <SectionHeader title="Habitats" />
+        <Habitats chosen={values.habitats} onChange={(habitats) => setField('habitats', habitats)} />
+        <Field multiline label="Description" {...editor.field('description')} />
       </Later>
     </>
   );

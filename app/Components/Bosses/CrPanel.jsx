@@ -32,10 +32,10 @@ const CrChoice = ({ value, close }) => (
   </Sheet>
 );
 
-/** The estimate with its working, and the override that XP follows. */
-export function CrPanel({ estimate, override, onOverride }) {
+/** The estimate with its working, and the override that XP follows. `copied` is an unchanged copy's printed CR. */
+export function CrPanel({ estimate, copied, basedOn, override, onOverride }) {
   const { open } = useFeedback();
-  const cr = override ?? estimate?.cr;
+  const cr = override ?? copied ?? estimate?.cr;
 
   async function choose() {
     const chosen = await open(CrChoice, { value: override });
@@ -53,6 +53,13 @@ export function CrPanel({ estimate, override, onOverride }) {
         <Button title="Override" label="Override CR" onPress={choose} />
       </Inline>
       {override ? <Txt kind="small">This CR is an override, and XP follows it.</Txt> : null}
+      {basedOn && !override ? (
+        <Txt kind="small">
+          {copied
+            ? `As ${basedOn.name}. Change a figure above, and the estimate takes over.`
+            : `${basedOn.name} is CR ${basedOn.cr}.`}
+        </Txt>
+      ) : null}
       {estimate ? (
         <>
           <Figure title={`Defensive CR ${estimate.defensive.cr}`} text={working(estimate.defensive, 'HP')} />

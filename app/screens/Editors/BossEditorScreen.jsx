@@ -30,6 +30,7 @@ function BossEditor({ params = {} }) {
   const edition = useEdition(campaignId, editor.values.editionOverride);
   const { open, run } = useFeedback();
   const [showCard, setShowCard] = useState(false);
+  const [lastCopied, setLastCopied] = useState(null);
 
   async function fillFrom(id) {
     const begun = editor.record || editor.restored || editor.touched;
@@ -37,11 +38,12 @@ function BossEditor({ params = {} }) {
     if (begun && !(await open(Confirm, { title: 'Replace this card?', text, confirm: 'Replace' }))) return;
     const values = await run(valuesFromMonster, id);
     if (!values) return;
-    editor.set(({ name, editionOverride }) => ({
+    editor.set(({ name, basedOn, editionOverride }) => ({
       ...values,
-      name: name.trim() ? name : values.name,
+      name: name.trim() && name !== basedOn?.name && name !== lastCopied ? name : values.name,
       editionOverride,
     }));
+    setLastCopied(values.name);
   }
 
   async function pickMonster() {

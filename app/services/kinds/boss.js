@@ -1,27 +1,36 @@
 import { ABILITIES } from '../../rules/abilities';
-import { BOSS_LINES, BOSS_SECTIONS, describeBoss } from '../../rules/boss';
+import { BOSS_LINES, BOSS_SECTIONS, describeBoss, RATED_FIGURES } from '../../rules/boss';
+import { cardFromMonster } from '../../rules/bossCopy';
 import { estimateCr } from '../../rules/challenge';
-import { pick } from '../../rules/equal';
 import { bossKind } from '../../rules/kinds/boss';
 import { save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
+import { Refusal } from '../../rules/refusal';
 import { dotted, readInteger, typedInteger } from '../../rules/text';
 import { editionFor } from '../editions';
 import { linkOnCreate } from '../links';
 
-const NUMBERS = ['ac', 'hp', 'initBonus', 'legendaryUses', 'dpr', 'attackBonus', 'saveDc'];
+const NUMBERS = [
+  'ac',
+  'hp',
+  'initBonus',
+  'legendaryUses',
+  'legendaryUsesInLair',
+  'dpr',
+  'attackBonus',
+  'saveDc',
+];
 const ZERO_IS_BLANK = ['hp', 'dpr'];
-const RATED = ['hp', 'ac', 'dpr', 'attackBonus', 'saveDc'];
 
 const keyed = (keys, valueOf) => Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
 
 function typedValues(boss) {
   const shown = (key) => (ZERO_IS_BLANK.includes(key) ? boss[key] || null : (boss[key] ?? null));
   return {
-    ...keyed(['name', ...BOSS_LINES], (key) => boss[key] ?? ''),
+    ...keyed(['name', 'description', ...BOSS_LINES], (key) => boss[key] ?? ''),
     ...keyed(NUMBERS, (key) => typedInteger(shown(key))),
-    ...keyed(BOSS_SECTIONS, (key) => boss[key] ?? []),
-    ...keyed(['crOverride', 'editionOverride'], (key) => boss[key] ?? null),
+    ...keyed(['habitats', ...BOSS_SECTIONS], (key) => boss[key] ?? []),
+    ...keyed(['crOverride', 'editionOverride', 'basedOn', 'initExtra'], (key) => boss[key] ?? null),
     abilities: keyed(ABILITIES, (key) => typedInteger(boss.abilities?.[key] ?? 10)),
   };
 }
@@ -50,17 +59,13 @@ export const bossForm = {
 
 /** What the estimate needs, from a form that may be unfinished. A figure with an error counts as not given. */
 export const ratedFigures = (values, errors) =>
-  keyed(RATED, (key) => (errors[key] ? null : readInteger(values[key])));
+  keyed(RATED_FIGURES, (key) => (errors[key] ? null : readInteger(values[key])));
 
-/** A monster as the form's values. Its printed CR becomes the override, since no damage a round is printed. */
-export async function valuesFromMonster({ library }, monsterId) {
+/** A monster as the form's values. A copy of another card keeps that card's figures as they were typed. */
+export async function valuesFromMonster({ library, records }, monsterId) {
   const monster = await library.load('monster', monsterId);
-  return typedValues({
-    ...pick(monster, ['name', 'ac', 'hp', 'abilities', 'initBonus', ...BOSS_LINES]),
-    ...monster.sections,
-    legendaryUses: monster.legendaryUses || null,
-    crOverride: monster.cr,
-  });
+  if (!monster) throw new Refusal('That monster is no longer in the Library.');
+  return typedValues(monster.custom ? records.get('bosses', monsterId) : cardFromMonster(monster));
 }
 
 export const bossType = {
@@ -84,6 +89,7 @@ export const bossType = {
     const entries = card ? BOSS_SECTIONS.flatMap((list) => card[list]) : [];
     return [
       dotted(record.size, record.type, record.alignment),
+      card?.description ?? '',
       ...entries.map(({ name, text }) => dotted(name, text)),
     ];
   },
