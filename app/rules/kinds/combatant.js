@@ -22,11 +22,15 @@ const timer = f.record({
 });
 
 const counter = f.record({
-  kind: f.oneOf('Counter', ['legendary', 'resistance', 'daily', 'recharge']),
+  kind: f.oneOf('Counter', ['legendary', 'resistance', 'daily', 'recharge', 'slot']),
   name: f.line('Name'),
   max: f.count('Uses'),
   used: f.count('Uses'),
   rechargeOn: f.orNull(f.integer('Recharge', 1, 6)),
+  /** The uses that it has in its lair, where those differ. */
+  lairMax: v.optional(f.count('Uses')),
+  /** Of a spell slot. */
+  level: v.optional(f.integer('Slot level', 1, 9)),
   /** When it was last spent or rolled for. */
   tick,
 });

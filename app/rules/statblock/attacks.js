@@ -1,39 +1,39 @@
-import { SIGN, parseBonus } from '../dice';
-import { findParts } from './damageParts';
-import { entriesOf, shortName, withUniqueNames } from './entries';
-import { readHit } from './hitDamage';
+import { labelFor } from '../actions/damage';
+import { readEntryAction } from './blockActions';
+import { entriesOf, withUniqueNames } from './entries';
 
-const BONUS = `(${SIGN} ?\\d{1,2})(?!\\d|d\\d)`;
-/** What may stand before a typed bonus: the kind of attack, or a remark that is set off from it. */
-const PREAMBLE = '(?:.{0,60}?(?:[.,:;()]|melee|ranged|attack|weapon|spell) ?)??';
-/** As the books print it, then as people type it: "+6 to hit", "To hit: +6", "+6, 2d8 fire". */
-const OPENINGS = [
-  new RegExp(`attack(?: roll)?[:.] ?${BONUS}(?: to hit)?`),
-  new RegExp(`^${PREAMBLE}${BONUS} to hit(?! (?:with spell|and damage))`),
-  new RegExp(`^${PREAMBLE}(?:to hit:? ?)?${BONUS}(?=[,;:]| ?(?:[/|]|${SIGN})? ?\\(?\\d*d\\d|$)`),
-];
-const HIT = /\b(?:hit:|on a hit[,:]?) ?/;
-const NOT_TARGETING = /\b(?:dc|save|saving|if|when|is|takes?)\b/;
+const MAX_LABEL = 28;
 
-/** The text from where the hit's effect starts. Without a "Hit:", that is after the reach and target. */
-function hitText(text) {
-  const marker = HIT.exec(text);
-  if (marker) return text.slice(marker.index + marker[0].length);
-  const start = findParts(text)[0]?.start ?? 0;
-  const targeting = text.slice(0, start).replace(/\([^)]*\)/g, '');
-  return NOT_TARGETING.test(targeting) ? text : text.slice(start);
+const toPart = ({ dice, type }) => ({ dice, type });
+
+function toExtra(label, parts, { replaces = false, doubles = true } = {}) {
+  return label?.length <= MAX_LABEL && parts.length === 1
+    ? [{ label, ...toPart(parts[0]), replaces, doubles }]
+    : [];
 }
 
-function readAttack({ name, text }) {
-  const plain = text.toLowerCase().replace(/[*_]/g, '').replace(/\s+/g, ' ').trim();
-  const opening = OPENINGS.map((pattern) => pattern.exec(plain)).find(Boolean);
-  if (!opening) return [];
-  const hit = readHit(hitText(plain.slice(opening.index + opening[0].length)));
-  return hit ? [{ name: shortName(name), toHit: parseBonus(opening[1]), ...hit, text }] : [];
+function extrasOf(step) {
+  if (step.kind === 'save') {
+    const damage = step.fail.find(({ kind, when }) => kind === 'damage' && !when);
+    return toExtra('Failed save', damage?.parts ?? [], { doubles: false });
+  }
+  if (step.kind !== 'damage') return [];
+  if (step.when) return toExtra(labelFor(step.when.text.toLowerCase()), step.parts);
+  return step.options.flatMap((option) => toExtra(option.label, option.parts, option));
+}
+
+function readAttack(entry) {
+  const { name, text, steps } = readEntryAction(entry);
+  const [{ kind, toHit, hit } = {}] = steps;
+  if (kind !== 'attack' || toHit === null) return [];
+  const damage = hit
+    .filter((step) => step.kind === 'damage' && !step.when)
+    .flatMap(({ parts }) => parts.map(toPart));
+  return [{ name, toHit, damage, extras: hit.flatMap(extrasOf), text }];
 }
 
 /**
- * The attacks that can be rolled, as {name, toHit, damage, extras, text}; names are unique.
+ * The attacks' dice alone, as a combatant stores them: {name, toHit, damage, extras, text}; names are unique.
  * `damage` is [{dice, type}]: what every hit deals. `extras` is [{label, dice, type, replaces, doubles}]:
  * what only some hits deal. An extra either `replaces` the first part of `damage` or is added to it, and
  * `doubles` is false where a critical hit leaves its dice alone, as with damage behind a saving throw.

@@ -1,9 +1,9 @@
+import { WEAPON_TYPES, typesIn } from '../actions/words';
 import terms from '../terms.json';
 import { CONDITIONS } from '../conditionText';
 
 export const DAMAGE_TYPES = terms.damageTypes;
 
-export const WEAPON_TYPES = ['bludgeoning', 'piercing', 'slashing'];
 const FIELDS = { immune: 'immunities', resistant: 'resistances', vulnerable: 'vulnerabilities' };
 const FILLER = ['and', 'damage'];
 const OPENS_A_CONDITION =
@@ -11,7 +11,6 @@ const OPENS_A_CONDITION =
 const NONMAGICAL = /\bnon[- ]?magic(?:al)?\b/;
 
 const wordsOf = (text) => text.match(/[a-z]+/g) ?? [];
-const typesIn = (text) => wordsOf(text).filter((word) => DAMAGE_TYPES.includes(word));
 const isWeaponType = (type) => WEAPON_TYPES.includes(type);
 
 /** The types that a condition covers when it names none: "damage from nonmagical weapons". */

@@ -1,6 +1,10 @@
-/** The {name, text} entries of the named sections, in order. */
+export const SECTIONS = ['traits', 'actions', 'bonusActions', 'reactions', 'legendary', 'mythic', 'lair'];
+
+/** The `{ name, text, section }` entries of the named sections, in order. */
 export function entriesOf(block, sections) {
-  return sections.flatMap((section) => block.sections?.[section] ?? []);
+  return sections.flatMap((section) =>
+    (block.sections?.[section] ?? []).map((entry) => ({ ...entry, section })),
+  );
 }
 
 const BARE_LIMIT = /[\s,:–—-]+(?:recharges?\b|\d+ ?(?:\/|per |a ) ?(?:day|rest)\b).*$/i;

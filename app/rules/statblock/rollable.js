@@ -1,6 +1,6 @@
+import { findParts } from '../actions/amounts';
 import { SIGN, parseBonus } from '../dice';
 import terms from '../terms.json';
-import { findParts } from './damageParts';
 
 const BONUS = `${SIGN} ?\\d{1,2}(?!\\d|d\\d)`;
 const TO_HIT = new RegExp(`(attack(?: roll)?: ?)(${BONUS}(?: to hit)?)|${BONUS} to hit`, 'gi');
@@ -37,13 +37,41 @@ export function abilityModifier(score) {
   return Math.floor((score - 10) / 2);
 }
 
+const LISTED = new RegExp(`\\b([a-z]+)\\b[.:= ]{0,3}(${SIGN} ?)?(\\d{1,2})\\b`, 'g');
+
+/** "Dex +6, Sleight of Hand +4" as each bonus under the word before it. */
+const listedBonuses = (text) =>
+  new Map(
+    [...(text ?? '').toLowerCase().matchAll(LISTED)].map(([, word, sign = '+', size]) => [
+      word,
+      parseBonus(sign + size),
+    ]),
+  );
+
+const modifierOf = (block, ability) => abilityModifier(block.abilities?.[ability] ?? 10);
+
 /** Each ability's saving throw bonus: the listed one, or else its modifier. */
 export function readSaves(block) {
-  const saveOf = ([key, name]) => {
-    const pattern = new RegExp(`\\b(?:${name}|${key})\\b[.:= ]*(${SIGN} ?)?(\\d{1,2})\\b`, 'i');
-    const listed = pattern.exec(block.saves ?? '');
-    if (!listed) return [key, abilityModifier(block.abilities?.[key] ?? 10)];
-    return [key, parseBonus((listed[1] ?? '+') + listed[2])];
-  };
+  const listed = listedBonuses(block.saves);
+  const saveOf = ([key, name]) => [key, listed.get(key) ?? listed.get(name) ?? modifierOf(block, key)];
   return Object.fromEntries(Object.entries(terms.abilities).map(saveOf));
+}
+
+const SKILLS = {
+  str: ['Athletics'],
+  dex: ['Acrobatics', 'Sleight of Hand', 'Stealth'],
+  int: ['Arcana', 'History', 'Investigation', 'Nature', 'Religion'],
+  wis: ['Animal Handling', 'Insight', 'Medicine', 'Perception', 'Survival'],
+  cha: ['Deception', 'Intimidation', 'Performance', 'Persuasion'],
+};
+
+/** Every skill as `{ name, ability, bonus, listed }`. One that the block does not list has its ability's modifier. */
+export function readSkills(block) {
+  const listed = listedBonuses(block.skills);
+  return Object.entries(SKILLS).flatMap(([ability, names]) =>
+    names.map((name) => {
+      const bonus = listed.get(name.toLowerCase().split(' ').at(-1));
+      return { name, ability, bonus: bonus ?? modifierOf(block, ability), listed: bonus !== undefined };
+    }),
+  );
 }

@@ -51,6 +51,7 @@ export const SPELL_CORRECTIONS = {
   ),
   'srd-2014:disguise-self': words(['apperance', 'appearance']),
   'srd-2014:divine-word': words([/(\d) ?hp\b/g, '$1 hit points']),
+  'srd-2014:fire-shield': words([/a (bright light )\1/, '$1']),
   'srd-2014:mirror-image': words([/(roll a d20 to determine )\1/, '$1']),
   'srd-2014:plane-shift': { classes: ['Cleric', 'Druid', 'Sorcerer', 'Warlock', 'Wizard'] },
   'srd-2014:reincarnate': words(['d 100', 'd100'], [/\*\*01-04.*/, inRows('d100; Race', BOLD_THEN_PLAIN)]),
@@ -71,7 +72,7 @@ export const SPELL_CORRECTIONS = {
   ]),
   'srd-2014:unseen-servant': words(['pouring wind', 'pouring wine']),
   'srd-2014:wall-of-fire': {
-    ...words(SPLIT_OF),
+    ...words(SPLIT_OF, [/(The other side[^.]*\.)\s+\1/, '$1']),
     higherLevel: 'The damage increases by 1d8 for each slot level above 4th.',
   },
   'srd-2014:water-walk': { components: 'V, S, M (a piece of cork)' },

@@ -12,9 +12,10 @@ const CANTRIP_SCALING = /\n\n(?=.*\b5th level.*\b17th level.*$)/;
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 const spellText = (text) =>
-  cleanMarkdown(text?.replace(/(?<= an?) *\n+/g, ' '))
+  cleanMarkdown(text?.replace(/(?<= an?|takes \d+d\d+) *\n+/g, ' '))
     .replace(ABILITY_ROLL, capitalised)
-    .replace(/\bDM\b/g, 'GM');
+    .replace(/\bDM\b/g, 'GM')
+    .replace(/(?<=\dd) (?=\d)|(?<=\d-)-+(?=foot)/g, '');
 
 /** Every importer's draft passes through here, so that all sources share one shape and one spelling. */
 export function finishSpell(source, draft) {

@@ -51,7 +51,7 @@ test.each([
     '2d8 cold, 1 acid | Bloodied = 1d8 cold',
   ],
   ['4 (1d8) cold damage, or 9 (2d8) if the target is Bloodied.', '1d8 cold | Bloodied target = 2d8 cold'],
-  ['4 (1d8) cold damage, or 9 (2d8) if it is not bloodied.', '1d8 cold | If it is not bloodied = 2d8 cold'],
+  ['4 (1d8) cold damage, or 9 (2d8) if it is not bloodied.', "1d8 cold | If it isn't bloodied = 2d8 cold"],
   [
     '3 (1d6) cold damage, 4 (1d8) cold damage in two hands, or 9 (2d8) cold damage while glowing.',
     '1d6 cold | Two hands = 1d8 cold | While glowing = 2d8 cold',

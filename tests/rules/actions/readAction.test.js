@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+import { readAction } from '../../../app/rules/actions/action';
+import { readCreature } from '../../../app/rules/statblock/creature';
+import { describeAction } from '../../support/describeAction';
+
+const read = (text) => describeAction(readAction('Move', text));
+
+test.each([
+  ['Melee Weapon Attack: +2 to hit. Hit: 2 (1d6 — 1) piercing damage.', 'melee +2 {1d6-1 piercing}'],
+  [
+    'Melee Weapon Attack: +7 to hit. Hit: 15 (1d12 + 4 plus 1d8) slashing damage.',
+    'melee +7 {1d12+1d8+4 slashing}',
+  ],
+  ['+7 to hit. Hit: 15 (1d12 + 1d8 + 4) slashing', 'melee +7 {1d12+1d8+4 slashing}'],
+  ['+7 / 2d6+4', 'melee +7 {2d6+4}'],
+  ['DC 15 Con save, 6d6 cold, half on a save', 'con 15 {6d6 cold} half'],
+  [
+    '+5 to hit, 1d8 piercing. DC 12 Con save or be poisoned for 1 minute.',
+    'melee +5 {1d8 piercing, con 12 {Poisoned 10 rounds}}',
+  ],
+  [
+    'Wisdom Saving Throw: DC 13, one creature. Failure: The target has the Stunned condition until the end of its next turn.',
+    "wis 13 {Stunned to target's next end}",
+  ],
+])('%s', (text, expected) => expect(read(text)).toBe(expected));
+
+test('what cannot be rolled stays text', () => {
+  const text = '+5 to hit. Hit: 2d6 + Str slashing';
+  expect(readAction('Move', text)).toMatchObject({ steps: [], unread: [text] });
+});
+
+test('a typed card gives routines, costs, spells and traits', () => {
+  const creature = readCreature({
+    name: 'Warden',
+    sections: {
+      traits: [
+        { name: 'Regeneration', text: 'The warden regains 10 hit points at the start of its turn.' },
+        { name: 'Magic Resistance', text: '' },
+        { name: 'Spellcasting', text: 'Spell save DC 14.\n1st level (3 slots): shield\n1/day: fireball' },
+      ],
+      actions: [
+        { name: 'Multiattack', text: 'The warden makes two Glaive attacks.' },
+        { name: 'Glaive', text: '+6 to hit, 2d10+4 slashing' },
+      ],
+      legendary: [{ name: 'Sweep (Costs 2 Actions)', text: 'The warden makes one Glaive attack.' }],
+    },
+  });
+  const named = (name) => creature.actions.find((action) => action.name === name);
+  expect(describeAction(named('Multiattack'))).toBe('2 Glaive');
+  expect([named('Sweep').cost, describeAction(named('Sweep'))]).toEqual([2, '1 Glaive']);
+  expect(named('Spellcasting').spellcasting).toMatchObject({
+    dc: 14,
+    slots: [{ level: 1, max: 3 }],
+    spells: [
+      { name: 'Shield', usesSlot: true },
+      { name: 'Fireball', counter: 'Fireball' },
+    ],
+  });
+  expect(creature).toMatchObject({
+    magicResistance: true,
+    reminders: [{ at: 'start', regeneration: { dice: { bonus: 10 } } }],
+  });
+});
+
+test('any jumble of the game’s words is read without an error', () => {
+  const words = fc.constantFrom(
+    ...'+5 to hit,|Hit:|DC 12 Con save|or|and|half|2d6|7 (2d6)|fire damage|.|\n|(|)|the target is|poisoned|until the end of its next turn|On a failure,|repeats the save|if|makes two|Bite|attacks|1/day:|At will:|Failure:'.split(
+      '|',
+    ),
+  );
+  const text = fc.array(words, { maxLength: 14 }).map((list) => list.join(' '));
+  fc.assert(
+    fc.property(text, text, (first, second) => {
+      const entries = ['Multiattack', 'Bite', 'Spellcasting'].map((name, at) => ({
+        name,
+        text: at === 1 ? first : second,
+      }));
+      const { actions } = readCreature({ name: 'It', sections: { actions: entries, traits: entries } });
+      expect(actions.slice(0, 3).map((action) => action.text)).toEqual([second, first, second]);
+    }),
+    { numRuns: 300 },
+  );
+});
