@@ -4,7 +4,7 @@ import { openRecords } from './data/records';
 /** Everything that services and stores work with. The clock, ids, dice and files are passed in. */
 export async function createApp({ repository, content, now, newId, die, files, yieldToUi }) {
   const made = new Map();
-  const records = await openRecords(repository, now);
+  const records = await openRecords(repository, now, newId);
   const app = {
     records,
     library: createLibrary(content, records),

@@ -1,5 +1,6 @@
+import { stampAfter } from '../rules/dates';
 import { COLLECTIONS } from '../rules/kinds';
-import { LAST_CHANGE } from '../rules/kinds/deviceValue';
+import { LAST_CHANGE, PHONE } from '../rules/kinds/deviceValue';
 import { SETTINGS_KEY } from '../rules/kinds/settings';
 import { upgradeRecord } from '../rules/records/upgrade';
 import { createListeners } from './listeners';
@@ -15,7 +16,7 @@ export const defaultSettings = () => upgradeRecord('settings', {});
  * The stored records, cached in memory so that screens read them without waiting.
  * The cache changes only after the disk has, so a failed write leaves both as they were.
  */
-export async function openRecords(repository, now) {
+export async function openRecords(repository, now, newId) {
   const enqueue = createQueue();
   const listeners = createListeners();
   const unsaved = new Set();
@@ -28,20 +29,30 @@ export async function openRecords(repository, now) {
     listeners.notify();
   }
 
+  let newPhone;
+  const phone = () => cache.get('device', PHONE)?.value ?? (newPhone ??= newId().slice(-8));
+
   const storedIn = (tx) => ({
     now: now(),
+    phone: phone(),
     read: (collection, key) =>
       cache.get(collection, key) ?? (loadsAtStart(collection) ? undefined : tx.get(collection, key)),
     list: (collection, parentId) => cache.children(collection, parentId) ?? tx.list(collection, parentId),
   });
 
-  const changeStamp = () => ({ id: LAST_CHANGE, value: now(), updatedAt: now() });
+  /** Never the same twice running, so that it can be compared without trusting the clock. */
+  const changeStamp = () => ({
+    id: LAST_CHANGE,
+    value: stampAfter(cache.get('device', LAST_CHANGE)?.value, now()),
+    updatedAt: now(),
+  });
 
   async function write(tx, plan) {
     const changes = typeof plan === 'function' ? await plan(tx) : plan;
     const { writes, undo } = await planWrites(changes, storedIn(tx));
     if ([...writes.keys()].some(isUserData)) {
       writes.set('device', new Map(writes.get('device')).set(LAST_CHANGE, changeStamp()));
+      if (!cache.get('device', PHONE)) writes.get('device').set(PHONE, { id: PHONE, value: phone() });
     }
     await storeWrites(tx, writes);
     return { writes, undo, updateCache: await cache.readAfterWrites(tx, writes) };
@@ -81,6 +92,8 @@ export async function openRecords(repository, now) {
     /** For a 'byParent' kind: parent id → { count, latest (in milliseconds) }, known without loading any record. */
     tally: (collection) => cache.tally(collection),
     settings: () => cache.get('settings', SETTINGS_KEY) ?? usualSettings,
+    /** This phone's name in a record's `edits`. */
+    phone,
     device: (id) => cache.get('device', id)?.value,
 
     // These three wait for the queue, so never await one inside a commit's plan: use its `tx`.
@@ -140,6 +153,7 @@ export async function openRecords(repository, now) {
         });
         fill();
         cache = fresh;
+        newPhone = undefined;
         publish({ epoch: version.epoch + 1 });
       });
     },

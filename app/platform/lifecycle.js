@@ -25,8 +25,8 @@ let rested = 0;
 
 /** Long work awaits this between its steps, so that taps and drawing get their turn. */
 export async function yieldToUi() {
-  if (Math.abs(Date.now() - rested) < SLICE_MS) return;
+  if (performance.now() - rested < SLICE_MS) return;
   // Behind another app Android stops timers, but it still answers a question.
   await (AppState.currentState === 'active' ? nextTimer() : AccessibilityInfo.isReduceMotionEnabled());
-  rested = Date.now();
+  rested = performance.now();
 }

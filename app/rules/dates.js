@@ -9,9 +9,15 @@ export const showDate = (iso) => format(parseISO(iso), 'd MMM yyyy');
 
 export const showDateTime = (instant) => format(parseISO(instant), 'd MMM yyyy, HH:mm');
 
-/** A change's timestamp: now, or just after the last one if the clock has gone back. */
+/** Two right clocks, or one in the wrong time zone, differ by less than this. */
+const CLOCK_SLACK_MS = 24 * 3_600_000;
+
+/** Whether a time in milliseconds is so far after `now` that one of the two came from a wrong clock. */
+export const isFarAhead = (time, now) => time - Date.parse(now) > CLOCK_SLACK_MS;
+
+/** A change's timestamp: now, or just after the last one if the clock has gone back a little. */
 export const stampAfter = (previous, now) =>
-  previous && Date.parse(previous) >= Date.parse(now)
+  previous && Date.parse(previous) >= Date.parse(now) && !isFarAhead(Date.parse(previous), now)
     ? new Date(Date.parse(previous) + 1).toISOString()
     : now;
 

@@ -35,11 +35,23 @@ export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1
 /** The parts that are present, as one detail line. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
-/** A whole number as people type it (" 12", "+2", "−1", "1,200"): null when blank, NaN when it is not one. */
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode keeps each script's digits together, from zero up. */
+function digitValue(digit) {
+  let below = 0;
+  while (DIGIT.test(String.fromCodePoint(digit.codePointAt(0) - below - 1))) below += 1;
+  return below % 10;
+}
+
+/** Text with the digits of any script, such as ١٢ or १२, as 0 to 9. */
+export const plainDigits = (text) => text.normalize('NFKC').replace(/(?![0-9])\p{Nd}/gu, digitValue);
+
+/** A whole number as people type it (" 12", "+2", "−1", "1,200", "١٢"): null when blank, NaN when it is not one. */
 export function readInteger(typed) {
-  const text = typed
-    .normalize('NFKC')
+  const text = plainDigits(typed)
     .trim()
+    .replaceAll('٬', ',')
     .replace(/^[−–—]/, '-');
   if (text === '') return null;
   if (!/^[+-]?\s*(\d+|\d{1,3}(,\d{3})+)$/.test(text)) return NaN;

@@ -19,6 +19,10 @@ test.each([
   ['1e3', NaN],
   ['-', NaN],
   ['1 2', NaN],
+  ['١٢', 12],
+  ['−۳', -3],
+  ['१९', 19],
+  ['١٬٢٠٠', 1200],
 ])('a typed %j reads as %p', (typed, value) => expect(readInteger(typed)).toBe(value));
 
 test('folding ignores case, accents and apostrophes', () => expect(fold('Zoë’S')).toBe(fold("zoe's")));

@@ -39,9 +39,9 @@ export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
   // A swipe with a mouse ends in a press, which must not open the campaign.
   const deafUntil = useRef(0);
   const onSwiping = useCallback((swiping) => {
-    deafUntil.current = swiping ? Infinity : Date.now() + SWIPE_ECHO_MS;
+    deafUntil.current = swiping ? Infinity : performance.now() + SWIPE_ECHO_MS;
   }, []);
-  const openHub = () => Date.now() > deafUntil.current && navigation.navigate('CampaignHub', { id });
+  const openHub = () => performance.now() > deafUntil.current && navigation.navigate('CampaignHub', { id });
   const onDelete = useCallback(() => void confirmDelete(id), [confirmDelete, id]);
   // The notes load while the finger is still down. If that fails, the hub tries again and says so.
   const loadEarly = () => records.load('notes', id).catch(() => {});

@@ -55,7 +55,7 @@ function Scrim({ title, close, style, children }) {
   const [dismiss] = useState(() => () => close());
   const [openedAt] = useState(() => {
     Keyboard.dismiss();
-    return Date.now();
+    return performance.now();
   });
   const [restoreFocus] = useState(rememberFocus);
   useEffect(() => restoreFocus, [restoreFocus]);
@@ -67,7 +67,7 @@ function Scrim({ title, close, style, children }) {
       <Tap
         label="Dismiss"
         style={StyleSheet.absoluteFill}
-        onPress={() => Date.now() - openedAt > SETTLE_MS && dismiss()}
+        onPress={() => performance.now() - openedAt > SETTLE_MS && dismiss()}
       />
       <View style={[styles.place, { paddingTop: top + 24 }, style]}>{children}</View>
     </View>

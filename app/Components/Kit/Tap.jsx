@@ -8,7 +8,7 @@ let guarded = null;
 /** Whether this press is the second half of a double tap on a `once` control. */
 function isEcho(event, once) {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-  const time = Date.now();
+  const time = performance.now();
   if (guarded && time - guarded.time < ECHO_MS && Math.hypot(x - guarded.x, y - guarded.y) < ECHO_DISTANCE) {
     return true;
   }

@@ -1,8 +1,8 @@
-import { stampAfter } from '../../rules/dates';
 import { changedKeys, pick } from '../../rules/equal';
 import { childKindsOf, COLLECTIONS, keyOf, parentOf, referencesTo } from '../../rules/kinds';
 import { patch, put, remove } from '../../rules/records/changes';
 import { draftIdOf } from '../../rules/records/drafts';
+import { stampEdit, WHOLE, withoutStamps } from '../../rules/records/edits';
 import { parseOrThrow } from '../../rules/records/forms';
 import { Refusal } from '../../rules/refusal';
 
@@ -14,7 +14,7 @@ const valid = (collection, record) => parseOrThrow(COLLECTIONS[collection].schem
  * Returns `writes` (collection → key → record, or null for a delete) and the changes that undo them.
  * Each of those says what was `left`, so that `takeBack` can tell whether it has changed since.
  */
-export async function planWrites(changes, { read, list, now }) {
+export async function planWrites(changes, { read, list, now, phone }) {
   const writes = new Map();
   const undo = [];
 
@@ -35,12 +35,19 @@ export async function planWrites(changes, { read, list, now }) {
     return stored.map((record) => latest(record)).filter(Boolean);
   }
 
+  function stamps(collection, old, changed) {
+    const { local, mergesWhole } = COLLECTIONS[collection];
+    if (!old) return { updatedAt: now };
+    const { updatedAt, edits } = stampEdit(old, mergesWhole ? [WHOLE] : changed, { phone, now });
+    return local || collection === 'settings' ? { updatedAt } : { updatedAt, edits };
+  }
+
   async function mergeRecord(collection, key, fields, old) {
-    const next = valid(collection, { ...old, ...fields, updatedAt: old?.updatedAt });
+    const next = valid(collection, withoutStamps({ ...old, ...fields }));
     const changed = old && changedKeys(old, next);
     if (changed?.length === 0) return;
-    write(collection, key, { ...next, updatedAt: stampAfter(old?.updatedAt, now) });
-    const { updatedAt: _, ...left } = old ? pick(next, changed) : next;
+    write(collection, key, { ...next, ...stamps(collection, old, changed) });
+    const left = old ? pick(next, changed) : next;
     undo.push({ ...(old ? patch(collection, key, pick(old, changed)) : remove(collection, key)), left });
   }
 
@@ -78,7 +85,8 @@ export async function planWrites(changes, { read, list, now }) {
 
   for (const { op, collection, record, fields, key = keyOf(collection, record) } of changes) {
     if (op === 'put') {
-      write(collection, key, valid(collection, record));
+      const replaced = COLLECTIONS[collection].mergesWhole && (await current(collection, key));
+      write(collection, key, { ...valid(collection, record), ...(replaced && stamps(collection, replaced)) });
       continue;
     }
     const old = await current(collection, key);

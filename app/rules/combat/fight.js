@@ -53,7 +53,7 @@ export function renumber(fight) {
 }
 
 /** A fight from its stored records. The campaign and the timestamps stay with the records. */
-export function fightFromRecords({ updatedAt, campaignId, ...encounter }, rows) {
+export function fightFromRecords({ updatedAt, edits, campaignId, ...encounter }, rows) {
   const combatants = rows.map(({ updatedAt: _, ...row }) => row).sort((a, b) => a.order - b.order);
   const fight = { encounter, combatants };
   if (encounter.status !== 'active' || activeOf(fight)) return fight;

@@ -36,5 +36,6 @@ export const encounterKind = {
   noun: 'fight',
   plural: 'fights',
   countPosition: 6,
+  mergesWhole: true,
   references: [optionalReference('campaigns', 'campaignId')],
 };

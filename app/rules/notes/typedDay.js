@@ -1,6 +1,6 @@
 import { showDate } from '../dates';
 import { check, day } from '../records/fields';
-import { fold } from '../text';
+import { fold, plainDigits } from '../text';
 
 const MONTHS = 'january february march april may june july august september october november december'.split(
   ' ',
@@ -27,7 +27,7 @@ function readings(year, month, numbers, yearLeads) {
  */
 export function readDay(typed) {
   const parts =
-    fold(typed.normalize('NFKC'))
+    fold(plainDigits(typed))
       .trim()
       .replace(WEEKDAY, '')
       .replace(/(\d)(st|nd|rd|th)\b|\bof\b/g, '$1 ')

@@ -6,7 +6,7 @@ export const save = (collection, record) => ({ op: 'save', collection, record })
 /** Like `save`, but does nothing if the record is gone. */
 export const patch = (collection, key, fields) => ({ op: 'patch', collection, key, fields });
 
-/** Stores a record exactly as given, `updatedAt` included. */
+/** Stores a record exactly as given, `updatedAt` included. Over one that `mergesWhole`, it counts as an edit. */
 export const put = (collection, record) => ({ op: 'put', collection, record });
 
 /** Deletes a record, its draft and its children, and takes it out of whatever refers to it. */
