@@ -12,6 +12,7 @@ import { prepareLists } from './platform/ui/lists';
 import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
 import { startAutomaticBackup } from './store/automaticBackup';
 import { createDatabaseCorruptionStore } from './store/databaseCorruptionStore';
+import { createStrandedWork } from './store/strandedWorkStore';
 import { ScaleContext, scaleFor } from './theme/metrics';
 // Run at launch, so that the system's answer is in before the first animation asks for it.
 import './theme/motion';
@@ -39,6 +40,7 @@ function RunningApp({ app, setOutcome }) {
     const corruption = app.singleton(createDatabaseCorruptionStore);
     const stops = [
       backup.stop,
+      app.singleton(createStrandedWork).startRetrying(),
       onLeave(backup.leave),
       onReturn(backup.open),
       corruption.subscribe(() => setOutcome({ error: corruption.get() })),

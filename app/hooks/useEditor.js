@@ -1,32 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { isBegun, valueAt, withValue } from '../rules/records/formValues';
 import { openEditor } from '../store/editorStore';
-import { useApp, useStore } from './useApp';
+import { createStrandedWork } from '../store/strandedWorkStore';
+import { useApp, useSingleton, useStore } from './useApp';
+import { useFeedback } from './useFeedback';
 import { useRecord } from './useRecords';
-
-const valueAt = (values, path) => path.split('.').reduce((value, key) => value?.[key], values);
-
-function withValue(values, [key, ...rest], value) {
-  const copy = Array.isArray(values) ? [...values] : { ...values };
-  copy[key] = rest.length ? withValue(values[key], rest, value) : value;
-  return copy;
-}
 
 /** The ways to change an editor's values. Each keeps its identity, so a keystroke redraws only its own field. */
 function editsOf(editor) {
-  const setters = new Map();
-  const setField = (path, value) => editor.update((values) => withValue(values, path.split('.'), value));
-  const editList = (list, edit) => editor.update((values) => ({ ...values, [list]: edit(values[list]) }));
+  const handlers = new Map();
+  const update = (change) => editor.set(change(editor.get().values));
+  const setField = (path, value) => update((values) => withValue(values, path, value));
+  const editList = (list, edit) => update((values) => ({ ...values, [list]: edit(values[list]) }));
   return {
     setField,
     editList,
-    setterOf(path) {
-      if (!setters.has(path)) setters.set(path, (value) => setField(path, value));
-      return setters.get(path);
+    handlersOf(path) {
+      if (!handlers.has(path)) {
+        handlers.set(path, {
+          onChangeText: (value) => setField(path, value),
+          onTyping: (text) => editor.type(path, text),
+          onFinish: editor.finishField,
+        });
+      }
+      return handlers.get(path);
     },
     /** Lays fields over the values; given a function, it is passed the latest values. */
     set: (fields) =>
-      editor.update((values) => ({ ...values, ...(typeof fields === 'function' ? fields(values) : fields) })),
+      update((values) => ({ ...values, ...(typeof fields === 'function' ? fields(values) : fields) })),
     /** Takes a row out of a list. Returns it, and the way to put it back. */
     removeRow(list, at) {
       const row = editor.get().values[list][at];
@@ -36,14 +38,16 @@ function editsOf(editor) {
   };
 }
 
-/** An autosaving form over one record. See `createEditor` for `form` and `target`. */
+/** An autosaving form over one record. See `services/editing.js` for `form` and `target`. */
 export function useEditor(form, { savedId, ...given }) {
   const target = { ...given, id: given.id ?? savedId };
   const app = useApp();
   const navigation = useNavigation();
+  const { toast } = useFeedback();
   const [editor] = useState(() => openEditor(app, form, target));
-  const [{ setterOf, ...edits }] = useState(() => editsOf(editor));
+  const [edits] = useState(() => editsOf(editor));
   const state = useStore(editor);
+  const failure = useStore(useSingleton(createStrandedWork));
   const record = useRecord(form.collection, editor.id);
   const [existed, setExisted] = useState(Boolean(target.id));
   const [showAll, setShowAll] = useState(false);
@@ -59,13 +63,13 @@ export function useEditor(form, { savedId, ...given }) {
     const isMade = () => app.records.get(form.collection, editor.id);
     return app.records.subscribe(() => isMade() && navigation.setParams({ savedId: editor.id }));
   }, [app, form, target.id, navigation, editor]);
-  useEffect(() => navigation.addListener('blur', editor.flush), [navigation, editor]);
-  useEffect(() => navigation.addListener('focus', editor.refresh), [navigation, editor]);
+  useEffect(() => navigation.addListener('blur', editor.finishField), [navigation, editor]);
 
   return {
     ...state,
     id: editor.id,
     record,
+    failed: Boolean(failure) && state.dirty,
     deleted: existed && !record,
     valid: Object.keys(state.errors).length === 0,
     flush: editor.flush,
@@ -74,16 +78,16 @@ export function useEditor(form, { savedId, ...given }) {
     /** The props of a Field. A field that is still blank complains only after `finish`. */
     field(path) {
       const value = valueAt(state.values, path);
-      const begun = /[^\s+−-]/.test(value ?? '');
-      return {
-        value,
-        onChangeText: setterOf(path),
-        error: showAll || state.restored || begun || valueAt(record, path) ? state.errors[path] : undefined,
-      };
+      const isDue = showAll || state.restored || isBegun(value) || valueAt(record, path);
+      return { value, ...edits.handlersOf(path), error: isDue ? state.errors[path] : undefined };
     },
-    finish() {
+    /** Saves, and says what is held back. Resolves to whether the record is there, with every valid field. */
+    async finish() {
       setShowAll(true);
-      return editor.finish();
+      const stored = await editor.finish();
+      const [error] = Object.values(editor.get().errors);
+      if (error) toast(stored ? `${error}. Everything else is saved.` : `${error}.`);
+      return stored;
     },
   };
 }

@@ -1,15 +1,13 @@
 import { equal } from '../rules/equal';
-import { remove } from '../rules/records/changes';
-import { draftIdOf, newDraftIdOf, upgradeDraft } from '../rules/records/drafts';
-import { formChanges } from '../services/editing';
-import { reportError } from '../services/errors';
+import { childKindsOf } from '../rules/kinds';
+import { draftIdOf, newDraftIdOf } from '../rules/records/drafts';
+import { rebase, valueAt, withBlanksRefilled, withValue } from '../rules/records/formValues';
+import { discardDraft, draftOf, loadForForm, planForm, valuesOfDraft } from '../services/editing';
+import { logAs, reportError } from '../services/errors';
 import { createStore } from './createStore';
-import { createToastStore } from './toastStore';
+import { createStrandedWork } from './strandedWorkStore';
 
 const SAVE_WITHIN_MS = 400;
-
-/** Typed work that the disk refused, by draft id. It waits here until its editor opens again. */
-export const createStrandedWork = () => new Map();
 
 const createOpenEditors = () => new Set();
 
@@ -20,90 +18,134 @@ export function openEditor(app, form, target) {
 }
 
 /**
- * One open editor. What is typed is saved within half a second: to the record when it is valid, else to a draft.
- * `form` is `{ collection, toValues(app, target), validate(values, target), toChanges(app, parsed, target, tx) }`.
- * `validate` returns `{ value }` or `{ errors }`. For `blankRows`, see `upgradeDraft`.
- * `target` is `{ id, campaignId, … }`, with no id for a new record.
+ * One open editor, over a form (see `services/editing.js`). `given` has no id for a new record.
+ * Within half a second, what is valid and finished is in the record, and the rest is in a draft.
  */
 export function createEditor(app, form, given) {
   const { records } = app;
   const stranded = app.singleton(createStrandedWork);
   const epoch = records.epoch();
   const newDraftId = newDraftIdOf(form.collection, given.campaignId);
-  const keptUnder = (draftId) => stranded.get(draftId) ?? records.get('drafts', draftId);
+  const keptUnder = (draftId) => stranded.draft(draftId) ?? records.get('drafts', draftId);
   const target = { ...given, id: given.id ?? keptUnder(newDraftId)?.recordId ?? app.newId() };
   const exists = () => Boolean(records.get(form.collection, target.id));
   const draftId = () => (exists() ? draftIdOf(form.collection, target.id) : newDraftId);
+  const errorsOf = (values) => form.validate(values, target).errors ?? {};
 
-  function fresh() {
-    const kept = keptUnder(draftId());
-    const values = upgradeDraft(kept?.values ?? {}, form.toValues(app, target), form.blankRows);
-    const errors = form.validate(values, target).errors ?? {};
-    return { values, errors, restored: Boolean(kept), dirty: stranded.has(draftId()), failure: null };
-  }
-
-  const store = createStore(fresh());
+  /** The record as the form reads it, and as it was typed. They differ only in spelling: "38" and "+38". */
+  let stored;
+  let accepted;
+  /** The one-line field that is being typed in, as `{ path, was }`. */
+  let unfinished = null;
+  let existed = exists();
   let timer = null;
   let screens = 0;
   let detach = null;
   let ownWrite = false;
   let saving = Promise.resolve(true);
-  let existed = exists();
 
-  async function write() {
-    const { values, dirty } = store.get();
-    if (!dirty) return true;
-    const id = draftId();
-    const draft = { id, recordId: target.id, values };
-    try {
-      await records.commit((tx) => {
-        ownWrite = true;
-        if (records.epoch() !== epoch || (existed && !exists())) return [];
-        return formChanges(app, form, draft, { ...target, isNew: !exists() }, tx);
-      });
-      existed ||= exists();
-      stranded.delete(id);
-      store.update({ dirty: store.get().values !== values, failure: null });
-      return true;
-    } catch (error) {
-      ownWrite = false;
-      stranded.set(id, { ...draft, values: store.get().values });
-      const failure = reportError(error, 'saving a form');
-      store.update({ failure });
-      const text = `${failure} What you typed is back in its editor until the app closes.`;
-      if (screens === 0) app.singleton(createToastStore).set({ text, tone: 'danger' });
-      return false;
-    }
+  const isGone = () => records.epoch() !== epoch || (existed && !exists());
+
+  function opened() {
+    const kept = keptUnder(draftId());
+    accepted = stored = form.toValues(app, target);
+    const values = kept ? valuesOfDraft(form, kept, stored) : stored;
+    return { values, errors: errorsOf(values), restored: Boolean(kept), dirty: Boolean(kept) };
   }
 
-  /** Saves now. Resolves to whether the disk took it. */
-  function flush() {
-    clearTimeout(timer);
-    timer = null;
-    saving = saving.then(write);
-    return saving;
-  }
+  const store = createStore(opened());
 
-  /** Takes up changes made elsewhere, unless something here is unsaved. */
+  /** Takes up changes made elsewhere, around whatever has been typed here. */
   function refresh() {
-    if (store.get().dirty || !(exists() || keptUnder(draftId()))) return;
-    existed ||= exists();
-    const next = fresh();
-    if (!equal(next.values, store.get().values)) store.set(next);
+    if (isGone() || !exists()) return;
+    existed = true;
+    const latest = form.toValues(app, target);
+    if (equal(latest, stored)) return;
+    const values = rebase(accepted, store.get().values, latest, form.appendable);
+    accepted = stored = latest;
+    unfinished = null;
+    store.update({ values, errors: errorsOf(values) });
   }
 
   /** Its own writes are not taken up, since they would tidy the text under the cursor. */
   function follow() {
     const writes = records.lastWrites();
-    const touchesThis = writes?.get(form.collection)?.has(target.id) || writes?.get('drafts')?.has(draftId());
-    if (touchesThis && !ownWrite) refresh();
-    ownWrite = false;
+    const hasChildren = childKindsOf(form.collection).some(({ collection }) => writes?.has(collection));
+    if (ownWrite) return;
+    if (hasChildren || writes?.get(form.collection)?.has(target.id)) refresh();
+  }
+
+  /** The editor that has this record now, since this one's screen may have closed. Undefined once it is deleted. */
+  async function reopen() {
+    if (detach && !isGone()) return editor;
+    await loadForForm(app, form, target);
+    return existed && !exists() ? undefined : openEditor(app, form, existed ? target : given);
+  }
+
+  function strand(id, error) {
+    const draft = draftOf(id, target.id, store.get().values, existed && accepted);
+    const save = async () => {
+      const latest = await reopen();
+      return latest ? latest.flush() : stranded.delete(id);
+    };
+    stranded.keep(draft, reportError(error, 'saving a form'), () =>
+      save().catch(logAs('saving a form again')),
+    );
+  }
+
+  async function write({ finishing }) {
+    if (!store.get().dirty && !(finishing && unfinished)) return true;
+    const id = draftId();
+    let values;
+    let plan;
+    try {
+      await records.commit(async (tx) => {
+        refresh();
+        ({ values } = store.get());
+        ownWrite = true;
+        if (isGone()) return [];
+        const isDone = finishing && !store.get().errors[unfinished?.path];
+        const typed = { values, unfinished: isDone ? null : unfinished };
+        plan = await planForm(app, form, typed, { ...target, isNew: !exists() }, tx);
+        return plan.changes;
+      });
+    } catch (error) {
+      strand(id, error);
+      return false;
+    } finally {
+      ownWrite = false;
+    }
+    if (plan?.accepted && exists())
+      [existed, accepted, stored] = [true, plan.accepted, form.toValues(app, target)];
+    if (plan) stranded.delete(id);
+    store.update({ dirty: store.get().values !== values });
+    return true;
+  }
+
+  function save(options) {
+    clearTimeout(timer);
+    timer = null;
+    saving = saving.then(() => write(options));
+    return saving;
+  }
+
+  /** Saves now, with the field that is being typed in. Resolves to whether the disk took it. */
+  const flush = () => save({ finishing: true });
+
+  function show(values) {
+    store.update({ values, errors: errorsOf(values), dirty: true, touched: true });
+    timer ??= setTimeout(() => save({ finishing: false }), SAVE_WITHIN_MS);
+  }
+
+  function refillBlanks() {
+    const { values, errors } = store.get();
+    const refilled = exists() ? withBlanksRefilled(values, stored, Object.keys(errors)) : values;
+    if (!equal(refilled, values)) show(refilled);
   }
 
   function hold() {
     const editors = app.singleton(createOpenEditors).add(editor);
     const stops = [records.holdUnsaved(flush), records.subscribe(follow), () => editors.delete(editor)];
-    ownWrite = false;
     return () => stops.forEach((stop) => stop());
   }
 
@@ -112,7 +154,6 @@ export function createEditor(app, form, given) {
     get: store.get,
     subscribe: store.subscribe,
     flush,
-    refresh,
 
     serves(otherForm, { id, campaignId }) {
       if (otherForm !== form || records.epoch() !== epoch) return false;
@@ -121,45 +162,49 @@ export function createEditor(app, form, given) {
     },
 
     set(values) {
-      store.update({
-        values,
-        errors: form.validate(values, target).errors ?? {},
-        dirty: true,
-        touched: true,
-      });
-      timer ??= setTimeout(flush, SAVE_WITHIN_MS);
+      unfinished = null;
+      show(values);
     },
 
-    /** Sets `change(values)`. An Undo can come after its screen has closed, and then changes the latest values. */
-    update(change) {
-      if (detach) return editor.set(change(store.get().values));
-      if (records.epoch() !== epoch || (existed && !exists())) return undefined;
-      const latest = openEditor(app, form, existed ? target : given);
-      latest.set(change(latest.get().values));
-      return latest.flush();
+    /** A keystroke in a name or number, which the record takes only once it is finished. */
+    type(path, text) {
+      const { values } = store.get();
+      if (unfinished?.path !== path) unfinished = { path, was: valueAt(values, path) };
+      show(withValue(values, path, text));
     },
 
-    /** Saves even an untouched new form or draft. Resolves to whether the record now holds what is shown. */
+    /** The cursor has left its field. */
+    async finishField() {
+      const field = unfinished;
+      const saved = await flush();
+      if (unfinished === field) unfinished = null;
+      return saved;
+    },
+
+    /** Saves even an untouched new form. Resolves to whether the record is there, with every valid field. */
     async finish() {
-      const valid = Object.keys(store.get().errors).length === 0;
-      if (valid && (!exists() || keptUnder(draftId()))) store.update({ dirty: true });
-      return (await flush()) && valid && exists();
+      if (!exists() && equal(store.get().errors, {})) store.update({ dirty: true });
+      return (await flush()) && exists();
     },
 
+    /** Drops what could not be stored. */
     async discardDraft() {
-      store.update({ dirty: false });
-      await flush();
-      await records.commit([remove('drafts', draftId())]);
+      await editor.finishField();
+      await discardDraft(app, draftId());
       stranded.delete(draftId());
-      store.set(fresh());
+      store.set(opened());
     },
 
     /** Holds the editor open for a screen. The function returned saves and lets go. */
     attach() {
       screens += 1;
       detach ??= hold();
+      if (store.get().dirty) flush();
       return async () => {
         screens -= 1;
+        await editor.finishField();
+        if (screens > 0) return;
+        refillBlanks();
         await flush();
         if (screens > 0) return;
         detach?.();

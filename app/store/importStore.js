@@ -8,7 +8,7 @@ import {
   restoreWhole,
 } from '../services/backup/importing';
 import { createStore } from './createStore';
-import { createStrandedWork } from './editorStore';
+import { createStrandedWork } from './strandedWorkStore';
 import { createProgressStore } from './progressStore';
 
 /**

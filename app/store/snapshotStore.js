@@ -5,7 +5,7 @@ import { listSnapshots } from '../services/backup/snapshots';
 import { freeRoom, takeSnapshot, takeSnapshotIfDue } from '../services/backup/snapshotting';
 import { reportError } from '../services/errors';
 import { createStore } from './createStore';
-import { createStrandedWork } from './editorStore';
+import { createStrandedWork } from './strandedWorkStore';
 
 /** The snapshots on this phone (undefined until listed), and what last went wrong. One job runs at a time. */
 export function createSnapshotStore(app) {

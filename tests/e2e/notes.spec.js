@@ -27,12 +27,12 @@ test('Back, a tab switch and a kill lose nothing that was typed', async ({ app, 
   await expect(app.field('Key events')).toHaveValue('Crossed the ford');
 });
 
-test('a blank title and an ambiguous date are named, and the work waits as a draft', async ({ app }) => {
+test('a blank title and an ambiguous date are named, and hold back only themselves', async ({ app }) => {
   await writeNote(app, { Title: '', Date: '3/4/2027', Summary: 'Half written' });
   await expect(app.text('could be 4 Mar 2027 or 3 Apr 2027')).toBeVisible();
   await app.tap('Back');
   await app.restart();
-  await app.tap('Frost Crown', 'Unfinished note');
+  await app.tap('Frost Crown', 'Session 1');
   await expect(app.field('Summary')).toHaveValue('Half written');
   await app.fill({ Title: 'The Ford', Date: 'april 3rd, 2027' });
   await app.tap('Done');

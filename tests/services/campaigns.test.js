@@ -266,14 +266,14 @@ describe('notes', () => {
     expect((await today()).title).toBe('The Broken Bridge');
   });
 
-  test('an ambiguous date keeps the work as a draft, which loses nothing added meanwhile', async () => {
+  test('an ambiguous date holds back only itself, and its draft loses nothing added meanwhile', async () => {
     const { app, id } = await world();
     await appendToTodaysNote(app, id, 'First');
     const target = { id: hubContents(app, id).entries.note[0].id, campaignId: id };
     const editor = createEditor(app, noteForm, target);
     editor.set({ ...editor.get().values, sessionDate: '3/4/2027', summary: 'Typed' });
     await editor.flush();
-    expect(app.records.get('notes', target.id).summary).toBe('');
+    expect(app.records.get('notes', target.id).summary).toBe('Typed');
     await appendToTodaysNote(app, id, 'Second');
     const reopened = createEditor(app, noteForm, target);
     reopened.set({ ...reopened.get().values, sessionDate: '3 Apr 2027' });

@@ -120,7 +120,7 @@ export function BossFields({ editor }) {
             {...list}
             entries={values[list.section]}
             errors={editor.valid ? undefined : errors}
-            setField={setField}
+            handlersOf={editor.handlersOf}
             editList={editor.editList}
             removeRow={editor.removeRow}
           />

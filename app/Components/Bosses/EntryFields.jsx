@@ -5,11 +5,11 @@ import { isBlankEntry } from '../../services/kinds/boss';
 import { Field, Frame, IconButton, Inline, LinkButton, SectionHeader } from '../Kit';
 
 const Entry = memo(function Entry(props) {
-  const { entry, at, section, noun, example, nameError, textError, autoFocus, setField, onRemove } = props;
+  const { entry, at, section, noun, example, nameError, textError, autoFocus, handlersOf, onRemove } = props;
   const field = (key) => ({
     name: `${capitalised(noun)} ${at + 1} ${key}`,
     value: entry[key],
-    onChangeText: (text) => setField(`${section}.${at}.${key}`, text),
+    ...handlersOf(`${section}.${at}.${key}`),
   });
   return (
     <Frame tone="dim" padded>

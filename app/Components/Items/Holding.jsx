@@ -4,7 +4,7 @@ import { linkKey } from '../../rules/kinds/link';
 import { inSeatOrder } from '../../rules/party';
 import { holdingForm } from '../../services/items';
 import { campaignParty } from '../../services/parties';
-import { Chip, Chips, Field, Frame, Notice, Txt } from '../Kit';
+import { Chip, Chips, Field, Frame, Txt } from '../Kit';
 
 /** Who holds a campaign's item, and the game master's remark. Both save as they are typed. */
 export function Holding({ link }) {
@@ -16,7 +16,6 @@ export function Holding({ link }) {
   return (
     <Frame padded>
       <Txt kind="name" role="heading" lines={2}>{`In ${campaign.name}`}</Txt>
-      <Notice danger text={editor.failure} actions={[{ title: 'Retry', onPress: editor.flush }]} />
       <Field label="Held by" autoCapitalize="words" {...editor.field('holder')} />
       <Chips>
         {characters.map(({ id, name }) => (

@@ -5,17 +5,18 @@ import { Confirm } from './dialogs';
 import { Empty, Notice } from './Layout';
 import { Screen } from './Screen';
 
-function statusOf({ failure, dirty, valid, record, restored, touched }) {
-  if (failure) return 'Not saved';
+function statusOf({ failed, dirty, valid, record, restored, touched }) {
+  if (failed) return 'Not saved';
   if (dirty) return 'Saving…';
   if (valid) return record ? 'Saved' : 'Saves as you type';
+  if (record) return 'Saved, but for what is incomplete';
   return restored || touched ? 'A draft until complete' : 'Saves as you type';
 }
 
-/** The Screen of a `useEditor` form: says whether it is saved, offers a retry, and has Done. */
+/** The Screen of a `useEditor` form: says whether it is saved, and has Done. */
 export function EditorScreen({ editor, noun, actions, pinned, children, ...screen }) {
   const navigation = useNavigation();
-  const { open, run, toast } = useFeedback();
+  const { open, run } = useFeedback();
 
   if (editor.deleted) {
     const back = { title: 'Go back', onPress: navigation.goBack };
@@ -27,13 +28,13 @@ export function EditorScreen({ editor, noun, actions, pinned, children, ...scree
   }
 
   async function done() {
-    if (await editor.finish()) {
-      if (navigation.isFocused()) navigation.goBack();
-    } else if (!editor.valid) toast(`${Object.values(editor.errors)[0]}.`);
+    if ((await editor.finish()) && editor.valid && navigation.isFocused()) navigation.goBack();
   }
 
   async function discard() {
-    const text = `What you typed since this ${noun} was last complete will be lost.`;
+    const text = editor.record
+      ? `What is incomplete goes. The rest of this ${noun} is saved, and stays.`
+      : `This unfinished ${noun} goes.`;
     if (await open(Confirm, { title: 'Discard the draft?', text, confirm: 'Discard', danger: true })) {
       run(editor.discardDraft);
     }
@@ -41,9 +42,11 @@ export function EditorScreen({ editor, noun, actions, pinned, children, ...scree
 
   const notices = (
     <>
-      <Notice danger text={editor.failure} actions={[{ title: 'Retry', onPress: editor.flush }]} />
       {editor.restored && !editor.valid ? (
-        <Notice text="This is the draft that you left." actions={[{ title: 'Discard', onPress: discard }]} />
+        <Notice
+          text={editor.record ? 'You left something here incomplete.' : 'This is the draft that you left.'}
+          actions={[{ title: 'Discard', onPress: discard }]}
+        />
       ) : null}
       {pinned}
     </>

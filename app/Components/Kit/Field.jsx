@@ -12,7 +12,19 @@ import { Txt } from './Txt';
 /** Text this long needs the field's full height, so it is not measured again on each keystroke. */
 const FILLS_THE_FIELD = 800;
 
-function Input({ before, after, error, multiline, onFocus, onBlur, ...rest }) {
+/** Given `onTyping`, a one-line field sends it each keystroke, and calls `onFinish` when the cursor leaves. */
+function Input({
+  before,
+  after,
+  error,
+  multiline,
+  onChangeText,
+  onTyping,
+  onFinish,
+  onFocus,
+  onBlur,
+  ...rest
+}) {
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.well, focused && styles.focused, Boolean(error) && styles.wrong]}>
@@ -25,6 +37,7 @@ function Input({ before, after, error, multiline, onFocus, onBlur, ...rest }) {
         aria-invalid={Boolean(error)}
         multiline={multiline}
         {...rest}
+        onChangeText={focused && !multiline && onTyping ? onTyping : onChangeText}
         onFocus={() => {
           setFocused(true);
           onFocus?.();
@@ -32,6 +45,7 @@ function Input({ before, after, error, multiline, onFocus, onBlur, ...rest }) {
         onBlur={() => {
           setFocused(false);
           onBlur?.();
+          onFinish?.();
         }}
         style={[
           styles.input,

@@ -9,6 +9,7 @@ import { backdrop } from '../../theme/palette';
 import { IconButton } from './Button';
 import { Toast } from './Toast';
 import { Txt } from './Txt';
+import { UnsavedWarning } from './UnsavedWarning';
 
 /** A title longer than this is set smaller, on two lines. */
 const LONG_TITLE = 16;
@@ -84,6 +85,7 @@ export function Screen({
         </View>
         {actions}
       </View>
+      <UnsavedWarning style={styles.pinned} />
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
       <View style={styles.fill}>{scroll ? <Scroll ref={scrollRef}>{children}</Scroll> : children}</View>
       <Toast />

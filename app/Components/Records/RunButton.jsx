@@ -1,14 +1,11 @@
-import { useFeedback } from '../../hooks/useFeedback';
 import { useFightLauncher } from '../../hooks/useFightLauncher';
 import { Button } from '../Kit';
 
 /** An editor's main action: saves, then opens Initiative setup with `fight`. */
 export function RunButton({ editor, fight, ...button }) {
   const { start } = useFightLauncher();
-  const { toast } = useFeedback();
   async function run() {
     if (await editor.finish()) start(fight);
-    else if (!editor.valid) toast(`${Object.values(editor.errors)[0]}.`);
   }
   return <Button large grow once tone="primary" icon="sword-cross" title="Run" onPress={run} {...button} />;
 }

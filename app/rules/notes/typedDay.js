@@ -22,8 +22,8 @@ function readings(year, month, numbers, yearLeads) {
 }
 
 /**
- * A date as people type it ("31 Jan 2027", "Jan 31st, 2027", "2027-01-31", "31/1/2027"): `{ value }` or `{ error }`.
- * It never becomes an instant, so no time zone can move it.
+ * A date as people type it ("31 Jan 2027", "Jan 31st, 2027", "2027-01-31", "31/1/2027"): `{ value }` or `{ error }`,
+ * with `choices` if it could be either of two days. It never becomes an instant, so no time zone can move it.
  */
 export function readDay(typed) {
   const parts =
@@ -49,7 +49,7 @@ export function readDay(typed) {
   const days = [...new Set(readings(years[0], month, numbers, parts[0] === years[0]))].filter(Boolean);
   if (days.length === 0) return { error: 'Date is not a day in the calendar' };
   if (days.length > 1) {
-    return { error: `Date could be ${days.map(showDate).join(' or ')}. Write the month’s name` };
+    return { error: `Date could be ${days.map(showDate).join(' or ')}`, choices: days };
   }
   return { value: days[0] };
 }

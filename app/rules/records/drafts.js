@@ -1,24 +1,26 @@
 import { patch } from './changes';
+import { isObject } from './formValues';
 
-// A draft holds a form's typed values while they are not valid. It replaces its record once they are.
+// A draft holds a form's typed `values` while its record cannot take them all, and the `base` that they were typed over.
 
 export const draftIdOf = (collection, key) => `${collection}:${key}`;
 
 /** Each campaign, and the Library, has at most one unfinished new record of a kind. */
 export const newDraftIdOf = (collection, campaignId) => draftIdOf(collection, `new:${campaignId ?? ''}`);
 
-/** Changes a record from outside its editor. Its draft changes too, or finishing that would take the change back. */
+/**
+ * Changes a record from outside its editor. A draft stored by release 1.0 has no `base` to tell such a change
+ * from typing, so it changes too.
+ */
 export function patchWithDraft(records, collection, key, fieldsFrom) {
   const draft = records.get('drafts', draftIdOf(collection, key));
   return [
     patch(collection, key, fieldsFrom(records.get(collection, key))),
-    ...(draft
+    ...(draft && !draft.base
       ? [patch('drafts', draft.id, { values: { ...draft.values, ...fieldsFrom(draft.values) } })]
       : []),
   ];
 }
-
-const isObject = (value) => Boolean(value) && typeof value === 'object' && !Array.isArray(value);
 
 /**
  * A draft's values, with the fields that its form has gained since, taken from the form's `fresh` values.

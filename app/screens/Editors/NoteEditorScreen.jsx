@@ -6,7 +6,6 @@ import { PlansCard } from '../../Components/Notes/PlansCard';
 import { useNoteActions } from '../../Components/Notes/useNoteActions';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useChildren } from '../../hooks/useRecords';
 import { latestPlanned, NOTE_SECTIONS } from '../../rules/notes';
 import { noteForm } from '../../services/kinds/note';
@@ -40,7 +39,6 @@ const DeleteButton = memo(function DeleteButton({ id }) {
 function NoteEditor({ params, notes }) {
   const { records } = useApp();
   const editor = useEditor(noteForm, params);
-  const { toast } = useFeedback();
   const { share } = useNoteActions();
   const { record, errors } = editor;
 
@@ -48,7 +46,6 @@ function NoteEditor({ params, notes }) {
 
   async function shareSaved() {
     if (await editor.finish()) share(records.get('notes', editor.id));
-    else if (!editor.valid) toast(`${Object.values(errors)[0]}.`);
   }
 
   return (

@@ -9,6 +9,7 @@ import { newNoteFields, sectionsOf } from '../notes';
 /** The campaign's notes must be loaded before this opens. */
 export const noteForm = {
   collection: 'notes',
+  appendable: NOTE_SECTIONS.map(({ key }) => key),
 
   toValues(app, { id, campaignId }) {
     const note = app.records.get('notes', id) ?? newNoteFields(app, campaignId);
