@@ -5,9 +5,9 @@ const [task, ...args] = process.argv.slice(2);
 
 const content = (...flags) => node('scripts/content/build.mjs', ...flags);
 
-function buildWeb() {
+function buildWeb(...flags) {
   content();
-  tool('expo', 'export', '--platform', 'web', '--output-dir', 'dist');
+  tool('expo', 'export', '--platform', 'web', '--output-dir', 'dist', ...flags);
 }
 
 function runOnPhone(platform) {
@@ -55,7 +55,8 @@ const tasks = {
   android: () => runOnPhone('android'),
   ios: () => runOnPhone('ios'),
   bench() {
-    buildWeb();
+    // A profile needs the names of functions and components.
+    if (!process.env.DIST) buildWeb(...(process.env.PROFILE ? ['--no-minify'] : []));
     tool('playwright', 'test', '--config', 'scripts/bench/config.mjs', ...args);
   },
   screenshots() {

@@ -65,9 +65,9 @@ export function drive(page) {
       }),
     failWrites: (failing = true) => page.evaluate((value) => (window.disk.failing = value), failing),
 
-    async launch() {
+    async launch(url = process.env.APP_URL) {
       await page.addInitScript(watchDatabase);
-      await page.goto(process.env.APP_URL);
+      await page.goto(url);
       await named('tab')('Campaigns').waitFor();
     },
     async restart() {
