@@ -13,6 +13,7 @@ import { libraryRoutes } from '../screens/Library/routes';
 import { settingsRoutes } from '../screens/Settings/routes';
 import { toolRoutes } from '../screens/Tools/routes';
 import { colors } from '../theme/palette';
+import { keepStackOrder, recordId } from './stackRouter';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -55,13 +56,15 @@ function ScreenGuard({ navigation, route, children }) {
 
 const guardScreen = (props) => <ScreenGuard {...props} />;
 
-/** Opening the same screen for another record is a new screen, not new parameters. */
-const recordId = ({ params }) => params?.id;
-
 function TabStack({ route }) {
   const { home } = TABS.find((tab) => tab.name === route.name);
   return (
-    <Stack.Navigator initialRouteName={home} screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
+    <Stack.Navigator
+      initialRouteName={home}
+      screenOptions={STACK_OPTIONS}
+      screenLayout={guardScreen}
+      UNSTABLE_router={keepStackOrder}
+    >
       {Object.entries(ROUTES).map(([name, getComponent]) => (
         <Stack.Screen key={name} name={name} getComponent={getComponent} getId={recordId} />
       ))}
