@@ -23,7 +23,7 @@ export function createMusicStore(app) {
   function follow({ playing, failed }) {
     const shown = store.get();
     if (failed) fail();
-    // The lock screen can start a closed track again, and sound must always have its controls.
+    // iOS's lock screen can start a closed track again, and sound must always have its controls.
     else if (playing !== shown.playing)
       store.update({ playing, track: shown.track ?? (playing ? loaded : null) });
   }
@@ -69,6 +69,7 @@ export function createMusicStore(app) {
 
     close() {
       pause();
+      player?.hideControls();
       store.update({ track: null, failed: false });
     },
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import tracks from '../../assets/audio/tracks';
 import { device } from '../support/fakeAudio';
 import { press, renderApp, settle } from '../support/renderApp';
@@ -36,6 +37,19 @@ test('the mini-player follows the player on other tabs, opens Music, and closes'
   await press('Close music');
   expect(device.player.playing).toBe(false);
   expect(screen.queryByLabelText('Close music')).toBeNull();
+});
+
+test('Close music removes Android’s notification until the next Play, and iOS activates its controls once', async () => {
+  const title = 'The Crooked Flagon';
+  await press(TAVERN, 'Pause music');
+  expect(device.lockScreenTitle).toBe(title);
+  await press('Close music');
+  expect(device.lockScreenTitle).toBe(Platform.OS === 'android' ? null : title);
+  await press(TAVERN);
+  expect(device.lockScreenTitle).toBe(title);
+  expect(device.callsTo('setActiveForLockScreen').map(([active]) => active)).toEqual(
+    Platform.select({ android: [true, false, true], ios: [true] }),
+  );
 });
 
 test('a screen reader can adjust the volume, and a failed save is shown', async () => {

@@ -1,7 +1,7 @@
 // Stands in for expo-audio: `jest.mock('expo-audio', () => require('./fakeAudio'))`. It makes no sound.
 export const device = {
   reset() {
-    Object.assign(device, { calls: [], player: null, refusing: false });
+    Object.assign(device, { calls: [], player: null, refusing: false, lockScreenTitle: null });
   },
   /** The lock screen, a call or another app starts or stops the sound. */
   setPlaying(playing) {
@@ -40,8 +40,12 @@ export const createAudioPlayer = recorded('createAudioPlayer', (source) => {
     play: recorded('play', () => become(true)),
     pause: recorded('pause', () => become(false)),
     replace: recorded('replace', (next) => Object.assign(device.player, fresh, { source: next })),
-    setActiveForLockScreen: recorded('setActiveForLockScreen'),
-    updateLockScreenMetadata: recorded('updateLockScreenMetadata'),
+    setActiveForLockScreen: recorded('setActiveForLockScreen', (active, metadata) => {
+      device.lockScreenTitle = active ? metadata.title : null;
+    }),
+    updateLockScreenMetadata: recorded('updateLockScreenMetadata', ({ title }) => {
+      device.lockScreenTitle &&= title;
+    }),
     addListener(event, listener) {
       if (event === 'playbackStatusUpdate') device.player.listener = listener;
     },
