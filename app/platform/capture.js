@@ -1,7 +1,8 @@
-import { captureRef } from 'react-native-view-shot';
-
-/** Draws a laid-out, opaque view to a PNG and resolves to its uri. iOS gives a bare path. */
+/**
+ * Draws a laid-out, opaque view and resolves to a PNG as a data URI. A temporary file would not do: Expo Go on
+ * Android keeps it where the app may not read it.
+ */
 export async function capturePng(view) {
-  const path = await captureRef(view, { format: 'png', result: 'tmpfile' });
-  return path.startsWith('/') ? `file://${path}` : path;
+  const { captureRef } = await import('react-native-view-shot');
+  return captureRef(view, { format: 'png', result: 'data-uri' });
 }

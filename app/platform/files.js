@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { inAndroidExpoGo } from './expoGo';
 import { clearSharedFiles, shareFile } from './share';
 
 const isAndroid = () => Platform.OS === 'android';
@@ -36,10 +37,12 @@ export const files = {
 
   /** `{ size, read, release }`, or undefined if the user cancels. JSON files often carry another type. */
   async pick() {
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // Expo Go would put the copy where the app may not read it, so there the user's own file is read.
+    const copied = !inAndroidExpoGo();
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: copied });
     if (!assets) return undefined;
-    const copy = new File(assets[0].uri);
-    return { size: copy.size, read: () => copy.bytes(), release: async () => discard(copy) };
+    const file = new File(assets[0].uri);
+    return { size: file.size, read: () => file.bytes(), release: async () => copied && discard(file) };
   },
 
   share: (file) => shareFile(file),

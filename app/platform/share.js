@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 const outbox = () => new Directory(Paths.cache, 'shared');
 
 /**
- * Opens the share sheet with `text`, or a copy of the file at `uri`, under `name`.
+ * Opens the share sheet with `text`, or the contents of the data URI `uri`, under `name`.
  * It resolves alike whether the user shares or cancels, so never report that something was saved.
  */
 export async function shareFile({ name, mimeType, text, uri }) {
@@ -13,7 +13,7 @@ export async function shareFile({ name, mimeType, text, uri }) {
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   if (file.exists) file.delete();
-  if (uri) await new File(uri).copy(file);
+  if (uri) file.write(uri.slice(uri.indexOf(',') + 1), { encoding: 'base64' });
   else file.write(text);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
