@@ -1,4 +1,5 @@
 const { version } = require('./package.json');
+const versionCode = require('./plugins/versionCode');
 
 const NIGHT = '#0a192f';
 const ID = 'app.dungeonmastertoolkit';
@@ -18,11 +19,13 @@ module.exports = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: ID,
+    buildNumber: version,
     supportsTablet: true,
     infoPlist: { NSPhotoLibraryAddUsageDescription: 'Saves a note or item card that you chose to share.' },
   },
   android: {
     package: ID,
+    versionCode: versionCode(version),
     allowBackup: true,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: NIGHT },
     blockedPermissions: unwanted.map((name) => `android.permission.${name}`),
@@ -34,5 +37,9 @@ module.exports = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
     ],
+    // Built with Xcode 27, an app with no scene manifest crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withLeftToRight',
+    './plugins/withReleaseSigning',
   ],
 };
