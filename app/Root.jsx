@@ -10,6 +10,7 @@ import { finishLaunch, prepareLaunch } from './platform/launch';
 import { onLeave, onReturn } from './platform/lifecycle';
 import { prepareLists } from './platform/ui/lists';
 import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
+import { reportError } from './services/errors';
 import { startAutomaticBackup } from './store/automaticBackup';
 import { createDatabaseCorruptionStore } from './store/databaseCorruptionStore';
 import { createStrandedWork } from './store/strandedWorkStore';
@@ -22,7 +23,10 @@ import { fontFiles } from './theme/type';
 const attempt = (boot, options) =>
   boot(options).then(
     (app) => ({ app }),
-    (error) => ({ error }),
+    (error) => {
+      reportError(error, 'opening the data');
+      return { error };
+    },
   );
 
 async function launch(boot) {

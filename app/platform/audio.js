@@ -26,7 +26,7 @@ function createLockScreen(player) {
 
 /**
  * Loads the audio library and makes a looping player; a process needs only one.
- * `onStatus({ playing, failed })` also hears of the lock screen, calls and other apps.
+ * `onStatus({ playing, error })` also hears of the lock screen, calls and other apps.
  */
 export async function openPlayer(onStatus) {
   const { createAudioPlayer, setAudioModeAsync } = await import('expo-audio');
@@ -47,7 +47,7 @@ export async function openPlayer(onStatus) {
     // Android's lock-screen Play takes no audio focus, and without focus a call would not pause the music.
     if (Platform.OS === 'android' && player.playing && !wasPlaying) play();
     wasPlaying = player.playing;
-    onStatus({ playing, failed: Boolean(status.error) });
+    onStatus({ playing, error: status.error ? new Error(status.error) : null });
   }
 
   return {

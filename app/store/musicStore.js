@@ -1,4 +1,5 @@
 import { openPlayer } from '../platform/audio';
+import { reportError } from '../services/errors';
 import { changeSettings } from '../services/settings';
 import { createStore } from './createStore';
 
@@ -15,14 +16,15 @@ export function createMusicStore(app) {
   /** The track to start once the audio library has loaded, unless a later tap says otherwise. */
   let wanted = null;
 
-  function fail() {
+  function fail(error) {
+    reportError(error, 'playing music');
     loaded = null;
     store.update({ playing: false, failed: true });
   }
 
-  function follow({ playing, failed }) {
+  function follow({ playing, error }) {
     const shown = store.get();
-    if (failed) fail();
+    if (error) fail(error);
     // iOS's lock screen can start a closed track again, and sound must always have its controls.
     else if (playing !== shown.playing)
       store.update({ playing, track: shown.track ?? (playing ? loaded : null) });
@@ -61,9 +63,9 @@ export function createMusicStore(app) {
         if (loaded !== track) player.load(track, store.get().volume);
         loaded = track;
         player.play();
-      } catch {
+      } catch (error) {
         if (!player) opening = null;
-        fail();
+        fail(error);
       }
     },
 

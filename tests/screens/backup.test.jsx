@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { errorLog } from '../../app/platform/errorLog';
 import { Root } from '../../app/Root';
 import { DAY } from '../../app/rules/backup/snapshots';
 import { NewerDatabase } from '../../app/data/repository';
@@ -115,6 +116,7 @@ test('recovery refuses a bad file, and starts over only when told to', async () 
   );
   render(<Root boot={boot} storage={app} />);
   await shows('Your data is from a newer version');
+  expect(errorLog.get()).toEqual([expect.stringContaining('opening the data')]);
   app.files.picked = sampleBytes('random.json');
   await press('Import backup');
   await shows(/Not a valid backup/);

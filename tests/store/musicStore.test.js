@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { device } from '../support/fakeAudio';
 import { createTestApp } from '../support/testApp';
+import { errorLog } from '../../app/platform/errorLog';
 import { save } from '../../app/rules/records/changes';
 import { createMusicStore } from '../../app/store/musicStore';
 
@@ -79,7 +80,8 @@ test('on Android, Play on the lock screen takes audio focus, and a late event re
   expect(device.calls).toEqual([['play']]);
 });
 
-test('a refused session or a broken track is reported, and the next try starts afresh', async () => {
+test('a refused session or a broken track is shown and logged, and the next try starts afresh', async () => {
+  await errorLog.clear();
   device.refusing = true;
   await play(tavern);
   expect(music.get()).toMatchObject({ playing: false, failed: true });
@@ -92,6 +94,7 @@ test('a refused session or a broken track is reported, and the next try starts a
   await play(tavern);
   expect(device.callsTo('replace')).toEqual([[1]]);
   expect(music.get()).toMatchObject({ playing: true, failed: false });
+  expect(errorLog.get()).toEqual(Array(2).fill(expect.stringContaining('playing music')));
 });
 
 test('the volume is remembered without touching other settings, and follows an import', async () => {
