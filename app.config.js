@@ -20,6 +20,7 @@ module.exports = {
   ios: {
     bundleIdentifier: ID,
     buildNumber: version,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     infoPlist: { NSPhotoLibraryAddUsageDescription: 'Saves a note or item card that you chose to share.' },
   },

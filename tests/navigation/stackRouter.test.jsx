@@ -61,8 +61,9 @@ test('any navigation only pushes and pops, and ends on the screen that was asked
 
 test('from a boss to its group and to that boss again, the native stack keeps its order and Back retraces it', async () => {
   const app = await stockedApp();
+  await app.records.loadIndex('bosses');
   const [boss] = app.records.all('bosses');
-  await add(app, 'groups', { name: 'Honour guard', entries: [{ bossId: boss.id, qty: 1 }] });
+  await add(app, 'groups', { name: 'Honour guard', bosses: [{ bossId: boss.id, qty: 1 }] });
   await renderApp(app);
   const nativeStack = () =>
     screen.UNSAFE_root.findAll(({ type, props }) => type === 'RNSScreen' && props.screenId).map(
