@@ -25,6 +25,11 @@ const tasks = {
     process.env.EXPO_UNSTABLE_HEADLESS ??= '1';
     tool('expo', 'start', '--web', '--localhost', ...args);
   },
+  phone() {
+    content();
+    // Production mode, so that the app is as quick as it will be once installed.
+    tool('expo', 'start', '--go', '--no-dev', '--minify', ...args);
+  },
   test() {
     content();
     tool('jest', ...args);
