@@ -11,9 +11,12 @@ function withOneMore(entries, isSame, fresh, name) {
   return entries.map((entry) => (entry === found ? { ...entry, qty: entry.qty + 1 } : entry));
 }
 
-/** A monster and its counterpart in the other edition share one line. */
-export const withMonster = (entries, { id, counterpartId, name }) =>
-  withOneMore(entries, ({ monsterId }) => [id, counterpartId].includes(monsterId), { monsterId: id }, name);
+/** A monster and its counterpart in the other edition share one line, unless the `choice` keeps to one edition. */
+export function withMonster(entries, { id, counterpartId, name }, choice = { monsterId: id }) {
+  const isSame = ({ monsterId, edition }) =>
+    [id, counterpartId].includes(monsterId) && edition === choice.edition;
+  return withOneMore(entries, isSame, choice, name);
+}
 
 export const withBoss = (bosses, { id, name }) =>
   withOneMore(bosses, ({ bossId }) => bossId === id, { bossId: id }, name);

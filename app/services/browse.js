@@ -1,4 +1,5 @@
 import { toEntry } from '../rules/browse/entries';
+import { sourceIn } from '../rules/browse/facets';
 import { pairId } from '../rules/edition';
 import { remove, save } from '../rules/records/changes';
 import { resolveEntry } from './editions';
@@ -15,11 +16,7 @@ export function browseEntries(app, type, rows, edition) {
 }
 
 /** The book that a row is from, as `{ title, short }`. */
-export const sourceOf = ({ library }, row) =>
-  library.sources.find((source) => source.key === row.source) ?? {
-    title: 'Your own item',
-    short: 'Custom',
-  };
+export const sourceOf = ({ library }, row) => sourceIn(library.sources, row.source);
 
 /** Stores "Always use this edition" for a bundled entry, or with null clears it. */
 export const setEditionOverride = ({ records }, row, edition) =>

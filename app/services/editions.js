@@ -10,11 +10,17 @@ export const editionFor = ({ records }, campaignId, entry) =>
 
 /**
  * The index row to show or run for one of the library's entries where `edition` is in force:
- * its own override wins. Undefined for an id that the library lacks.
+ * its own override wins, and over that the edition `pinned` for this one use. Undefined for an id that the library lacks.
  */
-export function resolveEntry({ records, library }, type, id, edition) {
+export function resolveEntry({ records, library }, type, id, edition, pinned) {
   const row = library.find(type, id);
   if (!row) return undefined;
-  const entry = records.get('overrides', pairId(row))?.edition;
+  const entry = pinned ?? records.get('overrides', pairId(row))?.edition;
   return library.find(type, idInEdition(row, resolveEdition({ entry, fallback: edition })));
+}
+
+/** What to store for the monster on screen. Where `edition` would swap it for its counterpart, it keeps its own. */
+export function monsterChoice(app, row, edition) {
+  const isSwapped = row.counterpartId && resolveEntry(app, 'monster', row.id, edition).id !== row.id;
+  return isSwapped ? { monsterId: row.id, edition: row.edition } : { monsterId: row.id };
 }

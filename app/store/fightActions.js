@@ -44,6 +44,10 @@ export async function addToFight(app, sources, initiative) {
   return missing;
 }
 
+/** Adds one of the monster on screen, in the edition that is shown. */
+export const addShownMonster = (app, { id, edition }) =>
+  addToFight(app, { monsters: [{ monsterId: id, qty: 1, edition }] });
+
 export const addManualEntry = (app, fields) => storeOf(app).dispatch(manualEntryCommand(app, fields));
 
 export const addLairAction = (app) => storeOf(app).dispatch(lairActionCommand(app));

@@ -105,7 +105,7 @@ test('a long item becomes several pages, each drawn to its foot', async ({ app }
   await app.fill({ 'Item name': 'Long Scroll', Description: 'The scroll goes on and on. '.repeat(150) });
   await app.tap('Done');
   await app.fill({ 'Search items': 'long scroll' });
-  await app.tap('Long Scroll, Custom', 'Share card', 'Next page');
+  await app.tap('Long Scroll, Yours', 'Share card', 'Next page');
   const png = await sharedPng(app, 'Share page 2');
   expect(png.name).toBe('Long-Scroll-2.png');
   expect(png.shareOf(colors.text, 0.8, 0.92)).toBeGreaterThan(0.01);

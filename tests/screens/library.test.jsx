@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { capturePng } from '../../app/platform/capture';
 import { shareFile } from '../../app/platform/share';
+import { recruit } from '../../app/services/fights/recruiting';
 import { add } from '../support/builders';
 import { fixtureContent } from '../support/fixtureContent';
 import { fill, press, renderApp, settle } from '../support/renderApp';
@@ -96,7 +97,7 @@ test('a custom item is searched, filtered, linked and shared like a bundled one'
   await press('Artifact', 'Done', 'Filter by Edition', '2014', 'Show results');
   await press('Filter by Rarity', 'Artifact', 'Show results');
   await fill({ 'Search items': 'token ferry' });
-  await press(`${name}, Custom`, 'Link to campaign', campaign.name, /^Link( 1.*)?$/, 'Share card');
+  await press(`${name}, Yours`, 'Link to campaign', campaign.name, /^Link( 1.*)?$/, 'Share card');
   expect(app.records.all('links')).toMatchObject([{ entityId: app.records.all('customItems')[0].id }]);
   expect(card().getByText(name)).toBeOnTheScreen();
   expect(card().queryByText(/sinks/)).toBeNull();
@@ -130,4 +131,33 @@ test('a campaign’s item has a holder and a remark, which stay off its card', a
   expect(app.records.all('links')).toMatchObject([
     { ...link, holder: 'Aria', remark: 'A mimic sleeps inside.' },
   ]);
+});
+
+test('the 2014 creature on screen is the one that a group gets and runs, whatever the default', async () => {
+  const app = await createTestApp();
+  const group = await add(app, 'groups');
+  await renderApp(app);
+  await press('Library', 'Monsters', 'Goblin Warrior, SRD 5.2', 'Add to group', group.name);
+  await press('2014', 'Add to group', group.name, 'Add to fight');
+  const { recruits } = await recruit(app, { groupId: group.id }, '2024');
+  expect(recruits.map(({ name }) => name)).toEqual(['Goblin Warrior', 'Goblin']);
+  await press('Show');
+  expect(screen.getByText('Goblin')).toBeOnTheScreen();
+});
+
+test('a copied monster is a boss card that is listed, filtered, grouped and fought like any monster', async () => {
+  const app = await createTestApp();
+  const group = await add(app, 'groups');
+  await renderApp(app);
+  await press('Library', 'Monsters', 'Goblin Warrior, SRD 5.2', 'Copy and edit');
+  await fill({ 'Boss name': 'Grik', Type: 'Fiend (imp)' });
+  await press('Done', 'Back', 'Filter by Type', 'Fiend', 'Show results', 'Grik, Yours');
+  await press('Add to group', group.name);
+  const [{ id }] = app.records.all('bosses');
+  expect(app.records.get('groups', group.id)).toMatchObject({
+    entries: [],
+    bosses: [{ bossId: id, qty: 1 }],
+  });
+  const { recruits } = await recruit(app, { monsters: [{ monsterId: id, qty: 1 }] }, '2024');
+  expect(recruits).toMatchObject([{ name: 'Grik', sourceType: 'boss' }]);
 });

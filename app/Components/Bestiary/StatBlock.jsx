@@ -2,22 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { kindLine, layOutBlock } from '../../rules/statblock/layout';
 import { colors } from '../../theme/palette';
-import { Frame, Stack, Txt } from '../Kit';
+import { Facts, Frame, Stack, Txt } from '../Kit';
+import { Markdown } from '../Kit/Markdown';
 import { Abilities } from './Abilities';
 import { BlockEntry } from './BlockEntry';
-
-const Lines = ({ lines }) => (
-  <View style={styles.lines}>
-    {lines.map(([label, text]) => (
-      <Txt key={label}>
-        <Txt kind="strong" color="gold">
-          {label}
-        </Txt>{' '}
-        {text}
-      </Txt>
-    ))}
-  </View>
-);
 
 /**
  * A whole monster or boss, in its edition's order. With `onRoll`, saves, dice and to-hit bonuses are tappable
@@ -38,9 +26,9 @@ export const StatBlock = memo(function StatBlock({ block, onRoll }) {
           ) : null}
         </View>
         <View style={styles.rule} />
-        <Lines lines={top} />
+        <Facts lines={top} />
         <Abilities block={block} onRoll={onRoll} />
-        <Lines lines={details} />
+        <Facts lines={details} />
       </Frame>
       {sections.map(({ title, intro, entries }) => (
         <Frame key={title} tone="dim" padded style={styles.section}>
@@ -57,12 +45,19 @@ export const StatBlock = memo(function StatBlock({ block, onRoll }) {
           ))}
         </Frame>
       ))}
+      {block.description?.trim() ? (
+        <Frame tone="dim" padded>
+          <Markdown>{block.description}</Markdown>
+        </Frame>
+      ) : null}
+      {block.habitats?.length ? (
+        <Txt kind="small" color="muted">{`Habitat: ${block.habitats.join(', ')}`}</Txt>
+      ) : null}
     </Stack>
   );
 });
 
 const styles = StyleSheet.create({
   rule: { height: 1, backgroundColor: colors.gold, opacity: 0.4 },
-  lines: { gap: 2 },
   section: { gap: 10 },
 });

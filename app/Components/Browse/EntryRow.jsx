@@ -5,7 +5,7 @@ import { sourceOf } from '../../services/browse';
 import { Badge, Row } from '../Kit';
 
 /** The badge of a bundled entry that exists in one edition only. */
-export const soleEdition = (row) => (row.edition && !row.counterpartId ? row.edition : '');
+export const soleEdition = (row) => (row.edition && !row.counterpartId && !row.custom ? row.edition : '');
 
 /**
  * A catalogue row. `describe(row)` gives its `detail`, an `action` beside the words, `leadSays` for what its lead shows,

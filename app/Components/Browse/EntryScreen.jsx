@@ -40,7 +40,17 @@ export function EntryScreen({ entry, title, missing, actions, footer, children }
   }
   const badge = soleEdition(row) ? <Badge text={`${row.edition} only`} /> : null;
   return (
-    <Screen title={title} subtitle={sourceOf(app, row).title} actions={badge ?? actions} footer={footer}>
+    <Screen
+      title={title}
+      subtitle={sourceOf(app, row).title}
+      actions={
+        <>
+          {badge}
+          {actions}
+        </>
+      }
+      footer={footer}
+    >
       {row.counterpartId ? <EditionSwitch entry={entry} /> : null}
       {children}
     </Screen>

@@ -11,7 +11,7 @@ export function AddToGroup({ monster, campaignId, close }) {
 
   function addTo(group) {
     close();
-    runUndoable(`Added ${monster.name} to ${group.name}`, addToGroup, group.id, monster.id);
+    runUndoable(`Added ${monster.name} to ${group.name}`, addToGroup, group.id, monster.id, campaignId);
   }
 
   async function addToNew() {

@@ -1,14 +1,13 @@
 import { useCallback } from 'react';
 import { useBrowse } from '../../hooks/useBrowse';
-import { ITEM_FACETS } from '../../rules/browse/facets';
 import { rarityText } from '../../rules/items';
 import { dotted } from '../../rules/text';
 import { Browser } from '../Browse/Browser';
 import { iconOf, inkOf } from './itemLook';
 
 /** Bundled and custom items, with search and filters. `rowProps(row)` says what each row does. */
-export function ItemBrowser({ edition, rowProps }) {
-  const browse = useBrowse('item', edition, ITEM_FACETS);
+export function ItemBrowser({ edition, query, rowProps }) {
+  const browse = useBrowse('item', edition, query);
   const describe = useCallback(
     (row) => ({
       icon: iconOf(row),

@@ -4,6 +4,7 @@ export { Segmented, Stepper, Tick, Toggle } from './Choices';
 export { Confirm, DialogButtons, Menu, Prompt } from './dialogs';
 export { EditorScreen } from './EditorScreen';
 export { ErrorBoundary } from './ErrorBoundary';
+export { Facts } from './Facts';
 export { Field, FieldError, NumberField, SearchField } from './Field';
 export { Frame } from './Frame';
 export { Icon } from './Icon';

@@ -1,6 +1,7 @@
-import { crValue } from '../crBands';
+import { crValue, RATINGS } from '../crBands';
 import { EDITIONS } from '../edition';
 import { RARITIES } from '../items';
+import { levelText } from '../spells/spellCard';
 import { capitalised, fold } from '../text';
 import terms from '../terms.json';
 
@@ -9,33 +10,60 @@ import terms from '../terms.json';
 
 const UNLISTED = 'Unlisted';
 
-const SIZES = terms.sizes;
+const OWN = { title: 'Your own', short: 'Yours' };
+
+/** The book with this key, as `{ title, short }`. */
+export const sourceIn = (sources, key) => sources.find((source) => source.key === key) ?? OWN;
+
+const SIZES = terms.sizes.filter((size) => !size.includes(' or '));
 const ALIGNMENTS = [
   ...['lawful good', 'neutral good', 'chaotic good', 'lawful neutral', 'neutral', 'chaotic neutral'],
   ...['lawful evil', 'neutral evil', 'chaotic evil', 'unaligned', 'varies', UNLISTED],
 ];
 
-const placeIn = (list) => (value) => list.indexOf(value);
+const placeIn = (list) => (value) => (list.includes(value) ? list.indexOf(value) : list.length);
 const unlistedLast = (value) => (value === UNLISTED ? '\uffff' : fold(value));
 
-function alignmentGroup({ alignment }) {
+const orUnlisted = (values) => (values.length ? values : [UNLISTED]);
+
+// A boss card's size, type and alignment are as they were typed: "huge", "Fiend (demon)", "Lawful Evil".
+
+const sizesOf = ({ size }) => SIZES.filter((each) => size.toLowerCase().includes(each.toLowerCase()));
+const typeOf = ({ type }) => type.split('(')[0].trim().toLowerCase();
+
+function alignmentGroup(row) {
+  const alignment = row.alignment.trim().toLowerCase();
   if (!alignment) return UNLISTED;
   return ALIGNMENTS.includes(alignment) ? alignment : 'varies';
 }
 
-/** `sources` are the catalogue's. `sortDetail(row)` is what a row adds to show why it is sorted where it is. */
-export const monsterFacets = (sources) => [
+function sizeRank(row) {
+  const ranks = sizesOf(row).map(placeIn(SIZES));
+  return ranks.length ? (ranks[0] + ranks.at(-1)) / 2 : null;
+}
+
+const sourceFacet = (sources) => ({
+  key: 'source',
+  title: 'Source',
+  valuesOf: (row) => [row.source],
+  rankOf: placeIn(['custom', ...sources.map((source) => source.key)]),
+  labelOf: (key) => sourceIn(sources, key).title,
+  pinsEdition: true,
+});
+
+/** `sortDetail(row)` is what a row adds to show why it is sorted where it is. */
+const monsterFacets = (sources) => [
   {
     key: 'cr',
     title: 'CR',
-    valuesOf: (row) => [row.cr],
-    rankOf: crValue,
-    sortKey: (row) => crValue(row.cr),
+    valuesOf: (row) => [row.cr || UNLISTED],
+    rankOf: placeIn(RATINGS),
+    sortKey: (row) => (row.cr ? crValue(row.cr) : null),
   },
   {
     key: 'habitat',
     title: 'Habitat',
-    valuesOf: (row) => (row.habitats.length ? row.habitats : [UNLISTED]),
+    valuesOf: (row) => orUnlisted(row.habitats),
     rankOf: unlistedLast,
     sortKey: (row) => [...row.habitats].sort().join() || null,
     sortDetail: (row) => [...row.habitats].sort().join(', ') || UNLISTED,
@@ -43,16 +71,17 @@ export const monsterFacets = (sources) => [
   {
     key: 'type',
     title: 'Type',
-    valuesOf: (row) => [row.type],
+    valuesOf: (row) => [typeOf(row) || UNLISTED],
+    rankOf: unlistedLast,
     labelOf: capitalised,
-    sortKey: (row) => row.type,
+    sortKey: (row) => typeOf(row) || null,
   },
   {
     key: 'size',
     title: 'Size',
-    valuesOf: (row) => row.size.split(' or '),
+    valuesOf: (row) => orUnlisted(sizesOf(row)),
     rankOf: placeIn(SIZES),
-    sortKey: (row) => SIZES.indexOf(row.size),
+    sortKey: sizeRank,
   },
   {
     key: 'alignment',
@@ -60,21 +89,28 @@ export const monsterFacets = (sources) => [
     valuesOf: (row) => [alignmentGroup(row)],
     rankOf: placeIn(ALIGNMENTS),
     labelOf: capitalised,
-    sortKey: (row) => row.alignment || null,
+    sortKey: (row) => row.alignment.trim().toLowerCase() || null,
     sortDetail: (row) => capitalised(row.alignment) || UNLISTED,
   },
+  sourceFacet(sources),
+];
+
+const spellFacets = (sources) => [
   {
-    key: 'source',
-    title: 'Source',
-    valuesOf: (row) => [row.source],
-    rankOf: placeIn(sources.map((source) => source.key)),
-    labelOf: (key) => sources.find((source) => source.key === key).title,
-    pinsEdition: true,
+    key: 'level',
+    title: 'Level',
+    valuesOf: (row) => [row.level],
+    rankOf: Number,
+    labelOf: levelText,
+    sortKey: (row) => row.level,
   },
+  { key: 'class', title: 'Class', valuesOf: (row) => orUnlisted(row.classes), rankOf: unlistedLast },
+  { key: 'school', title: 'School', valuesOf: (row) => [row.school || UNLISTED], rankOf: unlistedLast },
+  sourceFacet(sources),
 ];
 
 /** A custom item belongs to neither edition, so it shows in both. */
-export const ITEM_FACETS = [
+const itemFacets = (sources) => [
   {
     key: 'rarity',
     title: 'Rarity',
@@ -94,4 +130,10 @@ export const ITEM_FACETS = [
     valuesOf: (row) => (row.edition ? [row.edition] : EDITIONS),
     pinsEdition: true,
   },
+  sourceFacet(sources),
 ];
+
+const FACETS = { monster: monsterFacets, spell: spellFacets, item: itemFacets };
+
+/** The facets of one of the library's types. `sources` are its books. */
+export const facetsOf = (type, sources) => FACETS[type](sources);

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { LIMITS } from '../limits';
 import * as f from '../records/fields';
 import { listReference } from '../records/references';
@@ -7,7 +8,11 @@ const quantity = f.integer('Quantity', 1, LIMITS.quantity);
 const schema = f.record({
   id: f.id(),
   name: f.name(),
-  entries: f.listOf('Entries', f.record({ monsterId: f.id('Monster'), qty: quantity })),
+  /** With an `edition`, an entry stays in that edition whatever the campaign's. */
+  entries: f.listOf(
+    'Entries',
+    f.record({ monsterId: f.id('Monster'), qty: quantity, edition: v.optional(f.edition) }),
+  ),
   bosses: f.listOf('Bosses', f.record({ bossId: f.id('Boss'), qty: quantity })),
   updatedAt: f.updatedAt,
 });

@@ -1,10 +1,16 @@
 import { crValue } from '../crBands';
+import { SIGN } from '../dice';
+import terms from '../terms.json';
 import { capitalised, grouped, signed } from '../text';
 import { abilityModifier } from './rollable';
 
 // What a stat block says and in what order, for each edition. A line is `[label, text]`.
 
 const NONE = '—';
+const SAVE_BONUS = new RegExp(
+  `\\b(?:${Object.entries(terms.abilities).flat().join('|')})\\b[.:= ]*(?:${SIGN} ?)?\\d{1,2}\\b`,
+  'gi',
+);
 
 const noted = (value, note) => (note ? `${value} (${note})` : String(value));
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
@@ -44,6 +50,8 @@ const LAYOUTS = {
       ['Speed', block.speed],
     ],
     details: [
+      // The table of scores has each save's bonus, but no room for other words.
+      ['Saving Throws', /\p{L}/u.test(block.saves.replace(SAVE_BONUS, '')) ? block.saves : ''],
       ['Skills', block.skills],
       ['Vulnerabilities', block.vulnerabilities],
       ['Resistances', block.resistances],

@@ -12,8 +12,8 @@ import { useDerived } from '../../hooks/useDerived';
 import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordStore } from '../../hooks/useRecords';
-import { headCount, withBoss, withMonster } from '../../rules/group';
-import { assessGroup } from '../../services/groups';
+import { headCount, withBoss } from '../../rules/group';
+import { assessGroup, withCreature } from '../../services/groups';
 import { groupForm } from '../../services/kinds/group';
 import { campaignParty } from '../../services/parties';
 
@@ -29,14 +29,15 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
   const assessment = useDerived(() => assessGroup(app, editor.values, { campaignId, partyId: party?.id }));
   const { edition, monsters, bosses, runnable } = assessment;
 
-  async function add(list, withOne, picking) {
-    const picked = await picking;
-    if (picked) run(() => editor.editList(list, (entries) => withOne(entries, picked)));
+  async function addMonster() {
+    const row = await open(MonsterPicker, { edition, title: 'Add monster' });
+    if (row) run(() => editor.set((group) => withCreature(app, group, row, edition)));
   }
-  const addMonster = () =>
-    add('entries', withMonster, open(MonsterPicker, { edition, title: 'Add monster' }));
-  const addBoss = () =>
-    add('bosses', withBoss, open(RecordPicker, { type: 'boss', title: 'Add boss', campaignId }));
+
+  async function addBoss() {
+    const boss = await open(RecordPicker, { type: 'boss', title: 'Add boss', campaignId });
+    if (boss) run(() => editor.editList('bosses', (entries) => withBoss(entries, boss)));
+  }
 
   function setQuantity(list, at, qty, name) {
     if (qty > 0) return editor.setField(`${list}.${at}.qty`, qty);
@@ -55,7 +56,7 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
         key={at}
         member={member}
         groupEdition={edition}
-        onOpen={() => navigation.navigate(route, { id: member.id, campaignId })}
+        onOpen={() => navigation.navigate(route, { id: member.id, edition: member.edition, campaignId })}
         onQuantity={(qty) => setQuantity(list, at, qty, member.name)}
       />
     ));

@@ -41,6 +41,12 @@ export function LibraryHomeScreen({ navigation }) {
         onPress={() => navigation.navigate('MonsterList')}
       />
       <Way
+        icon="auto-fix"
+        title="Spells"
+        detail={holdings(sources, 'spells', 'spell')}
+        onPress={() => navigation.navigate('SpellList')}
+      />
+      <Way
         tone="wood"
         icon="diamond-stone"
         title="Magic items"

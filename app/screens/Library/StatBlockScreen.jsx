@@ -1,31 +1,56 @@
 import { StatBlock } from '../../Components/Bestiary/StatBlock';
+import { useAddToFight } from '../../Components/Bestiary/useAddToFight';
 import { EntryScreen } from '../../Components/Browse/EntryScreen';
 import { AddToGroup } from '../../Components/Groups/AddToGroup';
-import { Button, Txt } from '../../Components/Kit';
+import { Button, IconButton, Inline } from '../../Components/Kit';
 import { useEntry } from '../../hooks/useEntry';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useEdition } from '../../hooks/useRecords';
+import { copyAsBoss } from '../../services/bosses';
 
 const MISSING = {
   title: 'This monster isn’t in the catalogue',
-  text: 'It may come from a book that this copy of the app was built without.',
+  text: 'It was deleted, or comes from a book that this copy of the app lacks.',
 };
 
-export function StatBlockScreen({ route: { params } }) {
+export function StatBlockScreen({ navigation, route: { params } }) {
+  const { campaignId } = params;
   const entry = useEntry('monster', params);
-  const { open } = useFeedback();
   const { row, whole } = entry;
-  const addToGroup = () => open(AddToGroup, { monster: row, campaignId: params.campaignId });
+  const edition = useEdition(campaignId, row?.edition);
+  const { open, run } = useFeedback();
+  const addToFight = useAddToFight();
+
+  async function edit() {
+    const id = row.custom ? row.id : await run(copyAsBoss, row.id, campaignId);
+    if (id) navigation.navigate('BossEditor', { id, campaignId }, { pop: true });
+  }
+
+  const look = row?.custom
+    ? { icon: 'pencil', label: 'Edit boss' }
+    : { icon: 'file-edit-outline', label: 'Copy and edit' };
+  const footer = (
+    <Inline>
+      <Button
+        large
+        grow
+        once
+        title="Add to group"
+        onPress={() => open(AddToGroup, { monster: row, campaignId })}
+      />
+      <Button large grow once tone="primary" title="Add to fight" onPress={() => addToFight(row)} />
+    </Inline>
+  );
+
   return (
     <EntryScreen
       entry={entry}
       title="Stat block"
       missing={MISSING}
-      footer={<Button large once tone="primary" icon="plus" title="Add to group" onPress={addToGroup} />}
+      actions={<IconButton once {...look} onPress={edit} />}
+      footer={footer}
     >
-      {whole ? <StatBlock block={whole} /> : null}
-      {whole?.habitats.length ? (
-        <Txt kind="small" color="muted">{`Habitat: ${whole.habitats.join(', ')}`}</Txt>
-      ) : null}
+      {whole ? <StatBlock block={{ ...whole, edition }} /> : null}
     </EntryScreen>
   );
 }

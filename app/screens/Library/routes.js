@@ -3,12 +3,16 @@ import { ItemListScreen } from './ItemListScreen';
 import { LibraryHomeScreen } from './LibraryHomeScreen';
 import { MonsterListScreen } from './MonsterListScreen';
 import { RecordListScreen } from './RecordListScreen';
+import { SpellDetailScreen } from './SpellDetailScreen';
+import { SpellListScreen } from './SpellListScreen';
 import { StatBlockScreen } from './StatBlockScreen';
 
 export const libraryRoutes = {
   LibraryHome: () => LibraryHomeScreen,
   MonsterList: () => MonsterListScreen,
   StatBlock: () => StatBlockScreen,
+  SpellList: () => SpellListScreen,
+  SpellDetail: () => SpellDetailScreen,
   ItemList: () => ItemListScreen,
   ItemDetail: () => ItemDetailScreen,
   RecordList: () => RecordListScreen,

@@ -19,8 +19,8 @@ function copies(app, block, qty, card) {
 }
 
 /**
- * Copies sources into recruits: a `partyId`, a `groupId`, `monsters` as [{ monsterId, qty }]
- * and `bosses` as [{ bossId, qty }]. `missing` lists the ids that the catalogue lacks.
+ * Copies sources into recruits: a `partyId`, a `groupId`, `monsters` as [{ monsterId, qty, edition }], where
+ * the edition is optional and the id may be a boss's, and `bosses` as [{ bossId, qty }]. `missing` lists the ids that the catalogue lacks.
  */
 export async function recruit(app, { partyId, groupId, monsters = [], bosses = [] }, edition) {
   const { records, library } = app;
@@ -29,20 +29,25 @@ export async function recruit(app, { partyId, groupId, monsters = [], bosses = [
   const recruits = characters.map((character) => fromCharacter(app.newId(), character));
   const missing = [];
 
-  for (const { bossId, qty } of [...bosses, ...(group?.bosses ?? [])]) {
-    const [card] = await records.loadWhole('bosses', [bossId]);
+  async function addBoss(id, qty) {
+    const [card] = await records.loadWhole('bosses', [id]);
     if (card) recruits.push(...copies(app, bossBlock(card, edition), qty, card));
   }
-  for (const { monsterId, qty } of [...monsters, ...(group?.entries ?? [])]) {
-    const row = resolveEntry(app, 'monster', monsterId, edition);
-    if (row) recruits.push(...copies(app, await library.load('monster', row.id), qty));
+
+  for (const { bossId, qty } of [...bosses, ...(group?.bosses ?? [])]) await addBoss(bossId, qty);
+  for (const { monsterId, qty, edition: pinned } of [...monsters, ...(group?.entries ?? [])]) {
+    const row = resolveEntry(app, 'monster', monsterId, edition, pinned);
+    if (row?.custom) await addBoss(row.id, qty);
+    else if (row) recruits.push(...copies(app, await library.load('monster', row.id), qty));
     else missing.push(monsterId);
   }
   return { recruits, missing };
 }
 
 export function recentMonsterChanges({ records }, recruits) {
-  const used = recruits.filter((each) => each.sourceType === 'monster').map((each) => each.sourceId);
+  const used = recruits
+    .filter((each) => ['monster', 'boss'].includes(each.sourceType))
+    .map((each) => each.sourceId);
   const ids = [...new Set([...used, ...(records.device(RECENT_MONSTERS) ?? [])])].slice(0, RECENT_KEPT);
   return used.length ? [setDeviceValue(RECENT_MONSTERS, ids)] : [];
 }

@@ -53,3 +53,12 @@ test('saves, to-hit bonuses and dice roll when asked to, and are plain text othe
   screen.rerender(<StatBlock block={block('srd-2014:adult-red-dragon')} />);
   expect(screen.queryAllByRole('button')).toEqual([]);
 });
+
+test('a 2024 block prints its saves only when they say more than the table can', () => {
+  const textWith = (saves) =>
+    drawnText(render(<StatBlock block={{ ...block('srd-2024:adult-red-dragon'), saves }} />).toJSON());
+  expect(textWith('Con +7, wisdom +4')).not.toContain('Saving Throws');
+  expect(textWith('Con +7; advantage against poison')).toContain(
+    'Saving Throws Con +7; advantage against poison',
+  );
+});

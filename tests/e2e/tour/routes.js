@@ -68,9 +68,11 @@ export const ROUTES = {
     await app.fill({ 'Search monsters': 'adult red dragon' });
     await visit('stat block', /^Adult Red Dragon, SRD/);
     await visit('add to group', 'Add to group');
-    await visit('items', SHUT, 'Back', 'Back', 'Magic items');
+    await visit('spells', SHUT, 'Back', 'Back', 'Spells');
+    await visit('spell', /^Acid Arrow, /);
+    await visit('items', 'Back', 'Back', 'Magic items');
     await app.fill({ 'Search items': 'ferryman’s lantern of' });
-    await visit('item', `${item}, Custom`);
+    await visit('item', `${item}, Yours`);
     await visit('share item', 'Share card');
     await visit('link to campaign', SHUT, 'Link to campaign');
     await visit('item editor', SHUT, 'Edit item');

@@ -49,6 +49,8 @@ const WAYS = {
   LibraryHome: ['Library'],
   MonsterList: ['Library', 'Monsters'],
   StatBlock: ['Library', 'Monsters', /^A\w+, /],
+  SpellList: ['Library', 'Spells'],
+  SpellDetail: ['Library', 'Spells', /^Aid, /],
   ItemList: ['Library', 'Magic items'],
   ItemDetail: hub('Ferry Token'),
   ItemEditor: ['Library', 'Magic items', 'New item'],

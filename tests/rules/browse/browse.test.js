@@ -9,7 +9,7 @@ import {
   sortEntries,
   toEntry,
 } from '../../../app/rules/browse/entries';
-import { monsterFacets } from '../../../app/rules/browse/facets';
+import { facetsOf } from '../../../app/rules/browse/facets';
 
 const ids = (entries) => entries.map(({ row }) => row.id);
 const names = (entries) => entries.map(({ row }) => row.name);
@@ -23,7 +23,7 @@ const monsters = (edition = '2024') =>
 beforeEach(async () => {
   app = await createTestApp();
   await app.library.loadList('monster');
-  facets = monsterFacets(app.library.sources);
+  facets = facetsOf('monster', app.library.sources);
 });
 
 test('a creature in both editions is one row, found by either name', () => {

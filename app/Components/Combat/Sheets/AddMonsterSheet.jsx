@@ -7,7 +7,7 @@ import { initiative as initiativeSchema } from '../../../rules/kinds/combatant';
 import { LIMITS } from '../../../rules/limits';
 import { check } from '../../../rules/records/fields';
 import { readInteger } from '../../../rules/text';
-import { resolveEntry } from '../../../services/editions';
+import { monsterChoice, resolveEntry } from '../../../services/editions';
 import { RECENT_MONSTERS } from '../../../services/fights/recruiting';
 import { MonsterBrowser } from '../../Bestiary/MonsterBrowser';
 import { Button, Chip, Chips, FieldError, Inline, NumberField, Sheet, Stepper, Txt } from '../../Kit';
@@ -84,7 +84,10 @@ export function AddMonsterSheet({ edition, campaignId, begun, present, close }) 
   }, [app, recentIds, edition, campaignId, pick, close]);
 
   const add = () =>
-    close({ sources: { monsters: basket.map(({ row, qty }) => ({ monsterId: row.id, qty })) }, initiative });
+    close({
+      sources: { monsters: basket.map(({ row, qty }) => ({ ...monsterChoice(app, row, edition), qty })) },
+      initiative,
+    });
 
   const footer = total > 0 && (
     <>
