@@ -1,6 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
+const noStaleReads = require('./scripts/lint/noStaleReads');
 
 /** A layer may import only from the layers after it. */
 const LAYERS = ['navigation', 'screens', 'Components', 'hooks', 'store', 'services', 'data', 'rules'];
@@ -43,7 +44,14 @@ module.exports = defineConfig([
   {
     files: ['app/**/*.{js,jsx}'],
     ignores: ['**/*.test.*'],
+    plugins: { local: { rules: { 'no-stale-reads': noStaleReads } } },
     rules: {
+      'local/no-stale-reads': 'error',
+      // React Compiler would silently skip a component with any of these.
+      'react-hooks/todo': 'error',
+      'react-hooks/invariant': 'error',
+      'react-hooks/rule-suppression': 'error',
+      'react-hooks/unsupported-syntax': 'error',
       'no-console': 'error',
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-imports': ['error', { patterns: [deviceApis] }],

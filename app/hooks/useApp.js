@@ -12,7 +12,7 @@ export const useSingleton = (create) => useApp().singleton(create);
  * Follows a store, or the part that `read` returns, which must keep its identity while unchanged.
  * A hidden screen skips updates and catches up when shown, so a fight never pays for the other tabs.
  */
-export function useStore(store, read = store.get) {
+export function useStore(store, read) {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (notify) => {
@@ -25,5 +25,5 @@ export function useStore(store, read = store.get) {
     },
     [store, navigation],
   );
-  return useSyncExternalStore(subscribe, read);
+  return useSyncExternalStore(subscribe, read ?? store.get);
 }

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { filterEntries, searchEntries, sortEntries } from '../rules/browse/entries';
 import { facetsOf } from '../rules/browse/facets';
 import { browseEntries } from '../services/browse';
-import { useApp } from './useApp';
-import { useOnDemand, useRecords, useRecordStore } from './useRecords';
+import { useBuilt } from './useDerived';
+import { useOnDemand, useRecordStore } from './useRecords';
 
 const BY_NAME = { key: 'name', descending: false };
 const NO_FILTERS = {};
@@ -17,19 +17,16 @@ const loadList = ({ library }, type) => library.loadList(type);
  * Matches are ranked until the user chooses an order.
  */
 export function useBrowse(type, edition, firstQuery = '') {
-  const app = useApp();
   const sources = useRecordStore((_, { library }) => library.sources);
   const facets = useMemo(() => facetsOf(type, sources), [type, sources]);
-  const overrides = useRecords('overrides');
   const rows = useOnDemand((_, { library }) => library.list(type), loadList, type);
   const [query, setQuery] = useState(firstQuery);
   const [sort, setSort] = useState(BY_NAME);
   const [chosen, setChosen] = useState(NO_FILTERS);
 
-  const all = useMemo(
-    () => browseEntries(app, type, rows ?? NO_ROWS, edition),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `browseEntries` reads the overrides through `app`.
-    [app, type, rows, edition, overrides],
+  const all = useBuilt(
+    (app) => browseEntries(app, type, rows ?? NO_ROWS, edition),
+    (records) => records.all('overrides'),
   );
   const sortFacet = facets.find((facet) => facet.key === sort.key);
   const listed = useMemo(

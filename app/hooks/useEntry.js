@@ -15,9 +15,10 @@ export function useEntry(type, { id, campaignId, edition }) {
   const { library } = useApp();
   const { run } = useFeedback();
   const [viewed, view] = useState(edition);
-  const resolved = useRecordStore((_, app) => resolveEntry(app, type, id, editionFor(app, campaignId)));
-  const row =
-    viewed && resolved?.counterpartId ? library.find(type, idInEdition(resolved, viewed)) : resolved;
+  const row = useRecordStore((_, app) => {
+    const resolved = resolveEntry(app, type, id, editionFor(app, campaignId));
+    return viewed && resolved?.counterpartId ? library.find(type, idInEdition(resolved, viewed)) : resolved;
+  });
   const override = useRecord('overrides', row && pairId(row))?.edition;
 
   // An own entry's row is new after each edit, so the row is the key.

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { describeMissing } from '../services/fights/recruiting';
 import { currentFightId } from '../services/fights/storage';
 import { startFight, switchToFight } from '../store/fightActions';
@@ -14,19 +13,18 @@ export function useFightLauncher() {
   const app = useApp();
   const navigation = useNavigation();
   const { run, toast } = useFeedback();
-  return useMemo(() => {
-    const show = () => navigation.navigate('Combat', { screen: 'Fight', pop: true });
-    return {
-      async start({ campaignId, partyId, groupId, bossId }) {
-        const pausing = app.records.get('encounters', currentFightId(app))?.status === 'active';
-        // Passed one by one, so that `run` can tell a double tap from another fight.
-        const missing = await run(launch, campaignId, partyId, groupId, bossId);
-        if (missing) show();
-        if (missing?.length) toast(describeMissing(missing));
-        else if (missing && pausing)
-          toast('The last fight is paused. Find it in the menu, under Other fights.');
-      },
-      resume: async (id) => (await run(switchToFight, id)) && show(),
-    };
-  }, [app, navigation, run, toast]);
+
+  const show = () => navigation.navigate('Combat', { screen: 'Fight', pop: true });
+  return {
+    async start({ campaignId, partyId, groupId, bossId }) {
+      const pausing = app.records.get('encounters', currentFightId(app))?.status === 'active';
+      // Passed one by one, so that `run` can tell a double tap from another fight.
+      const missing = await run(launch, campaignId, partyId, groupId, bossId);
+      if (missing) show();
+      if (missing?.length) toast(describeMissing(missing));
+      else if (missing && pausing)
+        toast('The last fight is paused. Find it in the menu, under Other fights.');
+    },
+    resume: async (id) => (await run(switchToFight, id)) && show(),
+  };
 }

@@ -1,9 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { logAs } from '../services/errors';
 import { hubContents, isHubLoaded, lazyIndex, loadHub, loadSearchText } from '../services/hub';
 import { useApp } from './useApp';
-import { useDerived } from './useDerived';
-import { useOnDemand, useRecord, useRecordStore } from './useRecords';
+import { useBuilt, useDerived } from './useDerived';
+import { useOnDemand, useRecord } from './useRecords';
 
 /** A campaign and its `contents`, which are undefined until its notes have loaded. */
 export function useHub(campaignId) {
@@ -16,8 +16,10 @@ export function useHub(campaignId) {
 export function useSearchIndex(entries) {
   const app = useApp();
   // An entry's text also comes from other records, such as a party's characters, so any write makes it stale.
-  const writes = useRecordStore((records) => records.lastWrites());
-  const { index } = useMemo(() => ({ writes, index: lazyIndex(app, entries) }), [app, entries, writes]);
+  const index = useBuilt(
+    () => lazyIndex(app, entries),
+    (records) => records.lastWrites(),
+  );
   useEffect(() => void loadSearchText(app, entries).catch(logAs('loading text to search')), [app, entries]);
   useEffect(() => {
     const timer = setTimeout(index, 100);

@@ -25,7 +25,6 @@ const Tab = memo(function Tab({ routeKey, name, icon, chosen, navigation }) {
 });
 
 export function TabBar({ state, descriptors, navigation, insets }) {
-  'use memo';
   const hidden = useStore(useSingleton(createTabsHiddenStore));
   const typing = useKeyboardShown();
 

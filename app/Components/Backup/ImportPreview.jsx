@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSingleton } from '../../hooks/useApp';
+import { useDerived } from '../../hooks/useDerived';
 import { isTaken, toggled, usualChoices } from '../../rules/backup/choices';
 import { countsOf } from '../../rules/backup/format';
 import { cautions, describeChanges, describeKept, sections } from '../../rules/backup/preview';
@@ -27,6 +28,7 @@ const typeOf = (row) => (row === KEPT ? 'divider' : 'row');
 function Header({ pending, changes, acted }) {
   const imports = useSingleton(createImportStore);
   const { backup, local, plan } = pending;
+  const drafts = useDerived(() => imports.draftsToClear(pending));
   const merging = plan.mode === 'merge';
   const erasesAll = !merging && !countsOf(backup.data).some(Boolean) && countsOf(local).some(Boolean);
   const all = changes.every((row) => acted.has(row));
@@ -38,7 +40,7 @@ function Header({ pending, changes, acted }) {
         {EXPLAINED[plan.mode]}
       </Txt>
       {erasesAll ? <Notice danger text="This backup is empty. Replace all would erase everything." /> : null}
-      {cautions(plan, { ...backup, drafts: imports.draftsToClear(pending) }).map((text) => (
+      {cautions(plan, { ...backup, drafts }).map((text) => (
         <Notice key={text} text={text} />
       ))}
       <Inline style={styles.line}>

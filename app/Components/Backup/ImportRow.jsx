@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '../../hooks/useApp';
+import { useRecordStore } from '../../hooks/useRecords';
 import { rowDetail, rowTitle } from '../../rules/backup/preview';
 import { Badge, IconButton, Row } from '../Kit';
 
@@ -28,8 +28,9 @@ function toneOf({ status }, mode) {
 
 /** One record in the import preview. In a merge, one that the file would change can be ticked. */
 export const ImportRow = memo(function ImportRow({ row, plan, taken, expanded, onToggle, onExpand }) {
-  const { library } = useApp();
-  const title = rowTitle(row, plan, (id) => (library.find('item', id) ?? library.find('monster', id))?.name);
+  const title = useRecordStore((_, { library }) =>
+    rowTitle(row, plan, (id) => (library.find('item', id) ?? library.find('monster', id))?.name),
+  );
   const detail = rowDetail(row, plan);
   const tickable = plan.mode === 'merge' && !['same', 'absent'].includes(row.status);
   const label = row.collection === 'links' ? `Link to ${title}` : title;

@@ -1,5 +1,4 @@
-import { useApp } from '../../hooks/useApp';
-import { useDeviceValue } from '../../hooks/useRecords';
+import { useDeviceValue, useRecordStore } from '../../hooks/useRecords';
 import { DAY } from '../../rules/backup/snapshots';
 import { showDateTime } from '../../rules/dates';
 import { UNDO } from '../../services/backup/deviceValues';
@@ -11,10 +10,10 @@ const DONE = { import: 'Imported', restore: 'Restored', delete: 'All data delete
 
 /** The way back from the last import, restore or "Delete all data". Later it is only in the list of snapshots. */
 export function UndoNotice() {
-  const { now } = useApp();
   const { undo } = useBackupActions();
   const last = useDeviceValue(UNDO);
-  if (!last || Date.parse(now()) - Date.parse(last.at) > OFFERED_FOR) return null;
+  const lapsed = useRecordStore((_, { now }) => Date.parse(now()) - Date.parse(last?.at) > OFFERED_FOR);
+  if (!last || lapsed) return null;
   return (
     <Notice
       text={`${DONE[last.reason]} ${showDateTime(last.at)}.`}

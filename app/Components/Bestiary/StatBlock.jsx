@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { kindLine, layOutBlock } from '../../rules/statblock/layout';
 import { colors } from '../../theme/palette';
@@ -11,7 +10,7 @@ import { BlockEntry } from './BlockEntry';
  * A whole monster or boss, in its edition's order. With `onRoll`, saves, dice and to-hit bonuses are tappable
  * and call it with `{ label, dice, type }` or `{ label, bonus, attack }`.
  */
-export const StatBlock = memo(function StatBlock({ block, onRoll }) {
+export function StatBlock({ block, onRoll }) {
   const { top, details, sections } = layOutBlock(block);
   const kind = kindLine(block);
   return (
@@ -55,7 +54,7 @@ export const StatBlock = memo(function StatBlock({ block, onRoll }) {
       ) : null}
     </Stack>
   );
-});
+}
 
 const styles = StyleSheet.create({
   rule: { height: 1, backgroundColor: colors.gold, opacity: 0.4 },

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback';
 import { capitalised } from '../../rules/text';
 import { isBlankEntry } from '../../services/kinds/boss';
@@ -39,14 +39,11 @@ export const EntryFields = memo(function EntryFields({ entries, errors, editList
     editList(section, (rows) => [...rows, { name: '', text: '' }]);
   }
 
-  const remove = useCallback(
-    (at) => {
-      setAddedAt(null);
-      const { row, restore } = removeRow(section, at);
-      if (!isBlankEntry(row)) toast(`Deleted ${row.name || `the ${noun}`}`, { label: 'Undo', run: restore });
-    },
-    [noun, removeRow, section, toast],
-  );
+  const remove = (at) => {
+    setAddedAt(null);
+    const { row, restore } = removeRow(section, at);
+    if (!isBlankEntry(row)) toast(`Deleted ${row.name || `the ${noun}`}`, { label: 'Undo', run: restore });
+  };
 
   return (
     <>

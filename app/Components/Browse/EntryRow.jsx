@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useApp } from '../../hooks/useApp';
+import { useRecordStore } from '../../hooks/useRecords';
 import { dotted } from '../../rules/text';
 import { sourceOf } from '../../services/browse';
 import { Badge, Row } from '../Kit';
@@ -12,7 +12,7 @@ export const soleEdition = (row) => (row.edition && !row.counterpartId && !row.c
  * and any other props of a Row.
  */
 export const EntryRow = memo(function EntryRow({ row, describe }) {
-  const source = sourceOf(useApp(), row).short;
+  const source = useRecordStore((_, app) => sourceOf(app, row).short);
   const { detail, leadSays, action, ...rest } = describe(row);
   const only = soleEdition(row);
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useApp } from '../../hooks/useApp';
+import { useRecordStore } from '../../hooks/useRecords';
 import { sourceOf } from '../../services/browse';
 import { Badge, Empty, Screen, Toggle } from '../Kit';
 import { EditionChoice } from '../Settings/EditionChoice';
@@ -23,9 +23,9 @@ function EditionSwitch({ entry: { row, override, view, setAlways } }) {
 
 /** The Screen of a `useEntry`: its book, and its edition as a toggle or a badge. `missing` says why it may be gone. */
 export function EntryScreen({ entry, title, missing, actions, footer, children }) {
-  const app = useApp();
   const navigation = useNavigation();
   const { row } = entry;
+  const book = useRecordStore((_, app) => row && sourceOf(app, row).title);
   if (!row && entry.loading) return <Screen title={title} />;
   if (!row) {
     return (
@@ -42,7 +42,7 @@ export function EntryScreen({ entry, title, missing, actions, footer, children }
   return (
     <Screen
       title={title}
-      subtitle={sourceOf(app, row).title}
+      subtitle={book}
       actions={
         <>
           {badge}

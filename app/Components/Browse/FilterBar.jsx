@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useFeedback } from '../../hooks/useFeedback';
 import { facetValues } from '../../rules/browse/entries';
 import { Chip, Chips } from '../Kit';
@@ -7,7 +6,7 @@ import { FilterSheet, SortSheet } from './sheets';
 const NAME = { key: 'name', title: 'Name' };
 
 /** One chip for the order, if any facet sorts, and one for each filter. */
-export const FilterBar = memo(function FilterBar({ entries, facets, sort, onSort, chosen, onChoose }) {
+export function FilterBar({ entries, facets, sort, onSort, chosen, onChoose }) {
   const { open } = useFeedback();
   const orders = [NAME, ...facets.filter((facet) => facet.sortKey)];
   const order = orders.find(({ key }) => key === sort.key).title;
@@ -47,4 +46,4 @@ export const FilterBar = memo(function FilterBar({ entries, facets, sort, onSort
       })}
     </Chips>
   );
-});
+}

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { showDate } from '../../rules/dates';
 import { capitalised, grouped } from '../../rules/text';
 import { HUB_SECTIONS, RECORD_TYPES } from '../../services/kinds';
 import { Badge, Frame, Icon, IconButton, Inline, Tap, Txt } from '../Kit';
+import { SwipeToDelete } from './SwipeToDelete';
 import { useCampaignActions } from './useCampaignActions';
 
 const SWIPE_ECHO_MS = 100;
@@ -30,60 +31,56 @@ const Counts = ({ counts }) => (
   </View>
 );
 
-/** A campaign in the list. `Swipe` is `useLateSwipe`'s. */
-export const CampaignRow = memo(function CampaignRow({ summary, Swipe }) {
+/** A campaign in the list. */
+export const CampaignRow = memo(function CampaignRow({ summary }) {
   const { id, name, edition, counts, changedAt, fighting } = summary;
   const { records } = useApp();
   const navigation = useNavigation();
   const { showMenu, confirmDelete } = useCampaignActions();
   // A swipe with a mouse ends in a press, which must not open the campaign.
   const deafUntil = useRef(0);
-  const onSwiping = useCallback((swiping) => {
+  const onSwiping = (swiping) => {
     deafUntil.current = swiping ? Infinity : performance.now() + SWIPE_ECHO_MS;
-  }, []);
+  };
   const openHub = () => performance.now() > deafUntil.current && navigation.navigate('CampaignHub', { id });
-  const onDelete = useCallback(() => void confirmDelete(id), [confirmDelete, id]);
+  const onDelete = () => void confirmDelete(id);
   // The notes load while the finger is still down. If that fails, the hub tries again and says so.
   const loadEarly = () => records.load('notes', id).catch(() => {});
   const updated = `Updated ${showDate(new Date(changedAt).toISOString())}`;
   const tallies = HUB_SECTIONS.map(({ type }) => `${grouped(counts[type])} ${captionOf(type, counts)}`);
 
-  const card = (
-    <Frame>
-      <Tap
-        label={name}
-        spoken={[name, edition, updated, fighting && 'In a fight', ...tallies]}
-        once
-        onPressIn={loadEarly}
-        onPress={openHub}
-        style={styles.body}
-      >
-        <Txt kind="heading" lines={4} style={styles.name}>
-          {name}
-        </Txt>
-        <Inline wrap>
-          <Badge text={edition} />
-          <Txt kind="small" color="muted">
-            {updated}
-          </Txt>
-          {fighting ? <Badge text="In a fight" color="danger" /> : null}
-        </Inline>
-        <Counts counts={counts} />
-      </Tap>
-      <IconButton
-        icon="dots-vertical"
-        color="muted"
-        label={`More for ${name}`}
-        onPress={() => showMenu(id)}
-        style={styles.menu}
-      />
-    </Frame>
-  );
-  if (!Swipe) return card;
   return (
-    <Swipe onSwiping={onSwiping} onDelete={onDelete}>
-      {card}
-    </Swipe>
+    <SwipeToDelete onSwiping={onSwiping} onDelete={onDelete}>
+      <Frame>
+        <Tap
+          label={name}
+          spoken={[name, edition, updated, fighting && 'In a fight', ...tallies]}
+          once
+          onPressIn={loadEarly}
+          onPress={openHub}
+          style={styles.body}
+        >
+          <Txt kind="heading" lines={4} style={styles.name}>
+            {name}
+          </Txt>
+          <Inline wrap>
+            <Badge text={edition} />
+            <Txt kind="small" color="muted">
+              {updated}
+            </Txt>
+            {fighting ? <Badge text="In a fight" color="danger" /> : null}
+          </Inline>
+          <Counts counts={counts} />
+        </Tap>
+        <IconButton
+          icon="dots-vertical"
+          color="muted"
+          label={`More for ${name}`}
+          onPress={() => showMenu(id)}
+          style={styles.menu}
+        />
+      </Frame>
+    </SwipeToDelete>
   );
 });
 

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { counted } from '../../rules/text';
@@ -13,7 +12,7 @@ export function LinkExisting({ type, campaignId, close }) {
   const { offerUndo } = useFeedback();
   const { plural, icon, tone } = RECORD_TYPES[type];
   const all = useRecordRows(type, campaignId);
-  const rows = useMemo(() => all?.map((row) => ({ ...row, taken: row.linked && 'Linked' })), [all]);
+  const rows = all?.map((row) => ({ ...row, taken: row.linked && 'Linked' }));
   const link = async (ids) =>
     offerUndo(`Linked ${counted(ids.length, type, plural)}`, await addLinks(app, [campaignId], type, ids));
 

@@ -5,10 +5,6 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { Frame, Icon, Txt } from '../Kit';
 
-// Named here so that both libraries run when this file loads, not while the rows are being redrawn.
-const Sliding = Animated.View;
-const { Pan } = Gesture;
-
 const BEGINS = 14;
 const DELETES = 80;
 const FURTHEST = 128;
@@ -18,7 +14,7 @@ export function SwipeToDelete({ onSwiping, onDelete, children }) {
   const offset = useSharedValue(0);
   const pan = useMemo(
     () =>
-      Pan()
+      Gesture.Pan()
         .activeOffsetX(-BEGINS)
         .failOffsetY([-BEGINS, BEGINS])
         .onStart(() => {
@@ -43,13 +39,13 @@ export function SwipeToDelete({ onSwiping, onDelete, children }) {
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false}>
-        <Sliding aria-hidden style={[StyleSheet.absoluteFill, reveal]}>
+        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, reveal]}>
           <Frame tone="foe" style={styles.behind}>
             <Icon name="delete" color="danger" />
             <Txt kind="name">Delete</Txt>
           </Frame>
-        </Sliding>
-        <Sliding style={slide}>{children}</Sliding>
+        </Animated.View>
+        <Animated.View style={slide}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );

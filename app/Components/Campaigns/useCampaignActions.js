@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { describeDelete } from '../../rules/campaigns';
@@ -14,37 +13,35 @@ export function useCampaignActions() {
   const { open, runDelete } = useFeedback();
   const protect = useSafetySnapshot();
 
-  return useMemo(() => {
-    const campaignOf = (id) => app.records.get('campaigns', id);
-    const chooseEdition = (id) => open(CampaignEdition, { id });
+  const campaignOf = (id) => app.records.get('campaigns', id);
+  const chooseEdition = (id) => open(CampaignEdition, { id });
 
-    const rename = (id) =>
-      open(Prompt, {
-        title: 'Rename campaign',
-        label: 'Campaign name',
-        autoCapitalize: 'words',
-        initial: campaignOf(id).name,
-        submit: (name) => renameCampaign(app, id, name),
-      });
+  const rename = (id) =>
+    open(Prompt, {
+      title: 'Rename campaign',
+      label: 'Campaign name',
+      autoCapitalize: 'words',
+      initial: campaignOf(id).name,
+      submit: (name) => renameCampaign(app, id, name),
+    });
 
-    async function confirmDelete(id) {
-      const summary = summariseCampaign(app, campaignOf(id));
-      const text = describeDelete({ ...summary, drafts: unfinishedIn(app, id).length });
-      const question = { title: 'Delete this campaign?', text };
-      if (!(await open(Confirm, { ...question, confirm: 'Delete', danger: true }))) return;
-      if (await protect('campaign delete')) await runDelete(summary.name, deleteCampaign, id);
-    }
+  async function confirmDelete(id) {
+    const summary = summariseCampaign(app, campaignOf(id));
+    const text = describeDelete({ ...summary, drafts: unfinishedIn(app, id).length });
+    const question = { title: 'Delete this campaign?', text };
+    if (!(await open(Confirm, { ...question, confirm: 'Delete', danger: true }))) return;
+    if (await protect('campaign delete')) await runDelete(summary.name, deleteCampaign, id);
+  }
 
-    const showMenu = (id) =>
-      open(Menu, {
-        title: campaignOf(id).name,
-        options: [
-          { title: 'Rename', icon: 'pencil', onPress: () => rename(id) },
-          { title: 'Rules edition', icon: 'book-open-variant', onPress: () => chooseEdition(id) },
-          { title: 'Delete', icon: 'delete-outline', danger: true, onPress: () => confirmDelete(id) },
-        ],
-      });
+  const showMenu = (id) =>
+    open(Menu, {
+      title: campaignOf(id).name,
+      options: [
+        { title: 'Rename', icon: 'pencil', onPress: () => rename(id) },
+        { title: 'Rules edition', icon: 'book-open-variant', onPress: () => chooseEdition(id) },
+        { title: 'Delete', icon: 'delete-outline', danger: true, onPress: () => confirmDelete(id) },
+      ],
+    });
 
-    return { showMenu, chooseEdition, confirmDelete };
-  }, [app, open, protect, runDelete]);
+  return { showMenu, chooseEdition, confirmDelete };
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { kindOfType } from '../../rules/kinds';
@@ -23,67 +22,65 @@ export function useEntryActions(campaignId) {
   const recordOptions = useRecordMenu();
   const notes = useNoteActions();
 
-  return useMemo(() => {
-    const create = (type) => navigation.navigate(RECORD_TYPES[type].editor, { campaignId });
+  const create = (type) => navigation.navigate(RECORD_TYPES[type].editor, { campaignId });
 
-    const editHolder = ({ link, name }) => navigation.navigate('ItemHolder', { id: linkKey(link), name });
+  const editHolder = ({ link, name }) => navigation.navigate('ItemHolder', { id: linkKey(link), name });
 
-    function show({ type, id, name, record, link }) {
-      const { editor, viewer = editor } = RECORD_TYPES[type];
-      if (record) navigation.navigate(viewer, { id, campaignId });
-      else editHolder({ link, name });
-    }
+  function show({ type, id, name, record, link }) {
+    const { editor, viewer = editor } = RECORD_TYPES[type];
+    if (record) navigation.navigate(viewer, { id, campaignId });
+    else editHolder({ link, name });
+  }
 
-    async function linkItems() {
-      const linkedIds = app.records
-        .children('links', campaignId)
-        .filter((link) => link.entityType === 'item')
-        .map((link) => link.entityId);
-      const ids = await open(ItemPicker, { edition: editionFor(app, campaignId), linkedIds });
-      if (ids?.length)
-        runUndoable(`Linked ${counted(ids.length, 'item')}`, addLinks, [campaignId], 'item', ids);
-    }
+  async function linkItems() {
+    const linkedIds = app.records
+      .children('links', campaignId)
+      .filter((link) => link.entityType === 'item')
+      .map((link) => link.entityId);
+    const ids = await open(ItemPicker, { edition: editionFor(app, campaignId), linkedIds });
+    if (ids?.length)
+      runUndoable(`Linked ${counted(ids.length, 'item')}`, addLinks, [campaignId], 'item', ids);
+  }
 
-    function linkExisting(type) {
-      if (type === 'item') linkItems();
-      else open(type === 'note' ? CopyNotes : LinkExisting, { type, campaignId });
-    }
+  function linkExisting(type) {
+    if (type === 'item') linkItems();
+    else open(type === 'note' ? CopyNotes : LinkExisting, { type, campaignId });
+  }
 
-    async function confirmUnlink(name, link) {
-      const text = `Your private remark on “${name}” will be deleted with the link.`;
-      if (
-        link.remark.trim() &&
-        !(await open(Confirm, { title: 'Unlink this item?', text, confirm: 'Unlink', danger: true }))
-      )
-        return;
-      runUndoable(`Unlinked ${name}`, unlink, link);
-    }
+  async function confirmUnlink(name, link) {
+    const text = `Your private remark on “${name}” will be deleted with the link.`;
+    if (
+      link.remark.trim() &&
+      !(await open(Confirm, { title: 'Unlink this item?', text, confirm: 'Unlink', danger: true }))
+    )
+      return;
+    runUndoable(`Unlinked ${name}`, unlink, link);
+  }
 
-    const linkedOptions = ({ type, id, name, link }) => [
-      type === 'item' && {
-        title: 'Holder and remark',
-        icon: 'hand-coin',
-        onPress: () => editHolder({ link, name }),
-      },
-      {
-        title: 'Unlink',
-        icon: 'link-variant-off',
-        onPress: () => confirmUnlink(name, link),
-      },
-      ...(app.records.find(kindOfType(type).collection, id) ? recordOptions({ type, id, campaignId }) : []),
-    ];
+  const linkedOptions = ({ type, id, name, link }) => [
+    type === 'item' && {
+      title: 'Holder and remark',
+      icon: 'hand-coin',
+      onPress: () => editHolder({ link, name }),
+    },
+    {
+      title: 'Unlink',
+      icon: 'link-variant-off',
+      onPress: () => confirmUnlink(name, link),
+    },
+    ...(app.records.find(kindOfType(type).collection, id) ? recordOptions({ type, id, campaignId }) : []),
+  ];
 
-    const noteOptions = ({ record }) => [
-      { title: 'Share as image', icon: 'share-variant', onPress: () => notes.share(record) },
-      { title: 'Delete', icon: 'delete-outline', danger: true, onPress: () => notes.confirmDelete(record) },
-    ];
+  const noteOptions = ({ record }) => [
+    { title: 'Share as image', icon: 'share-variant', onPress: () => notes.share(record) },
+    { title: 'Delete', icon: 'delete-outline', danger: true, onPress: () => notes.confirmDelete(record) },
+  ];
 
-    const showMenu = (entry) =>
-      open(Menu, {
-        title: entry.name,
-        options: (entry.type === 'note' ? noteOptions : linkedOptions)(entry),
-      });
+  const showMenu = (entry) =>
+    open(Menu, {
+      title: entry.name,
+      options: (entry.type === 'note' ? noteOptions : linkedOptions)(entry),
+    });
 
-    return { create, show, linkExisting, showMenu };
-  }, [app, campaignId, navigation, notes, open, runUndoable, recordOptions]);
+  return { create, show, linkExisting, showMenu };
 }

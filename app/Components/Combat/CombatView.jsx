@@ -33,7 +33,6 @@ function HeaderButtons() {
 
 /** The fight under way. Each part follows what it shows, so an action redraws only what it changes. */
 export function CombatView({ reorder }) {
-  'use memo';
   const round = useFight(({ encounter }) => encounter.round);
   const peopled = useFight(({ combatants }) => combatants.length > 0);
   const failure = useFightState((state) => state.failure);

@@ -36,7 +36,6 @@ function Victory() {
 }
 
 function OpenPad({ controls }) {
-  'use memo';
   const fight = useFight();
   const pad = usePad(controls, fight);
   const Pad = PADS[pad?.kind];
@@ -45,7 +44,6 @@ function OpenPad({ controls }) {
 
 /** What is under the thumb: Next, or a pad. */
 export function FightControls({ controls, reorder }) {
-  'use memo';
   const padOpen = useStore(controls, () => Boolean(controls.get()));
   if (padOpen) return <OpenPad controls={controls} />;
   return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
 import { findIn } from '../../rules/combat/fight';
@@ -14,27 +13,25 @@ export function useCombatHandlers(controls, reorder) {
   const { open, run } = useFeedback();
   const { fight } = useFightActions();
 
-  return useMemo(() => {
-    function follow(outcome) {
-      if (outcome?.table) navigation.navigate('CritTables', { table: outcome.table });
-      if (outcome?.parts) controls.open('hp', null, { handed: outcome.parts, critical: outcome.critical });
-    }
-    const unlessPicking =
-      (handle) =>
-      (id, ...rest) => {
-        if (!controls.isPicking()) handle(id, ...rest);
-        else if (controls.get().kind !== 'hp' || !findIn(fight(), id).noHp) controls.toggleTarget(id);
-      };
-    return {
-      row: unlessPicking((id) => open(CombatantSheet, { id }).then(follow)),
-      hp: unlessPicking((id) => controls.open('hp', id)),
-      conditions: unlessPicking((id) => controls.open('conditions', id)),
-      initiative: unlessPicking((id) => controls.open('initiative', id)),
-      condition: unlessPicking((id, condition) => open(ConditionSheet, { id, condition })),
-      attack: unlessPicking((id, attack) => open(RollSheet, { ...attack, attack: true }).then(follow)),
-      saved: controls.toggleSaved,
-      addLair: () => run(addLairAction),
-      reorder,
+  function follow(outcome) {
+    if (outcome?.table) navigation.navigate('CritTables', { table: outcome.table });
+    if (outcome?.parts) controls.open('hp', null, { handed: outcome.parts, critical: outcome.critical });
+  }
+  const unlessPicking =
+    (handle) =>
+    (id, ...rest) => {
+      if (!controls.isPicking()) handle(id, ...rest);
+      else if (controls.get().kind !== 'hp' || !findIn(fight(), id).noHp) controls.toggleTarget(id);
     };
-  }, [navigation, open, run, fight, controls, reorder]);
+  return {
+    row: unlessPicking((id) => open(CombatantSheet, { id }).then(follow)),
+    hp: unlessPicking((id) => controls.open('hp', id)),
+    conditions: unlessPicking((id) => controls.open('conditions', id)),
+    initiative: unlessPicking((id) => controls.open('initiative', id)),
+    condition: unlessPicking((id, condition) => open(ConditionSheet, { id, condition })),
+    attack: unlessPicking((id, attack) => open(RollSheet, { ...attack, attack: true }).then(follow)),
+    saved: controls.toggleSaved,
+    addLair: () => run(addLairAction),
+    reorder,
+  };
 }

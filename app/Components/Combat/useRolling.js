@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
@@ -9,22 +8,20 @@ export function useRolling() {
   const { records } = useApp();
   const { open } = useFeedback();
   const { act, fight } = useFightActions();
-  return useMemo(() => {
-    async function roll(command, text) {
-      const begun = fight().encounter.status === 'active';
-      if (begun && !(await open(Confirm, { title: 'Roll again?', text, confirm: 'Roll again' })))
-        return false;
-      act(command);
-      return true;
-    }
-    return {
-      rollOne: (id) =>
-        roll({ type: 'rollInitiative', id }, 'Combat has begun. The order may change; the turn stays.'),
-      rollAll() {
-        const { rollEnemiesOnly, shareRolls } = records.settings();
-        const text = 'Combat has begun. Numbers that you typed stay, and so does the turn.';
-        return roll({ type: 'rollAll', rollEnemiesOnly, shareRolls }, text);
-      },
-    };
-  }, [records, open, act, fight]);
+
+  async function roll(command, text) {
+    const begun = fight().encounter.status === 'active';
+    if (begun && !(await open(Confirm, { title: 'Roll again?', text, confirm: 'Roll again' }))) return false;
+    act(command);
+    return true;
+  }
+  return {
+    rollOne: (id) =>
+      roll({ type: 'rollInitiative', id }, 'Combat has begun. The order may change; the turn stays.'),
+    rollAll() {
+      const { rollEnemiesOnly, shareRolls } = records.settings();
+      const text = 'Combat has begun. Numbers that you typed stay, and so does the turn.';
+      return roll({ type: 'rollAll', rollEnemiesOnly, shareRolls }, text);
+    },
+  };
 }

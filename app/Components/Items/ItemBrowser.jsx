@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useBrowse } from '../../hooks/useBrowse';
 import { rarityText } from '../../rules/items';
 import { dotted } from '../../rules/text';
@@ -8,14 +7,11 @@ import { iconOf, inkOf } from './itemLook';
 /** Bundled and custom items, with search and filters. `rowProps(row)` says what each row does. */
 export function ItemBrowser({ edition, query, rowProps }) {
   const browse = useBrowse('item', edition, query);
-  const describe = useCallback(
-    (row) => ({
-      icon: iconOf(row),
-      iconColor: inkOf(row),
-      detail: dotted(rarityText(row), row.type, row.attunement && 'Attunement'),
-      ...rowProps(row),
-    }),
-    [rowProps],
-  );
+  const describe = (row) => ({
+    icon: iconOf(row),
+    iconColor: inkOf(row),
+    detail: dotted(rarityText(row), row.type, row.attunement && 'Attunement'),
+    ...rowProps(row),
+  });
   return <Browser browse={browse} noun="item" describe={describe} />;
 }

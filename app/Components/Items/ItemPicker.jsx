@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { pairId } from '../../rules/edition';
 import { counted } from '../../rules/text';
 import { Button, Sheet } from '../Kit';
@@ -8,19 +8,16 @@ import { ItemBrowser } from './ItemBrowser';
 export function ItemPicker({ edition, linkedIds, close }) {
   const [ids, setIds] = useState([]);
 
-  const rowProps = useCallback(
-    (row) => {
-      const id = pairId(row);
-      const linked = [row.id, row.counterpartId].some((each) => linkedIds.includes(each));
-      const checked = linked || ids.includes(id);
-      return {
-        checked,
-        onPress: () => setIds(checked ? ids.filter((each) => each !== id) : [...ids, id]),
-        ...(linked && { disabled: true, detail: 'Already linked' }),
-      };
-    },
-    [ids, linkedIds],
-  );
+  const rowProps = (row) => {
+    const id = pairId(row);
+    const linked = [row.id, row.counterpartId].some((each) => linkedIds.includes(each));
+    const checked = linked || ids.includes(id);
+    return {
+      checked,
+      onPress: () => setIds(checked ? ids.filter((each) => each !== id) : [...ids, id]),
+      ...(linked && { disabled: true, detail: 'Already linked' }),
+    };
+  };
 
   const link = (
     <Button

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { attunementText, rarityText, typeText } from '../../rules/items';
 import { dotted } from '../../rules/text';
@@ -8,7 +7,7 @@ import { Markdown } from '../Kit/Markdown';
 import { iconOf, inkOf } from './itemLook';
 
 /** A whole item, as the game master reads it. */
-export const ItemText = memo(function ItemText({ item }) {
+export function ItemText({ item }) {
   const attunement = attunementText(item);
   return (
     <Frame tone="wood" padded>
@@ -36,7 +35,7 @@ export const ItemText = memo(function ItemText({ item }) {
       )}
     </Frame>
   );
-});
+}
 
 const styles = StyleSheet.create({
   words: { flex: 1 },

@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useApp } from '../../hooks/useApp';
+import { useDerived } from '../../hooks/useDerived';
 import { CARD_LINES, cardPages, mentionsCurse, withoutCurse } from '../../rules/itemCard';
 import { dotted } from '../../rules/text';
 import { sourceOf } from '../../services/browse';
@@ -10,14 +10,13 @@ import { ItemCard } from './ItemCard';
 
 /** Previews an item's card and shares it. The curse starts switched off every time. */
 export function ShareItem({ item, close }) {
-  const app = useApp();
+  const { short, licence } = useDerived((app) => sourceOf(app, item));
   const [showCurse, setShowCurse] = useState(false);
   // Larger text is both wider and taller. No text grows past 1.6 times.
   const growth = Math.min(1.6, Math.max(1, useWindowDimensions().fontScale)) ** 2;
-  const safe = useMemo(() => withoutCurse(item.description), [item]);
+  const safe = withoutCurse(item.description);
   const shown = showCurse ? item.description : safe;
-  const texts = useMemo(() => cardPages(shown, CARD_LINES / growth), [shown, growth]);
-  const { short, licence } = sourceOf(app, item);
+  const texts = cardPages(shown, CARD_LINES / growth);
 
   const pages = texts.map((text, at) => (
     <ItemCard

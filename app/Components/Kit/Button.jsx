@@ -29,7 +29,6 @@ export function Button({
   style,
   ...rest
 }) {
-  'use memo';
   const { face, text } = buttons[tone];
   const kind = large ? 'heading' : 'label';
   const print = { color: text, center: true, lines: 2, maxFontSizeMultiplier: DISPLAY_GROWTH };
@@ -73,7 +72,6 @@ export function Button({
 }
 
 export function IconButton({ icon, color = 'text', size = 24, style, ...rest }) {
-  'use memo';
   return (
     <Tap {...rest} style={[styles.bare, style]}>
       <Icon name={icon} size={size} color={color} />

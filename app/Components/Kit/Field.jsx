@@ -122,7 +122,6 @@ export const NumberField = memo(function NumberField({ signed, ...rest }) {
 });
 
 export function SearchField({ label, value, onChangeText, ...rest }) {
-  'use memo';
   return (
     <Input
       aria-label={label}

@@ -1,4 +1,4 @@
-import { useContext, useMemo } from 'react';
+import { useContext } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 import { GAP, SMALLEST_TEXT, ScaleContext } from '../../theme/metrics';
@@ -74,7 +74,7 @@ function lookAt(scale) {
 
 export function Markdown({ children }) {
   const scale = useContext(ScaleContext);
-  const look = useMemo(() => lookAt(scale), [scale]);
+  const look = lookAt(scale);
   return (
     <MarkdownDisplay markdownit={parser} rules={rules} style={look}>
       {children}

@@ -57,7 +57,6 @@ export function Screen({
   scrollRef,
   children,
 }) {
-  'use memo';
   const navigation = useNavigation();
   const { key } = useRoute();
   const [pushed] = useState(() => navigation.getState().routes[0].key !== key);

@@ -45,11 +45,12 @@ export function Prompt({
   const [text, setText] = useState(initial);
   const [error, setError] = useState(null);
   const [busy, setBusy] = useState(false);
+  const answer = async () => close((await submit(text)) ?? true);
   async function send() {
     if (busy) return;
     setBusy(true);
     try {
-      close((await submit(text)) ?? true);
+      await answer();
     } catch (failure) {
       setError(reportError(failure, 'answering a prompt'));
       setBusy(false);

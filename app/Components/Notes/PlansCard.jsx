@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { opening } from '../../rules/excerpt';
 import { Frame, Icon, IconButton, Tap, Txt } from '../Kit';
@@ -6,7 +6,7 @@ import { Frame, Icon, IconButton, Tap, Txt } from '../Kit';
 const LINES_SHOWN = 3;
 
 /** A note's next-session plans. A tap unfolds them; `onOpen` adds a button that leads to the note. */
-export const PlansCard = memo(function PlansCard({ heading, note, onOpen }) {
+export function PlansCard({ heading, note, onOpen }) {
   const [unfolded, setUnfolded] = useState(false);
   return (
     <Frame tone="wood" style={styles.card}>
@@ -26,7 +26,7 @@ export const PlansCard = memo(function PlansCard({ heading, note, onOpen }) {
       ) : null}
     </Frame>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },

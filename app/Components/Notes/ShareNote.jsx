@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useRecord } from '../../hooks/useRecords';
 import { isBlank, NOTE_SECTIONS } from '../../rules/notes';
@@ -12,20 +12,16 @@ export function ShareNote({ note, close }) {
   const campaign = useRecord('campaigns', note.campaignId);
   const [keys, setKeys] = useState(() => sectionsToShare(note));
   const written = NOTE_SECTIONS.filter(({ key }) => !isBlank(note[key]));
-  const pages = useMemo(
-    () =>
-      paginate(note, keys).map((parts, at, all) => (
-        <NotePage
-          key={at}
-          campaignName={campaign.name}
-          title={note.title}
-          sessionDate={note.sessionDate}
-          parts={parts}
-          place={all.length > 1 && `${at + 1} of ${all.length}`}
-        />
-      )),
-    [campaign.name, keys, note],
-  );
+  const pages = paginate(note, keys).map((parts, at, all) => (
+    <NotePage
+      key={at}
+      campaignName={campaign.name}
+      title={note.title}
+      sessionDate={note.sessionDate}
+      parts={parts}
+      place={all.length > 1 && `${at + 1} of ${all.length}`}
+    />
+  ));
 
   return (
     <SharePreview title="Share as image" name={note.title} pages={pages} close={close}>

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useFeedback } from '../../hooks/useFeedback';
 import { deleteNote } from '../../services/notes';
 import { Confirm } from '../Kit';
@@ -7,15 +6,12 @@ import { ShareNote } from './ShareNote';
 /** What a note's row and its editor can do to it. `confirmDelete` resolves to whether it is gone. */
 export function useNoteActions() {
   const { open, runDelete } = useFeedback();
-  return useMemo(
-    () => ({
-      share: (note) => open(ShareNote, { note }),
-      async confirmDelete(note) {
-        const question = { title: 'Delete this note?', text: `“${note.title}” will be deleted.` };
-        const agreed = await open(Confirm, { ...question, confirm: 'Delete', danger: true });
-        return agreed && runDelete(note.title, deleteNote, note);
-      },
-    }),
-    [open, runDelete],
-  );
+  return {
+    share: (note) => open(ShareNote, { note }),
+    async confirmDelete(note) {
+      const question = { title: 'Delete this note?', text: `“${note.title}” will be deleted.` };
+      const agreed = await open(Confirm, { ...question, confirm: 'Delete', danger: true });
+      return agreed && runDelete(note.title, deleteNote, note);
+    },
+  };
 }

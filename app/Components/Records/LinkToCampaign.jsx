@@ -1,6 +1,6 @@
 import { useApp } from '../../hooks/useApp';
+import { useDerived } from '../../hooks/useDerived';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useRecords } from '../../hooks/useRecords';
 import { byName, counted } from '../../rules/text';
 import { addLinks, findLink } from '../../services/links';
 import { LinkButton } from '../Kit';
@@ -12,11 +12,13 @@ export function LinkToCampaign({ entityType, entityId, close }) {
   const app = useApp();
   const { offerUndo } = useFeedback();
   const newCampaign = useNewCampaign();
-  const rows = byName(useRecords('campaigns')).map(({ id, name }) => ({
-    id,
-    title: name,
-    taken: findLink(app, id, entityType, entityId) && 'Linked',
-  }));
+  const rows = useDerived(() =>
+    byName(app.records.all('campaigns')).map(({ id, name }) => ({
+      id,
+      title: name,
+      taken: findLink(app, id, entityType, entityId) && 'Linked',
+    })),
+  );
 
   async function link(ids) {
     const undo = await addLinks(app, ids, entityType, [entityId]);

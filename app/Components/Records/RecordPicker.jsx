@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { useApp } from '../../hooks/useApp';
+import { useDerived } from '../../hooks/useDerived';
 import { useRecords } from '../../hooks/useRecords';
 import { kindOfType } from '../../rules/kinds';
 import { byName, dotted, sortBy } from '../../rules/text';
@@ -12,10 +11,9 @@ import { SearchSheet } from './SearchSheet';
 
 /** Every record of a type in name order, as a campaign (if any) sees it: `{ id, title, detail, linked }`. Undefined at first. */
 export function useRecordRows(type, campaignId) {
-  const app = useApp();
   const records = useRecords(kindOfType(type).collection);
-  return useMemo(
-    () =>
+  return useDerived(
+    (app) =>
       records &&
       byName(records).map(({ id, name }) => ({
         id,
@@ -23,14 +21,13 @@ export function useRecordRows(type, campaignId) {
         detail: summariseRecord(app, type, id, campaignId).facts,
         linked: Boolean(findLink(app, campaignId, type, id)),
       })),
-    [app, campaignId, records, type],
   );
 }
 
 /** Chooses a party, group or boss, the campaign's first. Resolves to `{ id, name }`, unless `onPick` takes that. */
 export function RecordPicker({ type, campaignId, close, onPick = close, ...sheet }) {
   const all = useRecordRows(type, campaignId);
-  const rows = useMemo(() => all && sortBy(all, (row) => !row.linked), [all]);
+  const rows = all && sortBy(all, (row) => !row.linked);
   const drawRow = ({ id, title, detail, linked }) => (
     <Row
       tone={RECORD_TYPES[type].tone}

@@ -38,6 +38,7 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu 
       onPress={() => runUndoable(`${name} is rested`, longRest, id)}
     />
   );
+  const idField = `${type}Id`;
   const run = runnable && (
     <Button
       once
@@ -45,7 +46,7 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu 
       icon="sword-cross"
       title="Run"
       label={`Run ${name}`}
-      onPress={() => start({ campaignId, [`${type}Id`]: id })}
+      onPress={() => start({ campaignId, [idField]: id })}
     />
   );
   const { tone, editor, viewer = editor } = RECORD_TYPES[type];

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useDerived } from '../../hooks/useDerived';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -11,7 +10,7 @@ import { LinkToCampaign } from './LinkToCampaign';
 import { Chip, Chips, LinkButton, SectionHeader, Txt } from '../Kit';
 
 /** The campaigns that use a record (and the groups that hold a boss), with "Link to campaign". Nothing until it is stored. */
-export const UsedBy = memo(function UsedBy({ type, id }) {
+export function UsedBy({ type, id }) {
   const navigation = useNavigation();
   const { open } = useFeedback();
   const record = useRecord(kindOfType(type).collection, id);
@@ -47,4 +46,4 @@ export const UsedBy = memo(function UsedBy({ type, id }) {
       </Chips>
     </View>
   );
-});
+}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { childKindsOf } from '../../rules/kinds';
@@ -31,35 +30,32 @@ export function useRecordMenu() {
   const navigation = useNavigation();
   const { open, run, runDelete, toast } = useFeedback();
 
-  return useCallback(
-    ({ type, id, campaignId, onDeleted }) => {
-      const { collection, ownNoun, editor } = RECORD_TYPES[type];
+  return ({ type, id, campaignId, onDeleted }) => {
+    const { collection, ownNoun, editor } = RECORD_TYPES[type];
 
-      async function duplicate() {
-        const copy = await run(duplicateRecord, type, id, campaignId);
-        if (!copy) return;
-        const edit = () => navigation.navigate(editor, { id: copy.id, campaignId });
-        toast(`Made ${copy.name}`, { label: 'Open', run: edit });
-      }
+    async function duplicate() {
+      const copy = await run(duplicateRecord, type, id, campaignId);
+      if (!copy) return;
+      const edit = () => navigation.navigate(editor, { id: copy.id, campaignId });
+      toast(`Made ${copy.name}`, { label: 'Open', run: edit });
+    }
 
-      async function remove() {
-        await app.records.flush();
-        const { name } = app.records.find(collection, id);
-        const text = deleteWarning(type, name, usesOf(app, type, id));
-        const agreed = await open(Confirm, {
-          title: `Delete this ${ownNoun}?`,
-          text,
-          confirm: 'Delete',
-          danger: true,
-        });
-        if (agreed && (await runDelete(name, deleteRecord, type, id))) onDeleted?.();
-      }
+    async function remove() {
+      await app.records.flush();
+      const { name } = app.records.find(collection, id);
+      const text = deleteWarning(type, name, usesOf(app, type, id));
+      const agreed = await open(Confirm, {
+        title: `Delete this ${ownNoun}?`,
+        text,
+        confirm: 'Delete',
+        danger: true,
+      });
+      if (agreed && (await runDelete(name, deleteRecord, type, id))) onDeleted?.();
+    }
 
-      return [
-        { title: 'Duplicate', icon: 'content-copy', onPress: duplicate },
-        { title: 'Delete', icon: 'delete-outline', danger: true, onPress: remove },
-      ];
-    },
-    [app, navigation, open, run, runDelete, toast],
-  );
+    return [
+      { title: 'Duplicate', icon: 'content-copy', onPress: duplicate },
+      { title: 'Delete', icon: 'delete-outline', danger: true, onPress: remove },
+    ];
+  };
 }

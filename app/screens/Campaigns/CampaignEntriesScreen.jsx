@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { EntryRow } from '../../Components/Campaigns/EntryRow';
 import { MatchRow } from '../../Components/Campaigns/MatchRow';
@@ -20,7 +20,7 @@ const NOTHING_TYPED = {
 /** A keystroke then changes the words in the rows that are there, and makes no new rows. */
 const byPlace = (_, at) => String(at);
 
-const Matches = memo(function Matches({ index, query, type, actions }) {
+function Matches({ index, query, type, actions }) {
   const words = searchWords(query);
   // Within one linked section a match keeps its usual row, and so its Run and its menu.
   const drawMatch = ({ item: { entry, text } }) =>
@@ -38,9 +38,9 @@ const Matches = memo(function Matches({ index, query, type, actions }) {
       ListEmptyComponent={<Empty {...NO_MATCH} />}
     />
   );
-});
+}
 
-const Section = memo(function Section({ entries, type, actions }) {
+function Section({ entries, type, actions }) {
   const { title, icon, hint } = RECORD_TYPES[type];
   return (
     <List
@@ -49,16 +49,13 @@ const Section = memo(function Section({ entries, type, actions }) {
       ListEmptyComponent={<Empty icon={icon} title={`No ${title.toLowerCase()} yet`} text={hint} />}
     />
   );
-});
+}
 
 function Entries({ campaign, contents, type }) {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
   const actions = useEntryActions(campaign.id);
-  const entries = useMemo(
-    () => (type ? contents.entries[type] : Object.values(contents.entries).flat()),
-    [contents, type],
-  );
+  const entries = type ? contents.entries[type] : Object.values(contents.entries).flat();
   const index = useSearchIndex(entries);
   const title = RECORD_TYPES[type]?.title ?? 'Search';
   const label = type ? `Search ${title.toLowerCase()}` : NOTHING_TYPED.title;

@@ -1,7 +1,6 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { BackupReminder } from '../../Components/Backup/BackupReminder';
 import { CampaignRow } from '../../Components/Campaigns/CampaignRow';
-import { useLateSwipe } from '../../Components/Campaigns/useLateSwipe';
 import { useNewCampaign } from '../../Components/Records/useNewCampaign';
 import { Button, Empty, Screen } from '../../Components/Kit';
 import { useDerived } from '../../hooks/useDerived';
@@ -19,7 +18,6 @@ const NoCampaigns = () => (
 export function CampaignListScreen() {
   const summaries = useDerived(campaignSummaries);
   const newCampaign = useNewCampaign();
-  const [Swipe, touches] = useLateSwipe(summaries.length > 0);
 
   return (
     <Screen
@@ -27,25 +25,22 @@ export function CampaignListScreen() {
       scroll={false}
       footer={<Button large once tone="primary" icon="plus" title="New campaign" onPress={newCampaign} />}
     >
-      <View style={styles.fill} {...touches}>
-        {/* The Kit's List reuses its rows, which would hand one campaign's open swipe to another. */}
-        <FlatList
-          data={summaries}
-          renderItem={({ item }) => <CampaignRow summary={item} Swipe={Swipe} />}
-          ListHeaderComponent={BackupReminder}
-          ListEmptyComponent={NoCampaigns}
-          initialNumToRender={5}
-          windowSize={3}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.rows}
-        />
-      </View>
+      {/* The Kit's List reuses its rows, which would hand one campaign's open swipe to another. */}
+      <FlatList
+        data={summaries}
+        renderItem={({ item }) => <CampaignRow summary={item} />}
+        ListHeaderComponent={BackupReminder}
+        ListEmptyComponent={NoCampaigns}
+        initialNumToRender={5}
+        windowSize={3}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   rows: { paddingHorizontal: GUTTER, paddingBottom: 20, gap: GAP + 2 },
 });

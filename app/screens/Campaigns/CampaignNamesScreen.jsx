@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { NAME_LISTS } from '../../Components/Campaigns/nameLists';
 import { Empty, List, Row, Screen, SearchField } from '../../Components/Kit';
@@ -16,7 +15,7 @@ function Names({ campaign, contents, field }) {
 
   const { title, plural, icon } = NAME_LISTS[field];
   const names = namesIn(contents, field);
-  const sorted = useMemo(() => byName(names), [names]);
+  const sorted = byName(names);
   const { found, search } = useSearch(sorted, textOf);
   const none = { icon, title: `No ${plural} yet`, text: 'List them in a note, one a line.' };
 

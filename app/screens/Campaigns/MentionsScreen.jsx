@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { MatchRow } from '../../Components/Campaigns/MatchRow';
 import { NAME_LISTS } from '../../Components/Campaigns/nameLists';
@@ -10,7 +9,7 @@ import { linesMentioning, namesIn, notesMentioning } from '../../services/hub';
 function Mentions({ campaign, contents, field, id }) {
   const navigation = useNavigation();
   const notes = contents.entries.note;
-  const found = useMemo(() => notesMentioning(notes, id), [notes, id]);
+  const found = notesMentioning(notes, id);
   const { icon, title } = NAME_LISTS[field];
   const { name = title, description } = namesIn(contents, field).find((each) => each.id === id) ?? {};
 

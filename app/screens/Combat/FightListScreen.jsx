@@ -1,6 +1,4 @@
-import { useMemo } from 'react';
 import { Badge, Button, Empty, IconButton, List, Row, Screen } from '../../Components/Kit';
-import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightLauncher } from '../../hooks/useFightLauncher';
 import { useRecords, useRecordStore } from '../../hooks/useRecords';
@@ -17,15 +15,12 @@ const STATUSES = {
 };
 
 export function FightListScreen({ navigation }) {
-  const { records } = useApp();
+  const campaigns = useRecords('campaigns');
   const encounters = useRecords('encounters');
   const currentId = useRecordStore((_, app) => currentFightId(app));
   const { start, resume } = useFightLauncher();
   const { run, toast } = useFeedback();
-  const fights = useMemo(
-    () => sortBy(newestFirst(encounters), (row) => STATUSES[row.status].rank),
-    [encounters],
-  );
+  const fights = sortBy(newestFirst(encounters), (row) => STATUSES[row.status].rank);
 
   async function remove(id, name) {
     const undo = await run(deleteFight, id);
@@ -35,12 +30,13 @@ export function FightListScreen({ navigation }) {
   function drawRow({ item }) {
     const { id, status, round, campaignId, createdAt } = item;
     const { badge, tone, progress } = STATUSES[status];
+    const campaign = campaigns.find((each) => each.id === campaignId);
     const name = fightName(item);
     return (
       <Row
         tone={tone}
         title={name}
-        detail={dotted(progress(round), showDateTime(createdAt), records.get('campaigns', campaignId)?.name)}
+        detail={dotted(progress(round), showDateTime(createdAt), campaign?.name)}
         badge={id === currentId ? <Badge text="Current" /> : <Badge text={badge} color="muted" />}
         once
         onPress={() => (status === 'ended' ? navigation.navigate('FightSummary', { id }) : resume(id))}

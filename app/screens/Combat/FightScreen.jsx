@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { CombatView } from '../../Components/Combat/CombatView';
 import { SetupView } from '../../Components/Combat/Setup/SetupView';
 import { Backdrop } from '../../Components/Kit';
@@ -11,8 +11,8 @@ export function FightScreen() {
   const id = useFight(({ encounter }) => encounter.status === 'active' && encounter.id);
   const begun = Boolean(id);
   const [reorderingId, setReorderingId] = useState(null);
-  const reorder = useCallback(() => setReorderingId(id), [id]);
-  const stopReordering = useCallback(() => setReorderingId(null), []);
+  const reorder = () => setReorderingId(id);
+  const stopReordering = () => setReorderingId(null);
   if (reorderingId && !begun) setReorderingId(null);
 
   useEffect(() => (begun ? keepAwake() : undefined), [begun]);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo } from 'react';
 import { Button, EditorScreen, Field, IconButton, Screen } from '../../Components/Kit';
 import { DateField } from '../../Components/Notes/DateField';
 import { PlansCard } from '../../Components/Notes/PlansCard';
@@ -26,7 +25,7 @@ const FIELDS = [
   ...NOTE_SECTIONS.map(({ key, title }) => ({ path: key, label: title, multiline: true, ...HELP[key] })),
 ];
 
-const DeleteButton = memo(function DeleteButton({ id }) {
+function DeleteButton({ id }) {
   const { records } = useApp();
   const navigation = useNavigation();
   const { confirmDelete } = useNoteActions();
@@ -34,7 +33,7 @@ const DeleteButton = memo(function DeleteButton({ id }) {
     if (await confirmDelete(records.get('notes', id))) navigation.goBack();
   }
   return <Button icon="delete-outline" title="Delete note" once onPress={remove} />;
-});
+}
 
 function NoteEditor({ params, notes }) {
   const { records } = useApp();
@@ -42,7 +41,7 @@ function NoteEditor({ params, notes }) {
   const { share } = useNoteActions();
   const { record, errors } = editor;
 
-  const previous = useMemo(() => latestPlanned(notes, record), [notes, record]);
+  const previous = latestPlanned(notes, record);
 
   async function shareSaved() {
     if (await editor.finish()) share(records.get('notes', editor.id));

@@ -1,17 +1,13 @@
-import { useCallback } from 'react';
 import { ItemBrowser } from '../../Components/Items/ItemBrowser';
 import { Button, Screen } from '../../Components/Kit';
 import { useEdition } from '../../hooks/useRecords';
 
 export function ItemListScreen({ navigation }) {
   const edition = useEdition();
-  const rowProps = useCallback(
-    (row) => ({
-      once: true,
-      onPress: () => navigation.navigate('ItemDetail', { id: row.id, edition: row.edition }),
-    }),
-    [navigation],
-  );
+  const rowProps = (row) => ({
+    once: true,
+    onPress: () => navigation.navigate('ItemDetail', { id: row.id, edition: row.edition }),
+  });
   const add = (
     <Button once icon="plus" title="New" label="New item" onPress={() => navigation.navigate('ItemEditor')} />
   );

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { MonsterBrowser } from '../../Components/Bestiary/MonsterBrowser';
 import { AddToGroup } from '../../Components/Groups/AddToGroup';
 import { RowAction, Screen } from '../../Components/Kit';
@@ -8,20 +7,14 @@ import { useEdition } from '../../hooks/useRecords';
 export function MonsterListScreen({ navigation }) {
   const edition = useEdition();
   const { open } = useFeedback();
-  const show = useCallback(
-    (row) => navigation.navigate('StatBlock', { id: row.id, edition: row.edition }),
-    [navigation],
-  );
-  const addButton = useCallback(
-    (monster) => (
-      <RowAction
-        once
-        icon="plus-circle-outline"
-        label={`Add to group: ${monster.name}`}
-        onPress={() => open(AddToGroup, { monster })}
-      />
-    ),
-    [open],
+  const show = (row) => navigation.navigate('StatBlock', { id: row.id, edition: row.edition });
+  const addButton = (monster) => (
+    <RowAction
+      once
+      icon="plus-circle-outline"
+      label={`Add to group: ${monster.name}`}
+      onPress={() => open(AddToGroup, { monster })}
+    />
   );
   return (
     <Screen title="Monsters" scroll={false}>

@@ -1,4 +1,3 @@
-import { useCallback, useMemo } from 'react';
 import { Button, Empty, List, Menu, Screen, SearchField } from '../../Components/Kit';
 import { DraftRow } from '../../Components/Records/DraftRow';
 import { noneOf } from '../../Components/Records/noneOf';
@@ -21,23 +20,20 @@ export function RecordListScreen({ navigation, route }) {
   const { collection, ownNoun: noun, ownPlural: plural, editor } = RECORD_TYPES[type];
   const loaded = useRecords(collection);
   const all = loaded ?? NONE;
-  const sorted = useMemo(() => byName(all), [all]);
+  const sorted = byName(all);
   const { found, search } = useSearch(sorted, nameOf);
   const optionsFor = useRecordMenu();
   const { open } = useFeedback();
   const create = () => navigation.navigate(editor);
 
-  const renderItem = useCallback(
-    ({ item: { id, name } }) => {
-      const link = () => open(LinkToCampaign, { entityType: type, entityId: id });
-      const options = [
-        { title: 'Link to campaign', icon: 'link-variant', onPress: link },
-        ...optionsFor({ type, id }),
-      ];
-      return <RecordRow type={type} id={id} onMenu={() => open(Menu, { title: name, options })} />;
-    },
-    [type, open, optionsFor],
-  );
+  const renderItem = ({ item: { id, name } }) => {
+    const link = () => open(LinkToCampaign, { entityType: type, entityId: id });
+    const options = [
+      { title: 'Link to campaign', icon: 'link-variant', onPress: link },
+      ...optionsFor({ type, id }),
+    ];
+    return <RecordRow type={type} id={id} onMenu={() => open(Menu, { title: name, options })} />;
+  };
 
   return (
     <Screen

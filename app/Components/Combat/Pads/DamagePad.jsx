@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useFightActions } from '../../../hooks/useFight';
 import { findIn } from '../../../rules/combat/fight';
 import { conditionalDefences, isDown } from '../../../rules/combat/hitPoints';
@@ -15,7 +14,7 @@ const TYPES = [null, ...COMMON, ...DAMAGE_TYPES.filter((type) => !COMMON.include
 export const targetsTitle = (combatants) =>
   combatants.length === 1 ? combatants[0].name : counted(combatants.length, 'target');
 
-const TypeChips = memo(function TypeChips({ chosen, controls }) {
+function TypeChips({ chosen, controls }) {
   return (
     <Chips scroll>
       {TYPES.map((type) => (
@@ -28,12 +27,12 @@ const TypeChips = memo(function TypeChips({ chosen, controls }) {
       ))}
     </Chips>
   );
-});
+}
 
 const totalOf = (parts) => parts.reduce((sum, part) => sum + part.amount, 0);
 
 /** They read the pad when pressed, so typing does not redraw them. */
-const ApplyButtons = memo(function ApplyButtons({ controls, canApply, canGrant }) {
+function ApplyButtons({ controls, canApply, canGrant }) {
   const { act, dealDamage, heal, fight } = useFightActions();
   const applying = (apply) => () => {
     const pad = controls.get();
@@ -61,11 +60,10 @@ const ApplyButtons = memo(function ApplyButtons({ controls, canApply, canGrant }
       />
     </>
   );
-});
+}
 
 /** Damage, healing and temporary HP for one or several targets. */
 export function DamagePad({ fight, pad, controls }) {
-  'use memo';
   const { met, critical, handed } = pad;
   const parts = partsOf(pad);
   const amount = totalOf(parts);

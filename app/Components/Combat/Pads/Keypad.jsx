@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../Kit';
 
@@ -8,7 +7,7 @@ const ROWS = [
   ['7', '8', '9'],
 ];
 
-const Digits = memo(function Digits({ controls, length, signed }) {
+function Digits({ controls, length, signed }) {
   const roomy = useWindowDimensions().height > 700;
   const edit = (change) => controls.update({ digits: change(controls.get().digits), handed: undefined });
   const append = (key) => (digits) => (digits.length < length ? String(Number(digits + key)) : digits);
@@ -39,14 +38,13 @@ const Digits = memo(function Digits({ controls, length, signed }) {
       </View>
     </View>
   );
-});
+}
 
 /** The app's own number keys, which type into a pad's `digits`, with a column of actions under the thumb. */
-export function Keypad({ children, ...digits }) {
-  'use memo';
+export function Keypad({ controls, length, signed, children }) {
   return (
     <View style={styles.row}>
-      <Digits {...digits} />
+      <Digits controls={controls} length={length} signed={signed} />
       <View style={styles.actions}>{children}</View>
     </View>
   );

@@ -10,7 +10,6 @@ import { IconButton, LiveText, raisedPanel, Txt } from '../../Kit';
 
 /** A pad that takes the place of the footer and the tabs, and leaves the rows above it tappable. */
 export function Panel({ title, hint, value, close, children }) {
-  'use memo';
   const tabsHidden = useSingleton(createTabsHiddenStore);
   const toasts = useSingleton(createToastStore);
   const showing = useIsFocused();

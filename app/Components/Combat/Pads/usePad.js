@@ -36,7 +36,6 @@ export const usePadControls = () => useState(createPad)[0];
 
 /** The pad's state, or null. It closes when the one it was opened for leaves. */
 export function usePad(controls, fight) {
-  'use memo';
   const pad = useStore(controls);
   const isHere = (id) => Boolean(fight && findIn(fight, id));
   const orphaned = pad?.openerId && !isHere(pad.openerId);

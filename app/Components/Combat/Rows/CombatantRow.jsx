@@ -42,7 +42,6 @@ export const CombatantRow = memo(function CombatantRow({
   offerLair,
   on,
 }) {
-  'use memo';
   const { id, name, ac, conditions, noHp, defeated } = combatant;
   const active = tick !== undefined;
   const state = stateOf(combatant);

@@ -1,4 +1,4 @@
-import { Fragment, memo, useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { motionIsReduced } from '../../../theme/motion';
@@ -42,8 +42,7 @@ function Pop({ hit }) {
 
 const barColor = (share) => (share > 0.6 ? colors.hpHigh : share > 0.3 ? colors.hpMid : colors.hpLow);
 
-export const HpGauge = memo(function HpGauge({ combatant: { id, name, hp, maxHp, tempHp }, hit, onPress }) {
-  'use memo';
+export function HpGauge({ combatant: { id, name, hp, maxHp, tempHp }, hit, onPress }) {
   const share = Math.min(1, hp / (maxHp || 1));
   const label = `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
   return (
@@ -67,7 +66,7 @@ export const HpGauge = memo(function HpGauge({ combatant: { id, name, hp, maxHp,
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   gauge: { minWidth: 88, minHeight: 48, justifyContent: 'center', paddingLeft: 4, paddingRight: 9 },

@@ -8,7 +8,6 @@ export const showInitiative = (initiative) => String(initiative ?? '–').replac
 export const toneOf = (combatant) => (combatant.defeated ? 'dim' : isEnemy(combatant) ? 'foe' : 'ally');
 
 export function InitiativeDisc({ name, initiative, tone, active, ...tap }) {
-  'use memo';
   return (
     <Tap label={`Initiative of ${name}: ${initiative ?? 'not set'}`} once {...tap} style={styles.target}>
       <Medallion text={showInitiative(initiative)} tone={tone} active={active} />

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isDown, isStable } from '../../../rules/combat/hitPoints';
 import { formatDice } from '../../../rules/dice';
@@ -14,7 +13,7 @@ const OFF_TURN = ['legendary', 'resistance'];
  * A row's death saves, counters and attacks.
  * A target keeps them, though `inert`, so that no row moves while targets are being tapped.
  */
-export const RowExtras = memo(function RowExtras({ combatant, tick, offerLair, inert, on }) {
+export function RowExtras({ combatant, tick, offerLair, inert, on }) {
   const { id, counters, attacks, defeated } = combatant;
   const active = tick !== undefined;
   const shown = defeated ? [] : counters.filter((counter) => active || OFF_TURN.includes(counter.kind));
@@ -55,7 +54,7 @@ export const RowExtras = memo(function RowExtras({ combatant, tick, offerLair, i
       ) : null}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none', opacity: 0.5 },

@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -69,18 +69,15 @@ const byId = (combatant) => combatant.id;
 export function OrderList({ fight: { combatants, encounter }, markedId, controls }) {
   const { act } = useFightActions();
   const { settle, listProps } = useRowDrag((id, to) => act({ type: 'moveCombatant', id, to }));
-  const renderItem = useCallback(
-    ({ item, drag, isActive }) => (
-      <OrderRow
-        combatant={item}
-        active={item.id === encounter.activeId}
-        marked={isActive || item.id === markedId}
-        drag={drag}
-        settle={settle}
-        controls={controls}
-      />
-    ),
-    [encounter.activeId, markedId, settle, controls],
+  const renderItem = ({ item, drag, isActive }) => (
+    <OrderRow
+      combatant={item}
+      active={item.id === encounter.activeId}
+      marked={isActive || item.id === markedId}
+      drag={drag}
+      settle={settle}
+      controls={controls}
+    />
   );
   return (
     <DraggableFlatList

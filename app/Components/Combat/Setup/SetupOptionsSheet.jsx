@@ -10,10 +10,10 @@ export function SetupOptionsSheet({ close }) {
   const app = useApp();
   const settings = useSettings();
   const [failure, setFailure] = useState(null);
-  const option = (key, change = (value) => changeSettings(app, { [key]: value })) => ({
+  const option = (key, change) => ({
     value: settings[key],
     onChange: (value) =>
-      change(value).then(
+      (change ? change(value) : changeSettings(app, { [key]: value })).then(
         () => setFailure(null),
         (error) => setFailure(reportError(error, 'changing a setup option')),
       ),

@@ -1,7 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useApp } from '../../../hooks/useApp';
-import { useDeviceValue } from '../../../hooks/useRecords';
+import { useDerived } from '../../../hooks/useDerived';
 import { whyNoRoom } from '../../../rules/combat/roster';
 import { initiative as initiativeSchema } from '../../../rules/kinds/combatant';
 import { LIMITS } from '../../../rules/limits';
@@ -26,62 +25,61 @@ function Shortcuts({ title, chips }) {
   );
 }
 
+function shortcutsOf(app, edition, campaignId) {
+  const { records } = app;
+  const recent = (records.device(RECENT_MONSTERS) ?? []).map((id) =>
+    resolveEntry(app, 'monster', id, edition),
+  );
+  const links = campaignId ? records.children('links', campaignId) : [];
+  return {
+    recent: [...new Set(recent.filter(Boolean))],
+    groups: links
+      .filter((link) => link.entityType === 'group')
+      .map((link) => records.get('groups', link.entityId)),
+  };
+}
+
 /** Each tap on a monster adds one to the basket. Resolves to `{ sources, initiative }`. */
 export function AddMonsterSheet({ edition, campaignId, begun, present, close }) {
-  const app = useApp();
   const [basket, setBasket] = useState([]);
-  const recentIds = useDeviceValue(RECENT_MONSTERS);
+  const { recent, groups } = useDerived((app) => shortcutsOf(app, edition, campaignId));
   const [typed, setTyped] = useState('');
   const { value: initiative, errors } = check(initiativeSchema, readInteger(typed));
   const total = basket.reduce((sum, entry) => sum + entry.qty, 0);
   const crowded = whyNoRoom(present, total);
 
-  const change = useCallback(
-    (row, by) =>
-      setBasket((entries) => {
-        const all = entries.some((entry) => entry.row === row) ? entries : [{ row, qty: 0 }, ...entries];
-        return all
-          .map((entry) =>
-            entry.row === row ? { row, qty: Math.min(LIMITS.quantity, entry.qty + by) } : entry,
-          )
-          .filter((entry) => entry.qty > 0);
-      }),
-    [],
-  );
-  const pick = useCallback((row) => change(row, 1), [change]);
+  const change = (row, by) =>
+    setBasket((entries) => {
+      const all = entries.some((entry) => entry.row === row) ? entries : [{ row, qty: 0 }, ...entries];
+      return all
+        .map((entry) => (entry.row === row ? { row, qty: Math.min(LIMITS.quantity, entry.qty + by) } : entry))
+        .filter((entry) => entry.qty > 0);
+    });
+  const pick = (row) => change(row, 1);
 
-  const shortcuts = useMemo(() => {
-    const { records } = app;
-    const resolved = (recentIds ?? []).map((id) => resolveEntry(app, 'monster', id, edition));
-    const recent = [...new Set(resolved.filter(Boolean))];
-    const links = campaignId ? records.children('links', campaignId) : [];
-    const groups = links
-      .filter((link) => link.entityType === 'group')
-      .map((link) => records.get('groups', link.entityId));
-    return (
-      <>
-        <Shortcuts
-          title="Recent"
-          chips={recent.map((row) => ({
-            id: row.id,
-            text: row.name,
-            label: `Recent: ${row.name}`,
-            onPress: () => pick(row),
-          }))}
-        />
-        <Shortcuts
-          title="Groups"
-          chips={groups.map(({ id, name }) => ({
-            id,
-            text: name,
-            label: `Group: ${name}`,
-            once: true,
-            onPress: () => close({ sources: { groupId: id } }),
-          }))}
-        />
-      </>
-    );
-  }, [app, recentIds, edition, campaignId, pick, close]);
+  const shortcuts = (
+    <>
+      <Shortcuts
+        title="Recent"
+        chips={recent.map((row) => ({
+          id: row.id,
+          text: row.name,
+          label: `Recent: ${row.name}`,
+          onPress: () => pick(row),
+        }))}
+      />
+      <Shortcuts
+        title="Groups"
+        chips={groups.map(({ id, name }) => ({
+          id,
+          text: name,
+          label: `Group: ${name}`,
+          once: true,
+          onPress: () => close({ sources: { groupId: id } }),
+        }))}
+      />
+    </>
+  );
 
   const add = () =>
     close({
