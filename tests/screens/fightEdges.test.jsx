@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { deleteFight, startFight } from '../../app/store/fightActions';
 import { add } from '../support/builders';
@@ -159,10 +159,9 @@ describe('with a campaign’s party', () => {
     await renderApp(app);
     await press(/^Frost Crown/, /^The Lantern Company/, 'Current HP of Aria');
     await fill({ 'Current HP, of 38': 12 });
-    await press('Save', 'Delete character 1', 'Back');
-    expect(stored()).toHaveLength(1);
+    await press('Save', 'Delete character 1');
+    await waitFor(() => expect(stored()).toHaveLength(1), { timeout: 5000 });
 
-    await press(/^The Lantern Company/);
     await fill({ 'Character 1 AC': 19 });
     await press('Undo');
     await settle();
