@@ -3,6 +3,7 @@ import { COLLECTIONS } from '../rules/kinds';
 import { LAST_CHANGE, PHONE } from '../rules/kinds/deviceValue';
 import { SETTINGS_KEY } from '../rules/kinds/settings';
 import { upgradeRecord } from '../rules/records/upgrade';
+import { createHistory, placeChanges } from './history';
 import { createListeners } from './listeners';
 import { createQueue } from './queue';
 import { createCache, loadsAtStart } from './records/cache';
@@ -20,6 +21,7 @@ export async function openRecords(repository, now, newId) {
   const enqueue = createQueue();
   const listeners = createListeners();
   const unsaved = new Set();
+  const history = createHistory(newId);
   const usualSettings = defaultSettings();
   let cache = createCache();
   let version = { epoch: 0 };
@@ -47,15 +49,23 @@ export async function openRecords(repository, now, newId) {
     updatedAt: now(),
   });
 
-  async function write(tx, plan) {
+  async function write(tx, plan, source) {
     const changes = typeof plan === 'function' ? await plan(tx) : plan;
-    const { writes, undo } = await planWrites(changes, storedIn(tx));
+    const stored = storedIn(tx);
+    const { writes, undo } = await planWrites(changes, stored);
     if ([...writes.keys()].some(isUserData)) {
       writes.set('device', new Map(writes.get('device')).set(LAST_CHANGE, changeStamp()));
       if (!cache.get('device', PHONE)) writes.get('device').set(PHONE, { id: PHONE, value: phone() });
     }
-    await storeWrites(tx, writes);
-    return { writes, undo, updateCache: await cache.readAfterWrites(tx, writes) };
+    const commit = { cache, changes, writes, undo, now: stored.now, source };
+    const updateHistory = await history.aroundCommit(tx, commit, () => storeWrites(tx, writes));
+    return { writes, undo, updateHistory, updateCache: await cache.readAfterWrites(tx, writes) };
+  }
+
+  /** Within a rewrite, which leaves the cache out of date. */
+  async function givePlacesBack(tx, places) {
+    const stored = { ...storedIn(tx), read: tx.get, list: tx.list };
+    await storeWrites(tx, (await planWrites(await placeChanges(tx, places), stored)).writes);
   }
 
   /** Resolves to what `cached()` gives, once every earlier write is done and `read` has filled it in. */
@@ -68,7 +78,13 @@ export async function openRecords(repository, now, newId) {
       return cached();
     });
 
-  const flush = () => Promise.all([...unsaved].map((save) => save()));
+  const endSpells = () => void enqueue(history.endSpells);
+
+  async function flush() {
+    const results = await Promise.all([...unsaved].map((save) => save()));
+    endSpells();
+    return results;
+  }
 
   (await repository.read(cache.readAtStart))();
 
@@ -125,11 +141,15 @@ export async function openRecords(repository, now, newId) {
     /**
      * Validates and stores changes, all or none. Resolves to the changes that undo them (except for `put`).
      * Pass a function when the changes depend on what is stored: it runs when its turn comes.
+     * `source` tells History where a change came from, if it is not an edit.
      */
-    commit: (plan) =>
+    commit: (plan, { source = 'edit' } = {}) =>
       enqueue(async () => {
-        const { writes, undo, updateCache } = await repository.transaction((tx) => write(tx, plan));
+        const { writes, undo, updateCache, updateHistory } = await repository.transaction((tx) =>
+          write(tx, plan, source),
+        );
         updateCache();
+        updateHistory();
         publish({ writes });
         return undo;
       }),
@@ -137,17 +157,26 @@ export async function openRecords(repository, now, newId) {
     /** An editor registers how to save what it holds. Returns the way to withdraw. */
     holdUnsaved(save) {
       unsaved.add(save);
-      return () => unsaved.delete(save);
+      return () => {
+        unsaved.delete(save);
+        endSpells();
+      };
     },
     flush,
 
-    /** For an import: saves what editors hold, runs `work` on the tables, then reloads every screen. */
-    async rewrite(work) {
+    /**
+     * For an import: saves what editors hold, runs `work(tx, history)` on the tables, then reloads every screen.
+     * What it replaces or removes is kept, unless `source` is null. `history.keepUnused(collection, key, fields)`
+     * keeps incoming values that it turns down. A record that a restore brings back gets its places back too,
+     * unless the data must be left `exact`ly as `work` wrote it.
+     */
+    async rewrite(work, { source = 'import', exact = false } = {}) {
       await flush();
       await enqueue(async () => {
         const fresh = createCache();
         const fill = await repository.transaction(async (tx) => {
-          await work(tx);
+          const places = await history.aroundRewrite(tx, { cache, now: now(), source }, work);
+          if (source === 'restore' && !exact) await givePlacesBack(tx, places);
           await tx.upsert('device', [changeStamp()]);
           return fresh.readAtStart(tx);
         });

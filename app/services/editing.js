@@ -1,6 +1,6 @@
 import { changedKeys, equal, pick } from '../rules/equal';
 import { COLLECTIONS } from '../rules/kinds';
-import { remove, save } from '../rules/records/changes';
+import { discard, remove, save } from '../rules/records/changes';
 import { draftIdOf, newDraftIdOf, upgradeDraft } from '../rules/records/drafts';
 import { holdBack, rebase, withValue } from '../rules/records/formValues';
 
@@ -61,4 +61,4 @@ export async function planForm(app, form, { values, unfinished }, target, tx) {
   return { changes, accepted };
 }
 
-export const discardDraft = ({ records }, id) => records.commit([remove('drafts', id)]);
+export const discardDraft = ({ records }, id) => records.commit([discard('drafts', id)]);

@@ -24,7 +24,7 @@ async function onSqlite(data) {
 async function tables({ db }) {
   const found = {};
   for (const { name } of await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table'")) {
-    if (['steps', 'drafts', 'device'].includes(name)) continue;
+    if (['steps', 'drafts', 'device', 'versions', 'deletions'].includes(name)) continue;
     const rows = await db.getAllAsync(`SELECT * FROM "${name}" ORDER BY rowid`);
     found[name] = rows.map((row) => (name === PACKED_FIGHTS ? row : { ...row, body: JSON.parse(row.body) }));
   }
@@ -49,7 +49,7 @@ test('export then Replace restores any state exactly, over any other', () =>
     { numRuns: 40 },
   ));
 
-test('a backup holds every table but the three that stay on the phone', async () => {
+test('a backup holds every table but those that stay on the phone', async () => {
   const app = await onSqlite({});
   const { data } = JSON.parse((await prepareExport(app)).text);
   expect([...Object.keys(data), PACKED_FIGHTS].sort()).toEqual(Object.keys(await tables(app)).sort());
@@ -57,6 +57,8 @@ test('a backup holds every table but the three that stay on the phone', async ()
     'steps',
     'drafts',
     'device',
+    'versions',
+    'deletions',
   ]);
 });
 

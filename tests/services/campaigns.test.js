@@ -70,7 +70,10 @@ async function world() {
   return { app: await first.restart(), id, otherId, party, aria, group, boss, note, otherNote };
 }
 
-async function stored(app, names = Object.keys(COLLECTIONS).filter((name) => name !== 'device')) {
+async function stored(
+  app,
+  names = Object.keys(COLLECTIONS).filter((name) => !['device', 'versions', 'deletions'].includes(name)),
+) {
   const rows = async (name) => sortBy(await app.repository.list(name), (row) => keyOf(name, row));
   return Object.fromEntries(await Promise.all(names.map(async (name) => [name, await rows(name)])));
 }

@@ -69,6 +69,7 @@ export const bossKind = {
   type: 'boss',
   inHub: true,
   countPosition: 3,
+  unversioned: ['estimatedCr'],
   index: [
     'name',
     'size',

@@ -23,4 +23,5 @@ export const characterKind = {
   noun: 'character',
   plural: 'characters',
   parent: { collection: 'parties', field: 'partyId' },
+  unversioned: ['order', 'currentHp', 'hpChangedAt'],
 };

@@ -37,5 +37,6 @@ export const encounterKind = {
   plural: 'fights',
   countPosition: 6,
   mergesWhole: true,
+  unversioned: true,
   references: [optionalReference('campaigns', 'campaignId')],
 };

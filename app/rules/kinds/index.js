@@ -3,6 +3,7 @@ import { campaignKind } from './campaign';
 import { characterKind } from './character';
 import { combatantKind } from './combatant';
 import { customItemKind } from './customItem';
+import { deletionKind } from './deletion';
 import { deviceValueKind } from './deviceValue';
 import { draftKind } from './draft';
 import { encounterKind } from './encounter';
@@ -13,6 +14,7 @@ import { overrideKind } from './override';
 import { partyKind } from './party';
 import { settingsKind } from './settings';
 import { stepKind } from './step';
+import { versionKind } from './version';
 
 // docs/architecture.md says what each field of a kind means, and how to add one.
 
@@ -31,6 +33,8 @@ const LISTED = [
   stepKind,
   draftKind,
   deviceValueKind,
+  versionKind,
+  deletionKind,
 ];
 
 export const HUB_KINDS = LISTED.filter((kind) => kind.inHub);
@@ -51,8 +55,8 @@ export const kindOfType = (type) => BY_TYPE.get(type);
 export const keyOf = (collection, record) => COLLECTIONS[collection].key?.(record) ?? record.id;
 
 export function parentOf(collection, record) {
-  const { parent } = COLLECTIONS[collection];
-  return parent ? record[parent.field] : null;
+  const { parent, listedBy = parent?.field } = COLLECTIONS[collection];
+  return listedBy ? record[listedBy] : null;
 }
 
 export const childKindsOf = (collection) => KINDS.filter((kind) => kind.parent?.collection === collection);

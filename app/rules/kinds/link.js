@@ -27,6 +27,7 @@ export const linkKindFor = (linkable) => ({
   noun: 'link',
   plural: 'links',
   key: linkKey,
+  unversioned: ['entityType', 'entityId'],
   parent: { collection: 'campaigns', field: 'campaignId' },
   references: linkable.map(referenceTo),
 });

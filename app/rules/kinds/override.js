@@ -8,4 +8,5 @@ export const overrideKind = {
   schema,
   noun: 'edition choice',
   plural: 'edition choices',
+  unversioned: true,
 };

@@ -62,12 +62,12 @@ async function clearAll(tx) {
 }
 
 /** One transaction. The offer to undo it, `{ snapshot, reason }`, is stored with it, so neither exists without the other. */
-const rewrite = (app, work, undo) =>
+const rewrite = (app, work, undo, keeping) =>
   explained('Nothing was changed.', () =>
     app.records.rewrite(async (tx) => {
       await work(tx);
       await tx.upsert('device', [{ id: UNDO, value: undo?.snapshot ? { ...undo, at: app.now() } : null }]);
-    }),
+    }, keeping),
   );
 
 /** A new object after every change to backed-up data. */
@@ -103,7 +103,7 @@ export function applyImport(app, { backup, reason, plan, choices, seen }, snapsh
       ? merge(tx, { rows: takenRows(plan, choices), now: app.now() }, onProgress)
       : replace(tx, { data: replacement(plan), drafts: backup.drafts }, onProgress);
   }
-  return rewrite(app, work, { snapshot, reason });
+  return rewrite(app, work, { snapshot, reason }, { source: reason, exact: plan.mode !== 'merge' });
 }
 
 /** Leaves exactly what a backup holds, with no offer to undo. */
@@ -113,7 +113,11 @@ export function restoreWhole(app, { data, drafts }, onProgress) {
     data,
     'replace',
   );
-  return rewrite(app, (tx) => replace(tx, { data: replacement(plan), drafts }, onProgress));
+  return rewrite(app, (tx) => replace(tx, { data: replacement(plan), drafts }, onProgress), null, {
+    source: 'undo',
+  });
 }
 
-export const deleteAllData = (app, snapshot) => rewrite(app, clearAll, { snapshot, reason: 'delete' });
+/** The snapshot is the way back. A copy of everything in Recently deleted would take as long again, and as much room. */
+export const deleteAllData = (app, snapshot) =>
+  rewrite(app, clearAll, { snapshot, reason: 'delete' }, { source: null });

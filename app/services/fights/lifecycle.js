@@ -3,7 +3,7 @@ import { applyCommand } from '../../rules/combat/commands';
 import { withEncounter } from '../../rules/combat/fight';
 import { lastDone } from '../../rules/combat/history';
 import { withCommand, withStepAt } from '../../rules/combat/steps';
-import { remove } from '../../rules/records/changes';
+import { drop } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
 import { recruit, recentMonsterChanges } from './recruiting';
 import { partyAfter, partyChangesAtEnd, characterPatches } from './partyState';
@@ -14,7 +14,7 @@ import { campaignParty } from '../parties';
 const dropUntouched = (encounters) =>
   encounters
     .filter((row) => row?.disposable && row.status === 'setup')
-    .map((row) => remove('encounters', row.id));
+    .map((row) => drop('encounters', row.id));
 
 const openedByEnd = ({ records }) =>
   records.all('encounters').map((row) => records.get('encounters', row.followedBy));
