@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useApp } from '../../../hooks/useApp';
 import { useDerived } from '../../../hooks/useDerived';
 import { whyNoRoom } from '../../../rules/combat/roster';
 import { initiative as initiativeSchema } from '../../../rules/kinds/combatant';
@@ -41,6 +42,7 @@ function shortcutsOf(app, edition, campaignId) {
 
 /** Each tap on a monster adds one to the basket. Resolves to `{ sources, initiative }`. */
 export function AddMonsterSheet({ edition, campaignId, begun, present, close }) {
+  const app = useApp();
   const [basket, setBasket] = useState([]);
   const { recent, groups } = useDerived((app) => shortcutsOf(app, edition, campaignId));
   const [typed, setTyped] = useState('');
