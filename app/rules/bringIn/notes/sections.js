@@ -1,0 +1,96 @@
+const TITLES = {
+  summary: '(?:session )?(?:summary|recap)',
+  keyEvents: 'key events|detailed notes',
+  npcs: '(?:key |notable |new )?npcs?(?: met| encountered)?',
+  locations: '(?:key |notable |new )?(?:locations?|places)(?: visited)?',
+  plans:
+    'next steps|(?:notes|plans|hooks) for (?:the )?next (?:session|time)|next[ -]session(?: hooks| plans)?',
+};
+const FIELDS = Object.keys(TITLES);
+const TITLE = new RegExp(
+  `^[^a-z\\d]{0,6}(?:${FIELDS.map((key) => `(${TITLES[key]})`).join('|')})[^a-z\\d]{0,6}$`,
+  'i',
+);
+const HEADING = /^(#{1,6}) (.*)/;
+const BOLD_LABEL = /^\*\*([^*]{1,40})\*\*:? ?(.*)/;
+const CALLOUT = /^> ?\[!\w+\][+-]? (.*)/;
+const BELOW_HEADINGS = 7;
+const LONGEST_NAME = 60;
+
+/** `{ field, level, rest }` if a line is a heading, a bold label or a callout's title. `field` may be unknown. */
+function labelOf(line) {
+  const heading = HEADING.exec(line);
+  const bold = !heading && BOLD_LABEL.exec(line);
+  const callout = !heading && !bold && CALLOUT.exec(line);
+  if (!heading && !bold && !callout) return null;
+  const match = TITLE.exec(heading ? heading[2] : (bold || callout)[1]);
+  return {
+    field: match && FIELDS.find((_, at) => match[at + 1]),
+    level: heading ? heading[1].length : BELOW_HEADINGS,
+    rest: bold ? bold[2] : '',
+    isCallout: Boolean(callout),
+  };
+}
+
+function ends(part, line, label) {
+  if (part.isCallout) return line[0] !== '>';
+  if (part.level < BELOW_HEADINGS) return label?.level <= part.level;
+  return Boolean(label) || (!line.trim() && part.body.some((each) => each.trim()));
+}
+
+/** The name that opens a line, without its bold or its link. An alias follows in brackets. */
+const plainName = (line) =>
+  line
+    .replace(/\*\*|__/g, '')
+    .replace(/^\[\[([^[\]|]*)(?:\|([^[\]]*))?\]\]/, (_, name, alias) =>
+      alias ? `${name} (${alias})` : name,
+    );
+
+/** A list as one "Name: who they are" a line, or null if the lines are prose and so name nobody. */
+function asNameLines({ body, rest }) {
+  const lines = [];
+  const inline = body.length === 1 && rest && !/[:—(]| [-–] /.test(rest);
+  for (const line of inline ? rest.split(/[,;] ?| \| /) : body) {
+    const text = plainName(line.trim().replace(/^(?:[-*+•]|\d+[.)]) /, ''));
+    if (!/[^\s*_-]/.test(text)) continue;
+    const last = lines.length - 1;
+    if (/^\s\s|^\t/.test(line) && last >= 0)
+      lines[last] += `${lines[last].includes(':') ? ';' : ':'} ${text}`;
+    else lines.push(text);
+  }
+  const namesSomeone = (line) =>
+    !/^[#|>`!]/.test(line) && line.split(/[:—]| [-–] /)[0].length <= LONGEST_NAME;
+  return lines.every(namesSomeone) ? lines.join('\n') : null;
+}
+
+/** Sorts a note's Markdown into its sections by their headings. All other text stays in the summary, in order. */
+export function readNoteSections(markdown) {
+  const parts = [];
+  let part = null;
+  let inCode = false;
+  for (const line of markdown.split('\n')) {
+    if (line.startsWith('```')) inCode = !inCode;
+    const label = inCode ? null : labelOf(line);
+    if (part?.field && ends(part, line, label)) part = null;
+    if (label?.field && !(part?.field && part.field !== 'summary' && label.level === BELOW_HEADINGS)) {
+      parts.push((part = { ...label, lines: [line], body: label.rest ? [label.rest] : [] }));
+    } else {
+      if (!part) parts.push((part = { lines: [], body: [] }));
+      part.lines.push(line);
+      part.body.push(part.isCallout ? line.replace(/^> ?/, '') : line);
+    }
+  }
+
+  const sections = {};
+  for (const each of parts) {
+    const isList = each.field === 'npcs' || each.field === 'locations';
+    const own = isList ? asNameLines(each) : each.body.join('\n');
+    const field = own === null ? 'summary' : (each.field ?? 'summary');
+    const text = (own ?? each.lines.join('\n')).trim();
+    if (text)
+      sections[field] = sections[field]
+        ? `${sections[field]}${field === each.field && isList ? '\n' : '\n\n'}${text}`
+        : text;
+  }
+  return sections;
+}
