@@ -1,3 +1,4 @@
+import { createBooks } from './data/books';
 import { createLibrary } from './data/library';
 import { openRecords } from './data/records';
 
@@ -5,9 +6,16 @@ import { openRecords } from './data/records';
 export async function createApp({ repository, content, now, newId, die, files, yieldToUi }) {
   const made = new Map();
   const records = await openRecords(repository, now, newId);
+  const books = createBooks({ records, files, now });
+  /** A book is in no backup, so whatever starts to use one of its entries stores a copy in the same transaction. */
+  const commit = (plan, ...options) =>
+    records.commit(
+      async (tx) => books.withCopies(typeof plan === 'function' ? await plan(tx) : plan),
+      ...options,
+    );
   const app = {
-    records,
-    library: createLibrary(content, records),
+    records: { ...records, commit },
+    library: createLibrary(content, records, books),
     now,
     newId,
     die,

@@ -97,6 +97,9 @@ export async function openRecords(repository, now, newId) {
     /** For a subscriber: what the commit that it is hearing about wrote. Undefined after a rewrite. */
     lastWrites: () => version.writes,
 
+    /** Has subscribers look again, after something that they read beside the records has loaded. */
+    refresh: () => publish({ writes: new Map() }),
+
     /** A whole record. That of a large kind needs `loadWhole` first, and a note needs `load`. */
     get: (collection, key) => cache.get(collection, key),
     /** The same, but a large kind's index row. That is here if anything refers to it, or has loaded it. */

@@ -72,10 +72,10 @@ function describeUses(campaigns, campaignId) {
 
 /** What a list says of a record, seen from a campaign or from none. Undefined once it is deleted. */
 export function summariseRecord(app, type, id, campaignId) {
-  const { collection, summary } = RECORD_TYPES[type];
+  const { collection, summary, inHub } = RECORD_TYPES[type];
   const record = app.records.find(collection, id);
   if (!record) return undefined;
-  const uses = describeUses(campaignsUsing(app, type, id), campaignId);
+  const uses = inHub && describeUses(campaignsUsing(app, type, id), campaignId);
   const drafted = Boolean(app.records.get('drafts', draftIdOf(collection, id)));
   return { name: record.name, uses, drafted, ...summary(app, record, campaignId) };
 }

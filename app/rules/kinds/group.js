@@ -14,6 +14,8 @@ const schema = f.record({
     f.record({ monsterId: f.id('Monster'), qty: quantity, edition: v.optional(f.edition) }),
   ),
   bosses: f.listOf('Bosses', f.record({ bossId: f.id('Boss'), qty: quantity })),
+  tactics: f.text('Tactics'),
+  loot: f.text('Loot'),
   updatedAt: f.updatedAt,
 });
 

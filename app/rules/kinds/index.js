@@ -1,3 +1,4 @@
+import { bookEntryKindFor, bookKind } from './book';
 import { bossKind } from './boss';
 import { campaignKind } from './campaign';
 import { characterKind } from './character';
@@ -13,6 +14,7 @@ import { noteKind } from './note';
 import { overrideKind } from './override';
 import { partyKind } from './party';
 import { settingsKind } from './settings';
+import { spellKind } from './spell';
 import { stepKind } from './step';
 import { versionKind } from './version';
 
@@ -28,6 +30,8 @@ const LISTED = [
   combatantKind,
   noteKind,
   customItemKind,
+  spellKind,
+  bookKind,
   overrideKind,
   settingsKind,
   stepKind,
@@ -42,7 +46,9 @@ export const HUB_KINDS = LISTED.filter((kind) => kind.inHub);
 /** A campaign owns its notes, and links to the rest of what its hub shows. */
 export const LINKABLE_KINDS = HUB_KINDS.filter((kind) => !kind.parent);
 
-export const KINDS = [campaignKind, linkKindFor(LINKABLE_KINDS), ...LISTED];
+const LIBRARY_KINDS = LISTED.filter((kind) => kind.library);
+
+export const KINDS = [campaignKind, linkKindFor(LINKABLE_KINDS), ...LISTED, bookEntryKindFor(LIBRARY_KINDS)];
 
 /** Each kind by its collection's name. */
 export const COLLECTIONS = Object.fromEntries(KINDS.map((kind) => [kind.collection, kind]));
@@ -51,6 +57,9 @@ const BY_TYPE = new Map(KINDS.filter((kind) => kind.type).map((kind) => [kind.ty
 
 /** Undefined for a type that this version lacks. */
 export const kindOfType = (type) => BY_TYPE.get(type);
+
+/** The kind that holds the user's own 'monster', 'item' or 'spell'. */
+export const kindOfLibraryType = (type) => LIBRARY_KINDS.find((kind) => kind.library.type === type);
 
 export const keyOf = (collection, record) => COLLECTIONS[collection].key?.(record) ?? record.id;
 

@@ -12,6 +12,8 @@ const schema = f.record({
   rollEnemiesOnly: f.flag('Roll enemies only'),
   shareRolls: f.flag('One roll for identical monsters'),
   rollHp: f.flag('Rolled HP'),
+  /** The keys of the library's sources that lists and searches leave out. */
+  hiddenBooks: f.listOf('Hidden books', f.id('Book')),
   updatedAt: f.updatedAt,
 });
 

@@ -90,6 +90,8 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
       <SectionHeader icon="crown" title="Bosses" count={headCount(bosses) || null} />
       {rows('bosses', bosses, 'BossEditor')}
       <Button once icon="plus" title="Add boss" onPress={addBoss} />
+      <Field label="Tactics" multiline {...editor.field('tactics')} />
+      <Field label="Loot" multiline {...editor.field('loot')} />
       <UsedBy type="group" id={editor.id} />
     </EditorScreen>
   );

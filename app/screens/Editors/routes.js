@@ -4,6 +4,7 @@ import { ItemEditorScreen } from './ItemEditorScreen';
 import { ItemHolderScreen } from './ItemHolderScreen';
 import { NoteEditorScreen } from './NoteEditorScreen';
 import { PartyEditorScreen } from './PartyEditorScreen';
+import { SpellEditorScreen } from './SpellEditorScreen';
 
 export const editorRoutes = {
   PartyEditor: () => PartyEditorScreen,
@@ -11,5 +12,6 @@ export const editorRoutes = {
   BossEditor: () => BossEditorScreen,
   NoteEditor: () => NoteEditorScreen,
   ItemEditor: () => ItemEditorScreen,
+  SpellEditor: () => SpellEditorScreen,
   ItemHolder: () => ItemHolderScreen,
 };

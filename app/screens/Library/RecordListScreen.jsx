@@ -29,7 +29,7 @@ export function RecordListScreen({ navigation, route }) {
   const renderItem = ({ item: { id, name } }) => {
     const link = () => open(LinkToCampaign, { entityType: type, entityId: id });
     const options = [
-      { title: 'Link to campaign', icon: 'link-variant', onPress: link },
+      RECORD_TYPES[type].inHub && { title: 'Link to campaign', icon: 'link-variant', onPress: link },
       ...optionsFor({ type, id }),
     ];
     return <RecordRow type={type} id={id} onMenu={() => open(Menu, { title: name, options })} />;

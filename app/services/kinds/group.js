@@ -8,7 +8,7 @@ import { assessGroup } from '../groups';
 import { linkOnCreate } from '../links';
 import { campaignParty } from '../parties';
 
-const BLANK = { name: '', entries: [], bosses: [] };
+const BLANK = { name: '', entries: [], bosses: [], tactics: '', loot: '' };
 
 export const groupForm = {
   collection: 'groups',

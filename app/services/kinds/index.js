@@ -5,8 +5,9 @@ import { customItemType } from './customItem';
 import { groupType } from './group';
 import { noteType } from './note';
 import { partyType } from './party';
+import { spellType } from './spell';
 
-const LISTED = [partyType, groupType, bossType, noteType, customItemType];
+const LISTED = [partyType, groupType, bossType, noteType, customItemType, spellType];
 
 /**
  * Each kind that users open and edit, by its `type`: the fields of its kind, and those that screens need.

@@ -77,6 +77,7 @@ export const ROUTES = {
     await visit('link to campaign', SHUT, 'Link to campaign');
     await visit('item editor', SHUT, 'Edit item');
     await visit('bosses', 'Back', 'Back', 'Back', 'Bosses');
+    await visit('spell editor', 'Back', 'Custom spells', 'New custom spell');
   },
 
   async 'tools and settings'(app, visit) {

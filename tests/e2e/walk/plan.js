@@ -54,6 +54,7 @@ const WAYS = {
   ItemList: ['Library', 'Magic items'],
   ItemDetail: hub('Ferry Token'),
   ItemEditor: ['Library', 'Magic items', 'New item'],
+  SpellEditor: ['Library', 'Custom spells', 'New custom spell'],
   RecordList: ['Library', 'Groups'],
   ToolsHome: ['Tools'],
   CritTables: ['Tools', 'Crit tables'],

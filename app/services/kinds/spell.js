@@ -1,0 +1,56 @@
+import { pick } from '../../rules/equal';
+import { spellKind } from '../../rules/kinds/spell';
+import { save } from '../../rules/records/changes';
+import { checkForm } from '../../rules/records/forms';
+import { dotted, typedInteger } from '../../rules/text';
+
+const TEXTS = [
+  'name',
+  'school',
+  'castingTime',
+  'range',
+  'components',
+  'duration',
+  'description',
+  'higherLevel',
+];
+const BLANK = {
+  ...Object.fromEntries(TEXTS.map((key) => [key, ''])),
+  level: 1,
+  concentration: false,
+  ritual: false,
+  classes: [],
+};
+
+const namesIn = (typed) =>
+  typed
+    .split(',')
+    .map((name) => name.trim())
+    .filter(Boolean);
+
+export const spellForm = {
+  collection: 'spells',
+
+  toValues({ records }, { id }) {
+    const spell = pick(records.get('spells', id) ?? BLANK, Object.keys(BLANK));
+    return { ...spell, level: typedInteger(spell.level), classes: spell.classes.join(', ') };
+  },
+
+  validate: (values) =>
+    checkForm(spellKind.schema, { ...values, classes: namesIn(values.classes) }, ['level']),
+
+  toChanges: (_, fields, { id }) => [save('spells', { ...fields, id })],
+};
+
+export const spellType = {
+  kind: spellKind,
+  form: spellForm,
+  ownNoun: 'custom spell',
+  ownPlural: 'custom spells',
+  icon: 'auto-fix',
+  tone: 'ally',
+  editor: 'SpellEditor',
+  about: 'A spell of your own is listed and searched beside the bundled ones.',
+
+  summary: (_, { level, school }) => ({ facts: dotted(level ? `Level ${level}` : 'Cantrip', school) }),
+};
