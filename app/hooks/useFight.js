@@ -4,7 +4,8 @@ import { hapticTick } from '../platform/haptics';
 import { activeOf, findIn } from '../rules/combat/fight';
 import { firstUndone, lastDone } from '../rules/combat/history';
 import { workOutDamage } from '../rules/combat/hitPoints';
-import { namesOf, sideEffects } from '../rules/combat/commands';
+import { sideEffects } from '../rules/combat/commands';
+import { namesOf } from '../rules/combat/logWords';
 import { overtakenIn } from '../services/fights/partyState';
 import { campaignsUsing } from '../services/links';
 import { createStore } from '../store/createStore';
@@ -83,7 +84,10 @@ function createFightActions(app) {
   function dealDamage(command) {
     const results = command.targets.map(({ id, saved }) => {
       const target = findIn(store.fight(), id);
-      return { target, ...workOutDamage(target, { ...command, saved }) };
+      return {
+        target,
+        ...workOutDamage(target, { ...command, saved, edition: store.fight().encounter.edition }),
+      };
     });
     act({ type: 'dealDamage', ...command });
     pop(results.map(({ target, total }) => [target.id, { text: total ? `−${total}` : '0' }]));

@@ -14,3 +14,5 @@ export function concentrationDc(damage, edition) {
   const dc = Math.max(10, Math.floor(damage / 2));
   return edition === '2024' ? Math.min(dc, 30) : dc;
 }
+
+export const petrifiedIgnoresPoison = (edition) => edition === '2014';

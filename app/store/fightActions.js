@@ -57,6 +57,12 @@ export function takeLongRest(app) {
   storeOf(app).dispatch(command, partyChanges);
 }
 
+/** Chooses whether identical monsters share a roll and a row, and applies it to a fight in setup. */
+export async function chooseSharedRolls(app, shareRolls) {
+  await changeSettings(app, { shareRolls });
+  storeOf(app).dispatch({ type: 'shareRolls', on: shareRolls });
+}
+
 /** Chooses rolled or average HP, and applies it to a fight in setup. */
 export async function chooseRolledHp(app, rollHp) {
   await changeSettings(app, { rollHp });

@@ -26,7 +26,7 @@ const released = JSON.parse(readFileSync(join(FOLDER, 'export.json'), 'utf8')).d
 const states = JSON.parse(gunzipSync(read('fight-states.json.gz')));
 
 /** Fields that a later version reshaped, by collection. The tests below check what became of each. */
-const RESHAPED = {};
+const RESHAPED = { encounters: ['manualOrder'], combatants: ['timers', 'savesDue', 'marks'] };
 
 const withoutReshaped = (collection, record) =>
   Object.fromEntries(Object.entries(record).filter(([field]) => !RESHAPED[collection]?.includes(field)));
@@ -48,6 +48,23 @@ function expectState(fight, { encounter, combatants }) {
     encounter: withoutReshaped('encounters', encounter),
     combatants: combatants.map((combatant) => withoutReshaped('combatants', combatant)),
   });
+  const asTimer = ({ conditions: [condition], timer, save }) =>
+    save
+      ? { condition, kind: 'save', anchorId: null, edge: null, round: 0 }
+      : timer && { condition, ...timer };
+  for (const [at, { effects, marks }] of fight.combatants.entries()) {
+    const old = combatants[at];
+    expect(effects.flatMap((effect) => effect.conditions)).toEqual(old.conditions);
+    expect(effects.map(asTimer).filter(Boolean)).toEqual(old.timers);
+    expect(effects.filter(({ save }) => save?.dueRound).flatMap((due) => due.conditions)).toEqual(
+      old.savesDue,
+    );
+    expect(marks.map(({ effect, ...mark }) => (effect ? [mark.tick, asTimer(effect)] : mark))).toEqual(
+      old.marks
+        .filter(({ kind }) => kind !== 'remind')
+        .map((mark) => (mark.timer ? [mark.tick, mark.timer] : mark)),
+    );
+  }
 }
 
 async function fightStoreOf(app) {

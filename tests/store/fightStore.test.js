@@ -101,7 +101,7 @@ describe('with a campaign', () => {
   test('Run brings the party and rolled enemies in the campaign’s edition, which the fight keeps', async () => {
     expect(await startFight(app, { campaignId: campaign.id, groupId: group.id })).toEqual(['unknown:lurker']);
     expect(namesIn(store.fight()).sort()).toEqual(['Aria', 'Goblin Warrior 1', 'Goblin Warrior 2']);
-    expect(store.fight().combatants.map((each) => each.initiative === null)).toEqual([false, false, true]);
+    expect(store.fight().combatants.map((each) => each.initiative === null)).toEqual([true, false, false]);
     await changeSettings(app, { defaultEdition: '2014' });
     await addToFight(app, { groupId: group.id });
     expect(namesIn(store.fight())).toContain('Goblin Warrior 4');

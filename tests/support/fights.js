@@ -17,6 +17,10 @@ export const foe = (name, initiative = null, fields) =>
 export const hero = (name, initiative, fields) =>
   foe(name, initiative, { sourceType: 'character', ...fields });
 
+/** So many of one monster, with ids such as a0 and a1. */
+export const copies = (name, count, batch = 'a', fields) =>
+  Array.from({ length: count }, (_, at) => foe(name, null, { id: `${batch}${at}`, ...fields }));
+
 /** Applies commands in turn. A string is a command with no arguments. */
 export function play(fight, ...commands) {
   const die = seededDie(7);
@@ -94,13 +98,28 @@ const MOVES = [
   ({ id, n }) => ({ type: 'moveCombatant', id, to: n % 6 }),
   ({ id }) => ({ type: 'rollInitiative', id }),
   ({ id, n }) => ({ type: 'setInitiative', id, initiative: n - 5 }),
-  ({ n }) => ({ type: 'rollAll', shareRolls: n % 2 === 0 }),
+  () => ({ type: 'rollAll' }),
   ({ id, n }) => ({ type: 'editCombatant', id, fields: { name: `Renamed ${n}` } }),
   ({ id, n }) => ({ type: 'makeDeathSave', id, natural: (n % 20) + 1 }),
   ({ id, n }) => ({ type: 'setDefeated', id, defeated: n % 2 === 0 }),
   ({ id }) => ({ type: 'spendCounter', id, name: 'Legendary' }),
   ({ id, n }) => ({ type: 'answerConcentration', id, kept: n % 2 === 0 }),
-  ({ id, n }) => ({ type: 'answerSave', id, condition: CONDITIONS[n % 4], saved: n > 15 }),
+  ({ id, n }) => ({ type: 'answerSave', id, effectId: (n % 2) + 1, saved: n > 15 }),
+  ({ id, other }) => ({
+    type: 'addCondition',
+    ids: [id],
+    condition: 'Bless',
+    byId: other,
+    concentration: true,
+  }),
+  ({ id }) => ({ type: 'leaveMob', id }),
+  ({ id }) => ({ type: 'splitMob', id, size: 2 }),
+  ({ fresh, n }) => ({
+    type: 'addCombatants',
+    recruits: copies('Rat', 3, fresh),
+    shareRolls: true,
+    actNext: n > 20,
+  }),
   ({ id, n }) => ({ type: 'removeCondition', ids: [id], condition: CONDITIONS[n % 4] }),
   ...[
     () => null,

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../hooks/useApp';
 import { useFight, useFightActions } from '../../hooks/useFight';
 import { everyEnemyIsDown } from '../../rules/combat/fight';
+import { rowName } from '../../rules/combat/mobs';
 import { canGoBack, canGoOn, upNext } from '../../rules/combat/turns';
 import { GAP, GUTTER } from '../../theme/metrics';
 import { Button, Inline, Notice } from '../Kit';
@@ -59,7 +60,7 @@ export function FightControls({ controls, reorder }) {
           grow
           tone="primary"
           isPossible={canGoOn}
-          captionOf={(fight) => upNext(fight)?.name}
+          captionOf={(fight) => (canGoOn(fight) ? rowName(upNext(fight)) : undefined)}
         />
       </Inline>
     </View>

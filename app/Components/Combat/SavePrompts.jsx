@@ -1,34 +1,65 @@
 import { StyleSheet } from 'react-native';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useFight, useFightActions } from '../../hooks/useFight';
-import { waitingSaves } from '../../rules/combat/conditions';
-import { Button, Frame, LiveText } from '../Kit';
+import { answerTo, waitingSaves } from '../../rules/combat/effects/saves';
+import { effectName, saveName } from '../../rules/combat/effects/words';
+import { hasStatBlock } from '../../rules/combat/fight';
+import { rollWaitingSave } from '../../services/fights/effects';
+import { Button, Frame, Inline, LiveText } from '../Kit';
 
 /** The first save that waits for an answer. It sits above Next and never blocks it. */
 export function SavePrompts() {
-  const { act } = useFightActions();
-  const waiting = waitingSaves(useFight());
-  if (!waiting.length) return null;
-  const { combatant, dc, condition } = waiting.find((save) => save.dc) ?? waiting[0];
-  const { id, name } = combatant;
-  const answer = (passed) => () =>
-    act(
-      dc
-        ? { type: 'answerConcentration', id, kept: passed }
-        : { type: 'answerSave', id, condition, saved: passed },
-    );
-  const more = waiting.length > 1 ? ` (${waiting.length - 1} more)` : '';
+  const { act, actAloud } = useFightActions();
+  const { run } = useFeedback();
+  const fight = useFight();
+  const [save, ...others] = waitingSaves(fight);
+  if (!save) return null;
+  const { combatant, ability, dc, effect } = save;
+  const question = effect
+    ? `${saveName(save)} against ${effectName(effect)}`
+    : `concentration save, DC ${dc}`;
+
+  async function roll() {
+    const command = await run(rollWaitingSave, save, fight.encounter.edition);
+    if (command) actAloud(command);
+  }
+
   return (
     <Frame tone="wood" style={styles.prompt}>
       <LiveText kind="small" style={styles.words}>
-        {dc ? `${name}: concentration save, DC ${dc}${more}` : `${name}: save against ${condition}${more}`}
+        {`${combatant.name}: ${question}${others.length ? ` (${others.length} more)` : ''}`}
       </LiveText>
-      <Button title={dc ? 'Kept' : 'Saved'} tone="heal" once onPress={answer(true)} />
-      <Button title={dc ? 'Lost' : 'Failed'} tone="danger" once onPress={answer(false)} />
+      <Inline style={styles.answers}>
+        {ability && dc && hasStatBlock(combatant) ? (
+          <Button title="Roll" label="Roll the save" once onPress={roll} />
+        ) : null}
+        <Button
+          title={effect ? 'Saved' : 'Kept'}
+          tone="heal"
+          once
+          onPress={() => act(answerTo(save, true))}
+        />
+        <Button
+          title={effect ? 'Failed' : 'Lost'}
+          tone="danger"
+          once
+          onPress={() => act(answerTo(save, false))}
+        />
+      </Inline>
     </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 5, paddingLeft: 10 },
-  words: { flex: 1, minWidth: 0 },
+  prompt: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+    padding: 5,
+    paddingLeft: 10,
+  },
+  words: { flex: 1, minWidth: 120 },
+  answers: { gap: 6 },
 });

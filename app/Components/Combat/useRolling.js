@@ -19,9 +19,9 @@ export function useRolling() {
     rollOne: (id) =>
       roll({ type: 'rollInitiative', id }, 'Combat has begun. The order may change; the turn stays.'),
     rollAll() {
-      const { rollEnemiesOnly, shareRolls } = records.settings();
+      const { rollEnemiesOnly } = records.settings();
       const text = 'Combat has begun. Numbers that you typed stay, and so does the turn.';
-      return roll({ type: 'rollAll', rollEnemiesOnly, shareRolls }, text);
+      return roll({ type: 'rollAll', rollEnemiesOnly }, text);
     },
   };
 }

@@ -1,5 +1,5 @@
 /** The fields that name a combatant, at any depth of a fight or of its combatants. */
-const REFERENCES = ['activeId', 'anchorId'];
+const REFERENCES = ['activeId', 'anchorId', 'byId'];
 
 /**
  * A file's data, with a new id for each combatant whose id belongs to another fight on this phone.

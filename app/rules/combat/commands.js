@@ -1,9 +1,21 @@
-import { counted, sortBy } from '../text';
-import { addCondition, answerConcentration, answerSave, removeCondition, setExhaustion } from './conditions';
+import { sortBy } from '../text';
 import { rollRecharge, spendCounter } from './counters';
-import { activeOf, findIn, foesOf, renumber, withEncounter } from './fight';
-import { damage, deathSave, grantTempHp, heal, setDefeated, stabilise, workOutDamage } from './hitPoints';
+import { addCondition, endEffect, removeCondition, setExhaustion, settleConcentration } from './effects';
+import { answerConcentration, answerSave } from './effects/saves';
+import { findIn, foesOf, renumber, withEncounter } from './fight';
+import { damage, deathSave, grantTempHp, heal, setDefeated, stabilise } from './hitPoints';
 import { move, rollAll, rollBlanks, rollOne, setInitiative } from './initiative';
+import {
+  describeDamage,
+  describeDeathSave,
+  describeHealing,
+  describeTempHp,
+  nameOfEffect,
+  namesOf,
+  whoRolled,
+} from './logWords';
+import { activeRow, holds, leaveMob, rowName, rowOf, rowsOf, shareRolls, splitMob, standingIn } from './mobs';
+import { keepTurns } from './order/playOrder';
 import { addCombatants, editCombatant, refill, removeCombatant } from './roster';
 import { nextTurn, previousTurn, startTurn } from './turns';
 
@@ -12,10 +24,10 @@ function nameAfterFoes(fight) {
   return rest.length ? `${leader.name} and ${rest.length} more` : (leader?.name ?? '');
 }
 
-function begin(fight, { shareRolls }, die) {
+function begin(fight, _, die) {
   if (fight.encounter.status !== 'setup' || !fight.combatants.length) return fight;
-  const rolled = rollBlanks(fight, shareRolls, die);
-  const first = rolled.combatants.find((combatant) => !combatant.defeated) ?? rolled.combatants[0];
+  const rolled = rollBlanks(fight, die);
+  const [first] = rowsOf(rolled.combatants).find((row) => standingIn(row).length) ?? rolled.combatants;
   const name = fight.encounter.name || nameAfterFoes(fight);
   return startTurn(withEncounter(rolled, { status: 'active', round: 1, activeId: first.id, name }));
 }
@@ -23,23 +35,7 @@ function begin(fight, { shareRolls }, die) {
 const end = (fight, { followedBy }) =>
   fight.encounter.status === 'active' ? withEncounter(fight, { status: 'ended', followedBy }) : fight;
 
-export function namesOf(combatants) {
-  const names = combatants.map((combatant) => combatant.name);
-  return names.length > 4 ? `${names.slice(0, 3).join(', ')} and ${names.length - 3} more` : names.join(', ');
-}
-
-function describeDamage({ targets, parts, met }, { before, after }) {
-  const types = [...new Set(parts.map((part) => part.type).filter(Boolean))].join(' and ');
-  const hits = targets.map(({ id, saved }) => {
-    const target = findIn(before, id);
-    const { total } = workOutDamage(target, { parts, met, saved });
-    return `${total} ${types ? `${types} ` : ''}damage to ${target.name} (${target.hp} → ${findIn(after, id).hp})`;
-  });
-  return hits.length > 8 ? `Damage to ${counted(hits.length, 'target')}` : hits.join(', ');
-}
-
-const FACE_WORDS = { 1: 'a natural 1', 20: 'a natural 20' };
-const deathSaveWords = (natural) => FACE_WORDS[natural] ?? (natural < 10 ? 'a failure' : 'a success');
+const nameOfRow = ({ id }, fight) => rowName(rowOf(fight, id));
 
 const counterOf = (combatant, name) => combatant.counters.find((counter) => counter.name === name);
 
@@ -54,41 +50,56 @@ const COMMANDS = {
   ],
   removeCombatant: [removeCombatant, (_, { who }) => `Removed ${who}`],
   editCombatant: [editCombatant, (_, { who }) => `Edited ${who}`],
-  moveCombatant: [move, (_, { who, now }) => `Moved ${who} to place ${now.order + 1}`],
+  moveCombatant: [
+    move,
+    (command, { after }) =>
+      `Moved ${nameOfRow(command, after)} to place ${rowsOf(after.combatants).findIndex(holds(command.id)) + 1}`,
+  ],
+  shareRolls: [
+    shareRolls,
+    ({ on }) => (on ? 'Identical monsters share one roll' : 'Each monster has its own roll'),
+  ],
+  splitMob: [splitMob, (command, { before }) => `Split ${nameOfRow(command, before)}`],
+  leaveMob: [leaveMob, (_, { who }) => `${who} left the mob`],
   refillHp: [refill, ({ label }) => label],
   rollAll: [rollAll, () => 'Rolled initiative'],
-  rollInitiative: [rollOne, (_, { who, now }) => `${who} rolled ${now.initiative} for initiative`],
+  rollInitiative: [
+    rollOne,
+    (command, { before, now }) => `${nameOfRow(command, before)} rolled ${now.initiative} for initiative`,
+  ],
   setInitiative: [
     setInitiative,
-    (_, { who, now }) => `Initiative of ${who} set to ${now.initiative ?? 'none'}`,
+    (command, { before, now }) =>
+      `Initiative of ${nameOfRow(command, before)} set to ${now.initiative ?? 'none'}`,
   ],
-  beginCombat: [begin, (_, { after }) => `Combat began with ${activeOf(after).name}`],
+  beginCombat: [begin, (_, { after }) => `Combat began with ${rowName(activeRow(after))}`],
   endCombat: [end, () => 'Combat ended'],
-  nextTurn: [nextTurn, (_, { after }) => `Turn of ${activeOf(after).name}`],
-  previousTurn: [previousTurn, (_, { after }) => `Back to ${activeOf(after).name}`],
+  nextTurn: [nextTurn, (_, { after }) => `Turn of ${rowName(activeRow(after))}`],
+  previousTurn: [previousTurn, (_, { after }) => `Back to ${rowName(activeRow(after))}`],
   dealDamage: [damage, describeDamage],
-  healDamage: [heal, ({ amount }, { who }) => `${amount} healing to ${who}`],
-  grantTempHp: [grantTempHp, ({ amount }, { who }) => `${amount} temporary HP to ${who}`],
+  healDamage: [heal, describeHealing],
+  grantTempHp: [grantTempHp, describeTempHp],
   setDefeated: [
     setDefeated,
     ({ defeated }, { who }) => `${who} ${defeated ? 'is defeated' : 'is back in the fight'}`,
   ],
-  makeDeathSave: [
-    deathSave,
-    ({ natural, rolled }, { who }) =>
-      `Death save for ${who}: ${rolled ? `rolled ${natural}, ` : ''}${deathSaveWords(natural)}`,
-  ],
+  makeDeathSave: [deathSave, describeDeathSave],
   stabilise: [stabilise, (_, { who }) => `${who} is stable`],
   addCondition: [addCondition, ({ condition }, { who }) => `${condition} added to ${who}`],
   removeCondition: [removeCondition, ({ condition }, { who }) => `${condition} removed from ${who}`],
+  endEffect: [
+    endEffect,
+    (command, { before, who }) => `${nameOfEffect(command, before)} removed from ${who}`,
+  ],
   setExhaustion: [setExhaustion, ({ level }, { who }) => `Exhaustion ${level} for ${who}`],
   answerConcentration: [
     answerConcentration,
-    ({ kept }, { who }) => `${who} ${kept ? 'kept' : 'lost'} concentration`,
+    ({ kept, total }, { who }) => `${whoRolled(who, total)} ${kept ? 'kept' : 'lost'} concentration`,
   ],
   answerSave: [
     answerSave,
-    ({ saved, condition }, { who }) => `${who} ${saved ? 'saved' : 'failed'} against ${condition}`,
+    (command, { before, who }) =>
+      `${whoRolled(who, command.total)} ${command.saved ? 'saved' : 'failed'} against ${nameOfEffect(command, before)}`,
   ],
   spendCounter: [
     spendCounter,
@@ -105,20 +116,25 @@ const namedIn = ({ id, ids, targets }) => ids ?? targets?.map((target) => target
 
 /** The fight after a command. One that names a combatant who has left does nothing. */
 export function applyCommand(fight, command, die) {
-  const needed = [...namedIn(command), command.duration?.anchorId].filter(Boolean);
+  const needed = [...namedIn(command), command.duration?.anchorId, command.byId].filter(Boolean);
   if (!needed.every((id) => findIn(fight, id))) return fight;
-  return renumber(COMMANDS[command.type][0](fight, command, die));
+  const applied = COMMANDS[command.type][0](fight, command, die);
+  return renumber(keepTurns(fight, settleConcentration(applied)));
 }
+
+const ENDING_COMMANDS = ['removeCondition', 'endEffect', 'answerSave', 'answerConcentration'];
 
 /** What came of a command that it did not ask for, such as a timer running out. */
 export function sideEffects(command, before, after) {
-  if (command.type === 'removeCondition' || command.type.startsWith('answer')) return [];
+  const asked = ENDING_COMMANDS.includes(command.type) ? namedIn(command) : [];
   const was = new Map(before.combatants.map((combatant) => [combatant.id, combatant]));
-  return after.combatants.flatMap((combatant) =>
-    (was.get(combatant.id)?.conditions ?? [])
-      .filter((condition) => !combatant.conditions.includes(condition))
-      .map((condition) => `${combatant.name}: ${condition} ends`),
-  );
+  return after.combatants
+    .filter(({ id }) => !asked.includes(id))
+    .flatMap((combatant) =>
+      (was.get(combatant.id)?.conditions ?? [])
+        .filter((condition) => !combatant.conditions.includes(condition))
+        .map((condition) => `${combatant.name}: ${condition} ends`),
+    );
 }
 
 /** A command as a line of the log. */

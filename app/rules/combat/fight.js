@@ -10,8 +10,9 @@ export const activeOf = (fight) => findIn(fight, fight.encounter.activeId);
 
 export const isCharacter = (combatant) => combatant.sourceType === 'character';
 
-export const isEnemy = ({ side, sourceType }) =>
-  side ? side === 'enemy' : sourceType === 'monster' || sourceType === 'boss';
+export const hasStatBlock = ({ sourceType }) => sourceType === 'monster' || sourceType === 'boss';
+
+export const isEnemy = (combatant) => (combatant.side ? combatant.side === 'enemy' : hasStatBlock(combatant));
 
 export const foesOf = (fight) =>
   fight.combatants.filter((combatant) => isEnemy(combatant) && !combatant.noHp);

@@ -1,5 +1,5 @@
-import { concentrationDc } from '../edition';
-import { CONCENTRATING, has, settleConcentration } from './conditions';
+import { concentrationDc, petrifiedIgnoresPoison } from '../edition';
+import { CONCENTRATING, has } from './conditions';
 import { changeEach, changeOne, isCharacter } from './fight';
 
 const NO_DEATH_SAVES = { successes: 0, failures: 0 };
@@ -18,11 +18,11 @@ export const conditionalDefences = (combatant, parts) =>
  * What damage comes to for one target, and why. `parts` are `{ amount, type }`; `met` lists the conditions
  * of conditional defences that hold. Each type is halved for a save, then for resistance, then doubled.
  */
-export function workOutDamage(combatant, { parts, saved, met = [] }) {
+export function workOutDamage(combatant, { parts, saved, met = [], edition }) {
   const byType = new Map();
   for (const { amount, type } of parts) byType.set(type, (byType.get(type) ?? 0) + amount);
   const petrified = has(combatant, 'Petrified');
-  const reasons = petrified ? ['resistant while Petrified'] : [];
+  const reasons = [];
   let total = 0;
   for (const [type, whole] of byType) {
     const applies = (effect) =>
@@ -30,6 +30,11 @@ export function workOutDamage(combatant, { parts, saved, met = [] }) {
         (it) => it.effect === effect && it.type === type && (!it.when || met.includes(it.when)),
       ) && reasons.push(`${effect} to ${type}`);
     if (applies('immune')) continue;
+    if (petrified && type === 'poison' && petrifiedIgnoresPoison(edition)) {
+      reasons.push('immune to poison while Petrified');
+      continue;
+    }
+    if (petrified) reasons.push('resistant while Petrified');
     let amount = saved ? Math.floor(whole / 2) : whole;
     if (petrified || applies('resistant')) amount = Math.floor(amount / 2);
     total += applies('vulnerable') ? amount * 2 : amount;
@@ -37,7 +42,7 @@ export function workOutDamage(combatant, { parts, saved, met = [] }) {
   const past = Math.max(0, total - combatant.tempHp);
   return {
     total,
-    reasons,
+    reasons: [...new Set(reasons)],
     tempHp: Math.max(0, combatant.tempHp - total),
     hp: Math.max(0, combatant.hp - past),
     massive: isCharacter(combatant) && !combatant.defeated && past - combatant.hp >= combatant.maxHp,
@@ -51,19 +56,20 @@ function failDeathSaves(combatant, count) {
 
 /** `targets` are `{ id, saved }`. */
 export function damage(fight, { targets, parts, met, critical }) {
+  const { edition } = fight.encounter;
   return changeEach(fight, (combatant) => {
     const target = targets.find(({ id }) => id === combatant.id);
     if (!target || combatant.noHp) return null;
-    const { total, hp, tempHp } = workOutDamage(combatant, { parts, met, saved: target.saved });
+    const { total, hp, tempHp } = workOutDamage(combatant, { parts, met, saved: target.saved, edition });
     if (total === 0) return null;
     const hurt = { ...combatant, hp, tempHp };
     if (isDown(combatant)) Object.assign(hurt, failDeathSaves(combatant, critical ? 2 : 1));
     if (hp === 0 && !isCharacter(combatant)) hurt.defeated = true;
     if (has(combatant, CONCENTRATING)) {
-      const dc = concentrationDc(total, fight.encounter.edition);
+      const dc = concentrationDc(total, edition);
       hurt.concentrationDcs = [...combatant.concentrationDcs, dc].slice(-DCS_KEPT);
     }
-    return settleConcentration(hurt);
+    return hurt;
   });
 }
 
@@ -88,9 +94,7 @@ export const grantTempHp = (fight, { ids, amount }) =>
 export const setDefeated = (fight, { id, defeated }) =>
   changeOne(fight, id, (combatant) => {
     if (combatant.noHp) return null;
-    return defeated
-      ? settleConcentration({ ...combatant, defeated })
-      : healed(combatant, combatant.hp ? 0 : 1);
+    return defeated ? { defeated } : healed(combatant, combatant.hp ? 0 : 1);
   });
 
 /** Sets HP and its maximum outright, as an edit or a long rest does. */
@@ -98,7 +102,7 @@ export function withHp(combatant, hp, maxHp = combatant.maxHp) {
   const capped = Math.min(hp, maxHp);
   if (combatant.noHp || capped === combatant.hp) return { ...combatant, maxHp };
   const defeated = capped === 0 && !isCharacter(combatant);
-  return settleConcentration({ ...combatant, hp: capped, maxHp, defeated, ...NO_DEATH_SAVES });
+  return { ...combatant, hp: capped, maxHp, defeated, ...NO_DEATH_SAVES };
 }
 
 /** `natural` is the d20's face: 10 or more succeeds. */

@@ -1,14 +1,28 @@
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-import { changeEach, changeOne, findIn, foesOf, isCharacter, isEnemy, placeOf, withEncounter } from './fight';
+import { changeEach, changeOne, findIn, foesOf, isCharacter, isEnemy, withEncounter } from './fight';
 import { withHp } from './hitPoints';
-import { rollThose, rollTiebreak, seatAll } from './initiative';
+import { rolled, rollTiebreak } from './initiative';
+import {
+  activeRow,
+  asMob,
+  freeMobNumber,
+  holds,
+  joinRow,
+  kindsIn,
+  mobKindOf,
+  rowOf,
+  rowsOf,
+  splitName,
+} from './mobs';
+import { turnOf, turnsOf } from './order/playOrder';
+import { seated, withMoved } from './order/seating';
 import { canGoOn, nextTurn, stepForward } from './turns';
 
 /** A lone "Ogre" is the first of its name. "Ogre 3" is the third Ogre, as well as the first "Ogre 3". */
 function numbersIn({ name }) {
-  const [, stem, number] = /^(.+) (\d{1,6})$/.exec(name) ?? [];
-  return [{ name, last: 1 }, ...(stem ? [{ name: stem, last: Number(number) }] : [])];
+  const { stem, number } = splitName(name);
+  return [{ name, last: 1 }, ...(number ? [{ name: stem, last: number }] : [])];
 }
 
 /** The highest number that a name has had in this fight. */
@@ -46,52 +60,98 @@ export function whyNoRoom(present, joining) {
   return `A fight can hold at most ${LIMITS.combatants} combatants, and this would make ${present + joining}.`;
 }
 
-/** Newcomers to a fight under way roll at once; in setup, only enemies do, and only with `rollEnemies`. */
-export function addCombatants(fight, { recruits, rollEnemies, shareRolls, partyId }, die) {
-  const isHere = (recruit) =>
-    isCharacter(recruit) && fight.combatants.some((each) => each.sourceId === recruit.sourceId);
-  const fresh = recruits.filter((recruit) => !isHere(recruit));
+/** Newcomers as rows. Identical ones are a mob if they `share` a roll or arrive with one number. */
+function inRows(fight, joining, share) {
+  const mobs = kindsIn(joining).filter(
+    (kind) =>
+      kind.length > 1 &&
+      kind.every(({ initiative }) => initiative === kind[0].initiative && (share || initiative !== null)),
+  );
+  const members = mobs.flatMap((kind, at) => asMob(kind, freeMobNumber(fight) + at));
+  return rowsOf(joining.map((each) => members.find(({ id }) => id === each.id) ?? each));
+}
+
+function seatedAfterActive(fight, rows) {
+  const active = activeRow(fight);
+  const { initiative } = active[0];
+  const allies = withMoved(rows.flat(), 'by hand').map((each) => ({ ...each, initiative, typed: true }));
+  return fight.combatants.flatMap((each) => (each === active.at(-1) ? [each, ...allies] : each));
+}
+
+/** In setup, more of a kind that shares its roll join those who are there. */
+function joinTheirKind(before, after, rows) {
+  return rows.reduce((soFar, [{ id, typed, ...first }]) => {
+    const kind = !typed && mobKindOf(first);
+    const host = kind && before.combatants.findLast((each) => mobKindOf(each) === kind);
+    return host ? joinRow(soFar, host.id, rowOf(soFar, id)) : soFar;
+  }, after);
+}
+
+/**
+ * Newcomers to a fight under way roll at once, or with `actNext`, follow the turn under way.
+ * In setup only enemies roll, and only with `rollEnemies`.
+ */
+export function addCombatants(fight, { recruits, rollEnemies, shareRolls, actNext, partyId }, die) {
+  const isHere = ({ sourceId }) => sourceId && fight.combatants.some((each) => each.sourceId === sourceId);
+  const fresh = recruits.filter((recruit) => !(isCharacter(recruit) && isHere(recruit)));
   if (!fresh.length) return fight;
   const crowded = whyNoRoom(fight.combatants.length, fresh.length);
   if (crowded) throw new Refusal(crowded);
   const { id: encounterId, status, activeId } = fight.encounter;
   const { named, numbers } = numberCopies(fight, fresh);
   const joining = named.map((recruit) => ({ ...recruit, encounterId, tiebreak: rollTiebreak(die) }));
+  const following = Boolean(actNext && activeId);
   const rolls = (each) => each.initiative === null && (status === 'active' || (rollEnemies && isEnemy(each)));
-  const { combatants } = rollThose({ combatants: joining }, rolls, die, shareRolls);
-  const seated = seatAll(fight, combatants);
-  return withEncounter(seated, {
-    numbers,
-    partyId: partyId ?? fight.encounter.partyId,
-    activeId: status === 'active' ? (activeId ?? seated.combatants[0].id) : null,
-  });
+  const rows = inRows(fight, joining, shareRolls || following).map((row) =>
+    rolls(row[0]) ? rolled(row, die) : row,
+  );
+  const combatants = following ? seatedAfterActive(fight, rows) : seated(rowsOf(fight.combatants), rows);
+  const joined = withEncounter(
+    { ...fight, combatants },
+    {
+      numbers,
+      partyId: partyId ?? fight.encounter.partyId,
+      activeId: status === 'active' ? (activeId ?? combatants[0].id) : null,
+    },
+  );
+  return shareRolls && status === 'setup' ? joinTheirKind(fight, joined, rows) : joined;
 }
 
-/** Timers that hang on a leaver end when the turn reaches the place where it was. */
-function rehangTimers(fight, id) {
-  const after = placeOf(fight, id) + 1;
-  const wraps = after === fight.combatants.length;
-  const anchorId = fight.combatants[wraps ? 0 : after].id;
-  const rehang = (timer) =>
-    timer.anchorId === id
-      ? { ...timer, anchorId, edge: 'start', round: timer.round + (wraps ? 1 : 0) }
-      : timer;
-  return changeEach(fight, ({ timers, marks }) => ({
-    timers: timers.map(rehang),
-    marks: marks.map((mark) => (mark.timer ? { ...mark, timer: rehang(mark.timer) } : mark)),
+/** What hangs on a leaver's turn passes to the rest of its mob, or else to the start of the turn after it. */
+function rehangTimers(fight, id, fellow) {
+  const after = turnsOf(fight)[turnOf(fight, id) + 1];
+  const anchor = fellow ?? (after ?? rowsOf(fight.combatants).find((row) => !holds(id)(row)))?.[0];
+  if (!anchor) return fight;
+  const rehung = fellow ? { anchorId: anchor.id } : { anchorId: anchor.id, edge: 'start' };
+  const later = fellow || after ? 0 : 1;
+  const rehang = ({ timer, ...effect }) => ({
+    ...effect,
+    timer: timer?.anchorId === id ? { ...timer, ...rehung, round: timer.round + later } : timer,
+  });
+  const rehangMark = (mark) => ({
+    ...mark,
+    ...(mark.anchorId === id && rehung),
+    effect: rehang(mark.effect),
+  });
+  return changeEach(fight, ({ effects, marks }) => ({
+    effects: effects.map(rehang),
+    marks: marks.map((mark) => (mark.effect ? rehangMark(mark) : mark)),
   }));
 }
 
 export function removeCombatant(fight, { id }) {
   const leaver = findIn(fight, id);
-  let left = changeOne(rehangTimers(retireNumber(fight, leaver), id), id, () => ({ defeated: true }));
+  const fellow = rowOf(fight, id).find((member) => member !== leaver);
+  let left = changeOne(rehangTimers(retireNumber(fight, leaver), id, fellow), id, () => ({ defeated: true }));
   if (leaver.defeated && foesOf(fight).includes(leaver)) {
     const { name, xp } = leaver;
     left = withEncounter(left, { cleared: [...fight.encounter.cleared, { name, xp }] });
   }
   if (fight.encounter.activeId === id) {
-    if (fight.combatants.length === 1) left = withEncounter(left, { activeId: null });
+    if (fellow || fight.combatants.length === 1) left = withEncounter(left, { activeId: fellow?.id ?? null });
     else left = canGoOn(left) ? nextTurn(left) : stepForward(left);
+    // One who was last in this round can be first in the next.
+    if (left.encounter.activeId === id) left = stepForward(left);
   }
   return { ...left, combatants: left.combatants.filter((combatant) => combatant.id !== id) };
 }

@@ -1,25 +1,17 @@
 import * as v from 'valibot';
+import { conditionName, edge, effectSchema } from '../combat/effects/schema';
+import { upgradeToEffects } from '../combat/effects/upgrade';
 import { LIMITS } from '../limits';
 import * as f from '../records/fields';
 import { bossKind } from './boss';
 import { tick } from './encounter';
 
-const conditionName = f.name('A condition', LIMITS.condition);
 const hitPoints = (label) => f.integer(label, 0, LIMITS.hitPoints);
 
 /** Leaves room for a copy's number after the longest name. */
 export const combatantName = f.name('Name', LIMITS.name + 10);
 
 export const initiative = f.orNull(f.integer('Initiative', -99, 99));
-
-/** Ends at one edge of the anchor's turn, in `round` or later. A `save` timer has no anchor. */
-const timer = f.record({
-  condition: conditionName,
-  kind: f.oneOf('Duration', ['rounds', 'turn', 'save']),
-  anchorId: f.orNull(f.id('Anchor')),
-  edge: f.orNull(f.oneOf('Edge', ['start', 'end'])),
-  round: f.count('Round'),
-});
 
 const counter = f.record({
   kind: f.oneOf('Counter', ['legendary', 'resistance', 'daily', 'recharge', 'slot']),
@@ -42,18 +34,12 @@ const mark = v.variant(
     f.record({
       kind: v.literal('lapse'),
       tick,
-      timer,
+      anchorId: f.id('Anchor'),
+      edge,
       at: f.count('Place'),
-      timerAt: f.count('Place'),
-      level: f.count('Level'),
+      effect: effectSchema,
     }),
     f.record({ kind: v.literal('refill'), tick, round: f.count('Round'), used: f.count('Uses') }),
-    f.record({
-      kind: v.literal('remind'),
-      tick,
-      round: f.count('Round'),
-      conditions: f.listOf('Conditions', conditionName),
-    }),
   ],
   'A turn mark is not valid',
 );
@@ -112,6 +98,10 @@ const schema = f.record({
   noHp: f.flag('No HP'),
   typed: f.flag('Typed initiative'),
   tiebreak: f.count('Tiebreak'),
+  /** Set while its row is out of number order because someone put it there. */
+  moved: f.orNull(f.oneOf('Moved', ['first', 'by hand'])),
+  /** Those with the same number share a row and a turn. */
+  mob: f.orNull(f.integer('Mob', 1, Number.MAX_SAFE_INTEGER)),
   losesTies: f.flag('Loses ties'),
   level: f.level,
   xp: f.count('XP'),
@@ -119,11 +109,11 @@ const schema = f.record({
   exhaustion: v.nullish(f.integer('Exhaustion', 0, 6), 0),
   successes: v.nullish(f.integer('Death save successes', 0, 3), 0),
   failures: v.nullish(f.integer('Death save failures', 0, 3), 0),
-  timers: f.listOf('Timers', timer),
+  /** `conditions` and `exhaustion` follow from these. */
+  effects: f.listOf('Effects', effectSchema),
   marks: f.listOf('Turn marks', mark),
-  /** Concentration saves, and saves against conditions, that wait for an answer. */
+  /** Concentration saves that wait for an answer. */
   concentrationDcs: f.listOf('Concentration saves', f.count('DC')),
-  savesDue: f.listOf('Saves', conditionName),
   attacks: f.listOf('Attacks', attack),
   counters: f.listOf('Counters', counter),
   defences: f.listOf('Defences', defence),
@@ -140,4 +130,5 @@ export const combatantKind = {
   plural: 'combatants',
   parent: { collection: 'encounters', field: 'encounterId' },
   loads: 'never',
+  upgrade: upgradeToEffects,
 };

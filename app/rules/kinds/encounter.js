@@ -17,7 +17,11 @@ const schema = f.record({
   name: f.line('Name'),
   edition: f.orNull(f.edition),
   partyId: f.orNull(f.id('Party')),
-  manualOrder: f.flag('Manual order'),
+  /** See `rules/combat/order/playOrder.js`. */
+  roundOrders: f.listOf(
+    'Round orders',
+    f.record({ round: f.count('Round'), ids: f.listOf('Turns', f.id()) }),
+  ),
   /** The highest number given to each name, so none is reused. */
   numbers: f.listOf('Numbers', f.record({ name: f.line('Name'), last: f.count('Number') })),
   /** Defeated enemies that were then removed. They still count in the summary. */
@@ -39,4 +43,8 @@ export const encounterKind = {
   mergesWhole: true,
   unversioned: true,
   references: [optionalReference('campaigns', 'campaignId')],
+  upgrade(stored) {
+    const { manualOrder, ...rest } = stored;
+    return manualOrder === undefined ? stored : rest;
+  },
 };

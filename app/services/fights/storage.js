@@ -1,7 +1,8 @@
 // An open fight is `{ fight, steps, campaignId }`. `steps` is its history, oldest first.
 import { conditionNamed } from '../../rules/combat/conditions';
+import { withEffects } from '../../rules/combat/effects';
+import { upgradeToEffects } from '../../rules/combat/effects/upgrade';
 import { fightFromRecords, isCharacter, renumber, withEncounter } from '../../rules/combat/fight';
-import { isOutOfOrder } from '../../rules/combat/initiative';
 import { readBlock } from '../../rules/combat/recruits';
 import { upgradeFight } from '../../rules/combat/upgradeFight';
 import { stampAfter } from '../../rules/dates';
@@ -54,11 +55,14 @@ async function complete(app, fight, campaignId) {
     const block = await blockOf(app, combatant, edition);
     const card = await cardOf(app, combatant);
     const noHp = combatant.maxHp === 0;
-    const conditions = [...new Set(combatant.conditions.map(conditionNamed))];
+    const conditions = combatant.conditions.map(conditionNamed);
+    const { effects } = upgradeToEffects({ conditions, exhaustion: combatant.exhaustion });
     const read = block && { card, ...readBlock(block) };
-    combatants.push(parseOrThrow(combatantKind.schema, { ...combatant, noHp, conditions, ...read }));
+    combatants.push(
+      parseOrThrow(combatantKind.schema, { ...withEffects(combatant, effects), noHp, ...read }),
+    );
   }
-  return withEncounter({ ...fight, combatants }, { edition, manualOrder: isOutOfOrder(fight) });
+  return withEncounter({ ...fight, combatants }, { edition });
 }
 
 /** A stored fight follows its record, which loses its campaign if that is deleted. */

@@ -1,5 +1,5 @@
 import { fightOf, foe, hero, hit, play } from '../../support/fights';
-import { waitingSaves } from '../../../app/rules/combat/conditions';
+import { waitingSaves } from '../../../app/rules/combat/effects/saves';
 import { isStable, workOutDamage } from '../../../app/rules/combat/hitPoints';
 import { readThrow, throwDice } from '../../../app/rules/combat/rolls';
 

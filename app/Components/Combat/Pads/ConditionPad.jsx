@@ -1,13 +1,22 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
+import { useApp } from '../../../hooks/useApp';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightActions } from '../../../hooks/useFight';
-import { namesOf } from '../../../rules/combat/commands';
-import { conditionNamed, EXHAUSTION, has, OFFERED_CONDITIONS } from '../../../rules/combat/conditions';
+import { useDeviceValue } from '../../../hooks/useRecords';
+import { namesOf } from '../../../rules/combat/logWords';
+import {
+  conditionNamed,
+  EXHAUSTION,
+  has,
+  isImmuneTo,
+  OFFERED_CONDITIONS,
+} from '../../../rules/combat/conditions';
 import { findIn } from '../../../rules/combat/fight';
 import { LIMITS } from '../../../rules/limits';
 import { name } from '../../../rules/records/fields';
 import { parseOrThrow } from '../../../rules/records/forms';
+import { RECENT_EFFECTS, rememberEffect } from '../../../services/fights/effects';
 import { Chip, Chips, Prompt } from '../../Kit';
 import { targetsTitle } from './DamagePad';
 import { DurationChoice } from './DurationChoice';
@@ -17,19 +26,28 @@ import { Panel } from './Panel';
 export function ConditionPad({ fight, pad, controls }) {
   const { act } = useFightActions();
   const { open, toast } = useFeedback();
-  const [duration, setDuration] = useState(null);
+  const app = useApp();
+  const recent = useDeviceValue(RECENT_EFFECTS) ?? [];
+  const [ending, setEnding] = useState({ duration: null, casterId: null });
+  const { duration, casterId } = ending;
   const ids = pad.targets.map((target) => target.id);
   const chosen = ids.map((id) => findIn(fight, id));
   const allHave = (condition) => ids.length > 0 && chosen.every((combatant) => has(combatant, condition));
-  const immuneTo = (condition) =>
-    chosen.filter((combatant) => combatant.conditionImmunities.includes(condition));
+  const immuneTo = (condition) => chosen.filter((combatant) => isImmuneTo(combatant, condition));
   const conditions = [
-    ...new Set([...OFFERED_CONDITIONS, ...chosen.flatMap((combatant) => combatant.conditions)]),
+    ...new Set([...OFFERED_CONDITIONS, ...recent, ...chosen.flatMap((combatant) => combatant.conditions)]),
   ];
 
   function add(condition) {
     controls.close();
-    act({ type: 'addCondition', ids, condition, duration });
+    act({
+      type: 'addCondition',
+      ids,
+      condition,
+      duration,
+      ...(casterId && { byId: casterId, concentration: true }),
+    });
+    if (!OFFERED_CONDITIONS.includes(condition)) rememberEffect(app, condition);
     const immune = immuneTo(condition);
     if (!immune.length) return;
     const takeOff = () => act({ type: 'removeCondition', ids: immune.map(({ id }) => id), condition });
@@ -38,7 +56,7 @@ export function ConditionPad({ fight, pad, controls }) {
   }
 
   function choose(condition) {
-    if (!allHave(condition) || duration || condition === EXHAUSTION) return add(condition);
+    if (!allHave(condition) || duration || casterId || condition === EXHAUSTION) return add(condition);
     controls.close();
     return act({ type: 'removeCondition', ids, condition });
   }
@@ -53,7 +71,7 @@ export function ConditionPad({ fight, pad, controls }) {
 
   return (
     <Panel title={targetsTitle(chosen)} hint="Tap rows to choose targets" close={controls.close}>
-      <DurationChoice fight={fight} ownerId={pad.openerId} value={duration} onChange={setDuration} />
+      <DurationChoice fight={fight} ownerId={pad.openerId} value={ending} onChange={setEnding} />
       <ScrollView>
         <Chips>
           {conditions.map((condition) => (

@@ -1,53 +1,126 @@
 import { StyleSheet, View } from 'react-native';
+import { ABILITIES } from '../../../rules/abilities';
+import { rowName, rowsOf } from '../../../rules/combat/mobs';
+import { capitalised } from '../../../rules/text';
 import { colors } from '../../../theme/palette';
 import { Chip, Chips, Stepper, Txt } from '../../Kit';
 
-/** How long a condition lasts. Null is until removed; see `addCondition` for the rest. */
-export function DurationChoice({ fight, ownerId, value, onChange }) {
-  const anchorId = value?.anchorId ?? fight.encounter.activeId ?? ownerId;
+const USUAL_DC = 13;
+
+function WhoseChoice({ title, label, rows, value, onChange }) {
+  return (
+    <Chips scroll>
+      <Txt kind="small" color="muted">
+        {title}
+      </Txt>
+      {rows.map((row) => (
+        <Chip
+          key={row[0].id}
+          text={rowName(row)}
+          label={`${label} ${rowName(row)}`}
+          selected={row[0].id === value}
+          onPress={() => onChange(row[0].id)}
+        />
+      ))}
+    </Chips>
+  );
+}
+
+function SaveChoice({ value, onChange }) {
+  const choose = (ability) =>
+    onChange(ability === value.ability ? { kind: 'save' } : { dc: USUAL_DC, ...value, ability });
+  return (
+    <Chips>
+      {ABILITIES.map((ability) => (
+        <Chip
+          key={ability}
+          text={capitalised(ability)}
+          label={`${capitalised(ability)} save`}
+          selected={ability === value.ability}
+          onPress={() => choose(ability)}
+        />
+      ))}
+      {value.ability ? (
+        <View style={styles.dc}>
+          <Txt kind="small" color="muted">
+            DC
+          </Txt>
+          <Stepper
+            label="DC"
+            value={value.dc}
+            min={1}
+            max={40}
+            onChange={(dc) => onChange({ ...value, dc })}
+          />
+        </View>
+      ) : null}
+    </Chips>
+  );
+}
+
+/**
+ * What ends a condition, as `{ duration, casterId }`. A null duration is until removed: see `addCondition` for the
+ * rest. With a caster, it also ends with that one's concentration.
+ */
+export function DurationChoice({ fight, ownerId, value: { duration: value, casterId }, onChange }) {
+  const { activeId } = fight.encounter;
+  const anchorId = value?.anchorId ?? activeId ?? ownerId;
   const options = [
     ['Until removed', null],
     ['Rounds', { kind: 'rounds', rounds: 1 }],
     ['Until saved', { kind: 'save' }],
     ['End of turn', { kind: 'turn', edge: 'end', anchorId }],
     ['Start of turn', { kind: 'turn', edge: 'start', anchorId }],
-    ['This turn only', { kind: 'turn', edge: 'end', anchorId: fight.encounter.activeId, thisTurn: true }],
+    ['This turn only', { kind: 'turn', edge: 'end', anchorId: activeId, thisTurn: true }],
   ];
-  const setRounds = (rounds) => onChange({ ...value, rounds });
+  const setDuration = (duration) => onChange({ duration, casterId });
+  const setCaster = (id) => onChange({ duration: value, casterId: id });
+  const setRounds = (rounds) => setDuration({ ...value, rounds });
   return (
     <View style={styles.duration}>
       <Chips scroll>
+        <Chip
+          text="Spell"
+          label="Held by a caster’s concentration"
+          spoken={['Spell', 'held by a caster’s concentration']}
+          icon="link-variant"
+          selected={Boolean(casterId)}
+          onPress={() => setCaster(casterId ? null : activeId)}
+        />
         {options.map(([text, duration]) => (
           <Chip
             key={text}
             text={text}
             selected={['kind', 'edge', 'thisTurn'].every((key) => duration?.[key] === value?.[key])}
-            onPress={() => onChange(duration)}
+            onPress={() => setDuration(duration)}
           />
         ))}
       </Chips>
       {value?.kind === 'rounds' ? (
-        <Chips scroll>
+        <Chips>
           <Stepper label="rounds" value={value.rounds} min={1} max={600} onChange={setRounds} />
           <Chip text="1 minute" selected={value.rounds === 10} onPress={() => setRounds(10)} />
           <Chip text="10 minutes" selected={value.rounds === 100} onPress={() => setRounds(100)} />
         </Chips>
       ) : null}
+      {value?.kind === 'save' ? <SaveChoice value={value} onChange={setDuration} /> : null}
       {value?.kind === 'turn' && !value.thisTurn ? (
-        <Chips scroll>
-          <Txt kind="small" color="muted">
-            Next turn of
-          </Txt>
-          {fight.combatants.map(({ id, name }) => (
-            <Chip
-              key={id}
-              text={name}
-              label={`Turn of ${name}`}
-              selected={id === anchorId}
-              onPress={() => onChange({ ...value, anchorId: id })}
-            />
-          ))}
-        </Chips>
+        <WhoseChoice
+          title="Next turn of"
+          label="Turn of"
+          rows={rowsOf(fight.combatants)}
+          value={anchorId}
+          onChange={(id) => setDuration({ ...value, anchorId: id })}
+        />
+      ) : null}
+      {casterId ? (
+        <WhoseChoice
+          title="Concentration of"
+          label="Concentration of"
+          rows={fight.combatants.filter(({ defeated }) => !defeated).map((each) => [each])}
+          value={casterId}
+          onChange={setCaster}
+        />
       ) : null}
     </View>
   );
@@ -55,4 +128,5 @@ export function DurationChoice({ fight, ownerId, value, onChange }) {
 
 const styles = StyleSheet.create({
   duration: { borderBottomWidth: 1, borderColor: colors.line, marginBottom: 2 },
+  dc: { flexDirection: 'row', alignItems: 'center' },
 });

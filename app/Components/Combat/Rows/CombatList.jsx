@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSingleton, useStore } from '../../../hooks/useApp';
 import { createHitsStore, useFight } from '../../../hooks/useFight';
-import { chipText } from '../../../rules/combat/conditions';
+import { chipText } from '../../../rules/combat/effects/words';
 import { workOutDamage } from '../../../rules/combat/hitPoints';
 import { dotted } from '../../../rules/text';
 import { GUTTER } from '../../../theme/metrics';
@@ -10,9 +10,9 @@ import { CombatantRow } from './CombatantRow';
 import { partsOf, usePad } from '../Pads/usePad';
 import { useReveal } from './useReveal';
 
-function previewOf(combatant, pad, saved) {
+function previewOf(combatant, pad, saved, edition) {
   const parts = partsOf(pad);
-  const { hp, tempHp, reasons } = workOutDamage(combatant, { parts, saved, met: pad.met });
+  const { hp, tempHp, reasons } = workOutDamage(combatant, { parts, saved, met: pad.met, edition });
   const pool = (points, temporary) => (temporary ? `${points}+${temporary}` : points);
   const before = pool(combatant.hp, combatant.tempHp);
   if (!parts.some((part) => part.amount)) return dotted(`${before} of ${combatant.maxHp} HP`, ...reasons);
@@ -40,7 +40,7 @@ export function CombatList({ controls, handlers }) {
         tick={active ? encounter.tick : undefined}
         chips={combatant.conditions.map((condition) => chipText(fight, combatant, condition)).join('\n')}
         target={target && (hurting ? (target.saved ? 'saved' : 'full') : 'chosen')}
-        preview={hurting ? previewOf(combatant, pad, target.saved) : undefined}
+        preview={hurting ? previewOf(combatant, pad, target.saved, encounter.edition) : undefined}
         hit={hits[combatant.id]}
         narrow={width / fontScale < 350}
         offerLair={!hasLair && combatant.counters[0]?.kind === 'legendary'}

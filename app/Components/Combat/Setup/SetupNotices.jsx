@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { foesOf, isCharacter } from '../../../rules/combat/fight';
-import { namesOf } from '../../../rules/combat/commands';
+import { namesOf } from '../../../rules/combat/logWords';
 import { counted } from '../../../rules/text';
 import { takeLongRest } from '../../../store/fightActions';
 import { Notice } from '../../Kit';

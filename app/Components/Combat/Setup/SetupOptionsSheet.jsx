@@ -3,7 +3,7 @@ import { useApp } from '../../../hooks/useApp';
 import { useSettings } from '../../../hooks/useRecords';
 import { reportError } from '../../../services/errors';
 import { changeSettings } from '../../../services/settings';
-import { chooseRolledHp } from '../../../store/fightActions';
+import { chooseRolledHp, chooseSharedRolls } from '../../../store/fightActions';
 import { Notice, Sheet, Toggle } from '../../Kit';
 
 export function SetupOptionsSheet({ close }) {
@@ -28,8 +28,8 @@ export function SetupOptionsSheet({ close }) {
       />
       <Toggle
         label="One roll for identical monsters"
-        detail="They act one after another."
-        {...option('shareRolls')}
+        detail="They are a mob, with one row and one turn."
+        {...option('shareRolls', (on) => chooseSharedRolls(app, on))}
       />
       <Toggle
         label="Rolled HP"

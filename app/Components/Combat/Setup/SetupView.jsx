@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useApp } from '../../../hooks/useApp';
 import { useScreenBack } from '../../../hooks/useBack';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useEndedBefore, useFightActions, useFightState } from '../../../hooks/useFight';
@@ -42,7 +41,6 @@ const SOURCES = [
 /** Initiative setup. With `onDone`, the same screen reorders a fight that is under way. */
 export function SetupView({ onDone }) {
   const { openFight, failure } = useFightState();
-  const { records } = useApp();
   const navigation = useNavigation();
   const { open } = useFeedback();
   const { act, undo } = useFightActions();
@@ -72,7 +70,7 @@ export function SetupView({ onDone }) {
       ],
     });
 
-  const begin = () => act({ type: 'beginCombat', shareRolls: records.settings().shareRolls });
+  const begin = () => act({ type: 'beginCombat' });
 
   const footer = (
     <>

@@ -1,20 +1,22 @@
 import { useFightActions, useFightState } from '../../../hooks/useFight';
 import {
   CONCENTRATING,
-  describeDuration,
+  DEADLY_EXHAUSTION,
+  effectsGiving,
   EXHAUSTION,
   exhaustionOf,
   has,
 } from '../../../rules/combat/conditions';
+import { describeEffect } from '../../../rules/combat/effects/words';
 import { findIn } from '../../../rules/combat/fight';
 import { conditionRule } from '../../../rules/conditionText';
 import { dotted } from '../../../rules/text';
-import { Button, Inline, Notice, Sheet, Stepper, Txt } from '../../Kit';
+import { Button, Inline, LinkButton, Notice, Stack, Sheet, Stepper, Txt } from '../../Kit';
 
 const CONCENTRATION_RULE =
   'Damage calls for a Constitution save, and the fight shows its DC. It ends at 0 HP or on being incapacitated.';
 
-/** A condition's rule in the fight's edition, how long it lasts, and the way to remove it. */
+/** A condition's rule in the fight's edition, each effect that gives it, and the ways to remove them. */
 export function ConditionSheet({ id, condition, close }) {
   const { act } = useFightActions();
   const { openFight, failure } = useFightState();
@@ -23,6 +25,8 @@ export function ConditionSheet({ id, condition, close }) {
   if (!combatant) return <Sheet title={condition} subtitle="No longer in the fight" close={close} />;
   const { edition } = fight.encounter;
   const rule = condition === CONCENTRATING ? CONCENTRATION_RULE : conditionRule(condition, edition);
+
+  const effects = effectsGiving(combatant, condition);
 
   function remove() {
     close();
@@ -47,14 +51,26 @@ export function ConditionSheet({ id, condition, close }) {
             label="exhaustion"
             value={exhaustionOf(combatant)}
             min={1}
-            max={6}
+            max={DEADLY_EXHAUSTION}
             onChange={(level) => act({ type: 'setExhaustion', id, level })}
           />
         </Inline>
       ) : null}
-      {has(combatant, condition) ? (
-        <Txt color="muted">{describeDuration(fight, combatant, condition)}</Txt>
-      ) : null}
+      {effects.map((effect) => (
+        <Inline key={effect.id}>
+          <Stack grow>
+            <Txt color="muted">{describeEffect(fight, effect)}</Txt>
+          </Stack>
+          {effects.length > 1 || effect.conditions.length > 1 ? (
+            <LinkButton
+              title="End"
+              label={`End this: ${describeEffect(fight, effect)}`}
+              once
+              onPress={() => act({ type: 'endEffect', id, effectId: effect.id })}
+            />
+          ) : null}
+        </Inline>
+      ))}
     </Sheet>
   );
 }

@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+import { ABILITIES } from '../../abilities';
+import { LIMITS } from '../../limits';
+import * as f from '../../records/fields';
+
+export const conditionName = f.name('A condition', LIMITS.condition);
+
+export const edge = f.oneOf('Edge', ['start', 'end']);
+
+/** Runs out at one edge of the anchor's turn, in `round` or later. */
+const timer = f.record({
+  kind: f.oneOf('Duration', ['rounds', 'turn']),
+  anchorId: f.id('Anchor'),
+  edge,
+  round: f.count('Round'),
+});
+
+/** Repeated at the end of each of the bearer's turns. */
+const save = f.record({
+  ability: f.orNull(f.oneOf('Ability', ABILITIES)),
+  dc: f.orNull(f.integer('DC', 0, 99)),
+  /** The round of the save that waits for an answer, and of the last one that got one. */
+  dueRound: f.orNull(f.integer('Round', 0, 999_999)),
+  failedRound: f.count('Round'),
+});
+
+export const effectSchema = f.record({
+  /** Unique among one combatant's effects. */
+  id: f.count('Effect'),
+  /** The spell or action, if it has a name apart from its conditions. */
+  name: f.line('Name'),
+  /** Listed conditions, or any other words for a chip, such as Bless. */
+  conditions: f.listOf('Conditions', conditionName),
+  /** The levels of exhaustion that it gives. */
+  level: v.nullish(f.integer('Exhaustion', 0, 6), 0),
+  /** The combatant who caused it, and the id of their Concentrating effect if it ends with that. */
+  byId: f.orNull(f.id('Source')),
+  tiedTo: f.orNull(f.integer('Concentration', 0, Number.MAX_SAFE_INTEGER)),
+  timer: f.orNull(timer),
+  save: f.orNull(save),
+});
+
+export const BLANK_EFFECT = { name: '', level: 0, byId: null, tiedTo: null, timer: null, save: null };

@@ -1,0 +1,44 @@
+import { capitalised, dotted } from '../../text';
+import { CONCENTRATING, effectsGiving, EXHAUSTION, exhaustionOf } from '../conditions';
+import { findIn } from '../fight';
+import { isStillToAct } from '../order/playOrder';
+
+export const effectName = ({ name, conditions }) => name || conditions.join(' and ');
+
+/** "DC 14 Wis save", with whichever of the two is known. */
+export const saveName = ({ ability, dc }) =>
+  [dc && `DC ${dc}`, ability && capitalised(ability), 'save'].filter(Boolean).join(' ');
+
+const roundsLeft = (fight, { round, anchorId }) =>
+  Math.max(1, round - fight.encounter.round + (isStillToAct(fight, anchorId) ? 1 : 0));
+
+/** How long the longest of several effects lasts, in a word. */
+function longestOf(fight, effects) {
+  if (effects.some(({ timer, save }) => !timer && !save)) return null;
+  if (effects.some(({ save }) => save)) return 'save';
+  const counted = effects.filter(({ timer }) => timer.kind === 'rounds');
+  return counted.length ? Math.max(...counted.map(({ timer }) => roundsLeft(fight, timer))) : 'turn';
+}
+
+/** A condition as its chip reads: "Poisoned · 2", "Exhaustion 3", "Concentrating: Bless". */
+export function chipText(fight, combatant, condition) {
+  const effects = effectsGiving(combatant, condition);
+  const spell = condition === CONCENTRATING && effects[0]?.name;
+  const name = condition === EXHAUSTION ? `${condition} ${exhaustionOf(combatant)}` : condition;
+  return dotted(spell ? `${name}: ${spell}` : name, effects.length > 0 && longestOf(fight, effects));
+}
+
+/** Where an effect came from and what ends it. */
+export function describeEffect(fight, { name, byId, tiedTo, timer, save }) {
+  const source = findIn(fight, byId)?.name;
+  const origin = [name, source].filter(Boolean).join(', from ');
+  const anchor = findIn(fight, timer?.anchorId)?.name ?? 'a combatant';
+  const round = Math.max(timer?.round, fight.encounter.round);
+  const endings = [
+    timer && `Ends at the ${timer.edge} of the turn of ${anchor}, in round ${round}.`,
+    save && `A ${saveName(save)} at the end of each turn ends it.`,
+    tiedTo && `Ends when ${source} stops concentrating.`,
+  ].filter(Boolean);
+  const opening = origin && (name ? `${origin}.` : `From ${origin}.`);
+  return [opening, ...(endings.length ? endings : ['Lasts until removed.'])].filter(Boolean).join(' ');
+}
