@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
-import { filterEntries, searchEntries, sortEntries } from '../rules/browse/entries';
+import { filterEntries, sortEntries } from '../rules/browse/entries';
 import { facetsOf } from '../rules/browse/facets';
+import { search } from '../rules/search/search';
 import { browseEntries } from '../services/browse';
-import { useBuilt } from './useDerived';
 import { useOnDemand, useRecordStore } from './useRecords';
 
 const BY_NAME = { key: 'name', descending: false };
 const NO_FILTERS = {};
-const NO_ROWS = [];
+const NO_ENTRIES = [];
 
 const loadList = ({ library }, type) => library.loadList(type);
 
@@ -16,30 +16,29 @@ const loadList = ({ library }, type) => library.loadList(type);
  * Each step is kept, so a keystroke only searches.
  * Matches are ranked until the user chooses an order.
  */
-export function useBrowse(type, edition, firstQuery = '') {
+export function useBrowse(type, edition, firstQuery) {
   const sources = useRecordStore((_, { library }) => library.sources);
   const facets = useMemo(() => facetsOf(type, sources), [type, sources]);
-  const rows = useOnDemand((_, { library }) => library.list(type), loadList, type);
-  const [query, setQuery] = useState(firstQuery);
+  const loaded = useOnDemand((_, app) => browseEntries(app, type, edition), loadList, type);
+  const [query, setQuery] = useState(firstQuery ?? '');
   const [sort, setSort] = useState(BY_NAME);
   const [chosen, setChosen] = useState(NO_FILTERS);
 
-  const all = useBuilt(
-    (app) => browseEntries(app, type, rows ?? NO_ROWS, edition),
-    (records) => records.all('overrides'),
-  );
+  const all = loaded ?? NO_ENTRIES;
   const sortFacet = facets.find((facet) => facet.key === sort.key);
-  const listed = useMemo(
-    () => sortEntries(filterEntries(all, facets, chosen), sortFacet, sort.descending),
-    [all, facets, chosen, sortFacet, sort.descending],
-  );
   const ranked = !sortFacet && !sort.descending;
-  const found = useMemo(() => searchEntries(listed, query, ranked), [listed, query, ranked]);
+  const listed = useMemo(() => {
+    const kept = filterEntries(all, facets, chosen);
+    return ranked && kept === all ? all : sortEntries(kept, sortFacet, sort.descending);
+  }, [all, facets, chosen, ranked, sortFacet, sort.descending]);
+  const { found, corrected } = useMemo(() => search(listed, query, ranked), [listed, query, ranked]);
 
   return {
-    loading: !rows,
+    type,
+    loading: !loaded,
     all,
     found,
+    corrected,
     facets,
     query,
     setQuery,

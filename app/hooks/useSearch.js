@@ -1,16 +1,18 @@
 import { useMemo, useState } from 'react';
-import { fold, hasWords, searchWords } from '../rules/text';
+import { searchKeys } from '../rules/search/match';
+import { search } from '../rules/search/search';
 
 /**
- * The `rows` whose `textOf(row)` holds every typed word, and `search`, the props of a SearchField.
- * `textOf` must keep its identity.
+ * The `rows` that match what is typed, best first, and `search`, the props of a SearchField. Each is found by
+ * `nameOf(row)`, and after those by `textOf(row)` if that is given. Give the List `search.value` as its `topKey`.
  */
-export function useSearch(rows, textOf) {
+export function useSearch(rows, nameOf, textOf) {
   const [query, setQuery] = useState('');
-  const folded = useMemo(() => rows.map((row) => fold(textOf(row))), [rows, textOf]);
-  const found = useMemo(() => {
-    const words = searchWords(query);
-    return rows.filter((_, at) => hasWords(folded[at], words));
-  }, [rows, folded, query]);
+  // The compiler would redo this with each search, since it cannot tell that `search` leaves its list alone.
+  const keyed = useMemo(
+    () => rows.map((row) => ({ row, ...searchKeys(nameOf(row), textOf?.(row)) })),
+    [rows, nameOf, textOf],
+  );
+  const found = search(keyed, query).found.map(({ row }) => row);
   return { found, search: { value: query, onChangeText: setQuery } };
 }

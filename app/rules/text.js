@@ -1,17 +1,12 @@
+/** Letters that Unicode does not split into a plain letter and an accent. */
+const PLAIN_LETTERS = { ø: 'o', æ: 'ae', œ: 'oe', ß: 'ss', ð: 'd', đ: 'd', þ: 'th', ł: 'l', ı: 'i' };
+
 /** Text as searching and sorting compare it: no case, accents or apostrophes. */
 export const fold = (text) =>
   text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f'’‘`]/g, '')
-    .toLowerCase();
-
-export const searchWords = (query) =>
-  fold(query)
-    .split(/[\s,]+/)
-    .filter(Boolean);
-
-/** Whether folded text holds every word, in any order. */
-export const hasWords = (folded, words) => words.every((word) => folded.includes(word));
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’‘`øæœßðđþłı]/g, (sign) => PLAIN_LETTERS[sign] ?? '');
 
 export const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 

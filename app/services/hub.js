@@ -1,7 +1,8 @@
 import { HUB_KINDS, LINKABLE_KINDS, targetsOf } from '../rules/kinds';
 import { latestPlanned, linesOf } from '../rules/notes';
 import { gatherNames, mentions } from '../rules/notes/names';
-import { byName, fold, hasWords, sortBy } from '../rules/text';
+import { searchKeys } from '../rules/search/match';
+import { byName, fold, sortBy } from '../rules/text';
 import { weakMemo } from '../rules/weakMemo';
 import { fightsOf, timeOf } from './campaignSummary';
 import { editionFor, resolveEntry } from './editions';
@@ -68,7 +69,7 @@ export function hubContents(app, campaignId) {
 
 function searchable(app, entry) {
   const text = RECORD_TYPES[entry.type].searchText(app, entry).filter(Boolean).join('\n');
-  return { entry, text, foldedName: fold(entry.name), folded: fold(`${entry.name}\n${text}`) };
+  return { entry, text, ...searchKeys(entry.name, text || entry.name) };
 }
 
 /** An entry that is not linked takes its text from its own record alone, so that can be kept. */
@@ -92,12 +93,6 @@ export function lazyIndex(app, entries) {
   const indexed = (entry) => (entry.link ? searchable(app, entry) : searchableOwned(entry));
   let index;
   return () => (index ??= entries.map(indexed));
-}
-
-/** The indexed entries that hold every word, those with them all in their name first. */
-export function searchIndex(index, words) {
-  const found = index.filter(({ folded }) => hasWords(folded, words));
-  return sortBy(found, ({ foldedName }) => (hasWords(foldedName, words) ? 0 : 1));
 }
 
 /** The indexed notes that mention an NPC or a location, by its folded name. */

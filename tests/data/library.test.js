@@ -1,7 +1,8 @@
 import { pick } from '../../app/rules/equal';
 import { indexFieldsOf } from '../../app/rules/kinds';
 import { patch } from '../../app/rules/records/changes';
-import { hubContents, lazyIndex, loadHub, loadSearchText, searchIndex } from '../../app/services/hub';
+import { hubContents, lazyIndex, loadHub, loadSearchText } from '../../app/services/hub';
+import { search } from '../../app/rules/search/search';
 import { addLinks } from '../../app/services/links';
 import { deleteRecord } from '../../app/services/records';
 import { add } from '../support/builders';
@@ -64,5 +65,5 @@ test('a search of the hub covers the text that is not in the index', async () =>
   await loadHub(app, campaignId);
   const entries = hubContents(app, campaignId).entries.boss;
   await loadSearchText(app, entries);
-  expect(searchIndex(lazyIndex(app, entries)(), ['rings'])).toHaveLength(1);
+  expect(search(lazyIndex(app, entries)(), 'rings').found).toHaveLength(1);
 });

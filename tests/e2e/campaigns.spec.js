@@ -85,7 +85,7 @@ test('an 80-character name with emoji and markup shows as typed on a small phone
   const name = `<b>🐉</b> ** '; -- ${'W'.repeat(62)}`;
   await openNewCampaign(app, name);
   await expect(app.heading(name)).toBeVisible();
-  for (const control of [`More for ${name}`, 'Search this campaign', 'New party']) {
+  for (const control of [`More for ${name}`, 'Search', 'New party']) {
     await expect(app.button(control)).toBeInViewport({ ratio: 1 });
   }
 });

@@ -85,8 +85,8 @@ test('a linked item records its holder', async () => {
 
 test('search shows the matching line, and an NPC leads to their notes', async () => {
   await withCampaign();
-  await press('Frost Crown', 'Search this campaign');
-  await fill({ 'Search this campaign': 'eowyn' });
+  await press('Frost Crown', 'Search');
+  await fill({ 'Search everything': 'eowyn' });
   shows('20 Dec 2026 · We met Éowyn');
   await press('Back', 'See all NPCs', 'Ysolde');
   shows('In 1 note');
@@ -96,8 +96,8 @@ test('search shows the matching line, and an NPC leads to their notes', async ()
 
 test('search follows an edit made from one of its results', async () => {
   await withCampaign();
-  await press('Frost Crown', 'Search this campaign');
-  await fill({ 'Search this campaign': 'aria' });
+  await press('Frost Crown', 'Search');
+  await fill({ 'Search everything': 'aria' });
   await press('The Lantern Company');
   await fill({ 'Character 1 name': 'Aria the Bold' });
   await press('Done');

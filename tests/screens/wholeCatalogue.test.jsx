@@ -9,6 +9,7 @@ import { drawnText } from '../support/drawnText';
 jest.mock('../../app/Components/Kit', () => ({
   ...Object.fromEntries(['Frame', 'Icon', 'Inline', 'Stack', 'Tap'].map((name) => [name, 'View'])),
   Txt: 'Text',
+  Facts: ({ lines }) => lines.map(([label, text]) => `${label} ${text}`).join('\n'),
 }));
 
 const FAULT =

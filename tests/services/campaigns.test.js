@@ -7,7 +7,8 @@ import { openSqlDatabase } from '../support/sqlDatabase';
 import { createTestApp } from '../support/testApp';
 import { describeDelete } from '../../app/rules/campaigns';
 import { patch, save } from '../../app/rules/records/changes';
-import { searchWords, sortBy } from '../../app/rules/text';
+import { search } from '../../app/rules/search/search';
+import { sortBy } from '../../app/rules/text';
 import { createEditor } from '../../app/store/editorStore';
 import {
   createCampaign,
@@ -16,14 +17,7 @@ import {
   setCampaignEdition,
 } from '../../app/services/campaigns';
 import { campaignSummaries, summariseCampaign } from '../../app/services/campaignSummary';
-import {
-  hubContents,
-  lazyIndex,
-  loadSearchText,
-  namesIn,
-  notesMentioning,
-  searchIndex,
-} from '../../app/services/hub';
+import { hubContents, lazyIndex, loadSearchText, namesIn, notesMentioning } from '../../app/services/hub';
 import { appendToTodaysNote, copyNotes, deleteNote, notesElsewhere } from '../../app/services/notes';
 import { openSqliteRepository } from '../../app/data/repository';
 
@@ -225,7 +219,7 @@ describe('the hub', () => {
     const entries = Object.values((await hubOf(app, id)).entries).flat();
     await loadSearchText(app, entries);
     const index = lazyIndex(app, entries)();
-    expect(searchIndex(index, searchWords(query)).map(({ entry }) => entry.type)).toEqual(types);
+    expect(search(index, query).found.map(({ entry }) => entry.type)).toEqual(types);
   });
 
   test('an NPC leads to every note that mentions them, in any section', async () => {

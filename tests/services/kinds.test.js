@@ -2,11 +2,11 @@ import { countsOf } from '../../app/rules/backup/format';
 import { cautions } from '../../app/rules/backup/preview';
 import { KINDS } from '../../app/rules/kinds';
 import { remove } from '../../app/rules/records/changes';
-import { searchWords } from '../../app/rules/text';
+import { search } from '../../app/rules/search/search';
 import { prepareExport } from '../../app/services/backup/exporting';
 import { deleteCampaign } from '../../app/services/campaigns';
 import { summariseCampaign } from '../../app/services/campaignSummary';
-import { hubContents, lazyIndex, loadHub, searchIndex } from '../../app/services/hub';
+import { hubContents, lazyIndex, loadHub } from '../../app/services/hub';
 import { RECORD_TYPES } from '../../app/services/kinds';
 import { addLinks } from '../../app/services/links';
 import { deleteRecord, summariseRecord, usesOf } from '../../app/services/records';
@@ -50,7 +50,7 @@ describe.each(Object.values(RECORD_TYPES))(
     async function placesOn(phone) {
       await loadHub(phone, campaignId);
       const entries = Object.values(hubContents(phone, campaignId).entries).flat();
-      const found = searchIndex(lazyIndex(phone, entries)(), searchWords('quillfea'));
+      const found = search(lazyIndex(phone, entries)(), 'quillfea').found;
       if (library) await phone.library.loadList(library.type);
       return {
         stored: Boolean(await phone.repository.get(collection, id)),

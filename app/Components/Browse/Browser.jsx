@@ -1,9 +1,9 @@
-import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { counted } from '../../rules/text';
+import { counted, dotted } from '../../rules/text';
 import { GUTTER } from '../../theme/metrics';
-import { Empty, SearchField, Txt } from '../Kit';
+import { Empty, LiveText, SearchField } from '../Kit';
 import { FilterBar } from './FilterBar';
+import { foldedLines } from './ListLine';
 import { Results } from './Results';
 
 function NoResults({ browse, noun }) {
@@ -24,13 +24,8 @@ function NoResults({ browse, noun }) {
 }
 
 /** The search field, filter chips and list of a `useBrowse`. It fills its parent. */
-export function Browser({ browse, noun, tone, describe, idleHeader, autoFocus }) {
-  const { all, found, facets, query, sort, chosen } = browse;
-  const list = useRef(null);
-
-  useLayoutEffect(() => {
-    list.current.toTop();
-  }, [query, sort, chosen]);
+export function Browser({ browse, noun, describe, idleHeader, autoFocus }) {
+  const { type, all, found, corrected, facets, query, sort, chosen } = browse;
 
   return (
     <View style={styles.fill}>
@@ -49,14 +44,13 @@ export function Browser({ browse, noun, tone, describe, idleHeader, autoFocus })
           chosen={chosen}
           onChoose={browse.setChosen}
         />
-        <Txt kind="tiny" color="muted" role="status">
-          {browse.loading ? 'Loading…' : counted(found.length, noun)}
-        </Txt>
+        <LiveText quietAtFirst kind="tiny" color="muted">
+          {browse.loading ? 'Loading…' : dotted(counted(found.length, noun), corrected && 'nearest spelling')}
+        </LiveText>
       </View>
       <Results
-        ref={list}
-        found={found}
-        tone={tone}
+        lines={foldedLines(type, found)}
+        topKey={JSON.stringify([query, sort, chosen])}
         describe={describe}
         header={query.trim() ? null : idleHeader}
         empty={found.length || browse.loading ? null : <NoResults browse={browse} noun={noun} />}

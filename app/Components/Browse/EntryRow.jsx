@@ -18,6 +18,7 @@ export const EntryRow = memo(function EntryRow({ row, describe }) {
   return (
     <Row
       title={row.name}
+      titleLines={4}
       detail={dotted(detail, source)}
       badge={only ? <Badge text={only} color="muted" /> : null}
       label={`${row.name}, ${source}`}

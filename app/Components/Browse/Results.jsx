@@ -1,20 +1,18 @@
-import { useImperativeHandle, useRef } from 'react';
 import { WellList } from '../Kit';
-import { EntryRow } from './EntryRow';
+import { ListLine, useFolding } from './ListLine';
 
 /** A search then puts new words in the same views, which stay in reading order. */
 const byPlace = (_, index) => String(index);
 
-/** The list of found entries. Its ref has `toTop()`, and `describe` is that of each EntryRow. */
-export function Results({ ref, found, header, empty, describe }) {
-  const list = useRef(null);
-  useImperativeHandle(ref, () => ({ toTop: () => list.current.scrollToTop({ animated: false }) }));
+/** The list of found `lines`. `describe` is that of each EntryRow, and `topKey` that of a List. */
+export function Results({ lines, topKey, header, empty, describe }) {
+  const { shown, folding } = useFolding();
   return (
     <WellList
-      ref={list}
-      data={found}
+      data={shown(lines)}
+      topKey={topKey}
       keyExtractor={byPlace}
-      renderItem={({ item }) => <EntryRow row={item.row} describe={describe} />}
+      renderItem={({ item }) => <ListLine line={item} describe={describe} folding={folding} />}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

@@ -1,11 +1,8 @@
-import { StyleSheet, Text } from 'react-native';
 import { showDate } from '../../rules/dates';
 import { matchingLine } from '../../rules/excerpt';
 import { capitalised } from '../../rules/text';
 import { RECORD_TYPES } from '../../services/kinds';
-import { colors } from '../../theme/palette';
-import { fonts } from '../../theme/type';
-import { Row } from '../Kit';
+import { markedText, Row } from '../Kit';
 
 /** A found entry, with the one of its `lines` that best matches the folded `words`. */
 export function MatchRow({ entry, lines, words, ...row }) {
@@ -15,14 +12,8 @@ export function MatchRow({ entry, lines, words, ...row }) {
     <>
       {entry.type === 'note' ? showDate(entry.record.sessionDate) : capitalised(entry.type)}
       {pieces.length ? ' · ' : null}
-      {pieces.map(({ text, hit }, at) => (
-        <Text key={at} style={hit && styles.hit}>
-          {text}
-        </Text>
-      ))}
+      {markedText(pieces)}
     </>
   );
   return <Row tone={tone} icon={icon} title={entry.name} detail={detail} once {...row} />;
 }
-
-const styles = StyleSheet.create({ hit: { color: colors.gold, fontFamily: fonts.strong } });

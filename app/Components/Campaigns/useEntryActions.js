@@ -26,9 +26,10 @@ export function useEntryActions(campaignId) {
 
   const editHolder = ({ link, name }) => navigation.navigate('ItemHolder', { id: linkKey(link), name });
 
-  function show({ type, id, name, record, link }) {
+  /** A search passes the folded `words` that it matched, for the screen to show. */
+  function show({ type, id, name, record, link }, words) {
     const { editor, viewer = editor } = RECORD_TYPES[type];
-    if (record) navigation.navigate(viewer, { id, campaignId });
+    if (record) navigation.navigate(viewer, { id, campaignId, words });
     else editHolder({ link, name });
   }
 

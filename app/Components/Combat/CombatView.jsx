@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useFight, useFightActions, useFightState } from '../../hooks/useFight';
 import { lastDone } from '../../rules/combat/history';
 import { Button, Empty, Notice, Screen } from '../Kit';
+import { SearchButton } from '../Records/SearchButton';
 import { CombatList } from './Rows/CombatList';
 import { FightControls } from './FightControls';
 import { useAdding } from './useAdding';
@@ -19,11 +20,14 @@ function UndoButton() {
 
 function HeaderButtons() {
   const { end } = useFightActions();
+  const campaignId = useFight(({ encounter }) => encounter.campaignId);
+  const edition = useFight(({ encounter }) => encounter.edition);
   const adding = useAdding();
   const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= 380;
+  const roomy = width / fontScale >= 420;
   return (
     <>
+      <SearchButton inFight campaignId={campaignId} edition={edition} />
       <UndoButton />
       <Button icon="plus" title={roomy ? 'Monster' : ''} label="Add monster" once onPress={adding.monster} />
       <Button title="End" once onPress={end} />

@@ -1,3 +1,6 @@
+import { rarityText } from '../../rules/items';
+import { dotted } from '../../rules/text';
+
 const ICONS = new Map([
   ['Armor', 'shield-half-full'],
   ['Potion', 'bottle-tonic'],
@@ -23,3 +26,10 @@ export const iconOf = (item) => ICONS.get(item.type) ?? 'diamond-stone';
 
 /** The key of the theme colour for an item's rarity. */
 export const inkOf = (item) => INKS[item.rarity];
+
+/** How an item's row looks in any list. See EntryRow. */
+export const itemRowLook = (row) => ({
+  icon: iconOf(row),
+  iconColor: inkOf(row),
+  detail: dotted(rarityText(row), row.type, row.attunement && 'Attunement'),
+});

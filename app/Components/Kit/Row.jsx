@@ -24,6 +24,7 @@ export function Row({
   overline,
   title,
   titleKind,
+  titleLines = 2,
   detail,
   detailLines = 2,
   badge,
@@ -54,7 +55,7 @@ export function Row({
               {overline}
             </Txt>
           ) : null}
-          <Txt kind={titleKind ?? (overline ? 'body' : 'name')} lines={2}>
+          <Txt kind={titleKind ?? (overline ? 'body' : 'name')} lines={titleLines}>
             {title}
           </Txt>
           {detail ? (

@@ -13,6 +13,7 @@ export { Empty, Inline, Notice, SectionHeader, Stack } from './Layout';
 export { List } from './List';
 export { LiveText, LiveView } from './Live';
 export { Medallion } from './Medallion';
+export { markedText } from './markedText';
 export { Dialog, OverlayHost, raisedPanel, Sheet } from './Overlay';
 export { Row, RowAction } from './Row';
 export { Backdrop, Screen, Scroll } from './Screen';

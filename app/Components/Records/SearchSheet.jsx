@@ -5,14 +5,15 @@ import { Empty, List, SearchField, Sheet } from '../Kit';
 export const NO_MATCH = { icon: 'magnify', title: 'Nothing matches', text: 'Try fewer or shorter words.' };
 
 const FEW = 6;
-const textOf = ({ title, detail }) => `${title} ${detail ?? ''}`;
+const titleOf = ({ title }) => title;
+const detailOf = ({ detail }) => detail;
 
 /**
  * A sheet of `rows` (`{ id, title, detail }`) with a search over them. `empty` is the props of an Empty.
  * With `compact`, a few rows stay under the thumb and have no search.
  */
 export function SearchSheet({ rows, drawRow, empty, compact, ...sheet }) {
-  const { found, search } = useSearch(rows, textOf);
+  const { found, search } = useSearch(rows, titleOf, detailOf);
   const nothing = <Empty {...(rows.length ? NO_MATCH : empty)} />;
   if (compact && rows.length <= FEW) {
     return (
@@ -28,7 +29,12 @@ export function SearchSheet({ rows, drawRow, empty, compact, ...sheet }) {
       pinned={rows.length ? <SearchField label="Search" {...search} /> : null}
       {...sheet}
     >
-      <List data={found} renderItem={({ item }) => drawRow(item)} ListEmptyComponent={nothing} />
+      <List
+        data={found}
+        topKey={search.value}
+        renderItem={({ item }) => drawRow(item)}
+        ListEmptyComponent={nothing}
+      />
     </Sheet>
   );
 }

@@ -1,21 +1,32 @@
-import { compare, fold, hasWords, searchWords } from '../text';
+import { searchKeys } from '../search/match';
+import { compare, fold } from '../text';
+import { weakMemo } from '../weakMemo';
 
-// An entry is one line of a list: `row` in the edition in force, its `twin` in the other, and its search keys.
+const keysOf = weakMemo((row) => searchKeys(row.name));
 
-const keys = new WeakMap();
-
-/** A row's folded name, with punctuation as spaces. Worked out once. */
-function nameKey(row) {
-  if (!keys.has(row)) keys.set(row, wordsOf(row.name).join(' '));
-  return keys.get(row);
+function standingOf({ custom, id, edition }, inForce) {
+  if (custom) return 0;
+  if (!id.startsWith('srd-')) return 2;
+  return edition === inForce ? 0 : 1;
 }
 
-const wordsOf = (text) => searchWords(text.replace(/[-–—()/:.]/g, ' '));
-
-export function toEntry(row, twin) {
-  const name = nameKey(row);
-  const alias = twin ? nameKey(twin) : name;
-  return { id: row.id, row, twin, name, alias, thirdParty: /^(?!srd-).+:/.test(row.id) };
+/**
+ * One line of a list: `row` in the `edition` in force, its `twin` in the other, and the search keys of both.
+ * Among equal matches, its `standing` puts the user's own and that edition's SRD first, and other books last.
+ */
+export function toEntry(row, twin, edition) {
+  const { key, squeezed, folded } = keysOf(row);
+  const alias = twin && twin.name !== row.name ? keysOf(twin) : null;
+  return {
+    id: row.id,
+    row,
+    twin,
+    key,
+    squeezed,
+    folded,
+    alias,
+    standing: twin ? 0 : standingOf(row, edition),
+  };
 }
 
 const passes = (row, facets, chosen) =>
@@ -36,12 +47,12 @@ export function filterEntries(entries, facets, chosen) {
     .filter((entry) => passes(entry.row, active, chosen));
 }
 
-const inNameOrder = (a, b) => compare(a.name, b.name) || a.thirdParty - b.thirdParty;
+const inNameOrder = (a, b) => compare(a.key, b.key) || a.standing - b.standing;
 
 /** Sorted by a facet, or with none by name. Entries without a value come last either way, and ties go by name. */
 export function sortEntries(entries, facet, descending) {
   const sign = descending ? -1 : 1;
-  if (!facet) return [...entries].sort((a, b) => sign * compare(a.name, b.name) || inNameOrder(a, b));
+  if (!facet) return [...entries].sort((a, b) => sign * compare(a.key, b.key) || inNameOrder(a, b));
   return entries
     .map((entry) => ({ entry, rank: facet.sortKey(entry.row) }))
     .sort(
@@ -51,37 +62,6 @@ export function sortEntries(entries, facet, descending) {
         inNameOrder(a.entry, b.entry),
     )
     .map(({ entry }) => entry);
-}
-
-const [EXACT, PREFIX, WORD_START, ANYWHERE, NO_MATCH] = [0, 1, 2, 3, 4];
-
-function matchOf(name, { words, phrase, starts }) {
-  if (!hasWords(name, words)) return NO_MATCH;
-  const atStarts = starts.every((start) => start(name));
-  if (atStarts && name.length === phrase.length) return EXACT;
-  if (name.startsWith(phrase)) return PREFIX;
-  return atStarts ? WORD_START : ANYWHERE;
-}
-
-/**
- * The entries with every word of `query` in either edition's name. When `ranked`, exact names come first,
- * then prefixes, then the rest, each with the SRD first. Otherwise they keep their order.
- */
-export function searchEntries(entries, query, ranked = true) {
-  const words = wordsOf(query);
-  if (words.length === 0) return entries;
-  const starts = words.map((word) => {
-    const later = ` ${word}`;
-    return (name) => name.startsWith(word) || name.includes(later);
-  });
-  const wanted = { words, phrase: words.join(' '), starts };
-  const ranks = Array.from({ length: NO_MATCH * 2 }, () => []);
-  for (const entry of entries) {
-    const own = matchOf(entry.name, wanted);
-    const match = entry.alias === entry.name ? own : Math.min(own, matchOf(entry.alias, wanted));
-    if (match !== NO_MATCH) ranks[ranked ? match * 2 + entry.thirdParty : 0].push(entry);
-  }
-  return [].concat(...ranks);
 }
 
 /** The values of a facet that occur in these entries, in either edition, in the facet's order. */

@@ -7,8 +7,7 @@ import { Button, Empty, Inline, List, Screen, SearchField } from '../../Componen
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
 import { useSearchIndex } from '../../hooks/useHub';
 import { linesOf } from '../../rules/notes';
-import { searchWords } from '../../rules/text';
-import { searchIndex } from '../../services/hub';
+import { matchedWords, search } from '../../rules/search/search';
 import { RECORD_TYPES } from '../../services/kinds';
 
 const NOTHING_TYPED = {
@@ -21,17 +20,23 @@ const NOTHING_TYPED = {
 const byPlace = (_, at) => String(at);
 
 function Matches({ index, query, type, actions }) {
-  const words = searchWords(query);
+  const { found, words } = search(index(), query);
   // Within one linked section a match keeps its usual row, and so its Run and its menu.
-  const drawMatch = ({ item: { entry, text } }) =>
+  const drawMatch = ({ item, item: { entry, text } }) =>
     type && type !== 'note' ? (
       <EntryRow entry={entry} actions={actions} />
     ) : (
-      <MatchRow entry={entry} lines={linesOf(text)} words={words} onPress={() => actions.show(entry)} />
+      <MatchRow
+        entry={entry}
+        lines={linesOf(text)}
+        words={matchedWords(item, words)}
+        onPress={() => actions.show(entry, matchedWords(item, words))}
+      />
     );
   return (
     <List
-      data={searchIndex(index(), words)}
+      data={found}
+      topKey={query}
       renderItem={drawMatch}
       keyExtractor={byPlace}
       drawDistance={40}
@@ -51,8 +56,8 @@ function Section({ entries, type, actions }) {
   );
 }
 
-function Entries({ campaign, contents, type }) {
-  const [typed, setTyped] = useState('');
+function Entries({ campaign, contents, type, firstQuery }) {
+  const [typed, setTyped] = useState(firstQuery ?? '');
   const query = useDeferredValue(typed).trim();
   const actions = useEntryActions(campaign.id);
   const entries = type ? contents.entries[type] : Object.values(contents.entries).flat();
@@ -77,7 +82,9 @@ function Entries({ campaign, contents, type }) {
       title={title}
       subtitle={campaign.name}
       scroll={false}
-      pinned={<SearchField label={label} value={typed} onChangeText={setTyped} autoFocus={!type} />}
+      pinned={
+        <SearchField label={label} value={typed} onChangeText={setTyped} autoFocus={!type && !firstQuery} />
+      }
       footer={footer}
     >
       {query ? <Matches index={index} query={query} type={type} actions={actions} /> : idle}
@@ -87,5 +94,5 @@ function Entries({ campaign, contents, type }) {
 
 /** All of one section of a hub or, with no `type`, a search of every section. */
 export const CampaignEntriesScreen = ({ route: { params } }) => (
-  <CampaignScope campaignId={params.id} Body={Entries} type={params.type} />
+  <CampaignScope campaignId={params.id} Body={Entries} type={params.type} firstQuery={params.query} />
 );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { HubSection, NameSection } from '../../Components/Campaigns/HubSection';
@@ -7,13 +6,13 @@ import { Tonight } from '../../Components/Campaigns/Tonight';
 import { useCampaignActions } from '../../Components/Campaigns/useCampaignActions';
 import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
 import { Chip, IconButton, Later, Screen } from '../../Components/Kit';
+import { SearchButton } from '../../Components/Records/SearchButton';
 import { useEdition } from '../../hooks/useRecords';
 import { HUB_SECTIONS } from '../../services/kinds';
 
 const SECTIONS_AT_FIRST = 3;
 
 function Hub({ campaign: { id, name }, contents }) {
-  const navigation = useNavigation();
   const edition = useEdition(id);
   const { showMenu, chooseEdition } = useCampaignActions();
   const actions = useEntryActions(id);
@@ -30,12 +29,7 @@ function Hub({ campaign: { id, name }, contents }) {
         color="gold"
         onPress={() => chooseEdition(id)}
       />
-      <IconButton
-        icon="magnify"
-        label="Search this campaign"
-        once
-        onPress={() => navigation.navigate('CampaignEntries', { id })}
-      />
+      <SearchButton campaignId={id} />
       <IconButton icon="dots-vertical" label={`More for ${name}`} onPress={() => showMenu(id)} />
     </View>
   );

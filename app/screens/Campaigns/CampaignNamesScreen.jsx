@@ -38,6 +38,7 @@ function Names({ campaign, contents, field }) {
     >
       <List
         data={found}
+        topKey={search.value}
         renderItem={drawName}
         ListEmptyComponent={<Empty {...(names.length ? NO_MATCH : none)} />}
       />

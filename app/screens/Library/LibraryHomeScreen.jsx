@@ -1,6 +1,7 @@
-import { Icon, Notice, Row, Screen, SectionHeader } from '../../Components/Kit';
-import { useApp } from '../../hooks/useApp';
-import { useRecords } from '../../hooks/useRecords';
+import { useState } from 'react';
+import { Notice, Row, Screen, Scroll, SearchField, SectionHeader, Well } from '../../Components/Kit';
+import { SEARCH_LABEL, SearchResults } from '../../Components/Search/SearchResults';
+import { useRecords, useRecordStore } from '../../hooks/useRecords';
 import { capitalised, counted } from '../../rules/text';
 import { LIBRARY_TYPES, RECORD_TYPES } from '../../services/kinds';
 
@@ -8,13 +9,17 @@ const STARTER =
   'This is the starter catalogue, with the 2014 SRD only. For the 2024 rules and the other books, ' +
   'run “npm run content” with a connection, then build the app again.';
 
-const Way = (row) => <Row once badge={<Icon name="chevron-right" color="muted" />} {...row} />;
+const CATALOGUES = [
+  { route: 'MonsterList', icon: 'skull', title: 'Monsters', field: 'monsters', noun: 'stat block' },
+  { route: 'SpellList', icon: 'auto-fix', title: 'Spells', field: 'spells', noun: 'spell' },
+  { route: 'ItemList', icon: 'diamond-stone', title: 'Magic items', field: 'items', noun: 'item' },
+];
 
 function OwnRecords({ type, onPress }) {
-  const { collection, ownNoun: noun, ownPlural: plural, icon, tone } = RECORD_TYPES[type];
+  const { collection, ownNoun: noun, ownPlural: plural, icon } = RECORD_TYPES[type];
   const count = useRecords(collection)?.length;
   const detail = count ? counted(count, noun, plural) : count === 0 ? 'None yet' : 'Counting…';
-  return <Way tone={tone} icon={icon} title={capitalised(plural)} detail={detail} onPress={onPress} />;
+  return <Row once chevron icon={icon} title={capitalised(plural)} detail={detail} onPress={onPress} />;
 }
 
 /** From the books' own counts, so that the screen waits for no index. */
@@ -26,37 +31,50 @@ function holdings(sources, field, noun) {
   return `${counted(total, noun)} from ${counted(books.length, 'book')}${both}`;
 }
 
-export function LibraryHomeScreen({ navigation }) {
-  const app = useApp();
-  const { isStarter, sources } = app.library;
+function Shelves({ navigation }) {
+  const isStarter = useRecordStore((_, { library }) => library.isStarter);
+  const sources = useRecordStore((_, { library }) => library.sources);
   return (
-    <Screen title="Library">
+    <>
       {isStarter ? <Notice text={STARTER} /> : null}
-      <SectionHeader title="Look something up" />
-      <Way
-        tone="foe"
-        icon="skull"
-        title="Monsters"
-        detail={holdings(sources, 'monsters', 'stat block')}
-        onPress={() => navigation.navigate('MonsterList')}
-      />
-      <Way
-        icon="auto-fix"
-        title="Spells"
-        detail={holdings(sources, 'spells', 'spell')}
-        onPress={() => navigation.navigate('SpellList')}
-      />
-      <Way
-        tone="wood"
-        icon="diamond-stone"
-        title="Magic items"
-        detail={holdings(sources, 'items', 'item')}
-        onPress={() => navigation.navigate('ItemList')}
-      />
+      <Well>
+        {CATALOGUES.map(({ route, icon, title, field, noun }) => (
+          <Row
+            key={route}
+            once
+            chevron
+            icon={icon}
+            title={title}
+            detail={holdings(sources, field, noun)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </Well>
       <SectionHeader title="Your own" />
-      {LIBRARY_TYPES.map(({ type }) => (
-        <OwnRecords key={type} type={type} onPress={() => navigation.navigate('RecordList', { type })} />
-      ))}
+      <Well>
+        {LIBRARY_TYPES.map(({ type }) => (
+          <OwnRecords key={type} type={type} onPress={() => navigation.navigate('RecordList', { type })} />
+        ))}
+      </Well>
+    </>
+  );
+}
+
+export function LibraryHomeScreen({ navigation }) {
+  // Null until the field is first used, so that a visit on the way to a list reads no campaign's notes.
+  const [text, setText] = useState(null);
+  const shelves = <Shelves navigation={navigation} />;
+  const field = (
+    <SearchField
+      label={SEARCH_LABEL}
+      value={text ?? ''}
+      onChangeText={setText}
+      onFocus={() => setText((typed) => typed ?? '')}
+    />
+  );
+  return (
+    <Screen title="Library" scroll={false} pinned={field}>
+      {text === null ? <Scroll>{shelves}</Scroll> : <SearchResults text={text}>{shelves}</SearchResults>}
     </Screen>
   );
 }

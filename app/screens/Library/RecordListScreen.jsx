@@ -1,4 +1,4 @@
-import { Button, Empty, List, Menu, Screen, SearchField } from '../../Components/Kit';
+import { Button, Empty, Menu, Screen, SearchField, WellList } from '../../Components/Kit';
 import { DraftRow } from '../../Components/Records/DraftRow';
 import { noneOf } from '../../Components/Records/noneOf';
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
@@ -48,8 +48,9 @@ export function RecordListScreen({ navigation, route }) {
       }
       footer={<Button large once tone="primary" icon="plus" title={`New ${noun}`} onPress={create} />}
     >
-      <List
+      <WellList
         data={found}
+        topKey={search.value}
         renderItem={renderItem}
         ListEmptyComponent={loaded && <Empty {...(all.length ? NO_MATCH : noneOf(type))} />}
       />

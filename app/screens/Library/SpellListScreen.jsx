@@ -6,7 +6,7 @@ import { useEdition } from '../../hooks/useRecords';
 
 export function SpellListScreen({ navigation, route: { params = {} } }) {
   const { campaignId, query } = params;
-  const browse = useBrowse('spell', useEdition(campaignId), query);
+  const browse = useBrowse('spell', useEdition(campaignId, params.edition), query);
   const describe = (row) => ({
     ...spellRowLook(row),
     once: true,

@@ -3,12 +3,14 @@ import { ItemListScreen } from './ItemListScreen';
 import { LibraryHomeScreen } from './LibraryHomeScreen';
 import { MonsterListScreen } from './MonsterListScreen';
 import { RecordListScreen } from './RecordListScreen';
+import { SearchScreen } from './SearchScreen';
 import { SpellDetailScreen } from './SpellDetailScreen';
 import { SpellListScreen } from './SpellListScreen';
 import { StatBlockScreen } from './StatBlockScreen';
 
 export const libraryRoutes = {
   LibraryHome: () => LibraryHomeScreen,
+  Search: () => SearchScreen,
   MonsterList: () => MonsterListScreen,
   StatBlock: () => StatBlockScreen,
   SpellList: () => SpellListScreen,

@@ -16,7 +16,9 @@ export const ROUTES = {
     await visit('campaign edition', /^Rules edition/);
     await visit('campaign menu', SHUT, `More for ${campaign}`);
     await visit('delete campaign', 'Delete');
-    await visit('campaign search', SHUT, 'Search this campaign');
+    await visit('search', SHUT, 'Search');
+    await app.fill({ 'Search everything': 'fro' });
+    await visit('search results');
     await visit('link existing', 'Back', 'Link existing bosses');
     await visit('copy notes', SHUT, 'Link existing notes');
     await visit('item picker', SHUT, 'Link existing items');

@@ -14,6 +14,12 @@ const abilities = { str: 19, dex: 10, con: 18, int: 11, wis: 13, cha: 15 };
 const actions = [{ name: 'Maul', text: '+6 to hit, 2d10+4 cold' }];
 const link = (entityType) => ({ campaignId: 'campaign', entityType, entityId: entityType });
 const note = { campaignId: 'campaign', sessionDate: '2026-12-01', npcs: 'Ysolde', plans: 'Cross the ford' };
+const earlierNote = (day) => ({
+  campaignId: 'campaign',
+  id: `note-${day}`,
+  title: `Session ${day}`,
+  sessionDate: `2026-11-0${day}`,
+});
 
 /** The data that the walk starts with, and imports again when it has wrecked what an errand needs. */
 export const STOCK = Object.fromEntries(
@@ -21,7 +27,10 @@ export const STOCK = Object.fromEntries(
     ...prepared,
     bosses: [{ id: 'boss', name: 'Frost Warden', ac: 15, hp: 150, abilities, actions }],
     customItems: [{ id: 'item', name: 'Ferry Token', type: 'Ring', rarity: 'rare', description: 'Cold.' }],
-    notes: [{ ...note, id: 'note', title: 'The Broken Bridge', summary: 'It fell.' }],
+    notes: [
+      { ...note, id: 'note', title: 'The Broken Bridge', summary: 'It fell.' },
+      ...[1, 2, 3, 4].map(earlierNote),
+    ],
     links: [...prepared.links, link('boss'), link('item')],
   }).map(([name, records]) => [name, stamped(records)]),
 );
@@ -35,7 +44,8 @@ const concentrating = ['Conditions of Aria', 'Concentrating'];
 const WAYS = {
   CampaignList: ['Campaigns', 'New campaign'],
   CampaignHub: hub('More for Frost Crown'),
-  CampaignEntries: hub('Search this campaign', 'Search this campaign'),
+  CampaignEntries: hub('See all notes'),
+  Search: hub('Search', 'Search everything'),
   CampaignNames: hub('See all NPCs'),
   Mentions: hub('Ysolde'),
   ItemHolder: hub('More for Ferry Token', 'Holder and remark'),

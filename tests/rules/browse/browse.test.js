@@ -2,23 +2,18 @@ import fc from 'fast-check';
 import { createTestApp } from '../../support/testApp';
 import { browseEntries, setEditionOverride } from '../../../app/services/browse';
 import { crValue, RATINGS } from '../../../app/rules/crBands';
-import {
-  facetValues,
-  filterEntries,
-  searchEntries,
-  sortEntries,
-  toEntry,
-} from '../../../app/rules/browse/entries';
+import { facetValues, filterEntries, sortEntries, toEntry } from '../../../app/rules/browse/entries';
 import { facetsOf } from '../../../app/rules/browse/facets';
+import { search } from '../../../app/rules/search/search';
 
+const searchEntries = (...asked) => search(...asked).found;
 const ids = (entries) => entries.map(({ row }) => row.id);
 const names = (entries) => entries.map(({ row }) => row.name);
 const named = (source, name) => toEntry({ id: `${source}:${name}`, name });
 
 let app, facets;
 const facet = (key) => facets.find((each) => each.key === key);
-const monsters = (edition = '2024') =>
-  sortEntries(browseEntries(app, 'monster', app.library.list('monster'), edition));
+const monsters = (edition = '2024') => browseEntries(app, 'monster', edition);
 
 beforeEach(async () => {
   app = await createTestApp();
@@ -48,8 +43,8 @@ test('search ranks exact names, then prefixes, then words, each with the SRD fir
   const ranked = [
     named('srd-2014', 'Wolf'),
     named('cc', 'Wolf'),
-    named('srd-2024', 'Wolfhound'),
     named('cc', 'Wolf Spirit'),
+    named('srd-2024', 'Wolfhound'),
     named('srd-2014', 'Winter Wolf'),
     named('tob', 'Ash Wolf'),
     named('srd-2014', 'Werewolf'),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { showDate } from '../../../app/rules/dates';
 import { matchingLine, opening } from '../../../app/rules/excerpt';
 import { latestPlanned, newestFirst, nextTitle } from '../../../app/rules/notes';
-import { fold, searchWords } from '../../../app/rules/text';
+import { fold } from '../../../app/rules/text';
 import { monthAfter, weeksOf } from '../../../app/rules/notes/calendar';
 import { entriesOf, gatherNames, mentions } from '../../../app/rules/notes/names';
 import { PAGE_LINES, paginate, sectionsToShare } from '../../../app/rules/notes/pages';
@@ -136,7 +136,7 @@ describe('NPCs and locations', () => {
 
 describe('the matching line', () => {
   const shown = (lines, query) =>
-    matchingLine(lines, searchWords(query))
+    matchingLine(lines, fold(query).split(' '))
       ?.map(({ text, hit }) => (hit ? `[${text}]` : text))
       .join('');
 
