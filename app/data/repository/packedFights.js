@@ -13,6 +13,24 @@ const FIGHTS_A_STEP = 25;
 
 const combatantsIn = (packs) => packs.flatMap(({ body }) => parseBodies(strFromU8(inflateSync(body))));
 
+/**
+ * Each matching pack as `{ fight, count, body }`. The bodies come as one value: in a browser, expo-sqlite lets each
+ * row's blob overwrite that of the row before.
+ */
+async function readPacks(db, where, params) {
+  const [{ heads, bodies }] = await db.getAllAsync(
+    `SELECT json_group_array(json_array(fight, json_array_length(tails), length(body)) ORDER BY rowid) AS heads,
+       unhex(group_concat(hex(body), '' ORDER BY rowid)) AS bodies
+     FROM packedFights ${where}`,
+    params,
+  );
+  let end = 0;
+  return JSON.parse(heads).map(([fight, count, size]) => {
+    end += size;
+    return { fight, count, body: bodies.subarray(end - size, end) };
+  });
+}
+
 export const packFights = (db, fightIds) =>
   inBatches(
     fightIds,
@@ -38,8 +56,7 @@ export function withPackedFights(db, loose) {
   /** The fights that this transaction wrote to, each with its status if that is known. */
   const written = new Map();
 
-  const packsWhere = (where, params) =>
-    db.getAllAsync(`SELECT fight, body FROM packedFights ${where} ORDER BY rowid`, params);
+  const packsWhere = (where, params) => readPacks(db, where, params);
   const packsOf = (fightIds) =>
     inBatches(fightIds, (batch) => packsWhere(`WHERE fight IN (${placeholders(batch)})`, batch));
   const packsHolding = async (ids) =>
