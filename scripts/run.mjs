@@ -27,7 +27,8 @@ const tasks = {
   },
   phone() {
     content();
-    // Production mode, so that the app is as quick as it will be once installed.
+    // Production mode is as quick as the installed app, but cannot fetch what `import()` would split off.
+    process.env.EXPO_NO_METRO_LAZY = '1';
     tool('expo', 'start', '--go', '--no-dev', '--minify', ...args);
   },
   test() {
