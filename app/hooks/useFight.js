@@ -1,12 +1,14 @@
 import { useSyncExternalStore } from 'react';
 import { announce } from '../platform/announce';
 import { hapticTick } from '../platform/haptics';
-import { activeOf, findIn } from '../rules/combat/fight';
+import { findIn } from '../rules/combat/fight';
+import { activeRow, rowName } from '../rules/combat/mobs';
 import { firstUndone, lastDone } from '../rules/combat/history';
 import { workOutDamage } from '../rules/combat/hitPoints';
 import { sideEffects } from '../rules/combat/commands';
+import { DEADLY_EXHAUSTION } from '../rules/combat/conditions';
 import { namesOf } from '../rules/combat/logWords';
-import { overtakenIn } from '../services/fights/partyState';
+import { reportError } from '../services/errors';
 import { campaignsUsing } from '../services/links';
 import { createStore } from '../store/createStore';
 import { endFight, undoEnd } from '../store/fightActions';
@@ -19,7 +21,7 @@ import { useRecordStore } from './useRecords';
 const whole = (value) => value;
 
 /**
- * Follows `{ ready, openFight, failure }`, or the part that `read` returns. It does so in a hidden screen too,
+ * Follows `{ ready, openFight, disputes, failure }`, or the part that `read` returns. It does so in a hidden screen too,
  * so that the Combat tab never opens on the fight before.
  */
 export function useFightState(read = whole) {
@@ -55,21 +57,42 @@ function createFightActions(app) {
 
   function announceTurn({ diff }) {
     const fight = store.fight();
-    const active = activeOf(fight);
-    if (active && ['activeId', 'round'].some((key) => key in (diff.encounter?.after ?? {}))) {
-      announce(`Round ${fight.encounter.round}: ${active.name}’s turn`);
+    const active = activeRow(fight);
+    if (active.length && ['activeId', 'round'].some((key) => key in (diff.encounter?.after ?? {}))) {
+      announce(`Round ${fight.encounter.round}: ${rowName(active)}’s turn`);
     }
+  }
+
+  /** Returns undefined, and says why, if the store refuses. */
+  function attempt(action) {
+    try {
+      return action();
+    } catch (error) {
+      toasts.set({ text: reportError(error, 'acting in a fight'), tone: 'danger' });
+      return undefined;
+    }
+  }
+
+  function offerDeath(cause, victims) {
+    if (!victims.length) return;
+    const markDead = () => victims.forEach(({ id }) => act({ type: 'setDefeated', id, defeated: true }));
+    toast(`${cause} kills ${namesOf(victims)} outright.`, { label: 'Mark dead', run: markDead });
   }
 
   /** Applies a command and says what else came of it. Returns its step, if it changed anything. */
   function act(command) {
     const before = store.fight();
-    const step = store.dispatch(command);
+    const step = attempt(() => store.dispatch(command));
     if (!step) return undefined;
     const after = store.fight();
     const effects = before ? sideEffects(command, before, after) : [];
     if (effects.length) toast(`${effects.join('. ')}.`);
     else if (toasts.get()) toasts.set(null);
+    const isSpent = (each) => each?.exhaustion === DEADLY_EXHAUSTION && !each.defeated && !each.noHp;
+    const spent = after.combatants.filter(
+      (each) => isSpent(each) && before && !isSpent(findIn(before, each.id)),
+    );
+    offerDeath(`Exhaustion ${DEADLY_EXHAUSTION}`, spent);
     announceTurn(step);
     hapticTick();
     return step;
@@ -89,18 +112,15 @@ function createFightActions(app) {
         ...workOutDamage(target, { ...command, saved, edition: store.fight().encounter.edition }),
       };
     });
-    act({ type: 'dealDamage', ...command });
+    if (!act({ type: 'dealDamage', ...command }) && results.some(({ total }) => total)) return;
     pop(results.map(({ target, total }) => [target.id, { text: total ? `−${total}` : '0' }]));
     const felled = results.filter(({ massive }) => massive).map(({ target }) => target);
-    if (!felled.length) return;
-    const markDead = () => felled.forEach(({ id }) => act({ type: 'setDefeated', id, defeated: true }));
-    const names = felled.map(({ name }) => name).join(', ');
-    toast(`Massive damage kills ${names} outright.`, { label: 'Mark dead', run: markDead });
+    offerDeath('Massive damage', felled);
   }
 
-  function heal(ids, amount) {
+  function heal(ids, amount, revive) {
     const before = store.fight();
-    act({ type: 'healDamage', ids, amount });
+    act({ type: 'healDamage', ids, amount, revive });
     pop(
       ids.map((id) => [
         id,
@@ -109,16 +129,14 @@ function createFightActions(app) {
     );
   }
 
-  async function end() {
+  function end() {
     toasts.set(null);
-    const overtaken = overtakenIn(app, store.fight());
-    if ((await run(endFight)) && overtaken.length)
-      toast(`${namesOf(overtaken)}: HP changed outside this fight, so that figure is kept.`);
+    return run(endFight);
   }
 
   function redo() {
     if (firstUndone(store.get().openFight?.steps ?? [])?.type === 'endCombat') return end();
-    const step = store.redo();
+    const step = attempt(store.redo);
     if (step) announceTurn(step);
     return step && toast(`Redid: ${step.label}`);
   }
@@ -137,9 +155,9 @@ function createFightActions(app) {
   function undo() {
     const { openFight } = store.get();
     if (openFight && lastDone(openFight.steps)) {
-      const step = store.undo();
-      announceTurn(step);
-      return undid(step.label);
+      const step = attempt(store.undo);
+      if (step) announceTurn(step);
+      return step && undid(step.label);
     }
     const ended = endedBefore(app.records, openFight?.fight.encounter.id);
     return ended && reopen(ended.id);
@@ -151,7 +169,9 @@ function createFightActions(app) {
     if (step) toast(step.label);
   }
 
-  return { act, actAloud, dealDamage, heal, undo, redo, end, reopen, fight: store.fight };
+  const disputes = () => store.get().disputes;
+
+  return { disputes, act, actAloud, dealDamage, heal, undo, redo, end, reopen, fight: store.fight };
 }
 
 /** Everything that can be done to the open fight. Each function keeps its identity. */

@@ -16,3 +16,9 @@ export function concentrationDc(damage, edition) {
 }
 
 export const petrifiedIgnoresPoison = (edition) => edition === '2014';
+
+/** In 2014 that is up to whatever lowered it. */
+export const longRestRestoresMaximum = (edition) => edition !== '2014';
+
+/** In 2024 a creature in another form keeps its own HP, and gains temporary ones. */
+export const formHasOwnHp = (edition) => edition === '2014';

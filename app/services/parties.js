@@ -1,26 +1,35 @@
-import { hpFields, isWounded } from '../rules/party';
+import { changedKeys } from '../rules/equal';
+import { stateOf, UNHURT } from '../rules/party';
 import { patch, put } from '../rules/records/changes';
-import { integer } from '../rules/records/fields';
-import { parseOrThrow } from '../rules/records/forms';
-import { readInteger, sortBy } from '../rules/text';
+import { sortBy } from '../rules/text';
+import { editionFor } from './editions';
+import { campaignsUsing } from './links';
 
-export function setCharacterHp({ records, now }, id, typed) {
-  const stored = records.get('characters', id);
-  const hp = parseOrThrow(integer('HP', 0, stored.maxHp), readInteger(typed));
-  return records.commit([patch('characters', id, hpFields(stored, hp, now()))]);
+export const statePatch = ({ now }, id, state) => patch('characters', id, { ...state, hpChangedAt: now() });
+
+/** Sets any fields of a character's state or defences. Resolves to the undo. */
+export function changeCharacter(app, id, fields) {
+  const changesState = Object.keys(fields).some((key) => key in UNHURT);
+  return app.records.commit([changesState ? statePatch(app, id, fields) : patch('characters', id, fields)]);
 }
 
 /** Puts back a deleted character, with the fields that its form does not hold. */
 export const restoreCharacter = ({ records }, character) => records.commit([put('characters', character)]);
 
-/** Everyone back to full HP. Resolves to the undo. */
-export const longRest = ({ records, now }, partyId) =>
-  records.commit(() =>
-    records
+/** Gives each character the state that `rested(character)` returns. Resolves to the undo. */
+export const restParty = (app, partyId, rested) =>
+  app.records.commit(() =>
+    app.records
       .children('characters', partyId)
-      .filter(isWounded)
-      .map((stored) => patch('characters', stored.id, hpFields(stored, stored.maxHp, now()))),
+      .filter((stored) => changedKeys(stateOf(stored), rested(stored)).length)
+      .map((stored) => statePatch(app, stored.id, rested(stored))),
   );
+
+/** That of the campaign it was opened from, else of the only one that has it. */
+export function editionOfParty(app, partyId, campaignId) {
+  const linking = campaignsUsing(app, 'party', partyId);
+  return editionFor(app, campaignId ?? (linking.length === 1 ? linking[0].id : null));
+}
 
 /** The campaign's party: of those linked, the one that last joined one of its fights. */
 export function campaignParty({ records }, campaignId) {

@@ -1,4 +1,6 @@
 // Runs the use cases of `services/fights/` on the open fight.
+import { stateInFight } from '../rules/combat/characters/state';
+import { stateOf } from '../rules/party';
 import { remove } from '../rules/records/changes';
 import { Refusal } from '../rules/refusal';
 import {
@@ -8,10 +10,10 @@ import {
   prepareAdding,
 } from '../services/fights/commands';
 import { planEnd, planStart, planUndoEnd } from '../services/fights/lifecycle';
-import { restInFight } from '../services/fights/partyState';
 import { rememberMonsters } from '../services/fights/recruiting';
 import { makeCurrent } from '../services/fights/storage';
-import { changeSettings } from '../services/settings';
+import { changeCharacter } from '../services/parties';
+import { changeSettings, declineMobs } from '../services/settings';
 import { createFightStore } from './fightStore';
 
 const storeOf = (app) => app.singleton(createFightStore);
@@ -52,14 +54,18 @@ export const addManualEntry = (app, fields) => storeOf(app).dispatch(manualEntry
 
 export const addLairAction = (app) => storeOf(app).dispatch(lairActionCommand(app));
 
-export function takeLongRest(app) {
-  const { command, partyChanges } = restInFight(app, storeOf(app).fight());
-  storeOf(app).dispatch(command, partyChanges);
+/** `kept` is 'fight' or 'party'. */
+export async function settleDispute(app, { combatant, record }, kept) {
+  const states = [{ id: combatant.id, state: stateOf(record) }];
+  if (kept === 'fight') await changeCharacter(app, record.id, stateInFight(combatant));
+  else storeOf(app).dispatch({ type: 'setStates', label: `${combatant.name} is as in the party`, states });
+  await storeOf(app).idle();
 }
 
 /** Chooses whether identical monsters share a roll and a row, and applies it to a fight in setup. */
 export async function chooseSharedRolls(app, shareRolls) {
   await changeSettings(app, { shareRolls });
+  if (!shareRolls) await declineMobs(app);
   storeOf(app).dispatch({ type: 'shareRolls', on: shareRolls });
 }
 

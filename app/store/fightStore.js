@@ -1,8 +1,10 @@
 import { createQueue } from '../data/queue';
 import { firstUndone, lastDone } from '../rules/combat/history';
 import { withCommand, withStepAt } from '../rules/combat/steps';
+import { equal } from '../rules/equal';
+import { Refusal } from '../rules/refusal';
 import { reportError } from '../services/errors';
-import { characterPatches } from '../services/fights/partyState';
+import { disputesOf, followParty, shareWithParty } from '../services/fights/partyState';
 import {
   currentFightId,
   fightChanges,
@@ -15,24 +17,40 @@ import {
 import { createStore } from './createStore';
 
 const NO_FIGHT = { openFight: null, stored: NOTHING_STORED };
+const LOADING = { ready: false, openFight: null, disputes: [], failure: null };
 
 /**
- * The open fight: `{ ready, openFight, failure }`. An action shows at once and is saved behind it, in order.
+ * The open fight: `{ ready, openFight, disputes, failure }`. An action shows at once and is saved behind it, in order.
  * If a save fails, the fight returns to its last saved state, and the actions that were built on it are dropped.
  */
 export function createFightStore(app) {
   const { records } = app;
-  const store = createStore({ ready: false, openFight: null, failure: null });
+  const store = createStore(LOADING);
   const enqueue = createQueue();
   let saved = NO_FIGHT;
   let epoch = records.epoch();
   /** Moves whenever the shown fight is replaced, which voids the saves still waiting. */
   let generation = 0;
+  /** While the records lag behind what is shown, a difference between them means nothing. */
+  let writing = 0;
+  let switching = 0;
+
+  function following(given) {
+    const openFight = followParty(app, followEdition(app, given));
+    return { openFight, disputes: disputesOf(app, openFight) };
+  }
+
+  function followRecords() {
+    if (writing) return;
+    const shown = store.get();
+    const now = following(shown.openFight);
+    if (now.openFight !== shown.openFight || !equal(now.disputes, shown.disputes)) store.update(now);
+  }
 
   function show(loaded, failure = null) {
     generation += 1;
     saved = loaded;
-    store.set({ ready: true, openFight: followEdition(app, loaded.openFight), failure });
+    store.set({ ready: true, ...following(loaded.openFight), failure });
   }
 
   async function load() {
@@ -45,32 +63,43 @@ export function createFightStore(app) {
     }
   }
 
-  function change(openFight, partyChanges, side) {
+  function written() {
+    writing -= 1;
+    followRecords();
+  }
+
+  function change(before, after) {
     const mine = generation;
     const isVoid = () => mine !== generation;
+    const { openFight, patches } = shareWithParty(app, before, after);
+    writing += 1;
     store.update({ openFight, failure: null });
     enqueue(async () => {
       try {
         await records.commit(() => {
           if (isVoid()) return [];
-          const changes = [
-            ...fightChanges(app, saved.stored, openFight),
-            ...characterPatches(app, partyChanges, side),
-          ];
-          return [...changes, makeCurrent(openFight.fight.encounter.id)];
+          const current = makeCurrent(openFight.fight.encounter.id);
+          return [...fightChanges(app, saved.stored, openFight), ...patches(), current];
         });
         if (!isVoid()) saved = { openFight, stored: openFight };
       } catch (error) {
         const why = reportError(error, 'saving a fight');
         if (!isVoid()) show(saved, `${why} The fight is back at its last saved state.`);
       }
+      written();
     });
   }
 
+  /** The fight on screen is about to be replaced, and an action on it would be lost with it. */
+  function shownForAction() {
+    if (switching || !store.get().ready) throw new Refusal('Not done: a fight was being ended or opened.');
+    return store.get().openFight;
+  }
+
   function travel(find, side) {
-    const { openFight } = store.get();
+    const openFight = shownForAction();
     const step = openFight && find(openFight.steps);
-    if (step) change(withStepAt(openFight, step, side), step.partyChanges, side);
+    if (step) change(openFight, withStepAt(openFight, step, side));
     return step;
   }
 
@@ -78,15 +107,11 @@ export function createFightStore(app) {
 
   records.holdUnsaved(idle);
   records.subscribe(() => {
-    if (epoch === records.epoch()) {
-      const openFight = followEdition(app, store.get().openFight);
-      if (openFight !== store.get().openFight) store.update({ openFight });
-      return;
-    }
+    if (epoch === records.epoch()) return followRecords();
     epoch = records.epoch();
     generation += 1;
-    store.set({ ready: false, openFight: null, failure: null });
-    enqueue(load);
+    store.set(LOADING);
+    return enqueue(load);
   });
   enqueue(load);
 
@@ -98,11 +123,11 @@ export function createFightStore(app) {
     fight: () => store.get().openFight?.fight,
 
     /** Applies a command. Returns its step, or undefined if it changed nothing. */
-    dispatch(command, partyChanges) {
-      if (!store.get().ready) return undefined;
-      const openFight = withCommand(store.get().openFight ?? newFight(app), command, app.die, partyChanges);
-      if (openFight) change(openFight, partyChanges, 'after');
-      return openFight?.steps.at(-1);
+    dispatch(command) {
+      const before = shownForAction() ?? newFight(app);
+      const after = withCommand(before, command, app.die);
+      if (after) change(before, after);
+      return after?.steps.at(-1);
     },
     undo: () => travel(lastDone, 'before'),
     redo: () => travel(firstUndone, 'after'),
@@ -113,8 +138,10 @@ export function createFightStore(app) {
      */
     startWith: (openFight, plan) =>
       new Promise((shown) => {
+        switching += 1;
         enqueue(async () => {
           const before = saved;
+          switching -= 1;
           shown(show({ openFight, stored: openFight }));
           await records
             .commit(plan)
@@ -129,11 +156,19 @@ export function createFightStore(app) {
      * or a function for `records.commit`; after those are stored, the fight that is then current is shown.
      * Resolves to the changes that undo them.
      */
-    switchOver: (plan) =>
-      enqueue(async () => {
-        const undo = await records.commit(await plan(saved));
-        await load();
-        return undo;
-      }),
+    switchOver(plan) {
+      switching += 1;
+      return enqueue(async () => {
+        writing += 1;
+        try {
+          const undo = await records.commit(await plan({ ...saved, openFight: store.get().openFight }));
+          await load();
+          return undo;
+        } finally {
+          switching -= 1;
+          written();
+        }
+      });
+    },
   };
 }

@@ -4,6 +4,7 @@ import { lastDone } from '../../rules/combat/history';
 import { Button, Empty, Notice, Screen } from '../Kit';
 import { SearchButton } from '../Records/SearchButton';
 import { CombatList } from './Rows/CombatList';
+import { useEnding } from './Disputes';
 import { FightControls } from './FightControls';
 import { useAdding } from './useAdding';
 import { useCombatHandlers } from './useCombatHandlers';
@@ -19,9 +20,9 @@ function UndoButton() {
 }
 
 function HeaderButtons() {
-  const { end } = useFightActions();
   const campaignId = useFight(({ encounter }) => encounter.campaignId);
   const edition = useFight(({ encounter }) => encounter.edition);
+  const end = useEnding();
   const adding = useAdding();
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= 420;

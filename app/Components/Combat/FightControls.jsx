@@ -6,6 +6,7 @@ import { rowName } from '../../rules/combat/mobs';
 import { canGoBack, canGoOn, upNext } from '../../rules/combat/turns';
 import { GAP, GUTTER } from '../../theme/metrics';
 import { Button, Inline, Notice } from '../Kit';
+import { DisputeNotice, useEnding } from './Disputes';
 import { ConditionPad } from './Pads/ConditionPad';
 import { DamagePad } from './Pads/DamagePad';
 import { InitiativePad } from './Setup/InitiativePad';
@@ -29,7 +30,7 @@ function TurnButton({ command, isPossible, captionOf, ...look }) {
 }
 
 function Victory() {
-  const { end } = useFightActions();
+  const end = useEnding();
   if (!useFight(everyEnemyIsDown)) return null;
   return (
     <Notice text="Every enemy is down." actions={[{ title: 'End the fight', once: true, onPress: end }]} />
@@ -49,6 +50,7 @@ export function FightControls({ controls, reorder }) {
   if (padOpen) return <OpenPad controls={controls} />;
   return (
     <View style={styles.footer}>
+      <DisputeNotice />
       <SavePrompts />
       <Victory />
       <Inline>

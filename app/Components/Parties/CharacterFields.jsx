@@ -1,5 +1,6 @@
 import { createRef, useImperativeHandle, useState } from 'react';
-import { currentHp, isWounded } from '../../rules/party';
+import { describeHealth, needsRest } from '../../rules/party';
+import { dotted } from '../../rules/text';
 import { Field, FieldError, Frame, IconButton, Inline, NumberField, Txt } from '../Kit';
 
 const NUMBERS = [
@@ -15,6 +16,12 @@ const NUMBERS = [
   },
   { key: 'level', label: 'Level', name: 'level' },
 ];
+
+const describeDefences = ({ resistances, immunities }) =>
+  dotted(
+    resistances.length > 0 && `Resists ${resistances.join(', ')}`,
+    immunities.length > 0 && `Immune to ${immunities.join(', ')}`,
+  );
 
 /** One character's fields. Return moves along them, and from the last to `onNext`. */
 export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, onRemove, onSetHp }) {
@@ -61,8 +68,15 @@ export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, on
       {NUMBERS.map(({ key }) => (
         <FieldError key={key} error={editor.field(`characters.${at}.${key}`).error} />
       ))}
-      {stored && isWounded(stored) ? (
-        <Txt kind="small" color="danger">{`Wounded: ${currentHp(stored)} of ${stored.maxHp} HP`}</Txt>
+      {stored && (stored.dead || needsRest(stored)) ? (
+        <Txt kind="small" color="danger">
+          {describeHealth(stored)}
+        </Txt>
+      ) : null}
+      {stored && describeDefences(stored) ? (
+        <Txt kind="small" color="muted">
+          {describeDefences(stored)}
+        </Txt>
       ) : null}
     </Frame>
   );

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDerived } from '../../hooks/useDerived';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useFightLauncher } from '../../hooks/useFightLauncher';
 import { RECORD_TYPES } from '../../services/kinds';
-import { longRest } from '../../services/parties';
 import { summariseRecord } from '../../services/records';
 import { DifficultyLabel } from './DifficultyLabel';
 import { Button, Row } from '../Kit';
+import { useRests } from '../Parties/useRests';
 
 /**
  * A party, group, boss or custom item in a list, with Rest or Run. A tap opens it.
@@ -15,7 +14,7 @@ import { Button, Row } from '../Kit';
  */
 export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu }) {
   const navigation = useNavigation();
-  const { runUndoable } = useFeedback();
+  const rests = useRests(id, campaignId);
   const { start } = useFightLauncher();
   const summary = useDerived((app) => summariseRecord(app, type, id, campaignId));
   if (!summary) return null;
@@ -30,14 +29,7 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu 
       {uses ? ` · ${uses}` : null}
     </>
   );
-  const rest = wounded && (
-    <Button
-      once
-      title="Rest"
-      label={`Long rest for ${name}`}
-      onPress={() => runUndoable(`${name} is rested`, longRest, id)}
-    />
-  );
+  const rest = wounded && <Button once title="Rest" label={`Long rest for ${name}`} onPress={rests.long} />;
   const idField = `${type}Id`;
   const run = runnable && (
     <Button

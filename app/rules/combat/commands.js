@@ -1,8 +1,10 @@
 import { sortBy } from '../text';
+import { setStates } from './characters/state';
 import { rollRecharge, spendCounter } from './counters';
 import { addCondition, endEffect, removeCondition, setExhaustion, settleConcentration } from './effects';
 import { answerConcentration, answerSave } from './effects/saves';
 import { findIn, foesOf, renumber, withEncounter } from './fight';
+import { dropEveryForm, dropForm, settleForms, takeForm } from './forms';
 import { damage, deathSave, grantTempHp, heal, setDefeated, stabilise } from './hitPoints';
 import { move, rollAll, rollBlanks, rollOne, setInitiative } from './initiative';
 import {
@@ -33,7 +35,9 @@ function begin(fight, _, die) {
 }
 
 const end = (fight, { followedBy }) =>
-  fight.encounter.status === 'active' ? withEncounter(fight, { status: 'ended', followedBy }) : fight;
+  fight.encounter.status === 'active'
+    ? withEncounter(dropEveryForm(fight), { status: 'ended', followedBy })
+    : fight;
 
 const nameOfRow = ({ id }, fight) => rowName(rowOf(fight, id));
 
@@ -62,6 +66,9 @@ const COMMANDS = {
   splitMob: [splitMob, (command, { before }) => `Split ${nameOfRow(command, before)}`],
   leaveMob: [leaveMob, (_, { who }) => `${who} left the mob`],
   refillHp: [refill, ({ label }) => label],
+  setStates: [setStates, ({ label }) => label],
+  takeForm: [takeForm, ({ shape }, { who }) => `${who} took another form: ${shape.name}`],
+  dropForm: [dropForm, (_, { who }) => `${who} changed back`],
   rollAll: [rollAll, () => 'Rolled initiative'],
   rollInitiative: [
     rollOne,
@@ -119,7 +126,7 @@ export function applyCommand(fight, command, die) {
   const needed = [...namedIn(command), command.duration?.anchorId, command.byId].filter(Boolean);
   if (!needed.every((id) => findIn(fight, id))) return fight;
   const applied = COMMANDS[command.type][0](fight, command, die);
-  return renumber(keepTurns(fight, settleConcentration(applied)));
+  return renumber(keepTurns(fight, settleConcentration(settleForms(applied))));
 }
 
 const ENDING_COMMANDS = ['removeCondition', 'endEffect', 'answerSave', 'answerConcentration'];

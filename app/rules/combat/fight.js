@@ -10,9 +10,11 @@ export const activeOf = (fight) => findIn(fight, fight.encounter.activeId);
 
 export const isCharacter = (combatant) => combatant.sourceType === 'character';
 
-export const hasStatBlock = ({ sourceType }) => sourceType === 'monster' || sourceType === 'boss';
+const isFromBlock = ({ sourceType }) => sourceType === 'monster' || sourceType === 'boss';
 
-export const isEnemy = (combatant) => (combatant.side ? combatant.side === 'enemy' : hasStatBlock(combatant));
+export const hasStatBlock = (combatant) => isFromBlock(combatant.form ?? combatant);
+
+export const isEnemy = (combatant) => (combatant.side ? combatant.side === 'enemy' : isFromBlock(combatant));
 
 export const foesOf = (fight) =>
   fight.combatants.filter((combatant) => isEnemy(combatant) && !combatant.noHp);

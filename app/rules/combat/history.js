@@ -23,6 +23,8 @@ export function diffFights(before, after) {
 export function applyDiff(fight, diff, side) {
   const rows = new Map(fight.combatants.map((combatant) => [combatant.id, combatant]));
   for (const change of diff.combatants) {
+    // A character who was deleted from the party has left the setup without a step.
+    if (change.before && change.after && !rows.has(change.id)) continue;
     if (change[side]) rows.set(change.id, { ...rows.get(change.id), ...change[side] });
     else rows.delete(change.id);
   }

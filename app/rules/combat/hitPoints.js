@@ -1,12 +1,15 @@
 import { concentrationDc, petrifiedIgnoresPoison } from '../edition';
 import { CONCENTRATING, has } from './conditions';
 import { changeEach, changeOne, isCharacter } from './fight';
+import { hasFormHp, reverted } from './forms';
 
 const NO_DEATH_SAVES = { successes: 0, failures: 0 };
 const DCS_KEPT = 20;
 
 /** A character at 0 HP who is not dead. */
 export const isDown = (combatant) => isCharacter(combatant) && combatant.hp === 0 && !combatant.defeated;
+
+export const isDead = (combatant) => isCharacter(combatant) && combatant.defeated;
 
 export const isStable = (combatant) => isDown(combatant) && combatant.successes === 3;
 
@@ -39,13 +42,17 @@ export function workOutDamage(combatant, { parts, saved, met = [], edition }) {
     if (petrified || applies('resistant')) amount = Math.floor(amount / 2);
     total += applies('vulnerable') ? amount * 2 : amount;
   }
-  const past = Math.max(0, total - combatant.tempHp);
+  const pastTempHp = Math.max(0, total - combatant.tempHp);
+  const reverts = hasFormHp(combatant) && pastTempHp >= combatant.hp;
+  if (reverts) reasons.push('back in its own form');
+  const [body, past] = reverts ? [reverted(combatant), pastTempHp - combatant.hp] : [combatant, pastTempHp];
   return {
     total,
     reasons: [...new Set(reasons)],
     tempHp: Math.max(0, combatant.tempHp - total),
-    hp: Math.max(0, combatant.hp - past),
-    massive: isCharacter(combatant) && !combatant.defeated && past - combatant.hp >= combatant.maxHp,
+    hp: Math.max(0, body.hp - past),
+    reverts,
+    massive: isCharacter(combatant) && !combatant.defeated && past - body.hp >= body.maxHp,
   };
 }
 
@@ -60,9 +67,14 @@ export function damage(fight, { targets, parts, met, critical }) {
   return changeEach(fight, (combatant) => {
     const target = targets.find(({ id }) => id === combatant.id);
     if (!target || combatant.noHp) return null;
-    const { total, hp, tempHp } = workOutDamage(combatant, { parts, met, saved: target.saved, edition });
+    const { total, hp, tempHp, reverts } = workOutDamage(combatant, {
+      parts,
+      met,
+      saved: target.saved,
+      edition,
+    });
     if (total === 0) return null;
-    const hurt = { ...combatant, hp, tempHp };
+    const hurt = { ...(reverts ? reverted(combatant) : combatant), hp, tempHp };
     if (isDown(combatant)) Object.assign(hurt, failDeathSaves(combatant, critical ? 2 : 1));
     if (hp === 0 && !isCharacter(combatant)) hurt.defeated = true;
     if (has(combatant, CONCENTRATING)) {
@@ -79,8 +91,11 @@ const healed = ({ hp, maxHp }, amount) => ({
   ...NO_DEATH_SAVES,
 });
 
-export const heal = (fight, { ids, amount }) =>
-  changeEach(fight, (combatant) => (amount > 0 && !combatant.noHp ? healed(combatant, amount) : null), ids);
+/** A dead character stays dead, unless the healing is said to `revive`. */
+export function heal(fight, { ids, amount, revive }) {
+  const heals = (combatant) => amount > 0 && !combatant.noHp && (revive || !isDead(combatant));
+  return changeEach(fight, (combatant) => (heals(combatant) ? healed(combatant, amount) : null), ids);
+}
 
 /** Temporary HP does not stack: the higher amount stays. Zero clears it. */
 export const grantTempHp = (fight, { ids, amount }) =>
@@ -97,12 +112,14 @@ export const setDefeated = (fight, { id, defeated }) =>
     return defeated ? { defeated } : healed(combatant, combatant.hp ? 0 : 1);
   });
 
-/** Sets HP and its maximum outright, as an edit or a long rest does. */
+/** Sets HP and its maximum outright, as an edit or a drain does. It neither kills a character nor revives one. */
 export function withHp(combatant, hp, maxHp = combatant.maxHp) {
   const capped = Math.min(hp, maxHp);
-  if (combatant.noHp || capped === combatant.hp) return { ...combatant, maxHp };
-  const defeated = capped === 0 && !isCharacter(combatant);
-  return { ...combatant, hp: capped, maxHp, defeated, ...NO_DEATH_SAVES };
+  const maxHpChange = isCharacter(combatant) ? combatant.maxHpChange + maxHp - combatant.maxHp : 0;
+  const resized = { ...combatant, maxHp, maxHpChange };
+  if (combatant.noHp || capped === combatant.hp) return resized;
+  const defeated = isCharacter(combatant) ? combatant.defeated : capped === 0 && !hasFormHp(combatant);
+  return { ...resized, hp: capped, defeated, ...NO_DEATH_SAVES };
 }
 
 /** `natural` is the d20's face: 10 or more succeeds. */

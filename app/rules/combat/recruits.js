@@ -2,11 +2,12 @@
 import { parseDice, rollDice } from '../dice';
 import { combatantKind } from '../kinds/combatant';
 import { LIMITS } from '../limits';
-import { currentHp } from '../party';
+import { stateOf } from '../party';
 import { parseOrThrow } from '../records/forms';
 import { readAttacks } from '../statblock/attacks';
 import { readCounters } from '../statblock/counters';
 import { readConditionImmunities, readDefences } from '../statblock/defences';
+import { baselineOf, sheetFields, withState } from './characters/state';
 
 const LAIR_INITIATIVE = 20;
 
@@ -21,9 +22,16 @@ const recruit = (fields) =>
   });
 
 export function fromCharacter(id, character) {
-  const { name, ac, maxHp, initBonus, level, hpChangedAt } = character;
   const source = { sourceType: 'character', sourceId: character.id, side: 'ally' };
-  return recruit({ id, ...source, name, ac, maxHp, hp: currentHp(character), initBonus, level, hpChangedAt });
+  const { maxHp } = character;
+  const unhurt = recruit({
+    id,
+    ...source,
+    ...sheetFields(character),
+    maxHp,
+    baseline: baselineOf(character),
+  });
+  return withState(unhurt, stateOf(character));
 }
 
 /** What the tracker reads from a stat block. */

@@ -110,6 +110,7 @@ export function addCombatants(fight, { recruits, rollEnemies, shareRolls, actNex
     { ...fight, combatants },
     {
       numbers,
+      leftOut: fight.encounter.leftOut.filter((id) => !fresh.some(({ sourceId }) => sourceId === id)),
       partyId: partyId ?? fight.encounter.partyId,
       activeId: status === 'active' ? (activeId ?? combatants[0].id) : null,
     },
@@ -147,6 +148,8 @@ export function removeCombatant(fight, { id }) {
     const { name, xp } = leaver;
     left = withEncounter(left, { cleared: [...fight.encounter.cleared, { name, xp }] });
   }
+  if (fight.encounter.status === 'setup' && isCharacter(leaver) && leaver.sourceId)
+    left = withEncounter(left, { leftOut: [...fight.encounter.leftOut, leaver.sourceId] });
   if (fight.encounter.activeId === id) {
     if (fellow || fight.combatants.length === 1) left = withEncounter(left, { activeId: fellow?.id ?? null });
     else left = canGoOn(left) ? nextTurn(left) : stepForward(left);
@@ -159,15 +162,15 @@ export function removeCombatant(fight, { id }) {
 /** A `maxHp` gives hit points to an entry that had none. */
 export function editCombatant(fight, { id, fields: { hp, maxHp, ...rest } }) {
   const old = findIn(fight, id);
-  const base = old.noHp && maxHp ? { ...old, noHp: false, hp: maxHp } : old;
-  const edited = { ...withHp(base, hp ?? base.hp, maxHp ?? base.maxHp), ...rest };
+  const base = { ...old, ...rest, ...(old.noHp && maxHp && { noHp: false, hp: maxHp, maxHp }) };
+  const edited = withHp(base, hp ?? base.hp, maxHp ?? base.maxHp);
+  if (base.sourceType !== old.sourceType) edited.defeated = edited.hp === 0 && !isCharacter(edited);
   return changeOne(edited.name === old.name ? fight : retireNumber(fight, old), id, () => edited);
 }
 
-/** Sets several combatants to full HP. `changes` are `{ id, maxHp?, hpChangedAt? }`. */
+/** Sets several combatants to full HP. `changes` are `{ id, maxHp }`. */
 export const refill = (fight, { changes }) =>
   changeEach(fight, (combatant) => {
     const change = changes.find(({ id }) => id === combatant.id);
-    const maxHp = change?.maxHp ?? combatant.maxHp;
-    return change && { ...withHp(combatant, maxHp, maxHp), ...change };
+    return change && withHp(combatant, change.maxHp, change.maxHp);
   });

@@ -1,16 +1,18 @@
 import { applyCommand, describeCommand } from './commands';
-import { withEncounter } from './fight';
+import { renumber, withEncounter } from './fight';
 import { applyDiff, diffFights, lastDone } from './history';
 
 const UNDO_DEPTH = 500;
 
 /** The open fight after a command, with a step that can undo it, or null if the command changes nothing. */
-export function withCommand(openFight, command, die, partyChanges) {
+export function withCommand(openFight, command, die) {
   const { fight: before, steps } = openFight;
   const applied = applyCommand(before, command, die);
   if (!diffFights(before, applied)) return null;
   // A rest is kept with the party, so it gives no reason to keep a setup.
-  const fight = command.type === 'refillHp' ? applied : withEncounter(applied, { disposable: false });
+  const fight = ['refillHp', 'setStates'].includes(command.type)
+    ? applied
+    : withEncounter(applied, { disposable: false });
   const diff = diffFights(before, fight);
   const number = (lastDone(steps)?.number ?? 0) + 1;
   const { id: encounterId, round, status } = fight.encounter;
@@ -22,7 +24,6 @@ export function withCommand(openFight, command, die, partyChanges) {
     type: command.type,
     label,
     diff,
-    partyChanges,
   };
   const done = steps.filter((each) => !each.undone);
   return {
@@ -35,6 +36,6 @@ export function withCommand(openFight, command, die, partyChanges) {
 /** The open fight with one step taken back ('before') or done again ('after'). */
 export const withStepAt = (openFight, step, side) => ({
   ...openFight,
-  fight: applyDiff(openFight.fight, step.diff, side),
+  fight: renumber(applyDiff(openFight.fight, step.diff, side)),
   steps: openFight.steps.map((each) => (each === step ? { ...step, undone: side === 'before' } : each)),
 });

@@ -3,9 +3,11 @@ import { defeatedFoes, isCharacter } from './fight';
 
 export const fightName = (encounter) => encounter.name || 'Fight';
 
+const wasDeadAllAlong = ({ defeated, baseline }) => defeated && baseline?.state?.dead;
+
 export function summarise(fight) {
   const defeated = defeatedFoes(fight);
-  const characters = fight.combatants.filter(isCharacter);
+  const characters = fight.combatants.filter((each) => isCharacter(each) && !wasDeadAllAlong(each));
   const xp = defeated.reduce((sum, foe) => sum + foe.xp, 0);
   return {
     rounds: fight.encounter.round,

@@ -1,5 +1,28 @@
+import * as v from 'valibot';
 import { LIMITS } from '../limits';
 import * as f from '../records/fields';
+
+const upTo = (label, max) => v.nullish(f.integer(label, 0, max), 0);
+
+/** What play has done to a character. A combatant has these fields too, or their like. */
+export const characterState = {
+  /** Null when unhurt. */
+  currentHp: f.orNull(f.integer('Current HP', 0, LIMITS.hitPoints)),
+  tempHp: upTo('Temporary HP', LIMITS.hitPoints),
+  /** How far a drain or a spell has moved the maximum from that on the sheet. */
+  maxHpChange: v.nullish(f.integer('The change of max HP', -LIMITS.hitPoints, LIMITS.hitPoints), 0),
+  exhaustion: upTo('Exhaustion', 6),
+  /** Three is stable. */
+  successes: upTo('Death save successes', 3),
+  failures: upTo('Death save failures', 3),
+  dead: f.flag('Dead'),
+};
+
+/** Damage types, and among the immunities, conditions too. */
+export const characterDefences = {
+  resistances: f.listOf('Resistances', f.line('Resistance')),
+  immunities: f.listOf('Immunities', f.line('Immunity')),
+};
 
 const schema = f.record({
   id: f.id(),
@@ -10,9 +33,9 @@ const schema = f.record({
   initBonus: f.initiativeBonus,
   level: f.level,
   order: f.count('Order'),
-  /** Null when unhurt. */
-  currentHp: f.orNull(f.integer('Current HP', 0, LIMITS.hitPoints)),
-  /** When `currentHp` last changed. A fight writes HP back only if this is as it was on joining. */
+  ...characterState,
+  ...characterDefences,
+  /** When the state last changed. A fight from the first release has no other way to tell. */
   hpChangedAt: f.orNull(f.instant('The HP change time')),
   updatedAt: f.updatedAt,
 });
@@ -23,5 +46,5 @@ export const characterKind = {
   noun: 'character',
   plural: 'characters',
   parent: { collection: 'parties', field: 'partyId' },
-  unversioned: ['order', 'currentHp', 'hpChangedAt'],
+  unversioned: ['order', 'hpChangedAt', ...Object.keys(characterState)],
 };

@@ -4,6 +4,7 @@ import { upgradeToEffects } from '../combat/effects/upgrade';
 import { LIMITS } from '../limits';
 import * as f from '../records/fields';
 import { bossKind } from './boss';
+import { characterDefences, characterState } from './character';
 import { tick } from './encounter';
 
 const hitPoints = (label) => f.integer(label, 0, LIMITS.hitPoints);
@@ -78,6 +79,40 @@ const attack = f.record({
   ),
 });
 
+const fromStatBlock = {
+  attacks: f.listOf('Attacks', attack),
+  counters: f.listOf('Counters', counter),
+  defences: f.listOf('Defences', defence),
+  conditionImmunities: f.listOf('Condition immunities', conditionName),
+};
+
+const ac = f.integer('AC', 0, 99);
+const initBonus = f.integer('Initiative bonus', -99, 99);
+const { maxHpChange, exhaustion, successes, failures } = characterState;
+
+const baseline = f.record({
+  partyId: f.orNull(f.id('Party')),
+  name: combatantName,
+  ac,
+  maxHp: hitPoints('Max HP'),
+  initBonus,
+  level: f.level,
+  ...characterDefences,
+  state: f.orNull(f.record(characterState)),
+  /** The record has yet to hear what the fight did. */
+  unsent: f.flag('Unsent'),
+});
+
+/** Another creature's form. See `rules/combat/forms.js`. */
+const form = f.record({
+  kind: f.oneOf('Form', ['pool', 'polymorph', 'wild shape']),
+  name: combatantName,
+  sourceType: f.oneOf('Source', ['monster', 'boss']),
+  sourceId: f.id('Source'),
+  card: f.orNull(bossKind.schema),
+  own: f.record({ ac, hp: hitPoints('HP'), maxHp: hitPoints('Max HP'), maxHpChange, ...fromStatBlock }),
+});
+
 const schema = f.record({
   id: f.id(),
   encounterId: f.id('Fight'),
@@ -85,8 +120,8 @@ const schema = f.record({
   sourceId: f.orNull(f.id('Source')),
   name: combatantName,
   initiative,
-  initBonus: f.integer('Initiative bonus', -99, 99),
-  ac: f.integer('AC', 0, 99),
+  initBonus,
+  ac,
   hp: hitPoints('HP'),
   maxHp: hitPoints('Max HP'),
   tempHp: hitPoints('Temporary HP'),
@@ -106,18 +141,19 @@ const schema = f.record({
   level: f.level,
   xp: f.count('XP'),
   hpChangedAt: f.orNull(f.instant('The HP change time')),
-  exhaustion: v.nullish(f.integer('Exhaustion', 0, 6), 0),
-  successes: v.nullish(f.integer('Death save successes', 0, 3), 0),
-  failures: v.nullish(f.integer('Death save failures', 0, 3), 0),
+  maxHpChange,
+  exhaustion,
+  successes,
+  failures,
   /** `conditions` and `exhaustion` follow from these. */
   effects: f.listOf('Effects', effectSchema),
   marks: f.listOf('Turn marks', mark),
   /** Concentration saves that wait for an answer. */
   concentrationDcs: f.listOf('Concentration saves', f.count('DC')),
-  attacks: f.listOf('Attacks', attack),
-  counters: f.listOf('Counters', counter),
-  defences: f.listOf('Defences', defence),
-  conditionImmunities: f.listOf('Condition immunities', conditionName),
+  ...fromStatBlock,
+  /** For a character: their record as this row last followed it. See `rules/combat/characters/`. */
+  baseline: f.orNull(baseline),
+  form: f.orNull(form),
   /** The boss card as it was on joining. */
   card: f.orNull(bossKind.schema),
   updatedAt: f.updatedAt,

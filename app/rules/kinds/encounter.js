@@ -17,6 +17,8 @@ const schema = f.record({
   name: f.line('Name'),
   edition: f.orNull(f.edition),
   partyId: f.orNull(f.id('Party')),
+  /** Characters of that party who were taken out of the setup, and so do not come back by themselves. */
+  leftOut: f.listOf('Characters left out', f.id('Character')),
   /** See `rules/combat/order/playOrder.js`. */
   roundOrders: f.listOf(
     'Round orders',

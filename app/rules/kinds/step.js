@@ -7,9 +7,4 @@ export const stepKind = {
   parent: { collection: 'encounters', field: 'encounterId' },
   loads: 'never',
   local: true,
-  upgrade(step) {
-    if (!step.sheets) return step;
-    const { sheets: partyChanges, ...rest } = step;
-    return { ...rest, partyChanges };
-  },
 };

@@ -1,14 +1,8 @@
 import { useRef, useState } from 'react';
-import {
-  Button,
-  EditorScreen,
-  Field,
-  Inline,
-  NumberField,
-  Prompt,
-  SectionHeader,
-} from '../../Components/Kit';
+import { Button, EditorScreen, Field, Inline, LinkButton, SectionHeader } from '../../Components/Kit';
 import { CharacterFields } from '../../Components/Parties/CharacterFields';
+import { CharacterSheet } from '../../Components/Parties/CharacterSheet';
+import { useRests } from '../../Components/Parties/useRests';
 import { RunButton } from '../../Components/Records/RunButton';
 import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
 import { UsedBy } from '../../Components/Records/UsedBy';
@@ -17,9 +11,9 @@ import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useChildren } from '../../hooks/useRecords';
-import { currentHp, isWounded } from '../../rules/party';
+import { isWounded, needsRest } from '../../rules/party';
 import { blankCharacter, isBlankCharacter, partyForm } from '../../services/kinds/party';
-import { longRest, restoreCharacter, setCharacterHp } from '../../services/parties';
+import { restoreCharacter } from '../../services/parties';
 
 const FIRST_SCREENFUL = 4;
 
@@ -27,7 +21,8 @@ export function PartyEditorScreen({ route: { params = {} } }) {
   const app = useApp();
   const editor = useEditor(partyForm, params);
   const stored = useChildren('characters', editor.id);
-  const { open, run, runUndoable, toast } = useFeedback();
+  const { open, run, toast } = useFeedback();
+  const rests = useRests(editor.id, params.campaignId);
   const rows = useRef([]);
   const [addedId, setAddedId] = useState(null);
   const { characters } = editor.values;
@@ -63,25 +58,9 @@ export function PartyEditorScreen({ route: { params = {} } }) {
     toast(`Deleted ${row.name || 'the character'}`, { label: 'Undo', run: () => run(restore) });
   }
 
-  const setHp = (character) =>
-    open(Prompt, {
-      title: character.name,
-      label: `Current HP, of ${character.maxHp}`,
-      Input: NumberField,
-      initial: String(currentHp(character)),
-      submit: (typed) => setCharacterHp(app, character.id, typed),
-    });
-
   const footer = (
     <Inline>
-      {stored.some(isWounded) ? (
-        <Button
-          large
-          once
-          title="Long rest"
-          onPress={() => runUndoable('Everyone is rested', longRest, editor.id)}
-        />
-      ) : null}
+      {stored.some(needsRest) ? <Button large once title="Long rest" onPress={rests.long} /> : null}
       <RunButton
         editor={editor}
         title="Start encounter"
@@ -107,7 +86,9 @@ export function PartyEditorScreen({ route: { params = {} } }) {
         onNext={() => goToRow(0)}
         {...editor.field('name')}
       />
-      <SectionHeader icon="account-group" title="Characters" />
+      <SectionHeader icon="account-group" title="Characters">
+        {stored.some(isWounded) ? <LinkButton title="Short rest" once onPress={rests.short} /> : null}
+      </SectionHeader>
       {drawn.map((row, at) => (
         <CharacterFields
           key={row.id}
@@ -118,7 +99,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
           autoFocus={row.id === addedId}
           onNext={() => goToRow(at + 1)}
           onRemove={() => removeRow(row, at)}
-          onSetHp={() => setHp(storedAs(row.id))}
+          onSetHp={() => open(CharacterSheet, { character: storedAs(row.id) })}
         />
       ))}
       <Button icon="plus" title="Add character" onPress={() => goToRow(firstFree)} />

@@ -6,7 +6,7 @@ import { withCommand, withStepAt } from '../../rules/combat/steps';
 import { drop } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
 import { recruit, recentMonsterChanges } from './recruiting';
-import { partyAfter, partyChangesAtEnd, characterPatches } from './partyState';
+import { asReopened, disputesOf, partyAfter, shareWithParty } from './partyState';
 import { fightChanges, makeCurrent, newFight, NOTHING_STORED, oldHistoryChanges, readFight } from './storage';
 import { campaignParty } from '../parties';
 
@@ -51,39 +51,41 @@ export async function planStart(app, { campaignId, partyId: chosenParty, groupId
   return { setup, plan, missing };
 }
 
-/** Ends the fight, writes the characters' HP back, and opens a setup with the same party. */
+/** Ends the fight, and opens a setup with the same party. */
 export function planEnd(app, { openFight, stored }) {
   if (openFight?.fight.encounter.status !== 'active') return [];
+  if (disputesOf(app, openFight).length)
+    throw new Refusal('A character also changed outside this fight. Choose what to keep first.');
   const { fight } = openFight;
   const { campaignId, partyId } = app.records.get('encounters', fight.encounter.id);
-  const next = newFight(app, { campaignId, partyId });
-  const partyChanges = partyChangesAtEnd(app, fight);
-  const ended = withCommand(
-    openFight,
-    { type: 'endCombat', followedBy: next.fight.encounter.id },
-    app.die,
-    partyChanges,
-  );
-  const setup = filledWith(app, next, { recruits: partyAfter(app, fight, partyChanges) });
+  const next = newFight(app, { campaignId, partyId, leftOut: fight.encounter.leftOut });
+  const end = { type: 'endCombat', followedBy: next.fight.encounter.id };
+  const { openFight: ended, patches } = shareWithParty(app, openFight, withCommand(openFight, end, app.die));
+  const setup = filledWith(app, next, { recruits: partyAfter(app, ended.fight) });
   return async (tx) => [
     ...(await oldHistoryChanges(app, tx)),
     ...dropUntouched(openedByEnd(app)),
     ...fightChanges(app, stored, ended),
-    ...characterPatches(app, partyChanges, 'after'),
+    ...patches(),
     ...opening(app, setup),
   ];
 }
 
-/** Takes back an End, with the HP that it wrote. */
+/** Takes back an End. Its characters come back as they are now. */
 export async function planUndoEnd(app, id) {
   const { openFight, stored } = await readFight(app, id);
   const step = lastDone(openFight.steps);
   if (step?.type !== 'endCombat')
     throw new Refusal('That fight can no longer be reopened: its history is gone.');
+  const { openFight: reopened, patches } = shareWithParty(
+    app,
+    openFight,
+    withStepAt(openFight, step, 'before'),
+  );
   return () => [
     ...dropUntouched([app.records.get('encounters', openFight.fight.encounter.followedBy)]),
-    ...fightChanges(app, stored, withStepAt(openFight, step, 'before')),
-    ...characterPatches(app, step.partyChanges, 'before'),
+    ...fightChanges(app, stored, asReopened(app, reopened, openFight)),
+    ...patches(),
     makeCurrent(id),
   ];
 }

@@ -1,68 +1,71 @@
-// How a fight's characters and the party's records exchange hit points.
-import { isCharacter } from '../../rules/combat/fight';
+// How the open fight and the party's records stay in step. The rules are in `rules/combat/characters/`.
+import {
+  disputesIn,
+  followRecords,
+  forgetOwnChanges,
+  stateChanges,
+  takesChange,
+  withoutRecord,
+} from '../../rules/combat/characters/following';
+import { applyCommand } from '../../rules/combat/commands';
+import { isCharacter, renumber } from '../../rules/combat/fight';
 import { fromCharacter } from '../../rules/combat/recruits';
-import { pick } from '../../rules/equal';
-import { currentHp, hpFields, inSeatOrder, isWounded } from '../../rules/party';
-import { patch } from '../../rules/records/changes';
+import { whyNoRoom } from '../../rules/combat/roster';
+import { inSeatOrder } from '../../rules/party';
+import { statePatch } from '../parties';
 
-const hpChange = (character, hp, now) => ({
-  id: character.id,
-  before: pick(character, ['currentHp', 'hpChangedAt']),
-  after: hpFields(character, hp, now),
+const finder = (records) => (id) => records.get('characters', id);
+
+/** A setup gains those who join its party, and loses those who are deleted from it. It outlives a whole party. */
+function followMembers({ records, newId, die }, fight) {
+  const { partyId, leftOut } = fight.encounter;
+  const isDeleted = ({ baseline, sourceId }) =>
+    baseline && records.get('parties', baseline.partyId) && !records.get('characters', sourceId);
+  const isMissing = ({ id }) =>
+    !leftOut.includes(id) && !fight.combatants.some((each) => each.sourceId === id);
+  const staying = fight.combatants.filter((each) => !isDeleted(each));
+  const joining = partyId ? inSeatOrder(records.children('characters', partyId).filter(isMissing)) : [];
+  const left = staying.length < fight.combatants.length ? renumber({ ...fight, combatants: staying }) : fight;
+  if (!joining.length || whyNoRoom(staying.length, joining.length)) return left;
+  const recruits = joining.map((character) => fromCharacter(newId(), character));
+  return applyCommand(left, { type: 'addCombatants', recruits }, die);
+}
+
+/** The open fight with its characters as they now are. It keeps its identity if they are as they were. */
+export function followParty(app, openFight) {
+  if (!openFight) return openFight;
+  const { fight, steps } = openFight;
+  const members = fight.encounter.status === 'setup' ? followMembers(app, fight) : fight;
+  const followed = followRecords(members, finder(app.records));
+  // What was undone can't be redone among other people.
+  if (members !== fight)
+    return { ...openFight, fight: followed, steps: steps.filter((step) => !step.undone) };
+  const isSame = followed.combatants.every((each, at) => each === fight.combatants[at]);
+  return isSame ? openFight : { ...openFight, fight: followed };
+}
+
+export const disputesOf = ({ records }, openFight) =>
+  openFight ? disputesIn(openFight.fight, finder(records)) : [];
+
+/** For a step from one open fight to the next: the `openFight` to keep, and `patches()` for the commit that saves it. */
+export function shareWithParty(app, before, after) {
+  const { changes, fight } = stateChanges(before.fight, after.fight);
+  const patches = () =>
+    changes
+      .filter((change) => takesChange(app.records.get('characters', change.id), change))
+      .map((change) => statePatch(app, change.id, change.after));
+  return { openFight: { ...after, fight }, patches };
+}
+
+export const asReopened = ({ records }, reopened, ended) => ({
+  ...reopened,
+  fight: forgetOwnChanges(reopened.fight, ended.fight, finder(records)),
 });
 
-const withRecords = (records, fight) =>
-  fight.combatants
+/** The characters of an ended fight, as recruits for the next. */
+export function partyAfter({ records, newId }, fight) {
+  const characters = fight.combatants
     .filter(isCharacter)
-    .map((combatant) => [combatant, records.get('characters', combatant.sourceId)]);
-
-const changedSinceJoining = (combatant, stored) => stored?.hpChangedAt !== combatant.hpChangedAt;
-
-/** What End writes back: each character's HP, unless the stored HP changed after they joined. */
-export const partyChangesAtEnd = ({ records, now }, fight) =>
-  withRecords(records, fight).flatMap(([combatant, stored]) => {
-    if (changedSinceJoining(combatant, stored)) return [];
-    const hp = combatant.hp >= combatant.maxHp ? stored.maxHp : combatant.hp;
-    return hp === currentHp(stored) ? [] : [hpChange(stored, hp, now())];
-  });
-
-/** The characters whose HP in this fight End will pass over for a later, different figure. */
-export const overtakenIn = ({ records }, fight) =>
-  withRecords(records, fight)
-    .filter(
-      ([combatant, stored]) =>
-        stored && changedSinceJoining(combatant, stored) && currentHp(stored) !== combatant.hp,
-    )
-    .map(([combatant]) => combatant);
-
-/** The party for the fight after this one, as its records stand once `partyChanges` are written. */
-export function partyAfter({ records, newId }, fight, partyChanges) {
-  const characters = withRecords(records, fight).map(([combatant, stored]) =>
-    stored
-      ? { ...stored, ...partyChanges.find((change) => change.id === stored.id)?.after }
-      : { ...combatant, id: combatant.sourceId, currentHp: combatant.hp },
-  );
+    .map((combatant) => records.get('characters', combatant.sourceId) ?? withoutRecord(combatant));
   return inSeatOrder(characters).map((character) => fromCharacter(newId(), character));
-}
-
-/** A long rest for a fight's characters and their records alike: `{ command, partyChanges }`. */
-export function restInFight({ records, now }, fight) {
-  const partyChanges = [];
-  const changes = withRecords(records, fight).map(([combatant, stored]) => {
-    const change = stored && isWounded(stored) ? hpChange(stored, stored.maxHp, now()) : null;
-    if (change) partyChanges.push(change);
-    return { id: combatant.id, hpChangedAt: (change?.after ?? stored ?? combatant).hpChangedAt };
-  });
-  return { command: { type: 'refillHp', label: 'Long rest', changes }, partyChanges };
-}
-
-/**
- * Moves characters' stored HP to the 'before' or 'after' side of `partyChanges` ([{ id, before, after }]),
- * except where something else has changed it since.
- */
-export function characterPatches({ records }, partyChanges = [], side) {
-  const from = side === 'after' ? 'before' : 'after';
-  return partyChanges
-    .filter((change) => records.get('characters', change.id)?.hpChangedAt === change[from].hpChangedAt)
-    .map((change) => patch('characters', change.id, change[side]));
 }

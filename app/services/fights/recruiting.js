@@ -62,10 +62,11 @@ export async function cardOf({ records }, { card, sourceType, sourceId }) {
   return (await records.loadWhole('bosses', [sourceId]))[0];
 }
 
-/** The stat block that a combatant was copied from, or undefined if it has none. */
+/** The stat block that a combatant was copied from, or that of the form it has taken. Undefined if it has none. */
 export async function blockOf(app, combatant, edition) {
-  if (combatant.sourceType === 'monster') return app.library.load('monster', combatant.sourceId);
-  const card = await cardOf(app, combatant);
+  const source = combatant.form ?? combatant;
+  if (source.sourceType === 'monster') return app.library.load('monster', source.sourceId);
+  const card = await cardOf(app, source);
   return card ? bossBlock(card, card.editionOverride ?? edition) : undefined;
 }
 

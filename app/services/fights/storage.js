@@ -33,7 +33,7 @@ export function currentFightId({ records }) {
   return (open.find((row) => row.status === 'active') ?? open[0])?.id;
 }
 
-export function newFight(app, { campaignId = null, name, partyId } = {}) {
+export function newFight(app, { campaignId = null, name, partyId, leftOut } = {}) {
   const fields = {
     id: app.newId(),
     status: 'setup',
@@ -42,6 +42,7 @@ export function newFight(app, { campaignId = null, name, partyId } = {}) {
     createdAt: app.now(),
     name,
     partyId,
+    leftOut,
   };
   const encounter = parseOrThrow(encounterKind.schema, { ...fields, edition: editionFor(app, campaignId) });
   return { fight: fightFromRecords(encounter, []), steps: [], campaignId };

@@ -1,6 +1,6 @@
 import { characterKind } from '../../rules/kinds/character';
 import { partyKind } from '../../rules/kinds/party';
-import { describeParty, inSeatOrder, isWounded } from '../../rules/party';
+import { describeParty, inSeatOrder, needsRest } from '../../rules/party';
 import { remove, save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
 import { typedInteger } from '../../rules/text';
@@ -74,7 +74,7 @@ export const partyType = {
 
   summary({ records }, party) {
     const characters = records.children('characters', party.id);
-    return { facts: describeParty(characters), wounded: characters.some(isWounded) };
+    return { facts: describeParty(characters), wounded: characters.some(needsRest) };
   },
 
   searchText: ({ records }, { id }) => records.children('characters', id).map((character) => character.name),

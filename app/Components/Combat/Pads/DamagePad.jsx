@@ -1,9 +1,11 @@
+import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightActions } from '../../../hooks/useFight';
 import { findIn } from '../../../rules/combat/fight';
-import { conditionalDefences, isDown } from '../../../rules/combat/hitPoints';
+import { conditionalDefences, isDead, isDown } from '../../../rules/combat/hitPoints';
+import { namesOf } from '../../../rules/combat/logWords';
 import { DAMAGE_TYPES } from '../../../rules/statblock/defences';
 import { capitalised, counted } from '../../../rules/text';
-import { Button, Chip, Chips, Toggle } from '../../Kit';
+import { Button, Chip, Chips, Confirm, Toggle } from '../../Kit';
 import { Keypad } from './Keypad';
 import { Panel } from './Panel';
 import { partsOf } from './usePad';
@@ -34,6 +36,7 @@ const totalOf = (parts) => parts.reduce((sum, part) => sum + part.amount, 0);
 /** They read the pad when pressed, so typing does not redraw them. */
 function ApplyButtons({ controls, canApply, canGrant }) {
   const { act, dealDamage, heal, fight } = useFightActions();
+  const { open } = useFeedback();
   const applying = (apply) => () => {
     const pad = controls.get();
     if (!pad) return;
@@ -43,7 +46,20 @@ function ApplyButtons({ controls, canApply, canGrant }) {
     apply({ ...pad, targets, parts, ids: targets.map(({ id }) => id), amount: totalOf(parts) });
   };
   const grant = applying(({ ids, amount }) => act({ type: 'grantTempHp', ids, amount }));
-  const mend = applying(({ ids, amount }) => heal(ids, amount));
+  const mend = applying(async ({ ids, amount }) => {
+    const dead = ids.map((id) => findIn(fight(), id)).filter(isDead);
+    const question = {
+      text: 'Healing does not raise the dead.',
+      confirm: 'Revive and heal',
+      cancel: 'Leave dead',
+    };
+    const revive =
+      dead.length > 0 && (await open(Confirm, { title: `Revive ${namesOf(dead)}?`, ...question }));
+    const healed = ids.filter(
+      (id) => findIn(fight(), id) && (revive || !dead.some((each) => each.id === id)),
+    );
+    if (healed.length) heal(healed, amount, revive);
+  });
   const hurt = applying(({ targets, parts, met, critical }) => dealDamage({ targets, parts, met, critical }));
   return (
     <>

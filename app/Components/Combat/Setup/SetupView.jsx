@@ -20,9 +20,11 @@ import { useRolling } from '../useRolling';
 function describeDifficulty(fight) {
   const { edition } = fight.encounter;
   const xps = foesOf(fight)
-    .filter((foe) => foe.sourceType !== 'manual')
+    .filter((foe) => foe.sourceType !== 'manual' || foe.xp > 0)
     .map((foe) => foe.xp);
-  const levels = fight.combatants.filter(isCharacter).map((character) => character.level);
+  const levels = fight.combatants
+    .filter((each) => isCharacter(each) && !each.defeated && each.sourceId)
+    .map((character) => character.level);
   if (!xps.length) return `${edition} rules`;
   const rated = rateEncounter({ xps, levels, edition });
   const needed = levels.length ? 'give the party levels for a difficulty' : 'add a party for a difficulty';

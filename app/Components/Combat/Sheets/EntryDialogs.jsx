@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightActions } from '../../../hooks/useFight';
 import { checkEdit, checkManualEntry } from '../../../rules/combat/entryForms';
-import { isEnemy } from '../../../rules/combat/fight';
+import { isCharacter, isEnemy } from '../../../rules/combat/fight';
 import { addManualEntry } from '../../../store/fightActions';
-import { Dialog, DialogButtons, Field, Inline, NumberField, Segmented } from '../../Kit';
+import { Dialog, DialogButtons, Field, Inline, NumberField, Segmented, Toggle } from '../../Kit';
 
 const SIDES = [
   { value: 'enemy', title: 'Enemy' },
@@ -50,6 +50,17 @@ function EntryDialog({ title, confirm, initial, rows, validate, submit, close })
           ))}
         </Inline>
       ))}
+      {'character' in values && values.side === 'enemy' ? (
+        <NumberField label="XP" placeholder="0" {...field('xp')} />
+      ) : null}
+      {'character' in values && values.side === 'ally' ? (
+        <Toggle
+          label="A character"
+          detail="Makes death saves and shares the XP."
+          value={values.character}
+          onChange={field('character').onChangeText}
+        />
+      ) : null}
     </Dialog>
   );
 }
@@ -67,7 +78,16 @@ export function ManualEntryDialog({ close }) {
     <EntryDialog
       title="Manual entry"
       confirm="Add"
-      initial={{ name: '', side: 'enemy', ac: '', maxHp: '', initBonus: '', initiative: '' }}
+      initial={{
+        name: '',
+        side: 'enemy',
+        ac: '',
+        maxHp: '',
+        initBonus: '',
+        initiative: '',
+        xp: '',
+        character: false,
+      }}
       rows={[[AC, OPTIONAL_HP], initiative]}
       validate={checkManualEntry}
       submit={(fields) => run(addManualEntry, fields)}
@@ -80,11 +100,21 @@ export function EditCombatantDialog({ combatant, close }) {
   const { act } = useFightActions();
   const { id, name, ac, hp, maxHp, noHp } = combatant;
   const points = noHp ? { maxHp: '' } : { hp: String(hp), maxHp: String(maxHp) };
+  const typedIn = !combatant.sourceId && {
+    xp: combatant.xp ? String(combatant.xp) : '',
+    character: isCharacter(combatant),
+  };
   return (
     <EntryDialog
       title="Edit combatant"
       confirm="Save"
-      initial={{ name, side: isEnemy(combatant) ? 'enemy' : 'ally', ac: ac ? String(ac) : '', ...points }}
+      initial={{
+        name,
+        side: isEnemy(combatant) ? 'enemy' : 'ally',
+        ac: ac ? String(ac) : '',
+        ...points,
+        ...typedIn,
+      }}
       rows={[noHp ? [AC, OPTIONAL_HP] : [AC, { id: 'hp', label: 'HP' }, { id: 'maxHp', label: 'Max HP' }]]}
       validate={checkEdit}
       submit={(fields) => act({ type: 'editCombatant', id, fields })}

@@ -1,0 +1,187 @@
+import { checkCharacterState, characterValues } from '../../app/rules/characterForms';
+import { asCharacter } from '../../app/rules/combat/characters/state';
+import { checkManualEntry } from '../../app/rules/combat/entryForms';
+import { isStable } from '../../app/rules/combat/hitPoints';
+import { summarise } from '../../app/rules/combat/summary';
+import { describeHealth, longRested, shortRested } from '../../app/rules/party';
+import { patch, remove } from '../../app/rules/records/changes';
+import { changeCharacter, restParty } from '../../app/services/parties';
+import {
+  addManualEntry,
+  endFight,
+  settleDispute,
+  startFight,
+  switchToFight,
+  undoEnd,
+} from '../../app/store/fightActions';
+import { add } from '../support/builders';
+import { foe, hit, namesIn, opened } from '../support/fights';
+import { createTestApp } from '../support/testApp';
+
+let app, store, partyId, ariaId;
+const row = (name = 'Aria') => store.fight().combatants.find((each) => each.name === name);
+const record = () => app.records.get('characters', ariaId);
+const health = () => [describeHealth(asCharacter(row())), describeHealth(record())];
+const inBoth = (text) => [text, text];
+const hurt = (amount, options) => hit(row().id, amount, options);
+const onAria = (type, rest) => ({ type, id: row().id, ids: [row().id], ...rest });
+const BEGIN = { type: 'beginCombat' };
+
+async function act(...commands) {
+  for (const command of commands) store.dispatch(command);
+  await store.idle();
+}
+
+/** Plays the open fight to its end, and resolves to its id. */
+async function fightWith(...commands) {
+  const { id } = store.fight().encounter;
+  await act(BEGIN, ...commands);
+  await endFight(app);
+  return id;
+}
+
+beforeEach(async () => {
+  app = await createTestApp();
+  store = await opened(app);
+  partyId = (await add(app, 'parties')).id;
+  ariaId = (await add(app, 'characters', { partyId })).id;
+  await startFight(app, { partyId });
+  await store.idle();
+});
+
+describe('a waiting setup follows the party', () => {
+  test('in HP, which the next fight then takes from', async () => {
+    await fightWith(hurt(18));
+    await changeCharacter(app, ariaId, { currentHp: 30 });
+    await act({ type: 'addCombatants', recruits: [foe('Wolf')] });
+    expect(row().hp).toBe(30);
+    await fightWith(hurt(12));
+    expect(health()).toEqual(inBoth('18 of 38 HP'));
+  });
+
+  test('through a long rest and a level-up', async () => {
+    await fightWith(hurt(38));
+    await restParty(app, partyId, longRested);
+    await app.records.commit([patch('characters', ariaId, { maxHp: 45, level: 6, ac: 16 })]);
+    expect(row()).toMatchObject({ hp: 45, maxHp: 45, level: 6, ac: 16 });
+  });
+
+  test('in who belongs to it, except for someone who was taken out', async () => {
+    await act(onAria('removeCombatant'));
+    const borin = await add(app, 'characters', { partyId, name: 'Borin' });
+    await add(app, 'characters', { partyId, name: 'Cael' });
+    await act({ type: 'setInitiative', id: row('Borin').id, initiative: 9 });
+    await app.records.commit([remove('characters', borin.id)]);
+    store.undo();
+    await fightWith();
+    expect(namesIn(store.fight())).toEqual(['Cael']);
+  });
+});
+
+test('the party shows a wound at once, and Undo takes it back there too', async () => {
+  await act(BEGIN, hurt(10), hurt(5));
+  expect(record().currentHp).toBe(23);
+  store.undo();
+  await store.idle();
+  expect(record().currentHp).toBe(28);
+});
+
+test('a character who is hurt and removed stays wounded, and is in the next fight', async () => {
+  await fightWith(hurt(30), onAria('removeCombatant'));
+  expect(health()).toEqual(inBoth('8 of 38 HP'));
+});
+
+test.each([
+  ['dead', () => [hurt(38), hurt(1, { critical: true }), hurt(1)], 'Dead'],
+  ['dead at full HP', () => [onAria('setDefeated', { defeated: true })], 'Dead'],
+  ['stable', () => [hurt(38), onAria('stabilise')], '0 of 38 HP · Stable'],
+  ['with temporary HP', () => [onAria('grantTempHp', { amount: 7 })], '38 of 38 HP · 7 temporary HP'],
+])('a character who ends a fight %s starts the next so', async (_, commands, expected) => {
+  await fightWith(...commands());
+  await startFight(app, { partyId });
+  await act(BEGIN);
+  expect(health()).toEqual(inBoth(expected));
+  expect(isStable(row())).toBe(expected.includes('Stable'));
+  expect(summarise(store.fight()).fallen).toEqual([]);
+});
+
+test('neither healing nor a rest raises the dead, unless the healing is said to', async () => {
+  await fightWith(hurt(38), onAria('setDefeated', { defeated: true }), onAria('healDamage', { amount: 5 }));
+  await restParty(app, partyId, longRested);
+  await restParty(app, partyId, (character) => shortRested(character, 5));
+  expect(health()).toEqual(inBoth('Dead'));
+  await act(onAria('healDamage', { amount: 5, revive: true }));
+  expect(health()).toEqual(inBoth('5 of 38 HP'));
+});
+
+test('exhaustion and a lowered maximum are kept, and each rest treats them by its rules', async () => {
+  const level = onAria('addCondition', { condition: 'Exhaustion' });
+  const passing = { ...level, duration: { kind: 'rounds', rounds: 2 } };
+  await fightWith(level, level, passing, onAria('editCombatant', { fields: { maxHp: 26 } }), hurt(10));
+  expect(health()).toEqual(inBoth('16 of 26 HP · Exhaustion 2 · Maximum lowered from 38'));
+  await restParty(app, partyId, (character) => shortRested(character, 99));
+  expect(health()).toEqual(inBoth('26 of 26 HP · Exhaustion 2 · Maximum lowered from 38'));
+  await restParty(app, partyId, (character) => longRested(character, { keepsLoweredMaximum: true }));
+  expect(health()).toEqual(inBoth('26 of 26 HP · Exhaustion 1 · Maximum lowered from 38'));
+  await restParty(app, partyId, longRested);
+  expect(health()).toEqual(inBoth('38 of 38 HP'));
+});
+
+test('reopening and ending an earlier fight leaves the wounds of the current one', async () => {
+  const earlier = await fightWith(hurt(18));
+  const current = store.fight().encounter.id;
+  await act(BEGIN, hurt(12));
+  await undoEnd(app, earlier);
+  await endFight(app);
+  await switchToFight(app, current);
+  await endFight(app);
+  expect(health()).toEqual(inBoth('8 of 38 HP'));
+});
+
+test.each([
+  ['fight', '9 of 38 HP'],
+  ['party', '30 of 38 HP'],
+])(
+  'a change both inside and outside a fight is a question, even after a restart: keeping the %s’s',
+  async (kept, expected) => {
+    await act(BEGIN, hurt(29));
+    await changeCharacter(app, ariaId, { currentHp: 30 });
+    store = await opened((app = await app.restart()));
+    await expect(endFight(app)).rejects.toThrow('Choose what to keep');
+    await settleDispute(app, store.get().disputes[0], kept);
+    await endFight(app);
+    expect(health()).toEqual(inBoth(expected));
+  },
+);
+
+test('a level-up in mid-fight keeps the wounds and an AC that the fight raised, with no question', async () => {
+  await act(BEGIN, hurt(8), onAria('editCombatant', { fields: { ac: 17 } }));
+  await app.records.commit([patch('characters', ariaId, { maxHp: 45 })]);
+  expect([row().ac, store.get().disputes, ...health()]).toEqual([17, [], ...inBoth('30 of 45 HP')]);
+});
+
+test('resistances and immunities from the party apply in a fight', async () => {
+  const values = { ...characterValues(record()), resistances: ['fire'], immunities: ['poison', 'Poisoned'] };
+  await act(BEGIN);
+  await changeCharacter(app, ariaId, checkCharacterState(record(), values).value);
+  await act(hurt(10, { type: 'fire' }), hurt(10, { type: 'poison' }));
+  expect(row()).toMatchObject({ hp: 33, conditionImmunities: ['Poisoned'] });
+});
+
+test('a manual ally can be a character, with death saves and a share of a manual enemy’s XP', async () => {
+  const blank = { ac: '', maxHp: '9', initBonus: '', initiative: '', xp: '', character: false };
+  const enter = (values) => addManualEntry(app, checkManualEntry({ ...blank, ...values }).value);
+  for (const name of ['Hob', 'Nan']) enter({ name, side: 'ally', character: true });
+  enter({ name: 'Thing', side: 'enemy', xp: '300' });
+  await act(BEGIN, hit(row('Hob').id, 9), hit(row('Thing').id, 9), {
+    type: 'makeDeathSave',
+    id: row('Hob').id,
+    natural: 3,
+  });
+  expect(summarise(store.fight())).toMatchObject({ xp: 300, xpEach: 100 });
+  await endFight(app);
+  expect(row('Hob')).toMatchObject({ hp: 0, failures: 1, defeated: false });
+  expect(
+    checkManualEntry({ ...blank, name: 'Ghost', side: 'ally', character: true, maxHp: '' }).errors,
+  ).toHaveProperty('maxHp');
+});
