@@ -10,6 +10,7 @@
  *     listEach(collections)         several lists in one read
  *     getMany(collection, keys)     the records that exist under these keys
  *     index(collection, keys?)      the index fields of a large kind's records
+ *     dump(collection)              its records as stored, unparsed, for a backup (see `dump.js`)
  *     asStored                      the same methods, without the upgrade
  * Every record that is read is upgraded to today's shape. Calls run one at a time, in the order they were made.
  */

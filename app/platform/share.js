@@ -5,16 +5,16 @@ import { shareAsync } from 'expo-sharing';
 const outbox = () => new Directory(Paths.cache, 'shared');
 
 /**
- * Opens the share sheet with `text`, or the contents of the data URI `uri`, under `name`.
+ * Opens the share sheet with `text`, `bytes` or the contents of the data URI `uri`, under `name`.
  * It resolves alike whether the user shares or cancels, so never report that something was saved.
  */
-export async function shareFile({ name, mimeType, text, uri }) {
+export async function shareFile({ name, mimeType, text, bytes, uri }) {
   const folder = outbox();
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   if (file.exists) file.delete();
   if (uri) file.write(uri.slice(uri.indexOf(',') + 1), { encoding: 'base64' });
-  else file.write(text);
+  else file.write(bytes ?? text);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

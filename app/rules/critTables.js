@@ -1,3 +1,4 @@
+import { plainDigits } from './text';
 import rows from '../../assets/data/critTables.json';
 
 export const PERCENTILE_SIDES = 100;
@@ -33,7 +34,7 @@ export function formatRange({ min, max }) {
 
 /** A typed d100 roll as 1 to 100, or null. Percentile dice show 100 as "00". */
 export function parsePercentile(text) {
-  const digits = text.trim();
+  const digits = plainDigits(text).trim();
   if (digits === '00') return PERCENTILE_SIDES;
   const roll = /^\d{1,3}$/.test(digits) ? Number(digits) : 0;
   return roll >= 1 && roll <= PERCENTILE_SIDES ? roll : null;

@@ -10,4 +10,7 @@ export const LIMITS = {
   quantity: 50,
   combatants: 300,
   backupBytes: 100_000_000,
+  backupDepth: 64,
+  backupValues: 8_000_000,
+  backupObjects: 2_500_000,
 };

@@ -1,10 +1,10 @@
-import { draftsOver, takenRows } from '../rules/backup/choices';
-import { planImport } from '../rules/backup/plan';
+import { draftsOver } from '../rules/backup/choices';
 import {
   applyImport,
   compareAgain,
   compareBackup,
   deleteAllData,
+  planFor,
   restoreWhole,
 } from '../services/backup/importing';
 import { createStore } from './createStore';
@@ -36,7 +36,7 @@ export function createImportStore(app) {
   }
 
   const draftsToClear = ({ plan, choices }) =>
-    plan.mode === 'merge' ? draftsOver(takenRows(plan, choices), drafts()) : drafts();
+    plan.mode === 'merge' ? draftsOver(plan, choices, drafts()) : drafts();
 
   return {
     get: store.get,
@@ -47,10 +47,7 @@ export function createImportStore(app) {
     open: async (backup, reason) => store.set(await compareBackup(app, { backup, reason }, 'merge')),
     close: () => store.set(null),
     choose: (choices) => store.update({ choices }),
-    setMode(mode) {
-      const { local, backup } = store.get();
-      store.update({ plan: planImport(local, backup.data, mode) });
-    },
+    setMode: (mode) => store.update({ plan: planFor(app, store.get(), mode) }),
 
     apply(snapshot) {
       const pending = store.get();

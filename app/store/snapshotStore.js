@@ -1,17 +1,26 @@
 import { createQueue } from '../data/queue';
 import { whyFailed } from '../rules/backup/failures';
+import { Refusal } from '../rules/refusal';
+import { compress } from '../services/backup/codec';
+import { storeDeviceValue, UNDO } from '../services/backup/deviceValues';
 import { copyToFolder } from '../services/backup/folder';
-import { listSnapshots } from '../services/backup/snapshots';
+import { unbundled } from '../services/backup/pieces';
+import { listInSnapshot, openSnapshot, recordInSnapshot } from '../services/backup/reading';
+import { eraseSnapshots, FRESH, listSnapshots, storeCompressed } from '../services/backup/snapshots';
 import { freeRoom, takeSnapshot, takeSnapshotIfDue } from '../services/backup/snapshotting';
-import { reportError } from '../services/errors';
+import { logAs, reportError } from '../services/errors';
 import { createStore } from './createStore';
 import { createStrandedWork } from './strandedWorkStore';
 
-/** The snapshots on this phone (undefined until listed), and what last went wrong. One job runs at a time. */
+/**
+ * The snapshots on this phone (undefined until listed), and what last went wrong. One job at a time touches
+ * the files. Compressing is slow, so it runs beside that queue, and nobody waits for it.
+ */
 export function createSnapshotStore(app) {
   const { files } = app;
   const store = createStore({ snapshots: undefined, databaseBytes: 0, failure: null, folderFailure: null });
   const enqueue = createQueue();
+  const inBackground = createQueue();
   let lastTaken;
 
   async function refresh() {
@@ -31,6 +40,36 @@ export function createSnapshotStore(app) {
     store.update({ failure: `The last snapshot failed. ${whyFailed(error)}` });
   }
 
+  const read = (name) =>
+    enqueue(async () => {
+      const snapshot = (await listSnapshots(app)).find((one) => one.name === name);
+      if (!snapshot) throw new Refusal('That snapshot is no longer on this phone.');
+      return files.read(snapshot.place, name);
+    });
+
+  async function compressOne(name) {
+    const bytes = await compress(unbundled(await read(name)), app.yieldToUi);
+    await enqueue(() => storeCompressed(app, name, bytes));
+  }
+
+  /** One that fails stays as it is, and still opens. */
+  async function compressFresh() {
+    for (const { name, place } of await enqueue(() => listSnapshots(app))) {
+      if (place === FRESH) await compressOne(name).catch(logAs('compressing a snapshot'));
+    }
+  }
+
+  /** Takes an automatic snapshot if one is due, compresses, prunes, and feeds the chosen folder. */
+  async function maintain({ leaving = false } = {}) {
+    await enqueue(() => takeSnapshotIfDue(app, leaving, unsaved)).then(taken, report);
+    await inBackground(compressFresh);
+    await enqueue(async () => {
+      await freeRoom(app, lastTaken);
+      await refresh();
+      store.update({ folderFailure: await copyToFolder(app, store.get().snapshots) });
+    });
+  }
+
   return {
     get: store.get,
     subscribe: store.subscribe,
@@ -46,20 +85,20 @@ export function createSnapshotStore(app) {
         return name;
       }),
 
-    /** Takes an automatic snapshot if one is due, prunes, and feeds the chosen folder. A failure goes in the state. */
-    maintain: ({ leaving = false } = {}) =>
-      enqueue(async () => {
-        await takeSnapshotIfDue(app, leaving, unsaved).then(taken, report);
-        await freeRoom(app, lastTaken);
-        await refresh();
-        store.update({ folderFailure: await copyToFolder(app, store.get().snapshots) });
-      }).catch(report),
+    /** A failure goes in the state. */
+    maintain: (options) => maintain(options).catch(report),
 
-    /** A snapshot's bytes, or undefined if it is gone. */
-    read: (name) =>
+    /** A snapshot as a validated backup. This and the next two refuse if it is gone. */
+    open: async (name, onProgress) => openSnapshot(app, await read(name), onProgress),
+    list: async (name, collection, onProgress) =>
+      listInSnapshot(app, await read(name), collection, onProgress),
+    record: async (name, collection, key) => recordInSnapshot(app, await read(name), collection, key),
+
+    /** Erases every snapshot, and with them the offer to undo an import. */
+    eraseAll: () =>
       enqueue(async () => {
-        const snapshot = (await listSnapshots(app)).find((one) => one.name === name);
-        return snapshot && files.read(snapshot.place, name);
+        await eraseSnapshots(app).finally(refresh);
+        await storeDeviceValue(app, UNDO, null);
       }),
   };
 }

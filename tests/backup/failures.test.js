@@ -1,10 +1,11 @@
 import { newestGoodSnapshot, UnprotectedUpdate } from '../../app/services/backup/recovery';
-import { openBackup } from '../../app/services/backup/reading';
+import { openSnapshot } from '../../app/services/backup/reading';
 import { listSnapshots } from '../../app/services/backup/snapshots';
 import { NewerDatabase } from '../../app/data/repository';
 import { MIGRATIONS } from '../../app/data/repository/migrations';
+import { patch } from '../../app/rules/records/changes';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
-import { dataOf, importFile, preview } from '../support/backupApp';
+import { appWith, dataOf, importFile, preview } from '../support/backupApp';
 import { largeBackup, sample } from '../support/backups';
 import { atEachWrite, createPhone } from '../support/failingPhone';
 
@@ -16,7 +17,7 @@ const LATER = [
 
 async function readableSnapshots({ app, files }) {
   const snapshots = await listSnapshots(app);
-  for (const { place, name } of snapshots) await openBackup(app, await files.read(place, name));
+  for (const { place, name } of snapshots) await openSnapshot(app, await files.read(place, name));
   return snapshots.map(({ reason }) => reason);
 }
 
@@ -63,6 +64,43 @@ describe.each([
       async (phone, finished) => {
         const reasons = await readableSnapshots(phone);
         expect(reasons.slice(0, 2)).toEqual(finished ? ['campaign delete', 'daily'] : ['daily', 'import']);
+      },
+    ));
+
+  test('compressing a snapshot never loses it, and the next try finishes the job', () =>
+    atEachWrite(
+      crash,
+      async (phone) => {
+        const store = phone.app.singleton(createSnapshotStore);
+        phone.name = await store.take('manual');
+        return store.maintain;
+      },
+      async (phone) => {
+        const store = (await phone.open()).singleton(createSnapshotStore);
+        expect((await store.open(phone.name)).data).toEqual(old);
+        await store.maintain();
+        expect(await phone.files.list('fresh')).toEqual([]);
+        expect(await readableSnapshots(phone)).toContain('manual');
+      },
+    ));
+
+  test('a conflict is settled together with its entry in History, or not at all', () =>
+    atEachWrite(
+      crash,
+      async ({ app }) => {
+        const other = await appWith(old, { now: () => '2027-01-01T00:00:00Z' });
+        await other.records.commit([patch('notes', old.notes[0].id, { summary: 'Lost', plans: 'Taken' })]);
+        await app.records.commit([patch('notes', old.notes[0].id, { summary: 'Won' })]);
+        return (await preview(app, await dataOf(other))).apply;
+      },
+      async (phone, finished) => {
+        const app = await phone.open();
+        const versions = await app.records.read((tx) => tx.list('versions'));
+        expect((await dataOf(app)).notes[0]).toMatchObject({
+          summary: 'Won',
+          plans: finished ? 'Taken' : old.notes[0].plans,
+        });
+        expect(versions.some(({ values }) => values.summary === 'Lost')).toBe(finished);
       },
     ));
 
@@ -124,7 +162,7 @@ test('a newer database stays untouched while the newest good snapshot takes over
   const phone = await createPhone();
   const store = phone.app.singleton(createSnapshotStore);
   await store.take('manual');
-  const spoiled = `snapshots/${await store.take('manual')}`;
+  const spoiled = `fresh/${await store.take('manual')}`;
   phone.files.stored.set(spoiled, phone.files.stored.get(spoiled).slice(0, 300));
   const db = phone.databases.get('toolkit.db');
   await db.execAsync('PRAGMA user_version = 99');

@@ -48,6 +48,8 @@ test('a fight comes whole from whichever side touched it last', () =>
       ];
       for (const { id } of [...local.encounters, ...file.encounters]) {
         const [mine, theirs] = [fight(local, id), fight(file, id)];
+        const unused = theirs[0]?.status === 'setup' && (theirs[0].disposable || theirs.length === 1);
+        if (unused && mine.length === 0) theirs.length = 0;
         expect(fight(merged, id)).toEqual(time(...theirs) > time(...mine) ? theirs : mine);
       }
     }),

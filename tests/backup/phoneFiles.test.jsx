@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { files } from '../../app/platform/files';
 import { prepareExport, saveExport, shareExport } from '../../app/services/backup/exporting';
-import { openBackup, openPicked } from '../../app/services/backup/reading';
+import { openPicked } from '../../app/services/backup/reading';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
 import { appWith } from '../support/backupApp';
 import { sample, sampleBytes } from '../support/backups';
@@ -25,16 +25,20 @@ beforeEach(async () => {
 test('a snapshot goes in the document folder and reads back', async () => {
   const store = app.singleton(createSnapshotStore);
   const name = await store.take('import');
-  expect(namesIn(Paths.document, 'snapshots')).toEqual([name]);
-  expect((await openBackup(app, await store.read(name))).data).toMatchObject(sample().data);
+  expect(namesIn(Paths.document, 'fresh')).toEqual([name]);
+  await store.maintain();
+  expect(namesIn(Paths.document, 'fresh')).toEqual([]);
+  expect(namesIn(Paths.document, 'snapshots')).toContain(name);
+  expect((await store.open(name)).data).toMatchObject(sample().data);
 });
 
 test('one that does not fit goes where Android’s backup does not look', async () => {
   new Directory(Paths.document, 'SQLite').create();
   new File(Paths.document, 'SQLite', 'toolkit.db').write(new Uint8Array(20_000_000));
   const name = await app.singleton(createSnapshotStore).take('import');
+  await app.singleton(createSnapshotStore).maintain();
   expect(namesIn(Paths.document, 'snapshots')).toEqual([]);
-  expect(namesIn(Platform.OS === 'android' ? Paths.cache : Paths.document, 'overflow')).toEqual([name]);
+  expect(namesIn(Platform.OS === 'android' ? Paths.cache : Paths.document, 'overflow')).toContain(name);
 });
 
 test('an export is shared from the cache, does not count by itself, and is cleared', async () => {
@@ -64,8 +68,8 @@ test('Save to folder writes a new file there and counts as an export', async () 
   const picker = jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValueOnce(chosen);
   const file = await prepareExport(app);
   await saveExport(app, file, await files.pickFolder());
-  expect(await new File(chosen, file.name).text()).toBe(file.text);
-  expect(app.records.settings().lastExportAt).toBe(file.exportedAt);
+  expect(await new File(chosen, file.name).text()).toBe(Buffer.from(file.bytes).toString());
+  expect(app.records.settings().lastExportAt).toBe(file.holds.exportedAt);
 
   picker.mockResolvedValueOnce(new Directory('content://storage/tree/primary%3ADocuments%2FMy%20games'));
   expect((await files.pickFolder()).name).toBe('My games');

@@ -2,8 +2,9 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { InvalidBackup } from '../../app/rules/backup/failures';
 import { showDateTime } from '../../app/rules/dates';
-import { compress } from '../../app/services/backup/codec';
 import { openBackup, openPicked } from '../../app/services/backup/reading';
+import { createSnapshotStore } from '../../app/store/snapshotStore';
+import { appWith, dataOf } from '../support/backupApp';
 import { backupOf, bytesOf, largeBackup, sample, sampleBytes } from '../support/backups';
 
 const parts = { yieldToUi: async () => {} };
@@ -117,10 +118,14 @@ test('a compressed file with one wrong bit is refused, or reads the same', async
 });
 
 test.each([0, 17, 300])('a snapshot of %d notes reads back, here and in any gzip tool', async (count) => {
-  const backup = largeBackup(count);
-  const bytes = await compress(backup, parts.yieldToUi);
-  expect((await open(bytes)).data).toMatchObject(backup.data);
-  expect(JSON.parse(gunzipSync(bytes))).toEqual(backup);
+  const app = await appWith(largeBackup(count).data);
+  const snapshots = app.singleton(createSnapshotStore);
+  const name = await snapshots.take('manual');
+  expect((await snapshots.open(name)).data).toEqual(await dataOf(app));
+  await snapshots.maintain();
+  const bytes = await app.files.read('snapshots', name);
+  expect((await open(bytes)).data).toEqual(await dataOf(app));
+  expect(JSON.parse(gunzipSync(bytes)).data).toEqual(await dataOf(app));
 });
 
 test.each([

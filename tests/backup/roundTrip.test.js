@@ -5,13 +5,12 @@ import { COLLECTIONS } from '../../app/rules/kinds';
 import { put, setDeviceValue } from '../../app/rules/records/changes';
 import { prepareExport } from '../../app/services/backup/exporting';
 import { FOLDER, UNDO } from '../../app/services/backup/deviceValues';
-import { openBackup } from '../../app/services/backup/reading';
 import { openSqliteRepository } from '../../app/data/repository';
 import { createImportStore } from '../../app/store/importStore';
 import { createEditor } from '../../app/store/editorStore';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
 import { anyData } from '../support/anyData';
-import { appWith, dataOf, importFile } from '../support/backupApp';
+import { appWith, dataOf, importFile, jsonOf } from '../support/backupApp';
 import { sample } from '../support/backups';
 import { openSqlDatabase } from '../support/sqlDatabase';
 
@@ -32,8 +31,8 @@ async function tables({ db }) {
 }
 
 async function undo(app) {
-  const bytes = await app.singleton(createSnapshotStore).read(app.records.device(UNDO).snapshot);
-  await app.singleton(createImportStore).undo(await openBackup(app, bytes));
+  const backup = await app.singleton(createSnapshotStore).open(app.records.device(UNDO).snapshot);
+  await app.singleton(createImportStore).undo(backup);
 }
 
 test('export then Replace restores any state exactly, over any other', () =>
@@ -51,7 +50,7 @@ test('export then Replace restores any state exactly, over any other', () =>
 
 test('a backup holds every table but those that stay on the phone', async () => {
   const app = await onSqlite({});
-  const { data } = JSON.parse((await prepareExport(app)).text);
+  const { data } = jsonOf(await prepareExport(app));
   expect([...Object.keys(data), PACKED_FIGHTS].sort()).toEqual(Object.keys(await tables(app)).sort());
   expect(Object.keys(COLLECTIONS).filter((name) => COLLECTIONS[name].local)).toEqual([
     'steps',
@@ -78,7 +77,7 @@ test('fields that a later version added survive an import and the next export', 
   data.notes[0].mood = { weather: ['snow'] };
   const app = await appWith({});
   await importFile(app, data, 'replace');
-  expect(JSON.parse((await prepareExport(app)).text)).toMatchObject({
+  expect(jsonOf(await prepareExport(app))).toMatchObject({
     format: 'gm-toolkit-backup',
     version: 1,
     data,

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
+import { countsOf } from '../../app/rules/backup/format';
 import { reminderDue } from '../../app/rules/backup/reminder';
 import { DAY, HOUR, isSafety } from '../../app/rules/backup/snapshots';
 import { thin } from '../../app/rules/backup/thinning';
 import { patch } from '../../app/rules/records/changes';
-import { markExported } from '../../app/services/backup/exporting';
+import { markExported, prepareExport } from '../../app/services/backup/exporting';
 import {
   dismissReminder,
   FOLDER,
@@ -91,7 +92,7 @@ describe('the app', () => {
     clock.time += DAY;
     await store.maintain();
     expect(reasons()).toEqual(['daily', 'daily']);
-    const newest = await openBackup(app, await store.read(store.get().snapshots[0].name));
+    const newest = await store.open(store.get().snapshots[0].name);
     expect(newest.data).toMatchObject(await dataOf(app));
   });
 
@@ -120,11 +121,12 @@ describe('the app', () => {
   });
 
   test('keeps the last good daily one after everything is deleted', async () => {
+    const before = await dataOf(app);
     await store.maintain();
     await app.singleton(createImportStore).deleteAll();
     clock.time += DAY;
     await store.maintain({ leaving: true });
-    expect(store.get().snapshots).toMatchObject([{ reason: 'daily', counts: [2, 1, 2, 1, 3, 0, 1] }]);
+    expect(store.get().snapshots).toMatchObject([{ reason: 'daily', counts: countsOf(before) }]);
   });
 
   test('moves them out of the system backup’s sight while the data fills it, and back afterwards', async () => {
@@ -132,8 +134,9 @@ describe('the app', () => {
     app.files.databaseSize = 20_000_000;
     await store.maintain();
     const name = await store.take('import');
+    await store.maintain();
     expect(places()).toEqual(['overflow', 'overflow']);
-    expect((await openBackup(app, await store.read(name))).data.notes).toHaveLength(3);
+    expect((await store.open(name)).data.notes).toHaveLength(3);
     app.files.databaseSize = 0;
     await store.maintain();
     expect(places()).toEqual(['snapshots', 'snapshots']);
@@ -181,9 +184,9 @@ describe('the app', () => {
     const dueAfterChange = async (days) => {
       await edit(days * DAY);
       await backup.leave();
-      return reminderDue(unexportedSince(app.records), clock.now());
+      return reminderDue(unexportedSince(app.records, clock.now()), clock.now());
     };
-    await markExported(app, clock.now());
+    await markExported(app, (await prepareExport(app)).holds);
     expect([await dueAfterChange(30), await dueAfterChange(13), await dueAfterChange(1)]).toEqual([
       false,
       false,
@@ -191,8 +194,8 @@ describe('the app', () => {
     ]);
     await dismissReminder(app);
     expect([await dueAfterChange(1), await dueAfterChange(14)]).toEqual([false, true]);
-    await markExported(app, clock.now());
-    expect(unexportedSince(app.records)).toBeNull();
+    await markExported(app, (await prepareExport(app)).holds);
+    expect(unexportedSince(app.records, clock.now())).toBeNull();
   });
 });
 

@@ -90,7 +90,7 @@ test('leaving takes a snapshot, from which one blanked note comes back alone', a
   await seed(app, data);
   await openSettings(app);
   await app.tap('Snapshots', /^Daily/);
-  await expect(app.text('yours has 20 words, file’s 34')).toBeVisible();
+  await expect(app.text('yours has 20 words, snapshot’s 34')).toBeVisible();
   await app.tap('The Broken Bridge', 'Merge 1 change');
   await expect(app.button('Undo restore')).toBeVisible();
   const summaries = (await stored(app)).notes.map(({ summary }) => summary);

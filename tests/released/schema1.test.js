@@ -14,7 +14,7 @@ import { partyForm } from '../../app/services/kinds/party';
 import { createEditor } from '../../app/store/editorStore';
 import { undoEnd } from '../../app/store/fightActions';
 import { createFightStore } from '../../app/store/fightStore';
-import { dataOf, importFile } from '../support/backupApp';
+import { dataOf, importFile, jsonOf } from '../support/backupApp';
 import { atEachWrite } from '../support/failingPhone';
 import { createSqliteApp, createTestApp } from '../support/testApp';
 
@@ -77,7 +77,7 @@ describe('the database', () => {
   test('opens whole, and exports what the release exported', async () => {
     const app = await createSqliteApp(database);
     expectWhole(await dataOf(app));
-    expectWhole(JSON.parse((await prepareExport(app)).text).data);
+    expectWhole(jsonOf(await prepareExport(app)).data);
   });
 
   test.each([

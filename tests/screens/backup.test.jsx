@@ -3,8 +3,9 @@ import { errorLog } from '../../app/platform/errorLog';
 import { Root } from '../../app/Root';
 import { DAY } from '../../app/rules/backup/snapshots';
 import { NewerDatabase } from '../../app/data/repository';
+import { patch } from '../../app/rules/records/changes';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
-import { appWith, createClock, dataOf } from '../support/backupApp';
+import { appWith, createClock, dataOf, importFile, jsonOf } from '../support/backupApp';
 import { sample, sampleBytes } from '../support/backups';
 import { fill, press, renderApp, settle } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
@@ -20,7 +21,7 @@ async function inSettings(data = sample().data) {
 test('the share sheet counts as an export only after “I saved it”', async () => {
   const app = await inSettings();
   await press('Export backup');
-  expect(JSON.parse(app.files.shared[0].text).data).toMatchObject(sample().data);
+  expect(jsonOf(app.files.shared[0]).data).toMatchObject(sample().data);
   await shows(/No export yet/);
   await press('I saved it');
   await shows(/Last export: 5 Jan 2027.*No changes since/);
@@ -79,6 +80,43 @@ test('Settings says when the data nears Android’s limit, and when the folder i
   await press('Settings', 'Daily copy to a folder');
   await shows(/Your data takes 17 MB/);
   await shows(/“Backups” can’t be reached/);
+});
+
+test('the campaign list gives the size warning too, until it is dismissed', async () => {
+  const app = await appWith(sample().data);
+  app.files.databaseSize = 17_000_000;
+  await app.singleton(createSnapshotStore).refresh();
+  await renderApp(app);
+  await shows(/Your data takes 17 MB/);
+  await press('Dismiss the message');
+  expect(screen.queryByText(/Your data takes/)).toBeNull();
+});
+
+test('a restore is chosen field by field, and its heading follows the ticks', async () => {
+  const [note] = sample().data.notes;
+  const app = await appWith({});
+  await importFile(app, sample().data);
+  await app.singleton(createSnapshotStore).take('manual');
+  await app.records.commit([patch('notes', note.id, { summary: '', title: 'Renamed' })]);
+  await renderApp(app);
+  await press('Settings', 'Snapshots', /^Taken by you/);
+  await shows('Nothing to change');
+  await shows(/yours has 20 words, snapshot’s 34/);
+  await press('Contents of The Broken Bridge', 'Take Summary from the snapshot');
+  await shows('1 to update');
+  await press('Merge 1 change');
+  await shows('Merged 1 change.');
+  expect((await dataOf(app)).notes[0]).toMatchObject({ summary: note.summary, title: 'Renamed' });
+});
+
+test('a campaign’s menu shares it as a backup and as Markdown, and neither counts as an export', async () => {
+  const app = await renderApp(await appWith(sample().data));
+  await press('More for Frost Crown', 'Export', 'Share as a backup file');
+  await press('More for Frost Crown', 'Export', 'Share notes as Markdown');
+  expect(jsonOf(app.files.shared[0]).data.campaigns).toMatchObject([{ name: 'Frost Crown' }]);
+  expect(app.files.shared[1]).toMatchObject({ name: 'Frost-Crown-notes.zip', mimeType: 'application/zip' });
+  await press('Settings');
+  await shows(/No export yet/);
 });
 
 test('the campaign list reminds after two weeks, until dismissed', async () => {

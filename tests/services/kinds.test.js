@@ -12,7 +12,7 @@ import { addLinks } from '../../app/services/links';
 import { deleteRecord, summariseRecord, usesOf } from '../../app/services/records';
 import { takeBack } from '../../app/services/undo';
 import { createEditor } from '../../app/store/editorStore';
-import { dataOf, importFile, preview } from '../support/backupApp';
+import { dataOf, importFile, jsonOf, preview } from '../support/backupApp';
 import { sample } from '../support/backups';
 import { add, USUAL } from '../support/builders';
 import { createSqliteApp, createTestApp } from '../support/testApp';
@@ -84,8 +84,8 @@ describe.each(Object.values(RECORD_TYPES))(
     });
 
     test('is exported and counted, and merges into another phone once', async () => {
-      const { bytes, text } = await prepareExport(app);
-      expect(countsOf(JSON.parse(text).data).filter(Boolean)).toEqual([1, 1]);
+      const { bytes } = await prepareExport(app);
+      expect(countsOf(jsonOf({ bytes }).data).filter(Boolean)).toEqual([1, 1]);
       const other = await createSqliteApp();
       await importFile(other, bytes, 'merge');
       await importFile(other, bytes, 'merge');

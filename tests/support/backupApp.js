@@ -9,6 +9,8 @@ import { createTestApp } from './testApp';
 
 export const dataOf = async (app) => (await currentState(app)).data;
 
+export const jsonOf = ({ bytes }) => JSON.parse(Buffer.from(bytes));
+
 /** An app that holds exactly this data, stored without the import code. */
 export async function appWith(data, parts) {
   const app = await createTestApp(parts);

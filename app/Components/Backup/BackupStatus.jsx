@@ -1,14 +1,12 @@
 import { describeUnexported } from '../../rules/backup/preview';
-import { LAST_CHANGE } from '../../rules/kinds/deviceValue';
 import { Inline, Frame, Icon, Notice, Stack, Txt } from '../Kit';
+import { useDerived } from '../../hooks/useDerived';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useDeviceValue, useRecords, useSettings } from '../../hooks/useRecords';
-import { megabytes } from '../../rules/backup/format';
-import { changedSince } from '../../rules/backup/reminder';
-import { NEAR_BUDGET_BYTES } from '../../rules/backup/thinning';
+import { useDeviceValue, useRecords } from '../../hooks/useRecords';
+import { sizeWarning } from '../../rules/backup/thinning';
 import { showDateTime } from '../../rules/dates';
 import { markExported } from '../../services/backup/exporting';
-import { SHARED, storeDeviceValue } from '../../services/backup/deviceValues';
+import { exportStatusOf, SHARED, storeDeviceValue } from '../../services/backup/deviceValues';
 
 const Fact = ({ icon, color = 'muted', children }) => (
   <Inline top>
@@ -33,8 +31,9 @@ function snapshotFact(snapshots) {
 /** What is known about this phone's backups, and nothing more. */
 export function BackupStatus({ snapshots, databaseBytes, failure }) {
   const { run } = useFeedback();
-  const { lastExportAt } = useSettings();
-  const changed = changedSince(useDeviceValue(LAST_CHANGE), lastExportAt);
+  const status = useDerived(({ records, now }) => exportStatusOf(records, now()));
+  const lastExportAt = status.exportedAt;
+  const changed = status.dataChanged || status.settingsChanged;
   const shared = useDeviceValue(SHARED);
   const drafts = useRecords('drafts');
   const exported = Boolean(lastExportAt) && !changed;
@@ -58,7 +57,7 @@ export function BackupStatus({ snapshots, databaseBytes, failure }) {
       </Frame>
       {shared ? (
         <Notice
-          text={`Did you save the export of ${showDateTime(shared)}?`}
+          text={`Did you save the export of ${showDateTime(shared.exportedAt)}?`}
           actions={[
             { title: 'I saved it', once: true, onPress: () => run(markExported, shared) },
             { title: 'No', once: true, onPress: () => run(storeDeviceValue, SHARED, null) },
@@ -66,11 +65,7 @@ export function BackupStatus({ snapshots, databaseBytes, failure }) {
         />
       ) : null}
       <Notice danger text={failure} />
-      {databaseBytes >= NEAR_BUDGET_BYTES ? (
-        <Notice
-          text={`Your data takes ${megabytes(databaseBytes)}. Android stops backing up an app at 25 MB, without a warning, so export regularly.`}
-        />
-      ) : null}
+      <Notice text={sizeWarning(databaseBytes)} />
     </>
   );
 }

@@ -1,16 +1,28 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSingleton } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
-import { isTaken, toggled, usualChoices } from '../../rules/backup/choices';
+import { isTaken, toggled, toggledField, withAllTicked } from '../../rules/backup/choices';
 import { countsOf } from '../../rules/backup/format';
 import { cautions, describeChanges, describeKept, sections } from '../../rules/backup/preview';
 import { counted } from '../../rules/text';
 import { createImportStore } from '../../store/importStore';
 import { GAP, TOUCH } from '../../theme/metrics';
-import { Button, Icon, Inline, LinkButton, List, Notice, Screen, Segmented, Stack, Tap, Txt } from '../Kit';
+import {
+  Button,
+  Icon,
+  Inline,
+  LinkButton,
+  Notice,
+  Screen,
+  Segmented,
+  Stack,
+  Tap,
+  Txt,
+  WellList,
+} from '../Kit';
 import { BackupSummary } from './BackupSummary';
-import { ImportRow } from './ImportRow';
+import { FieldRow, ImportRow } from './ImportRow';
 import { useBackupActions } from './useBackupActions';
 
 const MODES = [
@@ -18,12 +30,12 @@ const MODES = [
   { value: 'replace', title: 'Replace all' },
 ];
 const EXPLAINED = {
-  merge: 'Merge adds what is new and keeps the newer copy of anything on both sides. It deletes nothing.',
+  merge: 'Merge adds what is new and keeps the newer edit of anything on both sides. It deletes nothing.',
   replace: 'Replace all leaves only what is in this backup, its settings included. Anything else is erased.',
 };
-const HINT = '\nTick an older copy to take it in place of yours.';
+const HINT = '\nTick an older copy to take back what yours has lost, or open it to choose.';
 const KEPT = { id: 'kept' };
-const typeOf = (row) => (row === KEPT ? 'divider' : 'row');
+const typeOf = (item) => (item === KEPT ? 'divider' : item.row ? 'field' : 'row');
 
 function Header({ pending, changes, acted }) {
   const imports = useSingleton(createImportStore);
@@ -31,7 +43,7 @@ function Header({ pending, changes, acted }) {
   const drafts = useDerived(() => imports.draftsToClear(pending));
   const merging = plan.mode === 'merge';
   const erasesAll = !merging && !countsOf(backup.data).some(Boolean) && countsOf(local).some(Boolean);
-  const all = changes.every((row) => acted.has(row));
+  const all = changes.every((row) => isTaken(row, pending.choices));
   return (
     <Stack style={styles.header}>
       <BackupSummary backup={backup} />
@@ -45,14 +57,12 @@ function Header({ pending, changes, acted }) {
       ))}
       <Inline style={styles.line}>
         <Txt kind="name" role="heading" style={styles.grow}>
-          {describeChanges(changes)}
+          {acted.length === 0 && changes.length > 0 ? 'Nothing is ticked' : describeChanges(acted)}
         </Txt>
         {merging && changes.length > 1 ? (
           <LinkButton
             title={all ? 'Untick all' : 'Tick all'}
-            onPress={() =>
-              imports.choose(all ? new Set() : new Set([...pending.choices, ...usualChoices(plan)]))
-            }
+            onPress={() => imports.choose(all ? new Set() : withAllTicked(pending.choices, changes))}
           />
         ) : null}
       </Inline>
@@ -96,45 +106,56 @@ function Footer({ merging, count }) {
 export function ImportPreview({ pending }) {
   const imports = useSingleton(createImportStore);
   const { plan, choices, reason } = pending;
-  const { changes, kept } = useMemo(() => sections(plan), [plan]);
+  const source = reason === 'restore' ? 'snapshot' : 'file';
+  const merging = plan.mode === 'merge';
+  const { changes, kept } = sections(plan);
   const hasOlder = kept[0]?.status === 'older';
   const [expanded, setExpanded] = useState({ [KEPT.id]: reason === 'restore' && hasOlder });
-  const onExpand = useCallback((id) => setExpanded((open) => ({ ...open, [id]: !open[id] })), []);
-  const onToggle = useCallback((row) => imports.choose(toggled(imports.get().choices, row)), [imports]);
+  const onExpand = (id) => setExpanded((open) => ({ ...open, [id]: !open[id] }));
+  const onToggle = (item) => imports.choose((item.row ? toggledField : toggled)(imports.get().choices, item));
 
-  const rows = useMemo(() => {
-    const withChildren = (row) => (expanded[row.id] ? [row, ...row.children] : row);
-    const rest = kept.length > 0 ? [KEPT, ...(expanded[KEPT.id] ? kept : [])] : [];
-    return [...changes, ...rest].flatMap((row) => (row === KEPT ? row : withChildren(row)));
-  }, [changes, kept, expanded]);
-  const acted = new Set([...changes, ...kept].filter((row) => isTaken(row, choices)));
+  const withContents = (row) =>
+    expanded[row.id] ? [row, ...row.children, ...(merging ? row.fields : [])] : row;
+  const items = [
+    ...changes.flatMap(withContents),
+    ...(kept.length > 0 ? [KEPT] : []),
+    ...(expanded[KEPT.id] ? kept.flatMap(withContents) : []),
+  ];
+  const acted = merging ? [...changes, ...kept].filter((row) => isTaken(row, choices)) : changes;
 
-  const renderItem = ({ item: row }) =>
-    row === KEPT ? (
-      <Divider
-        text={describeKept(kept) + (hasOlder && expanded[KEPT.id] ? HINT : '')}
-        expanded={Boolean(expanded[KEPT.id])}
-        onPress={() => onExpand(KEPT.id)}
-      />
-    ) : (
+  function renderItem({ item }) {
+    if (item === KEPT) {
+      return (
+        <Divider
+          text={describeKept(kept) + (hasOlder && expanded[KEPT.id] ? HINT : '')}
+          expanded={Boolean(expanded[KEPT.id])}
+          onPress={() => onExpand(KEPT.id)}
+        />
+      );
+    }
+    if (item.row)
+      return <FieldRow field={item} source={source} taken={choices.has(item.id)} onToggle={onToggle} />;
+    return (
       <ImportRow
-        row={row}
+        row={item}
         plan={plan}
-        taken={isTaken(row, choices)}
-        expanded={Boolean(expanded[row.id])}
+        source={source}
+        taken={isTaken(item, choices)}
+        expanded={Boolean(expanded[item.id])}
         onToggle={onToggle}
         onExpand={onExpand}
       />
     );
+  }
 
   return (
     <Screen
       title={reason === 'restore' ? 'Restore snapshot' : 'Import backup'}
       scroll={false}
-      footer={<Footer merging={plan.mode === 'merge'} count={acted.size} />}
+      footer={<Footer merging={merging} count={acted.length} />}
     >
-      <List
-        data={rows}
+      <WellList
+        data={items}
         renderItem={renderItem}
         getItemType={typeOf}
         tabIndex={0}

@@ -12,7 +12,9 @@ const DONE = { import: 'Imported', restore: 'Restored', delete: 'All data delete
 export function UndoNotice() {
   const { undo } = useBackupActions();
   const last = useDeviceValue(UNDO);
-  const lapsed = useRecordStore((_, { now }) => Date.parse(now()) - Date.parse(last?.at) > OFFERED_FOR);
+  const lapsed = useRecordStore(
+    (_, { now }) => Math.abs(Date.parse(now()) - Date.parse(last?.at)) > OFFERED_FOR,
+  );
   if (!last || lapsed) return null;
   return (
     <Notice

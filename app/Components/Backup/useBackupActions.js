@@ -1,11 +1,11 @@
 import { useSingleton } from '../../hooks/useApp';
 import { InvalidBackup, isDamagedDatabase, whyFailed } from '../../rules/backup/failures';
 import { showDateTime } from '../../rules/dates';
-import { Refusal } from '../../rules/refusal';
-import { prepareExport, saveExport, shareExport } from '../../services/backup/exporting';
+import { prepareCampaignExport, prepareNotesExport } from '../../services/backup/campaignExport';
+import { prepareExport, saveExport, saveToFolder, shareExport } from '../../services/backup/exporting';
 import { UNDO } from '../../services/backup/deviceValues';
 import { setCopyFolder } from '../../services/backup/folder';
-import { openBackup, openPicked, pickFile } from '../../services/backup/reading';
+import { openPicked, pickFile } from '../../services/backup/reading';
 import { reportError } from '../../services/errors';
 import { createDatabaseCorruptionStore } from '../../store/databaseCorruptionStore';
 import { createImportStore } from '../../store/importStore';
@@ -16,6 +16,8 @@ import { createToastStore } from '../../store/toastStore';
 import { Confirm } from '../Kit';
 import { Failure } from './Failure';
 import { takeSafetySnapshot } from './useSafetySnapshot';
+
+const CAMPAIGN_EXPORTS = { backup: prepareCampaignExport, notes: prepareNotesExport };
 
 function createBackupActions(app) {
   const { files, records } = app;
@@ -53,8 +55,8 @@ function createBackupActions(app) {
     };
   }
 
-  async function checkedExport() {
-    const file = await during('Preparing the backup', () => prepareExport(app));
+  async function checkedExport(prepare = prepareExport) {
+    const file = await during('Preparing the backup', () => prepare(app));
     if (!file.problem) return file;
     const text = `${file.problem}\nThe file still holds all your data, but it can’t be imported as it is.`;
     return (
@@ -62,10 +64,9 @@ function createBackupActions(app) {
     );
   }
 
-  async function readSnapshot(name, report) {
-    const bytes = await snapshots.read(name);
-    if (!bytes) throw new Refusal('That snapshot is no longer on this phone.');
-    return openBackup(app, bytes, report);
+  async function saveIn(folder, file, save) {
+    await during('Saving the file', () => save(app, file, folder));
+    toast(`Saved ${file.name} in “${folder.name}”.`);
   }
 
   async function preview(reason, read) {
@@ -89,9 +90,16 @@ function createBackupActions(app) {
     saveToFolder: action('Couldn’t export', async () => {
       const folder = await files.pickFolder();
       const file = folder && (await checkedExport());
-      if (!file) return;
-      await during('Saving the backup', () => saveExport(app, file, folder));
-      toast(`Saved ${file.name} in “${folder.name}”.`);
+      if (file) await saveIn(folder, file, saveExport);
+    }),
+
+    /** `what` is 'backup' or 'notes'. */
+    exportCampaign: action('Couldn’t export', async (id, what, toFolder) => {
+      const folder = toFolder && (await files.pickFolder());
+      if (toFolder && !folder) return;
+      const file = await checkedExport(() => CAMPAIGN_EXPORTS[what](app, id));
+      if (file && folder) await saveIn(folder, file, saveToFolder);
+      else if (file) await files.share(file);
     }),
 
     /** These two resolve to true once there is a preview to show. */
@@ -100,7 +108,7 @@ function createBackupActions(app) {
       return picked && preview('import', (report) => openPicked(app, picked, report));
     }),
     previewSnapshot: action('Couldn’t restore', (name) =>
-      preview('restore', (report) => readSnapshot(name, report)),
+      preview('restore', (report) => snapshots.open(name, report)),
     ),
     refreshPreview: action('Couldn’t read your data', imports.refresh),
 
@@ -117,7 +125,7 @@ function createBackupActions(app) {
       const { snapshot, reason, at } = records.device(UNDO);
       const text = `Everything goes back to how it was on ${showDateTime(at)}, just before the ${reason}. What you have now is kept in a snapshot.`;
       if (!(await open(Confirm, { title: `Undo the ${reason}?`, text, confirm: 'Undo' }))) return;
-      const backup = await during('Reading the snapshot', (report) => readSnapshot(snapshot, report));
+      const backup = await during('Reading the snapshot', (report) => snapshots.open(snapshot, report));
       if (!(await takeSafetySnapshot(app, 'undo'))) return;
       await imports.undo(backup);
       toast(`The ${reason} was undone.`);

@@ -3,6 +3,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { describeDelete } from '../../rules/campaigns';
 import { deleteCampaign, renameCampaign, unfinishedIn } from '../../services/campaigns';
 import { summariseCampaign } from '../../services/campaignSummary';
+import { useCampaignExport } from '../Backup/useCampaignExport';
 import { useSafetySnapshot } from '../Backup/useSafetySnapshot';
 import { Confirm, Menu, Prompt } from '../Kit';
 import { CampaignEdition } from './CampaignEdition';
@@ -11,6 +12,7 @@ import { CampaignEdition } from './CampaignEdition';
 export function useCampaignActions() {
   const app = useApp();
   const { open, runDelete } = useFeedback();
+  const showExports = useCampaignExport();
   const protect = useSafetySnapshot();
 
   const campaignOf = (id) => app.records.get('campaigns', id);
@@ -39,6 +41,7 @@ export function useCampaignActions() {
       options: [
         { title: 'Rename', icon: 'pencil', onPress: () => rename(id) },
         { title: 'Rules edition', icon: 'book-open-variant', onPress: () => chooseEdition(id) },
+        { title: 'Export', icon: 'export-variant', onPress: () => showExports(campaignOf(id)) },
         { title: 'Delete', icon: 'delete-outline', danger: true, onPress: () => confirmDelete(id) },
       ],
     });

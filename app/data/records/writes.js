@@ -2,7 +2,7 @@ import { changedKeys, pick } from '../../rules/equal';
 import { childKindsOf, COLLECTIONS, keyOf, parentOf, referencesTo } from '../../rules/kinds';
 import { patch, put, remove } from '../../rules/records/changes';
 import { draftIdOf } from '../../rules/records/drafts';
-import { stampEdit, WHOLE, withoutStamps } from '../../rules/records/edits';
+import { partOf, stampEdit, withoutStamps } from '../../rules/records/edits';
 import { parseOrThrow } from '../../rules/records/forms';
 import { Refusal } from '../../rules/refusal';
 
@@ -36,10 +36,10 @@ export async function planWrites(changes, { read, list, now, phone }) {
   }
 
   function stamps(collection, old, changed) {
-    const { local, mergesWhole } = COLLECTIONS[collection];
     if (!old) return { updatedAt: now };
-    const { updatedAt, edits } = stampEdit(old, mergesWhole ? [WHOLE] : changed, { phone, now });
-    return local || collection === 'settings' ? { updatedAt } : { updatedAt, edits };
+    const parts = changed.map((field) => partOf(collection, field));
+    const { updatedAt, edits } = stampEdit(old, parts, { phone, now });
+    return COLLECTIONS[collection].local || collection === 'settings' ? { updatedAt } : { updatedAt, edits };
   }
 
   async function mergeRecord(collection, key, fields, old) {
@@ -86,7 +86,10 @@ export async function planWrites(changes, { read, list, now, phone }) {
   for (const { op, collection, record, fields, key = keyOf(collection, record) } of changes) {
     if (op === 'put') {
       const replaced = COLLECTIONS[collection].mergesWhole && (await current(collection, key));
-      write(collection, key, { ...valid(collection, record), ...(replaced && stamps(collection, replaced)) });
+      write(collection, key, {
+        ...valid(collection, record),
+        ...(replaced && stamps(collection, replaced, ['id'])),
+      });
       continue;
     }
     const old = await current(collection, key);

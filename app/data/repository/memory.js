@@ -1,6 +1,7 @@
 import { pick } from '../../rules/equal';
 import { COLLECTIONS, indexFieldsOf, keyOf, parentOf } from '../../rules/kinds';
 import { createRepository } from './createRepository';
+import { dumpOfBodies } from './dump';
 
 export function createMemoryRepository() {
   const eachTable = (make) => Object.fromEntries(Object.keys(COLLECTIONS).map((name) => [name, make(name)]));
@@ -20,6 +21,7 @@ export function createMemoryRepository() {
       (await (keys ? tables.getMany(collection, keys) : tables.list(collection))).map((record) =>
         pick(record, indexFieldsOf(collection)),
       ),
+    dump: async (collection) => dumpOfBodies([...data[collection].values()].map((row) => row.body)),
     async upsert(collection, records) {
       for (const record of records) {
         data[collection].set(keyOf(collection, record), {

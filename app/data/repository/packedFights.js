@@ -83,6 +83,17 @@ export function withPackedFights(db, loose) {
       const packs = await (fightId === undefined ? packsWhere('', []) : packsOf([fightId]));
       return [...combatantsIn(packs), ...(await loose.list(collection, fightId))];
     },
+    async dump(collection) {
+      const packs = await db.getAllAsync(
+        'SELECT body, json_array_length(tails) AS count FROM packedFights ORDER BY rowid',
+        [],
+      );
+      const { count, pieces } = await loose.dump(collection);
+      return {
+        count: packs.reduce((sum, pack) => sum + pack.count, count),
+        pieces: [...packs.map(({ body }) => ({ bytes: body, deflated: true })), ...pieces],
+      };
+    },
     async getMany(collection, ids) {
       const wanted = new Set(ids);
       const found = await loose.getMany(collection, ids);

@@ -2,6 +2,7 @@ import { COLLECTIONS, indexFieldsOf, keyOf, parentOf } from '../../rules/kinds';
 import { atomically } from './atomically';
 import { inBatches, parseBodies, placeholders } from './batches';
 import { createRepository } from './createRepository';
+import { BETWEEN_RECORDS, dumpOfBodies } from './dump';
 import { migrate } from './migrations';
 import { PACKED_FIGHTS, withPackedFights } from './packedFights';
 
@@ -37,6 +38,14 @@ function tablesOf(db) {
       const column = `json_extract(body, ${fields.map((field) => `'$.${field}'`)})`;
       const rows = await (keys ? selectKeys(collection, keys, column) : select(collection, '', [], column));
       return rows.map((values) => Object.fromEntries(fields.map((field, at) => [field, values[at]])));
+    },
+    async dump(collection) {
+      const { count, bytes } = await db.getFirstAsync(
+        `SELECT count(*) AS count, CAST(group_concat(body, ?) AS BLOB) AS bytes
+         FROM (SELECT body FROM ${table(collection)} ORDER BY rowid)`,
+        [BETWEEN_RECORDS],
+      );
+      return { count, pieces: count > 0 ? [{ bytes }] : [] };
     },
     upsert: (collection, records) =>
       inBatches(records, (batch) =>
@@ -75,7 +84,11 @@ async function olderRepository(db) {
   const rows = await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table'", []);
   const has = (name) => rows.some((row) => row.name === name);
   const all = tablesOf(db);
-  const tables = { ...all, list: async (name, parentId) => (has(name) ? all.list(name, parentId) : []) };
+  const tables = {
+    ...all,
+    list: async (name, parentId) => (has(name) ? all.list(name, parentId) : []),
+    dump: async (name) => (has(name) ? all.dump(name) : dumpOfBodies([])),
+  };
   return has(PACKED_FIGHTS) ? repositoryOn(db, tables) : createRepository(tables, (work) => work());
 }
 

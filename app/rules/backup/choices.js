@@ -1,11 +1,21 @@
-import { stampAfter } from '../dates';
-import { listsOf, rowId } from './plan';
+import { isWithin } from '../history/splice';
+import { rowId } from './plan';
 
-// A merge's choices are the set of row ids that are ticked.
+// A merge's choices are the set of ids that are ticked: of rows, and of the fields to take from the file.
 
-const isOffered = ({ status }) => status === 'new' || status === 'newer';
+const isOffered = ({ status }) => ['new', 'newer', 'both'].includes(status);
 
-export const usualChoices = ({ rows }) => new Set([...rows.values()].filter(isOffered).map((row) => row.id));
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+/** What ticking a row takes. From an older copy, that leaves out the fields that have only been added to since. */
+function usualFields(row) {
+  if (isOffered(row)) return row.fields.filter(({ fromFile }) => fromFile);
+  const lost = row.fields.filter(({ part }) => !isWithin(row.theirs.record[part], row.mine.record[part]));
+  return lost.length > 0 ? lost : row.fields;
+}
+
+export const usualChoices = ({ rows }) =>
+  new Set(idsOf([...rows.values()].filter(isOffered).flatMap((row) => [row, ...usualFields(row)])));
 
 /** A ticked row still waits for what it needs, so no choice can leave an orphan. */
 export const isTaken = (row, choices) => choices.has(row.id) && row.needs.every(({ id }) => choices.has(id));
@@ -14,36 +24,47 @@ export const isTaken = (row, choices) => choices.has(row.id) && row.needs.every(
 export function toggled(choices, row) {
   const next = new Set(choices);
   const family = [row, ...row.children];
-  if (isTaken(row, choices)) family.forEach(({ id }) => next.delete(id));
-  else [...family, ...row.needs].forEach(({ id }) => next.add(id));
+  if (isTaken(row, choices)) idsOf([...family, ...row.fields]).forEach((id) => next.delete(id));
+  else idsOf([...family, ...row.needs, ...usualFields(row)]).forEach((id) => next.add(id));
+  return next;
+}
+
+/** Ticks these rows as usual, and leaves the fields of those that are ticked already as they were chosen. */
+export function withAllTicked(choices, rows) {
+  const added = rows.flatMap((row) => [
+    row,
+    ...row.children,
+    ...(choices.has(row.id) ? [] : usualFields(row)),
+  ]);
+  return new Set([...choices, ...idsOf(added)]);
+}
+
+/** A row is ticked while any of its fields is. A conflict stays ticked, since keeping yours settles it too. */
+export function toggledField(choices, { id, row }) {
+  const next = new Set(choices);
+  if (!next.delete(id)) idsOf([{ id }, row, ...row.needs]).forEach((one) => next.add(one));
+  else if (row.status !== 'both' && !row.fields.some((field) => next.has(field.id))) next.delete(row.id);
   return next;
 }
 
 export const takenRows = ({ rows }, choices) =>
   [...rows.values()].filter((row) => row.theirs && isTaken(row, choices));
 
-/** The drafts that would hide these rows' new contents. A party's form holds its characters too. */
-export function draftsOver(rows, drafts) {
+/** Whether taking a row brings anything from the file. */
+export const takesFromFile = (row, choices) =>
+  row.fields.length === 0 || row.fields.some(({ id }) => choices.has(id));
+
+/** The drafts that would hide what a merge brings. A party's form holds its characters too. */
+export function draftsOver(plan, choices, drafts) {
   const ids = new Set(
-    rows.map(({ id, collection, theirs }) =>
-      collection === 'characters' ? rowId('parties', theirs.record.partyId) : id,
-    ),
+    takenRows(plan, choices)
+      .filter((row) => takesFromFile(row, choices))
+      .map(({ id, collection, theirs }) =>
+        collection === 'characters' ? rowId('parties', theirs.record.partyId) : id,
+      ),
   );
   return drafts.filter((draft) => ids.has(draft.id));
 }
-
-/** An older copy that the user chose is stamped now, so the copy that they turned down cannot win it back. */
-function incoming({ status, mine, theirs }, now) {
-  if (status !== 'older') return theirs;
-  const updatedAt = stampAfter(new Date(mine.time).toISOString(), now);
-  return { ...theirs, record: { ...theirs.record, updatedAt } };
-}
-
-/** What a merge writes: `lists` of records, and the fights whose combatants and history make way. */
-export const mergeWrites = (rows, now) => ({
-  lists: listsOf(rows.map((row) => incoming(row, now))),
-  replacedFights: rows.filter((row) => row.collection === 'encounters' && row.mine).map((row) => row.mine),
-});
 
 /** What a replace leaves: the file, less its skipped links. */
 export function replacement({ file, skipped }) {

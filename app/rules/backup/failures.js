@@ -15,12 +15,18 @@ export const damagedFile = () =>
     'The file is damaged or incomplete. Copy or export it again. If it was edited, check that it is still JSON.',
   );
 
+/** A file that is something else altogether. */
+export class NotABackup extends InvalidBackup {
+  constructor() {
+    super('It was not made by this app’s “Export backup”. Look for a file named gm-toolkit-backup.');
+  }
+}
+
+export const tooLarge = (most) =>
+  new InvalidBackup(`A backup can hold at most ${most}.`, 'This file is too large');
+
 export function refuseIfTooLarge(bytes) {
-  if (bytes <= LIMITS.backupBytes) return;
-  throw new InvalidBackup(
-    `A backup can be at most ${megabytes(LIMITS.backupBytes)}.`,
-    'This file is too large',
-  );
+  if (bytes > LIMITS.backupBytes) throw tooLarge(megabytes(LIMITS.backupBytes));
 }
 
 export const isDamagedDatabase = (error) => /malformed|not a database/i.test(error?.message);

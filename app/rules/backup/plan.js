@@ -1,10 +1,9 @@
 import { ms } from '../dates';
-import { equal } from '../equal';
 import { COLLECTIONS, keyOf, kindOfType, parentOf, targetsOf } from '../kinds';
 import { draftIdOf } from '../records/drafts';
-import { compare } from '../text';
 import { withOwnCombatantIds } from './combatantIds';
-import { eachList, LISTS } from './format';
+import { LISTS } from './format';
+import { reconcile } from './reconcile';
 
 /** What is compared one by one. Combatants go with their fight. */
 const UNITS = LISTS.filter((name) => name !== 'combatants');
@@ -35,15 +34,17 @@ function unitsOf(data) {
   return units;
 }
 
-const unstamped = (record) => ({ ...record, updatedAt: null });
-const contentOf = ({ record, members }) =>
-  [record, ...[...members].sort((a, b) => compare(a.id, b.id))].map(unstamped);
+/** A setup that nobody touched, or that is empty, was most likely discarded here. */
+const isUnusedSetup = ({ collection, record, members }) =>
+  collection === 'encounters' && record.status === 'setup' && (record.disposable || members.length === 0);
 
-function statusOf(mine, theirs) {
-  if (!mine) return 'new';
-  if (!theirs) return 'absent';
-  if (theirs.time > mine.time) return 'newer';
-  return equal(contentOf(mine), contentOf(theirs)) ? 'same' : 'older';
+function standing({ collection, mine, theirs }, mode, clocks) {
+  if (!mine) return { status: mode === 'merge' && isUnusedSetup(theirs) ? 'unused' : 'new' };
+  if (!theirs) return { status: 'absent' };
+  const settled = reconcile(collection, mine, theirs, clocks);
+  if (mode === 'merge') return settled;
+  const losesWork = settled.parts.some(({ fromFile, conflict }) => conflict || !fromFile);
+  return { ...settled, status: losesWork ? 'older' : settled.status };
 }
 
 function parentIdOf({ collection, record }) {
@@ -55,13 +56,18 @@ export const targetIdOf = (link) => rowId(kindOfType(link.entityType).collection
 
 /**
  * Compares a file's data with this phone's, for 'merge' or 'replace'. Returns `{ mode, rows, skipped, file }`.
- * `rows` maps an id to `{ id, collection, mine, theirs, status, needs, under, children }`, parents first.
+ * `rows` maps an id to `{ id, collection, mine, theirs, status, fields, merged, deleted, needs, under, children }`,
+ * parents first.
  * - `status` is how the file's copy stands: 'new', 'newer', 'older' (a tie too), 'same' or 'absent'.
+ *   A merge also has 'both', for a conflict, and 'unused', for a new setup that holds no work.
+ * - `fields` are the parts in which two copies differ, `{ id, row, part, fromFile, conflict }`, and `merged` is
+ *   the record that the usual rule makes of them.
+ * - `deleted` says that a new record is one that was deleted here. `deleted` in the options has their row ids.
  * - `needs` are the new rows that it cannot be added without.
  * - `under` is its parent, where both are new or both absent.
  * `skipped` are the file's links that would point at nothing.
  */
-export function planImport(local, file, mode) {
+export function planImport(local, file, mode, { deleted = new Set(), ...clocks } = {}) {
   const mine = unitsOf(local);
   const theirs = unitsOf(mode === 'merge' ? withOwnCombatantIds(file, local) : file);
   const willExist = (id) => theirs.has(id) || (mode === 'merge' && mine.has(id));
@@ -80,7 +86,9 @@ export function planImport(local, file, mode) {
   for (const collection of UNITS) {
     for (const id of ids.filter((one) => one.startsWith(rowId(collection, '')))) {
       const row = { id, collection, mine: mine.get(id), theirs: theirs.get(id), children: [] };
-      rows.set(id, { ...row, status: statusOf(row.mine, row.theirs) });
+      const { parts = [], ...settled } = standing(row, mode, clocks);
+      const fields = parts.map((one) => ({ ...one, id: `${id}\n${one.part}`, row }));
+      rows.set(id, Object.assign(row, settled, { fields, deleted: !row.mine && deleted.has(id) }));
     }
   }
   for (const row of rows.values()) {
@@ -90,18 +98,9 @@ export function planImport(local, file, mode) {
     row.needs = [parent, target].filter((needed) => needed?.status === 'new');
     if (parent?.status === row.status && ['new', 'absent'].includes(row.status)) {
       row.under = parent;
+      row.deleted ||= parent.deleted;
       parent.children.push(row);
     }
   }
   return { mode, rows, skipped, file };
-}
-
-/** The records of these units, as a backup's lists. */
-export function listsOf(units) {
-  const lists = eachList(() => []);
-  for (const { collection, record, members } of units) {
-    lists[collection].push(record);
-    lists.combatants.push(...members);
-  }
-  return lists;
 }

@@ -1,16 +1,13 @@
-import { showDate, showDateTime } from '../dates';
 import { COLLECTIONS } from '../kinds';
-import { NOTE_SECTIONS } from '../notes';
 import { capitalised, counted, dotted, grouped } from '../text';
+import { describeDifference } from './comparison';
 import { countOf, LISTS } from './format';
-import { fightName, nameOf, quoted } from './labels';
+import { fightName, listed, nameOf, quoted } from './labels';
 import { rowId, targetIdOf } from './plan';
 
 // The words of the confirmation screen.
 
 const recordOf = (row) => row && (row.theirs ?? row.mine).record;
-
-const listed = (parts) => [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
 
 /** `entryName(id)` names a bundled monster or item, if this app has it. */
 export function rowTitle(row, { rows }, entryName) {
@@ -32,23 +29,8 @@ function contents(row) {
   return parts.length ? ` with ${listed(parts)}` : '';
 }
 
-function times({ mine, theirs }) {
-  if (!mine?.time || !theirs?.time) return '';
-  const instants = [mine, theirs].map(({ time }) => new Date(time).toISOString());
-  const show = showDate(instants[0]) === showDate(instants[1]) ? showDateTime : showDate;
-  return `yours ${show(instants[0])}, file’s ${show(instants[1])}`;
-}
-
-/** Two dates do not show which copy of a note was blanked. Its length does. */
-function lengths({ collection, mine, theirs }) {
-  if (collection !== 'notes' || !mine || !theirs) return '';
-  const [yours, files] = [mine, theirs].map(
-    ({ record }) => NOTE_SECTIONS.flatMap(({ key }) => record[key].match(/\S+/g) ?? []).length,
-  );
-  return yours === files ? '' : `yours has ${counted(yours, 'word')}, file’s ${grouped(files)}`;
-}
-
-export function rowDetail(row, { rows }) {
+/** `source` is what the backup is called: 'file' or 'snapshot'. */
+export function rowDetail(row, { mode, rows }, source) {
   const { noun, parent } = COLLECTIONS[row.collection];
   const record = recordOf(row);
   const owner = parent && !row.under && recordOf(rows.get(rowId(parent.collection, record[parent.field])));
@@ -56,8 +38,7 @@ export function rowDetail(row, { rows }) {
   return dotted(
     `${capitalised(noun)}${owner ? ` in ${owner.name}` : ''}${contents(row)}`,
     oldName && oldName !== nameOf(record) && `yours is named ${quoted(oldName)}`,
-    row.status !== 'same' && times(row),
-    lengths(row),
+    describeDifference(row, mode, source),
   );
 }
 
@@ -66,7 +47,7 @@ export function sections({ mode, rows }) {
   const top = [...rows.values()].filter((row) => !row.under);
   const having = (...statuses) => statuses.flatMap((status) => top.filter((row) => row.status === status));
   return mode === 'merge'
-    ? { changes: having('new', 'newer'), kept: having('older', 'same', 'absent') }
+    ? { changes: having('both', 'new', 'newer'), kept: having('older', 'unused', 'same', 'absent') }
     : { changes: having('absent', 'older', 'newer', 'new'), kept: having('same') };
 }
 
@@ -83,8 +64,8 @@ export const describeChanges = (rows) =>
     rows,
     [
       [['absent'], 'to erase'],
-      [['new'], 'to add'],
-      [['newer', 'older'], 'to update'],
+      [['new', 'unused'], 'to add'],
+      [['both', 'newer', 'older'], 'to update'],
     ],
     ', ',
   ) || 'Nothing to change';
@@ -94,6 +75,7 @@ export const describeKept = (rows) =>
     rows,
     [
       [['older'], 'is newer on this phone', 'are newer on this phone'],
+      [['unused'], 'unused fight setup', 'unused fight setups'],
       [['same'], 'is the same', 'are the same'],
       [['absent'], 'is only on this phone', 'are only on this phone'],
     ],
@@ -113,17 +95,21 @@ export const describeUnexported = (drafts) =>
   `${counted(drafts.length, 'unfinished draft is', 'unfinished drafts are')} left out of exports until complete: ${draftNames(drafts)}.`;
 
 /** What else the user should know before they confirm, a sentence each. */
-export function cautions({ rows, skipped }, { unknown, unknownLinks = [], drafts }) {
+export function cautions({ mode, rows, skipped }, { campaign, unknown, unknownLinks = [], drafts }) {
   const place = (link) => {
-    const campaign = recordOf(rows.get(rowId('campaigns', link.campaignId)));
-    return campaign
-      ? `a missing ${link.entityType} in ${quoted(campaign.name)}`
-      : 'one in a missing campaign';
+    const owner = recordOf(rows.get(rowId('campaigns', link.campaignId)));
+    return owner ? `a missing ${link.entityType} in ${quoted(owner.name)}` : 'one in a missing campaign';
   };
 
   const links = counted(skipped.length, 'link points at nothing and is', 'links point at nothing and are');
   const unknownTypes = [...new Set(unknownLinks.map((link) => quoted(link.entityType)))];
+  const conflicts = [...rows.values()].filter(({ status }) => status === 'both').length;
   return [
+    conflicts > 0 &&
+      `${counted(conflicts, 'record was', 'records were')} changed on both sides. The newer edit stays unless you open the row and choose. The other goes to History, except for a fight.`,
+    campaign !== undefined &&
+      mode === 'replace' &&
+      `This file holds only ${quoted(campaign)}. Choose Merge to keep your other campaigns.`,
     skipped.length > 0 && `${links} skipped: ${firstFew(skipped.map(place))}.`,
     unknownLinks.length > 0 &&
       `${counted(unknownLinks.length, 'link is', 'links are')} skipped, as this version of the app can’t link ${firstFew(unknownTypes)}. Keep the file, and import it again after an update.`,

@@ -20,17 +20,21 @@ export const isSafety = ({ reason }) => !['daily', 'leaving', 'manual'].includes
 
 export const holdsRecords = ({ counts }) => counts.some(Boolean);
 
-/** The name says all that a list needs, so there is no index to damage. `changedAt` is the data's last change. */
-export const snapshotName = ({ takenAt, reason, changedAt, counts }) =>
-  `${ms(takenAt)}_${reason.replaceAll(' ', '-')}_${ms(changedAt)}_${counts.join('-')}.json.gz`;
+/**
+ * The name says all that a list needs, so there is no index to damage. `changedAt` is the data's last change.
+ * `number` counts up from one snapshot to the next, which the clock may not. The first release wrote none.
+ */
+export const snapshotName = ({ takenAt, reason, changedAt, counts, number }) =>
+  `${ms(takenAt)}_${reason.replaceAll(' ', '-')}_${ms(changedAt)}_${counts.join('-')}_${number}.json.gz`;
 
 /** Undefined for any other file, such as one that a crash left half written. */
 export function readSnapshotName(name) {
-  const [, time, reason, changed, counts] =
-    /^(\d{1,15})_([a-z-]+)_(\d+)_([\d-]+)\.json\.gz$/.exec(name) ?? [];
+  const [, time, reason, changed, counts, number = 0] =
+    /^(\d{1,15})_([a-z-]+)_(\d+)_([\d-]+)(?:_(\d+))?\.json\.gz$/.exec(name) ?? [];
   return (
     time && {
       name,
+      number: Number(number),
       time: Number(time),
       takenAt: new Date(Number(time)).toISOString(),
       reason: reason.replaceAll('-', ' '),

@@ -1,8 +1,18 @@
+import { megabytes } from './format';
 import { DAY, holdsRecords, HOUR, isSafety } from './snapshots';
 
 /** Android uploads nothing once an app passes 25 MB. */
 export const BUDGET_BYTES = 20_000_000;
 export const NEAR_BUDGET_BYTES = 16_000_000;
+
+/** What to say once the database nears that limit. */
+export const sizeWarning = (bytes) =>
+  bytes >= NEAR_BUDGET_BYTES
+    ? `Your data takes ${megabytes(bytes)}. Android stops backing up an app at 25 MB, without a warning, so export regularly.`
+    : null;
+
+/** How many snapshots taken by hand are kept, whatever the room. */
+export const MANUAL_KEPT = 20;
 
 /** The first snapshot of each of the latest periods that have one: a later mistake cannot displace it. */
 function firstOfEach(newestFirst, period, count) {
@@ -11,7 +21,8 @@ function firstOfEach(newestFirst, period, count) {
 }
 
 /** Those from just before each run of destructive steps. */
-const runStarts = (safety) => safety.filter(({ time }, at) => !(time - safety[at + 1]?.time < HOUR / 4));
+const runStarts = (safety) =>
+  safety.filter(({ time }, at) => !(Math.abs(time - safety[at + 1]?.time) < HOUR / 4));
 
 /** The heads of all lists, then all their seconds, and so on. */
 const interleaved = (lists) =>
@@ -26,9 +37,9 @@ const interleaved = (lists) =>
 export function thin(newestFirst, { pinned = [], room }) {
   const filled = newestFirst.filter(holdsRecords);
   const safety = filled.filter(isSafety);
-  const automatic = filled.filter((snapshot) => !isSafety(snapshot));
+  const automatic = filled.filter(({ reason }) => reason === 'daily' || reason === 'leaving');
   const months = firstOfEach(filled, 30 * DAY, 12);
-  const lastQuarter = filled.filter(({ time }) => filled[0].time - time < 90 * DAY);
+  const lastQuarter = filled.slice(0, filled.indexOf(months.slice(0, 4).at(-1)) + 1);
   const largest = lastQuarter.reduce((best, one) => (one.size > best.size ? one : best), lastQuarter[0]);
 
   const essential = new Set([
@@ -39,6 +50,7 @@ export function thin(newestFirst, { pinned = [], room }) {
     // Deleting only shrinks the data, so the largest is from before any run of deletes.
     largest,
     ...months.slice(0, 2),
+    ...newestFirst.filter(({ reason }) => reason === 'manual').slice(0, MANUAL_KEPT),
   ]);
   const wanted = interleaved([
     runStarts(safety).slice(0, 5),

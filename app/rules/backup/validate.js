@@ -1,10 +1,13 @@
+import * as v from 'valibot';
 import { COLLECTIONS, keyOf, LINKABLE_KINDS, parentOf } from '../kinds';
 import { LIMITS } from '../limits';
+import { editsSchema } from '../records/edits';
 import { check, instant } from '../records/fields';
 import { capitalised, grouped } from '../text';
-import { damagedFile, InvalidBackup } from './failures';
+import { InvalidBackup, NotABackup } from './failures';
 import { FORMAT, LISTS, VERSION } from './format';
 import { fightName, pointTo, quoted } from './labels';
+import { checkLeniently } from './lenient';
 
 /** The lists that every version 1 file has. Any other is optional. */
 const REQUIRED = 'campaigns links parties characters groups bosses encounters combatants notes'.split(' ');
@@ -13,22 +16,8 @@ const RECORDS_A_STEP = 200;
 
 const isObject = (value) => Boolean(value) && typeof value === 'object' && !Array.isArray(value);
 
-const somethingElse = () =>
-  new InvalidBackup(
-    'It was not made by this app’s “Export backup”. Look for a file named gm-toolkit-backup.',
-  );
-
-function parse(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    const head = text.slice(0, 200).trim();
-    throw head === '' || head.startsWith('{') || head.includes(FORMAT) ? damagedFile() : somethingElse();
-  }
-}
-
 function checkEnvelope(file) {
-  if (file?.format !== FORMAT) throw somethingElse();
+  if (file?.format !== FORMAT) throw new NotABackup();
   if (Number.isInteger(file.version) && file.version > VERSION) {
     throw new InvalidBackup('Update the app, then import it again.', 'A newer app made this backup');
   }
@@ -119,17 +108,21 @@ const isUnknownLink = (link) =>
   typeof link?.entityType === 'string' && !LINKABLE_KINDS.some(({ type }) => type === link.entityType);
 
 /**
- * Checks a whole file with the forms' own schemas. Rejects with an InvalidBackup, or resolves to
- * `{ exportedAt, data, drafts, unknown, unknownLinks }`. The last two are the collections and the links
- * that this version cannot store.
+ * Checks a whole parsed file with the forms' own schemas. Rejects with an InvalidBackup, or resolves to
+ * `{ exportedAt, campaign, data, drafts, unknown, unknownLinks }`. `campaign` names the one that it was made for,
+ * if any. The last two are the collections and the links that this version cannot store.
  */
-export async function readBackup(text, yieldToUi) {
-  const file = parse(text);
+export async function readBackup(file, yieldToUi) {
   checkEnvelope(file);
   const problems = createProblems();
   function valid(name, given, where) {
-    const { value, errors } = check(COLLECTIONS[name].schema, upgraded(name, withoutNullTime(given)));
+    const { value, errors } = checkLeniently(
+      COLLECTIONS[name].schema,
+      upgraded(name, withoutNullTime(given)),
+    );
     if (errors) problems.add(where(), Object.values(errors)[0]);
+    // Without them the record merges as a whole, so nothing is lost.
+    if (value && 'edits' in value && !v.is(editsSchema, value.edits)) delete value.edits;
     return value;
   }
 
@@ -149,5 +142,6 @@ export async function readBackup(text, yieldToUi) {
   problems.refuse();
 
   const unknown = Object.keys(file.data).filter((name) => !Object.hasOwn(data, name));
-  return { exportedAt: file.exportedAt, data, drafts: draftsOf(file), unknown, unknownLinks };
+  const campaign = typeof file.campaign === 'string' ? file.campaign : undefined;
+  return { exportedAt: file.exportedAt, campaign, data, drafts: draftsOf(file), unknown, unknownLinks };
 }

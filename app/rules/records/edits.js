@@ -1,16 +1,24 @@
 import * as v from 'valibot';
 import { ms, stampAfter } from '../dates';
+import { COLLECTIONS } from '../kinds';
 
 // What lets a merge work field by field. A record that has been changed carries `edits`:
-// - `fields`: for each changed field, its last edit as `[phone, tick, time]`. A phone's ticks only rise,
+// - `fields`: for each changed field (see `partOf`), its last edit as `[phone, tick, time]`. A phone's ticks only rise,
 //   whatever its clock does, and `time` is what that clock said.
 // - `seen`: for each phone, the highest tick that this copy has taken in.
 // - `since`: the record's `updatedAt` before the first of these edits. Every other field dates from then.
 // - `upTo`: the `updatedAt` that all this describes. A program that knows nothing of edits leaves it behind.
 // Times are in milliseconds.
 
-/** The one "field" of a kind that `mergesWhole`. */
+/** The one part of a kind that `mergesWhole`. */
 export const WHOLE = '*';
+
+/** What a field is merged as: itself, the group that its kind `mergesTogether`, or the whole record. */
+export function partOf(collection, field) {
+  const { mergesWhole, mergesTogether = {} } = COLLECTIONS[collection];
+  if (mergesWhole) return WHOLE;
+  return Object.keys(mergesTogether).find((group) => mergesTogether[group].includes(field)) ?? field;
+}
 
 const time = v.pipe(v.number(), v.safeInteger(), v.minValue(-8e15), v.maxValue(8e15));
 

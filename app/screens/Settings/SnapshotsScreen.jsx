@@ -1,8 +1,9 @@
 import { useBackupActions } from '../../Components/Backup/useBackupActions';
-import { Button, Empty, Icon, Notice, Row, Screen, Txt } from '../../Components/Kit';
+import { Button, Empty, Notice, Row, Screen, Txt, Well } from '../../Components/Kit';
 import { useSnapshots } from '../../hooks/useSnapshots';
 import { describeCounts } from '../../rules/backup/format';
 import { isSafety, REASONS } from '../../rules/backup/snapshots';
+import { MANUAL_KEPT } from '../../rules/backup/thinning';
 import { showDateTime } from '../../rules/dates';
 
 function SnapshotRow({ snapshot, onPress }) {
@@ -15,7 +16,7 @@ function SnapshotRow({ snapshot, onPress }) {
       label={`${reason}, ${date}`}
       detail={`${reason}\n${describeCounts(snapshot.counts)}`}
       detailLines={5}
-      badge={<Icon name="chevron-right" color="muted" />}
+      chevron
       once
       onPress={onPress}
     />
@@ -41,12 +42,14 @@ export function SnapshotsScreen({ navigation }) {
       ) : (
         <Txt kind="small" color="muted">
           Open one to see how it differs from today. You can bring back a single campaign or note, or
-          everything.
+          everything. The latest {MANUAL_KEPT} that you take yourself are kept; the rest thin out with age.
         </Txt>
       )}
-      {snapshots?.map((snapshot) => (
-        <SnapshotRow key={snapshot.name} snapshot={snapshot} onPress={() => restore(snapshot.name)} />
-      ))}
+      <Well>
+        {snapshots?.map((snapshot) => (
+          <SnapshotRow key={snapshot.name} snapshot={snapshot} onPress={() => restore(snapshot.name)} />
+        ))}
+      </Well>
     </Screen>
   );
 }

@@ -1,30 +1,35 @@
-import { Gunzip, Gzip, strToU8 } from 'fflate';
-import { damagedFile, InvalidBackup, refuseIfTooLarge } from '../../rules/backup/failures';
-import { jsonPieces } from '../../rules/backup/format';
+import { Gunzip, Gzip, unzipSync } from 'fflate';
+import { damagedFile, InvalidBackup, NotABackup, refuseIfTooLarge } from '../../rules/backup/failures';
+import { FORMAT } from '../../rules/backup/format';
+import { createParser } from '../../rules/backup/parse';
 import { Refusal } from '../../rules/refusal';
 import { logAs } from '../errors';
+import { joined, plainBytes } from './pieces';
 
-const STEP_BYTES = 32_768;
+/** About 10 ms of compressing without a JIT. */
+const STEP_BYTES = 8192;
+const COMPARED_A_STEP = 262_144;
 
-function joined(chunks) {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  chunks.reduce((at, chunk) => (bytes.set(chunk, at), at + chunk.length), 0);
-  return bytes;
+/** Gives `take` the pieces' bytes, a little at a time. */
+async function feed(pieces, take, yieldToUi, onProgress) {
+  for (const [done, piece] of pieces.entries()) {
+    const bytes = plainBytes(piece);
+    for (let at = 0; at < bytes.length; at += STEP_BYTES) {
+      take(
+        bytes.subarray(at, at + STEP_BYTES),
+        done === pieces.length - 1 && at + STEP_BYTES >= bytes.length,
+      );
+      onProgress?.((done + at / bytes.length) / pieces.length);
+      await yieldToUi();
+    }
+  }
 }
 
-/** A backup as gzip, a little at a time. */
-export async function compress(backup, yieldToUi) {
+/** A backup's pieces as gzip. */
+export async function compress(pieces, yieldToUi) {
   const chunks = [];
   const gzip = new Gzip({ level: 1, mtime: 0 }, (chunk) => chunks.push(chunk));
-  let text = '';
-  for (const piece of jsonPieces(backup)) {
-    text += piece;
-    if (text.length < STEP_BYTES) continue;
-    gzip.push(strToU8(text));
-    text = '';
-    await yieldToUi();
-  }
-  gzip.push(strToU8(text), true);
+  await feed(pieces, (chunk, last) => gzip.push(chunk, last), yieldToUi);
   return joined(chunks);
 }
 
@@ -35,47 +40,91 @@ function checkedGunzip(bytes, take) {
   const again = new Gzip({ level: 0 }, (chunk, last) => {
     if (last && checksumOf(chunk) !== checksumOf(bytes)) throw damagedFile();
   });
-  return new Gunzip((chunk, last) => {
+  const gunzip = new Gunzip((chunk, last) => {
     take(chunk, last);
     again.push(chunk, last);
   });
+  return (chunk, last) => gunzip.push(chunk, last);
 }
 
-/** The text of an exported file, or of a compressed snapshot. */
-export async function decode(bytes, yieldToUi, onProgress) {
+/** White space, and what byte-order marks and UTF-16 put before a text's first character. */
+const PADDING = [0x00, 0x09, 0x0a, 0x0d, 0x20, 0xbb, 0xbf, 0xef, 0xfe, 0xff];
+
+/** Turns chunks of a file into text for `parser`. One that does not begin as a backup does is refused at once. */
+function textReader(parser, limited) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const pieces = [];
-  let size = 0;
-  function take(chunk, last) {
-    refuseIfTooLarge((size += chunk.length));
-    pieces.push(decoder.decode(chunk, { stream: !last }));
-  }
-  const compressed = bytes[0] === 0x1f && bytes[1] === 0x8b;
-  const stream = compressed ? checkedGunzip(bytes, take) : { push: take };
-  for (let at = 0; at < bytes.length; at += STEP_BYTES) {
-    const last = at + STEP_BYTES >= bytes.length;
+  let [size, first] = [0, undefined];
+  function decoded(chunk, last) {
     try {
-      stream.push(bytes.subarray(at, at + STEP_BYTES), last);
-    } catch (error) {
-      if (error instanceof Refusal) throw error;
-      if (compressed) throw damagedFile();
+      return decoder.decode(chunk, { stream: !last });
+    } catch {
       throw new InvalidBackup(
         'It is damaged, or is not UTF-8 text. If it was edited, save it again with the encoding UTF-8.',
       );
     }
-    onProgress?.(at / bytes.length);
-    await yieldToUi();
   }
-  return pieces.join('');
+  return (chunk, last) => {
+    if (limited) refuseIfTooLarge((size += chunk.length));
+    first ??= chunk.find((byte) => !PADDING.includes(byte));
+    if (first !== undefined && String.fromCharCode(first) !== '{') throw new NotABackup();
+    parser.push(decoded(chunk, last));
+  };
+}
+
+/** The JSON in a backup's pieces, parsed. A single piece may be gzip. */
+export async function decode(pieces, { yieldToUi, onProgress, limited }) {
+  const parser = createParser({ limited });
+  const read = textReader(parser, limited);
+  const [{ bytes }] = pieces;
+  try {
+    const take = bytes[0] === 0x1f && bytes[1] === 0x8b ? checkedGunzip(bytes, read) : read;
+    await feed(pieces, take, yieldToUi, onProgress);
+  } catch (error) {
+    throw error instanceof Refusal ? error : damagedFile();
+  }
+  return parser.finish();
+}
+
+function entriesOf(zip, filter) {
+  try {
+    return Object.values(unzipSync(zip, { filter }));
+  } catch {
+    throw damagedFile();
+  }
+}
+
+/** The backup inside a zip, or any other file as it is. */
+export function unzipped(bytes) {
+  if (bytes.subarray(0, 4).join() !== '80,75,3,4') return bytes;
+  const entries = [];
+  entriesOf(bytes, (entry) => void entries.push(entry));
+  // A name that begins with a dot is the system's own, such as a Mac's "._backup.json".
+  const possible = entries.filter(({ name }) => /(^|\/)[^./][^/]*\.(json|gz|txt)$/i.test(name));
+  const named = possible.filter(({ name }) => name.split('/').at(-1).includes(FORMAT));
+  const found = named.length > 0 ? named : possible;
+  if (named.length > 1) {
+    throw new InvalidBackup('Unzip it, and choose one of them.', 'This zip holds several backups');
+  }
+  if (found.length !== 1) throw new NotABackup();
+  refuseIfTooLarge(found[0].originalSize);
+  return entriesOf(bytes, ({ name }) => name === found[0].name)[0];
+}
+
+function agree(one, other, from, to) {
+  for (let at = from; at < to; at += 1) if (one[at] !== other[at]) return false;
+  return true;
 }
 
 /** Writes a new file and reads it back. One that fails is removed. */
-export async function writeVerified(file, bytes) {
+export async function writeVerified(file, bytes, yieldToUi) {
   try {
     await file.write(bytes);
     const stored = await file.read();
     let same = stored.length === bytes.length;
-    for (let at = 0; same && at < bytes.length; at += 1) same = stored[at] === bytes[at];
+    for (let at = 0; same && at < bytes.length; at += COMPARED_A_STEP) {
+      same = agree(stored, bytes, at, Math.min(at + COMPARED_A_STEP, bytes.length));
+      await yieldToUi();
+    }
     if (!same) throw new Refusal('The file did not read back as it was written. The storage may be failing.');
   } catch (error) {
     await file.remove().catch(logAs('removing a half-written file'));

@@ -1,4 +1,4 @@
-import { firstUnexported } from '../../rules/backup/reminder';
+import { exportStatus, firstUnexported } from '../../rules/backup/reminder';
 import { LAST_CHANGE } from '../../rules/kinds/deviceValue';
 import { setDeviceValue } from '../../rules/records/changes';
 
@@ -10,25 +10,43 @@ export const UNDO = 'backup.undo';
 export const FOLDER = 'backup.folder';
 /** The name of the last snapshot that was copied there. */
 export const COPIED = 'backup.copied';
-/** When the export that last went to the share sheet was made. */
-export const SHARED = 'backup.shared';
-const UNEXPORTED = 'backup.unexportedSince';
+/** `{ exportedAt, changedAt, settings }`: the newest export that is somewhere safe, and the state that it holds. */
+export const EXPORTED = 'backup.exported';
+/** The same for one that went to the share sheet, until the user says whether they saved it. */
+export const SHARED = 'backup.awaitingAnswer';
+/** When the first change was made that is in no export, and that no reminder was dismissed for. */
+export const UNEXPORTED = 'backup.firstUnexported';
+/** The data's last change when the reminder was dismissed. */
 const DISMISSED = 'backup.reminderDismissed';
+/** The database's size when its warning was dismissed. */
+export const SIZE_NOTED = 'backup.sizeNoted';
 
 export const storeDeviceValue = ({ records }, id, value) => records.commit([setDeviceValue(id, value)]);
 
-export const unexportedSince = (records) =>
-  firstUnexported({
+/** `{ exportedAt, dataChanged, settingsChanged }`. */
+export const exportStatusOf = (records, now) =>
+  exportStatus({
+    exported: records.device(EXPORTED),
     changedAt: records.device(LAST_CHANGE),
-    noted: records.device(UNEXPORTED),
-    lastExportAt: records.settings().lastExportAt,
-    dismissedAt: records.device(DISMISSED),
+    settings: records.settings(),
+    now,
   });
+
+export const unexportedSince = (records, now) =>
+  exportStatusOf(records, now).dataChanged
+    ? firstUnexported({
+        changedAt: records.device(LAST_CHANGE),
+        noted: records.device(UNEXPORTED),
+        dismissed: records.device(DISMISSED),
+        now,
+      })
+    : null;
 
 /** Holds on to the first change since the last export, before later ones hide it. */
 export async function noteUnexported(app) {
-  const since = unexportedSince(app.records);
+  const since = unexportedSince(app.records, app.now());
   if (since && since !== app.records.device(UNEXPORTED)) await storeDeviceValue(app, UNEXPORTED, since);
 }
 
-export const dismissReminder = (app) => storeDeviceValue(app, DISMISSED, app.now());
+export const dismissReminder = ({ records }) =>
+  records.commit([setDeviceValue(DISMISSED, records.device(LAST_CHANGE)), setDeviceValue(UNEXPORTED, null)]);

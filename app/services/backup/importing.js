@@ -1,12 +1,17 @@
+import { strToU8 } from 'fflate';
 import { defaultSettings } from '../../data/records';
-import { draftsOver, mergeWrites, replacement, takenRows, usualChoices } from '../../rules/backup/choices';
+import { draftsOver, replacement, usualChoices } from '../../rules/backup/choices';
 import { explained } from '../../rules/backup/failures';
-import { eachList, LISTS } from '../../rules/backup/format';
+import { countsOf, eachList, LISTS, megabytes } from '../../rules/backup/format';
+import { mergeWrites } from '../../rules/backup/mergeWrites';
 import { planImport } from '../../rules/backup/plan';
 import { keyOf } from '../../rules/kinds';
-import { LAST_CHANGE } from '../../rules/kinds/deviceValue';
+import { LAST_CHANGE, PHONE } from '../../rules/kinds/deviceValue';
+import { LIMITS } from '../../rules/limits';
 import { Refusal } from '../../rules/refusal';
+import { logAs } from '../errors';
 import { COPIED, FOLDER, UNDO } from './deviceValues';
+import { heldElsewhere } from './exporting';
 import { currentState } from './state';
 
 const RECORDS_A_STEP = 250;
@@ -29,22 +34,48 @@ async function store(tx, lists, onProgress) {
   }
 }
 
-/** Adds and overwrites the plan's taken `rows`. */
-async function merge(tx, { rows, now }, onProgress) {
-  const { lists, replacedFights } = mergeWrites(rows, now);
+/** About the size of these records in a backup file. */
+async function bytesOf(records, yieldToUi) {
+  let bytes = 0;
+  for (let at = 0; at < records.length; at += RECORDS_A_STEP) {
+    bytes += strToU8(JSON.stringify(records.slice(at, at + RECORDS_A_STEP))).length;
+    await yieldToUi();
+  }
+  return bytes + records.length;
+}
+
+/** A merge must not leave more than an export can bring back. */
+async function refuseOvergrowth({ yieldToUi }, local, lists) {
+  const after = LISTS.flatMap((name) => {
+    const written = new Set(lists[name].map((record) => keyOf(name, record)));
+    return [...local[name].filter((record) => !written.has(keyOf(name, record))), ...lists[name]];
+  });
+  if ((await bytesOf(after, yieldToUi)) <= LIMITS.backupBytes) return;
+  throw new Refusal(
+    `Nothing was changed. Your data would pass ${megabytes(LIMITS.backupBytes)}, the most that a backup can hold. Untick some of it.`,
+  );
+}
+
+async function merge(app, tx, history, { plan, choices, local }, onProgress) {
+  const editor = { phone: app.records.phone(), now: app.now() };
+  const { lists, replacedFights, losers } = mergeWrites(plan, choices, editor);
+  await refuseOvergrowth(app, local, lists);
   await erase(
     tx,
     'combatants',
     replacedFights.flatMap((fight) => fight.members),
   );
   for (const { record } of replacedFights) await erase(tx, 'steps', await tx.list('steps', record.id));
-  await erase(tx, 'drafts', draftsOver(rows, await tx.list('drafts')));
+  await erase(tx, 'drafts', draftsOver(plan, choices, await tx.list('drafts')));
   await store(tx, lists, onProgress);
+  for (const { collection, key, record } of losers) history.keepUnused(collection, key, record);
 }
 
 /** Leaves exactly this data and these drafts. */
 async function replace(tx, { data, drafts }, onProgress) {
   for (const name of [...LISTS, 'steps', 'drafts']) await tx.clear(name);
+  // Edits from here on do not follow from those that this phone made before, so it takes a new name.
+  await tx.delete('device', [PHONE]);
   await store(tx, data, onProgress);
   await tx.upsert('settings', [data.settings]);
   await tx.upsert('drafts', drafts);
@@ -61,49 +92,80 @@ async function clearAll(tx) {
   );
 }
 
-/** One transaction. The offer to undo it, `{ snapshot, reason }`, is stored with it, so neither exists without the other. */
-const rewrite = (app, work, undo, keeping) =>
+const offerToUndo = (app, snapshot, reason) => (snapshot ? { snapshot, reason, at: app.now() } : null);
+
+/** One transaction. `work` resolves to the offer to undo it, which is stored with it, so neither exists without the other. */
+const rewrite = (app, work, keeping) =>
   explained('Nothing was changed.', () =>
-    app.records.rewrite(async (tx) => {
-      await work(tx);
-      await tx.upsert('device', [{ id: UNDO, value: undo?.snapshot ? { ...undo, at: app.now() } : null }]);
+    app.records.rewrite(async (tx, history) => {
+      const offer = await work(tx, history);
+      await tx.upsert('device', [{ id: UNDO, value: offer ?? null }]);
     }, keeping),
   );
 
 /** A new object after every change to backed-up data. */
 const dataVersion = ({ records }) => records.get('device', LAST_CHANGE);
 
-/** A backup beside this phone's data: `{ backup, reason, local, seen, plan, choices }`. */
+/** The plan for what `compareBackup` gave, in either mode. */
+export const planFor = (app, { backup, local, deleted }, mode) =>
+  planImport(local, backup.data, mode, { deleted, now: app.now(), exportedAt: backup.exportedAt });
+
+/** A backup beside this phone's data: `{ backup, reason, local, deleted, seen, plan, choices }`. */
 export async function compareBackup(app, { backup, reason }, mode) {
   await app.records.flush();
   const seen = dataVersion(app);
   const { data: local } = await currentState(app);
-  const plan = planImport(local, backup.data, mode);
-  return { backup, reason, local, seen, plan, choices: usualChoices(plan) };
+  const deletions = await app.records.read((tx) => tx.index('deletions'));
+  const compared = { backup, reason, local, deleted: new Set(deletions.map(({ id }) => id)), seen };
+  const plan = planFor(app, compared, mode);
+  return {
+    ...compared,
+    plan,
+    choices: usualChoices(mode === 'merge' ? plan : planFor(app, compared, 'merge')),
+  };
 }
+
+const standingOf = ({ status, fields }) =>
+  [status, ...fields.map(({ part, fromFile }) => part + fromFile)].join();
 
 /** The same again, with the ticks that still apply. Undefined if the data has not changed. */
 export async function compareAgain(app, pending) {
   if (pending.seen === dataVersion(app)) return undefined;
   const next = await compareBackup(app, pending, pending.plan.mode);
-  for (const { id, status } of next.plan.rows.values()) {
-    if (pending.plan.rows.get(id)?.status !== status) continue;
-    if (pending.choices.has(id)) next.choices.add(id);
-    else next.choices.delete(id);
+  for (const row of next.plan.rows.values()) {
+    const earlier = pending.plan.rows.get(row.id);
+    if (!earlier || standingOf(earlier) !== standingOf(row)) continue;
+    for (const { id } of [row, ...row.fields]) {
+      if (pending.choices.has(id)) next.choices.add(id);
+      else next.choices.delete(id);
+    }
   }
   return next;
 }
 
+/** After an import that leaves nothing but what the file holds, that file is this phone's last export. */
+function noteFileAsExport({ records }, { backup, reason, plan, local }) {
+  if (reason !== 'import' || (plan.mode === 'merge' && countsOf(local).some(Boolean))) return undefined;
+  const holds = {
+    exportedAt: backup.exportedAt,
+    changedAt: records.device(LAST_CHANGE),
+    settings: records.settings(),
+  };
+  return records.commit(heldElsewhere(holds)).catch(logAs('recording an export'));
+}
+
 /** Carries out what `compareBackup` gave. `snapshot` is the safety one, taken just before. */
-export function applyImport(app, { backup, reason, plan, choices, seen }, snapshot, onProgress) {
-  function work(tx) {
+export async function applyImport(app, pending, snapshot, onProgress) {
+  const { backup, reason, plan, seen } = pending;
+  async function work(tx, history) {
     if (seen !== dataVersion(app))
       throw new Refusal('Your data changed a moment ago. Check the list and try again.');
-    return plan.mode === 'merge'
-      ? merge(tx, { rows: takenRows(plan, choices), now: app.now() }, onProgress)
-      : replace(tx, { data: replacement(plan), drafts: backup.drafts }, onProgress);
+    if (plan.mode === 'merge') await merge(app, tx, history, pending, onProgress);
+    else await replace(tx, { data: replacement(plan), drafts: backup.drafts }, onProgress);
+    return offerToUndo(app, snapshot, reason);
   }
-  return rewrite(app, work, { snapshot, reason }, { source: reason, exact: plan.mode !== 'merge' });
+  await rewrite(app, work, { source: reason, exact: plan.mode !== 'merge' });
+  await noteFileAsExport(app, pending);
 }
 
 /** Leaves exactly what a backup holds, with no offer to undo. */
@@ -113,11 +175,24 @@ export function restoreWhole(app, { data, drafts }, onProgress) {
     data,
     'replace',
   );
-  return rewrite(app, (tx) => replace(tx, { data: replacement(plan), drafts }, onProgress), null, {
+  return rewrite(app, (tx) => replace(tx, { data: replacement(plan), drafts }, onProgress), {
     source: 'undo',
   });
 }
 
+async function isEmpty(tx) {
+  for (const name of [...LISTS, 'drafts']) if ((await tx.tally(name)).length > 0) return false;
+  return true;
+}
+
 /** The snapshot is the way back. A copy of everything in Recently deleted would take as long again, and as much room. */
-export const deleteAllData = (app, snapshot) =>
-  rewrite(app, clearAll, { snapshot, reason: 'delete' }, { source: null });
+export function deleteAllData(app, snapshot) {
+  async function work(tx) {
+    const earlier = app.records.device(UNDO);
+    // With nothing to delete, Undo must still lead back to the data.
+    const offer = earlier && (await isEmpty(tx)) ? earlier : offerToUndo(app, snapshot, 'delete');
+    await clearAll(tx);
+    return offer;
+  }
+  return rewrite(app, work, { source: null });
+}

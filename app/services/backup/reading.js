@@ -1,11 +1,30 @@
 import { explained, refuseIfTooLarge } from '../../rules/backup/failures';
 import { readBackup } from '../../rules/backup/validate';
+import { keyOf } from '../../rules/kinds';
+import { upgradeRecord } from '../../rules/records/upgrade';
 import { logAs } from '../errors';
-import { decode } from './codec';
+import { decode, unzipped } from './codec';
+import { isBundle, unbundled } from './pieces';
 
-/** An export's or a snapshot's bytes as a validated backup. Rejects with an InvalidBackup. */
+/** A file's bytes as a validated backup. Rejects with an InvalidBackup. */
 export const openBackup = async ({ yieldToUi }, bytes, onProgress) =>
-  readBackup(await decode(bytes, yieldToUi, onProgress), yieldToUi);
+  readBackup(await decode([{ bytes: unzipped(bytes) }], { yieldToUi, onProgress, limited: true }), yieldToUi);
+
+/** No limit applies to a snapshot: whatever the app wrote, it must read back. */
+const decodeSnapshot = ({ yieldToUi }, bytes, onProgress) =>
+  decode(isBundle(bytes) ? unbundled(bytes) : [{ bytes }], { yieldToUi, onProgress, limited: false });
+
+export const openSnapshot = async (parts, bytes, onProgress) =>
+  readBackup(await decodeSnapshot(parts, bytes, onProgress), parts.yieldToUi);
+
+/** A snapshot's records of one collection, in today's shape. Quicker than opening it, since none is checked. */
+export async function listInSnapshot(parts, bytes, collection, onProgress) {
+  const { data } = await decodeSnapshot(parts, bytes, onProgress);
+  return (data[collection] ?? []).map((record) => upgradeRecord(collection, record));
+}
+
+export const recordInSnapshot = async (parts, bytes, collection, key) =>
+  (await listInSnapshot(parts, bytes, collection)).find((record) => keyOf(collection, record) === key);
 
 /** Reads what `files.pick` gave, unless it is too large, and lets go of the picker's copy. */
 export async function openPicked(app, picked, onProgress) {

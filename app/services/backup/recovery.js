@@ -1,9 +1,9 @@
 import { holdsRecords } from '../../rules/backup/snapshots';
 import { NEAR_BUDGET_BYTES } from '../../rules/backup/thinning';
 import { reportError } from '../errors';
-import { openBackup } from './reading';
+import { openSnapshot } from './reading';
 import { listSnapshots, writeSnapshot } from './snapshots';
-import { readState } from './state';
+import { dumpState } from './state';
 
 const PLACE = 'databases';
 const FIRST_DATABASE = 'toolkit.db';
@@ -38,7 +38,7 @@ export async function stowOldDatabases({ files }) {
 export async function newestGoodSnapshot(parts) {
   for (const { place, name } of (await listSnapshots(parts)).filter(holdsRecords)) {
     try {
-      return await openBackup(parts, await parts.files.read(place, name));
+      return await openSnapshot(parts, await parts.files.read(place, name));
     } catch (error) {
       // The one before it may be whole.
       reportError(error, 'reading a snapshot');
@@ -49,7 +49,7 @@ export async function newestGoodSnapshot(parts) {
 
 export async function snapshotBeforeMigration(parts, repository) {
   try {
-    const state = await repository.read(readState);
+    const state = await repository.read(dumpState);
     await writeSnapshot(parts, state, 'migration');
   } catch (cause) {
     throw Object.assign(new UnprotectedUpdate(), { cause });

@@ -5,11 +5,11 @@ import { logAs } from '../errors';
 import { UNDO } from './deviceValues';
 import { stowOldDatabases } from './recovery';
 import { listSnapshots, pruneSnapshots, writeSnapshot } from './snapshots';
-import { currentState } from './state';
+import { currentDump } from './state';
 
 /** Resolves to the new snapshot's name. `unsaved()` gives the drafts that the disk refused, which it keeps too. */
 export async function takeSnapshot(app, reason, unsaved, state) {
-  const { drafts, ...rest } = state ?? (await currentState(app));
+  const { drafts, ...rest } = state ?? (await currentDump(app));
   return writeSnapshot(app, { ...rest, drafts: [...drafts, ...unsaved()] }, reason);
 }
 
@@ -18,9 +18,9 @@ export async function takeSnapshotIfDue(app, leaving, unsaved) {
   const changedAt = app.records.device(LAST_CHANGE);
   const reason = dueReason(await listSnapshots(app), { now: app.now(), changedAt, leaving });
   if (!reason) return undefined;
-  const state = await currentState(app);
+  const state = await currentDump(app);
   // An empty snapshot would only take the place of the last good daily one.
-  return countsOf(state.data).some(Boolean) ? takeSnapshot(app, reason, unsaved, state) : undefined;
+  return countsOf(state.lists, 'count').some(Boolean) ? takeSnapshot(app, reason, unsaved, state) : undefined;
 }
 
 /** If this fails there are only more files than needed, and the next snapshot tries again. */

@@ -1,0 +1,51 @@
+import { equal } from '../equal';
+import { keyOf } from '../kinds';
+import { stampEdit } from '../records/edits';
+import { isTaken, takenRows, takesFromFile } from './choices';
+import { eachList } from './format';
+import { combined } from './reconcile';
+
+const partsOf = (fields) => fields.map(({ part }) => part);
+
+/** A choice against the usual rule counts as an edit made now, so the copy turned down cannot win it back. */
+function outcomeOf({ collection, mine, theirs, merged, fields }, choices, editor) {
+  if (!mine) return theirs.record;
+  const overruled = fields.filter(({ id, fromFile }) => choices.has(id) !== fromFile);
+  if (overruled.length === 0) return merged;
+  const chosen = partsOf(fields.filter(({ id }) => choices.has(id)));
+  return {
+    ...combined(collection, mine.record, theirs.record, (part) => chosen.includes(part)),
+    ...stampEdit(merged, partsOf(overruled), editor),
+  };
+}
+
+/** The record as it would be, had the file won the conflicts that it lost. Undefined if it lost none. */
+function turnedDown({ collection, theirs, fields }, record, choices) {
+  const lost = partsOf(fields.filter(({ id, conflict }) => conflict && !choices.has(id)));
+  if (lost.length === 0) return undefined;
+  const content = combined(collection, record, theirs.record, (part) => lost.includes(part));
+  return { collection, key: keyOf(collection, record), record: content };
+}
+
+/** A row with nothing to take may still have learnt of edits, which spares a false conflict later. */
+const onlyLearns = (row, choices) =>
+  ['same', 'older'].includes(row.status) && !isTaken(row, choices) && !equal(row.merged, row.mine.record);
+
+/**
+ * What a merge writes: `lists` of records, the fights whose combatants and history make way, and for History,
+ * the file's `losers`. `editor` is `{ phone, now }`.
+ */
+export function mergeWrites(plan, choices, editor) {
+  const writes = { lists: eachList(() => []), replacedFights: [], losers: [] };
+  for (const row of takenRows(plan, choices)) {
+    const record = outcomeOf(row, choices, editor);
+    writes.lists[row.collection].push(record);
+    writes.losers.push(...[turnedDown(row, record, choices)].filter(Boolean));
+    if (row.collection !== 'encounters' || !takesFromFile(row, choices)) continue;
+    writes.lists.combatants.push(...row.theirs.members);
+    if (row.mine) writes.replacedFights.push(row.mine);
+  }
+  for (const row of plan.rows.values())
+    if (onlyLearns(row, choices)) writes.lists[row.collection].push(row.merged);
+  return writes;
+}
