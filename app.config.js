@@ -40,6 +40,7 @@ module.exports = {
     ],
     // Built with Xcode 27, an app with no scene manifest crashes at launch on iOS 27.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withBackupRules',
     './plugins/withLeftToRight',
     './plugins/withReleaseSigning',
   ],

@@ -12,6 +12,7 @@ import { prepareLists } from './platform/ui/lists';
 import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
 import { reportError } from './services/errors';
 import { startAutomaticBackup } from './store/automaticBackup';
+import { startBookSweep } from './store/bookSweep';
 import { createDatabaseCorruptionStore } from './store/databaseCorruptionStore';
 import { createStrandedWork } from './store/strandedWorkStore';
 import { ScaleContext, scaleFor } from './theme/metrics';
@@ -44,6 +45,7 @@ function RunningApp({ app, setOutcome }) {
     const corruption = app.singleton(createDatabaseCorruptionStore);
     const stops = [
       backup.stop,
+      startBookSweep(app),
       app.singleton(createStrandedWork).startRetrying(),
       onLeave(backup.leave),
       onReturn(backup.open),

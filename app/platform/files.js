@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { inAndroidExpoGo } from './expoGo';
 import { clearSharedFiles, shareFile } from './share';
@@ -20,6 +20,33 @@ function discard(file) {
   if (file.exists) file.delete();
 }
 
+function readAt(file, offset, length) {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+/** JSON and Markdown files often carry another type, so any can be chosen. */
+async function pickDocuments(multiple) {
+  // Expo Go would put the copy where the app may not read it, so there the user's own file is read.
+  const copied = !inAndroidExpoGo();
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: copied, multiple });
+  return assets?.map(({ uri, name }) => {
+    const file = new File(uri);
+    return {
+      name,
+      size: file.size,
+      read: () => file.bytes(),
+      readAt: async (offset, length) => readAt(file, offset, length),
+      release: async () => copied && discard(file),
+    };
+  });
+}
+
 /** The app's own files, each in a named place, and the ways in and out of the phone. */
 export const files = {
   async list(place) {
@@ -35,15 +62,10 @@ export const files = {
   /** Counts any database that recovery has set aside, as the system backup does. */
   databaseBytes: async () => folderOf('SQLite').size ?? 0,
 
-  /** `{ size, read, release }`, or undefined if the user cancels. JSON files often carry another type. */
-  async pick() {
-    // Expo Go would put the copy where the app may not read it, so there the user's own file is read.
-    const copied = !inAndroidExpoGo();
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: copied });
-    if (!assets) return undefined;
-    const file = new File(assets[0].uri);
-    return { size: file.size, read: () => file.bytes(), release: async () => copied && discard(file) };
-  },
+  /** `{ name, size, read, readAt, release }`, or undefined if the user cancels. */
+  pick: async () => (await pickDocuments(false))?.[0],
+  /** A list of the same. */
+  pickMany: () => pickDocuments(true),
 
   share: (file) => shareFile(file),
   clearShared: () => clearSharedFiles(),

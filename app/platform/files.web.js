@@ -8,6 +8,18 @@ const handleOf = async (place, name, options) => (await folderOf(place)).getFile
 
 const bytesOf = async (file) => new Uint8Array(await file.arrayBuffer());
 
+async function pickDocuments(multiple) {
+  const { assets } = await getDocumentAsync({ type: '*/*', base64: false, multiple });
+  if (!assets?.length) return undefined;
+  return assets.map(({ file, uri }) => ({
+    name: file.name,
+    size: file.size,
+    read: () => bytesOf(file),
+    readAt: (offset, length) => bytesOf(file.slice(offset, offset + length)),
+    release: async () => URL.revokeObjectURL(uri),
+  }));
+}
+
 /** The browser's private file system stands in for the phone's. */
 export const files = {
   async list(place) {
@@ -30,12 +42,8 @@ export const files = {
 
   databaseBytes: async () => (await files.list('expo-sqlite')).reduce((sum, { size }) => sum + size, 0),
 
-  async pick() {
-    const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
-    if (!assets?.length) return undefined;
-    const [{ file, uri }] = assets;
-    return { size: file.size, read: () => bytesOf(file), release: async () => URL.revokeObjectURL(uri) };
-  },
+  pick: async () => (await pickDocuments(false))?.[0],
+  pickMany: () => pickDocuments(true),
 
   share: (file) => shareFile(file),
   clearShared: () => clearSharedFiles(),

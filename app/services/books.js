@@ -1,4 +1,7 @@
+import { isUndoOffered } from '../rules/backup/undoOffer';
 import { remove, save } from '../rules/records/changes';
+import { weakMemo } from '../rules/weakMemo';
+import { UNDO } from './backup/deviceValues';
 
 const withoutKey = ({ records }, key) => records.settings().hiddenBooks.filter((other) => other !== key);
 
@@ -12,10 +15,17 @@ export const setBookHidden = (app, key, hidden) =>
 export const removeBook = (app, id) =>
   app.records.commit(() => [remove('books', id), save('settings', { hiddenBooks: withoutKey(app, id) })]);
 
+const absentFrom = weakMemo((here) => weakMemo((books) => books.filter(({ id }) => !here.has(id))));
+
 /** The books that a restore named but could not bring with it. Undefined until `library.books.loadHere`. */
 export function missingBooks({ records, library }) {
   const books = records.all('books');
   const here = library.books.here();
   if (books.length === 0) return books;
-  return here && books.filter(({ id }) => !here.has(id));
+  return here && absentFrom(here)(books);
+}
+
+/** Deletes the files of books that are gone, unless undoing an import or a delete could still bring them back. */
+export async function sweepBooks(app) {
+  if (!isUndoOffered(app.records.device(UNDO), app.now())) await app.library.books.sweep();
 }

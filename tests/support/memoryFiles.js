@@ -1,6 +1,6 @@
 /**
  * `app.files` in memory, as an Android phone has it. `stored` maps "place/name" to bytes, and a chosen folder is a place.
- * Set `picked` (bytes) and `folder` to answer the pickers, and `full` to make writes stop half-way.
+ * Set `picked` (bytes), `chosen` (bytes by name) and `folder` to answer the pickers, and `full` to make writes stop half-way.
  */
 export function createMemoryFiles() {
   const stored = new Map();
@@ -33,6 +33,14 @@ export function createMemoryFiles() {
 
     pick: async () =>
       files.picked && { size: files.picked.length, read: async () => files.picked, release: async () => {} },
+    pickMany: async () =>
+      files.chosen &&
+      Object.entries(files.chosen).map(([name, bytes]) => ({
+        name,
+        size: bytes.length,
+        readAt: async (offset, length) => bytes.subarray(offset, offset + length),
+        release: async () => {},
+      })),
     async share(file) {
       if (files.full) throw new Error('ENOSPC (No space left on device)');
       files.shared.push(file);

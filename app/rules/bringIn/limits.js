@@ -1,3 +1,4 @@
+import { NOTE_SECTIONS } from '../notes';
 import { Refusal } from '../refusal';
 import { grouped } from '../text';
 
@@ -18,6 +19,8 @@ export const BRING_IN_LIMITS = {
 
 export const inMegabytes = (bytes) => `${grouped(bytes / 1_000_000)} MB`;
 
+export const TOO_MANY_NOTES = `Notes can be at most ${inMegabytes(BRING_IN_LIMITS.noteCharacters)} in all.`;
+
 export function refuseIfTooDeep(depth) {
   if (depth <= BRING_IN_LIMITS.nesting) return;
   throw new Refusal(`It is nested more than ${BRING_IN_LIMITS.nesting} levels deep, which no export is.`);
@@ -31,4 +34,20 @@ export function refuseIfRecordTooLong(characters) {
 export function refuseIfTooMany(records) {
   if (records <= BRING_IN_LIMITS.records) return;
   throw new Refusal(`At most ${grouped(BRING_IN_LIMITS.records)} records can be brought in at a time.`);
+}
+
+/** Counts the findings of all the files together. `take` refuses one too many, after which it `isSpent`. */
+export function createAllowance() {
+  let records = 0;
+  let noteCharacters = 0;
+  const hasTooManyNotes = () => noteCharacters > BRING_IN_LIMITS.noteCharacters;
+  return {
+    isSpent: () => records > BRING_IN_LIMITS.records || hasTooManyNotes(),
+    take({ collection, record }) {
+      refuseIfTooMany((records += 1));
+      if (collection !== 'notes') return;
+      for (const { key } of NOTE_SECTIONS) noteCharacters += record[key].length;
+      if (hasTooManyNotes()) throw new Refusal(TOO_MANY_NOTES);
+    },
+  };
 }

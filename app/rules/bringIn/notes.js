@@ -3,10 +3,11 @@ import { LIMITS } from '../limits';
 import { fold } from '../text';
 import { findDay, hasDate } from './notes/dates';
 import { readNoteSections } from './notes/sections';
-import { noteFindings } from './records/note';
+import { noteFindings, shortened } from './records/note';
 import { asObject, asText, joined, paragraphs } from './values';
 
 const SESSION = /\b(?:session|episode|sesión|sitzung|séance)[ _#-]{0,3}\d/i;
+const PASTED_TITLE = 50;
 const FRONT_MATTER = /^---\n([^]{0,20000}?)\n---(?:\n|$)/;
 const LOCAL_LINK = /(?<!!)\[([^[\]\n]{1,200})\]\((?!\w+:)(?:[^()\n]{0,300}\/)?([^()/\n]{1,200})\.md\)/g;
 /** In a vault, a page in such a folder is about one person or place. */
@@ -14,6 +15,12 @@ const FOLDERS = { npcs: /(?:^|\/)(?:npcs?|people)\//i, locations: /(?:^|\/)(?:lo
 
 /** "Session 7" from "Vault/Sessions/Session 7.md". */
 export const titleOfPath = (path) => path.slice(path.lastIndexOf('/') + 1).replace(/\.[a-z\d]{2,8}$/i, '');
+
+/** Pasted text has no file name, so its first words serve as one. */
+export function titleOfText(text) {
+  const [first = ''] = /[^\s#*_>-].{0,99}/.exec(text.replace(FRONT_MATTER, '')) ?? [];
+  return shortened(first.replace(/\*+/g, '').trim(), PASTED_TITLE);
+}
 
 export const isSessionTitle = (title) => SESSION.test(title) || hasDate(title);
 
@@ -52,13 +59,13 @@ const withWikilinks = (text) =>
   });
 
 /** A file with a heading for each session, as `{ title, text }` for each, after whatever comes before the first. */
-function splitSessions(title, text) {
+function splitSessions(fileName, text, title) {
   const headings = [...text.matchAll(/^(#{1,3} |(?=Session \d+\b[^.\n]{0,80}$))(.{1,300})$/gim)];
   const sessions = headings.filter(([, , words]) => isSessionTitle(words));
   const marks = ['# ', '## ', '### ', ''].find(
     (each) => sessions.filter((heading) => heading[1] === each).length > 1,
   );
-  if (marks === undefined || SESSION.test(title)) return [{ title, text }];
+  if (marks === undefined || SESSION.test(fileName)) return [{ title, text }];
   const cuts = headings.filter((heading) => heading[1] === marks);
   const parts = cuts.map((heading, at) => ({
     title: heading[2].replace(/\*+/g, '').trim() || title,
@@ -73,9 +80,9 @@ function splitSessions(title, text) {
 }
 
 /** Yields the findings for the note, or the notes, in a Markdown or text file. No text is dropped. */
-export function* readNotes(document, path) {
+export function* readNotes(document, path, fileTitle = titleOfPath(path)) {
   const { date = '', body, properties } = readFrontMatter(document);
-  const parts = splitSessions(titleOfPath(path) || 'Note', withWikilinks(body));
+  const parts = splitSessions(titleOfPath(path), withWikilinks(body), fileTitle || 'Note');
   for (const [at, { title, text }] of parts.entries()) {
     const extra = at === 0 && properties;
     if (at === 0 && parts.length > 1 && !text.trim() && !extra) continue;

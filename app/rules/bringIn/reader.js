@@ -1,14 +1,17 @@
 import { Refusal } from '../refusal';
 import { skipped } from './findings';
 import { createJsonReader } from './json';
-import { BRING_IN_LIMITS, inMegabytes } from './limits';
+import { BRING_IN_LIMITS, TOO_MANY_NOTES } from './limits';
 import { createLionsDenReader } from './lionsDen';
-import { isSessionTitle, readNotes, titleOfPath } from './notes';
+import { isSessionTitle, readNotes, titleOfPath, titleOfText } from './notes';
 import { recogniseText } from './recognise';
 import { readStatBlocks } from './statText';
 
 /** Enough of a text to tell its format, even after a comment. */
 const HEAD_CHARACTERS = 4096;
+
+/** The path of text from the clipboard. */
+export const PASTED = 'Pasted text';
 
 /** Text gives a monster for each stat block in it. It is also a note, unless the cards hold all that it says. */
 function createProseReader({ path, title, inVault }) {
@@ -27,9 +30,9 @@ function createProseReader({ path, title, inVault }) {
       if (!/\S/.test(text)) throw new Refusal('It is empty.');
       const allOnCards = yield* readStatBlocks(text);
       if (allOnCards && !inVault && !isSessionTitle(title)) return;
-      if (text.length <= BRING_IN_LIMITS.noteCharacters) yield* readNotes(text, path);
-      else
-        yield skipped(title, `Notes can be at most ${inMegabytes(BRING_IN_LIMITS.noteCharacters)} in all.`);
+      if (text.length <= BRING_IN_LIMITS.noteCharacters)
+        yield* readNotes(text, path, path === PASTED ? titleOfText(text) : title);
+      else yield skipped(title, TOO_MANY_NOTES);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { HubSection, NameSection } from '../../Components/Campaigns/HubSection';
@@ -5,7 +6,7 @@ import { NAME_LISTS } from '../../Components/Campaigns/nameLists';
 import { Tonight } from '../../Components/Campaigns/Tonight';
 import { useCampaignActions } from '../../Components/Campaigns/useCampaignActions';
 import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
-import { Chip, IconButton, Later, Screen } from '../../Components/Kit';
+import { Button, Chip, IconButton, Later, Screen } from '../../Components/Kit';
 import { SearchButton } from '../../Components/Records/SearchButton';
 import { useEdition } from '../../hooks/useRecords';
 import { HUB_SECTIONS } from '../../services/kinds';
@@ -13,6 +14,7 @@ import { HUB_SECTIONS } from '../../services/kinds';
 const SECTIONS_AT_FIRST = 3;
 
 function Hub({ campaign: { id, name }, contents }) {
+  const navigation = useNavigation();
   const edition = useEdition(id);
   const { showMenu, chooseEdition } = useCampaignActions();
   const actions = useEntryActions(id);
@@ -43,6 +45,12 @@ function Hub({ campaign: { id, name }, contents }) {
         {Object.keys(NAME_LISTS).map((field) => (
           <NameSection key={field} field={field} campaignId={id} contents={contents} />
         ))}
+        <Button
+          once
+          icon="import"
+          title="Bring in"
+          onPress={() => navigation.navigate('BringIn', { campaignId: id })}
+        />
       </Later>
     </Screen>
   );

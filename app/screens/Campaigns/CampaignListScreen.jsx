@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet } from 'react-native';
 import { BackupReminder } from '../../Components/Backup/BackupReminder';
+import { MissingBooks } from '../../Components/Books/MissingBooks';
 import { CampaignRow } from '../../Components/Campaigns/CampaignRow';
 import { useNewCampaign } from '../../Components/Records/useNewCampaign';
 import { Button, Empty, Screen } from '../../Components/Kit';
@@ -7,13 +9,30 @@ import { useDerived } from '../../hooks/useDerived';
 import { campaignSummaries } from '../../services/campaignSummary';
 import { GAP, GUTTER } from '../../theme/metrics';
 
-const NoCampaigns = () => (
-  <Empty
-    icon="map-legend"
-    title="Create your first campaign"
-    text="A campaign keeps your party, prepared fights, bosses, session notes and magic items in one place."
-  />
+const Notices = () => (
+  <>
+    <BackupReminder />
+    <MissingBooks />
+  </>
 );
+
+function NoCampaigns() {
+  const navigation = useNavigation();
+  return (
+    <Empty
+      icon="map-legend"
+      title="Create your first campaign"
+      text="A campaign keeps your party, prepared fights, bosses, session notes and magic items in one place."
+      action={{
+        tone: 'plain',
+        once: true,
+        icon: 'import',
+        title: 'Bring in',
+        onPress: () => navigation.navigate('BringIn'),
+      }}
+    />
+  );
+}
 
 export function CampaignListScreen() {
   const summaries = useDerived(campaignSummaries);
@@ -29,7 +48,8 @@ export function CampaignListScreen() {
       <FlatList
         data={summaries}
         renderItem={({ item }) => <CampaignRow summary={item} />}
-        ListHeaderComponent={BackupReminder}
+        ListHeaderComponent={Notices}
+        ListHeaderComponentStyle={styles.notices}
         ListEmptyComponent={NoCampaigns}
         initialNumToRender={5}
         windowSize={3}
@@ -42,5 +62,6 @@ export function CampaignListScreen() {
 }
 
 const styles = StyleSheet.create({
+  notices: { gap: GAP },
   rows: { paddingHorizontal: GUTTER, paddingBottom: 20, gap: GAP + 2 },
 });

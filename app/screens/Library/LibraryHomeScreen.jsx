@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { MissingBooks } from '../../Components/Books/MissingBooks';
 import { Notice, Row, Screen, Scroll, SearchField, SectionHeader, Well } from '../../Components/Kit';
 import { SEARCH_LABEL, SearchResults } from '../../Components/Search/SearchResults';
-import { useRecords, useRecordStore } from '../../hooks/useRecords';
-import { capitalised, counted } from '../../rules/text';
+import { useRecords, useRecordStore, useSettings } from '../../hooks/useRecords';
+import { capitalised, counted, dotted } from '../../rules/text';
 import { LIBRARY_TYPES, RECORD_TYPES } from '../../services/kinds';
 
 const STARTER =
@@ -33,10 +34,14 @@ function holdings(sources, field, noun) {
 
 function Shelves({ navigation }) {
   const isStarter = useRecordStore((_, { library }) => library.isStarter);
-  const sources = useRecordStore((_, { library }) => library.sources);
+  const books = useRecordStore((_, { library }) => library.sources);
+  const { hiddenBooks } = useSettings();
+  const sources = books.filter(({ key }) => !hiddenBooks.includes(key));
+  const hidden = books.length - sources.length;
   return (
     <>
       {isStarter ? <Notice text={STARTER} /> : null}
+      <MissingBooks />
       <Well>
         {CATALOGUES.map(({ route, icon, title, field, noun }) => (
           <Row
@@ -49,9 +54,25 @@ function Shelves({ navigation }) {
             onPress={() => navigation.navigate(route)}
           />
         ))}
+        <Row
+          once
+          chevron
+          icon="bookshelf"
+          title="Books"
+          detail={dotted(counted(books.length, 'book'), hidden > 0 && `${hidden} hidden`)}
+          onPress={() => navigation.navigate('Books')}
+        />
       </Well>
       <SectionHeader title="Your own" />
       <Well>
+        <Row
+          once
+          chevron
+          icon="import"
+          title="Bring in"
+          detail="Paste a stat block, or choose files"
+          onPress={() => navigation.navigate('BringIn')}
+        />
         {LIBRARY_TYPES.map(({ type }) => (
           <OwnRecords key={type} type={type} onPress={() => navigation.navigate('RecordList', { type })} />
         ))}

@@ -1,16 +1,28 @@
 import { EntryScreen } from '../../Components/Browse/EntryScreen';
-import { Frame, Txt } from '../../Components/Kit';
+import { Frame, IconButton, Txt } from '../../Components/Kit';
+import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
 import { SpellText } from '../../Components/Spells/SpellText';
 import { useEntry } from '../../hooks/useEntry';
 import { describeSpell } from '../../rules/spells/spellCard';
 
 const MISSING = { title: 'This spell isn’t here', text: 'It was deleted, or its book was removed.' };
 
-export function SpellDetailScreen({ route: { params } }) {
+export function SpellDetailScreen({ navigation, route: { params } }) {
   const entry = useEntry('spell', params);
-  const { whole } = entry;
+  const { row, whole } = entry;
+  const actions = row?.custom ? (
+    <>
+      <IconButton
+        once
+        icon="pencil"
+        label="Edit spell"
+        onPress={() => navigation.navigate('SpellEditor', { id: row.id })}
+      />
+      <RecordMenuButton type="spell" id={row.id} />
+    </>
+  ) : null;
   return (
-    <EntryScreen entry={entry} title="Spell" missing={MISSING}>
+    <EntryScreen entry={entry} title="Spell" missing={MISSING} actions={actions}>
       {whole ? (
         <Frame padded>
           <Txt kind="heading" role="heading">

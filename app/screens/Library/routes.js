@@ -1,3 +1,5 @@
+import { BooksScreen } from './BooksScreen';
+import { BringInScreen } from './BringInScreen';
 import { ItemDetailScreen } from './ItemDetailScreen';
 import { ItemListScreen } from './ItemListScreen';
 import { LibraryHomeScreen } from './LibraryHomeScreen';
@@ -18,4 +20,6 @@ export const libraryRoutes = {
   ItemList: () => ItemListScreen,
   ItemDetail: () => ItemDetailScreen,
   RecordList: () => RecordListScreen,
+  BringIn: () => BringInScreen,
+  Books: () => BooksScreen,
 };

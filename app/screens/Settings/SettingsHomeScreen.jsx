@@ -1,5 +1,6 @@
 import { BackupSection } from '../../Components/Backup/BackupSection';
 import { DeleteAllButton } from '../../Components/Backup/DeleteAllButton';
+import { MissingBooks } from '../../Components/Books/MissingBooks';
 import { Row, Screen, SectionHeader, Txt } from '../../Components/Kit';
 import { EditionChoice } from '../../Components/Settings/EditionChoice';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -11,6 +12,7 @@ export function SettingsHomeScreen({ navigation }) {
   const { run } = useFeedback();
   return (
     <Screen title="Settings">
+      <MissingBooks />
       <BackupSection />
       <SectionHeader icon="book-open-variant" title="Default edition" />
       <EditionChoice

@@ -50,6 +50,7 @@ export const spellType = {
   icon: 'auto-fix',
   tone: 'ally',
   editor: 'SpellEditor',
+  viewer: 'SpellDetail',
   about: 'A spell of your own is listed and searched beside the bundled ones.',
 
   summary: (_, { level, school }) => ({ facts: dotted(level ? `Level ${level}` : 'Cantrip', school) }),

@@ -1,4 +1,6 @@
+import { CAMPAIGN, PDF_2014 } from '../../support/bringIn/samples';
 import { backupOf, openSettings, pickBackup } from '../support/backup';
+import { chooseFiles } from '../support/bringIn';
 import * as f from '../support/fight';
 import { laterWorldOf, LONG } from './world';
 
@@ -80,6 +82,20 @@ export const ROUTES = {
     await visit('item editor', SHUT, 'Edit item');
     await visit('bosses', 'Back', 'Back', 'Back', 'Bosses');
     await visit('spell editor', 'Back', 'Custom spells', 'New custom spell');
+  },
+
+  async 'bring in'(app, visit) {
+    await app.tab('Library');
+    await visit('books', 'Books');
+    await visit('bring in', 'Bring in');
+    await chooseFiles(app, {
+      'road.xml': CAMPAIGN,
+      'a.pdf': '%PDF',
+      'b.txt': PDF_2014.replace(/Challenge.*/, ''),
+    });
+    await app.button('Add').waitFor();
+    await visit('bring in preview');
+    await visit('bring in destination', 'Add to');
   },
 
   async 'tools and settings'(app, visit) {

@@ -65,6 +65,8 @@ const WAYS = {
   ItemDetail: hub('Ferry Token'),
   ItemEditor: ['Library', 'Magic items', 'New item'],
   SpellEditor: ['Library', 'Custom spells', 'New custom spell'],
+  BringIn: ['Library', 'Bring in', 'Choose files'],
+  Books: ['Library', 'Books'],
   RecordList: ['Library', 'Groups'],
   ToolsHome: ['Tools'],
   CritTables: ['Tools', 'Crit tables'],

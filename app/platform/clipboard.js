@@ -1,0 +1,4 @@
+import { getStringAsync } from 'expo-clipboard';
+
+/** Empty if there is no text, or if the user refuses iOS's question. */
+export const readClipboard = () => getStringAsync();

@@ -1,0 +1,155 @@
+import { dayBeforeNotes, fillDays } from '../../rules/bringIn/adding/dating';
+import { UNNAMED } from '../../rules/bringIn/records/monster';
+import { dayOf } from '../../rules/dates';
+import { COLLECTIONS } from '../../rules/kinds';
+import { fold } from '../../rules/text';
+import { editionFor } from '../editions';
+import { findLink } from '../links';
+import { noteId, placeFinds } from './campaigns';
+
+// A row of a plan is `{ id, collection, name, find, doubts, campaigns }`, where `id` is its record's, with:
+// - `status`: 'new', 'stored', or 'namesake' where the phone has a different record of that name.
+// - `linkTo`: those of its campaigns that do not link it yet.
+// - `canTake`: whether adding it would change anything, and `ticked`: whether it is added unless the user objects.
+// - `needs`: the rows that it cannot do without.
+// A group also has `members`, a note its `day`, and a book the one that it `replaces`.
+
+const idOf = (find, campaigns) =>
+  find.collection === 'notes' ? noteId(find, campaigns[0]) : `in-${find.fingerprint}`;
+
+/** Gives the folded names that a new record would sit beside: in its campaign, or for an entry, in the Library. */
+function createNeighbours(app) {
+  const known = new Map();
+  function list(collection, campaign) {
+    const { type, parent } = COLLECTIONS[collection];
+    if (parent) return app.records.children(collection, campaign.id) ?? [];
+    return app.records.all(collection).filter(({ id }) => !campaign || findLink(app, campaign.id, type, id));
+  }
+  return ({ collection, type }, [first]) => {
+    const campaign = type ? undefined : first;
+    const key = `${collection} ${campaign?.id}`;
+    if (!known.has(key))
+      known.set(key, new Set(list(collection, campaign).map((each) => fold(each.name ?? each.title))));
+    return known.get(key);
+  };
+}
+
+function recordRow(app, find, { campaigns, match, neighbours }) {
+  const { collection, name, doubts, standsAlone } = find;
+  const { type, inHub, parent } = COLLECTIONS[collection];
+  const id = match?.id ?? idOf(find, campaigns);
+  const isStored = Boolean(match || app.records.find(collection, id));
+  const hasNamesake = !find.embedded && name !== UNNAMED && neighbours(find, campaigns).has(fold(name));
+  const status = isStored ? 'stored' : hasNamesake ? 'namesake' : 'new';
+  // A campaign links a bundled item, but of monsters only boss cards.
+  const isLinked = standsAlone && inHub && !parent && (!match || type === 'item');
+  const linkTo = isLinked ? campaigns.filter((campaign) => !findLink(app, campaign.id, type, id)) : [];
+  const canTake = !isStored || linkTo.length > 0;
+  const ticked = standsAlone && status !== 'namesake';
+  return {
+    id,
+    collection,
+    name,
+    find,
+    doubts,
+    campaigns: parent ? campaigns : linkTo,
+    status,
+    linkTo,
+    canTake,
+    ticked,
+    needs: [],
+  };
+}
+
+/** A book of the same name is an earlier printing if it shares an entry, or if a restore left only its name. */
+function bookRow({ records, library }, find) {
+  const { id } = find.record;
+  const here = library.books.here();
+  const stored = records.get('books', id);
+  const isEarlier = (book) =>
+    book.name === find.name &&
+    (!here.has(book.id) ||
+      find.entries.some(({ type, indexRow }) => library.find(type, indexRow.id)?.source === book.id));
+  const replaces = stored ? undefined : records.all('books').find(isEarlier);
+  const isTaken = (name) => records.all('books').some((book) => book !== replaces && book.name === name);
+  let name = stored?.name ?? find.name;
+  for (let number = 2; !stored && isTaken(name); number += 1) name = `${find.name} (${number})`;
+  const status = stored && here.has(id) ? 'stored' : 'new';
+  const rest = { doubts: [], campaigns: [], linkTo: [], needs: [], ticked: true };
+  return { id, collection: 'books', name, find, status, replaces, canTake: status === 'new', ...rest };
+}
+
+/** Says which record each member of a group is: a boss card from the files, or an entry of the library. */
+function seatMembers(app, group, { finds, matches }, rowOf) {
+  const edition = group.campaigns[0]?.editionOverride ?? editionFor(app, null);
+  const inFiles = (name) => finds.find((find) => find.type === 'monster' && fold(find.name) === fold(name));
+  group.members = group.find.members.map(({ qty, ...given }) => {
+    const monster = given.monster ?? inFiles(given.name);
+    const name = monster?.name ?? given.name;
+    const namesakes = monster ? [] : matches.get(name);
+    const match = matches.get(monster) ?? namesakes.find((row) => row.edition === edition) ?? namesakes[0];
+    const monsterId = match?.id ?? (monster?.book && monster.indexRow.id);
+    const card = monsterId ? undefined : rowOf.get(monster);
+    if (card && card.status !== 'stored' && group.status !== 'stored') group.needs.push(card);
+    if (!card && !monsterId)
+      group.doubts = [
+        ...group.doubts,
+        `No stat block was found for ${name}, so it is only named in the tactics.`,
+      ];
+    return { name, qty, monster, monsterId, bossId: card?.id };
+  });
+}
+
+function dateNotes({ records, now }, rows) {
+  const notes = rows.filter(({ collection }) => collection === 'notes');
+  for (const id of new Set(notes.map(({ campaigns }) => campaigns[0].id))) {
+    const own = notes.filter(({ campaigns }) => campaigns[0].id === id);
+    const known = own.map(
+      (row) =>
+        records.get('notes', row.id)?.sessionDate ??
+        (row.find.undated ? undefined : row.find.record.sessionDate),
+    );
+    const days = fillDays(known, dayBeforeNotes(records.children('notes', id) ?? [], dayOf(now())));
+    own.forEach((row, at) => (row.day = days[at]));
+  }
+}
+
+async function loadWhatIsCompared({ records, library }, finds, campaignsOf) {
+  const collections = new Set(finds.map(({ collection }) => collection));
+  for (const collection of collections)
+    if (COLLECTIONS[collection].index) await records.loadIndex(collection);
+  const campaigns = finds.filter(({ collection }) => collection === 'notes').flatMap(campaignsOf);
+  for (const { id, isNew } of new Set(campaigns)) if (!isNew) await records.load('notes', id);
+  if (!collections.has('books')) return;
+  await library.books.loadHere();
+  for (const type of new Set(finds.flatMap((find) => find.type ?? []))) await library.books.loadList(type);
+}
+
+/** Sets what was read, `haul`, beside what the phone has. Resolves to `{ campaignId, campaigns, rows, skipped }`. */
+export async function planBringIn(app, haul, campaignId) {
+  await app.records.flush();
+  const campaignsOf = await placeFinds(app, haul, campaignId);
+  await loadWhatIsCompared(app, haul.finds, campaignsOf);
+  const neighbours = createNeighbours(app);
+  const rowOf = new Map();
+  for (const find of haul.finds) {
+    const match = haul.matches.get(find);
+    if (find.collection === 'books') rowOf.set(find, bookRow(app, find));
+    else if (!find.book)
+      rowOf.set(find, recordRow(app, find, { campaigns: campaignsOf(find), match, neighbours }));
+  }
+  // Several copies can equal one entry of the library.
+  const rows = [...rowOf.values()].filter(createFirstOfEach());
+  for (const row of rows) if (row.collection === 'groups') seatMembers(app, row, haul, rowOf);
+  dateNotes(app, rows);
+  const campaigns = [...new Set(haul.finds.flatMap(campaignsOf))];
+  return { campaignId, campaigns, rows, skipped: haul.skipped };
+}
+
+function createFirstOfEach() {
+  const seen = new Set();
+  return ({ id, linkTo }) => {
+    const key = [id, ...linkTo.map((campaign) => campaign.id)].join();
+    return !seen.has(key) && seen.add(key);
+  };
+}
