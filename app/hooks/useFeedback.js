@@ -5,6 +5,9 @@ import { createProgressStore } from '../store/progressStore';
 import { createToastStore } from '../store/toastStore';
 import { useSingleton } from './useApp';
 
+/** A second removal this soon is likely a tap too many, on the row that moved under the finger. */
+const SLIP_MS = 2000;
+
 export function createFeedback(app) {
   const toasts = app.singleton(createToastStore);
   const running = new Set();
@@ -35,6 +38,21 @@ export function createFeedback(app) {
     toast(text, { label: 'Undo', run: undo });
   }
 
+  /**
+   * Says that a row was removed, such as "Deleted Aria", with an Undo button that runs `restore`.
+   * Rows removed in quick succession share one message, and its Undo brings them all back.
+   */
+  function offerRestore(verb, name, restore) {
+    const time = performance.now();
+    const last = toasts.get()?.action?.removed;
+    const rows = [...(last && time - last.time < SLIP_MS ? last.rows : []), { name, restore }];
+    async function undo() {
+      for (const row of rows.toReversed()) await row.restore();
+    }
+    const names = rows.map((row) => row.name).join(' and ');
+    toast(`${verb} ${names}`, { label: 'Undo', run: undo, removed: { rows, time } });
+  }
+
   /** Runs a service that resolves to its undo changes, then shows `text` with an Undo button. */
   async function runUndoable(text, service, ...args) {
     const undo = await run(service, ...args);
@@ -46,7 +64,15 @@ export function createFeedback(app) {
   const runDelete = (name, ...call) =>
     app.singleton(createProgressStore).during('Deleting', () => runUndoable(`Deleted ${name}`, ...call));
 
-  return { run, runUndoable, runDelete, offerUndo, toast, open: app.singleton(createOverlayStore).open };
+  return {
+    run,
+    runUndoable,
+    runDelete,
+    offerUndo,
+    offerRestore,
+    toast,
+    open: app.singleton(createOverlayStore).open,
+  };
 }
 
 /** How a screen acts and answers: each of these functions keeps its identity. */

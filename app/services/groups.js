@@ -16,7 +16,7 @@ function monsterMember(app, { monsterId, qty, edition: pinned }, edition) {
 
 function bossMember(app, { bossId, qty }, campaignId) {
   const boss = app.records.find('bosses', bossId);
-  if (!boss) return { id: bossId, name: 'Deleted boss', qty, xp: 0, missing: true };
+  if (!boss) return { id: bossId, name: 'Deleted boss', qty, xp: 0, missing: true, deleted: true };
   const edition = editionFor(app, campaignId, boss.editionOverride);
   return { id: bossId, name: boss.name, cr: bossCr(boss), xp: bossXp(boss), edition, qty };
 }

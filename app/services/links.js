@@ -13,7 +13,7 @@ export const removalStampId = (campaignId) => `removedFrom:${campaignId}`;
 /** What is removed leaves no `updatedAt` behind, so this change keeps the time for the campaign list. */
 export const stampRemoval = ({ now }, campaignId) => setDeviceValue(removalStampId(campaignId), now());
 
-const linksTo = (records, entityType, entityId) =>
+export const linksTo = (records, entityType, entityId) =>
   records.all('links').filter((link) => link.entityType === entityType && link.entityId === entityId);
 
 export const campaignsUsing = ({ records }, entityType, entityId) =>

@@ -5,7 +5,7 @@ import { draftIdOf } from '../rules/records/drafts';
 import { Refusal } from '../rules/refusal';
 import { byName, counted } from '../rules/text';
 import { RECORD_TYPES } from './kinds';
-import { campaignsUsing, linkOnCreate, stampRemoval } from './links';
+import { campaignsUsing, linkOnCreate, linksTo, stampRemoval } from './links';
 
 const COPY_MARK = / \(copy(?: \d+)?\)$/;
 
@@ -53,13 +53,14 @@ export async function deleteRecord(app, type, id) {
   ]);
 }
 
-/** The campaigns that link a record, and the groups that hold it, by name. */
+/** The campaigns that link a record, and the groups that hold it, by name, and how many links have a remark. */
 export function usesOf(app, type, id) {
   const { collection } = kindOfType(type);
   const holdsIt = (group) =>
     targetsOf('groups', group).some((target) => target.collection === collection && target.key === id);
   return {
     campaigns: byName(campaignsUsing(app, type, id)),
+    remarks: linksTo(app.records, type, id).filter((link) => link.remark.trim()).length,
     groups: byName(app.records.all('groups').filter(holdsIt)),
   };
 }

@@ -22,12 +22,11 @@ export async function takeBack({ records }, undo) {
   const safe = [];
   const puts = undo.filter(({ op }) => op === 'put');
   const returning = new Set(puts.map(({ collection, record }) => `${collection} ${record.id}`));
-  const willExist = (collection, id) => returning.has(`${collection} ${id}`) || records.get(collection, id);
 
   async function isSafe(tx, change) {
     const { op, collection, record } = change;
     const target = op === 'put' && collection === 'links' && targetOf(record);
-    if (target && !willExist(...target)) return false;
+    if (target && !returning.has(target.join(' ')) && !(await tx.get(...target))) return false;
     // A child cannot have changed while its parent was gone.
     const { parent } = COLLECTIONS[collection];
     if (op === 'put' && parent && returning.has(`${parent.collection} ${record[parent.field]}`)) return true;

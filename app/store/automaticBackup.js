@@ -1,6 +1,7 @@
 import { LAST_CHANGE } from '../rules/kinds/deviceValue';
 import { noteUnexported } from '../services/backup/deviceValues';
 import { logAs } from '../services/errors';
+import { tidyHistory } from '../services/history/tidying';
 import { createSnapshotStore } from './snapshotStore';
 
 const AFTER_OPENING_MS = 3000;
@@ -16,6 +17,7 @@ export function startAutomaticBackup(app) {
 
   async function maintain(options) {
     await app.singleton(createSnapshotStore).maintain(options);
+    await tidyHistory(app).catch(logAs('thinning history'));
     await noteUnexported(app).catch(logAs('noting unexported changes'));
   }
 

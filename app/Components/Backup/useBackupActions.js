@@ -134,7 +134,7 @@ function createBackupActions(app) {
     deleteAll: action('Couldn’t delete', async () => {
       const agreed = await open(Confirm, {
         title: 'Delete all data?',
-        text: 'This erases every campaign, party, group, boss, note, item, fight and unfinished draft, and your settings. A snapshot is taken first, and snapshots stay on this phone.',
+        text: 'This erases every campaign, party, group, boss, note, item, fight and unfinished draft, and your settings. A snapshot is taken first. Snapshots, History and Recently deleted stay on this phone until you erase them.',
         confirm: 'Delete everything',
         danger: true,
       });

@@ -31,7 +31,7 @@ const Entry = memo(function Entry(props) {
 /** One of a boss's lists, such as its actions: a name and a text each. The functions are `useEditor`'s. */
 export const EntryFields = memo(function EntryFields({ entries, errors, editList, removeRow, ...list }) {
   const { section, noun } = list;
-  const { toast } = useFeedback();
+  const { offerRestore } = useFeedback();
   const [addedAt, setAddedAt] = useState(null);
 
   function add() {
@@ -42,7 +42,7 @@ export const EntryFields = memo(function EntryFields({ entries, errors, editList
   const remove = (at) => {
     setAddedAt(null);
     const { row, restore } = removeRow(section, at);
-    if (!isBlankEntry(row)) toast(`Deleted ${row.name || `the ${noun}`}`, { label: 'Undo', run: restore });
+    if (!isBlankEntry(row)) offerRestore('Deleted', row.name || `the ${noun}`, restore);
   };
 
   return (

@@ -6,6 +6,7 @@ import { summariseCampaign } from '../../services/campaignSummary';
 import { useCampaignExport } from '../Backup/useCampaignExport';
 import { useSafetySnapshot } from '../Backup/useSafetySnapshot';
 import { Confirm, Menu, Prompt } from '../Kit';
+import { useHistoryOption } from '../Records/useHistoryOption';
 import { CampaignEdition } from './CampaignEdition';
 
 /** What the list and the hub can do to a campaign, each given its id. */
@@ -14,6 +15,7 @@ export function useCampaignActions() {
   const { open, runDelete } = useFeedback();
   const showExports = useCampaignExport();
   const protect = useSafetySnapshot();
+  const historyOption = useHistoryOption();
 
   const campaignOf = (id) => app.records.get('campaigns', id);
   const chooseEdition = (id) => open(CampaignEdition, { id });
@@ -42,6 +44,7 @@ export function useCampaignActions() {
         { title: 'Rename', icon: 'pencil', onPress: () => rename(id) },
         { title: 'Rules edition', icon: 'book-open-variant', onPress: () => chooseEdition(id) },
         { title: 'Export', icon: 'export-variant', onPress: () => showExports(campaignOf(id)) },
+        historyOption('campaigns', id),
         { title: 'Delete', icon: 'delete-outline', danger: true, onPress: () => confirmDelete(id) },
       ],
     });

@@ -4,13 +4,13 @@ import { Row, Stepper } from '../Kit';
 
 /** A group's monster or boss with its quantity. One that cannot be found stays, as a placeholder. */
 export function MemberRow({
-  member: { id, name, cr, xp, qty, missing, edition },
+  member: { id, name, cr, xp, qty, missing, deleted, edition },
   groupEdition,
   onOpen,
   onQuantity,
 }) {
   const detail = missing
-    ? `Left out of XP and fights: ${id}`
+    ? `Left out of XP and fights${deleted ? '' : `: ${id}`}`
     : dotted(
         cr ? `CR ${cr}` : 'No CR yet',
         `${grouped(xp * qty)}\u00a0XP`,

@@ -33,8 +33,8 @@ export function EditorScreen({ editor, noun, actions, pinned, children, ...scree
 
   async function discard() {
     const text = editor.record
-      ? `What is incomplete goes. The rest of this ${noun} is saved, and stays.`
-      : `This unfinished ${noun} goes.`;
+      ? `What is incomplete goes to Recently deleted. The rest of this ${noun} is saved, and stays.`
+      : `This unfinished ${noun} goes to Recently deleted.`;
     if (await open(Confirm, { title: 'Discard the draft?', text, confirm: 'Discard', danger: true })) {
       run(editor.discardDraft);
     }

@@ -1,4 +1,5 @@
 import { useFeedback } from '../../hooks/useFeedback';
+import { RESTORABLE } from '../../rules/history/wording';
 import { deleteNote } from '../../services/notes';
 import { Confirm } from '../Kit';
 import { ShareNote } from './ShareNote';
@@ -9,7 +10,7 @@ export function useNoteActions() {
   return {
     share: (note) => open(ShareNote, { note }),
     async confirmDelete(note) {
-      const question = { title: 'Delete this note?', text: `“${note.title}” will be deleted.` };
+      const question = { title: 'Delete this note?', text: `“${note.title}” will be deleted. ${RESTORABLE}` };
       const agreed = await open(Confirm, { ...question, confirm: 'Delete', danger: true });
       return agreed && runDelete(note.title, deleteNote, note);
     },

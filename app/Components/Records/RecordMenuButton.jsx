@@ -12,7 +12,14 @@ export function RecordMenuButton({ type, id, campaignId }) {
   const optionsFor = useRecordMenu();
   const { open } = useFeedback();
   if (!record) return null;
-  const onDeleted = () => navigation.isFocused() && navigation.goBack();
+
+  /** An item's editor lies over the item's own screen, which has to go too. */
+  function onDeleted() {
+    const beneath = navigation.getState().routes.slice(0, -1);
+    const stays = beneath.findLastIndex((route) => route.params?.id !== id);
+    if (navigation.isFocused()) navigation.pop(beneath.length - stays);
+  }
+
   return (
     <IconButton
       icon="dots-vertical"

@@ -11,7 +11,7 @@ const LONGEST_GAP_DAYS = 8;
 
 export const daysBetween = (one, other) => Math.abs(ms(one) - ms(other)) / DAY_MS;
 
-export const useAfter = (use, now) => ({
+export const usageAfter = (use, now) => ({
   days: use ? use.days + Math.min(Math.round(daysBetween(use.at, now)), LONGEST_GAP_DAYS) : 0,
   at: now,
 });

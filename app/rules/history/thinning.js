@@ -62,11 +62,10 @@ function withoutRepeats(versions, use) {
   return versions.toReversed().flatMap(thin).reverse();
 }
 
-/** The versions to keep, oldest first, as they are to be stored. `isGone(version)` if its record no longer exists. */
-export function thinned(stored, use, isGone) {
+/** The versions to keep, oldest first, as they are to be stored. */
+export function thinned(stored, use) {
   const isExpired = (version) => isOlderThan(KEPT_DAYS, version, use);
-  const living = expanded(stored).filter((version) => !(isExpired(version) && isGone(version)));
-  const versions = spliced(withoutRepeats(living, use));
+  const versions = spliced(withoutRepeats(expanded(stored), use));
   // Only the oldest go, so no version loses its base.
   const sizes = versions.map((version) => JSON.stringify(version).length);
   let size = sizes.reduce((sum, one) => sum + one, 0);

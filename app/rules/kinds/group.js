@@ -10,7 +10,7 @@ const schema = f.record({
   name: f.name(),
   /** With an `edition`, an entry stays in that edition whatever the campaign's. */
   entries: f.listOf(
-    'Entries',
+    'Monsters',
     f.record({ monsterId: f.id('Monster'), qty: quantity, edition: v.optional(f.edition) }),
   ),
   bosses: f.listOf('Bosses', f.record({ bossId: f.id('Boss'), qty: quantity })),

@@ -8,6 +8,9 @@ import { grouped } from '../text';
 /** Fields that a later version added are kept, so they survive the next export. */
 export const record = (entries) => v.looseObject(entries, 'It is not a record');
 
+/** History calls a field by its `label` too. */
+const labelled = (label, schema) => Object.assign(schema, { label });
+
 const fits = (label, max) =>
   v.check(
     (value) => value.length <= max || [...value].length <= max,
@@ -15,31 +18,36 @@ const fits = (label, max) =>
   );
 
 export const name = (label = 'Name', max = LIMITS.name) =>
-  v.pipe(v.string(`${label} is required`), v.trim(), v.nonEmpty(`${label} is required`), fits(label, max));
+  labelled(
+    label,
+    v.pipe(v.string(`${label} is required`), v.trim(), v.nonEmpty(`${label} is required`), fits(label, max)),
+  );
 
 export const text = (label, max = LIMITS.text) =>
-  v.nullish(v.pipe(v.string(`${label} must be text`), fits(label, max)), '');
+  labelled(label, v.nullish(v.pipe(v.string(`${label} must be text`), fits(label, max)), ''));
 
 export const line = (label) => text(label, LIMITS.line);
 
 export function integer(label, min, max) {
   const message = `${label} must be a whole number from ${min} to ${max}`.replace(/ -/g, ' −');
-  return v.pipe(
-    v.number(message),
-    v.check((value) => Number.isInteger(value) && value >= min && value <= max, message),
-  );
+  const isInRange = (value) => Number.isInteger(value) && value >= min && value <= max;
+  return labelled(label, v.pipe(v.number(message), v.check(isInRange, message)));
 }
 
 export const count = (label) => v.nullish(integer(label, 0, Number.MAX_SAFE_INTEGER), 0);
 
-export const flag = (label) => v.nullish(v.boolean(`${label} must be true or false`), false);
+export const flag = (label) => labelled(label, v.nullish(v.boolean(`${label} must be true or false`), false));
 
 export const oneOf = (label, options) =>
-  v.picklist(options, `${label} must be one of ${options.filter(Boolean).join(', ')}`);
+  labelled(label, v.picklist(options, `${label} must be one of ${options.filter(Boolean).join(', ')}`));
 
 export const orNull = (schema) => v.nullish(schema, null);
 
-export const listOf = (label, schema) => v.nullish(v.array(schema, `${label} must be a list`), () => []);
+export const listOf = (label, schema) =>
+  labelled(
+    label,
+    v.nullish(v.array(schema, `${label} must be a list`), () => []),
+  );
 
 export const id = (label = 'Id') =>
   v.pipe(v.string(`${label} must be text`), v.regex(/^[ -~]{1,200}$/, `${label} is not a valid id`));
@@ -53,7 +61,7 @@ function isRealDay(day) {
 
 export function day(label) {
   const message = `${label} must be a real date, such as 2027-01-31`;
-  return v.pipe(v.string(message), v.check(isRealDay, message));
+  return labelled(label, v.pipe(v.string(message), v.check(isRealDay, message)));
 }
 
 /** `Date.parse` alone also takes forms, such as “8:00 PM”, that no screen could show. */

@@ -19,12 +19,12 @@ export function FightListScreen({ navigation }) {
   const encounters = useRecords('encounters');
   const currentId = useRecordStore((_, app) => currentFightId(app));
   const { start, resume } = useFightLauncher();
-  const { run, toast } = useFeedback();
+  const { run, offerRestore } = useFeedback();
   const fights = sortBy(newestFirst(encounters), (row) => STATUSES[row.status].rank);
 
   async function remove(id, name) {
     const undo = await run(deleteFight, id);
-    if (undo) toast(`Deleted “${name}”`, { label: 'Undo', run: () => run(restoreFight, undo) });
+    if (undo) offerRestore('Deleted', `“${name}”`, () => run(restoreFight, undo));
   }
 
   function drawRow({ item }) {

@@ -21,7 +21,7 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
   const { campaignId } = params;
   const app = useApp();
   const editor = useEditor(groupForm, params);
-  const { open, run, toast } = useFeedback();
+  const { open, run, offerRestore } = useFeedback();
   const [chosenId, setChosenId] = useState(null);
   const party = useRecordStore(
     (records) => records.get('parties', chosenId) ?? (campaignId && campaignParty(app, campaignId)),
@@ -42,7 +42,7 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
   function setQuantity(list, at, qty, name) {
     if (qty > 0) return editor.setField(`${list}.${at}.qty`, qty);
     const { restore } = editor.removeRow(list, at);
-    return toast(`Removed ${name}`, { label: 'Undo', run: restore });
+    return offerRestore('Removed', name, restore);
   }
 
   async function chooseParty() {

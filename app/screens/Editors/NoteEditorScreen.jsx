@@ -3,6 +3,7 @@ import { Button, EditorScreen, Field, IconButton, Screen } from '../../Component
 import { DateField } from '../../Components/Notes/DateField';
 import { PlansCard } from '../../Components/Notes/PlansCard';
 import { useNoteActions } from '../../Components/Notes/useNoteActions';
+import { HistoryButton } from '../../Components/Records/HistoryButton';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
 import { useChildren } from '../../hooks/useRecords';
@@ -52,7 +53,12 @@ function NoteEditor({ params, notes }) {
       editor={editor}
       noun="note"
       title={params.id ? 'Note' : 'New note'}
-      actions={<IconButton icon="share-variant" label="Share as image" once onPress={shareSaved} />}
+      actions={
+        <>
+          <HistoryButton collection="notes" id={editor.id} />
+          <IconButton icon="share-variant" label="Share as image" once onPress={shareSaved} />
+        </>
+      }
     >
       {previous ? <PlansCard heading="Planned" note={previous} /> : null}
       {FIELDS.map(({ path, Input = Field, ...look }) => (

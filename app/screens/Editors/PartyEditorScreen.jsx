@@ -21,7 +21,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
   const app = useApp();
   const editor = useEditor(partyForm, params);
   const stored = useChildren('characters', editor.id);
-  const { open, run, toast } = useFeedback();
+  const { open, run, offerRestore } = useFeedback();
   const rests = useRests(editor.id, params.campaignId);
   const rows = useRef([]);
   const [addedId, setAddedId] = useState(null);
@@ -55,7 +55,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
         };
       });
     };
-    toast(`Deleted ${row.name || 'the character'}`, { label: 'Undo', run: () => run(restore) });
+    offerRestore('Deleted', row.name || 'the character', () => run(restore));
   }
 
   const footer = (

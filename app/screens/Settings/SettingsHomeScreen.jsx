@@ -1,6 +1,7 @@
 import { BackupSection } from '../../Components/Backup/BackupSection';
 import { DeleteAllButton } from '../../Components/Backup/DeleteAllButton';
 import { MissingBooks } from '../../Components/Books/MissingBooks';
+import { EraseHistoryButton } from '../../Components/History/EraseHistoryButton';
 import { Row, Screen, SectionHeader, Txt } from '../../Components/Kit';
 import { EditionChoice } from '../../Components/Settings/EditionChoice';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -14,6 +15,13 @@ export function SettingsHomeScreen({ navigation }) {
     <Screen title="Settings">
       <MissingBooks />
       <BackupSection />
+      <Row
+        chevron
+        icon="delete-restore"
+        title="Recently deleted"
+        detail="Bring back anything from the last 90 days"
+        onPress={() => navigation.navigate('RecentlyDeleted')}
+      />
       <SectionHeader icon="book-open-variant" title="Default edition" />
       <EditionChoice
         label="Default edition"
@@ -25,6 +33,7 @@ export function SettingsHomeScreen({ navigation }) {
       </Txt>
       <SectionHeader icon="information" title="This app" />
       <Row title="About" detail="Version, privacy and credits" onPress={() => navigation.navigate('About')} />
+      <EraseHistoryButton />
       <DeleteAllButton />
     </Screen>
   );

@@ -31,10 +31,16 @@ export const ROUTES = {
     await visit('calendar', 'Pick from a calendar');
     await visit('share note', SHUT, 'Share as image');
     await visit('party', SHUT, 'Back', party);
-    await visit('group', 'Back', group);
+    await app.fill({ 'Party name': 'Lanterns' });
+    await visit('history', 'More for Lanterns', 'History');
+    await visit('group', 'Back', 'Back', group);
     await visit('boss', 'Back', boss);
     await visit('boss card', 'Stat block');
-    await visit('empty hub', 'Back', 'Back', 'Salt Road');
+    await app.tap('Back', `More for ${note}`, 'Delete', 'Delete');
+    await visit('empty hub', 'Back', 'Salt Road');
+    await app.tab('Settings');
+    await visit('recently deleted', 'Recently deleted');
+    await visit('deleted note', note);
   },
 
   async combat(app, visit) {

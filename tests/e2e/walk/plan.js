@@ -75,6 +75,8 @@ const WAYS = {
   SettingsHome: ['Settings'],
   ImportBackup: ['Settings', 'Snapshots', /^Before /, 'Replace all'],
   Snapshots: ['Settings', 'Snapshots'],
+  History: hub('More for Ambush', 'History'),
+  RecentlyDeleted: hub('More for Ferry Token', 'Delete', 'Delete', 'Settings', 'Recently deleted'),
   About: ['Settings', 'About'],
 };
 

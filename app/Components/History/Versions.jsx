@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { describeEntry, showMoment, SOURCES } from '../../rules/history/wording';
+import { dotted } from '../../rules/text';
+import { Row, Txt } from '../Kit';
+import { Changes } from './Changes';
+import { OpenableRows } from './OpenableRows';
+import { useNow } from './useNow';
+
+/** A record's changes, newest first. The newest starts open, and stays so when a restore adds one above it. */
+export function Versions({ history: { entries, createdAt } }) {
+  const now = useNow();
+  const [openId, setOpenId] = useState(entries[0]?.id);
+  const rows = entries.map((entry) => ({
+    id: entry.id,
+    entry,
+    when: dotted(showMoment(entry.at, now), entry.unused ? 'from another copy' : SOURCES[entry.source]),
+    what: describeEntry(entry),
+  }));
+  return (
+    <>
+      {entries.length === 0 ? (
+        <Txt color="muted">
+          No changes yet. Whatever you change or erase is kept here for at least 90 days.
+        </Txt>
+      ) : null}
+      <OpenableRows
+        rows={rows}
+        openId={openId}
+        onOpen={setOpenId}
+        drawOpen={({ entry }) => <Changes entry={entry} />}
+        last={createdAt ? <Row overline={showMoment(createdAt, now)} title="Created" /> : null}
+      />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { InSnapshots } from '../../Components/History/InSnapshots';
+import { Versions } from '../../Components/History/Versions';
+import { Empty, Screen } from '../../Components/Kit';
+import { useStoredData } from '../../hooks/useStoredData';
+import { COLLECTIONS } from '../../rules/kinds';
+import { loadHistory } from '../../services/history/versions';
+
+export function HistoryScreen({ route: { params } }) {
+  const { collection, id } = params;
+  const history = useStoredData(loadHistory, collection, id);
+  return (
+    <Screen title="History" subtitle={history?.title}>
+      {history === null ? (
+        <Empty
+          icon="delete-outline"
+          title={`This ${COLLECTIONS[collection].noun} has been deleted`}
+          text="Look in Settings, under Recently deleted. Its history comes back with it."
+        />
+      ) : null}
+      {history ? (
+        <>
+          <Versions history={history} />
+          <InSnapshots collection={collection} id={id} />
+        </>
+      ) : null}
+    </Screen>
+  );
+}
