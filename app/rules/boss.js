@@ -1,5 +1,5 @@
 import { estimateCr } from './challenge';
-import { xpForCr } from './crBands';
+import { RATINGS, xpForCr } from './crBands';
 import { resolveEdition } from './edition';
 import { pick } from './equal';
 import { USUAL_LEGENDARY_USES } from './statblock/counters';
@@ -38,15 +38,19 @@ export const BOSS_SECTIONS = [
 /** What the estimate is worked out from. */
 export const RATED_FIGURES = ['hp', 'ac', 'dpr', 'attackBonus', 'saveDc'];
 
-/** The printed CR of the monster that a card was copied from, until one of the rated figures is changed. */
+/**
+ * The printed CR of the monster that a card was copied from, moved by as many steps as the card's changes move the
+ * estimate. The estimate alone misses what a printed CR allows for, such as spells.
+ */
 export function copiedCr(boss) {
-  const { basedOn } = boss;
-  return basedOn && RATED_FIGURES.every((key) => (boss[key] || 0) === (basedOn[key] || 0))
-    ? basedOn.cr
-    : null;
+  if (!boss.basedOn) return null;
+  const [before, now] = [estimateCr(boss.basedOn), estimateCr(boss)];
+  if (!before || !now) return now ? null : boss.basedOn.cr;
+  const [printed, from, to] = [boss.basedOn, before, now].map(({ cr }) => RATINGS.indexOf(cr));
+  return RATINGS[Math.min(RATINGS.length - 1, Math.max(0, printed + to - from))];
 }
 
-/** The override, else an unchanged copy's CR, else the estimate. Empty while there is none of these. */
+/** The override, else a copy's CR, else the estimate. Empty while there is none of these. */
 export const bossCr = (boss) => boss.crOverride ?? copiedCr(boss) ?? estimateCr(boss)?.cr ?? boss.estimatedCr;
 
 /** The initiative bonus of a card that has none typed. */

@@ -1,12 +1,13 @@
 import { BOSS_LINES } from './boss';
 import { pick } from './equal';
+import { proposeOffence } from './offence';
 import { abilityModifier } from './statblock/rollable';
 
 const USES_IN_LAIR = /\((\d+) in lair\)/i;
 
 /** A whole monster as the fields of a new boss card. Its initiative and CR go on following the card's figures. */
 export function cardFromMonster(monster) {
-  const figures = pick(monster, ['ac', 'hp']);
+  const figures = { ...pick(monster, ['ac', 'hp']), ...proposeOffence(monster) };
   return {
     ...pick(monster, ['name', 'abilities', 'habitats', 'description', ...BOSS_LINES]),
     ...monster.sections,

@@ -9,11 +9,19 @@ import { drawnText } from '../support/drawnText';
 jest.mock('../../app/Components/Kit', () => ({
   ...Object.fromEntries(['Frame', 'Icon', 'Inline', 'Stack', 'Tap'].map((name) => [name, 'View'])),
   Txt: 'Text',
+  TextLink: 'Text',
   Facts: ({ lines }) => lines.map(([label, text]) => `${label} ${text}`).join('\n'),
 }));
 
+jest.mock('../../app/hooks/useRecords', () => ({ useEdition: (_, edition) => edition }));
+jest.mock('../../app/Components/Spells/useSpellLinks', () => {
+  const { findSpellNames, indexSpells } = jest.requireActual('../../app/rules/spells/spellNames');
+  const spells = indexSpells(jest.requireActual('../support/builtContent').builtSpells());
+  return { useSpellLinks: (edition) => (text) => findSpellNames(text, spells, edition) };
+});
+
 const FAULT =
-  /\b(undefined|null(?! energy)|NaN)\b|\[object|\*\*|__|(^|\s)[*_]\w|\w[*_](\s|$)|\\|\||^#|<\/?\w+>|&\w+;|\]\(|\(\)/m;
+  /\b(undefined|null(?! energy)|NaN)\b|\[object|\*\*|__|(^|\s)[*_]\w|\w[*_](\s|$)|\\|\||^#|<\/?\w+>|&\w+;|\]\(|\(\)|[\ue000-\ue002]/m;
 
 function faultsIn(records, draw) {
   const view = render(draw(records[0]));

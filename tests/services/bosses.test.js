@@ -23,7 +23,12 @@ test('a copy of any monster in the catalogue is that monster, with no override',
 });
 
 test('a copy’s CR follows a changed figure', async () => {
-  expect(bossCr(await cardOf(goblin(), { hp: '150', dpr: '5', attackBonus: '4' }))).toBe('3');
+  expect(bossCr(await cardOf(goblin(), { hp: '150' }))).toBe('3');
+});
+
+test('a copied caster keeps the CR that its spells earn it', async () => {
+  const lich = builtMonsters().find(({ id }) => id === 'srd-2014:lich');
+  expect(bossCr(await cardOf(lich, { hp: '140' }))).toBe('21');
 });
 
 test('a copy’s initiative follows a new Dexterity, and keeps what it had above it', async () => {

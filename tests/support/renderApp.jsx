@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppContext } from '../../app/hooks/useApp';
 import { Root } from '../../app/Root';
 import { webOnlyParts } from './phoneGuards';
 import { createTestApp } from './testApp';
@@ -12,6 +13,15 @@ export async function renderApp(given) {
   render(<Root boot={async () => app} />);
   await settle();
   return app;
+}
+
+/** A `wrapper` for `render`, which gives a component that is drawn alone its app, with the spells listed. */
+export async function appWrapper(given) {
+  const app = given ?? (await createTestApp());
+  await app.library.loadList('spell');
+  return function Wrapper({ children }) {
+    return <AppContext value={app}>{children}</AppContext>;
+  };
 }
 
 /** A control, by its short `label` or its whole accessible name. */

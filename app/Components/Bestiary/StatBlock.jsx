@@ -3,6 +3,7 @@ import { kindLine, layOutBlock } from '../../rules/statblock/layout';
 import { colors } from '../../theme/palette';
 import { Facts, Frame, Stack, Txt } from '../Kit';
 import { Markdown } from '../Kit/Markdown';
+import { useSpellLinks } from '../Spells/useSpellLinks';
 import { Abilities } from './Abilities';
 import { BlockEntry } from './BlockEntry';
 
@@ -13,6 +14,7 @@ import { BlockEntry } from './BlockEntry';
 export function StatBlock({ block, onRoll }) {
   const { top, details, sections } = layOutBlock(block);
   const kind = kindLine(block);
+  const linksIn = useSpellLinks(block.edition);
   return (
     <Stack testID="stat-block">
       <Frame padded>
@@ -40,13 +42,13 @@ export function StatBlock({ block, onRoll }) {
             </Txt>
           ) : null}
           {entries.map((entry, at) => (
-            <BlockEntry key={at} entry={entry} onRoll={onRoll} />
+            <BlockEntry key={at} entry={entry} linksIn={linksIn} onRoll={onRoll} />
           ))}
         </Frame>
       ))}
       {block.description?.trim() ? (
         <Frame tone="dim" padded>
-          <Markdown>{block.description}</Markdown>
+          <Markdown links={linksIn(block.description)}>{block.description}</Markdown>
         </Frame>
       ) : null}
       {block.habitats?.length ? (

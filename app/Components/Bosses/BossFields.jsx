@@ -7,6 +7,7 @@ import { ratedFigures } from '../../services/kinds/boss';
 import { Chip, Chips, Field, FieldError, Inline, Later, NumberField, SectionHeader } from '../Kit';
 import { CrPanel } from './CrPanel';
 import { EntryFields } from './EntryFields';
+import { OffenceProposal } from './OffenceProposal';
 
 const DEFENCE = [
   { path: 'ac', label: 'AC' },
@@ -98,12 +99,13 @@ export function BossFields({ editor }) {
     <>
       <Numbers editor={editor} fields={DEFENCE} />
       <Numbers editor={editor} fields={OFFENCE} />
+      <OffenceProposal values={values} figures={figures} onUse={editor.set} />
       <CrPanel
         estimate={estimateCr(figures)}
         copied={copiedCr({ ...figures, basedOn: values.basedOn })}
         basedOn={values.basedOn}
         override={values.crOverride}
-        onOverride={(cr) => setField('crOverride', cr)}
+        onChange={editor.set}
       />
       <Later>
         <SectionHeader title="Abilities" />

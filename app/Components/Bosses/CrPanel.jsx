@@ -32,14 +32,14 @@ const CrChoice = ({ value, close }) => (
   </Sheet>
 );
 
-/** The estimate with its working, and the override that XP follows. `copied` is an unchanged copy's printed CR. */
-export function CrPanel({ estimate, copied, basedOn, override, onOverride }) {
+/** The estimate with its working, and the override that XP follows. `copied` is the CR that a copy has from `basedOn`. */
+export function CrPanel({ estimate, copied, basedOn, override, onChange }) {
   const { open } = useFeedback();
   const cr = override ?? copied ?? estimate?.cr;
 
   async function choose() {
     const chosen = await open(CrChoice, { value: override });
-    if (chosen) onOverride(chosen);
+    if (chosen) onChange({ crOverride: chosen });
   }
 
   return (
@@ -53,12 +53,8 @@ export function CrPanel({ estimate, copied, basedOn, override, onOverride }) {
         <Button title="Override" label="Override CR" onPress={choose} />
       </Inline>
       {override ? <Txt kind="small">This CR is an override, and XP follows it.</Txt> : null}
-      {basedOn && !override ? (
-        <Txt kind="small">
-          {copied
-            ? `As ${basedOn.name}. Change a figure above, and the estimate takes over.`
-            : `${basedOn.name} is CR ${basedOn.cr}.`}
-        </Txt>
+      {copied && !override ? (
+        <Txt kind="small">{`${basedOn.name} is CR ${basedOn.cr}. This card moves from there as its estimate does.`}</Txt>
       ) : null}
       {estimate ? (
         <>
@@ -76,10 +72,14 @@ export function CrPanel({ estimate, copied, basedOn, override, onOverride }) {
       {override && !estimate ? (
         <Figure title="Need HP and damage" text="Enter both to see an estimate." />
       ) : null}
-      {override ? (
+      {override || (estimate && cr !== estimate.cr) ? (
         <Button
           title={estimate ? 'Accept the estimate' : 'Clear the override'}
-          onPress={() => onOverride(null)}
+          onPress={() =>
+            onChange(
+              estimate && estimate.cr !== copied ? { crOverride: null, basedOn: null } : { crOverride: null },
+            )
+          }
         />
       ) : null}
     </Frame>

@@ -1,13 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { useEdition } from '../../hooks/useRecords';
 import { attunementText, rarityText, typeText } from '../../rules/items';
 import { dotted } from '../../rules/text';
 import { colors } from '../../theme/palette';
 import { Frame, Icon, Inline, Txt } from '../Kit';
 import { Markdown } from '../Kit/Markdown';
+import { useSpellLinks } from '../Spells/useSpellLinks';
 import { iconOf, inkOf } from './itemLook';
 
 /** A whole item, as the game master reads it. */
-export function ItemText({ item }) {
+export function ItemText({ item, campaignId }) {
+  const linksIn = useSpellLinks(useEdition(campaignId, item.edition));
   const attunement = attunementText(item);
   return (
     <Frame tone="wood" padded>
@@ -29,7 +32,7 @@ export function ItemText({ item }) {
       </Inline>
       <View style={styles.rule} />
       {item.description.trim() ? (
-        <Markdown>{item.description}</Markdown>
+        <Markdown links={linksIn(item.description)}>{item.description}</Markdown>
       ) : (
         <Txt color="muted">No description yet.</Txt>
       )}

@@ -4,6 +4,7 @@ import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 import { GAP, SMALLEST_TEXT, ScaleContext } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { fonts, type } from '../../theme/type';
+import { hasLinks, LinkedText, MarkdownLinks, markLinks, withoutMarks } from './markdownLinks';
 import { tableLayout } from './markdownTables';
 
 /** With these rules off, HTML, links and images are never parsed, so they stay as they were typed. */
@@ -22,13 +23,27 @@ function renderCell(node, children, parents, look) {
   const { heading, flexBasis, flexGrow } = columns[node.index];
   return (
     <View key={node.key} style={stacked ? styles.stackedCell : [styles.cell, { flexBasis, flexGrow }]}>
-      {stacked && <Text style={[look.th, styles.half]}>{heading}</Text>}
+      {stacked && <Text style={[look.th, styles.half]}>{withoutMarks(heading)}</Text>}
       <View style={stacked && styles.half}>{children}</View>
     </View>
   );
 }
 
+const renderCode = (node, children, parents, look, inherited) => (
+  <Text key={node.key} style={[inherited, look[node.type]]}>
+    {withoutMarks(node.content).replace(/\n$/, '')}
+  </Text>
+);
+
 const rules = {
+  text: (node, children, parents, look, inherited) => (
+    <Text key={node.key} style={inherited}>
+      {hasLinks(node.content) ? <LinkedText text={node.content} /> : withoutMarks(node.content)}
+    </Text>
+  ),
+  code_inline: renderCode,
+  code_block: renderCode,
+  fence: renderCode,
   ...forHeadings((node, children) => (
     <View key={node.key} accessible role="heading" aria-level={3} style={styles.heading}>
       {children}
@@ -72,13 +87,18 @@ function lookAt(scale) {
   };
 }
 
-export function Markdown({ children }) {
+const NO_LINKS = [];
+
+/** `links` are the app's own, as `{ start, end, label, onPress }` in order, by their place in the source. */
+export function Markdown({ links = NO_LINKS, children }) {
   const scale = useContext(ScaleContext);
   const look = lookAt(scale);
   return (
-    <MarkdownDisplay markdownit={parser} rules={rules} style={look}>
-      {children}
-    </MarkdownDisplay>
+    <MarkdownLinks value={links}>
+      <MarkdownDisplay markdownit={parser} rules={rules} style={look}>
+        {markLinks(children, links)}
+      </MarkdownDisplay>
+    </MarkdownLinks>
   );
 }
 

@@ -18,5 +18,6 @@ export { Dialog, OverlayHost, raisedPanel, Sheet } from './Overlay';
 export { Row, RowAction } from './Row';
 export { Backdrop, Screen, Scroll } from './Screen';
 export { Tap } from './Tap';
+export { TextLink } from './TextLink';
 export { Txt } from './Txt';
 export { Well, WellItem, WellList } from './Well';

@@ -58,7 +58,7 @@ export function ItemDetailScreen({ navigation, route: { params } }) {
 
   return (
     <EntryScreen entry={entry} title="Magic item" missing={MISSING} actions={actions} footer={footer}>
-      {whole ? <ItemText item={whole} /> : null}
+      {whole ? <ItemText item={whole} campaignId={campaignId} /> : null}
       {link ? <Holding key={linkKey(link)} link={link} /> : null}
     </EntryScreen>
   );

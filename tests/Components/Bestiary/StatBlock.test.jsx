@@ -1,8 +1,15 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render as renderAlone, screen } from '@testing-library/react-native';
 import { drawnText } from '../../support/drawnText';
 import { fixtureMonsters } from '../../support/fixtureContent';
+import { appWrapper } from '../../support/renderApp';
 import { proficiencyBonus } from '../../../app/rules/statblock/layout';
 import { StatBlock } from '../../../app/Components/Bestiary/StatBlock';
+
+let wrapper;
+beforeAll(async () => {
+  wrapper = await appWrapper();
+});
+const render = (element) => renderAlone(element, { wrapper });
 
 const block = (id) => fixtureMonsters.find((monster) => monster.id === id);
 

@@ -1,0 +1,38 @@
+// The parser's own links are off, so the app's are marked in the source with characters from the private use area.
+import { createContext, useContext } from 'react';
+import { TextLink } from './TextLink';
+
+const MARKS = /[\ue000-\ue002]/g;
+const MARKED_LINK = /\ue000(\d+)\ue001([^\ue002]*)\ue002/;
+
+/** `source` with its `links` marked. They are `{ start, end }`, in order, and each lies inside one run of text. */
+export function markLinks(source, links) {
+  const clean = source.replace(MARKS, ' ');
+  const marked = links.map(
+    ({ start, end }, at) =>
+      `${clean.slice(links[at - 1]?.end ?? 0, start)}\ue000${at}\ue001${clean.slice(start, end)}\ue002`,
+  );
+  return marked.join('') + clean.slice(links.at(-1)?.end ?? 0);
+}
+
+export const hasLinks = (text) => MARKED_LINK.test(text);
+
+export const withoutMarks = (text) => text.replace(/\ue000\d+\ue001|\ue002/g, '');
+
+export const MarkdownLinks = createContext([]);
+
+/** A run of marked text, as plain words and TextLinks. */
+export function LinkedText({ text }) {
+  const links = useContext(MarkdownLinks);
+  const parts = text.split(MARKED_LINK);
+  return parts.map((part, at) => {
+    if (at % 3 === 0) return withoutMarks(part);
+    if (at % 3 === 1) return null;
+    const { label, onPress } = links[parts[at - 1]];
+    return (
+      <TextLink key={at} label={label} onPress={onPress}>
+        {part}
+      </TextLink>
+    );
+  });
+}
