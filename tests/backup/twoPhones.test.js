@@ -61,6 +61,18 @@ test('edits to different fields of a record all survive, with no conflict', asyn
   expect(a.records.get('characters', CHARACTER)).toMatchObject({ level: 6, maxHp: 45, currentHp: 7 });
 });
 
+test('what play did to a character comes whole from one phone', async () => {
+  const [a, b] = await twoPhones();
+  await edit(a, { currentHp: 0, dead: true }, HOUR, 'characters', CHARACTER);
+  await edit(b, { currentHp: 20 }, 2 * HOUR, 'characters', CHARACTER);
+  const { rows } = (await preview(a, await fileOf(b))).get().plan;
+  expect(rows.get(`characters:${CHARACTER}`).fields.map((field) => fieldDetail(field, 'file'))).toEqual([
+    expect.stringMatching(/^Yours: Current HP 0, Dead yes\nFile’s: Current HP 20, Dead no$/i),
+  ]);
+  await bothWays(a, b);
+  expect(a.records.get('characters', CHARACTER)).toMatchObject({ currentHp: 20, dead: false });
+});
+
 test('an edit on top of a merged one is no conflict, although its clock is behind', async () => {
   const [a, b] = await twoPhones();
   await edit(a, { summary: 'First' }, 5 * HOUR);

@@ -1,6 +1,8 @@
 // How a record's two copies differ, in words. `source` is what the other copy is in: 'file' or 'snapshot'.
 import { showDate, showDateTime } from '../dates';
 import { fieldLabel } from '../records/labels';
+import { equal } from '../equal';
+import { COLLECTIONS } from '../kinds';
 import { NOTE_SECTIONS } from '../notes';
 import { WHOLE } from '../records/edits';
 import { capitalised, counted, dotted, grouped } from '../text';
@@ -55,14 +57,26 @@ function shown(value) {
   return counted(value.length, 'entry', 'entries');
 }
 
-function valueOf({ record, members }, part) {
-  return part === WHOLE ? `round ${record.round}, ${counted(members.length, 'combatant')}` : record[part];
+/** What one side holds in a part that is more than a field. */
+function groupValue({ collection }, part, { record, members }, other) {
+  if (part === WHOLE) return `round ${record.round}, ${counted(members.length, 'combatant')}`;
+  return COLLECTIONS[collection].mergesTogether[part]
+    .filter((field) => !equal(record[field], other.record[field]) && !field.endsWith('At'))
+    .map((field) => `${fieldLabel(collection, field)} ${shown(record[field])}`)
+    .join(', ');
+}
+
+function bothValues({ row, part }) {
+  const { collection, mine, theirs } = row;
+  if (part === WHOLE || Object.hasOwn(COLLECTIONS[collection].mergesTogether ?? {}, part)) {
+    return [groupValue(row, part, mine, theirs), groupValue(row, part, theirs, mine)];
+  }
+  const values = [mine.record[part], theirs.record[part]];
+  return (values.every((value) => typeof value === 'string') ? excerpts(values) : values).map(shown);
 }
 
 /** One field on each side, a line each. */
-export function fieldDetail({ row, part }, source) {
-  const values = [row.mine, row.theirs].map((copy) => valueOf(copy, part));
-  const isText = part !== WHOLE && values.every((value) => typeof value === 'string');
-  const [yours, others] = part === WHOLE ? values : (isText ? excerpts(values) : values).map(shown);
+export function fieldDetail(field, source) {
+  const [yours, others] = bothValues(field).map((value) => (value === '' ? 'the same' : value));
   return `Yours: ${yours}\n${capitalised(source)}’s: ${others}`;
 }

@@ -46,5 +46,6 @@ export const characterKind = {
   noun: 'character',
   plural: 'characters',
   parent: { collection: 'parties', field: 'partyId' },
+  mergesTogether: { state: ['hpChangedAt', ...Object.keys(characterState)] },
   unversioned: ['order', 'hpChangedAt', ...Object.keys(characterState)],
 };
