@@ -15,6 +15,11 @@ const CLOCK_SLACK_MS = 24 * 3_600_000;
 /** Whether a time in milliseconds is so far after `now` that one of the two came from a wrong clock. */
 export const isFarAhead = (time, now) => time - Date.parse(now) > CLOCK_SLACK_MS;
 
+/** For putting the latest first: a time from a clock that was far ahead counts as unknown, which is 0. */
+export const ifPast = (time, now) => (isFarAhead(time, now) ? 0 : time);
+
+export const lastChange = (record, now) => ifPast(ms(record?.updatedAt), now);
+
 /** A change's timestamp: now, or just after the last one if the clock has gone back a little. */
 export const stampAfter = (previous, now) =>
   previous && Date.parse(previous) >= Date.parse(now) && !isFarAhead(Date.parse(previous), now)

@@ -1,12 +1,11 @@
+import { ifPast, lastChange } from '../rules/dates';
 import { childKindsOf, HUB_KINDS, kindOfType } from '../rules/kinds';
 import { sortBy } from '../rules/text';
 import { weakMemo } from '../rules/weakMemo';
 import { editionFor } from './editions';
 import { removalStampId } from './links';
 
-export const timeOf = (record) => Date.parse(record?.updatedAt) || 0;
-
-const latestOf = (records) => records.reduce((latest, record) => Math.max(latest, timeOf(record)), 0);
+const latestOf = (records, now) => records.reduce((latest, one) => Math.max(latest, lastChange(one, now)), 0);
 
 const byCampaign = weakMemo((fights) => {
   const groups = new Map(fights.map((fight) => [fight.campaignId, []]));
@@ -20,6 +19,7 @@ export const fightsOf = ({ records }, campaignId) =>
 /** A campaign as the list shows it. It reads no note and no bundled content, so the first screen stays quick. */
 export function summariseCampaign(app, campaign) {
   const { records } = app;
+  const now = app.now();
   const links = records.children('links', campaign.id);
   const fights = fightsOf(app, campaign.id);
   const tallies = HUB_KINDS.map(({ collection }) => records.tally(collection)?.get(campaign.id));
@@ -40,7 +40,7 @@ export function summariseCampaign(app, campaign) {
     fights: fights.length,
     fighting: fights.some((fight) => fight.status === 'active'),
     changedAt:
-      Math.max(latestOf(inside), ...tallies.map((tally) => tally?.latest ?? 0)) ||
+      Math.max(latestOf(inside, now), ...tallies.map((tally) => ifPast(tally?.latest ?? 0, now))) ||
       Date.parse(campaign.createdAt),
   };
 }

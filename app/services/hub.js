@@ -1,10 +1,11 @@
+import { lastChange } from '../rules/dates';
 import { HUB_KINDS, LINKABLE_KINDS, targetsOf } from '../rules/kinds';
 import { latestPlanned, linesOf } from '../rules/notes';
 import { gatherNames, mentions } from '../rules/notes/names';
 import { searchKeys } from '../rules/search/match';
 import { byName, fold, sortBy } from '../rules/text';
 import { weakMemo } from '../rules/weakMemo';
-import { fightsOf, timeOf } from './campaignSummary';
+import { fightsOf } from './campaignSummary';
 import { editionFor, resolveEntry } from './editions';
 import { HUB_SECTIONS, RECORD_TYPES } from './kinds';
 
@@ -32,7 +33,11 @@ function linkedEntries(app, campaignId, { type, collection, noun }) {
         ? [{ type, id, name: record?.name ?? `Unknown ${noun}`, record, link }]
         : [];
     });
-  return sortBy(byName(entries), ({ link, record }) => -Math.max(timeOf(link), timeOf(record)));
+  const now = app.now();
+  return sortBy(
+    byName(entries),
+    ({ link, record }) => -Math.max(lastChange(link, now), lastChange(record, now)),
+  );
 }
 
 /** For a kind that a campaign owns, turns its records into entries. Each keeps its identity while its record does. */
@@ -63,7 +68,7 @@ export function hubContents(app, campaignId) {
   return {
     planned: plannedNote(app.records.children('notes', campaignId)),
     entries: Object.fromEntries(HUB_SECTIONS.map((section) => [section.type, entriesOf(section)])),
-    fights: sortBy(underWay, (fight) => -timeOf(fight)),
+    fights: sortBy(underWay, (fight) => -lastChange(fight, app.now())),
   };
 }
 

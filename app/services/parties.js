@@ -1,3 +1,4 @@
+import { lastChange } from '../rules/dates';
 import { changedKeys } from '../rules/equal';
 import { stateOf, UNHURT } from '../rules/party';
 import { patch, put } from '../rules/records/changes';
@@ -32,7 +33,7 @@ export function editionOfParty(app, partyId, campaignId) {
 }
 
 /** The campaign's party: of those linked, the one that last joined one of its fights. */
-export function campaignParty({ records }, campaignId) {
+export function campaignParty({ records, now }, campaignId) {
   const linked = records
     .children('links', campaignId)
     .filter((link) => link.entityType === 'party')
@@ -40,6 +41,7 @@ export function campaignParty({ records }, campaignId) {
   const fights = records
     .all('encounters')
     .filter((row) => row.campaignId === campaignId && linked.includes(row.partyId));
-  const last = sortBy(fights, (fight) => Date.parse(fight.updatedAt)).at(-1);
+  const today = now();
+  const last = sortBy(fights, (fight) => lastChange(fight, today)).at(-1);
   return records.get('parties', last?.partyId ?? linked[0]);
 }

@@ -1,9 +1,9 @@
+import { lastChange } from '../rules/dates';
 import { ruleEntries } from '../rules/reference';
 import { RANK, searchKeys } from '../rules/search/match';
 import { searchLists } from '../rules/search/search';
 import { sortBy } from '../rules/text';
 import { browseEntries } from './browse';
-import { timeOf } from './campaignSummary';
 import { editionFor } from './editions';
 import { hubContents, lazyIndex, loadHub, loadSearchText } from './hub';
 import { LIBRARY_TYPES } from './kinds';
@@ -12,10 +12,10 @@ import { campaignsUsing } from './links';
 const CATALOGUES = { monster: 'Monsters', spell: 'Spells', item: 'Magic items' };
 const NONE = [];
 
-const campaignsIn = ({ records }, campaignId) =>
+const campaignsIn = ({ records, now }, campaignId) =>
   campaignId
     ? [records.get('campaigns', campaignId)].filter(Boolean)
-    : sortBy(records.all('campaigns'), (campaign) => -timeOf(campaign));
+    : sortBy(records.all('campaigns'), (campaign) => -lastChange(campaign, now()));
 
 const hubEntries = (app, campaignId) => Object.values(hubContents(app, campaignId)?.entries ?? {}).flat();
 

@@ -9,6 +9,7 @@ import {
 } from '../../app/services/backup/deviceValues';
 import { markExported, prepareExport } from '../../app/services/backup/exporting';
 import { newestGoodSnapshot } from '../../app/services/backup/recovery';
+import { campaignSummaries } from '../../app/services/campaignSummary';
 import { createImportStore } from '../../app/store/importStore';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
 import { appWith, createClock, importFile } from '../support/backupApp';
@@ -76,6 +77,13 @@ test.each([YEAR, -YEAR])('a snapshot with the clock out by %d ms displaces no re
   await day(DAY);
   expect(snapshots.get().snapshots[0].takenAt).toBe(clock.now());
   expect((await newestGoodSnapshot(app)).data.notes[0].plans).toBe(clock.now());
+});
+
+test('a campaign edited with the clock a year ahead does not stay at the top of the list', async () => {
+  await edit(YEAR);
+  clock.time -= YEAR;
+  await app.records.commit([patch('campaigns', data.campaigns[1].id, { name: 'Just now' })]);
+  expect(campaignSummaries(app)[0].name).toBe('Just now');
 });
 
 test('five snapshots taken by hand are five', async () => {
