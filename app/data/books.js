@@ -4,7 +4,7 @@ import { kindOfLibraryType } from '../rules/kinds';
 import { put } from '../rules/records/changes';
 import { upgradeRecord } from '../rules/records/upgrade';
 import { weakMemo } from '../rules/weakMemo';
-import { listBooks, removeBooks, writeBook } from './books/bookFiles';
+import { listBooks, listStoredIds, removeBooks, writeBook } from './books/bookFiles';
 import { fromBook, openBookTable } from './books/bookTable';
 import { createQueue } from './queue';
 
@@ -135,10 +135,13 @@ export function createBooks({ records, files, now }) {
         setHere(id, true);
       }),
 
-    /** Deletes the files that no record wants, except those written since launch, which Undo may want back. */
-    sweep: () =>
+    /** The id of each book that has any file here, whole or not. */
+    storedIds: () => enqueue(() => listStoredIds(files)),
+
+    /** Deletes the files that no record wants, except the `spared` books' and those written since launch. */
+    sweep: (spared) =>
       enqueue(async () => {
-        const isUnwanted = (id) => !records.get('books', id) && !written.has(id);
+        const isUnwanted = (id) => !records.get('books', id) && !written.has(id) && !spared.includes(id);
         await removeBooks(files, isUnwanted);
         for (const id of here ?? []) if (isUnwanted(id)) setHere(id, false);
       }),

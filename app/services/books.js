@@ -1,7 +1,5 @@
-import { isUndoOffered } from '../rules/backup/undoOffer';
 import { remove, save } from '../rules/records/changes';
 import { weakMemo } from '../rules/weakMemo';
-import { UNDO } from './backup/deviceValues';
 
 const withoutKey = ({ records }, key) => records.settings().hiddenBooks.filter((other) => other !== key);
 
@@ -11,7 +9,7 @@ export const setBookHidden = (app, key, hidden) =>
     save('settings', { hiddenBooks: [...withoutKey(app, key), ...(hidden ? [key] : [])] }),
   ]);
 
-/** What campaigns, groups and fights use from it stays. Its files go at the next launch. Resolves to the undo. */
+/** What campaigns, groups and fights use from it stays. Resolves to the undo. */
 export const removeBook = (app, id) =>
   app.records.commit(() => [remove('books', id), save('settings', { hiddenBooks: withoutKey(app, id) })]);
 
@@ -25,7 +23,11 @@ export function missingBooks({ records, library }) {
   return here && absentFrom(here)(books);
 }
 
-/** Deletes the files of books that are gone, unless undoing an import or a delete could still bring them back. */
-export async function sweepBooks(app) {
-  if (!isUndoOffered(app.records.device(UNDO), app.now())) await app.library.books.sweep();
+/** Deletes the files of books that are gone, unless Recently deleted can still bring them back. */
+export async function sweepBooks({ records, library }) {
+  if ((await library.books.storedIds()).every((id) => records.get('books', id))) return;
+  const deletions = await records.read((tx) => tx.index('deletions'));
+  await library.books.sweep(
+    deletions.filter(({ collection }) => collection === 'books').map(({ key }) => key),
+  );
 }

@@ -34,8 +34,9 @@ export function browseEntries(app, type, edition) {
   return kept[edition].entries;
 }
 
-/** The book that a row is from, as `{ title, short }`. */
-export const sourceOf = ({ library }, row) => sourceIn(library.sources, row.source);
+/** The book that a row is from, as `{ title, short }`. One that was brought in may have been removed since. */
+export const sourceOf = ({ library }, row) =>
+  row.bookName ? { title: row.bookName, short: row.bookName } : sourceIn(library.sources, row.source);
 
 /** Stores "Always use this edition" for a bundled entry, or with null clears it. */
 export const setEditionOverride = ({ records }, row, edition) =>

@@ -48,6 +48,10 @@ export async function listBooks(files) {
   return new Set(names.filter((name) => name.endsWith(`.${MARKER}`)).map(bookIdOf));
 }
 
+export const listStoredIds = async (files) => [
+  ...new Set((await files.list(PLACE)).map(({ name }) => bookIdOf(name))),
+];
+
 /** A list of values for each index field. */
 export const readBookIndex = async (files, id, type) =>
   JSON.parse(strFromU8(await files.read(PLACE, `${id}.${type}`)));

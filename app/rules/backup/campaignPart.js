@@ -1,3 +1,4 @@
+import { bookEntriesIn } from '../books';
 import { childKindsOf, keyOf, parentOf, referencesTo, targetsOf } from '../kinds';
 import { eachList, LISTS } from './format';
 
@@ -13,6 +14,7 @@ export function campaignPart(data, campaignId) {
     for (const { collection: name } of childKindsOf(collection).filter((kind) => !kind.local)) {
       for (const child of data[name]) if (parentOf(name, child) === key) keep(name, child);
     }
+    for (const { id } of bookEntriesIn(record)) keep('bookEntries', byKey.bookEntries.get(id));
     for (const target of targetsOf(collection, record)) {
       keep(target.collection, byKey[target.collection]?.get(target.key));
     }

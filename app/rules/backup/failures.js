@@ -22,6 +22,13 @@ export class NotABackup extends InvalidBackup {
   }
 }
 
+/** Notes, stat blocks or another tool's file, chosen where a backup was expected. */
+export class FileForBringIn extends InvalidBackup {
+  constructor() {
+    super('It looks like notes, stat blocks or another tool’s file. Open it with Bring in, in the Library.');
+  }
+}
+
 export const tooLarge = (most) =>
   new InvalidBackup(`A backup can hold at most ${most}.`, 'This file is too large');
 

@@ -1,3 +1,4 @@
+import { strFromU8 } from 'fflate';
 import { Refusal } from '../refusal';
 
 /** A backup was chosen where another tool's file was expected. */
@@ -47,4 +48,21 @@ export function recogniseText(head) {
   if (/^<(?:!doctype )?html/i.test(text)) throw new Refusal(`It is a web page. ${COPY_AND_PASTE}`);
   if (XML.test(text)) return 'xml';
   return JSON_START.test(text.trimEnd()) ? 'json' : 'prose';
+}
+
+const TOOL_JSON =
+  /"(?:_meta|monster|spell|item)"\s*:\s*[[{]|"(?:ImprovedInitiative|Creatures|Spells|PersistentCharacters|SavedEncounters)\./;
+const SAMPLED_BYTES = 100_000;
+
+/** Whether a file that is no backup looks like one for Bring in. */
+export function isForBringIn(bytes) {
+  const head = strFromU8(bytes.subarray(0, SAMPLED_BYTES), true).replace(/^\xef\xbb\xbf/, '');
+  try {
+    const packing = recogniseBytes(bytes);
+    if (packing !== 'text') return packing === 'zip' && !head.includes('[Content_Types].xml');
+    return recogniseText(head) === 'json' ? TOOL_JSON.test(head) : /\S/.test(head) && !head.includes('\0');
+  } catch (error) {
+    if (error instanceof Refusal) return false;
+    throw error;
+  }
 }

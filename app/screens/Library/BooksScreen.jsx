@@ -13,7 +13,7 @@ function BookRow({ book, hidden, missing }) {
   const { key, title, broughtIn } = book;
 
   async function remove() {
-    const text = `“${title}” leaves the Library. Campaigns, groups and fights keep what they use from it.`;
+    const text = `“${title}” goes to Recently deleted. Campaigns, groups and fights keep what they use from it.`;
     const agreed = await open(Confirm, { title: 'Remove this book?', text, confirm: 'Remove', danger: true });
     if (agreed) await runUndoable(`Removed ${title}`, removeBook, key);
   }

@@ -1,5 +1,6 @@
-import { explained, refuseIfTooLarge } from '../../rules/backup/failures';
+import { explained, FileForBringIn, NotABackup, refuseIfTooLarge } from '../../rules/backup/failures';
 import { readBackup } from '../../rules/backup/validate';
+import { isForBringIn } from '../../rules/bringIn/recognise';
 import { keyOf } from '../../rules/kinds';
 import { upgradeRecord } from '../../rules/records/upgrade';
 import { logAs } from '../errors';
@@ -30,7 +31,10 @@ export const recordInSnapshot = async (parts, bytes, collection, key) =>
 export async function openPicked(app, picked, onProgress) {
   try {
     refuseIfTooLarge(picked.size);
-    return await openBackup(app, await explained('Couldn’t read the file.', picked.read), onProgress);
+    const bytes = await explained('Couldn’t read the file.', picked.read);
+    return await openBackup(app, bytes, onProgress).catch((error) => {
+      throw error instanceof NotABackup && isForBringIn(bytes) ? new FileForBringIn() : error;
+    });
   } finally {
     await picked.release().catch(logAs('removing a picked file'));
   }

@@ -1,3 +1,4 @@
+import { prepareCampaignExport } from '../../../app/services/backup/campaignExport';
 import { missingBooks, removeBook, setBookHidden, sweepBooks } from '../../../app/services/books';
 import { browseEntries, sourceOf } from '../../../app/services/browse';
 import { recruit } from '../../../app/services/fights/recruiting';
@@ -5,7 +6,7 @@ import { assessGroup } from '../../../app/services/groups';
 import { addLinks } from '../../../app/services/links';
 import { takeBack } from '../../../app/services/undo';
 import { createProgressStore } from '../../../app/store/progressStore';
-import { dataOf, importFile } from '../../support/backupApp';
+import { dataOf, importFile, jsonOf } from '../../support/backupApp';
 import { bringIn, choose, listed, previewOf } from '../../support/bringIn/bringing';
 import { namesOf } from '../../support/bringIn/reading';
 import { initiativeBlock, largeCompendium } from '../../support/bringIn/samples';
@@ -75,7 +76,13 @@ test('a backup holds only what is used, which fights on a new phone, and the boo
   expect((await fromBooks(app))[70].id).toBe(data.groups[0].entries[0].monsterId);
 });
 
-test('a book is removed whole, with Undo, and its files go at the next launch', async () => {
+test('a campaign’s export takes along the entries that it uses, and no others', async () => {
+  const app = await phoneUsingBook();
+  const { data } = jsonOf(await prepareCampaignExport(app, app.records.all('campaigns')[0].id));
+  expect(namesOf(data.bookEntries)).toEqual(['Lantern of Lies']);
+});
+
+test('a book is removed whole, with Undo, and its files go once it has left Recently deleted', async () => {
   const app = await phoneUsingBook();
   const [{ id }] = app.records.all('books');
   await takeBack(app, await removeBook(app, id));
@@ -83,6 +90,9 @@ test('a book is removed whole, with Undo, and its files go at the next launch', 
   expect(await fromBooks(await app.restart())).toHaveLength(199);
 
   await removeBook(app, id);
+  await sweepBooks(await app.restart());
+  expect(bookFiles(app)).not.toEqual([]);
+  await app.repository.transaction((tx) => tx.clear('deletions'));
   const later = await app.restart();
   await sweepBooks(later);
   expect([await fromBooks(later), bookFiles(later), rosterOf(later)]).toEqual([
@@ -174,7 +184,7 @@ test('a damaged book leaves the bundled lists working, and can be brought in aga
 test('a hidden book leaves the lists, its counterparts stay, and groups keep its monsters', async () => {
   const app = await phoneUsingBook();
   const shown = async () =>
-    browseEntries(app, 'monster', await listed(app, 'monster'), '2014').map(({ row }) => row.id);
+    (await app.library.loadList('monster')) && browseEntries(app, 'monster', '2014').map(({ row }) => row.id);
   const before = await shown();
   const keys = ['srd-2014', 'tob2', app.records.all('books')[0].id];
   for (const key of keys) await setBookHidden(app, key, true);

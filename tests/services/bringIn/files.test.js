@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { gzipSync, strToU8 } from 'fflate';
 import { fingerprintOf } from '../../../app/rules/bringIn/adding/fingerprint';
 import { Refusal } from '../../../app/rules/refusal';
+import { openPicked } from '../../../app/services/backup/reading';
 import { readFiles } from '../../../app/services/bringIn/reading';
 import { backupOf } from '../../support/backups';
-import { choose, previewOf, zipOf } from '../../support/bringIn/bringing';
+import { asFiles, choose, previewOf, zipOf } from '../../support/bringIn/bringing';
 import { namesOf } from '../../support/bringIn/reading';
 import * as samples from '../../support/bringIn/samples';
 import { createTestApp } from '../../support/testApp';
@@ -51,6 +52,28 @@ test.each([
     text: expect.stringContaining('Open it with Import backup'),
     isBackup: true,
   });
+});
+
+test.each([
+  ['a campaign', samples.CAMPAIGN, true],
+  ['Improved Initiative’s export', samples.INITIATIVE_EXPORT, true],
+  ['5etools homebrew', `\ufeff${samples.toolsFile({ monster: [] })}`, true],
+  ['a note', samples.SESSION_NOTE, true],
+  ['a vault', zipOf({ 'a.md': 'Words' }), true],
+  ['any other JSON', '{"colour":"red"}', false],
+  ['a PDF', '%PDF-1.7', false],
+])('Import backup refuses %s, and points to Bring in only if that reads it', async (_, content, points) => {
+  const app = await createTestApp();
+  app.files.picked = asFiles({ content }).content;
+  const { message } = await openPicked(app, await app.files.pick()).catch((error) => error);
+  expect([message.startsWith('Not a valid backup'), message.includes('Bring in')]).toEqual([true, points]);
+});
+
+test('a campaign’s pictures are passed over, however large', async () => {
+  const { finds } = await read(
+    fileOf('a.xml', strToU8(samples.CAMPAIGN.replace('AAAA', 'A'.repeat(11_000_000)))),
+  );
+  expect(namesOf(finds)).toContain('Mother Sedge');
 });
 
 test('a file past the limit is refused after one small read', async () => {

@@ -3,7 +3,7 @@ import { estimateCr } from '../../challenge';
 import { ms } from '../../dates';
 import { COLLECTIONS } from '../../kinds';
 import { LIMITS } from '../../limits';
-import { put, remove, save } from '../../records/changes';
+import { drop, put, save } from '../../records/changes';
 import { joined } from '../values';
 import { recordOf } from './packing';
 
@@ -49,7 +49,7 @@ function groupChanges({ id, find, members }, { now }) {
 
 const STORE = {
   books: ({ find, name, replaces }) => [
-    ...(replaces ? [remove('books', replaces.id)] : []),
+    ...(replaces ? [drop('books', replaces.id)] : []),
     save('books', { ...find.record, name }),
   ],
   groups: groupChanges,

@@ -89,10 +89,14 @@ export function createXmlReader({ onRoot, onElement, onBroken }) {
     return record?.name;
   }
 
+  /** A campaign can hold maps of 17 MB each, as base64. The parser never sees them. */
+  const isInsidePicture = (segment) =>
+    open.at(-1)?.name === 'encoded' && segment.length > LONGEST_END && !/[<>]/.test(segment);
+
   function feed(segment, endsWith) {
     if (skippingTo) {
       if (endsWith === skippingTo) skippingTo = null;
-    } else {
+    } else if (!isInsidePicture(segment)) {
       refuseIfRecordTooLong((sinceLastTag += segment.length));
       parser.write(segment);
     }
