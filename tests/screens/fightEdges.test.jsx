@@ -158,7 +158,7 @@ describe('with a campaign’s party', () => {
   test('the HP of an unhurt character can be set, and Undo of a deleted row loses no later edit', async () => {
     await renderApp(app);
     await press(/^Frost Crown/, /^The Lantern Company/, 'Current HP of Aria');
-    await fill({ 'Current HP, of 38': 12 });
+    await fill({ 'Current HP': 12 });
     await press('Save', 'Delete character 1');
     await waitFor(() => expect(stored()).toHaveLength(1), { timeout: 5000 });
 

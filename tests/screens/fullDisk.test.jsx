@@ -58,7 +58,7 @@ const ACTIONS = {
   'deleting a note': hub('The Broken Bridge', 'Delete note', 'Delete'),
   'undoing a delete': hub('More for Frost Warden', 'Delete', 'Delete', 'Undo'),
   'a long rest': hub('Long rest for The Lantern Company'),
-  'a character’s HP': hub('The Lantern Company', 'Current HP of Aria', { 'Current HP, of 38': 20 }, 'Save'),
+  'a character’s HP': hub('The Lantern Company', 'Current HP of Aria', { 'Current HP': 20 }, 'Save'),
   'running a group': hub('Run Ambush at the ford'),
   'Start encounter': hub('The Lantern Company', 'Start encounter'),
   'adding to a group': ['Library', 'Monsters', 'Add to group: Goblin Warrior', 'Ambush at the ford'],

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { useFight, useFightActions, useFightState } from '../../hooks/useFight';
+import { useFight, useFightActions, useFightCampaign, useFightState } from '../../hooks/useFight';
 import { lastDone } from '../../rules/combat/history';
+import { turnOf, turnsOf } from '../../rules/combat/order/playOrder';
 import { Button, Empty, Notice, Screen } from '../Kit';
 import { SearchButton } from '../Records/SearchButton';
 import { CombatList } from './Rows/CombatList';
@@ -11,7 +12,7 @@ import { useCombatHandlers } from './useCombatHandlers';
 import { usePadControls } from './Pads/usePad';
 
 const TurnCount = () =>
-  useFight(({ encounter, combatants }) => `Turn ${encounter.turnIndex + 1} of ${combatants.length}`);
+  useFight((fight) => `Turn ${turnOf(fight, fight.encounter.activeId) + 1} of ${turnsOf(fight).length}`);
 
 function UndoButton() {
   const { undo } = useFightActions();
@@ -20,7 +21,7 @@ function UndoButton() {
 }
 
 function HeaderButtons() {
-  const campaignId = useFight(({ encounter }) => encounter.campaignId);
+  const campaignId = useFightCampaign(useFight(({ encounter }) => encounter.id))?.id;
   const edition = useFight(({ encounter }) => encounter.edition);
   const end = useEnding();
   const adding = useAdding();

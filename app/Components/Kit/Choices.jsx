@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { useFeedback } from '../../hooks/useFeedback';
+import { integer } from '../../rules/records/fields';
+import { parseOrThrow } from '../../rules/records/forms';
+import { capitalised, readInteger } from '../../rules/text';
 import { GAP, TOUCH } from '../../theme/metrics';
+import { colors } from '../../theme/palette';
 import { IconButton } from './Button';
 import { Chip } from './Chip';
+import { Prompt } from './dialogs';
+import { NumberField } from './Field';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
@@ -61,8 +68,18 @@ export function Toggle({ label, detail, value, onChange }) {
   );
 }
 
-/** A count with − and +. Its buttons are named "Fewer <label>" and "More <label>". */
+/** A count with − and +, which can be typed after a tap on it. Its buttons are named "Fewer <label>" and "More <label>". */
 export function Stepper({ label, value, min = 0, max, onChange }) {
+  const { open } = useFeedback();
+  const type = () =>
+    open(Prompt, {
+      title: capitalised(label),
+      label: 'Number',
+      Input: NumberField,
+      initial: String(value),
+      confirm: 'Set',
+      submit: (typed) => void onChange(parseOrThrow(integer('It', min, max), readInteger(typed))),
+    });
   const step = (by, icon, word) => (
     <IconButton
       icon={icon}
@@ -75,9 +92,17 @@ export function Stepper({ label, value, min = 0, max, onChange }) {
   return (
     <View style={styles.stepper}>
       {step(-1, 'minus-circle-outline', 'Fewer')}
-      <Txt kind="heading" center style={styles.count}>
-        {value}
-      </Txt>
+      <Tap
+        label={`Number of ${label}`}
+        spoken={[`Number of ${label}: ${value}`]}
+        once
+        onPress={type}
+        style={styles.count}
+      >
+        <Txt kind="heading" center style={styles.number}>
+          {value}
+        </Txt>
+      </Tap>
       {step(1, 'plus-circle-outline', 'More')}
     </View>
   );
@@ -88,5 +113,12 @@ const styles = StyleSheet.create({
   toggle: { flexDirection: 'row', alignItems: 'center', gap: GAP, minHeight: TOUCH },
   words: { flex: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  count: { minWidth: 26 },
+  count: { minWidth: TOUCH, minHeight: TOUCH, justifyContent: 'center' },
+  number: {
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.line,
+    paddingHorizontal: 4,
+    paddingVertical: 2,
+  },
 });

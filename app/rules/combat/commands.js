@@ -18,7 +18,7 @@ import {
 } from './logWords';
 import { activeRow, holds, leaveMob, rowName, rowOf, rowsOf, shareRolls, splitMob, standingIn } from './mobs';
 import { keepTurns } from './order/playOrder';
-import { addCombatants, editCombatant, refill, removeCombatant } from './roster';
+import { addCombatants, editCombatant, refill, removeCombatant, removeMob } from './roster';
 import { nextTurn, previousTurn, startTurn } from './turns';
 
 function nameAfterFoes(fight) {
@@ -64,6 +64,7 @@ const COMMANDS = {
     ({ on }) => (on ? 'Identical monsters share one roll' : 'Each monster has its own roll'),
   ],
   splitMob: [splitMob, (command, { before }) => `Split ${nameOfRow(command, before)}`],
+  removeMob: [removeMob, (command, { before }) => `Removed ${nameOfRow(command, before)}`],
   leaveMob: [leaveMob, (_, { who }) => `${who} left the mob`],
   refillHp: [refill, ({ label }) => label],
   setStates: [setStates, ({ label }) => label],

@@ -3,6 +3,7 @@ import { formHasOwnHp } from '../edition';
 import { pick } from '../equal';
 import { isIncapacitated } from './conditions';
 import { changeEach, changeOne } from './fight';
+import { leaveMob } from './mobs';
 
 const BORROWED = ['ac', 'attacks', 'counters', 'defences', 'conditionImmunities'];
 const HIT_POINTS = ['hp', 'maxHp', 'maxHpChange'];
@@ -31,9 +32,9 @@ export const reverted = (combatant) =>
     ? { ...ownForm(combatant), form: null, ...(combatant.form.kind === 'polymorph' && { tempHp: 0 }) }
     : combatant;
 
-/** `shape` is a recruit made from the other creature's stat block. */
+/** `shape` is a recruit made from the other creature's stat block. One of a mob gets a row of its own. */
 export const takeForm = (fight, { id, shape, wildShape }) =>
-  changeOne(fight, id, (combatant) => {
+  changeOne(leaveMob(fight, { id }), id, (combatant) => {
     if (combatant.noHp || combatant.defeated || combatant.hp === 0) return null;
     const own = reverted(combatant);
     const kind = formHasOwnHp(fight.encounter.edition) ? 'pool' : wildShape ? 'wild shape' : 'polymorph';

@@ -18,6 +18,9 @@ export const rowsOf = weakMemo((combatants) => {
   return [...rows.values()];
 });
 
+/** The first of each row. */
+export const leadersOf = weakMemo((combatants) => rowsOf(combatants).map(([first]) => first));
+
 export const holds = (id) => (row) => row.some((member) => member.id === id);
 
 export const rowOf = (fight, id) => rowsOf(fight.combatants).find(holds(id)) ?? [];

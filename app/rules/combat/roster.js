@@ -159,6 +159,10 @@ export function removeCombatant(fight, { id }) {
   return { ...left, combatants: left.combatants.filter((combatant) => combatant.id !== id) };
 }
 
+/** The first member goes last, so that the turn passes only once. */
+export const removeMob = (fight, { id }) =>
+  rowOf(fight, id).reduceRight((left, member) => removeCombatant(left, member), fight);
+
 /** A `maxHp` gives hit points to an entry that had none. */
 export function editCombatant(fight, { id, fields: { hp, maxHp, ...rest } }) {
   const old = findIn(fight, id);

@@ -58,6 +58,7 @@ function CritTables({ firstTable }) {
           value={crit.text}
           error={crit.error}
           quiet
+          selectTextOnFocus
           grow
           onChangeText={crit.type}
           onBlur={crit.finishTyping}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { Screen } from '../../Components/Kit';
 import { Markdown } from '../../Components/Kit/Markdown';
 import { EditionChoice } from '../../Components/Settings/EditionChoice';
@@ -24,17 +25,13 @@ const ICONS = {
 export function ReferenceScreen({ route }) {
   const current = useEdition(null, route.params?.edition);
   const [look, setLook] = useState(null);
-  const edition = look?.from === current ? look.at : current;
+  // The look ends on leaving the screen.
+  useFocusEffect(useCallback(() => () => setLook(null), []));
+  const edition = look ?? current;
   return (
     <Screen
       title="Reference"
-      pinned={
-        <EditionChoice
-          label="Rules edition"
-          value={edition}
-          onChange={(at) => setLook({ from: current, at })}
-        />
-      }
+      pinned={<EditionChoice label="Rules edition" value={edition} onChange={setLook} />}
     >
       {referencePanels(edition).map(({ id, title, body }) => (
         <Accordion key={id} icon={ICONS[id]} title={title}>

@@ -14,6 +14,13 @@ export function ToolsHomeScreen({ navigation }) {
         onPress={() => navigation.navigate('CritTables')}
       />
       <ToolCard
+        tone="ally"
+        icon="dice-d20"
+        title="Dice"
+        detail="Roll any sum, such as 8d6 or 1d20 + 1d4 + 5."
+        onPress={() => navigation.navigate('Dice')}
+      />
+      <ToolCard
         tone="wood"
         icon="book-open-page-variant"
         title="Reference"

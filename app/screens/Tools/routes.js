@@ -1,4 +1,5 @@
 import { CritTablesScreen } from './CritTablesScreen';
+import { DiceScreen } from './DiceScreen';
 import { MusicScreen } from './MusicScreen';
 import { ReferenceScreen } from './ReferenceScreen';
 import { ToolsHomeScreen } from './ToolsHomeScreen';
@@ -6,6 +7,7 @@ import { ToolsHomeScreen } from './ToolsHomeScreen';
 export const toolRoutes = {
   ToolsHome: () => ToolsHomeScreen,
   CritTables: () => CritTablesScreen,
+  Dice: () => DiceScreen,
   Reference: () => ReferenceScreen,
   Music: () => MusicScreen,
 };

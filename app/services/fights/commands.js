@@ -1,7 +1,7 @@
 // Commands for a fight that need the records or the library first. `fight` is undefined while none is open.
 import { hpOfBlock, lairAction, manualEntry } from '../../rules/combat/recruits';
 import { Refusal } from '../../rules/refusal';
-import { editionFor } from '../editions';
+import { editionFor, monsterChoice } from '../editions';
 import { recruit } from './recruiting';
 
 const joining = (app, recruits, partyId) => ({
@@ -11,14 +11,32 @@ const joining = (app, recruits, partyId) => ({
   shareRolls: app.records.settings().shareRolls,
 });
 
-/** The `command` that adds `sources` (see `recruit`), all at `initiative` if given, and the `missing` monsters' ids. */
+/**
+ * The `command` that adds `sources` (see `recruit`), all at `initiative` if given, and the `missing` monsters' ids.
+ * With `sources.ally` they side with the party, and act next unless they have an initiative.
+ */
 export async function prepareAdding(app, fight, sources, initiative = null) {
   const edition = fight?.encounter.edition ?? editionFor(app, null);
   const { recruits, missing } = await recruit(app, sources, edition);
   if (!recruits.length && !missing.length) throw new Refusal('There is nobody in it to add.');
-  const placed =
-    initiative === null ? recruits : recruits.map((each) => ({ ...each, initiative, typed: true }));
-  return { command: joining(app, placed, sources.partyId), missing };
+  const placed = recruits.map((each) => ({
+    ...each,
+    ...(initiative !== null && { initiative, typed: true }),
+    ...(sources.ally && { side: 'ally' }),
+  }));
+  const actNext = Boolean(sources.ally) && initiative === null;
+  return { command: { ...joining(app, placed, sources.partyId), actNext }, missing };
+}
+
+/** A row of the monster list as the `shape` that `takeForm` needs. */
+export async function shapeOf(app, row, edition) {
+  const { recruits } = await recruit(
+    app,
+    { monsters: [{ ...monsterChoice(app, row, edition), qty: 1 }] },
+    edition,
+  );
+  if (!recruits[0]?.maxHp) throw new Refusal('That stat block has no hit points to take.');
+  return recruits[0];
 }
 
 export const manualEntryCommand = (app, fields) => joining(app, [manualEntry(app.newId(), fields)]);

@@ -108,6 +108,7 @@ export const ROUTES = {
     await app.tab('Tools');
     await visit('tools');
     await visit('crit tables', 'Crit tables', 'Roll for me');
+    await visit('dice', 'Back', 'Dice', '8', 'd6', 'Roll');
     await visit('reference', 'Back', 'Reference', 'Conditions');
     await visit('music', 'Back', 'Music', /^Play Tavern/);
     await app.tap('Close music');

@@ -70,6 +70,7 @@ const WAYS = {
   RecordList: ['Library', 'Groups'],
   ToolsHome: ['Tools'],
   CritTables: ['Tools', 'Crit tables'],
+  Dice: ['Tools', 'Dice'],
   Reference: ['Tools', 'Reference'],
   Music: ['Tools', 'Music'],
   SettingsHome: ['Settings'],

@@ -6,6 +6,7 @@ import { namesOf } from '../../../rules/combat/logWords';
 import { DAMAGE_TYPES } from '../../../rules/statblock/defences';
 import { capitalised, counted } from '../../../rules/text';
 import { Button, Chip, Chips, Confirm, Toggle } from '../../Kit';
+import { DiceButton, wasRolled } from './DiceButton';
 import { Keypad } from './Keypad';
 import { Panel } from './Panel';
 import { partsOf } from './usePad';
@@ -92,8 +93,9 @@ export function DamagePad({ fight, pad, controls }) {
   return (
     <Panel
       title={aimed ? targetsTitle(chosen) : 'Who is hit?'}
-      hint="Tap rows to choose targets"
+      hint={wasRolled(pad) ? pad.rolled.working : 'Tap rows to choose targets'}
       value={amount}
+      action={<DiceButton controls={controls} />}
       close={controls.close}
     >
       {handed ? (

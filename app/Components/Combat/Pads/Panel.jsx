@@ -9,7 +9,7 @@ import { GUTTER } from '../../../theme/metrics';
 import { IconButton, LiveText, raisedPanel, Txt } from '../../Kit';
 
 /** A pad that takes the place of the footer and the tabs, and leaves the rows above it tappable. */
-export function Panel({ title, hint, value, close, children }) {
+export function Panel({ title, hint, value, action, close, children }) {
   const tabsHidden = useSingleton(createTabsHiddenStore);
   const toasts = useSingleton(createToastStore);
   const showing = useIsFocused();
@@ -38,6 +38,7 @@ export function Panel({ title, hint, value, close, children }) {
             {value}
           </LiveText>
         )}
+        {action}
         <IconButton icon="close" label="Close the pad" once onPress={close} />
       </View>
       {children}

@@ -21,6 +21,27 @@ function createPad() {
           ? targets.filter((target) => target.id !== id)
           : [...targets, { id }],
       ),
+    /** Chooses all of a mob, or none if all are chosen. */
+    toggleTargets(ids) {
+      const { targets } = store.get();
+      const missing = ids.filter((id) => !targets.some((target) => target.id === id)).map((id) => ({ id }));
+      store.update({
+        targets: missing.length ? [...targets, ...missing] : targets.filter(({ id }) => !ids.includes(id)),
+        narrows: null,
+      });
+    },
+    /** For damage, a pip goes from target to saved to neither. If the pad `narrows` its mob, it takes their place. */
+    tapPip(id) {
+      const { kind, targets, narrows } = store.get();
+      if (narrows?.includes(id))
+        return store.update({
+          targets: [...targets.filter((each) => !narrows.includes(each.id)), { id }],
+          narrows: null,
+        });
+      const target = targets.find((each) => each.id === id);
+      const next = !target ? { id } : kind === 'hp' && !target.saved ? { id, saved: true } : [];
+      return changeTargets(() => targets.filter((each) => each !== target).concat(next));
+    },
     toggleSaved: (id) =>
       changeTargets((targets) =>
         targets.map((target) => (target.id === id ? { id, saved: !target.saved } : target)),

@@ -3,10 +3,12 @@ import { useSingleton, useStore } from '../../../hooks/useApp';
 import { createHitsStore, useFight } from '../../../hooks/useFight';
 import { chipText } from '../../../rules/combat/effects/words';
 import { workOutDamage } from '../../../rules/combat/hitPoints';
+import { leadersOf, rowOf, rowsOf } from '../../../rules/combat/mobs';
 import { dotted } from '../../../rules/text';
 import { GUTTER } from '../../../theme/metrics';
 import { List } from '../../Kit';
 import { CombatantRow } from './CombatantRow';
+import { MobRow } from './MobRow';
 import { partsOf, usePad } from '../Pads/usePad';
 import { useReveal } from './useReveal';
 
@@ -24,25 +26,40 @@ export function CombatList({ controls, handlers }) {
   const fight = useFight();
   const pad = usePad(controls, fight);
   const { combatants, encounter } = fight;
+  const activeId = rowOf(fight, encounter.activeId)[0]?.id;
+  const mobs = new Map(rowsOf(combatants).flatMap((row) => (row.length > 1 ? [[row[0].id, row]] : [])));
   const hits = useStore(useSingleton(createHitsStore));
   const { width, fontScale } = useWindowDimensions();
   const hasLair = combatants.some((combatant) => combatant.losesTies);
-  const listProps = useReveal(encounter, pad?.openerId);
+  const listProps = useReveal({ activeId, tick: encounter.tick }, rowOf(fight, pad?.openerId)[0]?.id);
 
   function drawRow({ item: combatant }) {
-    const active = combatant.id === encounter.activeId;
+    const tick = combatant.id === activeId ? encounter.tick : undefined;
+    const narrow = width / fontScale < 350;
+    const members = mobs.get(combatant.id);
+    if (members)
+      return (
+        <MobRow
+          members={members}
+          tick={tick}
+          pad={pad}
+          edition={encounter.edition}
+          narrow={narrow}
+          on={handlers}
+        />
+      );
     const target = pad?.targets.find(({ id }) => id === combatant.id);
     const hurting = target && pad.kind === 'hp';
     return (
       <CombatantRow
         key={combatant.id}
         combatant={combatant}
-        tick={active ? encounter.tick : undefined}
+        tick={tick}
         chips={combatant.conditions.map((condition) => chipText(fight, combatant, condition)).join('\n')}
         target={target && (hurting ? (target.saved ? 'saved' : 'full') : 'chosen')}
         preview={hurting ? previewOf(combatant, pad, target.saved, encounter.edition) : undefined}
         hit={hits[combatant.id]}
-        narrow={width / fontScale < 350}
+        narrow={narrow}
         offerLair={!hasLair && combatant.counters[0]?.kind === 'legendary'}
         on={handlers}
       />
@@ -53,7 +70,8 @@ export function CombatList({ controls, handlers }) {
     <List
       {...listProps}
       role="list"
-      data={combatants}
+      data={leadersOf(combatants)}
+      getItemType={({ id }) => (mobs.has(id) ? 'mob' : 'one')}
       renderItem={drawRow}
       ItemSeparatorComponent={null}
       contentContainerStyle={styles.rows}

@@ -2,28 +2,18 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isCharacter } from '../../../rules/combat/fight';
 import { isDown, isStable } from '../../../rules/combat/hitPoints';
-import { Chip, Frame, Icon, IconButton, Tap, Txt } from '../../Kit';
+import { Chip, Frame, IconButton, Tap, Txt } from '../../Kit';
 import { ConditionChip } from './ConditionChip';
 import { HpGauge } from './HpGauge';
 import { InitiativeDisc, toneOf } from './InitiativeDisc';
 import { RowExtras } from './RowExtras';
+import { Armour, rowLayout } from './rowLayout';
 import { rowRing } from './rowRing';
 
 function stateOf(combatant) {
   if (combatant.defeated) return isCharacter(combatant) ? 'dead' : 'defeated';
   if (isDown(combatant)) return isStable(combatant) ? 'unconscious, stable' : 'unconscious';
   return null;
-}
-
-function Armour({ ac }) {
-  return (
-    <View style={styles.armour} accessible role="img" aria-label={`AC ${ac}`}>
-      <Icon name="shield" size={15} color="muted" />
-      <Txt kind="label" color="muted">
-        {ac}
-      </Txt>
-    </View>
-  );
 }
 
 /**
@@ -42,7 +32,7 @@ export const CombatantRow = memo(function CombatantRow({
   offerLair,
   on,
 }) {
-  const { id, name, ac, conditions, noHp, defeated } = combatant;
+  const { id, name, ac, conditions, noHp, defeated, form } = combatant;
   const active = tick !== undefined;
   const state = stateOf(combatant);
   const tone = toneOf(combatant);
@@ -58,13 +48,13 @@ export const CombatantRow = memo(function CombatantRow({
     />
   ));
   const armour = ac > 0 && <Armour ac={ac} />;
-  const detail = hurting ? preview : isCharacter(combatant) && state;
-  const chipUnderName = conditions.length === 1 && !state && !narrow && chips.length <= 14;
+  const detail = hurting ? preview : (isCharacter(combatant) && state) || (form && `as ${form.name}`);
+  const chipUnderName = conditions.length === 1 && !state && !form && !narrow && chips.length <= 14;
 
   return (
     <View role="listitem" style={rowRing.room}>
       <Frame tone={tone} style={[active && rowRing.active, target && rowRing.marked]}>
-        <View style={styles.main}>
+        <View style={rowLayout.main}>
           <InitiativeDisc
             name={name}
             initiative={combatant.initiative}
@@ -73,7 +63,7 @@ export const CombatantRow = memo(function CombatantRow({
             onPress={() => on.initiative(id)}
             onLongPress={on.reorder}
           />
-          <View style={styles.middle}>
+          <View style={rowLayout.middle}>
             <Tap
               label={[name, active && 'active', state, target && 'target', preview]
                 .filter(Boolean)
@@ -81,18 +71,18 @@ export const CombatantRow = memo(function CombatantRow({
               spoken={detail ? [name, detail, active && 'active', target && 'target'] : undefined}
               once
               onPress={() => on.row(id)}
-              style={styles.name}
+              style={rowLayout.name}
             >
               <Txt
                 kind="name"
                 color={defeated ? 'muted' : 'text'}
                 lines={3}
-                style={defeated && styles.struck}
+                style={defeated && rowLayout.struck}
               >
                 {name}
               </Txt>
               {detail ? (
-                <Txt kind="tiny" color={hurting ? 'text' : 'danger'}>
+                <Txt kind="tiny" color={hurting || !state ? 'text' : 'danger'}>
                   {detail}
                 </Txt>
               ) : null}
@@ -111,7 +101,7 @@ export const CombatantRow = memo(function CombatantRow({
               />
             </View>
           ) : null}
-          <View style={hurting ? styles.absent : styles.figures}>
+          <View style={hurting ? styles.absent : rowLayout.figures}>
             <IconButton
               icon="tag-plus-outline"
               size={22}
@@ -124,7 +114,7 @@ export const CombatantRow = memo(function CombatantRow({
             {noHp ? null : <HpGauge combatant={combatant} hit={hit} onPress={on.hp} />}
           </View>
         </View>
-        {conditions.length && !chipUnderName ? <View style={styles.chips}>{conditionChips}</View> : null}
+        {conditions.length && !chipUnderName ? <View style={rowLayout.chips}>{conditionChips}</View> : null}
         <RowExtras combatant={combatant} tick={tick} offerLair={offerLair} inert={Boolean(target)} on={on} />
       </Frame>
     </View>
@@ -132,14 +122,7 @@ export const CombatantRow = memo(function CombatantRow({
 });
 
 const styles = StyleSheet.create({
-  main: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingLeft: 2 },
-  middle: { flex: 1, alignSelf: 'stretch' },
-  name: { flexGrow: 1, minHeight: 28, justifyContent: 'center', paddingLeft: 2, paddingVertical: 2 },
-  struck: { textDecorationLine: 'line-through' },
   loneChip: { paddingBottom: 4 },
-  armour: { flexDirection: 'row', alignItems: 'center', gap: 1, minWidth: 36 },
   saved: { flexDirection: 'row', marginHorizontal: 6 },
-  figures: { flexDirection: 'row', alignItems: 'center' },
   absent: { display: 'none' },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, paddingHorizontal: 8, paddingBottom: 6 },
 });

@@ -40,11 +40,14 @@ function Pop({ hit }) {
   );
 }
 
-const barColor = (share) => (share > 0.6 ? colors.hpHigh : share > 0.3 ? colors.hpMid : colors.hpLow);
+export const barColor = (share) => (share > 0.6 ? colors.hpHigh : share > 0.3 ? colors.hpMid : colors.hpLow);
 
-export function HpGauge({ combatant: { id, name, hp, maxHp, tempHp }, hit, onPress }) {
+export const hpLabel = ({ name, hp, maxHp, tempHp }) =>
+  `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
+
+export function HpGauge({ combatant, hit, onPress }) {
+  const { id, hp, maxHp, tempHp } = combatant;
   const share = Math.min(1, hp / (maxHp || 1));
-  const label = `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
   return (
     <View style={styles.gauge}>
       <Txt aria-hidden kind="heading" lines={1} maxFontSizeMultiplier={1.3} style={styles.numbers}>
@@ -58,7 +61,7 @@ export function HpGauge({ combatant: { id, name, hp, maxHp, tempHp }, hit, onPre
       {/* The list reuses a row for another combatant, whose last hit is not a new one. */}
       <Pop key={id} hit={hit} />
       <Tap
-        label={label}
+        label={hpLabel(combatant)}
         once
         onPress={() => onPress(id)}
         style={StyleSheet.absoluteFill}

@@ -1,5 +1,6 @@
 import { useFightActions } from '../../../hooks/useFight';
 import { findIn } from '../../../rules/combat/fight';
+import { rowName, rowOf } from '../../../rules/combat/mobs';
 import { dotted, signed } from '../../../rules/text';
 import { Button } from '../../Kit';
 import { showInitiative } from '../Rows/InitiativeDisc';
@@ -11,7 +12,7 @@ import { useRolling } from '../useRolling';
 export function InitiativePad({ fight, pad, controls }) {
   const actions = useFightActions();
   const { rollOne } = useRolling();
-  const { id, name, initBonus, initiative } = findIn(fight, pad.openerId);
+  const { id, initBonus, initiative } = findIn(fight, pad.openerId);
   const typed = pad.digits === '' ? null : Number(`${pad.negative ? '-' : ''}${pad.digits}`) + 0;
 
   function moveOn() {
@@ -27,7 +28,7 @@ export function InitiativePad({ fight, pad, controls }) {
 
   return (
     <Panel
-      title={name}
+      title={rowName(rowOf(fight, id))}
       hint={dotted(
         `Type the total of d20 ${signed(initBonus)}`,
         initiative !== null && `now ${showInitiative(initiative)}`,

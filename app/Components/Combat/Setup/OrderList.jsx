@@ -5,20 +5,22 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightActions } from '../../../hooks/useFight';
 import { dragListStyle } from '../../../platform/ui/dragList';
 import { dragsByTouch } from '../../../platform/ui/browserStyles';
+import { describeCombatant } from '../../../rules/combat/describeCombatant';
 import { isCharacter } from '../../../rules/combat/fight';
+import { leadersOf, rowName, rowsOf } from '../../../rules/combat/mobs';
 import { GUTTER } from '../../../theme/metrics';
 import { Frame, IconButton, Tap, Txt } from '../../Kit';
-import { CombatantSheet, describeCombatant } from '../Sheets/CombatantSheet';
+import { CombatantSheet } from '../Sheets/CombatantSheet';
 import { InitiativeDisc, toneOf } from '../Rows/InitiativeDisc';
 import { rowRing } from '../Rows/rowRing';
 import { useRolling } from '../useRolling';
 import { useRowDrag } from './useRowDrag';
 
-const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, settle, controls }) {
+const OrderRow = memo(function OrderRow({ combatant, name, isMob, active, marked, drag, settle, controls }) {
   const { open } = useFeedback();
   const { rollOne } = useRolling();
-  const { id, name, hp, maxHp } = combatant;
-  const wounded = isCharacter(combatant) && hp < maxHp;
+  const { id, hp, maxHp } = combatant;
+  const wounded = isCharacter(combatant) && (hp < maxHp || combatant.defeated);
   return (
     <View style={rowRing.room}>
       <Frame tone={toneOf(combatant)} style={[styles.row, marked && rowRing.marked]}>
@@ -33,7 +35,7 @@ const OrderRow = memo(function OrderRow({ combatant, active, marked, drag, settl
           label={wounded ? `${name}, wounded` : name}
           once
           spoken={[name, describeCombatant(combatant), wounded && 'wounded']}
-          onPress={() => open(CombatantSheet, { id })}
+          onPress={() => open(CombatantSheet, { id, wholeMob: isMob })}
           style={styles.words}
         >
           <Txt kind="name" lines={2}>
@@ -69,9 +71,12 @@ const byId = (combatant) => combatant.id;
 export function OrderList({ fight: { combatants, encounter }, markedId, controls }) {
   const { act } = useFightActions();
   const { settle, listProps } = useRowDrag((id, to) => act({ type: 'moveCombatant', id, to }));
+  const rows = new Map(rowsOf(combatants).map((row) => [row[0].id, row]));
   const renderItem = ({ item, drag, isActive }) => (
     <OrderRow
       combatant={item}
+      name={rowName(rows.get(item.id) ?? [item])}
+      isMob={rows.get(item.id)?.length > 1}
       active={item.id === encounter.activeId}
       marked={isActive || item.id === markedId}
       drag={drag}
@@ -82,7 +87,7 @@ export function OrderList({ fight: { combatants, encounter }, markedId, controls
   return (
     <DraggableFlatList
       {...listProps}
-      data={combatants}
+      data={leadersOf(combatants)}
       keyExtractor={byId}
       renderItem={renderItem}
       containerStyle={styles.list}

@@ -45,6 +45,7 @@ export function AddMonsterSheet({ edition, campaignId, begun, present, close }) 
   const app = useApp();
   const [basket, setBasket] = useState([]);
   const { recent, groups } = useDerived((app) => shortcutsOf(app, edition, campaignId));
+  const [ally, setAlly] = useState(false);
   const [typed, setTyped] = useState('');
   const { value: initiative, errors } = check(initiativeSchema, readInteger(typed));
   const total = basket.reduce((sum, entry) => sum + entry.qty, 0);
@@ -77,7 +78,7 @@ export function AddMonsterSheet({ edition, campaignId, begun, present, close }) 
           text: name,
           label: `Group: ${name}`,
           once: true,
-          onPress: () => close({ sources: { groupId: id } }),
+          onPress: () => close({ sources: { groupId: id, ally } }),
         }))}
       />
     </>
@@ -85,7 +86,10 @@ export function AddMonsterSheet({ edition, campaignId, begun, present, close }) 
 
   const add = () =>
     close({
-      sources: { monsters: basket.map(({ row, qty }) => ({ ...monsterChoice(app, row, edition), qty })) },
+      sources: {
+        monsters: basket.map(({ row, qty }) => ({ ...monsterChoice(app, row, edition), qty })),
+        ally,
+      },
       initiative,
     });
 
@@ -112,7 +116,7 @@ export function AddMonsterSheet({ edition, campaignId, begun, present, close }) 
           grow
           signed
           name="Initiative"
-          placeholder={begun ? 'Initiative: roll' : 'Initiative: later'}
+          placeholder={`Initiative: ${begun ? (ally ? 'next' : 'roll') : 'later'}`}
           value={typed}
           onChangeText={setTyped}
         />
@@ -130,7 +134,14 @@ export function AddMonsterSheet({ edition, campaignId, begun, present, close }) 
   );
 
   return (
-    <Sheet tall scroll={false} title="Add monster" close={close} footer={footer}>
+    <Sheet
+      tall
+      scroll={false}
+      title="Add monster"
+      actions={<Chip text="As allies" selected={ally} onPress={() => setAlly(!ally)} />}
+      close={close}
+      footer={footer}
+    >
       <MonsterBrowser edition={edition} onPick={pick} once={false} idleHeader={shortcuts} autoFocus />
     </Sheet>
   );

@@ -2,48 +2,33 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useApp } from '../../../hooks/useApp';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions, useFightState } from '../../../hooks/useFight';
+import { useFightState } from '../../../hooks/useFight';
 import { useLoaded } from '../../../hooks/useLoaded';
-import { findIn, isCharacter } from '../../../rules/combat/fight';
+import { describeCombatant } from '../../../rules/combat/describeCombatant';
+import { findIn, hasStatBlock, isCharacter } from '../../../rules/combat/fight';
 import { isDown, isStable } from '../../../rules/combat/hitPoints';
-import { dotted, signed } from '../../../rules/text';
+import { rowName, rowOf } from '../../../rules/combat/mobs';
+import { dotted } from '../../../rules/text';
 import { blockOf } from '../../../services/fights/recruiting';
 import { StatBlock } from '../../Bestiary/StatBlock';
 import { Chip, Chips, Notice, Sheet } from '../../Kit';
+import { MobOptions, MoveChips, placeOfRow, ShapeChips, useLeaving } from './rowOptions';
 import { EditCombatantDialog } from './EntryDialogs';
 import { RollSheet } from './RollSheet';
 import { CounterChip, DeathSaveChips } from '../Rows/Trackers';
 
-export const describeCombatant = ({ ac, hp, maxHp, noHp, initBonus }) =>
-  dotted(
-    ac > 0 && `AC ${ac}`,
-    !noHp && (hp < maxHp ? `${hp}/${maxHp} HP` : `${hp} HP`),
-    `${signed(initBonus)} init.`,
-  );
-
 /** `brief` keeps them to a line each, above a stat block. */
 function Actions({ fight, combatant, brief, close }) {
-  const { act, actAloud } = useFightActions();
   const { open } = useFeedback();
-  const { id, order, defeated, noHp } = combatant;
-  const move = (by) => ({
-    disabled: !fight.combatants[order + by],
-    onPress: () => act({ type: 'moveCombatant', id, to: order + by }),
-  });
-  const leaving = (command) => ({
-    once: true,
-    onPress() {
-      close();
-      actAloud({ id, ...command });
-    },
-  });
+  const { id, defeated, noHp } = combatant;
+  const leaving = useLeaving(id, close);
   const defeat = isCharacter(combatant) ? 'Mark dead' : 'Mark defeated';
   return (
     <View>
       <Chips scroll={brief}>
         <Chip icon="pencil" text="Edit" onPress={() => open(EditCombatantDialog, { combatant })} />
-        <Chip icon="arrow-up" text="Up" label="Move up" {...move(-1)} />
-        <Chip icon="arrow-down" text="Down" label="Move down" {...move(1)} />
+        <MoveChips fight={fight} id={id} />
+        <ShapeChips fight={fight} combatant={combatant} close={close} />
         <Chip icon="delete-outline" text="Remove" color="danger" {...leaving({ type: 'removeCombatant' })} />
         {noHp || fight.encounter.status === 'setup' ? null : (
           <Chip
@@ -69,7 +54,10 @@ function Actions({ fight, combatant, brief, close }) {
 }
 
 /** What can be done to a combatant, over its stat block. Resolves to what a roll made from it does. */
-export function CombatantSheet({ id, close }) {
+export function CombatantSheet({ id: openedId, wholeMob, close }) {
+  const [memberId, setMemberId] = useState(null);
+  const id = memberId ?? openedId;
+  const asMob = wholeMob && !memberId;
   const app = useApp();
   const { open } = useFeedback();
   const { openFight, failure } = useFightState();
@@ -81,8 +69,8 @@ export function CombatantSheet({ id, close }) {
   );
   const { value: block, error, loading } = useLoaded(load, id);
   const begun = opened.encounter.status === 'active';
-  const { sourceType, name } = combatant ?? findIn(opened, id);
-  const hasBlock = sourceType === 'monster' || sourceType === 'boss';
+  const name = asMob ? rowName(rowOf(opened, id)) : (combatant ?? findIn(opened, id)).name;
+  const hasBlock = hasStatBlock(findIn(opened, id));
 
   const roll = useCallback(
     async ({ label, dice, type, bonus = null, attack }) => {
@@ -98,12 +86,17 @@ export function CombatantSheet({ id, close }) {
   return (
     <Sheet
       title={name}
-      subtitle={combatant && dotted(describeCombatant(combatant), `place ${combatant.order + 1}`)}
+      subtitle={
+        combatant && dotted(describeCombatant(combatant), `place ${placeOfRow(openFight.fight, id) + 1}`)
+      }
       tall={hasBlock}
       close={close}
     >
       <Notice danger text={failure} />
-      {combatant ? (
+      {combatant && asMob ? (
+        <MobOptions fight={openFight.fight} id={id} onMember={setMemberId} close={close} />
+      ) : null}
+      {combatant && !asMob ? (
         <Actions fight={openFight.fight} combatant={combatant} brief={hasBlock} close={close} />
       ) : null}
       {block ? <StatBlock block={block} onRoll={begun ? roll : undefined} /> : null}

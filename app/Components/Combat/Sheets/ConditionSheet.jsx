@@ -9,6 +9,7 @@ import {
 } from '../../../rules/combat/conditions';
 import { describeEffect } from '../../../rules/combat/effects/words';
 import { findIn } from '../../../rules/combat/fight';
+import { namesOf } from '../../../rules/combat/logWords';
 import { conditionRule } from '../../../rules/conditionText';
 import { dotted } from '../../../rules/text';
 import { Button, Inline, LinkButton, Notice, Stack, Sheet, Stepper, Txt } from '../../Kit';
@@ -16,8 +17,8 @@ import { Button, Inline, LinkButton, Notice, Stack, Sheet, Stepper, Txt } from '
 const CONCENTRATION_RULE =
   'Damage calls for a Constitution save, and the fight shows its DC. It ends at 0 HP or on being incapacitated.';
 
-/** A condition's rule in the fight's edition, each effect that gives it, and the ways to remove them. */
-export function ConditionSheet({ id, condition, close }) {
+/** A condition's rule in the fight's edition, each effect that gives it, and the ways to remove them. In a mob, `ids` all have it. */
+export function ConditionSheet({ id, condition, ids = [id], close }) {
   const { act } = useFightActions();
   const { openFight, failure } = useFightState();
   const fight = openFight?.fight;
@@ -30,13 +31,16 @@ export function ConditionSheet({ id, condition, close }) {
 
   function remove() {
     close();
-    act({ type: 'removeCondition', ids: [id], condition });
+    act({ type: 'removeCondition', ids, condition });
   }
 
   return (
     <Sheet
       title={condition}
-      subtitle={dotted(combatant.name, rule && `${edition} rules`)}
+      subtitle={dotted(
+        namesOf(fight.combatants.filter((each) => ids.includes(each.id))),
+        rule && `${edition} rules`,
+      )}
       close={close}
       pinned={failure && <Notice danger text={failure} />}
       footer={

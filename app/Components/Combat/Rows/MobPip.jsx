@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { splitName } from '../../../rules/combat/mobs';
+import { TOUCH } from '../../../theme/metrics';
+import { colors } from '../../../theme/palette';
+import { Tap, Txt } from '../../Kit';
+import { ConditionShape } from './ConditionShape';
+import { barColor, hpLabel } from './HpGauge';
+
+/** What tells a member from the rest: its number or, once renamed, the start of its name. */
+export const tagOf = ({ name }) => splitName(name).number ?? [...name].slice(0, 4).join('');
+
+/**
+ * One member of a mob. `target` is as for a row, and `left` is the HP that the pad's damage would leave.
+ * It can be tapped twice in quick succession, for a target that saved.
+ */
+export const MobPip = memo(function MobPip({ member, target, left, on }) {
+  const { id, hp, maxHp, tempHp, conditions, defeated } = member;
+  const shown = left ?? hp;
+  const states = [
+    defeated && 'defeated',
+    ...conditions,
+    target && 'target',
+    target === 'saved' && 'saved',
+  ].filter(Boolean);
+  return (
+    <Tap
+      label={hpLabel(member)}
+      spoken={
+        states.length ? [hpLabel(member), ...states, left !== undefined && `${left} left after`] : undefined
+      }
+      onPress={() => on.pip(id)}
+      onLongPress={() => on.row(id)}
+      style={[styles.pip, target && styles.marked]}
+    >
+      <View style={styles.tag}>
+        <Txt kind="tiny" color="muted" lines={1} maxFontSizeMultiplier={1.2}>
+          {target === 'saved' ? `${tagOf(member)} ½` : tagOf(member)}
+        </Txt>
+        {conditions.length && !defeated && target !== 'saved' ? (
+          <ConditionShape condition={conditions[0]} />
+        ) : null}
+      </View>
+      <Txt
+        kind="label"
+        color={defeated ? 'muted' : shown < hp ? 'danger' : tempHp ? 'link' : 'text'}
+        lines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {defeated ? '×' : (left ?? hp + tempHp)}
+      </Txt>
+      <View style={[styles.bar, !defeated && { backgroundColor: barColor(shown / maxHp) }]} />
+    </Tap>
+  );
+});
+
+const styles = StyleSheet.create({
+  pip: {
+    width: TOUCH + 2,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderRadius: 9,
+    borderWidth: 2,
+    borderColor: colors.well,
+    backgroundColor: colors.well,
+  },
+  marked: { borderColor: colors.link },
+  tag: { flexDirection: 'row', alignItems: 'center', gap: 2, marginBottom: -3 },
+  bar: { alignSelf: 'stretch', height: 3, marginHorizontal: 3, borderRadius: 2 },
+});

@@ -1,0 +1,48 @@
+import { stateInFight } from '../../../app/rules/combat/characters/state';
+import { findIn } from '../../../app/rules/combat/fight';
+import { rowName, rowsOf } from '../../../app/rules/combat/mobs';
+import { combatantKind } from '../../../app/rules/kinds/combatant';
+import { check } from '../../../app/rules/records/fields';
+import { copies, fightOf, foe, hero, hit, play, setupOf } from '../../support/fights';
+
+const shape = foe('Ape', null, { ac: 9, hp: 50, maxHp: 50, defences: [{ effect: 'immune', type: 'cold' }] });
+const change = (id, wildShape) => ({ type: 'takeForm', id, shape, wildShape });
+const after = (edition, ...commands) =>
+  findIn(play(fightOf([hero('A', 10, { level: 5 })], edition), ...commands), 'A');
+const OWN = { form: null, ac: 12, maxHp: 20, defences: [] };
+
+test('in 2014 a form has its own HP, and damage past them carries over', () => {
+  const hurt = after('2014', hit('A', 3), change('A'), hit('A', 10), hit('A', 9, { type: 'cold' }));
+  expect(hurt).toMatchObject({ hp: 40, maxHp: 50, ac: 9, form: { name: 'Ape' } });
+  expect(check(combatantKind.schema, hurt)).toEqual({ value: hurt });
+  expect(stateInFight(hurt)).toMatchObject({ currentHp: 17, maxHpChange: 0 });
+  expect(after('2014', hit('A', 3), change('A'), hit('A', 54))).toMatchObject({ ...OWN, hp: 13 });
+});
+
+test('a 2014 monster whose form falls is not defeated', () => {
+  const fight = play(fightOf([foe('B', 1)], '2014'), change('B'), hit('B', 50));
+  expect(findIn(fight, 'B')).toMatchObject({ ...OWN, hp: 20, defeated: false });
+});
+
+test('2024 Polymorph gives temporary HP, and ends with them or takes them away', () => {
+  expect(after('2024', change('A'), hit('A', 10))).toMatchObject({ hp: 20, tempHp: 40, ac: 9 });
+  expect(after('2024', change('A'), hit('A', 54))).toMatchObject({ ...OWN, hp: 16 });
+  for (const ending of [{ type: 'dropForm', id: 'A' }, 'endCombat'])
+    expect(after('2024', change('A'), ending)).toMatchObject({ ...OWN, hp: 20, tempHp: 0 });
+});
+
+test('2024 Wild Shape outlasts its temporary HP, and ends on being incapacitated', () => {
+  const wounded = [change('A', true), hit('A', 8)];
+  expect(after('2024', ...wounded)).toMatchObject({ hp: 17, tempHp: 0, ac: 9 });
+  const stun = { type: 'addCondition', ids: ['A'], condition: 'Stunned' };
+  expect(after('2024', ...wounded, stun)).toMatchObject({ ...OWN, hp: 17 });
+});
+
+test('one of a mob that changes form gets its own row', () => {
+  const mob = play(
+    setupOf([]),
+    { type: 'addCombatants', recruits: copies('Rat', 3), shareRolls: true },
+    'beginCombat',
+  );
+  expect(rowsOf(play(mob, change('a1')).combatants).map(rowName)).toEqual(['Rat ×2', 'Rat 2']);
+});
