@@ -8,6 +8,7 @@ import { AppContext } from './hooks/useApp';
 import { loadFirstScreen, Navigation } from './navigation/Navigation';
 import { finishLaunch, prepareLaunch } from './platform/launch';
 import { onLeave, onReturn } from './platform/lifecycle';
+import { KeyboardProvider } from './platform/ui/keyboard';
 import { prepareLists } from './platform/ui/lists';
 import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
 import { reportError } from './services/errors';
@@ -77,19 +78,21 @@ export function Root({ boot, storage }) {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ScaleContext value={scale}>
-          <ErrorBoundary>
-            {outcome?.app ? <RunningApp app={outcome.app} setOutcome={setOutcome} /> : null}
-            {outcome?.error ? (
-              <RecoveryScreen
-                error={outcome.error}
-                storage={storage}
-                retry={async () => setOutcome(await attempt(boot))}
-                recover={async (options) => setOutcome({ app: await boot(options) })}
-              />
-            ) : null}
-          </ErrorBoundary>
-        </ScaleContext>
+        <KeyboardProvider>
+          <ScaleContext value={scale}>
+            <ErrorBoundary>
+              {outcome?.app ? <RunningApp app={outcome.app} setOutcome={setOutcome} /> : null}
+              {outcome?.error ? (
+                <RecoveryScreen
+                  error={outcome.error}
+                  storage={storage}
+                  retry={async () => setOutcome(await attempt(boot))}
+                  recover={async (options) => setOutcome({ app: await boot(options) })}
+                />
+              ) : null}
+            </ErrorBoundary>
+          </ScaleContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,26 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import {
-  BackHandler,
-  DeviceEventEmitter,
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  Text,
-  TextInput,
-  View,
-} from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { BackHandler, StyleSheet, Text, View } from 'react-native';
 import { Frame } from '../../app/Components/Kit';
+import { hideKeyboard, showKeyboard } from '../support/fakeKeyboard';
 import { switchToFight } from '../support/fightScreen';
 import { webOnlyParts } from '../support/phoneGuards';
 import { press, renderApp, settle } from '../support/renderApp';
-
-async function moveKeyboard(way) {
-  const event = { endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 344 } };
-  for (const moment of Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did']) {
-    await act(async () => DeviceEventEmitter.emit(`keyboard${moment}${way}`, event));
-  }
-}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -44,34 +28,27 @@ test('a frame is a plain view, so that its gradient neither clips its ledge nor 
   expect(children[0].type).toMatch(/LinearGradient/);
 });
 
-test('a sheet that opens while the keyboard is up stays above it, and the tabs step aside', async () => {
+test('a sheet is inside the view that avoids the keyboard, and the tabs step aside', async () => {
   await renderApp();
-  const room = () => screen.UNSAFE_getByType(KeyboardAvoidingView).findByType(View);
-  const padding = () => StyleSheet.flatten(room().props.style).paddingBottom;
-  fireEvent(room(), 'layout', { persist() {}, nativeEvent: { layout: { y: 0, height: 844 } } });
   await press('Library', 'Groups', 'New group');
-  await moveKeyboard('Show');
+  act(() => showKeyboard(344));
   expect(screen.queryByLabelText('Settings')).toBeNull();
   await press('Add monster');
-  expect(room().findAllByProps({ role: 'dialog' })).not.toEqual([]);
-  expect(padding()).toBe(344);
+  const room = screen.UNSAFE_getByType('KeyboardProvider').findByProps({ behavior: 'padding' });
+  expect(room.findAllByProps({ role: 'dialog' })).not.toEqual([]);
   await press('Close');
-  await moveKeyboard('Hide');
-  expect(padding()).toBe(0);
+  act(hideKeyboard);
   expect(screen.getByLabelText('Settings')).toBeOnTheScreen();
 });
 
-test('a field that the keyboard covers is scrolled into sight', async () => {
+test('a form keeps its cursor above its footer, and makes no second room for the keyboard', async () => {
   await renderApp();
-  await press('Library', 'Bosses', 'New boss');
-  const box = (top, bottom) => ({ getBoundingClientRect: () => ({ top, bottom }) });
-  const scroller = screen.UNSAFE_getAllByType(ScrollView).at(-1).instance;
-  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(box(600, 690));
-  for (const { instance } of screen.UNSAFE_getAllByType(ScrollView)) instance.contains = () => false;
-  Object.assign(scroller, box(100, 500), { contains: () => true, scrollTop: 40, scrollTo: jest.fn() });
-  await moveKeyboard('Show');
-  expect(scroller.scrollTo.mock.calls).toEqual([[{ y: 40 + 190 + 32 }]]);
-  await moveKeyboard('Hide');
+  await press('Library', 'Parties', 'New party');
+  fireEvent(screen.getByText('Start encounter'), 'layout', { nativeEvent: { layout: { height: 72 } } });
+  act(() => showKeyboard(344));
+  const form = screen.UNSAFE_getAllByProps({ bottomOffset: 72 + 32, extraKeyboardSpace: -344 })[0];
+  expect(within(form).getByLabelText('Party name')).toBeOnTheScreen();
+  act(hideKeyboard);
 });
 
 test('Back closes a dialog, then the pad under it, then leaves the tab, then the app', async () => {

@@ -9,6 +9,10 @@ jest.mock(
 );
 // The presets pass for Expo Go, and the product is the installed app.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('react-native-keyboard-controller', () => ({
+  ...require('react-native-keyboard-controller/jest'),
+  useKeyboardState: require('./fakeKeyboard').useKeyboardState,
+}));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 
 // FlashList draws only what fits, and nothing has a size here.

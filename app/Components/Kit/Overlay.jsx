@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSingleton, useStore } from '../../hooks/useApp';
 import { useBack } from '../../hooks/useBack';
 import { covered, rememberFocus } from '../../platform/ui/covered';
-import { useKeyboardShown } from '../../platform/ui/keyboard';
+import { AboveKeyboard, useKeyboardShown } from '../../platform/ui/keyboard';
 import { createOverlayStore } from '../../store/overlayStore';
 import { COLUMN, GAP, GUTTER, RADIUS } from '../../theme/metrics';
 import { motionIsReduced } from '../../theme/motion';
@@ -15,18 +15,18 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { Scroll } from './Screen';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
+import { useHeight } from './useHeight';
 
 /**
  * Draws dialogs and sheets over the app. They are plain views, not native modals,
  * so one can follow another, and a share sheet can follow one, on every platform.
  *
- * It is also the one place that makes room for the keyboard: a KeyboardAvoidingView that mounts while
- * the keyboard is already up, as a sheet's would, never learns of it.
+ * It is also the one place that makes room for the keyboard, so every footer stays above it.
  */
 export function OverlayHost({ children }) {
   const overlays = useStore(useSingleton(createOverlayStore));
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <AboveKeyboard style={styles.fill}>
       <View style={styles.fill}>
         {/* If it could be flattened, each change of aria-hidden would move every native view inside it. */}
         <View collapsable={false} style={styles.fill} {...covered(overlays.length > 0)}>
@@ -45,7 +45,7 @@ export function OverlayHost({ children }) {
           </View>
         ))}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
@@ -74,10 +74,12 @@ function Scrim({ title, close, style, children }) {
   );
 }
 
+const DIALOG_MARGIN = 20;
 const GROW_IN = { animationName: { from: { transform: [{ scale: 0.92 }] } }, animationDuration: 120 };
 
 /** A question in the middle of the screen, with its buttons in `footer`. */
 export function Dialog({ title, close, footer, children }) {
+  const [footerHeight, measureFooter] = useHeight();
   return (
     <Scrim title={title} close={close} style={styles.middle}>
       <Animated.View style={[styles.dialog, !motionIsReduced() && GROW_IN]}>
@@ -86,8 +88,12 @@ export function Dialog({ title, close, footer, children }) {
             {title}
           </Txt>
         </View>
-        <Scroll style={styles.shrink}>{children}</Scroll>
-        <View style={styles.footer}>{footer}</View>
+        <Scroll style={styles.shrink} clearance={footerHeight + DIALOG_MARGIN}>
+          {children}
+        </Scroll>
+        <View style={styles.footer} onLayout={measureFooter}>
+          {footer}
+        </View>
       </Animated.View>
     </Scrim>
   );
@@ -97,6 +103,7 @@ export function Dialog({ title, close, footer, children }) {
 export function Sheet({ title, subtitle, close, actions, pinned, footer, tall, scroll = true, children }) {
   const { bottom } = useSafeAreaInsets();
   const typing = useKeyboardShown();
+  const [footerHeight, measureFooter] = useHeight();
   return (
     <Scrim title={title} close={close}>
       <View style={[styles.sheet, tall && styles.fill, !typing && { paddingBottom: bottom }]}>
@@ -116,11 +123,17 @@ export function Sheet({ title, subtitle, close, actions, pinned, footer, tall, s
         </View>
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         {scroll ? (
-          <Scroll style={!tall && styles.shrink}>{children}</Scroll>
+          <Scroll style={!tall && styles.shrink} clearance={footer ? footerHeight : 0}>
+            {children}
+          </Scroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer} onLayout={scroll ? measureFooter : undefined}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </Scrim>
   );
@@ -140,7 +153,7 @@ const styles = StyleSheet.create({
   shrink: { flexGrow: 0, flexShrink: 1 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  middle: { justifyContent: 'center', padding: 20 },
+  middle: { justifyContent: 'center', padding: DIALOG_MARGIN },
   dialog: {
     width: '100%',
     maxWidth: 420,

@@ -1,15 +1,16 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../platform/ui/Gradient';
-import { useFieldInSight } from '../../platform/ui/keyboard';
+import { FieldScroll } from '../../platform/ui/keyboard';
 import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER } from '../../theme/metrics';
 import { backdrop } from '../../theme/palette';
 import { IconButton } from './Button';
 import { Toast } from './Toast';
 import { Txt } from './Txt';
 import { UnsavedWarning } from './UnsavedWarning';
+import { useHeight } from './useHeight';
 
 /** A title longer than this is set smaller, on two lines. */
 const LONG_TITLE = 16;
@@ -26,20 +27,15 @@ export function Backdrop({ children }) {
   );
 }
 
-export function Scroll({ ref, children, ...rest }) {
-  const fieldInSight = useFieldInSight(ref);
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={styles.content}
-      {...fieldInSight}
-      {...rest}
-    >
-      {children}
-    </ScrollView>
-  );
-}
+/** Scrolls, and keeps the cursor clear of the keyboard. `clearance` is the height of a footer under it. */
+export const Scroll = (scroll) => (
+  <FieldScroll
+    keyboardShouldPersistTaps="handled"
+    tabIndex={0}
+    contentContainerStyle={styles.content}
+    {...scroll}
+  />
+);
 
 /**
  * A screen: a header with Back and `actions`, a `pinned` part that does not scroll, the children,
@@ -60,6 +56,7 @@ export function Screen({
   const navigation = useNavigation();
   const { key } = useRoute();
   const [pushed] = useState(() => navigation.getState().routes[0].key !== key);
+  const [footerHeight, measureFooter] = useHeight();
   const long = title?.length > LONG_TITLE;
   return (
     <Backdrop>
@@ -86,9 +83,21 @@ export function Screen({
       </View>
       <UnsavedWarning style={styles.pinned} />
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
-      <View style={styles.fill}>{scroll ? <Scroll ref={scrollRef}>{children}</Scroll> : children}</View>
+      <View style={styles.fill}>
+        {scroll ? (
+          <Scroll ref={scrollRef} clearance={footer ? footerHeight : 0}>
+            {children}
+          </Scroll>
+        ) : (
+          children
+        )}
+      </View>
       <Toast />
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer} onLayout={scroll ? measureFooter : undefined}>
+          {footer}
+        </View>
+      ) : null}
       {panel}
     </Backdrop>
   );

@@ -1,47 +1,34 @@
-import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 
-/** Room under a field for its error. */
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+/** Room under the cursor for a field's error. */
 const MARGIN = 32;
 
-function listen(events, listener) {
-  const subscriptions = events.map((event) => Keyboard.addListener(event, listener));
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
+export const useKeyboardShown = () => useKeyboardState((keyboard) => keyboard.isVisible);
 
-let shown = false;
-
-/** Only iOS tells of the keyboard before it moves. */
-function follow(notify) {
-  const become = (value) => () => {
-    shown = value;
-    notify();
-  };
-  const stops = [
-    listen(['keyboardWillShow', 'keyboardDidShow'], become(true)),
-    listen(['keyboardWillHide', 'keyboardDidHide'], become(false)),
-  ];
-  return () => stops.forEach((stop) => stop());
-}
-
-export const useKeyboardShown = () => useSyncExternalStore(follow, () => shown);
-
-function revealField(scroller, onlyIfPartlyShown) {
-  const field = TextInput.State.currentlyFocusedInput();
-  if (!field || !scroller?.contains(field)) return;
-  const { top, bottom } = field.getBoundingClientRect();
-  const edge = scroller.getBoundingClientRect().bottom;
-  if (bottom + MARGIN <= edge || (onlyIfPartlyShown && top > edge)) return;
-  scroller.scrollTo({ y: scroller.scrollTop + bottom + MARGIN - edge });
-}
+/** A view that ends where the keyboard begins. */
+export const AboveKeyboard = (view) => <KeyboardAvoidingView behavior="padding" {...view} />;
 
 /**
- * The props that make a ScrollView keep its focused field in sight, when the keyboard opens and as the field grows.
- * iOS leaves a multiline field under the keyboard.
+ * A ScrollView inside `AboveKeyboard` that keeps the cursor in sight. `clearance` is the height of whatever lies
+ * between it and the keyboard.
  */
-export function useFieldInSight(givenRef) {
-  const ownRef = useRef(null);
-  const ref = givenRef ?? ownRef;
-  useEffect(() => listen(['keyboardDidShow'], () => revealField(ref.current)), [ref]);
-  return { ref, onContentSizeChange: () => revealField(ref.current, true) };
+export function FieldScroll({ clearance = 0, ...scroll }) {
+  const height = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  return (
+    <KeyboardAwareScrollView
+      // The other mode adds a view that grows, which would stretch a dialog to the full height.
+      mode="layout"
+      // `AboveKeyboard` has made room for the keyboard already.
+      extraKeyboardSpace={-height}
+      bottomOffset={clearance + MARGIN}
+      disableScrollOnKeyboardHide
+      {...scroll}
+    />
+  );
 }
