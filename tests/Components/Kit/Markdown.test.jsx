@@ -26,6 +26,20 @@ test.each([
   expect(screen.UNSAFE_root.findAll((node) => node.props.onPress)).toEqual([]);
 });
 
+test.each([
+  ['escapes and entities', '2 \\* 3 &amp; 4 &mdash; so', '2 * 3 & 4 — so'],
+  ['a quotation', '> Beware', 'Beware'],
+  ['struck text', '~~gone~~', 'gone'],
+  ['a fence', '```\n1d6 *fire*\n```', '1d6 *fire*'],
+  ['a list that starts late', '3. third', '3.'],
+  ['a table with no rows', '| d4 | Weather |\n|---|---|', 'Weather'],
+  ['a row with too many cells', '| d4 |\n|---|\n| 1 | Fog |', '1'],
+  ['lists nested ten deep', `${'- '.repeat(10)}deep`, 'deep'],
+])('the parser and the renderer agree on %s', (_, source, drawn) => {
+  show(source);
+  expect(screen.getByText(drawn)).toBeOnTheScreen();
+});
+
 test('a narrow table has its headings once', () => {
   show('| d4 | Weather |', '|---|---|', '| 1 | Fog |', '| 2 | |');
   expect(screen.getAllByText('Weather')).toHaveLength(1);
