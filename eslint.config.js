@@ -32,8 +32,14 @@ const hermesSyntax = [
   `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.name='Object'])`,
 ].map((selector) => ({ selector, message: notInHermes }));
 
+const liveRegions = {
+  selector:
+    'JSXAttribute[name.name="role"][value.value=/^(alert|status)$/], JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+  message: 'An iPhone does not speak this. Use the Kit’s LiveText or LiveView.',
+};
+
 const deviceApis = {
-  group: ['expo-*', 'react-native-view-shot'],
+  group: ['expo-*', 'react-native-keyboard-controller', 'react-native-view-shot'],
   message: 'Only app/platform touches device APIs.',
 };
 
@@ -57,9 +63,10 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { patterns: [deviceApis] }],
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'Iterator'],
       'no-restricted-properties': ['error', ...hermesProperties],
-      'no-restricted-syntax': ['error', ...hermesSyntax],
+      'no-restricted-syntax': ['error', ...hermesSyntax, liveRegions],
     },
   },
+  { files: ['app/Components/Kit/Live.jsx'], rules: { 'no-restricted-syntax': ['error', ...hermesSyntax] } },
   { files: ['app/platform/**'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['app/rules/**'],

@@ -1,4 +1,4 @@
-import { Button, Dialog, Txt } from '../Kit';
+import { Button, Dialog, LiveText } from '../Kit';
 
 /** Says what went wrong, and stays until it is read. With `action`, that button resolves to true. */
 export function Failure({ title, text, action, close }) {
@@ -10,9 +10,9 @@ export function Failure({ title, text, action, close }) {
   );
   return (
     <Dialog title={title} close={close} footer={buttons}>
-      <Txt center role="alert">
+      <LiveText alert center>
         {text}
-      </Txt>
+      </LiveText>
     </Dialog>
   );
 }

@@ -5,7 +5,7 @@ import { shareFile } from '../../platform/share';
 import { fileName } from '../../rules/fileName';
 import { logAs, reportError } from '../../services/errors';
 import { colors } from '../../theme/palette';
-import { Button, IconButton, Inline, Notice, Sheet, Txt } from '../Kit';
+import { Button, IconButton, Inline, LiveText, Notice, Sheet } from '../Kit';
 
 /** iOS draws a taller view as a blank image, and reports success. */
 const TALLEST_PIXELS = 8192;
@@ -23,7 +23,12 @@ function Pager({ at, count, onChange }) {
         disabled={at === 0}
         onPress={() => onChange(at - 1)}
       />
-      <Txt kind="label" center role="status" style={styles.place}>{`Page ${at + 1} of ${count}`}</Txt>
+      <LiveText
+        quietAtFirst
+        kind="label"
+        center
+        style={styles.place}
+      >{`Page ${at + 1} of ${count}`}</LiveText>
       <IconButton
         icon="chevron-right"
         label="Next page"
