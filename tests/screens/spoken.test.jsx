@@ -59,8 +59,10 @@ test('an attack roll is spoken, and so is each one after it', async () => {
   await expectHeard(/\d+ to hit/, 2);
 });
 
-test('a roll on a crit table is spoken', async () => {
-  await renderApp();
+test('a roll of initiative and one on a crit table are spoken', async () => {
+  await switchToFight([]);
+  await press('Roll for Goblin');
+  await expectHeard(/Goblin rolled -?\d+/);
   await press('Tools', /^Crit/, /^Roll/);
   await expectHeard(/^\d+: /);
 });

@@ -1,6 +1,7 @@
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
+import { announce } from '../../platform/announce';
 import { Confirm } from '../Kit';
 
 /** Rolls initiative, asking first once combat has begun. Each resolves to whether it rolled. */
@@ -12,7 +13,8 @@ export function useRolling() {
   async function roll(command, text) {
     const begun = fight().encounter.status === 'active';
     if (begun && !(await open(Confirm, { title: 'Roll again?', text, confirm: 'Roll again' }))) return false;
-    act(command);
+    const step = act(command);
+    if (step) announce(step.label);
     return true;
   }
   return {
