@@ -84,10 +84,7 @@ export function withPackedFights(db, loose) {
       return [...combatantsIn(packs), ...(await loose.list(collection, fightId))];
     },
     async dump(collection) {
-      const packs = await db.getAllAsync(
-        'SELECT body, json_array_length(tails) AS count FROM packedFights ORDER BY rowid',
-        [],
-      );
+      const packs = await packsWhere('', []);
       const { count, pieces } = await loose.dump(collection);
       return {
         count: packs.reduce((sum, pack) => sum + pack.count, count),
