@@ -8,6 +8,7 @@ import { workOutDamage } from '../rules/combat/hitPoints';
 import { sideEffects } from '../rules/combat/commands';
 import { DEADLY_EXHAUSTION } from '../rules/combat/conditions';
 import { namesOf } from '../rules/combat/logWords';
+import { signed } from '../rules/text';
 import { reportError } from '../services/errors';
 import { campaignsUsing } from '../services/links';
 import { createStore } from '../store/createStore';
@@ -112,8 +113,27 @@ function createFightActions(app) {
         ...workOutDamage(target, { ...command, saved, edition: store.fight().encounter.edition }),
       };
     });
-    if (!act({ type: 'dealDamage', ...command }) && results.some(({ total }) => total)) return;
+    if (!act({ type: 'dealDamage', ...command }) && results.some(({ total }) => total)) return [];
     pop(results.map(({ target, total }) => [target.id, { text: total ? `−${total}` : '0' }]));
+    offerIfMassive(results);
+    return results;
+  }
+
+  /** Carries out what resolveUse proposed. */
+  function resolve({ command, lines }) {
+    const before = store.fight();
+    if (!act(command)) return;
+    const gains = store
+      .fight()
+      .combatants.map(({ id, hp, tempHp }) => [
+        id,
+        hp + tempHp - findIn(before, id).hp - findIn(before, id).tempHp,
+      ]);
+    pop(gains.filter(([, gain]) => gain).map(([id, gain]) => [id, { text: signed(gain), heals: gain > 0 }]));
+    offerIfMassive(lines);
+  }
+
+  function offerIfMassive(results) {
     const felled = results.filter(({ massive }) => massive).map(({ target }) => target);
     offerDeath('Massive damage', felled);
   }
@@ -171,7 +191,7 @@ function createFightActions(app) {
 
   const disputes = () => store.get().disputes;
 
-  return { disputes, act, actAloud, dealDamage, heal, undo, redo, end, reopen, fight: store.fight };
+  return { disputes, act, actAloud, dealDamage, resolve, heal, undo, redo, end, reopen, fight: store.fight };
 }
 
 /** Everything that can be done to the open fight. Each function keeps its identity. */

@@ -22,3 +22,10 @@ export const longRestRestoresMaximum = (edition) => edition !== '2014';
 
 /** In 2024 a creature in another form keeps its own HP, and gains temporary ones. */
 export const formHasOwnHp = (edition) => edition === '2014';
+
+/** What levels of exhaustion do to a d20 of one `kind`: 'attack', 'save' or 'check'. */
+export const exhaustionOnD20 = (level, kind, edition) =>
+  edition === '2014' ? { disadvantage: level >= (kind === 'check' ? 1 : 3) } : { penalty: 2 * level };
+
+/** Whether a grappled creature has disadvantage against all but its grappler. */
+export const grappleHindersAttacks = (edition) => edition !== '2014';

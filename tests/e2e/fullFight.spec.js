@@ -31,25 +31,26 @@ test('five rounds of four characters against a dragon and six goblins', async ({
     await app.tap('Rolled HP', 'Close');
     await f.setInitiatives(app, { [DRAGON]: 30 });
     await f.loadDice(app, 3);
-    await app.tap('Roll all');
+    await app.tap('Roll all', /^Goblin ×6/, 'Split all');
     await has(/^Initiative of Goblin \d: 5$/, 6);
     await has(/not set$/, 4);
     await f.setInitiatives(app, { Aria: 20, Borin: 15, Cael: 12, Dara: 10 });
-    await app.tap('Begin combat', 'Add a lair action');
+    await app.tap('Begin combat', 'More', 'Add a lair action');
     await f.expectOrder(app, [DRAGON, 'Aria', 'Lair action', 'Borin', 'Cael', 'Dara', ...GOBLINS]);
   });
 
   await test.step('round 1: a critical hit with advantage, a breath, and defences', async () => {
-    await f.loadDice(app, 4, 20, 5, 5, 5, 5, 3, 3, 3, 3);
-    await app.tap('Attack with Bite');
-    await expect(page.getByTestId('d20-total')).toHaveText('18');
+    await f.loadDice(app, 4, 5, 5, 3, 3, 20, 5, 5, 3, 3);
+    await app.tap('Use Bite');
+    await shows('18 to hit');
     await app.tap('Advantage');
-    await expect(page.getByTestId('dice-total')).toHaveText('40');
-    await has('Critical table');
-    await app.tap('Apply to a target', f.rowOf('Borin'), 'Damage');
+    await expect(page.getByTestId('line-figure')).toHaveText('40');
+    await has('Crit table');
+    await app.tap('Target Borin', 'Apply');
     await f.expectHp(app, 'Borin', '9 of 49');
     await app.tap(
-      /^Fire Breath of/,
+      'Use Fire Breath',
+      'Apply',
       'Next',
       f.hpOf(DRAGON),
       f.rowOf('Goblin 1'),
@@ -59,7 +60,14 @@ test('five rounds of four characters against a dragon and six goblins', async ({
     await app.tap('Fire', '9');
     await shows('256 → 256 · immune to fire');
     await shows('7 → 3');
-    await app.tap('Damage', /^Legendary of/, /^Resist of/, 'Conditions of Cael', 'Concentrating');
+    await app.tap(
+      'Damage',
+      /^Legendary of/,
+      'Spend one',
+      /^Resist of/,
+      'Conditions of Cael',
+      'Concentrating',
+    );
     await has(`Legendary of ${DRAGON}: 2 of 3 left`);
   });
 
@@ -97,16 +105,10 @@ test('five rounds of four characters against a dragon and six goblins', async ({
     await app.tap(f.rowOf(DRAGON));
     await f.loadDice(app, 10);
     await app.tap('Roll Dex save, +6');
-    await expect(page.getByTestId('d20-total')).toHaveText('16');
+    await expect(page.getByTestId('line-figure')).toHaveText('16');
     await app.tap('Close');
-    await f.loadDice(app, 1, 1, ...Array(17).fill(1), 6);
-    await app.tap(
-      /^Roll .*18d6.* for Fire Breath/,
-      'Apply to a target',
-      f.rowOf('Cael'),
-      f.rowOf('Borin'),
-      'Damage',
-    );
+    await f.loadDice(app, ...Array(17).fill(1), 6);
+    await app.tap(/^Roll .*18d6.* for Fire Breath/, 'Target Cael', 'Target Borin', 'Apply');
     await shows('Cael: concentration save, DC 11');
     await app.tap('Kept');
     await nextUntil('Borin');
@@ -165,6 +167,7 @@ test('a fight that is exported and imported goes on as it was', async ({ app }) 
     'Begin combat',
     'Next',
     /^Legendary of/,
+    'Spend one',
     'Conditions of Aria',
     'Rounds',
     'Prone',

@@ -82,7 +82,7 @@ test('in a fight of fifty the active row is always in view, also after a restart
   await app.tab('Combat');
   await f.addMonsters(app, { Goblin: 50 });
   await app.tap('Begin combat');
-  const expectInView = () => expect(app.button(/^Attack with /).last()).toBeInViewport({ ratio: 1 });
+  const expectInView = () => expect(app.button(/^Use /).last()).toBeInViewport({ ratio: 1 });
   const expectFewDrawn = async () => expect(await app.button(/^HP of /).count()).toBeLessThan(35);
   for (let turn = 1; turn <= 50; turn += 1) {
     await app.button('Next').tap();

@@ -57,11 +57,11 @@ test('the screen stays awake while a fight is under way, and only then', async (
   expect(held()).toHaveLength(1);
 });
 
-test('a critical hit’s damage waits on the keypad while its table is read', async () => {
+test('a critical hit’s damage waits in its sheet while its table is read', async () => {
   await showFight({ die: (sides) => sides });
-  await press('Attack with Bite', 'Critical table');
-  expect(screen.getByLabelText('Martial critical')).toBeChecked();
-  await press('Back', 'Aria', 'Damage');
+  await press('Use Bite', 'Crit table');
+  expect(screen.getByLabelText(/^Rolled: .*100/)).toBeOnTheScreen();
+  await press('Close', 'Target Aria', 'Apply');
   expect(screen.getByLabelText('HP of Aria: 9 of 50')).toBeOnTheScreen();
 });
 

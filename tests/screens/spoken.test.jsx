@@ -1,10 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { RollSheet } from '../../app/Components/Combat/Sheets/RollSheet';
 import { createFeedback } from '../../app/hooks/useFeedback';
 import { add } from '../support/builders';
 import { switchToFight } from '../support/fightScreen';
-import { hit } from '../support/fights';
+import { foe, hit } from '../support/fights';
 import { OUT_OF_SPACE } from '../support/fullDisk';
 import { fill, press, renderApp, settle } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
@@ -51,12 +50,11 @@ test('a save prompt is spoken, and so is an action that could not be stored', as
 });
 
 test('an attack roll is spoken, and so is each one after it', async () => {
-  const app = await renderApp();
-  const bite = { name: 'Bite', toHit: 4, attack: true, damage: [] };
-  act(() => void app.singleton(createFeedback).open(RollSheet, bite));
-  await expectHeard(/\d+ to hit/);
+  await switchToFight(undefined, [foe('Wolf', 9, { attacks: [{ name: 'Bite', toHit: 4 }] })]);
+  await press('Use Bite');
+  await expectHeard(/^Bite: (\d+ to hit|Natural)/);
   await press('Roll again');
-  await expectHeard(/\d+ to hit/, 2);
+  await expectHeard(/^Bite: (\d+ to hit|Natural)/, 2);
 });
 
 test('a roll of initiative and one on a crit table are spoken', async () => {

@@ -19,7 +19,7 @@ export function Abilities({ block, onRoll }) {
         const tap = onRoll && {
           label: `Roll ${label}, ${signed(saves[key])}`,
           spoken: [`Roll ${key.toUpperCase()} ${scored}`, `save ${signed(saves[key])}`],
-          onPress: () => onRoll({ label, bonus: saves[key], attack: false }),
+          onPress: () => onRoll({ label, bonus: saves[key], save: key }),
         };
         return (
           <Cell key={key} {...tap} style={styles.cell}>

@@ -6,10 +6,11 @@ import { Markdown } from '../Kit/Markdown';
 import { useSpellLinks } from '../Spells/useSpellLinks';
 import { Abilities } from './Abilities';
 import { BlockEntry } from './BlockEntry';
+import { Skills } from './Skills';
 
 /**
- * A whole monster or boss, in its edition's order. With `onRoll`, saves, dice and to-hit bonuses are tappable
- * and call it with `{ label, dice, type }` or `{ label, bonus, attack }`.
+ * A whole monster or boss, in its edition's order. With `onRoll`, saves, skills, dice and to-hit bonuses are tappable
+ * and call it with `{ label, dice, type }` or `{ label, bonus, attack, save }`.
  */
 export function StatBlock({ block, onRoll }) {
   const { top, details, sections } = layOutBlock(block);
@@ -29,6 +30,7 @@ export function StatBlock({ block, onRoll }) {
         <View style={styles.rule} />
         <Facts lines={top} />
         <Abilities block={block} onRoll={onRoll} />
+        {onRoll ? <Skills block={block} onRoll={onRoll} /> : null}
         <Facts lines={details} />
       </Frame>
       {sections.map(({ title, intro, entries }) => (

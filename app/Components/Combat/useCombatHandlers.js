@@ -1,23 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
 import { findIn } from '../../rules/combat/fight';
-import { addLairAction } from '../../store/fightActions';
 import { idsOf, rowOf, standingIn } from '../../rules/combat/mobs';
 import { CombatantSheet } from './Sheets/CombatantSheet';
 import { ConditionSheet } from './Sheets/ConditionSheet';
-import { RollSheet } from './Sheets/RollSheet';
 
 /** What the parts of a row do. While a pad is choosing targets, a tap anywhere on a row adds or removes it. */
 export function useCombatHandlers(controls, reorder) {
-  const navigation = useNavigation();
-  const { open, run } = useFeedback();
+  const { open } = useFeedback();
   const { fight } = useFightActions();
 
-  function follow(outcome) {
-    if (outcome?.table) navigation.navigate('CritTables', { table: outcome.table });
-    if (outcome?.parts) controls.open('hp', null, { handed: outcome.parts, critical: outcome.critical });
-  }
   const unlessPicking =
     (handle) =>
     (id, ...rest) => {
@@ -36,14 +28,12 @@ export function useCombatHandlers(controls, reorder) {
     mobConditions: forMob((id) => controls.open('conditions', id, { ...allOf(id), narrows: mobOf(id) })),
     mobInitiative: forMob((id) => controls.open('initiative', id)),
     pip: (id) => (controls.isPicking() ? controls.tapPip(id) : controls.open('hp', id)),
-    row: unlessPicking((id) => open(CombatantSheet, { id }).then(follow)),
+    row: unlessPicking((id) => open(CombatantSheet, { id })),
     hp: unlessPicking((id) => controls.open('hp', id)),
     conditions: unlessPicking((id) => controls.open('conditions', id)),
     initiative: unlessPicking((id) => controls.open('initiative', id)),
     condition: unlessPicking((id, condition, ids) => open(ConditionSheet, { id, condition, ids })),
-    attack: unlessPicking((id, attack) => open(RollSheet, { ...attack, attack: true }).then(follow)),
     saved: controls.toggleSaved,
-    addLair: () => run(addLairAction),
     reorder,
   };
 }

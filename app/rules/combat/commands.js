@@ -1,7 +1,16 @@
+import { describeAction, drainMaxHp, endureDamage, markHandled } from '../resolve/parts';
 import { sortBy } from '../text';
 import { setStates } from './characters/state';
-import { rollRecharge, spendCounter } from './counters';
-import { addCondition, endEffect, removeCondition, setExhaustion, settleConcentration } from './effects';
+import { rollRecharge, setInLair, spendCounter } from './counters';
+import {
+  addCondition,
+  addEffect,
+  startConcentration,
+  endEffect,
+  removeCondition,
+  setExhaustion,
+  settleConcentration,
+} from './effects';
 import { answerConcentration, answerSave } from './effects/saves';
 import { findIn, foesOf, renumber, withEncounter } from './fight';
 import { dropEveryForm, dropForm, settleForms, takeForm } from './forms';
@@ -111,8 +120,19 @@ const COMMANDS = {
   ],
   spendCounter: [
     spendCounter,
-    ({ name }, { who, now }) => `${who} ${counterOf(now, name)?.used ? 'used' : 'regained'} ${name}`,
+    ({ name, count }, { who }) => `${who} ${count < 0 ? 'regained' : 'used'} ${name}`,
   ],
+  setInLair: [setInLair, ({ inLair }, { who }) => `${who} ${inLair ? 'is in' : 'is out of'} its lair`],
+  resolveAction: [
+    (fight, { commands }, die) => commands.reduce((soFar, part) => applyCommand(soFar, part, die), fight),
+    describeAction,
+  ],
+  // These come only inside a resolveAction, which has the line of the log.
+  addEffect: [addEffect],
+  startConcentration: [startConcentration],
+  endureDamage: [endureDamage],
+  drainMaxHp: [drainMaxHp],
+  markHandled: [markHandled],
   rollRecharge: [
     rollRecharge,
     ({ name, face }, { now }) =>

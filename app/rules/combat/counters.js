@@ -1,19 +1,43 @@
 import { changeOne } from './fight';
 
-const changeCounter = (fight, { id, name }, usedOf) =>
+export const usesLeft = ({ max, used }) => Math.max(0, max - used);
+
+export const legendaryOf = (combatant) => combatant.counters.find(({ kind }) => kind === 'legendary');
+
+const changeCounter = (fight, { id, name }, change) =>
   changeOne(fight, id, ({ counters }) => ({
-    counters: counters.map((counter) =>
-      counter.name === name ? { ...counter, used: usedOf(counter), tick: fight.encounter.tick } : counter,
-    ),
+    counters: counters.map((counter) => {
+      const fields = counter.name === name && change(counter);
+      return fields ? { ...counter, ...fields, tick: fight.encounter.tick } : counter;
+    }),
   }));
 
-/** Spends one use. With none left, it refills. */
-export const spendCounter = (fight, command) =>
-  changeCounter(fight, command, ({ used, max }) => (used < max ? used + 1 : 0));
+/**
+ * Spends `count` uses, or gives them back if that is negative. With none left, nothing happens.
+ * `taken` names a legendary action that can be used only once before the uses refill.
+ */
+export const spendCounter = (fight, { count = 1, taken, ...command }) =>
+  changeCounter(fight, command, (counter) => {
+    const used = Math.max(0, Math.min(counter.max, counter.used + count));
+    const earlier = counter.used > 0 ? (counter.taken ?? []) : [];
+    const names = (taken || counter.taken) && { taken: [...earlier, ...(taken ? [taken] : [])] };
+    return used !== counter.used && { used, ...names };
+  });
 
 /** A spent recharge gets one roll on each of its owner's later turns. */
 export const awaitsRecharge = (counter, tick) =>
   counter.kind === 'recharge' && counter.used > 0 && counter.tick !== tick;
 
 export const rollRecharge = (fight, command) =>
-  changeCounter(fight, command, ({ used, rechargeOn }) => (command.face >= rechargeOn ? 0 : used));
+  changeCounter(fight, command, ({ used, rechargeOn }) => ({ used: command.face >= rechargeOn ? 0 : used }));
+
+/** In its lair a creature has each counter's `lairMax`. What it has spent stays spent. */
+export const setInLair = (fight, { id, inLair }) =>
+  changeOne(fight, id, (combatant) => {
+    const moved = (counter) =>
+      inLair
+        ? { ...counter, max: counter.lairMax, usualMax: counter.max }
+        : { ...counter, max: counter.usualMax ?? counter.max };
+    const counters = combatant.counters.map((counter) => (counter.lairMax ? moved(counter) : counter));
+    return combatant.inLair === inLair ? null : { inLair, counters };
+  });

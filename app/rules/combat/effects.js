@@ -92,7 +92,7 @@ export const startConcentration = (fight, { id, name, duration }) =>
  * With `concentration` it ends when `byId` stops concentrating. `save` is `{ ability, dc }`, either of which may be unknown.
  */
 export function addEffect(fight, { ids, name = '', conditions = [], byId = null, concentration, ...ending }) {
-  const { duration, save } = ending;
+  const { duration, save, ongoing } = ending;
   const tied = concentration && !conditions.includes(CONCENTRATING);
   const needsStart = tied && !concentrationOf(findIn(fight, byId));
   const cast = needsStart ? startConcentration(fight, { id: byId, name }) : fight;
@@ -106,6 +106,7 @@ export function addEffect(fight, { ids, name = '', conditions = [], byId = null,
     save: save
       ? { ability: save.ability ?? null, dc: save.dc ?? null, dueRound: null, failedRound: 0 }
       : null,
+    ...(ongoing && { ongoing }),
   };
   const timed = (bearer) => ({ ...effect, timer: duration ? timerFor(fight, bearer, duration) : null });
   return changeEach(cast, (bearer) => withAdded(bearer, timed(bearer)), ids);

@@ -32,6 +32,7 @@ const schema = f.record({
   maxHp: f.maxHitPoints,
   initBonus: f.initiativeBonus,
   level: f.level,
+  spellDc: f.orNull(f.integer('Spell DC', 1, 40)),
   order: f.count('Order'),
   ...characterState,
   ...characterDefences,

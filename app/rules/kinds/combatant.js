@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { conditionName, edge, effectSchema } from '../combat/effects/schema';
 import { upgradeToEffects } from '../combat/effects/upgrade';
 import { LIMITS } from '../limits';
+import { damagePart } from '../records/diceFields';
 import * as f from '../records/fields';
 import { bossKind } from './boss';
 import { characterDefences, characterState } from './character';
@@ -22,6 +23,10 @@ const counter = f.record({
   rechargeOn: f.orNull(f.integer('Recharge', 1, 6)),
   /** The uses that it has in its lair, where those differ. */
   lairMax: v.optional(f.count('Uses')),
+  /** While it is in its lair, the uses that it has elsewhere. */
+  usualMax: v.optional(f.count('Uses')),
+  /** The once-a-round legendary actions among those spent. */
+  taken: v.optional(v.array(f.line('Action'))),
   /** Of a spell slot. */
   level: v.optional(f.integer('Slot level', 1, 9)),
   /** When it was last spent or rolled for. */
@@ -50,18 +55,6 @@ const defence = f.record({
   type: f.line('Damage type'),
   when: f.orNull(f.line('Condition')),
 });
-
-const damagePart = {
-  dice: f.record({
-    count: f.integer('Dice', 0, 200),
-    sides: f.integer('Sides', 0, 1000),
-    bonus: f.integer('Bonus', -9999, 9999),
-    more: v.optional(
-      v.array(f.record({ count: f.integer('Dice', -200, 200), sides: f.integer('Sides', 1, 1000) })),
-    ),
-  }),
-  type: f.orNull(f.line('Damage type')),
-};
 
 const attack = f.record({
   name: f.line('Name'),
@@ -154,6 +147,9 @@ const schema = f.record({
   /** For a character: their record as this row last followed it. See `rules/combat/characters/`. */
   baseline: f.orNull(baseline),
   form: f.orNull(form),
+  /** The reminders that were dealt with, and in which round. */
+  handled: f.listOf('Reminders', f.record({ key: f.line('Reminder'), round: f.count('Round') })),
+  inLair: f.flag('In lair'),
   /** The boss card as it was on joining. */
   card: f.orNull(bossKind.schema),
   updatedAt: f.updatedAt,

@@ -44,10 +44,16 @@ export function readSpellList(text) {
     const [names, ...after] = body.replace(/,\s+/g, ', ').split(/\n|\.(?![^(]*\))/);
     const items = (names.replace(/ ?[•-]$/, '').match(ITEM) ?? []).filter((item) => item.trim());
     const spells = items.map(readListedSpell).filter(Boolean);
+    const level = slots ? Number(slotLevel ?? to ?? from ?? printed) : null;
     list.spells.push(
-      ...spells.map((spell) => ({ ...spell, perDay: Number(perDay) || null, usesSlot: Boolean(slots) })),
+      ...spells.map((spell) => ({
+        ...spell,
+        perDay: Number(perDay) || null,
+        usesSlot: Boolean(slots),
+        level,
+      })),
     );
-    if (slots) list.slots.push({ level: Number(slotLevel ?? to ?? from ?? printed), max: Number(slots) });
+    if (slots) list.slots.push({ level, max: Number(slots) });
     // Without "each", several spells may be meant to share their uses.
     if (spells.length < items.length || (perDay && !each && spells.length > 1))
       list.unread.push(`${opening} ${names}`);

@@ -45,6 +45,8 @@ export function readEntryAction({ name, text, section }, actor) {
   const [, before, after] = COST.exec(name) ?? [];
   return {
     ...readAction(shortName(name), text.replace(ONCE_A_ROUND, ''), actor),
+    title: shortName(name),
+    isMagical: /\bmagic(?:al|ally)?\b/i.test(text),
     section,
     text,
     cost: section === 'legendary' || section === 'mythic' ? Number(before ?? after ?? 1) : 0,

@@ -1,10 +1,9 @@
 import { answerTo } from '../../rules/combat/effects/saves';
-import { rollD20 } from '../../rules/dice';
 import { setDeviceValue } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
-import { readSaves } from '../../rules/statblock/rollable';
+import { rollTest, saveCircumstances } from '../../rules/resolve/circumstances';
 import { logAs } from '../errors';
-import { blockOf } from './recruiting';
+import { loadCreature } from './creatures';
 
 export const RECENT_EFFECTS = 'recentEffects';
 const RECENT_KEPT = 6;
@@ -17,8 +16,21 @@ export function rememberEffect({ records }, name) {
 
 /** Rolls one of `waitingSaves` from its owner's stat block. Resolves to the command that answers it. */
 export async function rollWaitingSave(app, save, edition) {
-  const block = await blockOf(app, save.combatant, edition);
-  if (!block) throw new Refusal('This app has no stat block to roll that from.');
-  const { total } = rollD20(readSaves(block)[save.ability], app.die);
-  return answerTo(save, total >= save.dc, total);
+  const { combatant, effect, ability, dc } = save;
+  const { saves, magicResistance } = await loadCreature(app, combatant, edition);
+  if (!saves) throw new Refusal('This app has no stat block to roll that from.');
+  const { failsBy, ...circumstances } = saveCircumstances(
+    combatant,
+    ability,
+    magicResistance && Boolean(effect?.tiedTo),
+  );
+  if (failsBy) return answerTo(save, false);
+  const { total } = rollTest(combatant, {
+    kind: 'save',
+    bonus: saves[ability],
+    ...circumstances,
+    edition,
+    dieFor: () => app.die,
+  });
+  return answerTo(save, total >= dc, total);
 }

@@ -42,18 +42,21 @@ test('a 2024 block has initiative, saves beside the scores, and the proficiency 
   expect(['0', '1/2', '4', '5', '28', '29'].map(proficiencyBonus)).toEqual([2, 2, 2, 3, 8, 9]);
 });
 
-test('saves, to-hit bonuses and dice roll when asked to, and are plain text otherwise', () => {
+test('saves, skills, to-hit bonuses and dice roll when asked to, and are plain text otherwise', () => {
   const onRoll = jest.fn();
   render(<StatBlock block={block('srd-2014:adult-red-dragon')} onRoll={onRoll} />);
   for (const name of [
     'Roll CON 25 (+7), save +13',
+    'All skills',
+    'Roll Athletics +8',
     'Roll +14 to hit for Bite',
     'Roll 63 (18d6) fire damage for Fire Breath',
   ]) {
     fireEvent.press(screen.getByLabelText(name));
   }
   expect(onRoll.mock.calls.flat()).toEqual([
-    { label: 'Con save', bonus: 13, attack: false },
+    { label: 'Con save', bonus: 13, save: 'con' },
+    { label: 'Athletics', bonus: 8 },
     { label: 'Bite', bonus: 14, attack: true },
     { label: 'Fire Breath', dice: { count: 18, sides: 6, bonus: 0 }, type: 'fire' },
   ]);

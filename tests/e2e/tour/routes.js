@@ -52,7 +52,8 @@ export const ROUTES = {
     await visit('initiative pad', SHUT, f.initiativeOf(boss), '9', '9');
     await visit('fight', 'Set', 'Close the pad', 'Begin combat');
     await f.loadDice(app, 20);
-    await visit('attack', 'Attack with Glaive');
+    await visit('attack', 'Use Glaive', `Target ${hero}`);
+    await visit('attack line', `Glaive on ${hero}`);
     await visit('condition pad', SHUT, `Conditions of ${hero}`, 'End of turn');
     await visit('condition', 'Concentrating', /^Concentrating/);
     await visit('damage pad', SHUT, f.hpOf(hero), '2');

@@ -89,7 +89,7 @@ export const DEEDS = {
   'death save': [/^Death saves/, hurt('Aria', '4', '0', 'Damage', /^Death saves failed/)],
   'concentration save': [/^(Kept|Lost)$/, fight(...concentrating, /^HP of Aria/, '5', 'Damage', 'Lost')],
   'condition removed': [/^Remove condition$/, fight(...concentrating, / on Aria$/, 'Remove condition')],
-  attack: [/^Apply to a target$/, fight(/^Goblin 1/, /^Roll \+\d+ for/, 'Apply to a target')],
+  attack: [/^Apply( |$)/, fight(/^Goblin 1/, /^Use Scimitar/, /^Target Aria/, /^(Apply|Done)/)],
   'legendary action': [/^Legendary.* left$/, fight(/^Legendary.* left$/)],
   reinforcement: [/^Add \d+$/, fight('Add monster', /^A\w+, /, 'Add 1')],
   'round 5': [/^Round 5$/, fight(...Array(28).fill('Next'))],

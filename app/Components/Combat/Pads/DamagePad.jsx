@@ -3,9 +3,11 @@ import { useFightActions } from '../../../hooks/useFight';
 import { findIn } from '../../../rules/combat/fight';
 import { conditionalDefences, isDead, isDown } from '../../../rules/combat/hitPoints';
 import { namesOf } from '../../../rules/combat/logWords';
+import { idsOf } from '../../../rules/combat/mobs';
 import { DAMAGE_TYPES } from '../../../rules/statblock/defences';
 import { capitalised, counted } from '../../../rules/text';
 import { Button, Chip, Chips, Confirm, Toggle } from '../../Kit';
+import { useUses } from '../Actions/useUses';
 import { DiceButton, wasRolled } from './DiceButton';
 import { Keypad } from './Keypad';
 import { Panel } from './Panel';
@@ -38,6 +40,7 @@ const totalOf = (parts) => parts.reduce((sum, part) => sum + part.amount, 0);
 function ApplyButtons({ controls, canApply, canGrant }) {
   const { act, dealDamage, heal, fight } = useFightActions();
   const { open } = useFeedback();
+  const { remindOfFallen, saveAgainst } = useUses();
   const applying = (apply) => () => {
     const pad = controls.get();
     if (!pad) return;
@@ -61,27 +64,40 @@ function ApplyButtons({ controls, canApply, canGrant }) {
     );
     if (healed.length) heal(healed, amount, revive);
   });
-  const hurt = applying(({ targets, parts, met, critical }) => dealDamage({ targets, parts, met, critical }));
+  const hurt = applying(({ targets, parts, met, critical }) => {
+    const before = fight();
+    const results = dealDamage({ targets, parts, met, critical });
+    remindOfFallen(
+      before,
+      Object.fromEntries(results.map(({ target, total }) => [target.id, { total, parts, critical }])),
+    );
+  });
+  // The pad stays under the sheet, so a change of mind loses nothing.
+  async function save() {
+    const pad = controls.get();
+    if (pad && (await saveAgainst(partsOf(pad), idsOf(pad.targets)))) controls.close();
+  }
   return (
     <>
       <Button title="Temp HP" grow once disabled={!canGrant} onPress={grant} />
-      <Button title="+ Heal" label="Heal" tone="heal" grow once disabled={!canApply} onPress={mend} />
       <Button
-        title="− Damage"
-        label="Damage"
-        tone="danger"
-        grow={2.1}
+        title="Save…"
+        label="Roll a save"
+        spoken={['Save, roll for the targets']}
+        grow
         once
         disabled={!canApply}
-        onPress={hurt}
+        onPress={save}
       />
+      <Button title="+ Heal" label="Heal" tone="heal" grow once disabled={!canApply} onPress={mend} />
+      <Button title="− Damage" label="Damage" tone="danger" grow once disabled={!canApply} onPress={hurt} />
     </>
   );
 }
 
 /** Damage, healing and temporary HP for one or several targets. */
 export function DamagePad({ fight, pad, controls }) {
-  const { met, critical, handed } = pad;
+  const { met, critical } = pad;
   const parts = partsOf(pad);
   const amount = totalOf(parts);
   const chosen = pad.targets.map(({ id }) => findIn(fight, id));
@@ -98,21 +114,7 @@ export function DamagePad({ fight, pad, controls }) {
       action={<DiceButton controls={controls} />}
       close={controls.close}
     >
-      {handed ? (
-        <Chips scroll>
-          {handed.map(({ amount: part, type }, at) => (
-            <Chip
-              key={at}
-              text={`${part} ${type ?? 'damage'}`}
-              label={`Change ${part} ${type ?? 'damage'}`}
-              icon="pencil"
-              onPress={() => controls.update({ handed: undefined, digits: String(amount), type })}
-            />
-          ))}
-        </Chips>
-      ) : (
-        <TypeChips chosen={pad.type} controls={controls} />
-      )}
+      <TypeChips chosen={pad.type} controls={controls} />
       {offered.map((when) => (
         <Toggle
           key={when}

@@ -9,7 +9,7 @@ const ROWS = [
 
 function Digits({ controls, length, signed }) {
   const roomy = useWindowDimensions().height > 700;
-  const edit = (change) => controls.update({ digits: change(controls.get().digits), handed: undefined });
+  const edit = (change) => controls.update({ digits: change(controls.get().digits) });
   const append = (key) => (digits) => (digits.length < length ? String(Number(digits + key)) : digits);
   const digit = (key) => (
     <Button key={key} title={key} grow large={roomy} onPress={() => edit(append(key))} />

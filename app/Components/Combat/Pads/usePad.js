@@ -10,7 +10,7 @@ function createPad() {
   const changeTargets = (change) => store.update({ targets: change(store.get().targets) });
   return {
     ...store,
-    /** `kind` is 'hp', 'conditions' or 'initiative'. An attack's damage opens it with `handed` parts and no target. */
+    /** `kind` is 'hp', 'conditions' or 'initiative'. */
     open: (kind, id, extra) =>
       store.set({ ...BLANK_PAD, kind, openerId: id, targets: id ? [{ id }] : [], ...extra }),
     close: () => store.set(null),
@@ -50,7 +50,7 @@ function createPad() {
 }
 
 /** The damage that a pad holds, as parts. */
-export const partsOf = ({ handed, digits, type }) => handed ?? [{ amount: Number(digits), type }];
+export const partsOf = ({ digits, type }) => [{ amount: Number(digits), type }];
 
 /** The pad at the foot of a fight. Its state is in a store, so a key redraws only what shows it. */
 export const usePadControls = () => useState(createPad)[0];

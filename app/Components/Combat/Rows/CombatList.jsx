@@ -30,7 +30,6 @@ export function CombatList({ controls, handlers }) {
   const mobs = new Map(rowsOf(combatants).flatMap((row) => (row.length > 1 ? [[row[0].id, row]] : [])));
   const hits = useStore(useSingleton(createHitsStore));
   const { width, fontScale } = useWindowDimensions();
-  const hasLair = combatants.some((combatant) => combatant.losesTies);
   const listProps = useReveal({ activeId, tick: encounter.tick }, rowOf(fight, pad?.openerId)[0]?.id);
 
   function drawRow({ item: combatant }) {
@@ -60,7 +59,6 @@ export function CombatList({ controls, handlers }) {
         preview={hurting ? previewOf(combatant, pad, target.saved, encounter.edition) : undefined}
         hit={hits[combatant.id]}
         narrow={narrow}
-        offerLair={!hasLair && combatant.counters[0]?.kind === 'legendary'}
         on={handlers}
       />
     );

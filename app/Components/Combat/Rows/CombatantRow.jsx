@@ -29,7 +29,6 @@ export const CombatantRow = memo(function CombatantRow({
   preview,
   hit,
   narrow,
-  offerLair,
   on,
 }) {
   const { id, name, ac, conditions, noHp, defeated, form } = combatant;
@@ -115,7 +114,7 @@ export const CombatantRow = memo(function CombatantRow({
           </View>
         </View>
         {conditions.length && !chipUnderName ? <View style={rowLayout.chips}>{conditionChips}</View> : null}
-        <RowExtras combatant={combatant} tick={tick} offerLair={offerLair} inert={Boolean(target)} on={on} />
+        <RowExtras combatant={combatant} tick={tick} inert={Boolean(target)} />
       </Frame>
     </View>
   );

@@ -108,7 +108,7 @@ export function MobRow({ members, tick, pad, edition, narrow, on }) {
             ))}
           </View>
         ) : null}
-        <RowExtras combatant={first} tick={tick} inert={Boolean(aimedAt)} on={on} />
+        <RowExtras combatant={first} tick={tick} inert={Boolean(aimedAt)} />
       </Frame>
     </View>
   );

@@ -1,37 +1,43 @@
 import { useApp } from '../../../hooks/useApp';
 import { useFightActions } from '../../../hooks/useFight';
-import { awaitsRecharge } from '../../../rules/combat/counters';
+import { usesLeft } from '../../../rules/combat/counters';
 import { Chip } from '../../Kit';
 
-const pips = (filled, of) =>
+export const pips = (filled, of) =>
   of > 5 ? `${filled}/${of}` : '●'.repeat(filled) + '○'.repeat(Math.max(0, of - filled));
 
-/** A tap spends a use. `tick` is given on its owner's turn, when a spent recharge is offered for a roll. */
-export function CounterChip({ combatant: { id, name: owner }, counter, tick }) {
-  const { die } = useApp();
-  const { act, actAloud } = useFightActions();
-  const { kind, name, max, used, rechargeOn } = counter;
-  if (tick !== undefined && awaitsRecharge(counter, tick)) {
-    const text = `${name}: roll ${rechargeOn < 6 ? `${rechargeOn}–6` : 6}`;
-    return (
-      <Chip
-        text={text}
-        label={`Roll to recharge ${name}`}
-        spoken={[`${text} to recharge`]}
-        icon="dice-6"
-        color="link"
-        once
-        onPress={() => actAloud({ type: 'rollRecharge', id, name, face: die(6) })}
-      />
-    );
-  }
+export const counterPips = (counter) => pips(usesLeft(counter), counter.max);
+
+/** A tap spends a use, unless `onPress` does something else. Uses are given back in the combatant's sheet. */
+export function CounterChip({ combatant: { id, name: owner }, counter, onPress }) {
+  const { act } = useFightActions();
+  const { name, max } = counter;
   return (
     <Chip
-      text={`${name} ${pips(Math.max(0, max - used), max)}`}
-      label={`${name} of ${owner}: ${max - used} of ${max} left`}
-      color={kind === 'legendary' || kind === 'resistance' ? 'gold' : 'text'}
-      once={max === 1}
-      onPress={() => act({ type: 'spendCounter', id, name })}
+      text={`${name} ${counterPips(counter)}`}
+      label={`${name} of ${owner}: ${usesLeft(counter)} of ${max} left`}
+      color="gold"
+      once={Boolean(onPress)}
+      disabled={!onPress && usesLeft(counter) === 0}
+      onPress={onPress ?? (() => act({ type: 'spendCounter', id, name }))}
+    />
+  );
+}
+
+/** `shared` names its owner too, for a row that has several. */
+export function RechargeChip({ combatant: { id, name: owner }, counter: { name, rechargeOn }, shared }) {
+  const { die } = useApp();
+  const { actAloud } = useFightActions();
+  const text = `${shared ? `${owner}, ` : ''}${name}: roll ${rechargeOn < 6 ? `${rechargeOn}–6` : 6}`;
+  return (
+    <Chip
+      text={text}
+      label={`Roll to recharge ${name}`}
+      spoken={[`${text} to recharge`]}
+      icon="dice-6"
+      color="link"
+      once
+      onPress={() => actAloud({ type: 'rollRecharge', id, name, face: die(6) })}
     />
   );
 }

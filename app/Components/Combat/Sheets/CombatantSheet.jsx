@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
 import { useApp } from '../../../hooks/useApp';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightState } from '../../../hooks/useFight';
@@ -14,8 +13,10 @@ import { StatBlock } from '../../Bestiary/StatBlock';
 import { Chip, Chips, Notice, Sheet } from '../../Kit';
 import { MobOptions, MoveChips, placeOfRow, ShapeChips, useLeaving } from './rowOptions';
 import { EditCombatantDialog } from './EntryDialogs';
-import { RollSheet } from './RollSheet';
-import { CounterChip, DeathSaveChips } from '../Rows/Trackers';
+import { TurnActions } from '../Actions/TurnActions';
+import { UsesSheet } from '../Actions/UsesSheet';
+import { useUses } from '../Actions/useUses';
+import { DeathSaveChips } from '../Rows/Trackers';
 
 /** `brief` keeps them to a line each, above a stat block. */
 function Actions({ fight, combatant, brief, close }) {
@@ -24,42 +25,38 @@ function Actions({ fight, combatant, brief, close }) {
   const leaving = useLeaving(id, close);
   const defeat = isCharacter(combatant) ? 'Mark dead' : 'Mark defeated';
   return (
-    <View>
-      <Chips scroll={brief}>
-        <Chip icon="pencil" text="Edit" onPress={() => open(EditCombatantDialog, { combatant })} />
-        <MoveChips fight={fight} id={id} />
-        <ShapeChips fight={fight} combatant={combatant} close={close} />
-        <Chip icon="delete-outline" text="Remove" color="danger" {...leaving({ type: 'removeCombatant' })} />
-        {noHp || fight.encounter.status === 'setup' ? null : (
-          <Chip
-            icon={defeated ? 'heart-pulse' : 'skull-outline'}
-            text={defeated ? 'Revive' : defeat}
-            {...leaving({ type: 'setDefeated', defeated: !defeated })}
-          />
-        )}
-        {isDown(combatant) && !isStable(combatant) ? (
-          <>
-            <Chip icon="bandage" text="Stabilise" {...leaving({ type: 'stabilise' })} />
-            <DeathSaveChips combatant={combatant} active />
-          </>
-        ) : null}
-      </Chips>
-      <Chips scroll>
-        {combatant.counters.map((counter) => (
-          <CounterChip key={counter.name} combatant={combatant} counter={counter} />
-        ))}
-      </Chips>
-    </View>
+    <Chips scroll={brief}>
+      {combatant.counters.length > 0 ? (
+        <Chip icon="counter" text="Uses left" once onPress={() => open(UsesSheet, { id })} />
+      ) : null}
+      <Chip icon="pencil" text="Edit" onPress={() => open(EditCombatantDialog, { combatant })} />
+      <MoveChips fight={fight} id={id} />
+      <ShapeChips fight={fight} combatant={combatant} close={close} />
+      <Chip icon="delete-outline" text="Remove" color="danger" {...leaving({ type: 'removeCombatant' })} />
+      {noHp || fight.encounter.status === 'setup' ? null : (
+        <Chip
+          icon={defeated ? 'heart-pulse' : 'skull-outline'}
+          text={defeated ? 'Revive' : defeat}
+          {...leaving({ type: 'setDefeated', defeated: !defeated })}
+        />
+      )}
+      {isDown(combatant) && !isStable(combatant) ? (
+        <>
+          <Chip icon="bandage" text="Stabilise" {...leaving({ type: 'stabilise' })} />
+          <DeathSaveChips combatant={combatant} active />
+        </>
+      ) : null}
+    </Chips>
   );
 }
 
-/** What can be done to a combatant, over its stat block. Resolves to what a roll made from it does. */
+/** What can be done to a combatant, over its stat block. */
 export function CombatantSheet({ id: openedId, wholeMob, close }) {
   const [memberId, setMemberId] = useState(null);
   const id = memberId ?? openedId;
   const asMob = wholeMob && !memberId;
   const app = useApp();
-  const { open } = useFeedback();
+  const uses = useUses();
   const { openFight, failure } = useFightState();
   const [opened] = useState(openFight.fight);
   const combatant = openFight && findIn(openFight.fight, id);
@@ -72,16 +69,7 @@ export function CombatantSheet({ id: openedId, wholeMob, close }) {
   const name = asMob ? rowName(rowOf(opened, id)) : (combatant ?? findIn(opened, id)).name;
   const hasBlock = hasStatBlock(findIn(opened, id));
 
-  const roll = useCallback(
-    async ({ label, dice, type, bonus = null, attack }) => {
-      const known =
-        attack && findIn(opened, id).attacks.find((each) => each.name === label && each.toHit === bonus);
-      const what = known || { name: label, toHit: bonus, damage: dice ? [{ dice, type }] : [] };
-      const outcome = await open(RollSheet, { ...what, attack });
-      if (outcome) close(outcome);
-    },
-    [opened, id, open, close],
-  );
+  const roll = async (tapped) => (await uses.tapped(id, tapped)) && close();
 
   return (
     <Sheet
@@ -93,6 +81,7 @@ export function CombatantSheet({ id: openedId, wholeMob, close }) {
       close={close}
     >
       <Notice danger text={failure} />
+      {begun && !asMob ? <TurnActions id={id} onApplied={close} /> : null}
       {combatant && asMob ? (
         <MobOptions fight={openFight.fight} id={id} onMember={setMemberId} close={close} />
       ) : null}

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { ABILITIES } from '../../abilities';
 import { LIMITS } from '../../limits';
+import { damagePart } from '../../records/diceFields';
 import * as f from '../../records/fields';
 
 export const conditionName = f.name('A condition', LIMITS.condition);
@@ -24,6 +25,14 @@ const save = f.record({
   failedRound: f.count('Round'),
 });
 
+/** Damage on later turns: those of the bearer, or of the one who caused it. */
+const ongoing = f.record({
+  parts: f.listOf('Damage', f.record(damagePart)),
+  edge,
+  of: f.oneOf('Turn', ['target', 'source']),
+  once: f.flag('Once'),
+});
+
 export const effectSchema = f.record({
   /** Unique among one combatant's effects. */
   id: f.count('Effect'),
@@ -38,6 +47,7 @@ export const effectSchema = f.record({
   tiedTo: f.orNull(f.integer('Concentration', 0, Number.MAX_SAFE_INTEGER)),
   timer: f.orNull(timer),
   save: f.orNull(save),
+  ongoing: v.optional(ongoing),
 });
 
 export const BLANK_EFFECT = { name: '', level: 0, byId: null, tiedTo: null, timer: null, save: null };

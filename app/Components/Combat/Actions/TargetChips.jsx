@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { findIn } from '../../../rules/combat/fight';
+import { bestSave } from '../../../rules/resolve/rolls';
+import { saveAbilitiesOf, targetGroups, toggleGroup } from '../../../rules/resolve/targeting';
+import { capitalised, signed } from '../../../rules/text';
+import { Chip, Chips } from '../../Kit';
+
+/** What decides whether it works on them: their save, their AC, or for healing their HP. */
+function detailOf({ members }, plan, creatureOf) {
+  const abilities = saveAbilitiesOf(plan);
+  if (abilities) {
+    const { ability, bonus } = bestSave(creatureOf(members[0]), abilities);
+    return bonus === null ? 'they roll' : `${capitalised(ability)} ${signed(bonus)}`;
+  }
+  if (!plan.swings.some(({ action }) => action.steps[0].kind === 'attack')) {
+    return `${members.reduce((sum, { hp }) => sum + hp, 0)} HP`;
+  }
+  const acs = members.map(({ ac }) => ac);
+  return `AC ${[...new Set([Math.min(...acs), Math.max(...acs)])].join('–')}`;
+}
+
+/** The other side first. Everyone else, and a mob's members singly, are behind one more tap. */
+export function TargetChips({ proposal, actorId }) {
+  const { fight, creatureOf, decisions, decide, result } = proposal;
+  const { plan, lines } = result;
+  const [isWhole, setIsWhole] = useState(false);
+  const { first, rest } = targetGroups(fight, findIn(fight, actorId), plan);
+  const isChosen = ({ id }) => decisions.targets.includes(id);
+  const isCovered = (member) => first.some(({ members }) => members.includes(member));
+  const shown = [
+    ...first,
+    ...rest.filter(
+      ({ members }) =>
+        isWhole || first.length === 0 || members.every((each) => isChosen(each) && !isCovered(each)),
+    ),
+  ];
+
+  function markOf({ members }) {
+    const attacks = lines.filter(
+      ({ swing, target }) => swing.aim === 'one' && members.some(({ id }) => id === target?.id),
+    );
+    const count =
+      members.length > 1 ? members.filter(isChosen).length : plan.swings.length > 1 && attacks.length;
+    return count ? `×${count}` : undefined;
+  }
+
+  return (
+    <Chips large>
+      {shown.map((group) => {
+        const selected = group.key === 'party' ? group.members.every(isChosen) : group.members.some(isChosen);
+        return (
+          <Chip
+            key={group.key}
+            text={group.name}
+            label={`Target ${group.name}`}
+            mark={selected ? markOf(group) : undefined}
+            detail={detailOf(group, plan, creatureOf)}
+            selected={selected}
+            onPress={() => decide({ targets: toggleGroup(decisions.targets, group, plan) })}
+          />
+        );
+      })}
+      {shown.length < first.length + rest.length ? (
+        <Chip large icon="dots-horizontal" label="More targets" onPress={() => setIsWhole(true)} />
+      ) : null}
+    </Chips>
+  );
+}

@@ -1,0 +1,30 @@
+import { useFight, useFightActions, useFightState } from '../../../hooks/useFight';
+import { usesLeft } from '../../../rules/combat/counters';
+import { findIn } from '../../../rules/combat/fight';
+import { Notice, Row, Sheet, Stepper, Well } from '../../Kit';
+
+/** Every counter of a combatant, to spend or give back by hand. */
+export function UsesSheet({ id, close }) {
+  const combatant = useFight((fight) => findIn(fight, id));
+  const { act } = useFightActions();
+  const failure = useFightState((state) => state.failure);
+  return (
+    <Sheet title="Uses left" subtitle={combatant?.name} close={close}>
+      <Notice danger text={failure} />
+      <Well>
+        {combatant?.counters.map((counter) => (
+          <Row key={counter.name} title={counter.name} detail={`of ${counter.max}`}>
+            <Stepper
+              label={counter.name}
+              value={usesLeft(counter)}
+              max={counter.max}
+              onChange={(left) =>
+                act({ type: 'spendCounter', id, name: counter.name, count: usesLeft(counter) - left })
+              }
+            />
+          </Row>
+        ))}
+      </Well>
+    </Sheet>
+  );
+}

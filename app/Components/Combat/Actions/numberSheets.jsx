@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from '../../../hooks/useApp';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { formatDice } from '../../../rules/dice';
+import { DAMAGE_TYPES } from '../../../rules/statblock/defences';
+import { capitalised, dotted } from '../../../rules/text';
+import { createStore } from '../../../store/createStore';
+import { Button, Chip, Chips, LiveText, Sheet } from '../../Kit';
+import { Keypad } from '../Pads/Keypad';
+
+export const D20_FACES = { title: 'The d20 shows', least: 1, most: 20 };
+export const SAVE_DCS = { title: 'Save DC', least: 6, most: 30 };
+
+/** One tap on a small number, to which it resolves. */
+export function NumberGrid({ title, least, most, close }) {
+  const numbers = Array.from({ length: most - least + 1 }, (_, at) => least + at);
+  return (
+    <Sheet title={title} close={close}>
+      <Chips>
+        {numbers.map((number) => (
+          <Button
+            key={number}
+            title={String(number)}
+            once
+            style={styles.number}
+            onPress={() => close(number)}
+          />
+        ))}
+      </Chips>
+    </Sheet>
+  );
+}
+
+/** One part of the damage or healing, typed from real dice. Resolves to what changed of its `amount` and `type`. */
+function AmountSheet({ amount, close }) {
+  const [controls] = useState(() => createStore({ digits: '' }));
+  const { digits } = useStore(controls);
+  const [type, setType] = useState(amount.type);
+  const [typesShown, setTypesShown] = useState(!amount.type);
+  const types = amount.heals ? [] : (amount.types ?? (typesShown ? DAMAGE_TYPES : [amount.type]));
+  const footer = (
+    <Keypad controls={controls} length={4}>
+      <Button
+        title="Set"
+        tone="primary"
+        large
+        grow
+        once
+        onPress={() => close({ type, ...(digits && { amount: Number(digits) }) })}
+      />
+    </Keypad>
+  );
+  const rolled = amount.rolls.length > 0 && `${formatDice(amount.dice)} rolled ${amount.rolls.join(', ')}`;
+  return (
+    <Sheet
+      title={amount.heals ? 'Healing' : 'Damage'}
+      subtitle={dotted(rolled, 'type your own')}
+      close={close}
+      footer={footer}
+    >
+      <LiveText kind="dice" color={digits ? 'gold' : 'muted'} center>
+        {digits || amount.amount}
+      </LiveText>
+      <Chips>
+        {types.map((each) => (
+          <Chip
+            key={each}
+            text={capitalised(each)}
+            selected={each === type}
+            onPress={() => setType(each === type ? null : each)}
+          />
+        ))}
+        {types.length === 1 ? (
+          <Chip text="Another type" color="link" onPress={() => setTypesShown(true)} />
+        ) : null}
+      </Chips>
+    </Sheet>
+  );
+}
+
+/** An amount that opens the keypad. The others of its roll, and its own type, stay as they are. */
+export function AmountChip({ amount, large, decideOn }) {
+  const { open } = useFeedback();
+  const text = `${amount.amount} ${amount.type ?? (amount.heals ? 'HP' : amount.types ? 'of which type?' : 'damage')}`;
+  async function edit() {
+    const typed = await open(AmountSheet, { amount });
+    if (typed) decideOn('amounts', amount.key, typed);
+  }
+  return <Chip text={text} label={`Change ${text}`} icon="pencil" large={large} once onPress={edit} />;
+}
+
+const styles = StyleSheet.create({ number: { flexGrow: 1, flexBasis: '17%', marginBottom: 4 } });

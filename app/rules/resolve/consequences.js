@@ -1,0 +1,138 @@
+// Turns what a line gathered into commands: first its damage, as one blow, and then what follows from that.
+import { isImmuneTo } from '../combat/conditions';
+import { usesLeft } from '../combat/counters';
+import { isCharacter } from '../combat/fight';
+import { conditionalDefences, workOutDamage } from '../combat/hitPoints';
+import { capitalised } from '../text';
+import { rollToSurvive } from './rolls';
+
+const sum = (parts) => parts.reduce((total, { amount }) => total + amount, 0);
+
+/** The trait, with its counter, by which a creature may outlast a blow of `{ total, parts, critical }`. */
+export function survivalOf(combatant, creature, { total, parts, critical }) {
+  const trait = creature?.reminders.find(({ survival }) => survival);
+  if (!trait) return null;
+  const { maxDamage = Infinity, save: { exceptTypes = [], exceptCritical } = {} } = trait.survival;
+  const counter = combatant.counters.find(({ name }) => name === trait.survival.counter);
+  const isBarred =
+    total > maxDamage ||
+    (exceptCritical && critical) ||
+    parts.some(({ type, amount }) => amount && exceptTypes.includes(type));
+  return isBarred || (counter && usesLeft(counter) === 0) ? null : { ...trait, counter };
+}
+
+/** Undead Fortitude and its like, as `{ name, survives, roll, dc }`, or null where none applies. */
+function trySurviving(run, blow) {
+  const { target, targetCreature } = run;
+  const { name, survival, counter } = survivalOf(target, targetCreature, blow) ?? {};
+  if (!survival) return null;
+  const { ability, baseDc } = survival.save ?? {};
+  const roll = ability && rollToSurvive(run, ability);
+  const dc = ability && baseDc + blow.total;
+  const survives = run.decisions.survivals[run.key]?.survives ?? (!roll || roll.total >= dc);
+  if (survives && counter) run.commands.push({ type: 'spendCounter', id: target.id, name: counter.name });
+  return { name, survives, roll, dc };
+}
+
+/** Deals the damage, and gives `takenOf(type)`: how much of one type, or with null of all, got through. */
+function settleDamage(run) {
+  const { target, line, damage: parts, edition } = run;
+  if (!target || parts.length === 0) {
+    if (parts.length > 0) line.damage = sum(parts);
+    return () => 0;
+  }
+  const met = [...new Set(conditionalDefences(target, parts).map(({ when }) => when))].filter((when) =>
+    run.isOn(capitalised(when), false),
+  );
+  const { total, reasons, hp, massive } = workOutDamage(target, { parts, met, edition });
+  const blow = { parts, met, critical: line.attack?.outcome === 'critical' };
+  Object.assign(line, {
+    damage: total,
+    massive,
+    survival: hp === 0 && target.hp > 0 ? trySurviving(run, { ...blow, total }) : null,
+  });
+  line.notes.push(...reasons);
+  run.commands.push(
+    line.survival?.survives
+      ? { type: 'endureDamage', id: target.id, ...blow }
+      : { type: 'dealDamage', targets: [{ id: target.id }], ...blow },
+  );
+  run.isSlain = hp === 0 && !line.survival?.survives && !isCharacter(target);
+  return (type) =>
+    workOutDamage(target, { parts: parts.filter((part) => !type || part.type === type), met, edition }).total;
+}
+
+function durationOf({ fight, actor }, duration, owner) {
+  if (duration?.kind === 'rounds') return { kind: 'rounds', rounds: duration.rounds };
+  if (duration?.kind !== 'turn') return null;
+  const anchorId = duration.of === 'target' ? owner.id : actor.id;
+  return {
+    kind: 'turn',
+    edge: duration.edge,
+    anchorId,
+    thisTurn: !duration.next && duration.edge === 'end' && anchorId === fight.encounter.activeId,
+  };
+}
+
+function settleEffect(run, step, owner) {
+  const { name, duration, escapeDc, ongoing, repeatSave } = step;
+  const { line, swing, actor } = run;
+  const immune = step.conditions.filter((condition) => isImmuneTo(owner, condition));
+  const conditions = step.conditions.filter((condition) => !immune.includes(condition));
+  if (immune.length > 0) line.notes.push(`immune to ${immune.join(', ')}`);
+  // What comes with a condition, as paralysis "while poisoned" does, falls with it.
+  if (immune.includes(name) || (immune.length > 0 && conditions.length === 0)) return;
+
+  const outlastsSpell = ['Prone', 'Exhaustion'].includes(name);
+  const isRepeated = repeatSave?.edge === 'end' && repeatSave.dc;
+  const shown = conditions.length > 0 ? conditions.join(', ') : name;
+  line.notes.push([shown, duration?.text, escapeDc && `(escape DC ${escapeDc})`].filter(Boolean).join(' '));
+  if (repeatSave && (!isRepeated || repeatSave.fail.length > 0))
+    line.notes.push('read what its later saves do');
+  run.commands.push({
+    type: 'addEffect',
+    ids: [owner.id],
+    name:
+      (swing.spellName && !outlastsSpell && swing.spellName) ||
+      (escapeDc ? `${name}, escape DC ${escapeDc}` : name),
+    ...(conditions.length > 0 && { conditions }),
+    byId: actor.id,
+    concentration: Boolean(swing.concentrates) && !outlastsSpell,
+    duration: durationOf(run, duration, owner),
+    save: isRepeated ? { ability: repeatSave.abilities[0], dc: repeatSave.dc } : null,
+    ongoing: ongoing && { ...ongoing, parts: ongoing.parts.map(({ dice, type }) => ({ dice, type })) },
+  });
+}
+
+function gain(run, owner, amount, temporary) {
+  if (amount === 0) return;
+  run.commands.push({ type: temporary ? 'grantTempHp' : 'healDamage', ids: [owner.id], amount });
+  const gained = temporary ? amount : Math.min(amount, owner.maxHp - owner.hp);
+  if (owner === run.target) run.line.gained = gained;
+  if (owner !== run.target || temporary)
+    run.line.notes.push(`${owner.name} gains ${gained} ${temporary ? 'temporary ' : ''}HP`);
+}
+
+/** For a blow that the keypad has already dealt. */
+export function settleRising(run, { blows }) {
+  const blow = blows[run.target?.id];
+  run.line.survival = blow && run.target.hp === 0 ? trySurviving(run, blow) : null;
+  if (run.line.survival?.survives)
+    run.commands.push({ type: 'setDefeated', id: run.target.id, defeated: false });
+}
+
+export function settle(run) {
+  const { actor, target, line } = run;
+  const takenOf = settleDamage(run);
+  for (const step of run.later) {
+    const owner = step.self || step.kind === 'siphon' ? actor : target;
+    if (!owner || (owner === target && run.isSlain)) continue;
+    if (step.kind === 'effect') settleEffect(run, step, owner);
+    else if (step.kind === 'siphon') gain(run, actor, takenOf(step.type), step.temporary);
+    else if (step.kind !== 'drain') gain(run, owner, step.amount, step.kind === 'tempHp');
+    else if (takenOf(step.type) > 0) {
+      run.commands.push({ type: 'drainMaxHp', id: target.id, amount: takenOf(step.type) });
+      line.notes.push(`maximum HP −${takenOf(step.type)}`);
+    }
+  }
+}

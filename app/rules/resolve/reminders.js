@@ -1,0 +1,134 @@
+// What a turn should not forget. A reminder is `{ key, title, detail, use }`.
+import { findIn, isEnemy } from '../combat/fight';
+import { namesOf } from '../combat/logWords';
+import { idsOf } from '../combat/mobs';
+import { formatDice } from '../dice';
+import { dotted } from '../text';
+import { survivalOf } from './consequences';
+import { actionSummary, partsText } from './summaries';
+import { actionOf, damageStep } from './uses';
+
+const MOMENTS = {
+  start: 'Start of turn',
+  end: 'End of turn',
+  othersStart: 'Start of turn',
+  othersEnd: 'End of turn',
+};
+
+/** A trait as an action: its own steps if it has any, and otherwise its text. */
+function traitAction(creature, { name, text, regeneration }) {
+  if (regeneration) return actionOf(name, [{ kind: 'heal', dice: regeneration.dice, self: true }], [text]);
+  return creature.actions.find((action) => action.text === text) ?? actionOf(name, [], [text]);
+}
+
+function ownTraits(member, creature) {
+  const isDue = ({ at, regeneration }) =>
+    (at === 'start' || at === 'end') && !(regeneration && member.hp >= member.maxHp);
+  return creature.reminders.filter(isDue).map((trait) => {
+    const { dice, stoppedBy = [] } = trait.regeneration ?? {};
+    const detail = dice
+      ? dotted(`${formatDice(dice)} HP`, stoppedBy.length > 0 && `not after ${stoppedBy.join(' or ')}`)
+      : MOMENTS[trait.at];
+    return {
+      key: trait.name,
+      owner: member,
+      title: trait.name,
+      detail,
+      use: { actorIds: [member.id], action: traitAction(creature, trait) },
+    };
+  });
+}
+
+/** Auras of the other side, once for each name. */
+function auras(fight, members, creatureOf) {
+  const found = new Map();
+  for (const other of fight.combatants) {
+    if (other.defeated || isEnemy(other) === isEnemy(members[0])) continue;
+    for (const trait of creatureOf(other)?.reminders ?? []) {
+      if (!trait.at.startsWith('others') || found.has(trait.name)) continue;
+      const action = traitAction(creatureOf(other), trait);
+      const use = { actorIds: [other.id], action, targets: idsOf(members) };
+      found.set(trait.name, {
+        key: trait.name,
+        owner: members[0],
+        title: trait.name,
+        detail: dotted(MOMENTS[trait.at], actionSummary(action)),
+        use,
+      });
+    }
+  }
+  return [...found.values()];
+}
+
+/** It falls on its bearer's turn, or on the turn of the one who caused it. */
+function ongoingDamage(fight, ids) {
+  return fight.combatants.flatMap((bearer) =>
+    bearer.effects
+      .filter(
+        ({ ongoing, byId }) =>
+          ongoing && !bearer.defeated && ids.includes(ongoing.of === 'source' ? byId : bearer.id),
+      )
+      .map(({ id: effectId, name, ongoing }) => ({
+        key: `${name} ${effectId}`,
+        owner: bearer,
+        title: name,
+        detail: dotted(MOMENTS[ongoing.edge], partsText(ongoing.parts)),
+        use: {
+          actorIds: [bearer.id],
+          action: actionOf(name, [damageStep(ongoing.parts)]),
+          targets: [bearer.id],
+          then: ongoing.once ? [{ type: 'endEffect', id: bearer.id, effectId }] : [],
+        },
+      })),
+  );
+}
+
+/** For the row whose turn it is. Applying one takes it off the list until the next round. */
+export function turnReminders(fight, members, creatureOf) {
+  const { round } = fight.encounter;
+  const all = [
+    ...members.flatMap((member) => (creatureOf(member) ? ownTraits(member, creatureOf(member)) : [])),
+    ...ongoingDamage(fight, idsOf(members)),
+    ...auras(fight, members, creatureOf),
+  ];
+  return all
+    .filter(({ owner, key }) => !owner.handled.some((each) => each.key === key && each.round === round))
+    .map(({ owner, key, title, detail, use }) => ({
+      key: `${owner.id} ${key}`,
+      title: members.length === 1 && owner.id === members[0].id ? title : `${title}: ${owner.name}`,
+      detail,
+      use: { ...use, then: [...(use.then ?? []), { type: 'markHandled', id: owner.id, key }] },
+    }));
+}
+
+/**
+ * What matters now that some have dropped to 0 HP, as `{ text, label, use }`, or null. With the keypad's `blows` by
+ * id, that may be a roll to stay up. Otherwise it is a trait such as Death Burst.
+ */
+export function fallReminder(before, after, creatureOf, blows = {}) {
+  const fallen = after.combatants.filter(({ id, hp }) => hp === 0 && findIn(before, id)?.hp > 0);
+  const mayRise = (each) => blows[each.id] && survivalOf(each, creatureOf(each), blows[each.id]);
+  const rising = fallen.filter(mayRise);
+  if (rising.length > 0) {
+    const { name } = mayRise(rising[0]);
+    const use = {
+      actorIds: idsOf(rising).slice(0, 1),
+      action: actionOf(name, [{ kind: 'rise', blows }]),
+      targets: idsOf(rising),
+    };
+    return { text: `${namesOf(rising)}: ${name}.`, label: 'Roll', use };
+  }
+  const traitOf = (each) =>
+    creatureOf(each)?.reminders.find(
+      ({ at, survival, regeneration }) => (at === 'zeroHp' && !survival) || regeneration?.worksAtZero,
+    );
+  const [first, ...others] = fallen.filter(traitOf);
+  if (!first) return null;
+  const { name, text } = traitOf(first);
+  const use = { actorIds: [first.id], action: traitAction(creatureOf(first), { name, text }) };
+  return {
+    text: `${namesOf([first, ...others.filter((each) => traitOf(each).name === name)])}: ${name}.`,
+    label: 'Open',
+    use,
+  };
+}
