@@ -14,6 +14,7 @@ import { createEditor } from '../../app/store/editorStore';
 import { deleteFight, startFight } from '../../app/store/fightActions';
 import { createFightStore } from '../../app/store/fightStore';
 import { createImportStore } from '../../app/store/importStore';
+import { createSnapshotStore } from '../../app/store/snapshotStore';
 import { createClock, dataOf, importFile } from '../support/backupApp';
 import { add } from '../support/builders';
 import { DAY, deletedTitles, earlierValues, edit, restore } from '../support/history';
@@ -66,6 +67,31 @@ test('a campaign deleted in mid-fight gets its fight back, as that now stands', 
   store.dispatch({ type: 'nextTurn' });
   await store.idle();
   expect(app.records.all('encounters')).toMatchObject([{ campaignId, round: 3, turnIndex: 1 }]);
+});
+
+test('from a snapshot too, it gets its fight back as that now stands', async () => {
+  const store = await fightUnderWay();
+  const snapshots = app.singleton(createSnapshotStore);
+  const name = await snapshots.take('campaign delete');
+  await deleteCampaign(app, campaignId);
+  for (let turn = 0; turn < 4; turn += 1) store.dispatch({ type: 'nextTurn' });
+  const imports = app.singleton(createImportStore);
+  await imports.open(await snapshots.open(name), 'restore');
+  await imports.apply();
+  expect(app.records.all('encounters')).toMatchObject([{ campaignId, round: 3 }]);
+  expect(await deletedTitles(app)).toEqual([]);
+});
+
+test('a tap in a fight asks nothing of History or Recently deleted', async () => {
+  const store = await fightUnderWay();
+  const prepare = jest.spyOn(app.db.raw, 'prepare');
+  store.dispatch({ type: 'nextTurn' });
+  store.undo();
+  store.dispatch({ type: 'nextTurn' });
+  await store.idle();
+  const statements = prepare.mock.calls.map(([sql]) => sql).join();
+  expect(statements).toMatch(/"encounters"/);
+  expect(statements).not.toMatch(/"versions"|"deletions"/);
 });
 
 test('a deleted fight comes back with its combatants and its undo, and shows again', async () => {

@@ -31,10 +31,9 @@ function SinceSnapshot({ name, collection, id }) {
 }
 
 /** The snapshots, each of which opens to how a record has changed since. */
-export function InSnapshots({ collection, id }) {
+export function InSnapshots({ collection, id, openId, onOpen }) {
   const now = useNow();
   const { snapshots = [] } = useSnapshots();
-  const [openId, setOpenId] = useState(null);
   const rows = snapshots.filter(holdsRecords).map(({ name, takenAt, reason }) => ({
     id: name,
     when: showMoment(takenAt, now),
@@ -47,7 +46,7 @@ export function InSnapshots({ collection, id }) {
       <OpenableRows
         rows={rows}
         openId={openId}
-        onOpen={setOpenId}
+        onOpen={onOpen}
         drawOpen={(row) => <SinceSnapshot name={row.id} collection={collection} id={id} />}
       />
     </>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { describeEntry, showMoment, SOURCES } from '../../rules/history/wording';
 import { dotted } from '../../rules/text';
 import { Row, Txt } from '../Kit';
@@ -6,10 +5,9 @@ import { Changes } from './Changes';
 import { OpenableRows } from './OpenableRows';
 import { useNow } from './useNow';
 
-/** A record's changes, newest first. The newest starts open, and stays so when a restore adds one above it. */
-export function Versions({ history: { entries, createdAt } }) {
+/** A record's changes, newest first. */
+export function Versions({ history: { entries, createdAt }, openId, onOpen }) {
   const now = useNow();
-  const [openId, setOpenId] = useState(entries[0]?.id);
   const rows = entries.map((entry) => ({
     id: entry.id,
     entry,
@@ -26,7 +24,7 @@ export function Versions({ history: { entries, createdAt } }) {
       <OpenableRows
         rows={rows}
         openId={openId}
-        onOpen={setOpenId}
+        onOpen={onOpen}
         drawOpen={({ entry }) => <Changes entry={entry} />}
         last={createdAt ? <Row overline={showMoment(createdAt, now)} title="Created" /> : null}
       />

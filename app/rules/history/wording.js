@@ -1,15 +1,9 @@
-import { dayOf, showDateTime } from '../dates';
-import { COLLECTIONS } from '../kinds';
-import { capitalised, counted, dotted } from '../text';
+import { dayOf, showDate, showDateTime } from '../dates';
+import { spaced } from '../records/labels';
+import { counted, dotted } from '../text';
 
 /** Values up to this long are quoted in a summary. */
 const SHORT = 30;
-
-const labelIn = (schema) => schema && (schema.label ?? labelIn(schema.wrapped));
-const spaced = (key) => capitalised(key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`));
-
-export const fieldLabel = (collection, field) =>
-  labelIn(COLLECTIONS[collection].schema.entries[field]) ?? spaced(field);
 
 export const isIdField = (field) => /(^i|I)ds?$/.test(field);
 
@@ -18,6 +12,7 @@ export function showValue(field, value, nameOf) {
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (Array.isArray(value)) return value.map((entry) => showValue(field, entry, nameOf)).join('\n');
+  if (/Date$/.test(field) && /^\d{4}-\d\d-\d\d$/.test(value)) return showDate(value);
   if (typeof value !== 'object') return isIdField(field) ? nameOf(value) : String(value);
   const part = ([key, inner]) => {
     const text = key === 'id' ? '' : showValue(key, inner, nameOf);

@@ -1,9 +1,21 @@
+import { useState } from 'react';
 import { InSnapshots } from '../../Components/History/InSnapshots';
 import { Versions } from '../../Components/History/Versions';
 import { Empty, Screen } from '../../Components/Kit';
 import { useStoredData } from '../../hooks/useStoredData';
 import { COLLECTIONS } from '../../rules/kinds';
 import { loadHistory } from '../../services/history/versions';
+
+/** The newest change starts open, and stays so when a restore adds one above it. */
+function Entries({ history, collection, id }) {
+  const [openId, setOpenId] = useState(history.entries[0]?.id);
+  return (
+    <>
+      <Versions history={history} openId={openId} onOpen={setOpenId} />
+      <InSnapshots collection={collection} id={id} openId={openId} onOpen={setOpenId} />
+    </>
+  );
+}
 
 export function HistoryScreen({ route: { params } }) {
   const { collection, id } = params;
@@ -17,12 +29,7 @@ export function HistoryScreen({ route: { params } }) {
           text="Look in Settings, under Recently deleted. Its history comes back with it."
         />
       ) : null}
-      {history ? (
-        <>
-          <Versions history={history} />
-          <InSnapshots collection={collection} id={id} />
-        </>
-      ) : null}
+      {history ? <Entries history={history} collection={collection} id={id} /> : null}
     </Screen>
   );
 }

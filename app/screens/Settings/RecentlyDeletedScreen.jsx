@@ -29,8 +29,9 @@ export function RecentlyDeletedScreen() {
       once
       icon={row.icon}
       title={row.title}
-      detail={`${row.detail}\n${dotted(showMoment(row.at, now), SOURCES[row.source])}`}
-      detailLines={4}
+      titleKind="name"
+      overline={dotted(showMoment(row.at, now), SOURCES[row.source])}
+      detail={row.detail}
       onPress={async () => (await open(DeletedSheet, { row })) && restore(row)}
     >
       <Button once title="Restore" label={`Restore ${row.title}`} onPress={() => restore(row)} />

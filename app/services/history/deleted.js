@@ -1,8 +1,9 @@
 import { readDeletions } from '../../data/history/deletionStorage';
 import { countOf } from '../../rules/backup/format';
 import { standsAlone, versionedFields } from '../../rules/history/tracked';
-import { fieldLabel, showValue } from '../../rules/history/wording';
+import { showValue } from '../../rules/history/wording';
 import { COLLECTIONS } from '../../rules/kinds';
+import { fieldLabel } from '../../rules/records/labels';
 import { capitalised } from '../../rules/text';
 import { RECORD_TYPES } from '../kinds';
 import { namesIn, titleOf } from './names';

@@ -2,9 +2,10 @@ import { readVersions } from '../../data/history/versions';
 import { rowId } from '../../rules/history/deletions';
 import { comparison, timeline } from '../../rules/history/timeline';
 import { recordId, subjectOf, versionedFields } from '../../rules/history/tracked';
-import { describeChange, fieldLabel, showValue } from '../../rules/history/wording';
+import { describeChange, showValue } from '../../rules/history/wording';
 import { childKindsOf, COLLECTIONS, keyOf } from '../../rules/kinds';
 import { patch } from '../../rules/records/changes';
+import { fieldLabel } from '../../rules/records/labels';
 import { Refusal } from '../../rules/refusal';
 import { namesIn, titleOf } from './names';
 
