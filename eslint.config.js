@@ -62,8 +62,21 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-imports': ['error', { patterns: [deviceApis] }],
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'Iterator'],
+<<<<<<< HEAD
       'no-restricted-properties': ['error', ...hermesProperties],
       'no-restricted-syntax': ['error', ...hermesSyntax, liveRegions],
+=======
+      'no-restricted-properties': [
+        'error',
+        ...hermesProperties,
+        {
+          object: 'Date',
+          property: 'now',
+          message: 'The clock can be set: time a duration with performance.now().',
+        },
+      ],
+      'no-restricted-syntax': ['error', ...hermesSyntax],
+>>>>>>> 51342af (Document merging by field and the limits of a backup, and forbid timing by the clock)
     },
   },
   { files: ['app/Components/Kit/Live.jsx'], rules: { 'no-restricted-syntax': ['error', ...hermesSyntax] } },

@@ -4,7 +4,7 @@ import { fieldDetail, partLabel } from '../../rules/backup/comparison';
 import { rowDetail, rowTitle } from '../../rules/backup/preview';
 import { Badge, Row, RowAction } from '../Kit';
 
-const BOTH = { text: 'Both changed' };
+const BOTH = { text: 'Conflict' };
 const BADGES = {
   merge: {
     new: { text: 'New', color: 'heal' },

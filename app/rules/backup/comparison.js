@@ -35,7 +35,7 @@ export function describeDifference(row, mode, source) {
   return dotted(
     mode === 'merge' && conflicts.length > 0 && `both changed ${listed(conflicts.map(partLabel))}`,
     times(row, source),
-    lengths(row, source),
+    row.status !== 'both' && lengths(row, source),
   );
 }
 

@@ -28,7 +28,7 @@ async function feed(pieces, take, yieldToUi, onProgress) {
 /** A backup's pieces as gzip. */
 export async function compress(pieces, yieldToUi) {
   const chunks = [];
-  const gzip = new Gzip({ level: 1, mtime: 0 }, (chunk) => chunks.push(chunk));
+  const gzip = new Gzip({ level: 1, mem: 4, mtime: 0 }, (chunk) => chunks.push(chunk));
   await feed(pieces, (chunk, last) => gzip.push(chunk, last), yieldToUi);
   return joined(chunks);
 }
