@@ -64,9 +64,10 @@ export async function settleDispute(app, { combatant, record }, kept) {
 
 /** Chooses whether identical monsters share a roll and a row, and applies it to a fight in setup. */
 export async function chooseSharedRolls(app, shareRolls) {
+  // The fight first: Begin may be tapped before the setting is on the disk.
+  storeOf(app).dispatch({ type: 'shareRolls', on: shareRolls });
   await changeSettings(app, { shareRolls });
   if (!shareRolls) await declineMobs(app);
-  storeOf(app).dispatch({ type: 'shareRolls', on: shareRolls });
 }
 
 /** Chooses rolled or average HP, and applies it to a fight in setup. */

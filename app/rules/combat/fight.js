@@ -36,13 +36,15 @@ export const withEncounter = (fight, fields) => ({
   encounter: withFields(fight.encounter, fields),
 });
 
-/** Lays what `change` returns over each combatant, or over just those in `ids`. */
-export const changeEach = (fight, change, ids) => ({
-  ...fight,
-  combatants: fight.combatants.map((combatant) =>
-    !ids || ids.includes(combatant.id) ? withFields(combatant, change(combatant)) : combatant,
-  ),
-});
+/** Lays what `change` returns over each combatant, or over just those in `ids`. With no change, it is the same fight. */
+export function changeEach(fight, change, ids) {
+  let combatants = null;
+  fight.combatants.forEach((combatant, at) => {
+    const changed = !ids || ids.includes(combatant.id) ? withFields(combatant, change(combatant)) : combatant;
+    if (changed !== combatant) (combatants ??= [...fight.combatants])[at] = changed;
+  });
+  return combatants ? { ...fight, combatants } : fight;
+}
 
 export const changeOne = (fight, id, change) => changeEach(fight, change, [id]);
 

@@ -40,8 +40,7 @@ export function followParty(app, openFight) {
   // What was undone can't be redone among other people.
   if (members !== fight)
     return { ...openFight, fight: followed, steps: steps.filter((step) => !step.undone) };
-  const isSame = followed.combatants.every((each, at) => each === fight.combatants[at]);
-  return isSame ? openFight : { ...openFight, fight: followed };
+  return followed === fight ? openFight : { ...openFight, fight: followed };
 }
 
 export const disputesOf = ({ records }, openFight) =>

@@ -16,7 +16,7 @@ export function InitiativePad({ fight, pad, controls }) {
   const typed = pad.digits === '' ? null : Number(`${pad.negative ? '-' : ''}${pad.digits}`) + 0;
 
   function moveOn() {
-    const blank = actions.fight().combatants.find((combatant) => combatant.initiative === null);
+    const blank = actions.fight().combatants.find((each) => each.initiative === null && !each.defeated);
     if (blank) controls.open('initiative', blank.id);
     else controls.close();
   }

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useScreenBack } from '../../../hooks/useBack';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useEndedBefore, useFightActions, useFightState } from '../../../hooks/useFight';
+import { useEndedBefore, useFightActions, useFightCampaign, useFightState } from '../../../hooks/useFight';
 import { foesOf, isCharacter } from '../../../rules/combat/fight';
 import { lastDone } from '../../../rules/combat/history';
 import { rateEncounter } from '../../../rules/difficulty';
 import { capitalised, dotted, grouped } from '../../../rules/text';
 import { Button, Empty, IconButton, Inline, Menu, Notice, Screen, Scroll } from '../../Kit';
+import { SearchButton } from '../../Records/SearchButton';
 import { InitiativePad } from './InitiativePad';
 import { LogSheet } from '../Sheets/LogSheet';
 import { OrderList } from './OrderList';
@@ -51,6 +52,7 @@ export function SetupView({ onDone }) {
   const fight = openFight?.fight;
   const controls = usePadControls();
   const pad = usePad(controls, fight);
+  const campaign = useFightCampaign(fight?.encounter.id);
   const ended = useEndedBefore(fight?.encounter.id);
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= 380;
@@ -110,6 +112,7 @@ export function SetupView({ onDone }) {
       subtitle={fight && describeDifficulty(fight)}
       actions={
         <>
+          <SearchButton inFight campaignId={campaign?.id} edition={fight?.encounter.edition} />
           <Button
             icon="undo-variant"
             label="Undo"
