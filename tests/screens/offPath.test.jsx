@@ -55,7 +55,7 @@ test('a mob’s pips choose who is hit, who saved and who gets a condition', asy
   await press(pip(1), pip(2), pip(2), '8', 'Damage', /^HP of Rat ×5/, '1', 'Damage');
   expect(await rats('hp')).toEqual([11, 15, 19, 19, 19]);
   await press('Conditions of Rat ×5', pip(3), pip(5), 'Prone');
-  await shows('Prone: 3, 5');
+  await shows('Prone on 3, 5');
   await press('Rat ×5', 'Split in two');
   await shows('Turn 1 of 3');
 });

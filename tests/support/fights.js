@@ -113,6 +113,8 @@ const MOVES = [
     concentration: true,
   }),
   ({ id }) => ({ type: 'leaveMob', id }),
+  ({ id, n }) =>
+    n < 8 ? { type: 'removeMob', id } : { type: 'takeForm', id, shape: foe('Ape'), wildShape: n > 20 },
   ({ id }) => ({ type: 'splitMob', id, size: 2 }),
   ({ fresh, n }) => ({
     type: 'addCombatants',

@@ -58,9 +58,13 @@ export function Notice({ text, danger, actions = [], onDismiss }) {
       <LiveText kind="small" alert={danger} style={styles.words}>
         {text}
       </LiveText>
-      {actions.map((action) => (
-        <LinkButton key={action.title} color="gold" {...action} />
-      ))}
+      {actions.length ? (
+        <View style={styles.choices}>
+          {actions.map((action) => (
+            <LinkButton key={action.title} color="gold" {...action} />
+          ))}
+        </View>
+      ) : null}
       {onDismiss ? (
         <IconButton
           icon="close"
@@ -93,6 +97,7 @@ const styles = StyleSheet.create({
   count: { flexGrow: 1 },
   links: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -GAP },
   empty: { alignItems: 'center', gap: 12, paddingVertical: 40, paddingHorizontal: 20 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
   notice: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -41,7 +41,7 @@ test(
     const { activeId, round, turnIndex } = after.encounter;
     const passes =
       /Turn$/.test(command.type) ||
-      (command.type === 'removeCombatant' && command.id === before.encounter.activeId);
+      (/^remove(Combatant|Mob)/.test(command.type) && !findIn(after, before.encounter.activeId));
     if (!passes && before.combatants.length) {
       expect([activeId, round]).toEqual([before.encounter.activeId, before.encounter.round]);
     } else if (after.encounter.tick !== before.encounter.tick && canGoOn(after))

@@ -4,35 +4,17 @@ import { findIn } from '../../../rules/combat/fight';
 import { conditionalDefences, isDead, isDown } from '../../../rules/combat/hitPoints';
 import { namesOf } from '../../../rules/combat/logWords';
 import { idsOf } from '../../../rules/combat/mobs';
-import { DAMAGE_TYPES } from '../../../rules/statblock/defences';
 import { capitalised, counted } from '../../../rules/text';
-import { Button, Chip, Chips, Confirm, Toggle } from '../../Kit';
+import { Button, Confirm, Toggle } from '../../Kit';
 import { useUses } from '../Actions/useUses';
 import { DiceButton, wasRolled } from './DiceButton';
 import { Keypad } from './Keypad';
 import { Panel } from './Panel';
+import { TypeChips } from './TypeChips';
 import { partsOf } from './usePad';
-
-const COMMON = ['fire', 'slashing', 'piercing', 'bludgeoning', 'cold'];
-const TYPES = [null, ...COMMON, ...DAMAGE_TYPES.filter((type) => !COMMON.includes(type))];
 
 export const targetsTitle = (combatants) =>
   combatants.length === 1 ? combatants[0].name : counted(combatants.length, 'target');
-
-function TypeChips({ chosen, controls }) {
-  return (
-    <Chips scroll>
-      {TYPES.map((type) => (
-        <Chip
-          key={type}
-          text={capitalised(type ?? 'any')}
-          selected={type === chosen}
-          onPress={() => controls.update({ type })}
-        />
-      ))}
-    </Chips>
-  );
-}
 
 const totalOf = (parts) => parts.reduce((sum, part) => sum + part.amount, 0);
 

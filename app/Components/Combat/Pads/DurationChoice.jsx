@@ -1,11 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ABILITIES } from '../../../rules/abilities';
-import { rowName, rowsOf } from '../../../rules/combat/mobs';
-import { capitalised } from '../../../rules/text';
+import { CONCENTRATING, has } from '../../../rules/combat/conditions';
+import { rowName, rowOf, rowsOf, standingIn } from '../../../rules/combat/mobs';
+import { capitalised, sortBy } from '../../../rules/text';
 import { colors } from '../../../theme/palette';
 import { Chip, Chips, Stepper, Txt } from '../../Kit';
 
 const USUAL_DC = 13;
+
+/** Whoever's turn it is, then those who are concentrating, then the rest, with mobs last. */
+const likelyCasters = (fight) =>
+  sortBy(standingIn(fight.combatants), (each) => {
+    if (rowOf(fight, each.id).length > 1) return 3;
+    return each.id === fight.encounter.activeId ? 0 : has(each, CONCENTRATING) ? 1 : 2;
+  });
 
 function WhoseChoice({ title, label, rows, value, onChange }) {
   return (
@@ -64,6 +72,9 @@ function SaveChoice({ value, onChange }) {
  */
 export function DurationChoice({ fight, ownerId, value: { duration: value, casterId }, onChange }) {
   const { activeId } = fight.encounter;
+  // On a short screen, a second line of durations would leave no room for the conditions.
+  const roomy = useWindowDimensions().height > 700;
+  const casters = likelyCasters(fight);
   const anchorId = value?.anchorId ?? activeId ?? ownerId;
   const options = [
     ['Until removed', null],
@@ -78,14 +89,14 @@ export function DurationChoice({ fight, ownerId, value: { duration: value, caste
   const setRounds = (rounds) => setDuration({ ...value, rounds });
   return (
     <View style={styles.duration}>
-      <Chips scroll>
+      <Chips scroll={!roomy}>
         <Chip
           text="Spell"
           label="Held by a caster’s concentration"
           spoken={['Spell', 'held by a caster’s concentration']}
           icon="link-variant"
           selected={Boolean(casterId)}
-          onPress={() => setCaster(casterId ? null : activeId)}
+          onPress={() => setCaster(casterId ? null : casters[0]?.id)}
         />
         {options.map(([text, duration]) => (
           <Chip
@@ -117,7 +128,7 @@ export function DurationChoice({ fight, ownerId, value: { duration: value, caste
         <WhoseChoice
           title="Concentration of"
           label="Concentration of"
-          rows={fight.combatants.filter(({ defeated }) => !defeated).map((each) => [each])}
+          rows={casters.map((each) => [each])}
           value={casterId}
           onChange={setCaster}
         />

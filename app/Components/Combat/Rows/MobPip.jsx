@@ -56,7 +56,7 @@ export const MobPip = memo(function MobPip({ member, target, left, on }) {
 
 const styles = StyleSheet.create({
   pip: {
-    width: TOUCH + 2,
+    width: TOUCH,
     minHeight: TOUCH,
     alignItems: 'center',
     justifyContent: 'space-between',

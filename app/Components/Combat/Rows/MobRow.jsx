@@ -19,7 +19,7 @@ function conditionsIn(members) {
   return names.map((condition) => {
     const bearers = members.filter((member) => member.conditions.includes(condition));
     const who = bearers.length === members.length ? 'all' : bearers.map(tagOf).join(', ');
-    return { condition, ids: idsOf(bearers), text: `${condition}: ${who}` };
+    return { condition, ids: idsOf(bearers), text: `${condition} on ${who}` };
   });
 }
 
@@ -38,7 +38,7 @@ export function MobRow({ members, tick, pad, edition, narrow, on }) {
   const active = tick !== undefined;
   const aimedAt = pad?.targets.filter(({ id }) => members.some((member) => member.id === id)).length;
   const count = `${standing.length} of ${members.length} standing`;
-  const detail = aimedAt && pad.kind === 'hp' ? `${aimedAt} chosen · again for ½` : count;
+  const detail = aimedAt && pad.kind === 'hp' ? 'Again for ½' : count;
   const whole = { id: first.id, name, hp: sumOf(standing, 'hp'), maxHp: sumOf(members, 'maxHp'), tempHp: 0 };
   const armour = <Armour ac={first.ac} />;
   const conditions = conditionsIn(standing);
@@ -71,7 +71,7 @@ export function MobRow({ members, tick, pad, edition, narrow, on }) {
               >
                 {name}
               </Txt>
-              <Txt kind="tiny" color="muted" lines={narrow ? 2 : 1}>
+              <Txt kind="tiny" color="muted" lines={1}>
                 {detail}
               </Txt>
               {narrow ? armour : null}
@@ -115,5 +115,5 @@ export function MobRow({ members, tick, pad, edition, narrow, on }) {
 }
 
 const styles = StyleSheet.create({
-  pips: { flexDirection: 'row', flexWrap: 'wrap', gap: 3, paddingHorizontal: 8, paddingBottom: 8 },
+  pips: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, paddingHorizontal: 8, paddingBottom: 8 },
 });

@@ -59,10 +59,13 @@ export function SetupView({ onDone }) {
   const empty = !fight?.combatants.length;
   useScreenBack(onDone);
 
+  const search = { inFight: true, campaignId: campaign?.id, edition: fight?.encounter.edition };
+
   const showMenu = () =>
     open(Menu, {
       title: 'Initiative setup',
       options: [
+        !roomy && { title: 'Search', icon: 'magnify', onPress: () => navigation.navigate('Search', search) },
         { title: 'Setup options', icon: 'tune', onPress: () => open(SetupOptionsSheet) },
         { title: 'Add a lair action', icon: 'castle', onPress: adding.lair },
         { title: 'Log, undo and redo', icon: 'history', onPress: () => open(LogSheet) },
@@ -112,7 +115,7 @@ export function SetupView({ onDone }) {
       subtitle={fight && describeDifficulty(fight)}
       actions={
         <>
-          <SearchButton inFight campaignId={campaign?.id} edition={fight?.encounter.edition} />
+          {roomy ? <SearchButton {...search} /> : null}
           <Button
             icon="undo-variant"
             label="Undo"
