@@ -29,8 +29,9 @@ function findKind(titles) {
     return { at: sized, text: text.endsWith(',') ? `${text} ${titles[sized + 1]?.text ?? ''}` : text };
   }
   const last = titles.at(-1)?.text ?? '';
-  const unsized =
-    last.length < 120 && titles.length > 1 && CREATURE_TYPE.test(last) && !titles.at(-1).heading;
+  // Under a heading, an NPC has a line such as "Human, mid-40s, ferry keeper".
+  const describes = CREATURE_TYPE.test(last) || (titles.at(-2)?.heading > 0 && last.includes(','));
+  const unsized = last.length < 120 && titles.length > 1 && describes && !titles.at(-1).heading;
   return unsized ? { at: titles.length - 1, text: last } : { at: titles.length, text: '' };
 }
 

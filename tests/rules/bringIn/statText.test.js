@@ -151,3 +151,13 @@ test('a block inside a session note or a long document is a card, and the whole 
   expect(kinds(`${'A long story. '.repeat(1000)}\n\n${PDF_2014}`)).toEqual(['bosses', 'notes']);
   expect(kinds('Odile’s sheet.\n\n| Armor Class | 15 |\n| HP | 31 |\n| Speed | 30 |')).toEqual(['notes']);
 });
+
+test('the heading names an NPC whose second line has no size or type', () => {
+  const npc = HOMEBREWERY.replace('Tiny fiend, chaotic evil', 'Human, mid-40s, chandler');
+  expect(recordsIn(npc, 'bosses')).toMatchObject([{ name: 'Tallow Imp', type: 'human, mid-40s, chandler' }]);
+});
+
+test('a variant under a block is lore, and adds no actions', () => {
+  const [card] = recordsIn(`${PDF_2014}\nVariant: Dry Wardens\nDust. It deals 1d4 damage.`, 'bosses');
+  expect([card.legendary.length, card.description]).toEqual([2, expect.stringContaining('It deals 1d4 damage')]);
+});
