@@ -16,10 +16,10 @@ export const RARITIES = ['common', 'uncommon', 'rare', 'very rare', 'legendary',
 
 const listedType = (type) => ITEM_TYPES.find((listed) => fold(listed) === fold(type)) ?? type;
 
-/** A custom item, or its index row, in a bundled one's shape. It has no edition. */
+/** A custom item, or its index row, in a bundled one's shape. */
 export const customItemEntry = (item) => ({
   ...item,
-  edition: null,
+  edition: item.edition ?? null,
   typeNote: '',
   type: listedType(item.type),
 });

@@ -8,6 +8,7 @@ import {
   previewLines,
   suppliedDates,
 } from '../../rules/bringIn/adding/preview';
+import { COLLECTIONS } from '../../rules/kinds';
 import { byName } from '../../rules/text';
 import { GAP } from '../../theme/metrics';
 import { Button, Inline, LinkButton, Menu, Notice, Row, Screen, Stack, Txt, WellList } from '../Kit';
@@ -32,7 +33,9 @@ function Destination({ plan, store }) {
         ...byName(campaigns).map(({ id, name }) => option(name, 'map-legend', id)),
       ],
     });
-  const canChoose = campaigns.length > 0 || Boolean(plan.campaignId);
+  const canChoose =
+    (campaigns.length > 0 || Boolean(plan.campaignId)) &&
+    plan.rows.some(({ collection }) => COLLECTIONS[collection].inHub);
   return (
     <Row
       overline="Add to"

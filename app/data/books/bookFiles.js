@@ -5,7 +5,7 @@ import { ENTRY_TYPES } from '../../rules/books';
 // numbered shards of one JSON record a line. An empty marker is written last, so half a book counts as none.
 
 const PLACE = 'books';
-const SHARD_SIZE = 32;
+const SHARD_SIZE = 128;
 const MARKER = 'complete';
 const LINE_BREAK = 10;
 

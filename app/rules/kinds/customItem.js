@@ -9,6 +9,8 @@ const schema = f.record({
   attunement: f.flag('Attunement'),
   attunementNote: f.orNull(f.line('Attunement note')),
   description: f.text('Description'),
+  /** Only where the file that it came from said so. A compendium can hold one name in both editions. */
+  edition: f.orNull(f.edition),
   updatedAt: f.updatedAt,
 });
 
@@ -20,6 +22,6 @@ export const customItemKind = {
   type: 'item',
   inHub: true,
   countPosition: 5,
-  index: ['name', 'type', 'rarity', 'attunement'],
+  index: ['name', 'type', 'rarity', 'attunement', 'edition'],
   library: { type: 'item', toRow: customItemEntry, toEntry: customItemEntry },
 };

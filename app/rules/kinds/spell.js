@@ -15,11 +15,12 @@ const schema = f.record({
   classes: f.listOf('Classes', f.line('Class')),
   description: f.text('Description'),
   higherLevel: f.text('At higher levels'),
+  /** Only where the file that it came from said so. A compendium can hold one name in both editions. */
+  edition: f.orNull(f.edition),
   updatedAt: f.updatedAt,
 });
 
-/** A spell of the user's own belongs to neither edition. */
-const asEntry = (spell) => ({ ...spell, edition: null });
+const asEntry = (spell) => spell;
 
 export const spellKind = {
   collection: 'spells',
@@ -28,6 +29,6 @@ export const spellKind = {
   plural: 'spells',
   type: 'spell',
   countPosition: 7,
-  index: ['name', 'level', 'school', 'concentration', 'ritual', 'classes'],
+  index: ['name', 'level', 'school', 'concentration', 'ritual', 'classes', 'edition'],
   library: { type: 'spell', toRow: asEntry, toEntry: asEntry },
 };

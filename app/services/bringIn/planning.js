@@ -17,6 +17,8 @@ import { noteId, placeFinds } from './campaigns';
 const idOf = (find, campaigns) =>
   find.collection === 'notes' ? noteId(find, campaigns[0]) : `in-${find.fingerprint}`;
 
+const goesInCampaign = (find) => !find.book && COLLECTIONS[find.collection].inHub;
+
 /** Gives the folded names that a new record would sit beside: in its campaign, or for an entry, in the Library. */
 function createNeighbours(app) {
   const known = new Map();
@@ -142,7 +144,7 @@ export async function planBringIn(app, haul, campaignId) {
   const rows = [...rowOf.values()].filter(createFirstOfEach());
   for (const row of rows) if (row.collection === 'groups') seatMembers(app, row, haul, rowOf);
   dateNotes(app, rows);
-  const campaigns = [...new Set(haul.finds.flatMap(campaignsOf))];
+  const campaigns = [...new Set(haul.finds.filter(goesInCampaign).flatMap(campaignsOf))];
   return { campaignId, campaigns, rows, skipped: haul.skipped };
 }
 

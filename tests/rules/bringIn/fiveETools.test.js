@@ -7,7 +7,13 @@ const cardOf = (fields, lists) =>
 
 test('a monster’s shapes and tags become the wording of a printed block', () => {
   expect(cardOf({ initiative: { proficiency: 2 }, environment: ['forest'] })).toMatchObject({
-    ...{ size: 'Medium or Small', type: 'fey (moth)', alignment: 'chaotic neutral', habitats: ['Forest'] },
+    ...{
+      size: 'Medium or Small',
+      type: 'fey',
+      subtype: 'moth',
+      alignment: 'chaotic neutral',
+      habitats: ['Forest'],
+    },
     ...{ ac: 12, acNote: '15 with mage armor', hp: 27, hpDice: '6d8', speed: '20 ft., fly 40 ft. (hover)' },
     ...{ initBonus: 6, skills: 'Sleight of Hand +4', crOverride: '2', description: 'CR 3 in its lair.' },
     resistances: 'psychic; piercing, slashing from nonmagical attacks',

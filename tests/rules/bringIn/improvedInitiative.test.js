@@ -7,7 +7,8 @@ test('an export gives the latest copy of each monster, with NPCs as cards', () =
   expect(cards[0]).toMatchObject({
     ...{
       size: 'Medium',
-      type: 'elemental (earth, hound)',
+      type: 'elemental',
+      subtype: 'earth, hound',
       alignment: 'neutral',
       crOverride: '1/2',
       initBonus: 4,

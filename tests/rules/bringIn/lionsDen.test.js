@@ -55,7 +55,8 @@ describe('a compendium', () => {
       ...{
         name: 'Pup & Co🐺',
         editionOverride: '2024',
-        type: 'beast (dog, fox)',
+        type: 'beast',
+        subtype: 'dog, fox',
         crOverride: '0',
         speed: '30 ft.',
       },

@@ -13,7 +13,7 @@ test('a 2014 block with hard wraps gives a whole card', () => {
   const [{ record, doubts }, ...others] = findingsIn(PDF_2014);
   expect([doubts, others]).toEqual([[], []]);
   expect(record).toMatchObject({
-    ...{ name: 'Bog Warden', size: 'Large', type: 'plant (fungus)', alignment: 'neutral evil' },
+    ...{ name: 'Bog Warden', size: 'Large', type: 'plant', subtype: 'fungus', alignment: 'neutral evil' },
     ...{ ac: 15, acNote: 'natural armor', hp: 76, hpDice: '9d10 + 27', speed: '20 ft., swim 30 ft.' },
     abilities: { str: 18, dex: 8, con: 16, int: 7, wis: 14, cha: 5 },
     saves: 'Con +6, Wis +5',
@@ -54,7 +54,7 @@ test('a 2024 block with shared lines, a footer and a soft hyphen gives a whole c
       legendaryUsesInLair: 3,
       description: '',
     },
-    traits: [{ name: 'Gear', text: 'Prayer Beads' }],
+    gear: 'Prayer Beads',
     bonusActions: [{ name: 'Begone!' }],
   });
   expect(namesOf(record.actions)).toEqual(['Ember Palm', 'Ash Breath (Recharge 5–6)', 'Spellcasting']);
@@ -159,5 +159,8 @@ test('the heading names an NPC whose second line has no size or type', () => {
 
 test('a variant under a block is lore, and adds no actions', () => {
   const [card] = recordsIn(`${PDF_2014}\nVariant: Dry Wardens\nDust. It deals 1d4 damage.`, 'bosses');
-  expect([card.legendary.length, card.description]).toEqual([2, expect.stringContaining('It deals 1d4 damage')]);
+  expect([card.legendary.length, card.description]).toEqual([
+    2,
+    expect.stringContaining('It deals 1d4 damage'),
+  ]);
 });

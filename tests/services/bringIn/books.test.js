@@ -49,7 +49,7 @@ test('200 entries are cards, and 201 are a book that is listed, loaded and kept 
   expect(wholes[198]).toMatchObject({ ...rows[198], cr: '1/4', sections: { actions: [{ name: 'Nip' }] } });
   expect([rows[0].custom, sourceOf(app, rows[0]).title]).toEqual([undefined, 'Burrows']);
   expect(await fromBooks(app, 'spell')).toMatchObject([
-    { name: 'Rime Lance', level: 2, classes: ['Wizard', 'Druid'] },
+    { name: 'Rime Lance', edition: '2024', level: 2, classes: ['Wizard', 'Druid'] },
   ]);
   expect(JSON.stringify(await dataOf(app))).not.toContain('Burrow Pup');
 });

@@ -1,5 +1,5 @@
 import { found, skipped } from '../findings';
-import { withoutEditionMark } from './wording';
+import { markedEdition, withoutEditionMark } from './wording';
 
 const RARITY = /\b(?:very rare|uncommon|common|rare|legendary|artifact|varies)\b/g;
 const ATTUNEMENT = /requires? attunement ?([^)\n]{0,200})/i;
@@ -29,6 +29,7 @@ export function itemFinding({ name, typeCode, detail, magic, description, doubts
   const code = typeCode.toUpperCase();
   const fields = {
     name: withoutEditionMark(name),
+    edition: markedEdition(name),
     type: Object.keys(TYPE_CODES).find((type) => TYPE_CODES[type].includes(code)) ?? 'Wondrous Item',
     rarity: rarities.length === 1 ? rarities[0] : 'varies',
     attunement: Boolean(attunement),

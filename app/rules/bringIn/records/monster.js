@@ -7,7 +7,14 @@ import { asInteger, asText, joined, paragraphs, quoted } from '../values';
 import { noteAfterFigure, readFigure, readRating } from './figures';
 import { readHabitats } from './habitats';
 import { arrangeSections } from './sections';
-import { plainToMarkdown, shortAbilityNames, signedBonuses, sizeName, withoutEditionMark } from './wording';
+import {
+  markedEdition,
+  plainToMarkdown,
+  shortAbilityNames,
+  signedBonuses,
+  sizeName,
+  withoutEditionMark,
+} from './wording';
 
 /** What a block with no name is called until the user names it in the preview. */
 export const UNNAMED = 'Unnamed monster';
@@ -66,6 +73,13 @@ function editionByWording(actions) {
   return actions.some(({ text }) => text.includes(' Attack:')) ? '2014' : null;
 }
 
+/** Tags stay out of the type, which lists filter by: "undead (vampire, wizard)". */
+function readType(given) {
+  const [, type = given, subtype = ''] =
+    /^([^()]+?) ?\(([^()]+)\)$/.exec(given.slice(0, LIMITS.line + 1)) ?? [];
+  return { type, subtype };
+}
+
 function sensesOf({ senses, passive }) {
   const listed = line(senses);
   const score = /passive/i.test(listed) ? null : asInteger(passive);
@@ -88,7 +102,7 @@ export function monsterFinding(block) {
   const card = Object.assign(fields, readHitPoints(line(block.hp), doubts, unread), {
     name: name || UNNAMED,
     size: sizeName(line(block.size)),
-    type: line(block.type).toLowerCase(),
+    ...readType(line(block.type).toLowerCase()),
     alignment: line(block.alignment).toLowerCase(),
     ac: readFigure('AC', ac, AC, doubts),
     acNote: noteAfterFigure(ac),
@@ -107,7 +121,7 @@ export function monsterFinding(block) {
     conditionImmunities: line(block.conditionImmunities).toLowerCase(),
     habitats: readHabitats(habitat),
     crOverride: readChallenge(line(block.cr), doubts),
-    editionOverride: name === givenName ? editionByWording(fields.actions) : '2024',
+    editionOverride: markedEdition(givenName) ?? editionByWording(fields.actions),
   });
   // A card's initiative follows its Dexterity unless it really differs.
   if (card.initBonus === abilityModifier(card.abilities.dex)) card.initBonus = null;

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../limits';
 import { joined } from '../values';
 import { SPELL_LIST_LABEL } from './wording';
 
@@ -29,7 +30,7 @@ function readUses(intro) {
 
 /**
  * Sorts `{ name, text }` entries into a card's sections. Tools with fewer sections mark bonus actions in the
- * name, and keep the count of legendary actions, the source and the treasure as entries.
+ * name, and keep the count of legendary actions, the gear, the source and the treasure as entries.
  * Gives the card's `fields`, and as `remarks` the text that belongs in no section.
  */
 export function arrangeSections(given) {
@@ -47,6 +48,8 @@ export function arrangeSections(given) {
         const uses = readUses(joined([name, text], ' '));
         if (uses.legendaryUses !== null) Object.assign(fields, uses);
         if (uses.legendaryUses === null || text.length > USUAL_INTRO_LENGTH) remarks.push(text);
+      } else if (section === 'traits' && name === 'Gear' && !fields.gear && text.length <= LIMITS.line) {
+        fields.gear = text;
       } else if (section === 'traits' && NOT_TRAITS.test(name)) {
         remarks.push(/^description$/i.test(name) ? text : `${name}: ${text}`);
       } else if (!name && fields[section].length > 0) {

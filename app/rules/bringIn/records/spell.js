@@ -1,7 +1,7 @@
 import { capitalised } from '../../text';
 import { found, skipped } from '../findings';
 import { asInteger, asText, paragraphs, quoted } from '../values';
-import { withoutEditionMark } from './wording';
+import { markedEdition, withoutEditionMark } from './wording';
 
 export const SCHOOLS = [
   'Abjuration',
@@ -33,6 +33,7 @@ export function spellFinding(spell) {
   const higher = spell.higherLevel ? null : HIGHER_LEVEL.exec(spell.description);
   const fields = {
     name,
+    edition: markedEdition(spell.name),
     level: readLevel(asText(spell.level), doubts),
     school: capitalised(spell.school),
     castingTime: spell.castingTime,

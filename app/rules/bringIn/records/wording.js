@@ -34,6 +34,8 @@ const EDITION_MARK = / ?[[(](?:5\.5e|2024)[\])]/g;
 /** Lion's Den files mark the names of the 2024 revision with "[5.5e]". */
 export const withoutEditionMark = (text) => text.replace(EDITION_MARK, '');
 
+export const markedEdition = (name) => (withoutEditionMark(name) === name ? null : '2024');
+
 export const withSign = (number) => (number < 0 ? String(number) : `+${number}`);
 
 /** "Stealth +4", or the value as it is where that is no plain number. */

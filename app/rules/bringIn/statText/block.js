@@ -22,7 +22,8 @@ const HEADING = new RegExp(
 const STUCK_HEADING = /[.)] ?((?:BONUS |LEGENDARY |LAIR |RE)?ACTIONS)$/;
 const RULES_WORDS =
   /\b(?:target|saving throw|save|damage|DC|hit points?|turns?|attacks?|feet|ft|actions?|spells?|form|effects?)\b|:|\|/i;
-const LORE_HEADING = /^(?:description|lore|variant: [^.]{1,60}|(?:monster tags|habitat|environment|treasure|source):.*)$/i;
+const LORE_HEADING =
+  /^(?:description|lore|variant: [^.]{1,60}|(?:monster tags|habitat|environment|treasure|source):.*)$/i;
 const ABILITY_ROW = /^(?:str|dex|con|int|wis|cha|ability scores)\b/i;
 const SOME_WORDS = /[a-z] [a-z]/i;
 const SENTENCE = /(?:[a-z,] [a-z]+){3}|[a-z] [a-z]+ [a-z]+ [a-z]+/;
