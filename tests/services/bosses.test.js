@@ -1,4 +1,5 @@
 import { bossBlock, bossCr, BOSS_LINES } from '../../app/rules/boss';
+import { hpOfBlock } from '../../app/rules/combat/recruits';
 import { equal, pick } from '../../app/rules/equal';
 import { bossForm, valuesFromMonster } from '../../app/services/kinds/boss';
 import { builtMonsters } from '../support/builtContent';
@@ -29,6 +30,11 @@ test('a copy’s CR follows a changed figure', async () => {
 test('a copied caster keeps the CR that its spells earn it', async () => {
   const lich = builtMonsters().find(({ id }) => id === 'srd-2014:lich');
   expect(bossCr(await cardOf(lich, { hp: '140' }))).toBe('21');
+});
+
+test('rolled HP varies around a copy’s new HP, not around its old hit dice', async () => {
+  const block = bossBlock(await cardOf(goblin(), { hp: '150' }), '2014');
+  expect([hpOfBlock(block, () => 1), hpOfBlock(block, () => 6)]).toEqual([145, 155]);
 });
 
 test('a copy’s initiative follows a new Dexterity, and keeps what it had above it', async () => {

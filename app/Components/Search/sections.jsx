@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useFeedback } from '../../hooks/useFeedback';
 import { linesOf } from '../../rules/notes';
 import { matchedWords } from '../../rules/search/search';
 import { grouped } from '../../rules/text';
 import { monsterRowLook } from '../Bestiary/monsterLook';
-import { useAddToFight } from '../Bestiary/useAddToFight';
 import { foldedLines, ListLine, useFolding } from '../Browse/ListLine';
 import { MatchRow } from '../Campaigns/MatchRow';
 import { useEntryActions } from '../Campaigns/useEntryActions';
-import { AddToGroup } from '../Groups/AddToGroup';
 import { itemRowLook } from '../Items/itemLook';
-import { LinkButton, RowAction, SectionHeader, Well } from '../Kit';
+import { LinkButton, SectionHeader, Well } from '../Kit';
 import { spellRowLook } from '../Spells/spellLook';
+import { AddMonsterAction } from './AddMonsterAction';
 import { RuleRow } from './RuleRow';
 
 // Each draws the first `most` matches of one section of a search. Rows are keyed by place, so a keystroke reuses them.
@@ -39,19 +37,6 @@ const Section = ({ title, count, most, onAll, children }) => (
   </>
 );
 
-function AddMonster({ monster, campaignId, inFight }) {
-  const { open } = useFeedback();
-  const addToFight = useAddToFight();
-  return (
-    <RowAction
-      once
-      icon="plus-circle-outline"
-      label={`Add to ${inFight ? 'fight' : 'group'}: ${monster.name}`}
-      onPress={() => (inFight ? addToFight(monster) : open(AddToGroup, { monster, campaignId }))}
-    />
-  );
-}
-
 export function CatalogueSection({
   section: { type, title, found },
   most,
@@ -67,7 +52,9 @@ export function CatalogueSection({
   const describe = (row) => ({
     ...lookOf(row),
     action:
-      type === 'monster' ? <AddMonster monster={row} campaignId={campaignId} inFight={inFight} /> : null,
+      type === 'monster' ? (
+        <AddMonsterAction monster={row} campaignId={campaignId} inFight={inFight} />
+      ) : null,
     once: true,
     onPress: () => navigation.navigate(viewer, { id: row.id, edition: row.edition, campaignId }),
   });
@@ -76,7 +63,7 @@ export function CatalogueSection({
       title={title}
       count={lines.length}
       most={most}
-      onAll={() => navigation.navigate(list, { query, campaignId, edition })}
+      onAll={() => navigation.navigate(list, { query, campaignId, edition, inFight })}
     >
       {shown(lines.slice(0, most)).map((line, at) => (
         <ListLine key={at} line={line} describe={describe} folding={folding} />

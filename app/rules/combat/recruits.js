@@ -1,5 +1,5 @@
 // A recruit is a combatant that has not yet joined a fight: a copy of everything the fight needs from its source.
-import { parseDice, rollDice } from '../dice';
+import { averageOf, parseDice, rollDice } from '../dice';
 import { combatantKind } from '../kinds/combatant';
 import { LIMITS } from '../limits';
 import { stateOf } from '../party';
@@ -46,10 +46,12 @@ export const readBlock = (block) => ({
   conditionImmunities: readConditionImmunities(block),
 });
 
-/** The block's HP, or with a `die`, its hit dice rolled. */
+/** The block's HP, or with a `die`, its hit dice rolled. A roll varies the HP, which a boss may have changed. */
 export function hpOfBlock(block, die) {
   const dice = die && parseDice(block.hpDice);
-  return dice ? Math.min(LIMITS.hitPoints, Math.max(1, rollDice(dice, die).total)) : block.hp;
+  if (!dice) return block.hp;
+  const added = block.hp ? block.hp - Math.max(1, averageOf(dice)) : 0;
+  return Math.min(LIMITS.hitPoints, Math.max(1, rollDice(dice, die).total + added));
 }
 
 /** A monster, or with `card`, a boss. */

@@ -54,6 +54,11 @@ export function correctWords(list, words) {
     const rankOf = createRanker([word]);
     const isKnown = () => words.length > 1 && list.some((keys) => rankOf(keys) < RANK.NONE);
     if (!CORRECTABLE.test(word.typed) || isKnown()) return word;
-    return readWord(word.typed, nearestTo(word.typed, vocabularyOf(list, word.typed[0])));
+    const vocabulary = vocabularyOf(list, word.typed[0]);
+    const forms = word.forms.filter((form) => CORRECTABLE.test(form));
+    return readWord(
+      word.typed,
+      forms.map((form) => nearestTo(form, vocabulary)).find((near) => near.length),
+    );
   });
 }

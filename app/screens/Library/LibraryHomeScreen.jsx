@@ -27,9 +27,7 @@ function OwnRecords({ type, onPress }) {
 function holdings(sources, field, noun) {
   const books = sources.filter((source) => source[field]);
   const total = books.reduce((sum, source) => sum + source[field], 0);
-  // A list has one row for an entry that is in both editions.
-  const both = books.length > 1 ? ', counting both editions' : '';
-  return `${counted(total, noun)} from ${counted(books.length, 'book')}${both}`;
+  return `${counted(total, noun)} across ${counted(books.length, 'book')}`;
 }
 
 function Shelves({ navigation }) {

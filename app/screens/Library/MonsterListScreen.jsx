@@ -1,21 +1,14 @@
 import { MonsterBrowser } from '../../Components/Bestiary/MonsterBrowser';
-import { AddToGroup } from '../../Components/Groups/AddToGroup';
-import { RowAction, Screen } from '../../Components/Kit';
-import { useFeedback } from '../../hooks/useFeedback';
+import { Screen } from '../../Components/Kit';
+import { AddMonsterAction } from '../../Components/Search/AddMonsterAction';
 import { useEdition } from '../../hooks/useRecords';
 
 export function MonsterListScreen({ navigation, route: { params = {} } }) {
-  const { campaignId, query } = params;
+  const { campaignId, query, inFight } = params;
   const edition = useEdition(campaignId, params.edition);
-  const { open } = useFeedback();
   const show = (row) => navigation.navigate('StatBlock', { id: row.id, edition: row.edition, campaignId });
   const addButton = (monster) => (
-    <RowAction
-      once
-      icon="plus-circle-outline"
-      label={`Add to group: ${monster.name}`}
-      onPress={() => open(AddToGroup, { monster, campaignId })}
-    />
+    <AddMonsterAction monster={monster} campaignId={campaignId} inFight={inFight} />
   );
   return (
     <Screen title="Monsters" scroll={false}>

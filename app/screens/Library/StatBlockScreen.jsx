@@ -2,7 +2,7 @@ import { StatBlock } from '../../Components/Bestiary/StatBlock';
 import { useAddToFight } from '../../Components/Bestiary/useAddToFight';
 import { EntryScreen } from '../../Components/Browse/EntryScreen';
 import { AddToGroup } from '../../Components/Groups/AddToGroup';
-import { Button, IconButton, Inline } from '../../Components/Kit';
+import { Button, Inline, LinkButton } from '../../Components/Kit';
 import { useEntry } from '../../hooks/useEntry';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useEdition } from '../../hooks/useRecords';
@@ -22,13 +22,13 @@ export function StatBlockScreen({ navigation, route: { params } }) {
   const addToFight = useAddToFight();
 
   async function edit() {
-    const id = row.custom ? row.id : await run(copyAsBoss, row.id, campaignId);
+    const id = row.custom ? row.id : await run(copyAsBoss, row, campaignId);
     if (id) navigation.navigate('BossEditor', { id, campaignId }, { pop: true });
   }
 
   const look = row?.custom
-    ? { icon: 'pencil', label: 'Edit boss' }
-    : { icon: 'file-edit-outline', label: 'Copy and edit' };
+    ? { title: 'Edit', label: 'Edit boss' }
+    : { title: 'Copy', label: 'Copy and edit' };
   const footer = (
     <Inline>
       <Button
@@ -47,7 +47,7 @@ export function StatBlockScreen({ navigation, route: { params } }) {
       entry={entry}
       title="Stat block"
       missing={MISSING}
-      actions={<IconButton once {...look} onPress={edit} />}
+      actions={<LinkButton once {...look} onPress={edit} />}
       footer={footer}
     >
       {whole ? <StatBlock block={{ ...whole, edition }} /> : null}

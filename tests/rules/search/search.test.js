@@ -37,6 +37,7 @@ test.each([
   ['tarasque', 'Tarrasque'],
   ['tarasq', 'Tarrasque'],
   ['lcih', 'Lich'],
+  ['golbins', 'Goblin'],
   ['red dargon', 'Adult Red Dragon'],
   ['flametongue', 'Flame Tongue'],
   ['armour', 'Mage Armor'],
