@@ -1,5 +1,5 @@
 import { colors } from '../../app/theme/palette';
-import { builtMonsters } from '../support/builtContent';
+import { builtKind, builtMonsters } from '../support/builtContent';
 import { expect, test } from './support/app';
 import { sharedPng } from './support/png';
 
@@ -81,6 +81,7 @@ test('check 9: Share card gives a PNG of the whole card, without its curse', asy
   await app.tab('Library');
   await app.tap('Magic items');
   await app.fill({ 'Search items': 'demon armor' });
+  if (builtKind === 'full') await app.tap(/^Demon Armor, .*variants$/);
   await app.tap(/^Demon (Plate )?Armor, SRD/, 'Share card');
   const preview = page.getByTestId('share-page');
   await expect(preview).not.toContainText(/curse/i);
