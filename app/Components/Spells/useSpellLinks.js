@@ -1,10 +1,8 @@
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOnDemand } from '../../hooks/useRecords';
-import { findSpellNames, indexSpells } from '../../rules/spells/spellNames';
-import { weakMemo } from '../../rules/weakMemo';
+import { findSpellNames, spellIndexOf } from '../../rules/spells/spellNames';
 import { SpellSheet } from './SpellSheet';
 
-const indexOf = weakMemo(indexSpells);
 const loadSpells = ({ library }) => library.loadList('spell');
 
 /** Gives `linksIn(text)`: the spells that a text names, as `{ start, end, label, onPress }`, each opening its card. */
@@ -12,7 +10,7 @@ export function useSpellLinks(edition) {
   const rows = useOnDemand((_, { library }) => library.list('spell'), loadSpells);
   const { open } = useFeedback();
   return (text) =>
-    (rows ? findSpellNames(text, indexOf(rows), edition) : []).map(({ start, end, spellId }) => ({
+    (rows ? findSpellNames(text, spellIndexOf(rows), edition) : []).map(({ start, end, spellId }) => ({
       start,
       end,
       label: `Spell: ${text.slice(start, end)}`,

@@ -1,4 +1,5 @@
 import { fold } from '../text';
+import { weakMemo } from '../weakMemo';
 
 const WORD = /[\p{L}'’]+/gu;
 const LONGEST_NAME = 6;
@@ -40,6 +41,9 @@ export function indexSpells(rows) {
     mayStartWith: (word) => firstWords.has(word.toLowerCase().replace(/['’]/g, '')),
   };
 }
+
+/** The same, built once for each list of rows. */
+export const spellIndexOf = weakMemo(indexSpells);
 
 /** Every run of words that is a spell's name, the longest where several start together. */
 function findCandidates(text, spells, edition) {

@@ -1,11 +1,8 @@
 import { hasStatBlock } from '../../rules/combat/fight';
 import { creatureFromAttacks } from '../../rules/resolve/uses';
-import { indexSpells } from '../../rules/spells/spellNames';
+import { spellIndexOf } from '../../rules/spells/spellNames';
 import { readCreature } from '../../rules/statblock/creature';
-import { weakMemo } from '../../rules/weakMemo';
 import { blockOf } from './recruiting';
-
-const spellIndexOf = weakMemo(indexSpells);
 
 /** Combatants with one key have one stat block. Null for those that have none. */
 export function creatureKey(combatant) {
