@@ -24,7 +24,7 @@ test('a blanked summary comes back from History, or from a snapshot, until both 
   await expect(app.field('Summary')).toHaveValue(STORY);
 
   await app.fill({ Summary: '', Locations: 'Hollow Ford' });
-  await app.tap('History', /^Taken by you/);
+  await app.tap('History', 'Taken by you');
   await app.tap('Restore the summary', 'Back');
   await expect(app.field('Summary')).toHaveValue(STORY);
   await expect(app.field('Locations')).toHaveValue('Hollow Ford');
@@ -35,7 +35,7 @@ test('a blanked summary comes back from History, or from a snapshot, until both 
   await app.tab('Campaigns');
   await app.tap('History');
   await expect(app.text('No changes yet')).toBeVisible();
-  await expect(app.button(/^Taken by you/)).toHaveCount(0);
+  await expect(app.button('Taken by you')).toHaveCount(0);
 });
 
 test('two taps on a bin lose nobody, and a deleted boss returns to its group after a restart', async ({

@@ -26,6 +26,7 @@ export function OpenableRows({ rows, openId, onOpen, drawOpen, last }) {
             chevron
             once
             aria-expanded={false}
+            spoken={[when, what]}
             overline={when}
             title={what}
             onPress={() => onOpen(id)}
@@ -44,7 +45,7 @@ export function OpenableRows({ rows, openId, onOpen, drawOpen, last }) {
             once
             aria-expanded
             label={open.what}
-            spoken={[open.what, open.when]}
+            spoken={[open.when, open.what]}
             onPress={() => onOpen(null)}
             style={styles.header}
           >

@@ -24,13 +24,16 @@ export function RecentlyDeletedScreen() {
     if (await open(Confirm, question)) run(emptyDeleted);
   }
 
+  const whenOf = ({ at, source }) => dotted(showMoment(at, now), SOURCES[source]);
+
   const drawRow = ({ item: row }) => (
     <Row
       once
       icon={row.icon}
       title={row.title}
       titleKind="name"
-      overline={dotted(showMoment(row.at, now), SOURCES[row.source])}
+      overline={whenOf(row)}
+      spoken={[whenOf(row), row.title, row.detail]}
       detail={row.detail}
       onPress={async () => (await open(DeletedSheet, { row })) && restore(row)}
     >

@@ -31,16 +31,21 @@ export const ROUTES = {
     await visit('calendar', 'Pick from a calendar');
     await visit('share note', SHUT, 'Share as image');
     await visit('party', SHUT, 'Back', party);
-    await app.fill({ 'Party name': 'Lanterns' });
-    await visit('history', 'More for Lanterns', 'History');
-    await visit('group', 'Back', 'Back', group);
+    await visit('group', 'Back', group);
     await visit('boss', 'Back', boss);
     await visit('boss card', 'Stat block');
-    await app.tap('Back', `More for ${note}`, 'Delete', 'Delete');
-    await visit('empty hub', 'Back', 'Salt Road');
-    await app.tab('Settings');
+    await visit('empty hub', 'Back', 'Back', 'Salt Road');
+  },
+
+  async history(app, visit) {
+    await app.tap(campaign, `More for ${campaign}`, 'Rename');
+    await app.fill({ 'Campaign name': 'Thaw' });
+    await visit('history', 'Save', 'More for Thaw', 'History');
+    await app.tap('Restore the name', 'Back', `More for ${campaign}`, 'Delete', 'Delete');
+    await app.text(`Deleted ${campaign}`).waitFor();
+    await openSettings(app);
     await visit('recently deleted', 'Recently deleted');
-    await visit('deleted note', note);
+    await visit('deleted campaign', campaign);
   },
 
   async combat(app, visit) {
