@@ -62,10 +62,6 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-imports': ['error', { patterns: [deviceApis] }],
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'Iterator'],
-<<<<<<< HEAD
-      'no-restricted-properties': ['error', ...hermesProperties],
-      'no-restricted-syntax': ['error', ...hermesSyntax, liveRegions],
-=======
       'no-restricted-properties': [
         'error',
         ...hermesProperties,
@@ -75,8 +71,7 @@ module.exports = defineConfig([
           message: 'The clock can be set: time a duration with performance.now().',
         },
       ],
-      'no-restricted-syntax': ['error', ...hermesSyntax],
->>>>>>> 51342af (Document merging by field and the limits of a backup, and forbid timing by the clock)
+      'no-restricted-syntax': ['error', ...hermesSyntax, liveRegions],
     },
   },
   { files: ['app/Components/Kit/Live.jsx'], rules: { 'no-restricted-syntax': ['error', ...hermesSyntax] } },
