@@ -138,14 +138,14 @@ describe('with a campaign’s party', () => {
     expect(keyEvents.match(/1 round/g)).toHaveLength(2);
   });
 
-  test('with two fights, End says whose later HP it keeps, and no spare setup is left', async () => {
+  test('with two fights, End asks whose HP to keep, and no spare setup is left', async () => {
     await showSetup();
     await press('Begin combat', /^HP of Aria/, '5', 'Damage');
     await press('Campaigns', /^Frost Crown/, /^The Lantern Company/, 'Start encounter');
     expect(screen.getByText(/The last fight is paused/)).toBeOnTheScreen();
     await press('Begin combat', /^HP of Aria/, '9', 'Damage', 'End', 'Long rest');
-    await press('More', 'Other fights', /Paused$/, 'End');
-    expect(screen.getByText(/^Aria: HP changed outside this fight/)).toBeOnTheScreen();
+    await press('More', 'Other fights', /Paused$/, 'End', 'Keep the party’s');
+    expect(app.records.get('characters', aria.id).currentHp).toBeNull();
     expect(app.records.all('encounters').map(({ status }) => status)).toEqual(['ended', 'ended', 'setup']);
   });
 
