@@ -74,6 +74,22 @@ export const ROUTES = {
     await visit('fights', 'Back', 'More', 'Other fights');
   },
 
+  async mobs(app, visit) {
+    await app.tap(campaign, party);
+    await visit('character', `Current HP of ${hero}`);
+    await visit('short rest', SHUT, 'Short rest');
+    await app.tap('Close', 'Start encounter');
+    await f.addMonsters(app, { Zombie: 8 });
+    await visit('mob offer');
+    await app.tap('One roll');
+    await f.setInitiatives(app, { 'Zombie ×8': 99 });
+    await visit('mob', 'Begin combat', 'Conditions of Zombie ×8', 'Prone');
+    await visit('mob targets', f.hpOf('Zombie 1'), f.hpOf('Zombie 1'), '5');
+    await visit('damage types', 'More damage types');
+    await visit('keypad dice', 'Radiant', 'Roll dice');
+    await visit('mob sheet', SHUT, 'Damage', f.rowOf('Zombie ×8'));
+  },
+
   async library(app, visit) {
     await app.tab('Library');
     await visit('library');
