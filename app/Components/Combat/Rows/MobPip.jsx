@@ -17,29 +17,22 @@ export const tagOf = ({ name }) => splitName(name).number ?? [...name].slice(0, 
 export const MobPip = memo(function MobPip({ member, target, left, on }) {
   const { id, hp, maxHp, tempHp, conditions, defeated } = member;
   const shown = left ?? hp;
-  const states = [
-    defeated && 'defeated',
-    ...conditions,
-    target && 'target',
-    target === 'saved' && 'saved',
-  ].filter(Boolean);
+  const half = target === 'saved' ? ' ½' : '';
+  const outcome = left !== undefined && `${member.name}${half}: ${left} left`;
+  const states = [defeated && 'defeated', ...conditions, target && 'target', half && 'saved'].filter(Boolean);
   return (
     <Tap
       label={hpLabel(member)}
-      spoken={
-        states.length ? [hpLabel(member), ...states, left !== undefined && `${left} left after`] : undefined
-      }
+      spoken={states.length ? [outcome, hpLabel(member), ...states] : undefined}
       onPress={() => on.pip(id)}
       onLongPress={() => on.row(id)}
       style={[styles.pip, target && styles.marked]}
     >
       <View style={styles.tag}>
         <Txt kind="tiny" color="muted" lines={1} maxFontSizeMultiplier={1.2}>
-          {target === 'saved' ? `${tagOf(member)} ½` : tagOf(member)}
+          {`${tagOf(member)}${half}`}
         </Txt>
-        {conditions.length && !defeated && target !== 'saved' ? (
-          <ConditionShape condition={conditions[0]} />
-        ) : null}
+        {conditions.length && !defeated && !half ? <ConditionShape condition={conditions[0]} /> : null}
       </View>
       <Txt
         kind="label"

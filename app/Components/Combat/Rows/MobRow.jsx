@@ -58,7 +58,7 @@ export function MobRow({ members, tick, pad, edition, narrow, on }) {
           <View style={rowLayout.middle}>
             <Tap
               label={active ? `${name}, active` : name}
-              spoken={[name, active && 'active', detail]}
+              spoken={[name, detail, active && 'active']}
               once
               onPress={() => on.mob(first.id)}
               style={rowLayout.name}

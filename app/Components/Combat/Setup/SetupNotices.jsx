@@ -42,7 +42,7 @@ function MobOffer({ fight }) {
   const declined = useDeviceValue(MOBS_DECLINED);
   const kind = !declined && mobOnOffer(fight);
   const actions = [
-    { title: 'No', label: 'Separate rolls', once: true, onPress: () => run(declineMobs) },
+    { title: 'No', label: 'No, separate rolls', once: true, onPress: () => run(declineMobs) },
     { title: 'One roll', once: true, onPress: () => run(chooseSharedRolls, true) },
   ];
   return kind ? <Notice text={`${rowName(kind)}: one roll and one turn?`} actions={actions} /> : null;
