@@ -7,4 +7,6 @@ export async function shareFile({ name, mimeType, text, bytes, uri }) {
   if (!uri) setTimeout(() => URL.revokeObjectURL(href), KEPT_MS);
 }
 
+export const shareText = ({ name, text }) => shareFile({ name, mimeType: 'text/plain', text });
+
 export async function clearSharedFiles() {}

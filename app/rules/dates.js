@@ -1,8 +1,17 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 
 /** The local calendar day of an instant, as notes store it. */
 export const dayOf = (instant) => format(parseISO(instant), 'yyyy-MM-dd');
+
+const NIGHT_ENDS_AT = 6;
+
+/** The day on which a game night began: until six in the morning, that is yesterday. */
+export function nightOf(instant) {
+  const time = parseISO(instant);
+  return format(time.getHours() < NIGHT_ENDS_AT ? subDays(time, 1) : time, 'yyyy-MM-dd');
+}
 
 /** Takes an instant or a calendar day. A calendar day reads the same in every time zone. */
 export const showDate = (iso) => format(parseISO(iso), 'd MMM yyyy');

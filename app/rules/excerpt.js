@@ -2,6 +2,7 @@ import { fold } from './text';
 
 const LEAD = 24;
 const LENGTH = 140;
+const MOST_HITS = 20;
 
 /** The longest start of `text` that folds to at most `length` characters. Folding drops some and splits others. */
 function unfoldedLength(text, length) {
@@ -44,16 +45,37 @@ export function matchingLine(lines, words) {
   }
   if (best.places.length === 0) return undefined;
 
-  const shown = around(best.line, unfoldedLength(best.line, best.places[0][0])).trim();
+  return withHits(around(best.line, unfoldedLength(best.line, best.places[0][0])).trim(), words);
+}
+
+function everyPlaceOf(folded, word) {
+  const places = [];
+  for (let at = folded.indexOf(word); at >= 0 && word; at = folded.indexOf(word, at + word.length)) {
+    places.push([at, word.length]);
+  }
+  return places;
+}
+
+/** Text as `{ text, hit }` pieces, with a hit wherever one of these folded words stands. */
+export function withHits(text, words) {
+  const folded = fold(text);
+  const places = words.flatMap((word) => everyPlaceOf(folded, word)).sort((a, b) => a[0] - b[0]);
   const pieces = [];
   let done = 0;
-  for (const [at, length] of placesOf(fold(shown), words)) {
-    const [start, end] = [Math.max(done, unfoldedLength(shown, at)), unfoldedLength(shown, at + length)];
+  for (const [at, length] of places.slice(0, MOST_HITS)) {
+    const [start, end] = [Math.max(done, unfoldedLength(text, at)), unfoldedLength(text, at + length)];
     if (end <= start) continue;
-    pieces.push({ text: shown.slice(done, start) }, { text: shown.slice(start, end), hit: true });
+    pieces.push({ text: text.slice(done, start) }, { text: text.slice(start, end), hit: true });
     done = end;
   }
-  return [...pieces, { text: shown.slice(done) }].filter((piece) => piece.text);
+  return [...pieces, { text: text.slice(done) }].filter((piece) => piece.text);
+}
+
+/** The part of a line around the hit from `start` to `end`, as such pieces. */
+export function excerptAt(line, start, end) {
+  const lead = around(line.slice(0, start), start);
+  const rest = around(line.slice(end), 0);
+  return [{ text: lead }, { text: line.slice(start, end), hit: true }, { text: rest }];
 }
 
 /** The start of a long text, for a place that shows only a few lines of it. */

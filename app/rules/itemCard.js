@@ -1,18 +1,28 @@
-import { linesOf } from './notes';
+import { headingLevel, isBlank, linesOf } from './markdown/lines';
+import { paginate } from './markdown/pages';
+import { joinUnits, unitsOf } from './markdown/units';
+import { withoutSecrets } from './notes/secrets';
 
 // What goes on an item's card, which players see.
 
 /** "Curse." or "Cursed:" as a label, with any emphasis, at the start of a line or of a sentence. */
 const CURSE_LABEL =
   /^[\s>#*_•-]*(?:the )?curse[ds]?(?: of [^.:*_]{1,40})?(?:[*_]{2}|[*_\s]*(?:[.:!(–—]|- |$))|(?<=[.!?)] )[*_]*Cursed?[*_]*[.:]/i;
-/** Another property begins. A table's caption or a note still belongs to what came before. */
-const NEXT_LABEL = /^(?:#+ |[*_]{2,3}(?![*_]|Table|Note)[^*_]+(?:[.:][*_]+|[*_]+[.:]))/;
+/** A property begins. A table's caption or a note still belongs to what came before. */
+const LABEL = /^(?:#+ .*|[*_]{2,3}(?![*_]|Table|Note)[^*_]+(?:[.:][*_]+|[*_]+[.:]))/;
+/** A label that names a step in a curse's course, or its end. */
+const STEP =
+  /\d|\b(?:stage|phase|step|level|degree|tier|day|night|week|first|second|third|fourth|final|last|onset|symptom|effect|progress|trigger|drawback|cure|curing|remov|break|lift|ending|escalat)/i;
+const HAS_STEPS = /\b(?:stages|phases|steps|following|follows)\b|:[\s*_]*$/i;
 
 /** Words that give away a curse on the item or its bearer, not one that it lays on others. */
 const TELLTALE =
   /\b(?:(?:it|this(?: \w+){1,2}) is|it['’]s)(?: also| \w+ly)? [*_]*cursed\b|\byou remain [*_]*cursed\b|\b(?:result of|frees you from) the curse\b/i;
 /** An unlabelled curse usually opens with the bearer's saving throw. */
 const BEARERS_SAVE = /\byou must (?:succeed|make)\b/i;
+/** How often the item's own power can be used, which may follow an unlabelled curse. */
+const USAGE_LIMIT =
+  /(?<=^|[.!?] )(?:Once you(?: have|['’]ve)? use|[^.!?]{1,60} regains [^.!?]{1,40} charges)[^.!?]*[.!?]$/;
 
 export const mentionsCurse = (text) => /curse/i.test(text);
 
@@ -30,61 +40,67 @@ function curseStart(line) {
   return found.length ? Math.min(...found) : -1;
 }
 
-/** A description without its curse: from there to the next property that does not speak of it. */
-export function withoutCurse(description) {
-  let hiding = false;
-  let cursed = false;
-  const kept = linesOf(description).flatMap((line) => {
-    if (hiding && (!NEXT_LABEL.test(line) || mentionsCurse(line))) return [];
-    const start = curseStart(line);
-    hiding = start >= 0;
-    cursed ||= hiding;
-    if (!hiding) return [line];
-    return start ? [line.slice(0, start).trimEnd(), ''] : [];
-  });
-  return cursed ? kept.join('\n').trim() : description;
+/** A heading outranks bold italic, and that outranks bold. */
+const rankOf = (line) => (headingLevel(line) ? 10 - headingLevel(line) : /^[*_]*/.exec(line)[0].length);
+
+/** Whether a line opens a property that is no part of the curse that began with `opening`. */
+function endsCurse(line, opening) {
+  const [label] = LABEL.exec(line) ?? [];
+  if (!label || STEP.test(label) || mentionsCurse(line)) return false;
+  return rankOf(line) > rankOf(opening) || (rankOf(line) === rankOf(opening) && !HAS_STEPS.test(opening));
 }
 
-/** A page grows to fit its text. This keeps it far below the height at which a phone captures nothing. */
-export const CARD_LINES = 60;
-const LINE_WIDTH = 32;
-
-const isTableRow = (line) => line.trimStart().startsWith('|');
-const isTableRule = (line = '') => /^\s*\|[\s|:-]+$/.test(line);
-
-/** Roughly how many lines this takes on a card. A wide table is drawn a cell to a line. */
-function heightOf(line) {
-  const width = line.replace(/\s+/g, ' ').replace(/[^ -\u20ff]/gu, '  ').length;
-  if (isTableRule(line)) return 0;
-  if (isTableRow(line)) return Math.ceil(width / LINE_WIDTH) + line.split('|').length / 3;
-  return Math.max(0.5, Math.ceil(width / LINE_WIDTH));
+/** A line as `[text, cursed]` pieces, given where a curse starts in it. */
+function cutAtCurse(line, start) {
+  const limit = CURSE_LABEL.test(line) ? null : USAGE_LIMIT.exec(line);
+  const end = limit?.index > start && !mentionsCurse(limit[0]) ? limit.index : line.length;
+  return [
+    [line.slice(0, start), false],
+    [line.slice(start, end), true],
+    [line.slice(end), false],
+  ];
 }
 
-/** A line too long for one page, cut after a sentence or else a word. */
-function piecesOf(line, lines) {
-  if (heightOf(line) <= lines || isTableRow(line)) return [line];
-  const most = Math.floor((lines * LINE_WIDTH) / 2) - 2;
-  return line.match(new RegExp(`.{1,${most}}(?:[.!?] |$)|.{1,${most}} |.{1,${most}}`, 'gsu'));
-}
-
-/** Markdown as pages of about `lines` lines. A table that runs on repeats its head. There is always one page. */
-export function cardPages(markdown, lines = CARD_LINES) {
-  const source = linesOf(markdown.trim()).flatMap((line) => piecesOf(line, lines));
-  const pages = [[]];
-  let used = 0;
-  let head = [];
-  source.forEach((line, at) => {
-    const opensTable = isTableRow(line) && isTableRule(source[at + 1]);
-    const followsHead = isTableRule(line) || isTableRule(source[at - 1]);
-    if (!isTableRow(line) || opensTable) head = [];
-    const needs = heightOf(line) + (opensTable ? heightOf(source[at + 2] ?? '') : 0);
-    if (used > 0 && used + needs > lines && line.trim() && !followsHead) {
-      pages.push([...head]);
-      used = head.length ? heightOf(head[0]) : 0;
+/**
+ * A description as the parts that can each be switched, `{ text, cursed, glue }`: its paragraphs, cut where a curse
+ * begins or ends. `glue` joins a part to the one before. A "Secret:" is not among them.
+ */
+export function cardParts(description) {
+  const parts = [];
+  let [opening, glue] = [null, '\n\n'];
+  for (const line of linesOf(withoutSecrets(description))) {
+    if (isBlank(line)) {
+      glue = '\n\n';
+      continue;
     }
-    if (opensTable) head = [line, source[at + 1]];
-    pages.at(-1).push(line);
-    used += heightOf(line);
-  });
-  return pages.map((page) => page.join('\n').trim());
+    if (opening !== null && endsCurse(line, opening)) opening = null;
+    const start = opening === null ? curseStart(line) : -1;
+    if (start >= 0) opening = line.slice(start);
+    const pieces = start < 0 ? [[line, opening !== null]] : cutAtCurse(line, start);
+    for (const [text, cursed] of pieces.filter(([piece]) => !isBlank(piece))) {
+      const last = parts.at(-1);
+      if (glue === '\n' && last.cursed === cursed && !LABEL.test(text)) last.text += `\n${text.trimEnd()}`;
+      else parts.push({ text: text.trimEnd(), cursed, glue });
+      glue = ' ';
+    }
+    glue = '\n';
+  }
+  return parts;
 }
+
+/** The parts for which `isShown(part, at)`, as Markdown. */
+export function cardText(parts, isShown) {
+  let [text, glue] = ['', ''];
+  parts.forEach((part, at) => {
+    // A hidden part may have been the start of a paragraph.
+    if (part.glue.length > glue.length || glue === ' ') glue = part.glue;
+    if (isShown(part, at)) [text, glue] = [text + glue + part.text, ''];
+  });
+  return text.trim();
+}
+
+export const withoutCurse = (description) => cardText(cardParts(description), ({ cursed }) => !cursed);
+
+/** Markdown as the pages of a card, of about `lines` lines. There is always one page. */
+export const cardPages = (markdown, lines) =>
+  isBlank(markdown) ? [''] : paginate(unitsOf(markdown), lines).map(joinUnits);

@@ -1,6 +1,6 @@
-import { dayOf } from '../rules/dates';
-import { newestFirst, nextTitle, NOTE_SECTIONS, withParagraph } from '../rules/notes';
-import { remove, save } from '../rules/records/changes';
+import { dayOf, nightOf } from '../rules/dates';
+import { newestFirst, newestOn, nextTitle, NOTE_SECTIONS, withParagraph } from '../rules/notes';
+import { patch, remove, save } from '../rules/records/changes';
 import { patchWithDraft } from '../rules/records/drafts';
 import { stampRemoval } from './links';
 
@@ -12,30 +12,35 @@ export const newNoteFields = ({ records, now }, campaignId) => ({
   sessionDate: dayOf(now()),
 });
 
-/** Undefined if there is none, or until the campaign's notes are loaded. */
-export function todaysNote({ records, now }, campaignId) {
-  const today = dayOf(now());
-  const notes = records.children('notes', campaignId) ?? [];
-  return newestFirst(notes.filter((note) => note.sessionDate === today))[0];
-}
+/** The note of the game night that is under way `at` an instant. Undefined if there is none, or until the notes are loaded. */
+export const tonightsNote = ({ records, now }, campaignId, at = now()) =>
+  newestOn(records.children('notes', campaignId) ?? [], [nightOf(at), dayOf(at)]);
 
-/** Adds to the key events of today's note, making one if need be. Resolves to the undo. */
-export async function appendToTodaysNote(app, campaignId, text) {
-  const { records } = app;
+/** Call this before a commit whose plan holds `tonightChanges`. */
+export async function loadTonight({ records }, campaignId) {
   await records.flush();
   await records.load('notes', campaignId);
-  return records.commit(() => {
-    const note = todaysNote(app, campaignId);
-    if (!note) {
-      const fields = newNoteFields(app, campaignId);
-      return [
-        save('notes', { ...fields, id: app.newId(), campaignId, keyEvents: text, createdAt: app.now() }),
-      ];
-    }
-    return patchWithDraft(records, 'notes', note.id, ({ keyEvents }) => ({
-      keyEvents: withParagraph(keyEvents, text),
-    }));
+}
+
+/**
+ * For a commit's plan: the changes that add a paragraph to the key events of tonight's note, making one if need be.
+ * `npc` is a name to list in it too, and `at` picks an earlier night.
+ */
+export function tonightChanges(app, campaignId, text, { npc, at = app.now() } = {}) {
+  const added = ({ keyEvents, npcs }) => ({
+    keyEvents: withParagraph(keyEvents, text),
+    ...(npc && { npcs: withParagraph(npcs, npc) }),
   });
+  const note = tonightsNote(app, campaignId, at);
+  if (note) return patchWithDraft(app.records, 'notes', note.id, added);
+  const fields = { ...newNoteFields(app, campaignId), sessionDate: nightOf(at), ...added(sectionsOf({})) };
+  return [save('notes', { ...fields, id: app.newId(), campaignId, createdAt: app.now() })];
+}
+
+/** Resolves to the undo. */
+export async function appendToTonightsNote(app, campaignId, text) {
+  await loadTonight(app, campaignId);
+  return app.records.commit(() => tonightChanges(app, campaignId, text));
 }
 
 /** Resolves to the undo, which brings back the last keystroke too. */
@@ -50,10 +55,15 @@ export const copyNotes = ({ records, newId }, noteIds, campaignId) =>
     const copies = [];
     for (const id of noteIds) {
       const note = await tx.get('notes', id);
-      if (note) copies.push(save('notes', { ...note, id: newId(), campaignId }));
+      if (!note) continue;
+      const copiedFrom = records.get('campaigns', note.campaignId).name;
+      copies.push(save('notes', { ...note, id: newId(), campaignId, copiedFrom }));
     }
     return copies;
   });
+
+/** Lets a copy count as the campaign's own note. Resolves to the undo. */
+export const adoptNote = ({ records }, id) => records.commit([patch('notes', id, { copiedFrom: '' })]);
 
 const contentOf = (note) => JSON.stringify([note.title, note.sessionDate, sectionsOf(note)]);
 

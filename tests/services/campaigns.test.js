@@ -18,7 +18,7 @@ import {
 } from '../../app/services/campaigns';
 import { campaignSummaries, summariseCampaign } from '../../app/services/campaignSummary';
 import { hubContents, lazyIndex, loadSearchText, namesIn, notesMentioning } from '../../app/services/hub';
-import { appendToTodaysNote, copyNotes, deleteNote, notesElsewhere } from '../../app/services/notes';
+import { appendToTonightsNote, copyNotes, deleteNote, notesElsewhere } from '../../app/services/notes';
 import { openSqliteRepository } from '../../app/data/repository';
 
 const BAG = 'srd-2014:bag-of-holding';
@@ -130,7 +130,7 @@ test('with the disk full, every action fails and changes nothing', async () => {
     () => unlink(app, app.records.children('links', id)[0]),
     () => deleteNote(app, note),
     () => copyNotes(app, [note.id], otherId),
-    () => appendToTodaysNote(app, id, 'Won'),
+    () => appendToTonightsNote(app, id, 'Won'),
   ];
   for (const action of actions) await expect(action()).rejects.toThrow(/disk is full/);
   expect(await stored(app)).toEqual(before);
@@ -251,8 +251,8 @@ describe('notes', () => {
   test('adding to today’s note makes it once, then appends, and each step undoes', async () => {
     const { app, id } = await world();
     const today = async () => (await hubOf(app, id)).entries.note[0].record;
-    const undoFirst = await appendToTodaysNote(app, id, 'Beat the ogre');
-    const undoSecond = await appendToTodaysNote(app, id, 'Fled the wolves');
+    const undoFirst = await appendToTonightsNote(app, id, 'Beat the ogre');
+    const undoSecond = await appendToTonightsNote(app, id, 'Fled the wolves');
     expect(await today()).toMatchObject({
       title: 'Session 2',
       keyEvents: 'Beat the ogre\n\nFled the wolves',
@@ -265,13 +265,13 @@ describe('notes', () => {
 
   test('an ambiguous date holds back only itself, and its draft loses nothing added meanwhile', async () => {
     const { app, id } = await world();
-    await appendToTodaysNote(app, id, 'First');
+    await appendToTonightsNote(app, id, 'First');
     const target = { id: hubContents(app, id).entries.note[0].id, campaignId: id };
     const editor = createEditor(app, noteForm, target);
     editor.set({ ...editor.get().values, sessionDate: '3/4/2027', summary: 'Typed' });
     await editor.flush();
     expect(app.records.get('notes', target.id).summary).toBe('Typed');
-    await appendToTodaysNote(app, id, 'Second');
+    await appendToTonightsNote(app, id, 'Second');
     const reopened = createEditor(app, noteForm, target);
     reopened.set({ ...reopened.get().values, sessionDate: '3 Apr 2027' });
     await reopened.flush();

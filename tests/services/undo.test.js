@@ -7,7 +7,7 @@ import { patch } from '../../app/rules/records/changes';
 import { createEditor } from '../../app/store/editorStore';
 import { deleteCampaign } from '../../app/services/campaigns';
 import { addLinks, unlink } from '../../app/services/links';
-import { appendToTodaysNote, copyNotes } from '../../app/services/notes';
+import { appendToTonightsNote, copyNotes } from '../../app/services/notes';
 import { takeBack } from '../../app/services/undo';
 
 let app, campaignId;
@@ -61,8 +61,8 @@ test.each([{ summary: 'Newer' }, { title: '', summary: 'Newer' }])(
 );
 
 test('undoing an addition to a note never overwrites what was typed after it', async () => {
-  await appendToTodaysNote(app, campaignId, 'First fight');
-  const undo = await appendToTodaysNote(app, campaignId, 'Second fight');
+  await appendToTonightsNote(app, campaignId, 'First fight');
+  const undo = await appendToTonightsNote(app, campaignId, 'Second fight');
   typeInto((await notes())[0], { keyEvents: 'Rewritten' });
   expect(await takeBack(app, undo)).toBe(false);
   expect((await notes())[0].keyEvents).toBe('Rewritten');

@@ -5,7 +5,7 @@ import { currentState } from '../../app/services/backup/state';
 import { bossForm } from '../../app/services/kinds/boss';
 import { noteForm } from '../../app/services/kinds/note';
 import { blankCharacter, partyForm } from '../../app/services/kinds/party';
-import { appendToTodaysNote } from '../../app/services/notes';
+import { appendToTonightsNote } from '../../app/services/notes';
 import { openEditor } from '../../app/store/editorStore';
 import { createStrandedWork } from '../../app/store/strandedWorkStore';
 import { add } from '../support/builders';
@@ -34,9 +34,9 @@ async function partyOfTwo() {
 }
 const maxHps = () => Object.fromEntries(app.records.all('characters').map((row) => [row.name, row.maxHp]));
 
-async function todaysNote() {
+async function tonightsNote() {
   const { id: campaignId } = await add(app, 'campaigns');
-  await appendToTodaysNote(app, campaignId, 'First');
+  await appendToTonightsNote(app, campaignId, 'First');
   return { id: app.records.children('notes', campaignId)[0].id, campaignId };
 }
 
@@ -128,7 +128,7 @@ test('a new record is made as soon as it has a name, whatever else is wrong', as
 
 describe('typing that a full disk refused', () => {
   async function stranded() {
-    const note = await todaysNote();
+    const note = await tonightsNote();
     const editor = screenOn(noteForm, note);
     app.disk.full = true;
     editor.put('keyEvents', 'First, and more');

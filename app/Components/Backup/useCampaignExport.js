@@ -16,7 +16,7 @@ export function useCampaignExport() {
     });
     return open(Menu, {
       title: `Export ${name}`,
-      subtitle: 'Both include your plans. Neither is for players.',
+      subtitle: 'Both include your plans and secrets. Neither is for players.',
       options: [
         option('Share as a backup file', 'export-variant', 'backup'),
         option('Share notes as Markdown', 'language-markdown', 'notes'),

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../hooks/useApp';
-import { useFight, useFightActions } from '../../hooks/useFight';
+import { useFight, useFightActions, useFightCampaign } from '../../hooks/useFight';
 import { everyEnemyIsDown } from '../../rules/combat/fight';
 import { rowName } from '../../rules/combat/mobs';
 import { canGoBack, canGoOn, upNext } from '../../rules/combat/turns';
 import { GAP, GUTTER } from '../../theme/metrics';
 import { Button, Inline, Notice } from '../Kit';
+import { useQuickNote } from '../Notes/useQuickNote';
 import { DisputeNotice, useEnding } from './Disputes';
 import { ConditionPad } from './Pads/ConditionPad';
 import { DamagePad } from './Pads/DamagePad';
@@ -18,6 +19,14 @@ const PADS = { hp: DamagePad, conditions: ConditionPad, initiative: InitiativePa
 
 function MoreButton({ reorder }) {
   return <Button large icon="dots-vertical" label="More" once onPress={useFightMenu(reorder)} />;
+}
+
+function QuickNoteButton() {
+  const campaignId = useFightCampaign(useFight(({ encounter }) => encounter.id))?.id;
+  const quickNote = useQuickNote();
+  return (
+    <Button large tight once icon="pencil-plus" label="Quick note" onPress={() => quickNote(campaignId)} />
+  );
 }
 
 function TurnButton({ command, isPossible, captionOf, ...look }) {
@@ -55,6 +64,7 @@ export function FightControls({ controls, reorder }) {
       <Victory />
       <Inline>
         <MoreButton reorder={reorder} />
+        <QuickNoteButton />
         <TurnButton command="previousTurn" title="Previous" isPossible={canGoBack} />
         <TurnButton
           command="nextTurn"

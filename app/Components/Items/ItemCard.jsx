@@ -5,11 +5,13 @@ import { dotted } from '../../rules/text';
 import { frames } from '../../theme/palette';
 import { Txt } from '../Kit';
 import { Markdown } from '../Kit/Markdown';
+import { useCardRoom } from '../ShareImage/useCardRoom';
 import { Corners, Crest, Flourish } from './cardShapes';
 import { iconOf, inkOf } from './itemLook';
 
 /** One page of the card that players get. `text` is its share of the description, and `credit` its last line. */
 export function ItemCard({ item, text, first, credit }) {
+  const room = useCardRoom();
   const ink = inkOf(item);
   const attunement = attunementText(item);
   return (
@@ -31,7 +33,7 @@ export function ItemCard({ item, text, first, credit }) {
           </Txt>
         ) : null}
         <Flourish ink={ink} />
-        <Markdown>{text}</Markdown>
+        <Markdown room={room}>{text}</Markdown>
         <Txt kind="tiny" color="muted" center style={styles.credit}>
           {credit}
         </Txt>

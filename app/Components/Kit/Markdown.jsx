@@ -1,63 +1,20 @@
 import { useContext } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
-import { GAP, SMALLEST_TEXT, ScaleContext } from '../../theme/metrics';
+import { COLUMN, GAP, GUTTER, SMALLEST_TEXT, ScaleContext } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { fonts, type } from '../../theme/type';
-import { hasLinks, LinkedText, MarkdownLinks, markLinks, withoutMarks } from './markdownLinks';
-import { tableLayout } from './markdownTables';
+import { MarkdownLinks, markLinks } from './markdownLinks';
+import { forHeadings, rulesFor } from './markdownRules';
 
-/** With these rules off, HTML, links and images are never parsed, so they stay as they were typed. */
+/** With these rules off, HTML, links and images stay as they were typed, and an indented line is not code. */
 const parser = MarkdownIt({ html: false, linkify: false }).disable([
   'link',
   'image',
   'autolink',
   'reference',
+  'code',
 ]);
-
-const HEADINGS = [1, 2, 3, 4, 5, 6].map((level) => `heading${level}`);
-const forHeadings = (value) => Object.fromEntries(HEADINGS.map((name) => [name, value]));
-
-function renderCell(node, children, parents, look) {
-  const { columns, stacked } = tableLayout(parents);
-  const { heading, flexBasis, flexGrow } = columns[node.index];
-  return (
-    <View key={node.key} style={stacked ? styles.stackedCell : [styles.cell, { flexBasis, flexGrow }]}>
-      {stacked && <Text style={[look.th, styles.half]}>{withoutMarks(heading)}</Text>}
-      <View style={stacked && styles.half}>{children}</View>
-    </View>
-  );
-}
-
-const renderCode = (node, children, parents, look, inherited) => (
-  <Text key={node.key} style={[inherited, look[node.type]]}>
-    {withoutMarks(node.content).replace(/\n$/, '')}
-  </Text>
-);
-
-const rules = {
-  text: (node, children, parents, look, inherited) => (
-    <Text key={node.key} style={inherited}>
-      {hasLinks(node.content) ? <LinkedText text={node.content} /> : withoutMarks(node.content)}
-    </Text>
-  ),
-  code_inline: renderCode,
-  code_block: renderCode,
-  fence: renderCode,
-  ...forHeadings((node, children) => (
-    <View key={node.key} accessible role="heading" aria-level={3} style={styles.heading}>
-      {children}
-    </View>
-  )),
-  thead: (node, children, parents) => !tableLayout(parents).stacked && <View key={node.key}>{children}</View>,
-  tr: (node, children, parents) => (
-    <View key={node.key} style={tableLayout(parents).stacked ? styles.stackedRow : styles.row}>
-      {children}
-    </View>
-  ),
-  th: renderCell,
-  td: renderCell,
-};
 
 /** Bold and italic are a typeface and a colour: Android drops a bundled font that is asked for a style. */
 function lookAt(scale) {
@@ -76,10 +33,7 @@ function lookAt(scale) {
     em: { color: colors.gold, fontStyle: 'normal' },
     hr: { backgroundColor: colors.line },
     blockquote: { backgroundColor: colors.well, borderColor: colors.line, marginLeft: 0, padding: GAP },
-    bullet_list_icon: { marginLeft: 0 },
-    ordered_list_icon: { marginLeft: 0 },
     code_inline: code,
-    code_block: code,
     fence: code,
     table: { backgroundColor: colors.well, borderColor: colors.line, borderRadius: GAP, overflow: 'hidden' },
     th: { ...sized(type.small, colors.gold), fontFamily: fonts.strong, padding: 0 },
@@ -87,28 +41,30 @@ function lookAt(scale) {
   };
 }
 
-const NO_LINKS = [];
+const NONE = [];
+const GROWING = { maxFontSizeMultiplier: 1.6 };
+const FIXED = { allowFontScaling: false, maxFontSizeMultiplier: 1 };
+/** A screen's gutters and a frame's padding. */
+const USUAL_EDGES = 4 * GUTTER + 2;
 
-/** `links` are the app's own, as `{ start, end, label, onPress }` in order, by their place in the source. */
-export function Markdown({ links = NO_LINKS, children }) {
-  const scale = useContext(ScaleContext);
-  const look = lookAt(scale);
+/**
+ * `links` are the app's own, as `{ start, end, label, onPress }` in order, by their place in the source. One with a
+ * `text` shows that instead. The folded `words` are highlighted. `room` is the width for tables, if not a frame's.
+ * `fixedSize` ignores the phone's text size.
+ */
+export function Markdown({ links = NONE, words = NONE, room, fixedSize, children }) {
+  const look = lookAt(useContext(ScaleContext));
+  const { width, fontScale } = useWindowDimensions();
+  const growth = fixedSize ? FIXED : GROWING;
+  const space = {
+    room: room ?? Math.min(width, COLUMN) - USUAL_EDGES,
+    fontSize: look.td.fontSize * Math.min(fontScale, growth.maxFontSizeMultiplier),
+  };
   return (
     <MarkdownLinks value={links}>
-      <MarkdownDisplay markdownit={parser} rules={rules} style={look}>
+      <MarkdownDisplay markdownit={parser} rules={rulesFor(growth, space, words)} style={look}>
         {markLinks(children, links)}
       </MarkdownDisplay>
     </MarkdownLinks>
   );
 }
-
-const divider = { borderBottomWidth: 1, borderColor: colors.line };
-
-const styles = StyleSheet.create({
-  heading: { marginTop: 4, marginBottom: -4 },
-  row: { ...divider, flexDirection: 'row' },
-  cell: { flexShrink: 1, minWidth: 0, padding: 6 },
-  stackedRow: { ...divider, padding: 6 },
-  stackedCell: { flexDirection: 'row', gap: GAP },
-  half: { flex: 1 },
-});

@@ -100,7 +100,18 @@ export function Dialog({ title, close, footer, children }) {
 }
 
 /** A panel from the bottom edge. `tall` fills the height, as a List (with `scroll={false}`) needs. */
-export function Sheet({ title, subtitle, close, actions, pinned, footer, tall, scroll = true, children }) {
+export function Sheet({
+  title,
+  subtitle,
+  close,
+  actions,
+  pinned,
+  footer,
+  tall,
+  scroll = true,
+  scrollRef,
+  children,
+}) {
   const { bottom } = useSafeAreaInsets();
   const typing = useKeyboardShown();
   const [footerHeight, measureFooter] = useHeight();
@@ -123,7 +134,7 @@ export function Sheet({ title, subtitle, close, actions, pinned, footer, tall, s
         </View>
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         {scroll ? (
-          <Scroll style={!tall && styles.shrink} clearance={footer ? footerHeight : 0}>
+          <Scroll ref={scrollRef} style={!tall && styles.shrink} clearance={footer ? footerHeight : 0}>
             {children}
           </Scroll>
         ) : (

@@ -2,10 +2,10 @@ import { StyleSheet, Text } from 'react-native';
 import { colors } from '../../theme/palette';
 import { fonts } from '../../theme/type';
 
-/** `{ text, hit }` pieces as the children of a Txt, with each hit in gold. */
-export const markedText = (pieces) =>
+/** `{ text, hit }` pieces as the children of a Txt, with each hit in gold or in a `look` of its own. */
+export const markedText = (pieces, look = styles.hit) =>
   pieces.map(({ text, hit }, at) => (
-    <Text key={at} style={hit && styles.hit}>
+    <Text key={at} style={hit && look}>
       {text}
     </Text>
   ));

@@ -1,41 +1,61 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRecord } from '../../hooks/useRecords';
-import { isBlank, NOTE_SECTIONS } from '../../rules/notes';
-import { paginate, sectionsToShare } from '../../rules/notes/pages';
-import { Empty, Toggle } from '../Kit';
+import { recapOf, recapPages, recapText, sharableSections, USUAL_CHOICE } from '../../rules/notes/recap';
+import { Chip, Chips, Empty, Notice, Toggle } from '../Kit';
 import { SharePreview } from '../ShareImage/SharePreview';
-import { NotePage } from './NotePage';
+import { RecapPage } from './RecapPage';
 
-/** Previews a note as images. The choice of sections is never kept, so plans start off every time. */
+/** Previews a note's recap, and shares it as images or as text. The choice is never kept, so each share starts safe. */
 export function ShareNote({ note, close }) {
   const campaign = useRecord('campaigns', note.campaignId);
-  const [keys, setKeys] = useState(() => sectionsToShare(note));
-  const written = NOTE_SECTIONS.filter(({ key }) => !isBlank(note[key]));
-  const pages = paginate(note, keys).map((parts, at, all) => (
-    <NotePage
+  const [keys, setKeys] = useState(USUAL_CHOICE.keys);
+  const [described, setDescribed] = useState(USUAL_CHOICE.described);
+  const written = sharableSections(note);
+  const chosen = written.filter(({ key }) => keys.includes(key));
+  const recap = recapOf(note, { keys, described });
+  const pages = recapPages(recap).map((parts, at, all) => (
+    <RecapPage
       key={at}
       campaignName={campaign.name}
-      title={note.title}
-      sessionDate={note.sessionDate}
+      title={recap.title}
+      sessionDate={recap.sessionDate}
       parts={parts}
       place={all.length > 1 && `${at + 1} of ${all.length}`}
     />
   ));
+  const toggle = (key) => setKeys(keys.includes(key) ? keys.filter((each) => each !== key) : [...keys, key]);
 
   return (
-    <SharePreview title="Share as image" name={note.title} pages={pages} close={close}>
+    <SharePreview
+      title="Share the recap"
+      name={recap.title}
+      pages={pages}
+      text={recapText(recap, campaign.name)}
+      close={close}
+    >
       <View>
-        {written.map(({ key, title, secret }) => (
+        <Chips>
+          {written.map(({ key, title }) => (
+            <Chip
+              key={key}
+              text={title}
+              icon={keys.includes(key) ? 'check' : 'eye-off-outline'}
+              selected={keys.includes(key)}
+              onPress={() => toggle(key)}
+            />
+          ))}
+        </Chips>
+        {chosen.some(({ names }) => names) ? (
           <Toggle
-            key={key}
-            label={title}
-            detail={secret && (keys.includes(key) ? 'Players will see your plans' : 'Kept from players')}
-            value={keys.includes(key)}
-            onChange={(on) => setKeys(on ? [...keys, key] : keys.filter((each) => each !== key))}
+            label="Describe NPCs and locations"
+            detail={described ? 'All but their secrets' : 'Names alone'}
+            value={described}
+            onChange={setDescribed}
           />
-        ))}
+        ) : null}
       </View>
+      <Notice text={chosen.some(({ unshared }) => unshared) && 'Players will see your plans.'} />
       {pages.length === 0 ? (
         <Empty
           icon="image-off-outline"

@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { capturePng } from '../../platform/capture';
-import { shareFile } from '../../platform/share';
+import { shareFile, shareText } from '../../platform/share';
 import { fileName } from '../../rules/fileName';
 import { logAs, reportError } from '../../services/errors';
 import { colors } from '../../theme/palette';
 import { Button, IconButton, Inline, LiveText, Notice, Sheet } from '../Kit';
+import { PAGE_WIDTH } from './useCardRoom';
 
 /** iOS draws a taller view as a blank image, and reports success. */
 const TALLEST_PIXELS = 8192;
@@ -13,6 +14,15 @@ const TALLEST_PIXELS = 8192;
 const TOO_TALL = 'This page is too tall for an image. Make the phone’s text smaller and try again.';
 const NOT_DRAWN = 'Couldn’t make the image. Try again.';
 const NOT_SHARED = 'Couldn’t open the share sheet. Check that the phone has free space, and try again.';
+
+const failureOf = (sharing) =>
+  sharing.then(
+    () => null,
+    (error) => {
+      reportError(error, 'sharing');
+      return NOT_SHARED;
+    },
+  );
 
 function Pager({ at, count, onChange }) {
   return (
@@ -42,10 +52,12 @@ function Pager({ at, count, onChange }) {
 /**
  * A sheet that shows exactly what will be shared, and shares it as a PNG named after `name`.
  * `pages` holds one element for each image. Children, such as switches, go above the preview and are never drawn.
+ * With `text`, the same can be shared as a message.
  */
-export function SharePreview({ title, name, pages, close, children }) {
+export function SharePreview({ title, name, pages, text, close, children }) {
   const page = useRef(null);
-  const height = useRef(0);
+  const scroll = useRef(null);
+  const layout = useRef({ y: 0, height: 0 });
   const [wanted, setWanted] = useState(0);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState(null);
@@ -54,49 +66,63 @@ export function SharePreview({ title, name, pages, close, children }) {
 
   /** Resolves to what went wrong, if anything did. */
   async function drawAndShare() {
-    if (height.current * PixelRatio.get() > TALLEST_PIXELS) return TOO_TALL;
+    if (layout.current.height * PixelRatio.get() > TALLEST_PIXELS) return TOO_TALL;
     const uri = await capturePng(page.current).catch(logAs('drawing an image'));
     if (!uri) return NOT_DRAWN;
     const file = { name: fileName(name, several ? `-${at + 1}.png` : '.png'), mimeType: 'image/png', uri };
-    return shareFile(file).then(
-      () => null,
-      (error) => {
-        reportError(error, 'sharing an image');
-        return NOT_SHARED;
-      },
-    );
+    return failureOf(shareFile(file));
   }
 
-  async function share() {
+  const sendText = () => failureOf(shareText({ name: fileName(name, '.txt'), text }));
+
+  async function share(send) {
     setBusy(true);
-    setFailure(await drawAndShare());
+    setFailure(await send());
     setBusy(false);
   }
+
+  function turnTo(number) {
+    setWanted(number);
+    scroll.current?.scrollTo({ y: layout.current.y, animated: false });
+  }
+
+  const idle = { large: true, once: true, disabled: busy || pages.length === 0 };
 
   const footer = (
     <>
       <Notice danger text={failure} />
-      {several ? <Pager at={at} count={pages.length} onChange={setWanted} /> : null}
-      <Button
-        large
-        once
-        tone="primary"
-        icon="share-variant"
-        title={several ? `Share page ${at + 1}` : 'Share image'}
-        disabled={busy || pages.length === 0}
-        onPress={share}
-      />
+      {several ? <Pager at={at} count={pages.length} onChange={turnTo} /> : null}
+      <Inline>
+        {text ? (
+          <Button {...idle} title="As text" label="Share as text" onPress={() => share(sendText)} />
+        ) : null}
+        <Button
+          {...idle}
+          grow
+          tone="primary"
+          icon="share-variant"
+          title={several ? `Share page ${at + 1}` : 'Share image'}
+          onPress={() => share(drawAndShare)}
+        />
+      </Inline>
     </>
   );
 
   return (
-    <Sheet tall title={title} subtitle="This is what players will see." close={close} footer={footer}>
+    <Sheet
+      tall
+      title={title}
+      subtitle="This is what players will see."
+      close={close}
+      footer={footer}
+      scrollRef={scroll}
+    >
       {children}
       <View
         ref={page}
         testID="share-page"
         collapsable={false}
-        onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => (layout.current = nativeEvent.layout)}
         style={styles.page}
       >
         {pages[at]}
@@ -106,6 +132,6 @@ export function SharePreview({ title, name, pages, close, children }) {
 }
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: 420, alignSelf: 'center', backgroundColor: colors.night },
+  page: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center', backgroundColor: colors.night },
   place: { flex: 1 },
 });

@@ -1,23 +1,19 @@
 import { fileName } from '../fileName';
 import { isBlank, linesOf, newestFirst, NOTE_SECTIONS } from '../notes';
 
-/** A note is plain text, so what Markdown would act on is escaped. A list stays a list. */
-const escaped = (line) =>
-  line
-    .replace(/[\\`*_[\]<>|~$]|&(?=#?\w+;)/g, '\\$&')
-    .replace(/^(\s*(?:(?:[-+]|\d+[.)])\s+)*)(#|=+\s*$|-[-\s]*$)/, '$1\\$2')
-    .replace(/^( {4}|\t)\s*/, '   ');
+/** A title is plain text, so what Markdown would act on is escaped. */
+const escaped = (title) => title.replace(/[\\`*_[\]<>|~$#]|&(?=#?\w+;)/g, '\\$&');
 
-/** Two spaces end a line without ending its paragraph. */
+/** A note is Markdown already, but one that keeps its line breaks and shows HTML as typed. */
 const body = (text) =>
   linesOf(text.trim())
-    .map((line) => escaped(line.trimEnd()))
+    .map((line) => line.trimEnd().replace(/(?<!\\)<(?=[a-z/!?])/gi, '\\<'))
     .join('\n')
     .replace(/(?<=[^\n])\n(?=[^\n])/g, '  \n');
 
 export const noteAsMarkdown = (note) =>
   `${[
-    `# ${escaped(linesOf(note.title).join(' ')).replace(/(?<!\\)#$/, '\\#')}`,
+    `# ${escaped(linesOf(note.title).join(' '))}`,
     note.sessionDate,
     ...NOTE_SECTIONS.flatMap(({ key, title }) =>
       isBlank(note[key]) ? [] : [`## ${title}`, body(note[key])],

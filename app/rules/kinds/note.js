@@ -12,6 +12,8 @@ const schema = f.record({
   npcs: f.text('NPCs'),
   locations: f.text('Locations'),
   plans: f.text('Next-session plans'),
+  /** The name of the campaign that this is a copy from. */
+  copiedFrom: v.optional(f.line('Copied from')),
   /** Orders the notes of one day. A backup file may leave it out. */
   createdAt: v.optional(f.createdAt),
   updatedAt: f.updatedAt,

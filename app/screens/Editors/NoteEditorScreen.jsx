@@ -6,6 +6,7 @@ import { useNoteActions } from '../../Components/Notes/useNoteActions';
 import { HistoryButton } from '../../Components/Records/HistoryButton';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useChildren } from '../../hooks/useRecords';
 import { latestPlanned, NOTE_SECTIONS } from '../../rules/notes';
 import { noteForm } from '../../services/kinds/note';
@@ -39,13 +40,15 @@ function DeleteButton({ id }) {
 function NoteEditor({ params, notes }) {
   const { records } = useApp();
   const editor = useEditor(noteForm, params);
+  const { toast } = useFeedback();
   const { share } = useNoteActions();
   const { record, errors } = editor;
 
   const previous = latestPlanned(notes, record);
 
   async function shareSaved() {
-    if (await editor.finish()) share(records.get('notes', editor.id));
+    if (!record && !editor.touched && !editor.restored) toast('There is nothing to share yet.');
+    else if (await editor.finish()) share(records.get('notes', editor.id));
   }
 
   return (

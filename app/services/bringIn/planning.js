@@ -1,6 +1,6 @@
 import { dayBeforeNotes, fillDays } from '../../rules/bringIn/adding/dating';
 import { UNNAMED } from '../../rules/bringIn/records/monster';
-import { dayOf } from '../../rules/dates';
+import { nightOf } from '../../rules/dates';
 import { COLLECTIONS } from '../../rules/kinds';
 import { fold } from '../../rules/text';
 import { editionFor } from '../editions';
@@ -111,7 +111,7 @@ function dateNotes({ records, now }, rows) {
         records.get('notes', row.id)?.sessionDate ??
         (row.find.undated ? undefined : row.find.record.sessionDate),
     );
-    const days = fillDays(known, dayBeforeNotes(records.children('notes', id) ?? [], dayOf(now())));
+    const days = fillDays(known, dayBeforeNotes(records.children('notes', id) ?? [], nightOf(now())));
     own.forEach((row, at) => (row.day = days[at]));
   }
 }

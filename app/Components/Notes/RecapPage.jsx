@@ -5,12 +5,15 @@ import { dotted } from '../../rules/text';
 import { ScaleContext } from '../../theme/metrics';
 import { frames } from '../../theme/palette';
 import { Txt } from '../Kit';
+import { Markdown } from '../Kit/Markdown';
+import { useCardRoom } from '../ShareImage/useCardRoom';
 
 /** An image reads the same whatever size of text its maker's phone uses. */
 const Ink = (props) => <Txt allowFontScaling={false} {...props} />;
 
-/** One image of a shared note. `parts` is one of `paginate`'s pages, and `place` says which. */
-export function NotePage({ campaignName, title, sessionDate, parts, place }) {
+/** One image of a shared note. `parts` is one of `recapPages`, and `place` says which. */
+export function RecapPage({ campaignName, title, sessionDate, parts, place }) {
+  const room = useCardRoom();
   return (
     <ScaleContext value={1}>
       <View style={styles.mat}>
@@ -29,7 +32,9 @@ export function NotePage({ campaignName, title, sessionDate, parts, place }) {
               <Ink kind="name" color="gold">
                 {part.continued ? `${part.title}, continued` : part.title}
               </Ink>
-              <Ink>{part.text}</Ink>
+              <Markdown fixedSize room={room}>
+                {part.text}
+              </Markdown>
             </View>
           ))}
         </Gradient>

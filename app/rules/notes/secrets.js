@@ -1,0 +1,115 @@
+// What only the game master may read. docs/notes.md says how far each kind of secret runs.
+import { headingLevel, indentOf, isBlank, isListItem, linesOf, LIST_MARK } from '../markdown/lines';
+
+const WORD = "(?:secrets?|[gd]m(?:['’]s)?(?:[ -](?:only|notes?|secrets?))?)";
+const MAY_HOLD_ONE = /secret|[gd]m/i;
+
+/** The label at the start of a line, after any bullet, emphasis or emoji: "Secret:", "**GM only** –", "[!secret]". */
+const LABEL = new RegExp(
+  `^(?:[^a-z\\u00c0-\\u1fff\\u3040-\\ud7ff]|\\[x\\]){0,40}${WORD}` +
+    '(?:[*_)\\s]{0,6}(?:[:：–—\\]]|-\\s|$)|\\.[*_]|[*_]{1,3}\\.)(?:[*_]+(?=\\s|$))?[:+-]?\\s*',
+  'i',
+);
+/** The same after a sentence, or in brackets. */
+const INNER_LABEL = new RegExp(
+  `(?:(?<=[.!?;:,|—–-][\\s*_”"’)\\]]{0,6})|[([]|(?<=\\s)(?=[*_]{0,3}[gd]m))[*_]{0,3}${WORD}[*_]{0,3} ?[:：][*_]{0,3}\\s*`,
+  'i',
+);
+
+const leadsOn = (words) => /(?:^|[:：])[\s*_]*$/.test(words);
+
+function extentOf(line, before, words) {
+  const level = headingLevel(line);
+  if (level) return { level };
+  const opensParagraph = isBlank(before) || headingLevel(before) > 0 || line.includes('[!');
+  const kind = isListItem(line) ? 'item' : opensParagraph || leadsOn(words) ? 'paragraph' : 'line';
+  return { kind, indent: indentOf(line), last: words };
+}
+
+function reaches({ level, kind, indent, last }, line, before) {
+  if (level) return !headingLevel(line) || headingLevel(line) > level;
+  if (indentOf(line) > indent + 1) return true;
+  if (headingLevel(line)) return false;
+  if (isBlank(before)) return kind === 'paragraph' && (leadsOn(last) || [last, line].every(isListItem));
+  if (kind === 'line') return /^[\s>]*\p{Ll}/u.test(line);
+  return kind === 'paragraph' || !isListItem(line);
+}
+
+/**
+ * Each line as `{ open, secret }`: the part that anyone may read, and the rest without its label.
+ * Either is undefined if the line has no such part.
+ */
+export function readSecrets(text) {
+  const lines = linesOf(text);
+  if (!MAY_HOLD_ONE.test(text)) return lines.map((open) => ({ open }));
+  let extent = null;
+  return lines.map((line, at) => {
+    const before = lines[at - 1] ?? '';
+    if (extent && isBlank(line)) return { open: '', secret: '' };
+    if (extent && !reaches(extent, line, before)) extent = null;
+    const label = LABEL.exec(line);
+    if (label || extent) {
+      const secret = label ? line.slice(label[0].length) : line;
+      const own = label && extentOf(line, before, secret);
+      // A label inside a secret can only lengthen it.
+      const isWider = own && !extent?.level && (extent?.kind !== 'paragraph' || own.level);
+      extent = isWider && !(own.indent > extent?.indent) ? own : { ...extent, last: secret };
+      return { secret };
+    }
+    const inner = INNER_LABEL.exec(line);
+    if (!inner) return { open: line };
+    const secret = line.slice(inner.index + inner[0].length);
+    extent = { kind: leadsOn(secret) ? 'paragraph' : 'line', indent: indentOf(line), last: secret };
+    return {
+      open: line.slice(0, inner.index).replace(/[\s:;,—–-]+$/, ''),
+      secret: /^[([]/.test(inner[0]) ? secret.replace(/[)\]](\.?)\s*$/, '$1') : secret,
+    };
+  });
+}
+
+export const withoutSecrets = (text) =>
+  readSecrets(text)
+    .flatMap(({ open }) => open ?? [])
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .replace(/^\s*\n|\s+$/g, '');
+
+/** The text in order, as `{ text, secret }` runs. None is blank. */
+export function splitSecrets(text) {
+  const runs = [];
+  function add(line, secret) {
+    const last = runs.at(-1);
+    if (last && (last.secret === secret || isBlank(line))) last.lines.push(line);
+    else runs.push({ lines: [line], secret });
+  }
+  for (const { open, secret } of readSecrets(text)) {
+    if (open !== undefined) add(open, false);
+    if (secret) add(secret, true);
+  }
+  return runs
+    .map(({ lines, secret }) => ({ text: lines.join('\n').replace(/^\s*\n|\s+$/g, ''), secret }))
+    .filter((run) => run.text);
+}
+
+const TYPED_LABEL = 'Secret: ';
+
+/** Puts the label on the line that holds the cursor, or takes it off. Gives the new `text` and `cursor`. */
+export function toggleSecret(text, cursor) {
+  const lineStart = cursor > 0 ? text.lastIndexOf('\n', cursor - 1) + 1 : 0;
+  const [line] = linesOf(text.slice(lineStart));
+  const start = lineStart + (LIST_MARK.exec(line) ?? /^\s*(?:#+ |> ?)?/.exec(line))[0].length;
+  const removed = /^(?:secret|gm): ?/i.exec(text.slice(start))?.[0].length ?? 0;
+  const added = removed ? '' : TYPED_LABEL;
+  return {
+    text: text.slice(0, start) + added + text.slice(start + removed),
+    cursor: Math.max(start, cursor - removed) + added.length,
+  };
+}
+
+/** Every paragraph of the text as a secret. */
+export const asSecret = (text) =>
+  text
+    .trim()
+    .split(/\n\s*\n|\n(?=\s*#)/)
+    .map((paragraph) => (/^secret:/i.test(paragraph) ? paragraph : TYPED_LABEL + paragraph))
+    .join('\n\n');

@@ -1,0 +1,138 @@
+import fc from 'fast-check';
+import { PAGE_LINES } from '../../../app/rules/markdown/pages';
+import { recapOf, recapPages, recapText } from '../../../app/rules/notes/recap';
+import { asSecret, splitSecrets, toggleSecret, withoutSecrets } from '../../../app/rules/notes/secrets';
+
+const EMPTY = {
+  title: 'The Ford',
+  sessionDate: '2027-01-10',
+  summary: '',
+  keyEvents: '',
+  npcs: '',
+  locations: '',
+  plans: '',
+};
+
+describe('a secret', () => {
+  test.each([
+    ['Open.\n\nSecret: x\nX too\n\nMore.', 'Open.\n\nMore.'],
+    ['Open.\r\ngm: x\r\nMore.', 'Open.\nMore.'],
+    ['Open.\nSecret: x, wrapped\nover x lines\nMore.', 'Open.\nMore.'],
+    ['- Open\n- **Secret:** x\n  - x\n\n  x\n- More', '- Open\n\n- More'],
+    ['1. Open\n2. DM note — x\n3. More', '1. Open\n3. More'],
+    ['Open.\n\nSecret:\n\nX\nX\n\nMore.', 'Open.\n\nMore.'],
+    ['Open.\nSecret: the spies are:\n\n- X\n\n- X\n\nMore.', 'Open.\n\nMore.'],
+    ['Open.\n## Secrets\nX\n\n### X\n\nSecret: x\n\nX\n## More', 'Open.\n\n## More'],
+    ['Open.\n> [!secret]- X\n> X\n>\n> X\n\nMore.', 'Open.\n\nMore.'],
+    ['🤫 SECRET： x', ''],
+    ['**Secret.** X', ''],
+    ['We crossed. Secret: x. X.\nMore.', 'We crossed.\nMore.'],
+    ['We crossed (GM: x)', 'We crossed'],
+    ['Ysolde: secret: x', 'Ysolde'],
+  ])('is left out of %j', (text, open) => expect(withoutSecrets(text)).toBe(open));
+
+  test.each([
+    'Secret door: behind the altar',
+    'They learned the secret: it floats.',
+    'Secretly, we left.',
+    'Dogma: none',
+  ])('is not %j', (text) => expect(withoutSecrets(text)).toBe(text));
+
+  test('is read in its place, without its label', () => {
+    expect(splitSecrets('One.\n\n**GM:** Two\nThree\n\nFour (secret: five).')).toEqual([
+      { text: 'One.', secret: false },
+      { text: 'Two\nThree', secret: true },
+      { text: 'Four', secret: false },
+      { text: 'five.', secret: true },
+    ]);
+  });
+
+  test('is switched on and off for the line with the cursor', () => {
+    const on = toggleSecret('One\n- Two', 8);
+    expect(on).toEqual({ text: 'One\n- Secret: Two', cursor: 16 });
+    expect(toggleSecret(on.text, on.cursor)).toEqual({ text: 'One\n- Two', cursor: 8 });
+  });
+
+  test('can be made of any text', () => {
+    const piece = fc.constantFrom(
+      'x',
+      'X',
+      '\n',
+      '\n\n',
+      '- ',
+      '# ',
+      '  ',
+      'GM: ',
+      'Secret: ',
+      ':',
+      '1. ',
+      '> ',
+    );
+    fc.assert(
+      fc.property(fc.array(piece, { maxLength: 12 }), (pieces) => {
+        expect(withoutSecrets(asSecret(pieces.join('')))).toBe('');
+      }),
+      { numRuns: 2000 },
+    );
+  });
+});
+
+describe('a recap', () => {
+  const note = {
+    ...EMPTY,
+    summary: 'We met [[The Lich|a stranger]].',
+    npcs: 'Ysolde: secretly serves the lich\nGrell (a spy)\n  - and a thief\nBrann secretly pays them\nSecret: x',
+    plans: 'Ambush',
+  };
+
+  test('has names alone and no plans, unless asked', () => {
+    expect(recapText(recapOf(note), 'Frost Crown')).toBe(
+      'The Ford\nFrost Crown · 10 Jan 2027\n\nSummary\nWe met a stranger.\n\nNPCs\nYsolde\nGrell\nBrann',
+    );
+    const [npcs, plans] = recapOf(note, { keys: ['npcs', 'plans'], described: true }).sections;
+    expect([npcs.text, plans.text]).toEqual([note.npcs.replace('\nSecret: x', ''), 'Ambush']);
+  });
+
+  test('has pages that hold every character in order, and none is blank or too long', () => {
+    const piece = fc.oneof(
+      fc.constantFrom(
+        '\n',
+        '\r\n',
+        '\n\n\n',
+        ' ',
+        '\t',
+        '👨‍👩‍👧',
+        '**',
+        '<b>',
+        '\n- ',
+        '\n# ',
+        'W'.repeat(900),
+        '\n'.repeat(90),
+      ),
+      fc.lorem({ maxCount: 60 }),
+    );
+    const text = fc.array(piece, { maxLength: 60, size: 'max' }).map((pieces) => pieces.join(''));
+    const bare = (value) => value.replace(/\s/g, '');
+    fc.assert(
+      fc.property(text, text, (summary, keyEvents) => {
+        const pages = recapPages(recapOf({ ...EMPTY, summary, keyEvents }));
+        expect(bare(pages.flatMap((page) => page.map((part) => part.text)).join(''))).toBe(
+          bare(summary + keyEvents),
+        );
+        for (const page of pages) {
+          const lines = page.flatMap((part) => part.text.split('\n'));
+          expect(lines.reduce((rows, line) => rows + Math.ceil([...line].length / 40), 0)).toBeLessThan(
+            PAGE_LINES * 1.5,
+          );
+          for (const part of page) expect(part.text).toMatch(/^[^\s\u200d]/);
+        }
+      }),
+    );
+  });
+
+  test('breaks a long paragraph between words, and says that a section continues', () => {
+    const pages = recapPages(recapOf({ ...EMPTY, summary: 'lantern '.repeat(500) }));
+    expect(pages.map(([part]) => part.continued)).toEqual([false, true, true]);
+    for (const [part] of pages) expect(part.text).toMatch(/^lantern( lantern)*$/);
+  });
+});
