@@ -5,10 +5,13 @@ import { startFight, switchToFight } from '../store/fightActions';
 import { useApp } from './useApp';
 import { useFeedback } from './useFeedback';
 
-const launch = (app, campaignId, partyId, groupId, bossId) =>
-  startFight(app, { campaignId, partyId, groupId, bossId });
+const launch = (app, campaignId, partyId, groupId, bossId, replacedId) =>
+  startFight(app, { campaignId, partyId, groupId, bossId, replacedId });
 
-/** `start({ campaignId, partyId, groupId, bossId })` and `resume(encounterId)` both lead to the Combat tab. */
+/**
+ * `start({ campaignId, partyId, groupId, bossId }, replacedId)` and `resume(encounterId)` both lead to the Combat tab.
+ * `replacedId` is a setup that the new one takes the place of.
+ */
 export function useFightLauncher() {
   const app = useApp();
   const navigation = useNavigation();
@@ -16,15 +19,19 @@ export function useFightLauncher() {
 
   const show = () => navigation.navigate('Combat', { screen: 'Fight', pop: true });
   return {
-    async start({ campaignId, partyId, groupId, bossId }) {
+    async start({ campaignId, partyId, groupId, bossId }, replacedId) {
       const pausing = app.records.get('encounters', currentFightId(app))?.status === 'active';
       // Passed one by one, so that `run` can tell a double tap from another fight.
-      const missing = await run(launch, campaignId, partyId, groupId, bossId);
+      const missing = await run(launch, campaignId, partyId, groupId, bossId, replacedId);
       if (missing) show();
       if (missing?.length) toast(describeMissing(missing));
       else if (missing && pausing)
         toast('The last fight is paused. Find it in the menu, under Other fights.');
     },
-    resume: async (id) => (await run(switchToFight, id)) && show(),
+    async resume(id) {
+      const resumed = await run(switchToFight, id);
+      if (resumed) show();
+      return resumed;
+    },
   };
 }

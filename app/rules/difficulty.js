@@ -24,6 +24,9 @@ const METHODS = {
   },
 };
 
+/** The difficulties that an edition has, easiest first. */
+export const ratingsOf = (edition) => METHODS[edition].ratings;
+
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 /**

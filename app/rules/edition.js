@@ -29,3 +29,6 @@ export const exhaustionOnD20 = (level, kind, edition) =>
 
 /** Whether a grappled creature has disadvantage against all but its grappler. */
 export const grappleHindersAttacks = (edition) => edition !== '2014';
+
+/** In 2014 a lair acts on initiative 20. In 2024 it gives its owner more uses instead. */
+export const takesLairTurn = (edition) => edition === '2014';

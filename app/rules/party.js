@@ -51,6 +51,8 @@ export function longRested(character, { keepsLoweredMaximum } = {}) {
 export const shortRested = (character, healing) =>
   stateOf(character, !character.dead && { currentHp: currentHp(character) + healing });
 
+export const living = (characters) => characters.filter(({ dead }) => !dead);
+
 export const inSeatOrder = (characters) => sortBy(characters, (character) => character.order);
 
 /** What has happened to a character, apart from wounds: "Stable · Exhaustion 2". Empty if nothing has. */
@@ -72,16 +74,22 @@ export const describeHealth = (character) =>
     describeState(character),
   );
 
-/** "4 characters · level 5 · 2 wounded" */
-export function describeParty(characters) {
+/** "level 5" or "levels 4–5". Empty if nobody has one. */
+export function describeLevels(characters) {
   const levels = characters.map((character) => character.level).filter(Boolean);
   const [low, high] = [Math.min(...levels), Math.max(...levels)];
-  const living = characters.filter(({ dead }) => !dead);
-  const wounded = living.filter(isWounded).length;
+  if (levels.length === 0) return '';
+  return low === high ? `level ${low}` : `levels ${low}–${high}`;
+}
+
+/** "4 characters · level 5 · 2 wounded" */
+export function describeParty(characters) {
+  const alive = living(characters);
+  const wounded = alive.filter(isWounded).length;
   return dotted(
     counted(characters.length, 'character'),
-    levels.length > 0 && (low === high ? `level ${low}` : `levels ${low}–${high}`),
+    describeLevels(characters),
     wounded > 0 && `${wounded} wounded`,
-    living.length < characters.length && `${characters.length - living.length} dead`,
+    alive.length < characters.length && `${characters.length - alive.length} dead`,
   );
 }

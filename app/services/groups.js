@@ -1,41 +1,53 @@
 import { bossCr, bossXp } from '../rules/boss';
 import { rateEncounter } from '../rules/difficulty';
 import { pick } from '../rules/equal';
-import { creatureXps, totalXp, withBoss, withMonster } from '../rules/group';
+import { creatureXps, givenName, totalXp, withBoss, withMonster } from '../rules/group';
+import { candidatesIn, suggestFoes } from '../rules/groups/suggest';
+import { living } from '../rules/party';
 import { save } from '../rules/records/changes';
 import { patchWithDraft } from '../rules/records/drafts';
 import { Refusal } from '../rules/refusal';
+import { browseEntries } from './browse';
 import { editionFor, monsterChoice, resolveEntry } from './editions';
 import { linkOnCreate } from './links';
 
-function monsterMember(app, { monsterId, qty, edition: pinned }, edition) {
+/** A line's creature under the name that the line gives it. Its usual one is `kind`. */
+const playing = (creature, line) => ({
+  ...creature,
+  ...pick(line, ['qty', 'ally', 'round']),
+  kind: creature.name,
+  name: givenName(line) || creature.name,
+});
+
+function monsterMember(app, { monsterId, edition: pinned }, edition) {
   const row = resolveEntry(app, 'monster', monsterId, edition, pinned);
-  if (!row) return { id: monsterId, name: 'Unknown monster', qty, xp: 0, missing: true };
-  return { ...pick(row, ['id', 'name', 'cr', 'xp', 'edition']), qty };
+  if (!row) return { id: monsterId, name: 'Unknown monster', xp: 0, missing: true };
+  return pick(row, ['id', 'name', 'cr', 'xp', 'edition']);
 }
 
-function bossMember(app, { bossId, qty }, campaignId) {
+function bossMember(app, { bossId }, campaignId) {
   const boss = app.records.find('bosses', bossId);
-  if (!boss) return { id: bossId, name: 'Deleted boss', qty, xp: 0, missing: true, deleted: true };
+  if (!boss) return { id: bossId, name: 'Deleted boss', xp: 0, missing: true, deleted: true };
   const edition = editionFor(app, campaignId, boss.editionOverride);
-  return { id: bossId, name: boss.name, cr: bossCr(boss), xp: bossXp(boss), edition, qty };
+  return { id: bossId, name: boss.name, cr: bossCr(boss), xp: bossXp(boss), edition };
 }
 
 /** A group as a campaign sees it: each monster's counterpart in that edition, the XP, and the difficulty for a party. */
 export function assessGroup(app, group, { campaignId, partyId }) {
   const edition = editionFor(app, campaignId);
-  const monsters = group.entries.map((entry) => monsterMember(app, entry, edition));
-  const bosses = group.bosses.map((entry) => bossMember(app, entry, campaignId));
+  const monsters = group.entries.map((entry) => playing(monsterMember(app, entry, edition), entry));
+  const bosses = group.bosses.map((entry) => playing(bossMember(app, entry, campaignId), entry));
   const members = [...bosses, ...monsters];
   const xps = creatureXps(members);
-  const levels = partyId ? app.records.children('characters', partyId).map((row) => row.level) : [];
+  const levels = partyId ? living(app.records.children('characters', partyId)).map((row) => row.level) : [];
   return {
     edition,
     monsters,
     bosses,
     members,
+    levels,
     xp: totalXp(members),
-    runnable: xps.length > 0,
+    runnable: members.some((member) => !member.missing),
     difficulty: xps.length > 0 ? rateEncounter({ xps, levels, edition }) : null,
   };
 }
@@ -45,6 +57,22 @@ export const withCreature = (app, group, row, edition) =>
   row.custom
     ? { bosses: withBoss(group.bosses, row) }
     : { entries: withMonster(group.entries, row, monsterChoice(app, row, edition)) };
+
+/** The same for several of each: `lines` are `{ row, qty }`. */
+export const withCreatures = (app, group, lines, edition) =>
+  lines
+    .flatMap(({ row, qty }) => Array(qty).fill(row))
+    .reduce((soFar, row) => ({ ...soFar, ...withCreature(app, soFar, row, edition) }), group);
+
+/** Foes that would bring an assessed group to `wanted.rating`, from its `habitat` and `type`, or null. */
+export function suggestFor(app, { members, levels, edition }, wanted) {
+  const rows = browseEntries(app, 'monster', edition).map(({ row }) => row);
+  const present = members
+    .filter((member) => !member.ally && !member.missing)
+    .map(({ id, qty }) => ({ row: app.library.find('monster', id), qty }));
+  const candidates = candidatesIn(rows, wanted);
+  return suggestFoes({ candidates, present, levels, edition, rating: wanted.rating }, app.die);
+}
 
 function listedMonster({ library }, id) {
   const monster = library.find('monster', id);

@@ -7,6 +7,7 @@ import { byName, fold, sortBy } from '../rules/text';
 import { weakMemo } from '../rules/weakMemo';
 import { fightsOf } from './campaignSummary';
 import { editionFor, resolveEntry } from './editions';
+import { inPlayOrder } from './groupOrder';
 import { HUB_SECTIONS, RECORD_TYPES } from './kinds';
 
 const plannedNote = weakMemo(latestPlanned);
@@ -19,7 +20,7 @@ const gathered = weakMemo((noteEntries) => {
 /** The 'npcs' or 'locations' in a hub's notes. */
 export const namesIn = (contents, field) => gathered(contents.entries.note)[field];
 
-/** What a campaign links of one kind, the most recently linked or changed first. */
+/** What a campaign links of one kind, groups in play order, and the rest most recently linked or changed first. */
 function linkedEntries(app, campaignId, { type, collection, noun }) {
   const edition = editionFor(app, campaignId);
   const entries = app.records
@@ -33,6 +34,7 @@ function linkedEntries(app, campaignId, { type, collection, noun }) {
         ? [{ type, id, name: record?.name ?? `Unknown ${noun}`, record, link }]
         : [];
     });
+  if (type === 'group') return inPlayOrder(entries);
   const now = app.now();
   return sortBy(
     byName(entries),

@@ -2,11 +2,23 @@ import { targetsOf } from '../rules/kinds';
 import { linkKey } from '../rules/kinds/link';
 import { setDeviceValue, remove, save } from '../rules/records/changes';
 
+export const linksOf = ({ records }, campaignId, entityType) =>
+  records.children('links', campaignId).filter((link) => link.entityType === entityType);
+
+/** The changes that link these to a campaign, each after what it has of their type. */
+export function linking(app, campaignId, entityType, entityIds) {
+  const last = linksOf(app, campaignId, entityType).reduce(
+    (most, { order }) => Math.max(most, order ?? -1),
+    -1,
+  );
+  return entityIds.map((entityId, at) =>
+    save('links', { campaignId, entityType, entityId, order: last + 1 + at }),
+  );
+}
+
 /** The change that links a new record to the campaign it was made in, if that is still there. */
-export const linkOnCreate = ({ records }, { id, campaignId, isNew }, entityType) =>
-  isNew && records.get('campaigns', campaignId)
-    ? [save('links', { campaignId, entityType, entityId: id })]
-    : [];
+export const linkOnCreate = (app, { id, campaignId, isNew }, entityType) =>
+  isNew && app.records.get('campaigns', campaignId) ? linking(app, campaignId, entityType, [id]) : [];
 
 export const removalStampId = (campaignId) => `removedFrom:${campaignId}`;
 
@@ -18,6 +30,13 @@ export const linksTo = (records, entityType, entityId) =>
 
 export const campaignsUsing = ({ records }, entityType, entityId) =>
   linksTo(records, entityType, entityId).map((link) => records.get('campaigns', link.campaignId));
+
+/** The id of the campaign that a record was opened from, else of the only one that links it. */
+export function campaignOfRecord({ records }, entityType, entityId, openedFrom) {
+  if (openedFrom) return openedFrom;
+  const links = linksTo(records, entityType, entityId);
+  return links.length === 1 ? links[0].campaignId : undefined;
+}
 
 /** A bundled entry is one thing in both its editions, so it may be linked under its other id. */
 function counterpartOf({ library }, entityType, entityId) {
@@ -34,9 +53,12 @@ export function findLink(app, campaignId, entityType, entityId) {
 export const addLinks = (app, campaignIds, entityType, entityIds) =>
   app.records.commit(() =>
     campaignIds.flatMap((campaignId) =>
-      entityIds
-        .filter((entityId) => !findLink(app, campaignId, entityType, entityId))
-        .map((entityId) => save('links', { campaignId, entityType, entityId })),
+      linking(
+        app,
+        campaignId,
+        entityType,
+        entityIds.filter((entityId) => !findLink(app, campaignId, entityType, entityId)),
+      ),
     ),
   );
 

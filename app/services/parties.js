@@ -1,10 +1,10 @@
-import { lastChange } from '../rules/dates';
+import { ms } from '../rules/dates';
 import { changedKeys } from '../rules/equal';
 import { stateOf, UNHURT } from '../rules/party';
 import { patch, put } from '../rules/records/changes';
 import { sortBy } from '../rules/text';
 import { editionFor } from './editions';
-import { campaignsUsing } from './links';
+import { campaignOfRecord, findLink, linking, linksOf } from './links';
 
 export const statePatch = ({ now }, id, state) => patch('characters', id, { ...state, hpChangedAt: now() });
 
@@ -26,22 +26,35 @@ export const restParty = (app, partyId, rested) =>
       .map((stored) => statePatch(app, stored.id, rested(stored))),
   );
 
-/** That of the campaign it was opened from, else of the only one that has it. */
-export function editionOfParty(app, partyId, campaignId) {
-  const linking = campaignsUsing(app, 'party', partyId);
-  return editionFor(app, campaignId ?? (linking.length === 1 ? linking[0].id : null));
+export const editionOfParty = (app, partyId, campaignId) =>
+  editionFor(app, campaignOfRecord(app, 'party', partyId, campaignId));
+
+/** A campaign's parties, in the order that they were linked. */
+export function partiesOf(app, campaignId) {
+  const linked = linksOf(app, campaignId, 'party').map((link) => ({
+    party: app.records.get('parties', link.entityId),
+    place: link.order ?? -1,
+  }));
+  const oldestFirst = sortBy(linked, ({ party }) => `${party.createdAt} ${party.id}`);
+  return sortBy(oldestFirst, ({ place }) => place).map(({ party }) => party);
 }
 
-/** The campaign's party: of those linked, the one that last joined one of its fights. */
-export function campaignParty({ records, now }, campaignId) {
-  const linked = records
-    .children('links', campaignId)
-    .filter((link) => link.entityType === 'party')
-    .map((link) => link.entityId);
-  const fights = records
+/** The party that a campaign's Run takes: the chosen one, else the one that last fought, else the first linked. */
+export function campaignParty(app, campaignId) {
+  const parties = partiesOf(app, campaignId);
+  if (parties.length < 2) return parties[0];
+  const linked = (id) => parties.find((party) => party.id === id);
+  const chosen = linked(app.records.get('campaigns', campaignId).partyId);
+  if (chosen) return chosen;
+  const fought = app.records
     .all('encounters')
-    .filter((row) => row.campaignId === campaignId && linked.includes(row.partyId));
-  const today = now();
-  const last = sortBy(fights, (fight) => lastChange(fight, today)).at(-1);
-  return records.get('parties', last?.partyId ?? linked[0]);
+    .filter((fight) => fight.campaignId === campaignId && fight.status !== 'setup' && linked(fight.partyId));
+  return linked(sortBy(fought, (fight) => ms(fight.createdAt)).at(-1)?.partyId) ?? parties[0];
 }
+
+/** Makes a party the campaign's, and links it if need be. Resolves to the undo. */
+export const chooseParty = (app, campaignId, partyId) =>
+  app.records.commit(() => [
+    ...(findLink(app, campaignId, 'party', partyId) ? [] : linking(app, campaignId, 'party', [partyId])),
+    patch('campaigns', campaignId, { partyId }),
+  ]);

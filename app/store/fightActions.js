@@ -8,6 +8,7 @@ import {
   manualEntryCommand,
   monsterHpCommand,
   prepareAdding,
+  prepareArrival,
 } from '../services/fights/commands';
 import { planEnd, planStart, planUndoEnd } from '../services/fights/lifecycle';
 import { rememberMonsters } from '../services/fights/recruiting';
@@ -43,6 +44,13 @@ export async function addToFight(app, sources, initiative) {
     throw new Refusal('They are already in this fight.');
   }
   rememberMonsters(app, command.recruits);
+  return missing;
+}
+
+/** Resolves to the unknown monsters' ids. */
+export async function bringInWaves(app, waves) {
+  const { command, missing } = await prepareArrival(app, storeOf(app).fight(), waves);
+  storeOf(app).dispatch(command);
   return missing;
 }
 

@@ -12,7 +12,7 @@ test('the guide’s first fight leads to a shared note, and a backup restores bo
   await app.fill({ 'Group name': 'Ambush' });
   await app.tap('Add monster');
   await app.fill({ 'Search monsters': 'ogre' });
-  await app.tap(/^Ogre, SRD/, 'Run');
+  await app.tap(/^Ogre, SRD/, 'Done', 'Run');
   await f.setInitiatives(app, { Aria: 30 });
   await app.tap('Begin combat', f.hpOf('Aria'), '5', 'Temp HP', f.hpOf('Aria'), '3', 'Temp HP');
   await f.expectHp(app, 'Aria', '38 of 38, and 5 temporary');

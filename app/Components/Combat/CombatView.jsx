@@ -7,6 +7,7 @@ import { SearchButton } from '../Records/SearchButton';
 import { CombatList } from './Rows/CombatList';
 import { useEnding } from './Disputes';
 import { FightControls } from './FightControls';
+import { TacticsLine } from './Prepared/Tactics';
 import { useAdding } from './useAdding';
 import { useCombatHandlers } from './useCombatHandlers';
 import { usePadControls } from './Pads/usePad';
@@ -50,7 +51,12 @@ export function CombatView({ reorder }) {
       title={`Round ${round}`}
       subtitle={peopled && <TurnCount />}
       actions={<HeaderButtons />}
-      pinned={failure && <Notice danger text={failure} />}
+      pinned={
+        <>
+          <Notice danger text={failure} />
+          <TacticsLine />
+        </>
+      }
       scroll={false}
       panel={<FightControls controls={controls} reorder={reorder} />}
     >

@@ -11,6 +11,7 @@ import { DisputeNotice, useEnding } from './Disputes';
 import { ConditionPad } from './Pads/ConditionPad';
 import { DamagePad } from './Pads/DamagePad';
 import { InitiativePad } from './Setup/InitiativePad';
+import { ArrivalNotice } from './Prepared/ArrivalNotice';
 import { SavePrompts } from './SavePrompts';
 import { useFightMenu } from './useFightMenu';
 import { usePad } from './Pads/usePad';
@@ -40,7 +41,8 @@ function TurnButton({ command, isPossible, captionOf, ...look }) {
 
 function Victory() {
   const end = useEnding();
-  if (!useFight(everyEnemyIsDown)) return null;
+  if (!useFight((fight) => everyEnemyIsDown(fight) && fight.encounter.waves.every(({ ally }) => ally)))
+    return null;
   return (
     <Notice text="Every enemy is down." actions={[{ title: 'End the fight', once: true, onPress: end }]} />
   );
@@ -61,6 +63,7 @@ export function FightControls({ controls, reorder }) {
     <View style={styles.footer}>
       <DisputeNotice />
       <SavePrompts />
+      <ArrivalNotice />
       <Victory />
       <Inline>
         <MoreButton reorder={reorder} />

@@ -1,33 +1,33 @@
 import { capitalised, dotted, grouped } from '../../rules/text';
-import { Button, Frame, Inline, Stack, Txt } from '../Kit';
-import { DifficultyLabel } from '../Records/DifficultyLabel';
+import { Button, Frame, Inline, Txt } from '../Kit';
+import { DifficultyLine } from './DifficultyLine';
 
-function explanation({ difficulty, runnable, edition }, party) {
+const hasLevels = ({ levels }) => levels.length > 0 && levels.every(Boolean);
+
+function explanation(assessment, party) {
+  const { difficulty, edition, members } = assessment;
   if (!party) return 'Choose a party to see how hard this is.';
-  if (!runnable) return `Add monsters to see how hard this is for ${party.name}.`;
-  if (!difficulty) return `Every character in ${party.name} needs a level before this can be rated.`;
+  if (!hasLevels(assessment))
+    return `Every character in ${party.name} needs a level before this can be rated.`;
+  if (!difficulty) return `Add foes to see how hard this is for ${party.name}.`;
   const { multiplier, adjustedXp, marks } = difficulty;
   const adjusted = multiplier === 1 ? '' : ` Counts as ${grouped(adjustedXp)} XP (× ${multiplier}).`;
+  const allies = members.some(({ ally }) => ally) ? ' Allies are not counted.' : '';
   const scale = dotted(...marks.map((mark) => `${capitalised(mark.rating)}\u00a0${grouped(mark.xp)}`));
-  return `For ${party.name}, by the ${edition} rules.${adjusted}\n${scale}`;
+  return `For ${party.name}, by the ${edition} rules.${adjusted}${allies}\n${scale}`;
 }
 
 /** A group's total XP, and its difficulty for a party or what is needed to tell it. */
-export function DifficultyPanel({ assessment, party, onChooseParty, onEnterLevels }) {
-  const { xp, difficulty, runnable } = assessment;
+export function DifficultyPanel({ assessment, party, onChooseParty, onEnterLevels, onSuggest }) {
   return (
     <Frame padded>
-      <Inline>
-        <Stack grow>
-          <Txt kind="heading">{`Total ${grouped(xp)} XP`}</Txt>
-        </Stack>
-        <DifficultyLabel kind="heading" rating={difficulty?.rating} />
-      </Inline>
+      <DifficultyLine assessment={assessment} />
       <Txt kind="small" color="muted">
         {explanation(assessment, party)}
       </Txt>
       <Inline wrap>
-        {party && runnable && !difficulty ? <Button title="Enter levels" onPress={onEnterLevels} /> : null}
+        {hasLevels(assessment) ? <Button once icon="auto-fix" title="Suggest" onPress={onSuggest} /> : null}
+        {party && !hasLevels(assessment) ? <Button title="Enter levels" onPress={onEnterLevels} /> : null}
         <Button title={party ? 'Change party' : 'Choose a party'} onPress={onChooseParty} />
       </Inline>
     </Frame>

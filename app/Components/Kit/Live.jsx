@@ -31,7 +31,7 @@ export function LiveText({ alert, quietAtFirst, ...text }) {
 }
 
 /** The same for a view of several texts, whose words are given as `says`. Give it a new `key` to repeat them. */
-export function LiveView({ says, ...view }) {
-  useSpoken(says);
+export function LiveView({ says, quietAtFirst, ...view }) {
+  useSpoken(says, quietAtFirst);
   return <View role="status" {...view} />;
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDerived } from '../../hooks/useDerived';
-import { useFightLauncher } from '../../hooks/useFightLauncher';
 import { RECORD_TYPES } from '../../services/kinds';
 import { summariseRecord } from '../../services/records';
 import { DifficultyLabel } from './DifficultyLabel';
 import { Button, Row } from '../Kit';
 import { useRests } from '../Parties/useRests';
+import { useRun } from './useRun';
 
 /**
  * A party, group, boss or custom item in a list, with Rest or Run. A tap opens it.
@@ -15,7 +15,7 @@ import { useRests } from '../Parties/useRests';
 export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu }) {
   const navigation = useNavigation();
   const rests = useRests(id, campaignId);
-  const { start } = useFightLauncher();
+  const startFight = useRun();
   const summary = useDerived((app) => summariseRecord(app, type, id, campaignId));
   if (!summary) return null;
   const { name, facts, rating, uses, wounded, runnable, drafted } = summary;
@@ -30,26 +30,18 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu 
     </>
   );
   const rest = wounded && <Button once title="Rest" label={`Long rest for ${name}`} onPress={rests.long} />;
-  const idField = `${type}Id`;
   const run = runnable && (
-    <Button
-      once
-      tone="primary"
-      icon="sword-cross"
-      title="Run"
-      label={`Run ${name}`}
-      onPress={() => start({ campaignId, [idField]: id })}
-    />
+    <Button once title="Run" label={`Run ${name}`} onPress={() => startFight(type, id, { campaignId })} />
   );
-  const { tone, editor, viewer = editor } = RECORD_TYPES[type];
+  const { icon, editor, viewer = editor } = RECORD_TYPES[type];
 
   return (
     <Row
-      tone={tone}
+      icon={icon}
       title={name}
       detail={detail}
       spoken={[name, facts, rating, uses]}
-      detailLines={4}
+      detailLines={3}
       onPress={() => navigation.navigate(viewer, { id, campaignId })}
       onMenu={onMenu && (() => onMenu({ type, id, name }))}
     >

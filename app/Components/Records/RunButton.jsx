@@ -1,11 +1,13 @@
-import { useFightLauncher } from '../../hooks/useFightLauncher';
 import { Button } from '../Kit';
+import { useRun } from './useRun';
 
-/** An editor's main action: saves, then opens Initiative setup with `fight`. */
-export function RunButton({ editor, fight, ...button }) {
-  const { start } = useFightLauncher();
-  async function run() {
-    if (await editor.finish()) start(fight);
+/** The main action of the editor of a party, group or boss: saves, then opens Initiative setup. */
+export function RunButton({ editor, type, campaignId, partyId, ...button }) {
+  const run = useRun();
+  async function saveAndRun() {
+    if (await editor.finish()) run(type, editor.id, { campaignId, partyId });
   }
-  return <Button large grow once tone="primary" icon="sword-cross" title="Run" onPress={run} {...button} />;
+  return (
+    <Button large grow once tone="primary" icon="sword-cross" title="Run" onPress={saveAndRun} {...button} />
+  );
 }

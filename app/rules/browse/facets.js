@@ -29,7 +29,7 @@ const orUnlisted = (values) => (values.length ? values : [UNLISTED]);
 // A boss card's size, type and alignment are as they were typed: "huge", "Fiend (demon)", "Lawful Evil".
 
 const sizesOf = ({ size }) => SIZES.filter((each) => size.toLowerCase().includes(each.toLowerCase()));
-const typeOf = ({ type }) => type.split('(')[0].trim().toLowerCase();
+export const typeOf = ({ type }) => type.split('(')[0].trim().toLowerCase();
 
 function alignmentGroup(row) {
   const alignment = row.alignment.trim().toLowerCase();

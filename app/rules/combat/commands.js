@@ -27,8 +27,9 @@ import {
 } from './logWords';
 import { activeRow, holds, leaveMob, rowName, rowOf, rowsOf, shareRolls, splitMob, standingIn } from './mobs';
 import { keepTurns } from './order/playOrder';
-import { addCombatants, editCombatant, refill, removeCombatant, removeMob } from './roster';
+import { editCombatant, refill, removeCombatant, removeMob } from './roster';
 import { nextTurn, previousTurn, startTurn } from './turns';
+import { addWithWaves, bringInWaves, nameOfWaves, namesOfWaves, skipWaves } from './waves';
 
 function nameAfterFoes(fight) {
   const [leader, ...rest] = sortBy(foesOf(fight), (foe) => -foe.xp);
@@ -58,9 +59,14 @@ const counterOf = (combatant, name) => combatant.counters.find((counter) => coun
  */
 const COMMANDS = {
   addCombatants: [
-    addCombatants,
-    (_, { before, after }) => `Added ${namesOf(after.combatants.filter(({ id }) => !findIn(before, id)))}`,
+    addWithWaves,
+    ({ waves }, { before, after }) => {
+      const joined = after.combatants.filter(({ id }) => !findIn(before, id));
+      return joined.length ? `Added ${namesOf(joined)}` : `Added for later: ${namesOfWaves(waves)}`;
+    },
   ],
+  bringInWaves: [bringInWaves, (command, context) => `${nameOfWaves(command, context)} arrived`],
+  skipWaves: [skipWaves, (command, context) => `${nameOfWaves(command, context)} did not come`],
   removeCombatant: [removeCombatant, (_, { who }) => `Removed ${who}`],
   editCombatant: [editCombatant, (_, { who }) => `Edited ${who}`],
   moveCombatant: [

@@ -32,12 +32,14 @@ export const rollRecharge = (fight, command) =>
   changeCounter(fight, command, ({ used, rechargeOn }) => ({ used: command.face >= rechargeOn ? 0 : used }));
 
 /** In its lair a creature has each counter's `lairMax`. What it has spent stays spent. */
+export function lairFields(combatant, inLair) {
+  const moved = (counter) =>
+    inLair
+      ? { ...counter, max: counter.lairMax, usualMax: counter.max }
+      : { ...counter, max: counter.usualMax ?? counter.max };
+  const counters = combatant.counters.map((counter) => (counter.lairMax ? moved(counter) : counter));
+  return combatant.inLair === inLair ? null : { inLair, counters };
+}
+
 export const setInLair = (fight, { id, inLair }) =>
-  changeOne(fight, id, (combatant) => {
-    const moved = (counter) =>
-      inLair
-        ? { ...counter, max: counter.lairMax, usualMax: counter.max }
-        : { ...counter, max: counter.usualMax ?? counter.max };
-    const counters = combatant.counters.map((counter) => (counter.lairMax ? moved(counter) : counter));
-    return combatant.inLair === inLair ? null : { inLair, counters };
-  });
+  changeOne(fight, id, (combatant) => lairFields(combatant, inLair));

@@ -53,7 +53,7 @@ export const mobKindOf = (combatant) =>
   combatant.sourceId &&
   !isCharacter(combatant) &&
   !combatant.counters.some(({ kind }) => kind === 'legendary')
-    ? `${combatant.side} ${combatant.sourceId}`
+    ? `${combatant.side} ${combatant.sourceId} ${splitName(combatant.name).stem}`
     : null;
 
 /** The combatants who could form mobs, a list for each kind. */

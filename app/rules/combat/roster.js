@@ -144,9 +144,10 @@ export function removeCombatant(fight, { id }) {
   const leaver = findIn(fight, id);
   const fellow = rowOf(fight, id).find((member) => member !== leaver);
   let left = changeOne(rehangTimers(retireNumber(fight, leaver), id, fellow), id, () => ({ defeated: true }));
-  if (leaver.defeated && foesOf(fight).includes(leaver)) {
+  if (foesOf(fight).includes(leaver) && (leaver.defeated || fight.encounter.status === 'active')) {
     const { name, xp } = leaver;
-    left = withEncounter(left, { cleared: [...fight.encounter.cleared, { name, xp }] });
+    const list = leaver.defeated ? 'cleared' : 'fled';
+    left = withEncounter(left, { [list]: [...fight.encounter[list], { name, xp }] });
   }
   if (fight.encounter.status === 'setup' && isCharacter(leaver) && leaver.sourceId)
     left = withEncounter(left, { leftOut: [...fight.encounter.leftOut, leaver.sourceId] });

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from '../limits';
 import * as f from '../records/fields';
+import { listReference } from '../records/references';
 
 const upTo = (label, max) => v.nullish(f.integer(label, 0, max), 0);
 
@@ -24,6 +25,15 @@ export const characterDefences = {
   immunities: f.listOf('Immunities', f.line('Immunity')),
 };
 
+/** A creature that fights beside a character, or a form that they take. It has a `monsterId` or a `bossId`. */
+const companion = f.record({
+  monsterId: v.optional(f.id('Monster')),
+  bossId: v.optional(f.id('Boss')),
+  edition: v.optional(f.edition),
+  name: f.text('Name', LIMITS.name),
+  kind: f.oneOf('Kind', ['companion', 'wild shape', 'polymorph']),
+});
+
 const schema = f.record({
   id: f.id(),
   partyId: f.id('Party'),
@@ -33,6 +43,11 @@ const schema = f.record({
   initBonus: f.initiativeBonus,
   level: f.level,
   spellDc: f.orNull(f.integer('Spell DC', 1, 40)),
+  perception: f.orNull(f.integer('Passive Perception', 1, 50)),
+  /** The running total. Null is the least that their level needs. */
+  xp: f.xp,
+  notes: f.text('Notes'),
+  companions: f.listOf('Companions and forms', companion),
   order: f.count('Order'),
   ...characterState,
   ...characterDefences,
@@ -47,6 +62,7 @@ export const characterKind = {
   noun: 'character',
   plural: 'characters',
   parent: { collection: 'parties', field: 'partyId' },
+  references: [listReference('bosses', { list: 'companions', field: 'bossId' })],
   mergesTogether: { state: ['hpChangedAt', ...Object.keys(characterState)] },
   unversioned: ['order', 'hpChangedAt', ...Object.keys(characterState)],
 };

@@ -1,9 +1,24 @@
 import * as v from 'valibot';
 import * as f from '../records/fields';
 import { optionalReference } from '../records/references';
+import { groupLine } from './group';
 
 /** Counts the places that the turn has moved along the order, less those that it has moved back. */
 export const tick = v.nullish(f.integer('Tick', -Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER), 0);
+
+const departed = f.record({ name: f.line('Name'), xp: f.count('XP') });
+
+/** A line of a group that has yet to arrive. Its `monsterId` may be a boss's, and `xp` is that of one. */
+const wave = f.record({
+  id: f.id(),
+  monsterId: f.id('Monster'),
+  edition: v.optional(f.edition),
+  ...groupLine,
+  name: f.name(),
+  round: f.count('Round'),
+  inLair: f.flag('In lair'),
+  xp: f.count('XP'),
+});
 
 const schema = f.record({
   id: f.id(),
@@ -27,7 +42,17 @@ const schema = f.record({
   /** The highest number given to each name, so none is reused. */
   numbers: f.listOf('Numbers', f.record({ name: f.line('Name'), last: f.count('Number') })),
   /** Defeated enemies that were then removed. They still count in the summary. */
-  cleared: f.listOf('Cleared enemies', f.record({ name: f.line('Name'), xp: f.count('XP') })),
+  cleared: f.listOf('Cleared enemies', departed),
+  /** Enemies that were removed while they still stood. */
+  fled: f.listOf('Enemies who left', departed),
+  /** The group, boss or party whose Run made it. */
+  sourceId: f.orNull(f.id('Source')),
+  /** The groups in it, which give its tactics and loot. */
+  groupIds: f.listOf('Groups', f.id('Group')),
+  waves: f.listOf('Later arrivals', wave),
+  /** Its rewards have been handed out. Reopening clears this, and keeps `awardedXp`, so none is given twice. */
+  wrappedUp: f.flag('Wrapped up'),
+  awardedXp: f.orNull(f.integer('Awarded XP', 0, Number.MAX_SAFE_INTEGER)),
   /** A setup as Run or End made it. Until someone changes it, the next Run may replace it. */
   disposable: f.flag('Disposable'),
   /** The fight that End opened after this one. */

@@ -3,7 +3,13 @@ import { LIMITS } from '../limits';
 import * as f from '../records/fields';
 import { listReference } from '../records/references';
 
-const quantity = f.integer('Quantity', 1, LIMITS.quantity);
+/** The part that a line of a group plays. Without these fields it is a foe, there from the start, under its usual name. */
+export const groupLine = {
+  qty: f.integer('Quantity', 1, LIMITS.quantity),
+  name: v.optional(f.text('Name', LIMITS.name)),
+  ally: v.optional(f.flag('Ally')),
+  round: v.optional(f.integer('Round', 1, LIMITS.arrivalRound)),
+};
 
 const schema = f.record({
   id: f.id(),
@@ -11,11 +17,14 @@ const schema = f.record({
   /** With an `edition`, an entry stays in that edition whatever the campaign's. */
   entries: f.listOf(
     'Monsters',
-    f.record({ monsterId: f.id('Monster'), qty: quantity, edition: v.optional(f.edition) }),
+    f.record({ monsterId: f.id('Monster'), ...groupLine, edition: v.optional(f.edition) }),
   ),
-  bosses: f.listOf('Bosses', f.record({ bossId: f.id('Boss'), qty: quantity })),
+  bosses: f.listOf('Bosses', f.record({ bossId: f.id('Boss'), ...groupLine })),
+  inLair: f.flag('In their lair'),
   tactics: f.text('Tactics'),
+  /** A line for each thing. See `rules/wrapUp/loot.js`. */
   loot: f.text('Loot'),
+  gold: f.gold,
   updatedAt: f.updatedAt,
 });
 

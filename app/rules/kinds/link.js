@@ -1,4 +1,3 @@
-import { LIMITS } from '../limits';
 import * as f from '../records/fields';
 import { requiredReference } from '../records/references';
 
@@ -9,8 +8,13 @@ const schemaFor = (types) =>
     campaignId: f.id('Campaign'),
     entityType: f.oneOf('Link type', types),
     entityId: f.id('Linked id'),
-    holder: f.text('Holder', LIMITS.name),
+    /** Who holds an item, and how many: "Aria ×2, Borin". See `rules/holders.js`. */
+    holder: f.line('Holder'),
     remark: f.text('Remark'),
+    /** Its place among the campaign's links of that type. */
+    order: f.orNull(f.integer('Order', 0, Number.MAX_SAFE_INTEGER)),
+    /** Of a group: it has been run in this campaign. */
+    played: f.flag('Played'),
     updatedAt: f.updatedAt,
   });
 
@@ -27,7 +31,7 @@ export const linkKindFor = (linkable) => ({
   noun: 'link',
   plural: 'links',
   key: linkKey,
-  unversioned: ['entityType', 'entityId'],
+  unversioned: ['entityType', 'entityId', 'order'],
   parent: { collection: 'campaigns', field: 'campaignId' },
   references: linkable.map(referenceTo),
 });

@@ -83,6 +83,8 @@ export const armourClass = integer('AC', 1, 40);
 export const maxHitPoints = integer('Max HP', 1, LIMITS.hitPoints);
 export const initiativeBonus = integer('Initiative bonus', -10, 20);
 export const level = orNull(integer('Level', 1, 20));
+export const gold = orNull(integer('Gold', 0, LIMITS.gold));
+export const xp = orNull(integer('XP', 0, LIMITS.xp));
 
 /** Anything that stays on this phone and out of backups. */
 export const localRecord = record({ id: v.string(), updatedAt });

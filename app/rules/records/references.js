@@ -11,7 +11,7 @@ export const optionalReference = (to, field) => ({
 /** A field of a list's entries, such as a group's bosses. The entry leaves the list. */
 export const listReference = (to, { list, field }) => ({
   to,
-  idsIn: (record) => record[list]?.map((entry) => entry[field]) ?? [],
+  idsIn: (record) => record[list]?.flatMap((entry) => entry[field] ?? []) ?? [],
   without: (record, id) => ({ [list]: record[list].filter((entry) => entry[field] !== id) }),
 });
 

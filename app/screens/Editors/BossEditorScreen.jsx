@@ -89,7 +89,7 @@ function BossEditor({ params = {} }) {
             title={showCard ? 'Edit' : 'Stat block'}
             onPress={() => setShowCard(!showCard)}
           />
-          <RunButton editor={editor} fight={{ campaignId, bossId: editor.id }} />
+          <RunButton editor={editor} type="boss" campaignId={campaignId} />
         </Inline>
       }
     >

@@ -1,8 +1,19 @@
 import { useState } from 'react';
-import { MonsterPicker } from '../../Components/Bestiary/MonsterPicker';
 import { DifficultyPanel } from '../../Components/Groups/DifficultyPanel';
+import { GroupPicker } from '../../Components/Groups/GroupPicker';
 import { MemberRow } from '../../Components/Groups/MemberRow';
-import { Button, EditorScreen, Field, Inline, SectionHeader } from '../../Components/Kit';
+import { SuggestSheet } from '../../Components/Groups/SuggestSheet';
+import {
+  Button,
+  EditorScreen,
+  Field,
+  Inline,
+  Later,
+  NumberField,
+  SectionHeader,
+  Toggle,
+  Well,
+} from '../../Components/Kit';
 import { RecordPicker } from '../../Components/Records/RecordPicker';
 import { RunButton } from '../../Components/Records/RunButton';
 import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
@@ -13,30 +24,38 @@ import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordStore } from '../../hooks/useRecords';
 import { headCount, withBoss } from '../../rules/group';
-import { assessGroup, withCreature } from '../../services/groups';
+import { assessGroup } from '../../services/groups';
 import { groupForm } from '../../services/kinds/group';
-import { campaignParty } from '../../services/parties';
+import { campaignOfRecord } from '../../services/links';
+import { campaignParty, chooseParty } from '../../services/parties';
+
+const loadBestiary = ({ library }) => library.loadList('monster');
 
 export function GroupEditorScreen({ navigation, route: { params = {} } }) {
-  const { campaignId } = params;
   const app = useApp();
   const editor = useEditor(groupForm, params);
-  const { open, run, offerRestore } = useFeedback();
+  const { open, run, runUndoable, offerRestore, toast } = useFeedback();
+  const campaignId = useRecordStore(() => campaignOfRecord(app, 'group', editor.id, params.campaignId));
+  // In a campaign the choice of party is the campaign's. Outside one it lasts while this screen is open.
   const [chosenId, setChosenId] = useState(null);
-  const party = useRecordStore(
-    (records) => records.get('parties', chosenId) ?? (campaignId && campaignParty(app, campaignId)),
+  const party = useRecordStore((records) =>
+    campaignId ? campaignParty(app, campaignId) : records.get('parties', chosenId),
   );
-  const assessment = useDerived(() => assessGroup(app, editor.values, { campaignId, partyId: party?.id }));
-  const { edition, monsters, bosses, runnable } = assessment;
-
-  async function addMonster() {
-    const row = await open(MonsterPicker, { edition, title: 'Add monster' });
-    if (row) run(() => editor.set((group) => withCreature(app, group, row, edition)));
-  }
+  const { entries, bosses, inLair } = editor.values;
+  const lines = { entries, bosses };
+  const against = { campaignId, partyId: party?.id };
+  const assessment = useDerived(() => assessGroup(app, lines, against));
 
   async function addBoss() {
     const boss = await open(RecordPicker, { type: 'boss', title: 'Add boss', campaignId });
-    if (boss) run(() => editor.editList('bosses', (entries) => withBoss(entries, boss)));
+    if (boss) run(() => editor.editList('bosses', (listed) => withBoss(listed, boss)));
+  }
+
+  async function suggest() {
+    const taken = (await run(loadBestiary)) && (await open(SuggestSheet, { lines, against }));
+    if (!taken) return;
+    editor.set(({ name }) => ({ ...taken.lines, name: name.trim() ? name : taken.name }));
+    toast(`Added ${taken.name}`, { label: 'Undo', run: () => editor.set(lines) });
   }
 
   function setQuantity(list, at, qty, name) {
@@ -45,17 +64,21 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
     return offerRestore('Removed', name, restore);
   }
 
-  async function chooseParty() {
+  async function changeParty() {
     const chosen = await open(RecordPicker, { type: 'party', title: 'Choose a party', campaignId });
-    if (chosen) setChosenId(chosen.id);
+    if (chosen && campaignId)
+      runUndoable(`The campaign’s party is now ${chosen.name}`, chooseParty, campaignId, chosen.id);
+    else if (chosen) setChosenId(chosen.id);
   }
 
   const rows = (list, members, route) =>
     members.map((member, at) => (
       <MemberRow
-        key={at}
+        key={`${list} ${at} ${member.id}`}
+        editor={editor}
+        path={`${list}.${at}`}
         member={member}
-        groupEdition={edition}
+        groupEdition={assessment.edition}
         onOpen={() => navigation.navigate(route, { id: member.id, edition: member.edition, campaignId })}
         onQuantity={(qty) => setQuantity(list, at, qty, member.name)}
       />
@@ -66,14 +89,10 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
       editor={editor}
       noun="group"
       title={params.id ? 'Group' : 'New group'}
-      actions={<RecordMenuButton type="group" id={editor.id} campaignId={campaignId} />}
+      actions={<RecordMenuButton type="group" id={editor.id} campaignId={params.campaignId} />}
       footer={
         <Inline>
-          <RunButton
-            editor={editor}
-            disabled={!runnable}
-            fight={{ campaignId, groupId: editor.id, partyId: party?.id }}
-          />
+          <RunButton editor={editor} type="group" disabled={!assessment.runnable} {...against} />
         </Inline>
       }
     >
@@ -81,18 +100,45 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
       <DifficultyPanel
         assessment={assessment}
         party={party}
-        onChooseParty={chooseParty}
+        onChooseParty={changeParty}
         onEnterLevels={() => navigation.navigate('PartyEditor', { id: party.id, campaignId })}
+        onSuggest={suggest}
       />
-      <SectionHeader icon="paw" title="Monsters" count={headCount(monsters) || null} />
-      {rows('entries', monsters, 'StatBlock')}
-      <Button once icon="plus" title="Add monster" onPress={addMonster} />
-      <SectionHeader icon="crown" title="Bosses" count={headCount(bosses) || null} />
-      {rows('bosses', bosses, 'BossEditor')}
-      <Button once icon="plus" title="Add boss" onPress={addBoss} />
-      <Field label="Tactics" multiline {...editor.field('tactics')} />
-      <Field label="Loot" multiline {...editor.field('loot')} />
-      <UsedBy type="group" id={editor.id} />
+      <SectionHeader title="Creatures" count={headCount(assessment.members) || null} />
+      {assessment.members.length ? (
+        <Well>
+          {rows('bosses', assessment.bosses, 'BossEditor')}
+          {rows('entries', assessment.monsters, 'StatBlock')}
+        </Well>
+      ) : null}
+      <Inline>
+        <Button
+          grow
+          once
+          icon="plus"
+          title="Add monster"
+          onPress={() => open(GroupPicker, { lines, against, onChange: editor.set })}
+        />
+        <Button grow once icon="plus" title="Add boss" onPress={addBoss} />
+      </Inline>
+      <Toggle label="In their lair" value={inLair} onChange={(to) => editor.setField('inLair', to)} />
+      <Later>
+        <Field
+          label="Tactics"
+          hint="Shown in the fight, and never shared."
+          multiline
+          {...editor.field('tactics')}
+        />
+        <Field
+          label="Loot"
+          placeholder="2 Potions of Healing"
+          hint="One thing a line. Wrap up hands it out."
+          multiline
+          {...editor.field('loot')}
+        />
+        <NumberField label="Gold" placeholder="0" {...editor.field('gold')} />
+        <UsedBy type="group" id={editor.id} />
+      </Later>
     </EditorScreen>
   );
 }

@@ -61,11 +61,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
   const footer = (
     <Inline>
       {stored.some(needsRest) ? <Button large once title="Long rest" onPress={rests.long} /> : null}
-      <RunButton
-        editor={editor}
-        title="Start encounter"
-        fight={{ campaignId: params.campaignId, partyId: editor.id }}
-      />
+      <RunButton editor={editor} title="Start encounter" type="party" campaignId={params.campaignId} />
     </Inline>
   );
   const firstFree =

@@ -1,4 +1,5 @@
 // Commands for a fight that need the records or the library first. `fight` is undefined while none is open.
+import { idsOf } from '../../rules/combat/mobs';
 import { hpOfBlock, lairAction, manualEntry } from '../../rules/combat/recruits';
 import { Refusal } from '../../rules/refusal';
 import { editionFor, monsterChoice } from '../editions';
@@ -17,24 +18,32 @@ const joining = (app, recruits, partyId) => ({
  */
 export async function prepareAdding(app, fight, sources, initiative = null) {
   const edition = fight?.encounter.edition ?? editionFor(app, null);
-  const { recruits, missing } = await recruit(app, sources, edition);
-  if (!recruits.length && !missing.length) throw new Refusal('There is nobody in it to add.');
+  const { recruits, waves, missing } = await recruit(app, sources, edition);
+  if (!recruits.length && !waves.length && !missing.length)
+    throw new Refusal('There is nobody in it to add.');
   const placed = recruits.map((each) => ({
     ...each,
     ...(initiative !== null && { initiative, typed: true }),
     ...(sources.ally && { side: 'ally' }),
   }));
   const actNext = Boolean(sources.ally) && initiative === null;
-  return { command: { ...joining(app, placed, sources.partyId), actNext }, missing };
+  const { partyId, groupId } = sources;
+  return { command: { ...joining(app, placed, partyId), actNext, groupId, waves }, missing };
+}
+
+/** The `command` that brings in these of a fight's waves, and the `missing` monsters' ids. */
+export async function prepareArrival(app, fight, waves) {
+  const monsters = waves.map(({ round: _, ...line }) => line);
+  const { recruits, missing } = await recruit(app, { monsters }, fight.encounter.edition);
+  return { command: { ...joining(app, recruits), type: 'bringInWaves', waveIds: idsOf(waves) }, missing };
 }
 
 /** A row of the monster list as the `shape` that `takeForm` needs. */
-export async function shapeOf(app, row, edition) {
-  const { recruits } = await recruit(
-    app,
-    { monsters: [{ ...monsterChoice(app, row, edition), qty: 1 }] },
-    edition,
-  );
+export const shapeOf = (app, row, edition) => shapeOfLine(app, monsterChoice(app, row, edition), edition);
+
+/** The same for one of a character's forms. */
+export async function shapeOfLine(app, line, edition) {
+  const { recruits } = await recruit(app, { monsters: [{ ...line, qty: 1 }] }, edition);
   if (!recruits[0]?.maxHp) throw new Refusal('That stat block has no hit points to take.');
   return recruits[0];
 }

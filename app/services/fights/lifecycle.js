@@ -3,11 +3,22 @@ import { applyCommand } from '../../rules/combat/commands';
 import { withEncounter } from '../../rules/combat/fight';
 import { lastDone } from '../../rules/combat/history';
 import { withCommand, withStepAt } from '../../rules/combat/steps';
-import { drop } from '../../rules/records/changes';
+import { ms } from '../../rules/dates';
+import { changedKeys } from '../../rules/equal';
+import { drop, remove } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
 import { recruit, recentMonsterChanges } from './recruiting';
 import { asReopened, disputesOf, partyAfter, shareWithParty } from './partyState';
-import { fightChanges, makeCurrent, newFight, NOTHING_STORED, oldHistoryChanges, readFight } from './storage';
+import {
+  fightChanges,
+  makeCurrent,
+  newestFirst,
+  newFight,
+  NOTHING_STORED,
+  oldHistoryChanges,
+  readFight,
+} from './storage';
+import { playedChanges } from '../groupOrder';
 import { campaignParty } from '../parties';
 
 /** A setup that nobody has touched is not worth keeping once another fight takes its place. */
@@ -29,22 +40,48 @@ const opening = (app, openFight) => [
   makeCurrent(openFight.fight.encounter.id),
 ];
 
-/** A new `setup` with the enemies rolled, the `plan` that stores it, and the ids of the `missing` monsters. */
-export async function planStart(app, { campaignId, partyId: chosenParty, groupId, bossId }) {
+const partyFor = (app, { campaignId, partyId }) =>
+  partyId ?? (campaignId ? campaignParty(app, campaignId)?.id : undefined);
+
+const sourceOf = ({ groupId, bossId, partyId }) => groupId ?? bossId ?? partyId;
+
+/**
+ * The setup that an earlier Run of the same sources made, if someone has worked on it: `{ id, name, isOutdated }`.
+ * It is outdated if its group or boss has been edited since.
+ */
+export function begunSetup(app, sources) {
   const { records } = app;
+  const sourceId = sourceOf(sources);
+  const same = { sourceId, campaignId: sources.campaignId ?? null, status: 'setup', disposable: false };
+  const partyId = partyFor(app, sources);
+  const isSame = (row) => changedKeys(row, same).length === 0 && (!partyId || row.partyId === partyId);
+  const [setup] = newestFirst(records.all('encounters').filter(isSame));
+  const source = records.get('groups', sourceId) ?? records.find('bosses', sourceId);
+  return (
+    setup && { id: setup.id, name: source?.name, isOutdated: ms(source?.updatedAt) > ms(setup.createdAt) }
+  );
+}
+
+/** A new `setup` with the enemies rolled, the `plan` that stores it, and the ids of the `missing` monsters. */
+export async function planStart(app, given) {
+  const { records } = app;
+  const { campaignId, groupId, bossId, replacedId } = given;
   await records.flush();
-  const partyId = chosenParty ?? (campaignId ? campaignParty(app, campaignId)?.id : undefined);
-  const name = (records.get('groups', groupId) ?? records.get('bosses', bossId))?.name;
-  const openFight = newFight(app, { campaignId, name, partyId });
+  const partyId = partyFor(app, given);
+  const name = (records.get('groups', groupId) ?? records.find('bosses', bossId))?.name;
+  const openFight = newFight(app, { campaignId, name, partyId, sourceId: sourceOf(given) });
   const sources = { partyId, groupId, bosses: bossId ? [{ bossId, qty: 1 }] : [] };
-  const { recruits, missing } = await recruit(app, sources, openFight.fight.encounter.edition);
+  const { recruits, waves, missing } = await recruit(app, sources, openFight.fight.encounter.edition);
   const setup = filledWith(app, openFight, {
     recruits,
+    groupId,
+    waves,
     rollEnemies: true,
     shareRolls: records.settings().shareRolls,
   });
   const plan = () => [
     ...dropUntouched(records.all('encounters')),
+    ...(records.get('encounters', replacedId)?.status === 'setup' ? [remove('encounters', replacedId)] : []),
     ...opening(app, setup),
     ...recentMonsterChanges(app, recruits),
   ];
@@ -67,6 +104,7 @@ export function planEnd(app, { openFight, stored }) {
     ...dropUntouched(openedByEnd(app)),
     ...fightChanges(app, stored, ended),
     ...patches(),
+    ...playedChanges(campaignId, fight.encounter.groupIds, true),
     ...opening(app, setup),
   ];
 }
@@ -77,15 +115,16 @@ export async function planUndoEnd(app, id) {
   const step = lastDone(openFight.steps);
   if (step?.type !== 'endCombat')
     throw new Refusal('That fight can no longer be reopened: its history is gone.');
-  const { openFight: reopened, patches } = shareWithParty(
-    app,
-    openFight,
-    withStepAt(openFight, step, 'before'),
-  );
+  const before = withStepAt(openFight, step, 'before');
+  const { openFight: reopened, patches } = shareWithParty(app, openFight, {
+    ...before,
+    fight: withEncounter(before.fight, { wrappedUp: false }),
+  });
   return () => [
     ...dropUntouched([app.records.get('encounters', openFight.fight.encounter.followedBy)]),
     ...fightChanges(app, stored, asReopened(app, reopened, openFight)),
     ...patches(),
+    ...playedChanges(app.records.get('encounters', id).campaignId, openFight.fight.encounter.groupIds, false),
     makeCurrent(id),
   ];
 }

@@ -1,5 +1,8 @@
 import { bossBlock } from '../../rules/boss';
-import { fromBlock, fromCharacter, hpOfBlock } from '../../rules/combat/recruits';
+import { lairFields } from '../../rules/combat/counters';
+import { fromBlock, fromCharacter, hpOfBlock, lairAction } from '../../rules/combat/recruits';
+import { takesLairTurn } from '../../rules/edition';
+import { arrivesLater, givenName } from '../../rules/group';
 import { inSeatOrder } from '../../rules/party';
 import { setDeviceValue } from '../../rules/records/changes';
 import { resolveEntry } from '../editions';
@@ -18,30 +21,49 @@ function copies(app, block, qty, card) {
   });
 }
 
+/** The stat `block` for a line, with its `card` if it is a boss's. Undefined if this phone lacks it. */
+async function creatureOf(app, { bossId, monsterId, edition: pinned }, edition) {
+  const row = monsterId && resolveEntry(app, 'monster', monsterId, edition, pinned);
+  if (row && !row.custom) return { block: await app.library.load('monster', row.id) };
+  const [card] = await app.records.loadWhole('bosses', [bossId ?? monsterId]);
+  return card && { card, block: bossBlock(card, edition) };
+}
+
+/** Recruits under the name, on the side and in the lair that their line gives them. */
+function playing(recruits, line) {
+  const part = { ...(givenName(line) && { name: givenName(line) }), ...(line.ally && { side: 'ally' }) };
+  return recruits.map((each) => ({ ...each, ...part, ...(line.inLair && lairFields(each, true)) }));
+}
+
+function waveOf({ newId }, line, { block }) {
+  const { bossId, monsterId = bossId, ...rest } = line;
+  return { ...rest, id: newId(), monsterId, name: givenName(line) || block.name, xp: block.xp };
+}
+
 /**
- * Copies sources into recruits: a `partyId`, a `groupId`, `monsters` as [{ monsterId, qty, edition }], where
- * the edition is optional and the id may be a boss's, and `bosses` as [{ bossId, qty }]. `missing` lists the ids that the catalogue lacks.
+ * Copies sources into recruits: a `partyId`, a `groupId`, and `monsters` and `bosses` as a group's lines, where a
+ * `monsterId` may be a boss's. The lines that arrive later become `waves`. `missing` lists the ids that the
+ * catalogue lacks.
  */
 export async function recruit(app, { partyId, groupId, monsters = [], bosses = [] }, edition) {
-  const { records, library } = app;
+  const { records } = app;
   const group = records.get('groups', groupId);
   const characters = partyId ? inSeatOrder(records.children('characters', partyId)) : [];
   const recruits = characters.map((character) => fromCharacter(app.newId(), character));
-  const missing = [];
+  const [waves, missing] = [[], []];
+  const ofGroup = (list) =>
+    group?.[list].map((line) => ({ ...line, inLair: group.inLair && !line.ally })) ?? [];
+  let hasLairActions = takesLairTurn(edition);
 
-  async function addBoss(id, qty) {
-    const [card] = await records.loadWhole('bosses', [id]);
-    if (card) recruits.push(...copies(app, bossBlock(card, edition), qty, card));
+  for (const line of [...bosses, ...ofGroup('bosses'), ...monsters, ...ofGroup('entries')]) {
+    const creature = await creatureOf(app, line, edition);
+    if (!creature) missing.push(...(line.monsterId ? [line.monsterId] : []));
+    else if (arrivesLater(line)) waves.push(waveOf(app, line, creature));
+    else recruits.push(...playing(copies(app, creature.block, line.qty, creature.card), line));
+    hasLairActions ||= creature?.block.sections.lair?.length > 0;
   }
-
-  for (const { bossId, qty } of [...bosses, ...(group?.bosses ?? [])]) await addBoss(bossId, qty);
-  for (const { monsterId, qty, edition: pinned } of [...monsters, ...(group?.entries ?? [])]) {
-    const row = resolveEntry(app, 'monster', monsterId, edition, pinned);
-    if (row?.custom) await addBoss(row.id, qty);
-    else if (row) recruits.push(...copies(app, await library.load('monster', row.id), qty));
-    else missing.push(monsterId);
-  }
-  return { recruits, missing };
+  if (group?.inLair && hasLairActions) recruits.push(lairAction(app.newId()));
+  return { recruits, waves, missing };
 }
 
 export function recentMonsterChanges({ records }, recruits) {

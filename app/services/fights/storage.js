@@ -33,7 +33,7 @@ export function currentFightId({ records }) {
   return (open.find((row) => row.status === 'active') ?? open[0])?.id;
 }
 
-export function newFight(app, { campaignId = null, name, partyId, leftOut } = {}) {
+export function newFight(app, { campaignId = null, name, partyId, leftOut, sourceId } = {}) {
   const fields = {
     id: app.newId(),
     status: 'setup',
@@ -43,6 +43,7 @@ export function newFight(app, { campaignId = null, name, partyId, leftOut } = {}
     name,
     partyId,
     leftOut,
+    sourceId,
   };
   const encounter = parseOrThrow(encounterKind.schema, { ...fields, edition: editionFor(app, campaignId) });
   return { fight: fightFromRecords(encounter, []), steps: [], campaignId };

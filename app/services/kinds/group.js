@@ -1,19 +1,22 @@
 import { pick } from '../../rules/equal';
-import { describeRoster } from '../../rules/group';
+import { describeExtras, describeRoster } from '../../rules/group';
 import { groupKind } from '../../rules/kinds/group';
 import { save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
-import { dotted, grouped } from '../../rules/text';
+import { dotted, grouped, typedInteger } from '../../rules/text';
 import { assessGroup } from '../groups';
-import { linkOnCreate } from '../links';
+import { campaignOfRecord, linkOnCreate } from '../links';
 import { campaignParty } from '../parties';
 
-const BLANK = { name: '', entries: [], bosses: [], tactics: '', loot: '' };
+const BLANK = { name: '', entries: [], bosses: [], inLair: false, tactics: '', loot: '', gold: null };
 
 export const groupForm = {
   collection: 'groups',
-  toValues: ({ records }, { id }) => pick(records.get('groups', id) ?? BLANK, Object.keys(BLANK)),
-  validate: (values) => checkForm(groupKind.schema, values),
+  toValues({ records }, { id }) {
+    const stored = records.get('groups', id) ?? BLANK;
+    return { ...pick(stored, Object.keys(BLANK)), gold: typedInteger(stored.gold) };
+  },
+  validate: (values) => checkForm(groupKind.schema, values, ['gold']),
   toChanges: (app, fields, target) => [
     save('groups', { id: target.id, ...fields }),
     ...linkOnCreate(app, target, 'group'),
@@ -30,13 +33,23 @@ export const groupType = {
   hint: 'Prepare a fight now, and run it with one tap.',
   joinsFights: true,
 
-  summary(app, group, campaignId) {
+  summary(app, group, shownIn) {
+    const campaignId = campaignOfRecord(app, 'group', group.id, shownIn);
     const partyId = campaignId && campaignParty(app, campaignId)?.id;
     const { members, xp, difficulty, runnable } = assessGroup(app, group, { campaignId, partyId });
-    const facts = dotted(describeRoster(members), runnable && `${grouped(xp)}\u00a0XP`);
+    const facts = dotted(
+      describeRoster(members),
+      runnable && `${grouped(xp)}\u00a0XP`,
+      describeExtras(group),
+    );
     return { facts, rating: difficulty?.rating, runnable };
   },
 
-  searchText: (app, { record, link }) =>
-    assessGroup(app, record, link).members.map((member) => !member.missing && member.name),
+  searchText: (app, { record, link }) => [
+    ...assessGroup(app, record, link).members.map(
+      ({ missing, name, kind }) => !missing && dotted(name, kind !== name && kind),
+    ),
+    record.tactics,
+    record.loot,
+  ],
 };

@@ -6,6 +6,7 @@ import { useEndedBefore, useFightActions, useFightCampaign, useFightState } from
 import { foesOf, isCharacter } from '../../../rules/combat/fight';
 import { lastDone } from '../../../rules/combat/history';
 import { rateEncounter } from '../../../rules/difficulty';
+import { creatureXps } from '../../../rules/group';
 import { capitalised, dotted, grouped } from '../../../rules/text';
 import { Button, Empty, IconButton, Inline, Menu, Notice, Screen, Scroll } from '../../Kit';
 import { SearchButton } from '../../Records/SearchButton';
@@ -22,7 +23,8 @@ function describeDifficulty(fight) {
   const { edition } = fight.encounter;
   const xps = foesOf(fight)
     .filter((foe) => foe.sourceType !== 'manual' || foe.xp > 0)
-    .map((foe) => foe.xp);
+    .map((foe) => foe.xp)
+    .concat(creatureXps(fight.encounter.waves));
   const levels = fight.combatants
     .filter((each) => isCharacter(each) && !each.defeated && each.sourceId)
     .map((character) => character.level);

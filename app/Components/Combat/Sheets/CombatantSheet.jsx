@@ -16,6 +16,7 @@ import { EditCombatantDialog } from './EntryDialogs';
 import { TurnActions } from '../Actions/TurnActions';
 import { UsesSheet } from '../Actions/UsesSheet';
 import { useUses } from '../Actions/useUses';
+import { CompanionChips } from '../Prepared/CompanionChips';
 import { DeathSaveChips } from '../Rows/Trackers';
 
 /** `brief` keeps them to a line each, above a stat block. */
@@ -26,6 +27,7 @@ function Actions({ fight, combatant, brief, close }) {
   const defeat = isCharacter(combatant) ? 'Mark dead' : 'Mark defeated';
   return (
     <Chips scroll={brief}>
+      <CompanionChips fight={fight} combatant={combatant} close={close} />
       {combatant.counters.length > 0 ? (
         <Chip icon="counter" text="Uses left" once onPress={() => open(UsesSheet, { id })} />
       ) : null}
