@@ -1,3 +1,4 @@
+import { bookEntriesIn } from '../books';
 import { ms } from '../dates';
 import { COLLECTIONS, keyOf, kindOfType, parentOf, targetsOf } from '../kinds';
 import { draftIdOf } from '../records/drafts';
@@ -95,7 +96,9 @@ export function planImport(local, file, mode, { deleted = new Set(), ...clocks }
     const unit = row.theirs ?? row.mine;
     const parent = rows.get(parentIdOf(unit));
     const target = row.collection === 'links' && rows.get(targetIdOf(unit.record));
-    row.needs = [parent, target].filter((needed) => needed?.status === 'new');
+    const used = row.theirs && file.bookEntries?.length > 0 ? bookEntriesIn(unit.record) : [];
+    const copies = used.map(({ id }) => rows.get(rowId('bookEntries', id))).filter((copy) => copy !== row);
+    row.needs = [parent, target, ...copies].filter((needed) => needed?.status === 'new');
     if (parent?.status === row.status && ['new', 'absent'].includes(row.status)) {
       row.under = parent;
       row.deleted ||= parent.deleted;

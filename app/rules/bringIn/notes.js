@@ -9,6 +9,7 @@ import { asObject, asText, joined, paragraphs } from './values';
 const SESSION = /\b(?:session|episode|sesión|sitzung|séance)[ _#-]{0,3}\d/i;
 const PASTED_TITLE = 50;
 const FRONT_MATTER = /^---\n([^]{0,20000}?)\n---(?:\n|$)/;
+const OPENING = /^\n{0,9}# (.{1,100})(?:\n{1,9}(\d{4}-\d\d-\d\d))?(?:\n|$)/;
 const LOCAL_LINK = /(?<!!)\[([^[\]\n]{1,200})\]\((?!\w+:)(?:[^()\n]{0,300}\/)?([^()/\n]{1,200})\.md\)/g;
 /** In a vault, a page in such a folder is about one person or place. */
 const FOLDERS = { npcs: /(?:^|\/)(?:npcs?|people)\//i, locations: /(?:^|\/)(?:locations?|places)\//i };
@@ -79,14 +80,29 @@ function splitSessions(fileName, text, title) {
   return [{ title, text: opening }, ...(numbers[0] > numbers.at(-1) ? parts.reverse() : parts)];
 }
 
+const lettersOf = (text) => fold(text).replace(/[^\p{L}\d]/gu, '');
+
+/** A file often opens with its own name as a heading, and its date. Those are the note's title and day. */
+function withoutRepeatedTitle({ title, text }, day) {
+  const [opening, heading, date] = OPENING.exec(text) ?? [];
+  const names = [title, title.replace(day ?? '', '')].map(lettersOf);
+  if (!opening || !names.includes(lettersOf(heading))) return { title, text };
+  const kept = date && date !== day ? `${date}\n` : '';
+  return {
+    title: heading.replace(/\\(?=\W)|\*\*/g, '').trim() || title,
+    text: kept + text.slice(opening.length),
+  };
+}
+
 /** Yields the findings for the note, or the notes, in a Markdown or text file. No text is dropped. */
 export function* readNotes(document, path, fileTitle = titleOfPath(path)) {
   const { date = '', body, properties } = readFrontMatter(document);
   const parts = splitSessions(titleOfPath(path), withWikilinks(body), fileTitle || 'Note');
-  for (const [at, { title, text }] of parts.entries()) {
+  for (const [at, part] of parts.entries()) {
     const extra = at === 0 && properties;
-    if (at === 0 && parts.length > 1 && !text.trim() && !extra) continue;
-    const { day, doubt } = findDay(at === 0 ? [date, title] : [title], text);
+    if (at === 0 && parts.length > 1 && !part.text.trim() && !extra) continue;
+    const { day, doubt } = findDay(at === 0 ? [date, part.title] : [part.title], part.text);
+    const { title, text } = withoutRepeatedTitle(part, day);
     const sections = text.length > LIMITS.text ? { summary: text.trim() } : readNoteSections(text);
     for (const [field, folder] of Object.entries(FOLDERS)) {
       if (folder.test(path) && parts.length === 1) sections[field] = joined([title, sections[field]], '\n');

@@ -1,5 +1,6 @@
 import { newestFirst } from '../../../app/rules/notes';
 import { patch, remove } from '../../../app/rules/records/changes';
+import { prepareNotesExport } from '../../../app/services/backup/campaignExport';
 import { assessGroup } from '../../../app/services/groups';
 import { takeBack } from '../../../app/services/undo';
 import { createBringInStore } from '../../../app/store/bringInStore';
@@ -184,6 +185,22 @@ describe('notes', () => {
       '2026-12-19 Prelude',
       '2026-12-20 The Broken Bridge',
     ]);
+  });
+
+  test('that this app exported come back with their dates and sections', async () => {
+    const [old, app] = [await createTestApp(), await createTestApp()];
+    const { id } = await add(old, 'campaigns');
+    const fields = {
+      summary: 'It fell.',
+      keyEvents: 'A toll.',
+      npcs: 'Ysolde: a spy',
+      locations: 'The ford',
+      plans: 'Cross.',
+    };
+    const { title, sessionDate } = await add(old, 'notes', { campaignId: id, ...fields });
+    const { name, bytes } = await prepareNotesExport(old, id);
+    await bringIn(app, { [name]: bytes });
+    expect((await dataOf(app)).notes).toMatchObject([{ title, sessionDate, ...fields }]);
   });
 
   test('are not added to a campaign that was deleted while the preview waited', async () => {

@@ -1,3 +1,4 @@
+import { toggled } from '../../../app/rules/backup/choices';
 import { prepareCampaignExport } from '../../../app/services/backup/campaignExport';
 import { missingBooks, removeBook, setBookHidden, sweepBooks } from '../../../app/services/books';
 import { browseEntries, sourceOf } from '../../../app/services/browse';
@@ -6,7 +7,7 @@ import { assessGroup } from '../../../app/services/groups';
 import { addLinks } from '../../../app/services/links';
 import { takeBack } from '../../../app/services/undo';
 import { createProgressStore } from '../../../app/store/progressStore';
-import { dataOf, importFile, jsonOf } from '../../support/backupApp';
+import { dataOf, importFile, jsonOf, preview } from '../../support/backupApp';
 import { bringIn, choose, listed, previewOf } from '../../support/bringIn/bringing';
 import { namesOf } from '../../support/bringIn/reading';
 import { initiativeBlock, largeCompendium } from '../../support/bringIn/samples';
@@ -74,6 +75,15 @@ test('a backup holds only what is used, which fights on a new phone, and the boo
   await bringIn(app, { 'Burrows (1).xml': BOOK['Burrows.xml'] });
   expect([await missingOn(app), namesOf(app.records.all('books'))]).toEqual([[], ['Burrows']]);
   expect((await fromBooks(app))[70].id).toBe(data.groups[0].entries[0].monsterId);
+});
+
+test('ticking only a group in a merge brings the entries that it uses', async () => {
+  const data = await dataOf(await phoneUsingBook());
+  const app = await createTestApp();
+  const imports = await preview(app, data);
+  imports.choose(toggled(new Set(), imports.get().plan.rows.get(`groups:${data.groups[0].id}`)));
+  await imports.apply();
+  expect(rosterOf(app)).toEqual(['Burrow Pup 71, 50 XP']);
 });
 
 test('a campaign’s export takes along the entries that it uses, and no others', async () => {
