@@ -34,6 +34,8 @@ export function useFightState(read = whole) {
 export const useFight = (read = whole) =>
   useFightState(({ openFight }) => openFight && read(openFight.fight, openFight.steps));
 
+export const useCombatant = (id) => useFight((fight) => findIn(fight, id));
+
 /** The campaign whose notes a fight belongs in: its own, else the only one that has its party. */
 export const useFightCampaign = (encounterId) =>
   useRecordStore((records, app) => {

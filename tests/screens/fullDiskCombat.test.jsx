@@ -34,6 +34,7 @@ const ACTIONS = {
   stabilising: [begun(down), /^Aria, /, 'Stabilise'],
   'a legendary action': [begun(), /^Legendary of Dragon/, 'Spend one'],
   'a counter, in its sheet': [begun(), 'Dragon', 'Uses left', 'Fewer Breath'],
+  'an action': [begun(), /^HP of Goblin/, '5', 'Roll a save', '13', 'Apply'],
   'a recharge': [begun(breath, next), 'Roll to recharge Breath'],
   'a move, in its sheet': [begun(), 'Goblin', 'Move up'],
   'an edit, over its sheet': [begun(), 'Goblin', 'Edit', { Name: 'Snik' }, 'Save'],

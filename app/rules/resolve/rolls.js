@@ -1,5 +1,6 @@
 // The d20s of one line: its attack, its save or its check. `run` is the line being worked out; see line.js.
 import { usesLeft } from '../combat/counters';
+import { isCharacter } from '../combat/fight';
 import { attackCircumstances, checkCircumstances, rollTest, saveCircumstances } from './circumstances';
 
 const CRIT_TABLES = { 20: 'martialCrit', 1: 'martialFumble' };
@@ -40,9 +41,9 @@ export function rollAttack(run, { toHit, range, spell }) {
   };
 }
 
-/** Of several abilities, a creature saves with its best. One with no stat block has a null bonus. */
-export function bestSave(creature, abilities) {
-  const saves = creature?.saves;
+/** Of several abilities, a creature saves with its best. The bonus is null where a player rolls, or it is not known. */
+export function bestSave(combatant, creature, abilities) {
+  const saves = combatant && !isCharacter(combatant) ? creature?.saves : null;
   const ability = abilities.reduce((best, each) => (saves && saves[each] > saves[best] ? each : best));
   return { ability, bonus: saves?.[ability] ?? null };
 }
@@ -50,7 +51,7 @@ export function bestSave(creature, abilities) {
 /** A save that a player rolls is taken to fail until the game master says otherwise. */
 export function rollSave(run, { abilities, dc }) {
   const { target, targetCreature, swing, key } = run;
-  const { ability, bonus } = bestSave(targetCreature, abilities);
+  const { ability, bonus } = bestSave(target, targetCreature, abilities);
   if (!target) return { ability, dc, saved: false, reasons: [] };
   const chosen = run.decisions.saves[key] ?? {};
   const isSpell = swing.action.castLevel !== undefined || Boolean(swing.action.slotLevel);

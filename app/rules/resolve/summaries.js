@@ -4,6 +4,8 @@ import { isCharacter } from '../combat/fight';
 import { formatDice } from '../dice';
 import { capitalised, dotted, signed } from '../text';
 
+export const withMinus = (number) => String(number).replace('-', '−');
+
 export const saveName = ({ abilities, dc }) =>
   `${dc ? `DC ${dc} ` : ''}${abilities.map(capitalised).join(' or ')}`;
 
@@ -13,7 +15,10 @@ export const partsText = (parts) =>
 export const routineText = ({ uses, when }) =>
   dotted(
     uses
-      .map(({ count, from }) => `${count} × ${from.map(({ action, spell }) => spell ?? action).join(' or ')}`)
+      .map(
+        ({ count, from }) =>
+          `${count > 1 ? `${count}\u00a0×\u00a0` : ''}${from.map(({ action, spell }) => spell ?? action).join(' or ')}`,
+      )
       .join(', '),
     when?.text,
   );
@@ -71,7 +76,7 @@ function rollText({ attack, save, check, target }) {
     target &&
     [
       attack && saveName({ ...save, abilities: [save.ability] }),
-      save.total !== undefined && `${attack ? 'rolled' : 'Rolled'} ${save.total}`,
+      save.total !== undefined && `${attack ? 'rolled' : 'Rolled'} ${withMinus(save.total)}`,
     ]
       .filter(Boolean)
       .join(' ');
@@ -102,14 +107,15 @@ export function lineSummary(line) {
   );
 }
 
-/** "2 saved, 5 failed" or "3 hit, 4 missed". */
+/** "2 saved, 5 failed, 3 at 0 HP" or "3 hit, 4 missed". */
 export function tally(lines) {
   const wordOf = ({ held, attack, save }) =>
     (held && 'held back') ||
     (attack && (attack.outcome === 'miss' ? 'missed' : 'hit')) ||
     (save && (save.saved ? 'saved' : 'failed'));
-  const words = lines.map(wordOf);
-  return ['hit', 'missed', 'saved', 'failed', 'held back']
+  const felled = lines.filter(({ target, after }) => target?.hp > 0 && after.hp === 0);
+  const words = [...lines.map(wordOf), ...felled.map(() => 'at 0 HP')];
+  return ['hit', 'missed', 'saved', 'failed', 'held back', 'at 0 HP']
     .filter((word) => words.includes(word))
     .map((word) => `${words.filter((each) => each === word).length} ${word}`)
     .join(', ');

@@ -2,7 +2,7 @@
 import { allSteps } from '../actions/action';
 import { isCharacter, isEnemy } from '../combat/fight';
 import { isDown } from '../combat/hitPoints';
-import { rowName, rowsOf } from '../combat/mobs';
+import { rowsOf, splitName } from '../combat/mobs';
 
 const FIRST_CHIPS = 8;
 
@@ -26,11 +26,14 @@ export function targetGroups(fight, actor, plan) {
     .map((row) => row.filter(({ defeated, noHp }) => !defeated && !noHp))
     .filter((row) => row.length > 0);
   const groups = rows.map((row) =>
-    row.length > 1 ? { key: `mob ${row[0].id}`, name: rowName(row), members: row } : alone(row[0]),
+    row.length > 1
+      ? { key: `mob ${row[0].id}`, name: splitName(row[0].name).stem, members: row }
+      : alone(row[0]),
   );
   const sparesTheDown = plan.swings.some(({ aim }) => aim === 'one');
   const party = rows.flat().filter((each) => isCharacter(each) && !(sparesTheDown && isDown(each)));
-  if (party.length > 1) groups.unshift({ key: 'party', name: 'Party', members: party });
+  const isOneAttack = sparesTheDown && plan.swings.length === 1;
+  if (party.length > 1 && !isOneAttack) groups.unshift({ key: 'party', name: 'Party', members: party });
 
   const isMeant = ({ members }) => (isEnemy(members[0]) === isEnemy(actor)) === helps;
   const first = groups.filter(isMeant).slice(0, FIRST_CHIPS);

@@ -154,8 +154,14 @@ test('a legendary action spends its cost', () => {
   ).toBe(2);
 });
 
-describeFull('the 2024 rules', () => {
-  test('the Lich’s Fireball is 10d6', () => {
+describeFull('beyond the 2014 SRD', () => {
+  test('a list that gives a spell’s dice and not its level is cast at the level that has those', () => {
+    const fight = against(monster('Lich', 'cc:pact-lich'));
+    const use = entryUse(fight, 'Lich', 'Innate Spellcasting', 'Hellish Rebuke');
+    expect(propose(fight, use, ['Aria'], loaded(1)).lines[0].damage).toBe(5);
+  });
+
+  test('the 2024 Lich’s Fireball is 10d6', () => {
     const fight = against(monster('Lich', 'srd-2024:lich'));
     expect(
       propose(fight, entryUse(fight, 'Lich', 'Spellcasting', 'Fireball'), ['Aria'], loaded(1)).lines[0]

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { isCharacter } from '../../../rules/combat/fight';
-import { lineSummary, tally } from '../../../rules/resolve/summaries';
+import { lineSummary, tally, withMinus } from '../../../rules/resolve/summaries';
 import { Chip, Chips, Icon, LiveView, Tap, Txt, Well, WellItem } from '../../Kit';
 import { pips } from '../Rows/Trackers';
 import { CritSheet } from './CritSheet';
@@ -23,7 +23,7 @@ function titleOf({ swing, actor, target }, { swings }) {
 }
 
 function figureOf({ check, damage, gained, amounts, target }) {
-  if (check) return String(check.total).replace('-', '−');
+  if (check) return withMinus(check.total);
   if (damage === undefined && (gained !== undefined || (!target && amounts[0]?.heals)))
     return `+${gained ?? amounts[0].amount}`;
   return damage === undefined ? '–' : String(damage);
@@ -97,13 +97,16 @@ function Line({ line, proposal, isOpen, onToggle }) {
   );
 }
 
-/** A line for each attack or target. Of many, those that need no answer are folded into a count. */
+/** A line for each attack or target. Most of a mob's are folded into a count, unless a player must answer them. */
 export function ActionLines({ proposal }) {
   const [openKey, setOpenKey] = useState(null);
   const [isWhole, setIsWhole] = useState(false);
   const { lines, plan } = proposal.result;
-  const needsAnswer = ({ save, target }) => save && target && (isCharacter(target) || save.resistances > 0);
-  const foldable = isWhole ? [] : lines.slice(FIRST_LINES).filter((line) => !needsAnswer(line));
+  const isOfAMob = ({ actor, target, swing }) => (swing.aim === 'one' ? actor : target)?.mob;
+  const needsAnswer = ({ save, target }) => save && target && isCharacter(target);
+  const foldable = isWhole
+    ? []
+    : lines.filter((line) => isOfAMob(line) && !needsAnswer(line)).slice(FIRST_LINES);
   const folded = foldable.length > 2 ? foldable : [];
   const more = [`${folded.length} more`, tally(folded)].filter(Boolean).join(': ');
   // An attack stays open as its target changes.

@@ -1,14 +1,17 @@
+import { useState } from 'react';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { withDc } from '../../../rules/resolve/casting';
 import { routineText } from '../../../rules/resolve/summaries';
 import { keypadSave } from '../../../rules/resolve/uses';
 import terms from '../../../rules/terms.json';
-import { capitalised } from '../../../rules/text';
+import { capitalised, sortBy } from '../../../rules/text';
 import { Chip, Chips, Toggle } from '../../Kit';
 import { pips } from '../Rows/Trackers';
 import { NumberGrid, SAVE_DCS } from './numberSheets';
 
 const LONGEST_CHIP = 28;
+/** These come first, so that they are always in the same place. */
+const ALWAYS_OFFERED = ['Advantage', 'Disadvantage'];
 
 function DcChip({ dc, onChange }) {
   const { open } = useFeedback();
@@ -56,6 +59,7 @@ export function KeypadSaveOptions({ use, setUse }) {
 /** Which breath, which routine and which slot, where there is more than one. */
 export function ActionChoices({ use, setUse, proposal: { result, decide } }) {
   const { variants, variant, routines, routine, levels, level, needsDc } = result.plan;
+  const [showsLevels, setShowsLevels] = useState(false);
   const several = (list) => (list.length > 1 ? list : []);
   const asksDc = use.cast?.anyLevel && needsDc;
   if (!asksDc && [variants, routines, levels].every((list) => list.length < 2)) return null;
@@ -76,23 +80,31 @@ export function ActionChoices({ use, setUse, proposal: { result, decide } }) {
           onPress={() => decide({ routine: at, picks: {}, swings: {} })}
         />
       ))}
-      {several(levels).map((slot, at) => (
-        <Chip
-          key={slot.level}
-          text={at === 0 ? `Level ${slot.level}` : String(slot.level)}
-          label={`Level ${slot.level}`}
-          mark={slot.counter && pips(slot.left, Math.max(1, slot.left))}
-          selected={slot.level === level}
-          onPress={() => decide({ level: slot.level })}
-        />
-      ))}
+      {several(levels)
+        .filter((slot) => showsLevels || slot.level === level)
+        .map((slot, at) => (
+          <Chip
+            key={slot.level}
+            text={at === 0 ? `Level ${slot.level}` : String(slot.level)}
+            label={`Level ${slot.level}`}
+            mark={slot.counter && pips(slot.left, Math.max(1, slot.left))}
+            selected={slot.level === level}
+            onPress={() => decide({ level: slot.level })}
+          />
+        ))}
+      {levels.length > 1 && !showsLevels ? (
+        <Chip text="Another level" color="link" onPress={() => setShowsLevels(true)} />
+      ) : null}
     </Chips>
   );
 }
 
 /** What the app cannot see, such as distance. A short one is a chip, and a sentence has a line of its own. */
 export function ActionSwitches({ proposal: { result, decideOn } }) {
-  const short = result.switches.filter(({ text }) => text.length <= LONGEST_CHIP);
+  const short = sortBy(
+    result.switches.filter(({ text }) => text.length <= LONGEST_CHIP),
+    ({ text }) => (ALWAYS_OFFERED.includes(text) ? 0 : 1),
+  );
   const long = result.switches.filter(({ text }) => text.length > LONGEST_CHIP);
   return (
     <>

@@ -26,7 +26,7 @@ function TextSheet({ title, text, close }) {
 }
 
 function applyTitle({ lines, plan, command, isAimed }) {
-  if (!isAimed) return plan.spends.length > 0 ? 'Spend it' : 'Choose a target';
+  if (!isAimed) return command.commands.length > 0 ? 'Use on nobody' : 'Choose a target';
   if (command.commands.length === 0) return 'Done';
   const damage = lines.reduce((sum, line) => sum + (line.damage ?? 0), 0);
   const reached = new Set(lines.map(({ target }) => target?.id)).size;
@@ -73,7 +73,7 @@ function Footer({ use, proposal, onApply }) {
           title={title}
           label="Apply"
           spoken={[title]}
-          disabled={!isAimed && plan.spends.length === 0}
+          disabled={!isAimed && result.command.commands.length === 0}
           onPress={onApply}
         />
       </Inline>

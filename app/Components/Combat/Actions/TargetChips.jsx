@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { findIn } from '../../../rules/combat/fight';
 import { bestSave } from '../../../rules/resolve/rolls';
 import { saveAbilitiesOf, targetGroups, toggleGroup } from '../../../rules/resolve/targeting';
@@ -9,15 +10,23 @@ import { Chip, Chips } from '../../Kit';
 function detailOf({ members }, plan, creatureOf) {
   const abilities = saveAbilitiesOf(plan);
   if (abilities) {
-    const { ability, bonus } = bestSave(creatureOf(members[0]), abilities);
+    const { ability, bonus } = bestSave(members[0], creatureOf(members[0]), abilities);
     return bonus === null ? 'they roll' : `${capitalised(ability)} ${signed(bonus)}`;
   }
   if (!plan.swings.some(({ action }) => action.steps[0].kind === 'attack')) {
     return `${members.reduce((sum, { hp }) => sum + hp, 0)} HP`;
   }
   const acs = members.map(({ ac }) => ac);
+  if (acs.includes(0)) return 'no AC';
   return `AC ${[...new Set([Math.min(...acs), Math.max(...acs)])].join('–')}`;
 }
+
+/** A chip's place follows from its name alone, so that none moves under the thumb as the counts change. */
+const placeFor = (name) => ({
+  flexDirection: 'row',
+  flexGrow: 1,
+  flexBasis: Math.min(170, 48 + 7 * Math.max(4, name.length)),
+});
 
 /** The other side first. Everyone else, and a mob's members singly, are behind one more tap. */
 export function TargetChips({ proposal, actorId }) {
@@ -49,15 +58,17 @@ export function TargetChips({ proposal, actorId }) {
       {shown.map((group) => {
         const selected = group.key === 'party' ? group.members.every(isChosen) : group.members.some(isChosen);
         return (
-          <Chip
-            key={group.key}
-            text={group.name}
-            label={`Target ${group.name}`}
-            mark={selected ? markOf(group) : undefined}
-            detail={detailOf(group, plan, creatureOf)}
-            selected={selected}
-            onPress={() => decide({ targets: toggleGroup(decisions.targets, group, plan) })}
-          />
+          <View key={group.key} style={placeFor(group.name)}>
+            <Chip
+              grow
+              text={group.name}
+              label={`Target ${group.name}`}
+              mark={selected ? markOf(group) : group.key.startsWith('mob ') && `×${group.members.length}`}
+              detail={detailOf(group, plan, creatureOf)}
+              selected={selected}
+              onPress={() => decide({ targets: toggleGroup(decisions.targets, group, plan) })}
+            />
+          </View>
         );
       })}
       {shown.length < first.length + rest.length ? (

@@ -1,11 +1,10 @@
-import { useFight, useFightActions, useFightState } from '../../../hooks/useFight';
+import { useCombatant, useFightActions, useFightState } from '../../../hooks/useFight';
 import { usesLeft } from '../../../rules/combat/counters';
-import { findIn } from '../../../rules/combat/fight';
 import { Notice, Row, Sheet, Stepper, Well } from '../../Kit';
 
 /** Every counter of a combatant, to spend or give back by hand. */
 export function UsesSheet({ id, close }) {
-  const combatant = useFight((fight) => findIn(fight, id));
+  const combatant = useCombatant(id);
   const { act } = useFightActions();
   const failure = useFightState((state) => state.failure);
   return (

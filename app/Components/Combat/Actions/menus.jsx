@@ -1,15 +1,13 @@
-// Sheets that choose what to use. Each resolves to `{ action, cast }`.
-import { useFight, useFightActions, useFightState } from '../../../hooks/useFight';
+// Sheets that choose what to use. Each resolves to `{ action }`.
+import { useCombatant, useFight, useFightActions, useFightState } from '../../../hooks/useFight';
 import { useCreatures } from '../../../hooks/useProposal';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { legendaryOf, usesLeft } from '../../../rules/combat/counters';
-import { findIn } from '../../../rules/combat/fight';
-import { castsOf, readCast } from '../../../rules/resolve/casting';
 import { actionSummary } from '../../../rules/resolve/summaries';
 import { counterNamed, sortActions } from '../../../rules/resolve/uses';
-import { counted, dotted } from '../../../rules/text';
+import { dotted } from '../../../rules/text';
 import { addLairAction } from '../../../store/fightActions';
-import { Badge, LinkButton, Notice, Row, SectionHeader, Sheet, Toggle, Txt, Well } from '../../Kit';
+import { Badge, LinkButton, Notice, Row, Sheet, Toggle, Well } from '../../Kit';
 import { counterPips } from '../Rows/Trackers';
 
 const SECTION_NAMES = {
@@ -18,8 +16,6 @@ const SECTION_NAMES = {
   traits: 'Trait',
   mythic: 'Mythic',
 };
-
-const useCombatant = (id) => useFight((fight) => findIn(fight, id));
 
 function ActionRows({ combatant, actions, badgeOf, close }) {
   if (actions.length === 0) return null;
@@ -90,6 +86,12 @@ export function LegendaryMenu({ id, close }) {
         />
       ) : null}
       {combatant.inLair ? <ActionRows combatant={combatant} actions={lair} close={close} /> : null}
+      <ActionRows
+        combatant={combatant}
+        actions={legendary}
+        badgeOf={(action) => (isTaken(action) ? 'Used this round' : `Costs ${action.cost}`)}
+        close={close}
+      />
       {hasLairRow ? null : (
         <LinkButton
           title="Add a lair action at initiative 20"
@@ -98,81 +100,6 @@ export function LegendaryMenu({ id, close }) {
           onPress={() => run(addLairAction)}
         />
       )}
-      <ActionRows
-        combatant={combatant}
-        actions={legendary}
-        badgeOf={(action) => (isTaken(action) ? 'Used this round' : `Costs ${action.cost}`)}
-        close={close}
-      />
-    </Sheet>
-  );
-}
-
-/** The spells of a group have one limit: "At will", "2 a day" or a level's slots. */
-function groupOf({ usesSlot, level, perDay }, combatant) {
-  const slot = usesSlot && combatant.counters.find((counter) => counter.level === level);
-  if (usesSlot) return { title: `Level ${level}`, count: slot ? counterPips(slot) : '' };
-  return { title: perDay ? `${perDay} a day` : 'At will' };
-}
-
-function spellDetail(cast, combatant) {
-  const { action } = readCast(cast, combatant);
-  const isRaised = action.castLevel > cast.spell?.level;
-  return dotted(
-    isRaised && `Level ${action.castLevel}`,
-    actionSummary(action),
-    action.concentration && 'concentration',
-    cast.note,
-  );
-}
-
-/** The spells of some `entries` of a stat block, with the slots and uses that are left. */
-export function SpellMenu({ id, entries, close }) {
-  const combatant = useCombatant(id);
-  const creatureOf = useCreatures();
-  const groups = new Map();
-  for (const action of combatant ? entries : []) {
-    for (const cast of castsOf(creatureOf(combatant), action)) {
-      const group = groupOf(cast, combatant);
-      groups.set(group.title, {
-        ...group,
-        rows: [...(groups.get(group.title)?.rows ?? []), { action, cast }],
-      });
-    }
-  }
-  const { dc } = entries[0].spellcasting;
-  const count = [...groups.values()].flatMap(({ rows }) => rows).length;
-  return (
-    <Sheet
-      title="Spells"
-      subtitle={dotted(combatant?.name, dc && `DC ${dc}`, counted(count, 'spell'))}
-      close={close}
-    >
-      {[...groups.values()].flatMap(({ title, count: left, rows }) => [
-        <SectionHeader key={`${title} header`} title={title} count={left} />,
-        <Well key={title}>
-          {rows.map(({ action, cast }, at) => {
-            const counter = counterNamed(combatant, cast.counter ?? action.counter);
-            return (
-              <Row
-                key={at}
-                title={cast.name}
-                detail={spellDetail(cast, combatant)}
-                badge={counter ? <Badge text={counterPips(counter)} /> : null}
-                once
-                onPress={() => close({ action, cast })}
-              />
-            );
-          })}
-        </Well>,
-      ])}
-      {entries
-        .flatMap(({ spellcasting }) => spellcasting.unread)
-        .map((text, at) => (
-          <Txt key={at} kind="small" color="muted">
-            {text}
-          </Txt>
-        ))}
     </Sheet>
   );
 }

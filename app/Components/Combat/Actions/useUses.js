@@ -11,7 +11,8 @@ import { createCreatureStore, creaturesIn } from '../../../store/creatureStore';
 import { createFightStore } from '../../../store/fightStore';
 import { ActionSheet } from './ActionSheet';
 import { CastSheet } from './CastSheet';
-import { LegendaryMenu, MoreMenu, SpellMenu } from './menus';
+import { LegendaryMenu, MoreMenu } from './menus';
+import { SpellMenu } from './SpellMenu';
 import { NumberGrid, SAVE_DCS } from './numberSheets';
 
 const loadSpell = (app, id) => app.library.load('spell', id);
@@ -49,7 +50,10 @@ function createUses(app) {
     return propose({ actorIds, action, cast: chosen });
   }
 
-  const fromMenu = async (ids, Menu, props) => start(ids, await open(Menu, { id: ids[0], ...props }));
+  async function fromMenu(ids, Menu, props) {
+    await creatures.whenRead();
+    return start(ids, await open(Menu, { id: ids[0], ...props }));
+  }
 
   const spells = (ids, entries) => fromMenu(ids, SpellMenu, { entries });
 

@@ -5,7 +5,7 @@ import { conditionalDefences, isDead, isDown } from '../../../rules/combat/hitPo
 import { namesOf } from '../../../rules/combat/logWords';
 import { idsOf } from '../../../rules/combat/mobs';
 import { capitalised, counted } from '../../../rules/text';
-import { Button, Confirm, Toggle } from '../../Kit';
+import { Button, Confirm, LinkButton, Toggle } from '../../Kit';
 import { useUses } from '../Actions/useUses';
 import { DiceButton, wasRolled } from './DiceButton';
 import { Keypad } from './Keypad';
@@ -22,7 +22,7 @@ const totalOf = (parts) => parts.reduce((sum, part) => sum + part.amount, 0);
 function ApplyButtons({ controls, canApply, canGrant }) {
   const { act, dealDamage, heal, fight } = useFightActions();
   const { open } = useFeedback();
-  const { remindOfFallen, saveAgainst } = useUses();
+  const { remindOfFallen } = useUses();
   const applying = (apply) => () => {
     const pad = controls.get();
     if (!pad) return;
@@ -54,27 +54,31 @@ function ApplyButtons({ controls, canApply, canGrant }) {
       Object.fromEntries(results.map(({ target, total }) => [target.id, { total, parts, critical }])),
     );
   });
-  // The pad stays under the sheet, so a change of mind loses nothing.
+  return (
+    <>
+      <Button title="Temp HP" grow once disabled={!canGrant} onPress={grant} />
+      <Button title="+ Heal" label="Heal" tone="heal" grow once disabled={!canApply} onPress={mend} />
+      <Button
+        title="− Damage"
+        label="Damage"
+        tone="danger"
+        grow={2.1}
+        once
+        disabled={!canApply}
+        onPress={hurt}
+      />
+    </>
+  );
+}
+
+/** Puts the damage behind a saving throw. The pad stays under the sheet, so a change of mind loses nothing. */
+function SaveButton({ controls, disabled }) {
+  const { saveAgainst } = useUses();
   async function save() {
     const pad = controls.get();
     if (pad && (await saveAgainst(partsOf(pad), idsOf(pad.targets)))) controls.close();
   }
-  return (
-    <>
-      <Button title="Temp HP" grow once disabled={!canGrant} onPress={grant} />
-      <Button
-        title="Save…"
-        label="Roll a save"
-        spoken={['Save, roll for the targets']}
-        grow
-        once
-        disabled={!canApply}
-        onPress={save}
-      />
-      <Button title="+ Heal" label="Heal" tone="heal" grow once disabled={!canApply} onPress={mend} />
-      <Button title="− Damage" label="Damage" tone="danger" grow once disabled={!canApply} onPress={hurt} />
-    </>
-  );
+  return <LinkButton title="Save…" label="Roll a save" once disabled={disabled} onPress={save} />;
 }
 
 /** Damage, healing and temporary HP for one or several targets. */
@@ -93,7 +97,12 @@ export function DamagePad({ fight, pad, controls }) {
       title={aimed ? targetsTitle(chosen) : 'Who is hit?'}
       hint={wasRolled(pad) ? pad.rolled.working : 'Tap rows to choose targets'}
       value={amount}
-      action={<DiceButton controls={controls} />}
+      action={
+        <>
+          <SaveButton controls={controls} disabled={!aimed || amount === 0} />
+          <DiceButton controls={controls} />
+        </>
+      }
       close={controls.close}
     >
       <TypeChips chosen={pad.type} controls={controls} />
