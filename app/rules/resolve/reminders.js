@@ -1,12 +1,12 @@
 // What a turn should not forget. A reminder is `{ key, title, detail, use }`.
 import { findIn, isEnemy } from '../combat/fight';
 import { namesOf } from '../combat/logWords';
-import { idsOf } from '../combat/mobs';
+import { idsOf, standingIn } from '../combat/mobs';
 import { formatDice } from '../dice';
 import { dotted } from '../text';
 import { survivalOf } from './consequences';
 import { actionSummary, partsText } from './summaries';
-import { actionOf, damageStep } from './uses';
+import { actionOf, damageStep, sortActions } from './uses';
 
 const MOMENTS = {
   start: 'Start of turn',
@@ -83,18 +83,32 @@ function ongoingDamage(fight, ids) {
   );
 }
 
+/** On the turn of the row that stands for a lair. They share a key, since a lair takes one action a round. */
+function lairActions(fight, [row], creatureOf) {
+  const owners = row.losesTies ? standingIn(fight.combatants) : [];
+  return owners.flatMap((owner) =>
+    sortActions(creatureOf(owner)).lair.map((action) => ({
+      key: 'Lair',
+      owner: row,
+      title: action.title,
+      detail: actionSummary(action),
+      use: { actorIds: [owner.id], action },
+    })),
+  );
+}
+
 /** For the row whose turn it is. Applying one takes it off the list until the next round. */
 export function turnReminders(fight, members, creatureOf) {
   const { round } = fight.encounter;
   const all = [
     ...members.flatMap((member) => (creatureOf(member) ? ownTraits(member, creatureOf(member)) : [])),
     ...ongoingDamage(fight, idsOf(members)),
-    ...auras(fight, members, creatureOf),
+    ...(members[0].noHp ? lairActions(fight, members, creatureOf) : auras(fight, members, creatureOf)),
   ];
   return all
     .filter(({ owner, key }) => !owner.handled.some((each) => each.key === key && each.round === round))
     .map(({ owner, key, title, detail, use }) => ({
-      key: `${owner.id} ${key}`,
+      key: `${owner.id} ${key} ${use.actorIds[0]} ${title}`,
       title: members.length === 1 && owner.id === members[0].id ? title : `${title}: ${owner.name}`,
       detail,
       use: { ...use, then: [...(use.then ?? []), { type: 'markHandled', id: owner.id, key }] },

@@ -59,7 +59,8 @@ export const ROUTES = {
     await f.loadDice(app, 20);
     await visit('attack', 'Use Glaive', `Target ${hero}`);
     await visit('attack line', `Glaive on ${hero}`);
-    await visit('condition pad', SHUT, `Conditions of ${hero}`, 'End of turn');
+    await visit('crit table', 'Crit table');
+    await visit('condition pad', SHUT, SHUT, `Conditions of ${hero}`, 'End of turn');
     await visit('condition', 'Concentrating', /^Concentrating/);
     await visit('damage pad', SHUT, f.hpOf(hero), '2');
     await visit('save prompt', 'Damage');

@@ -1,6 +1,8 @@
 import { findIn } from '../../../app/rules/combat/fight';
+import { lairAction } from '../../../app/rules/combat/recruits';
 import { fallReminder, turnReminders } from '../../../app/rules/resolve/reminders';
-import { hit, play } from '../../support/fights';
+import { readCreature } from '../../../app/rules/statblock/creature';
+import { foe, hit, play } from '../../support/fights';
 import { against, creatureOf, loaded, monster, propose, spellUse } from '../../support/resolving';
 
 const due = (fight, id) => turnReminders(fight, [findIn(fight, id)], creatureOf);
@@ -45,4 +47,15 @@ test('the keypad’s blow offers Fortitude afterwards, and a mephit its Death Bu
   expect(fallReminder(fight, felled, creatureOf, blows('radiant'))).toBeNull();
   const burst = fallReminder(fight, play(fight, hit('M', 99)), creatureOf);
   expect(propose(fight, burst.use, ['Aria'], loaded(1)).of('Aria').hp).toBe(98);
+});
+
+test('a lair’s row offers its owner’s lair actions, one a round', () => {
+  const lair = ['Ice', 'Wind'].map((name) => ({ name, text: 'DC 13 Dex save or take 2d6 cold damage.' }));
+  const warden = readCreature({ name: 'Warden', sections: { lair } });
+  const offered = (fight) =>
+    turnReminders(fight, [findIn(fight, 'lair')], ({ id }) => (id === 'Warden' ? warden : undefined));
+  const fight = against(foe('Warden', 9), lairAction('lair'));
+  expect(offered(fight)).toMatchObject([{ title: 'Ice', detail: 'DC 13 Dex · 2d6 cold' }, { title: 'Wind' }]);
+  const after = propose(fight, offered(fight)[0].use, ['Aria'], loaded(1)).applied();
+  expect([findIn(after, 'Aria').hp, offered(after)]).toEqual([98, []]);
 });

@@ -22,11 +22,10 @@ function detailOf({ members }, plan, creatureOf) {
 }
 
 /** A chip's place follows from its name alone, so that none moves under the thumb as the counts change. */
-const placeFor = (name) => ({
-  flexDirection: 'row',
-  flexGrow: 1,
-  flexBasis: Math.min(170, 48 + 7 * Math.max(4, name.length)),
-});
+function placeFor(name) {
+  const width = Math.min(170, 48 + 7 * Math.max(4, name.length));
+  return { flexDirection: 'row', flexGrow: 1, flexBasis: width, maxWidth: width * 1.25 };
+}
 
 /** The other side first. Everyone else, and a mob's members singly, are behind one more tap. */
 export function TargetChips({ proposal, actorId }) {

@@ -78,7 +78,16 @@ function SaveButton({ controls, disabled }) {
     const pad = controls.get();
     if (pad && (await saveAgainst(partsOf(pad), idsOf(pad.targets)))) controls.close();
   }
-  return <LinkButton title="Save…" label="Roll a save" once disabled={disabled} onPress={save} />;
+  return (
+    <LinkButton
+      title="Save DC"
+      label="Roll a save"
+      spoken={['Save DC', 'roll a save']}
+      once
+      disabled={disabled}
+      onPress={save}
+    />
+  );
 }
 
 /** Damage, healing and temporary HP for one or several targets. */

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSingleton, useStore } from '../../../hooks/useApp';
 import { createHitsStore, useFight } from '../../../hooks/useFight';
+import { useCreatures } from '../../../hooks/useProposal';
 import { chipText } from '../../../rules/combat/effects/words';
 import { workOutDamage } from '../../../rules/combat/hitPoints';
 import { leadersOf, rowOf, rowsOf } from '../../../rules/combat/mobs';
@@ -30,7 +31,9 @@ export function CombatList({ controls, handlers }) {
   const mobs = new Map(rowsOf(combatants).flatMap((row) => (row.length > 1 ? [[row[0].id, row]] : [])));
   const hits = useStore(useSingleton(createHitsStore));
   const { width, fontScale } = useWindowDimensions();
-  const listProps = useReveal({ activeId, tick: encounter.tick }, rowOf(fight, pad?.openerId)[0]?.id);
+  const creatureOf = useCreatures();
+  const isRead = rowOf(fight, activeId).some(creatureOf);
+  const listProps = useReveal({ activeId, tick: encounter.tick, isRead }, rowOf(fight, pad?.openerId)[0]?.id);
 
   function drawRow({ item: combatant }) {
     const tick = combatant.id === activeId ? encounter.tick : undefined;

@@ -47,10 +47,13 @@ function createReveal() {
   return { reveal, listProps: { ref: (given) => void (list = given), onLayout } };
 }
 
-/** The props of a List that scrolls to the active row on each turn (`tick`), and to the row that opens a pad. */
-export function useReveal({ activeId, tick }, openerId) {
+/**
+ * The props of a List that scrolls to the active row on each turn (`tick`), again once its stat block `isRead` and
+ * it has grown buttons, and to the row that opens a pad.
+ */
+export function useReveal({ activeId, tick, isRead }, openerId) {
   const [{ reveal, listProps }] = useState(createReveal);
-  useEffect(() => reveal(activeId), [reveal, activeId, tick]);
+  useEffect(() => reveal(activeId), [reveal, activeId, tick, isRead]);
   useEffect(() => {
     if (openerId) reveal(openerId);
   }, [reveal, openerId]);
