@@ -174,3 +174,14 @@ describe('fuzzing', () => {
     );
   });
 });
+
+test.each([
+  ['PDF text', samples.PDF_2014 + samples.PDF_2024],
+  ['Markdown', samples.GM_BINDER + samples.HOMEBREWERY],
+  ['a compendium', samples.largeCompendium(1)],
+  ['a campaign', samples.CAMPAIGN],
+  ['5etools', samples.toolsFile({ monster: [samples.toolsMonster()] })],
+  ['notes', samples.SESSION_NOTE],
+])('%s reads the same as Windows saves it', (_, text) => {
+  expect(findingsIn(`\ufeff${text.replaceAll('\n', '\r\n')}`)).toEqual(findingsIn(text));
+});
