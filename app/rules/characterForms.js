@@ -1,6 +1,7 @@
+import { inNameOrder } from './combat/effects/lasting';
 import { changedKeys, pick } from './equal';
 import { LIMITS } from './limits';
-import { currentHp, currentMaxHp, stateOf } from './party';
+import { currentHp, currentMaxHp, withExhaustedMaximum } from './party';
 import * as f from './records/fields';
 import { checkForm } from './records/forms';
 import { readInteger } from './text';
@@ -15,7 +16,7 @@ export function checkHealing(typed) {
 }
 
 export const characterValues = (character) => ({
-  ...pick(character, ['exhaustion', 'dead', 'resistances', 'immunities']),
+  ...pick(character, ['exhaustion', 'lasting', 'dead', 'resistances', 'immunities']),
   hp: String(currentHp(character)),
   maxHp: String(currentMaxHp(character)),
   tempHp: character.tempHp ? String(character.tempHp) : '',
@@ -23,7 +24,7 @@ export const characterValues = (character) => ({
 });
 
 /** The `value` is the fields of the character's record that the form changes. */
-export function checkCharacterState(character, values) {
+export function checkCharacterState(character, values, edition) {
   const before = characterValues(character);
   // HP that was left alone goes down with the maximum.
   const highest = (values.hp !== before.hp && readInteger(values.maxHp)) || LIMITS.hitPoints;
@@ -36,10 +37,12 @@ export function checkCharacterState(character, values) {
   if (errors) return { errors };
   const { hp, maxHp, tempHp, exhaustion, dead, stable, resistances, immunities } = value;
   const savesStand = stable === before.stable && dead === before.dead;
-  const state = stateOf(character, {
+  const typed = {
+    ...character,
+    lasting: inNameOrder(values.lasting),
     ...{ currentHp: hp, maxHpChange: maxHp - character.maxHp, tempHp: tempHp ?? 0, exhaustion, dead },
     ...(!savesStand && { successes: stable && !dead ? 3 : 0, failures: 0 }),
-  });
-  const fields = { ...state, resistances, immunities };
+  };
+  const fields = { ...withExhaustedMaximum(typed, edition), resistances, immunities };
   return { value: pick(fields, changedKeys(character, fields)) };
 }

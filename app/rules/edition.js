@@ -17,6 +17,8 @@ export function concentrationDc(damage, edition) {
 
 export const petrifiedIgnoresPoison = (edition) => edition === '2014';
 
+export const exhaustionHalvesMaximum = (level, edition) => edition === '2014' && level >= 4;
+
 /** In 2014 that is up to whatever lowered it. */
 export const longRestRestoresMaximum = (edition) => edition !== '2014';
 

@@ -3,9 +3,10 @@ import { asCharacter } from '../../app/rules/combat/characters/state';
 import { checkManualEntry } from '../../app/rules/combat/entryForms';
 import { isStable } from '../../app/rules/combat/hitPoints';
 import { summarise } from '../../app/rules/combat/summary';
-import { describeHealth, longRested, shortRested } from '../../app/rules/party';
-import { patch, remove } from '../../app/rules/records/changes';
+import { describeHealth, longRested, needsRest, shortRested } from '../../app/rules/party';
+import { patch, put, remove } from '../../app/rules/records/changes';
 import { changeCharacter, restParty } from '../../app/services/parties';
+import { changeSettings } from '../../app/services/settings';
 import {
   addManualEntry,
   endFight,
@@ -125,6 +126,112 @@ test('exhaustion and a lowered maximum are kept, and each rest treats them by it
   expect(health()).toEqual(inBoth('26 of 26 HP · Exhaustion 1 · Maximum lowered from 38'));
   await restParty(app, partyId, longRested);
   expect(health()).toEqual(inBoth('38 of 38 HP'));
+});
+
+describe('conditions', () => {
+  const give = (condition, duration) => onAria('addCondition', { condition, duration });
+  const rounds = (count) => ({ kind: 'rounds', rounds: count });
+
+  test('with no end carry on, and those of the moment end with the fight', async () => {
+    const passing = [
+      give('Prone'),
+      give('Bless'),
+      give('Blinded', rounds(10)),
+      give('Charmed', { kind: 'save' }),
+    ];
+    await fightWith(give('Poisoned'), give('Mummy rot'), ...passing);
+    await restParty(app, partyId, longRested);
+    expect(health()).toEqual(inBoth('38 of 38 HP · Mummy rot · Poisoned'));
+    expect(needsRest(record())).toBe(false);
+    await fightWith(onAria('removeCondition', { condition: 'Poisoned' }));
+    expect([row().conditions, record().lasting]).toEqual([
+      ['Mummy rot'],
+      [{ name: 'Mummy rot', untilRest: false }],
+    ]);
+  });
+
+  test('of an hour carry on until a long rest, and those of a day beyond it', async () => {
+    await fightWith(give('Poisoned', rounds(600)), give('Charmed', rounds(14_400)));
+    await fightWith();
+    expect(health()).toEqual(inBoth('38 of 38 HP · Charmed · Poisoned'));
+    await restParty(app, partyId, longRested);
+    expect(health()).toEqual(inBoth('38 of 38 HP · Charmed'));
+  });
+});
+
+describe('by the 2014 rules, Exhaustion 4', () => {
+  const level = (to) => onAria('setExhaustion', { level: to });
+  const rest = () => restParty(app, partyId, (character) => longRested(character, { edition: '2014' }));
+  beforeEach(() => changeSettings(app, { defaultEdition: '2014' }));
+
+  test('halves the maximum until rests bring it below 4', async () => {
+    await fightWith(level(5), hurt(4), onAria('healDamage', { amount: 30 }));
+    expect(health()).toEqual(inBoth('19 of 19 HP · Exhaustion 5 · Maximum halved'));
+    await rest();
+    expect(health()).toEqual(inBoth('19 of 19 HP · Exhaustion 4 · Maximum halved'));
+    await rest();
+    expect(health()).toEqual(inBoth('38 of 38 HP · Exhaustion 3'));
+  });
+
+  test('gives back the maximum and no HP when a passing level ends with the fight', async () => {
+    await fightWith(
+      level(3),
+      onAria('addCondition', { condition: 'Exhaustion', duration: { kind: 'save' } }),
+    );
+    expect(health()).toEqual(inBoth('19 of 38 HP · Exhaustion 3'));
+  });
+
+  test('does the same when it is set in the party, but not by the 2024 rules', async () => {
+    const set = (exhaustion, edition) =>
+      checkCharacterState(record(), { ...characterValues(record()), exhaustion }, edition).value;
+    expect(set(4, '2024')).toEqual({ exhaustion: 4 });
+    await changeCharacter(app, ariaId, set(4, '2014'));
+    expect(health()).toEqual(inBoth('19 of 19 HP · Exhaustion 4 · Maximum halved'));
+    await changeCharacter(app, ariaId, set(3, '2014'));
+    expect(health()).toEqual(inBoth('19 of 38 HP · Exhaustion 3'));
+  });
+});
+
+test('Polymorph’s temporary HP never reaches the party, even if its bearer is removed', async () => {
+  await fightWith(onAria('takeForm', { shape: foe('Ape') }), hurt(3), onAria('removeCombatant'));
+  expect(health()).toEqual(inBoth('38 of 38 HP'));
+});
+
+describe('Undo leaves what has happened to a character since, outside the fight', () => {
+  test('such as a long rest before the fight was reopened', async () => {
+    const id = await fightWith(hurt(8), hurt(10));
+    await restParty(app, partyId, longRested);
+    await undoEnd(app, id);
+    store.undo();
+    await act();
+    expect(health()).toEqual(inBoth('38 of 38 HP'));
+  });
+
+  test('such as exhaustion, while it still takes back the condition', async () => {
+    await act(BEGIN, onAria('addCondition', { condition: 'Prone' }));
+    await changeCharacter(app, ariaId, { exhaustion: 2 });
+    store.undo();
+    await act();
+    expect([row().conditions, ...health()]).toEqual([
+      ['Exhaustion'],
+      ...inBoth('38 of 38 HP · Exhaustion 2'),
+    ]);
+  });
+});
+
+test('a setup from the first release keeps out whoever it left out, and takes in a new member', async () => {
+  const { encounter, combatants } = store.fight();
+  await add(app, 'characters', { partyId, name: 'Borin' });
+  await act({ type: 'removeCombatant', id: row('Borin').id });
+  await app.records.commit([
+    patch('encounters', encounter.id, { leftOut: [] }),
+    put('combatants', { ...combatants[0], baseline: null }),
+  ]);
+  app = await app.restart();
+  await add(app, 'characters', { partyId, name: 'Cael' });
+  store = await opened(app);
+  await fightWith();
+  expect(namesIn(store.fight()).sort()).toEqual(['Aria', 'Cael']);
 });
 
 test('reopening and ending an earlier fight leaves the wounds of the current one', async () => {

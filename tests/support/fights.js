@@ -113,8 +113,10 @@ const MOVES = [
     concentration: true,
   }),
   ({ id }) => ({ type: 'leaveMob', id }),
-  ({ id, n }) =>
-    n < 8 ? { type: 'removeMob', id } : { type: 'takeForm', id, shape: foe('Ape'), wildShape: n > 20 },
+  ({ id, other, n }) =>
+    n < 8
+      ? { type: 'removeMob', id }
+      : { type: 'takeForm', id, shape: foe('Ape'), wildShape: n > 20, byId: n < 15 ? other : null },
   ({ id }) => ({ type: 'splitMob', id, size: 2 }),
   ({ fresh, n }) => ({
     type: 'addCombatants',

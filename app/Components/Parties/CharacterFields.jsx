@@ -1,5 +1,5 @@
 import { createRef, useImperativeHandle, useState } from 'react';
-import { describeHealth, needsRest } from '../../rules/party';
+import { describeHealth, describeState, isWounded } from '../../rules/party';
 import { dotted } from '../../rules/text';
 import { Field, FieldError, Frame, IconButton, Inline, NumberField, Txt } from '../Kit';
 
@@ -68,7 +68,7 @@ export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, on
       {NUMBERS.map(({ key }) => (
         <FieldError key={key} error={editor.field(`characters.${at}.${key}`).error} />
       ))}
-      {stored && (stored.dead || needsRest(stored)) ? (
+      {stored && (isWounded(stored) || describeState(stored)) ? (
         <Txt kind="small" color="danger">
           {describeHealth(stored)}
         </Txt>

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp';
+import { useDerived } from '../../hooks/useDerived';
 import { characterValues, checkCharacterState } from '../../rules/characterForms';
 import { DEADLY_EXHAUSTION } from '../../rules/combat/conditions';
 import { CONDITIONS } from '../../rules/conditionText';
 import { DAMAGE_TYPES } from '../../rules/statblock/defences';
 import { capitalised, readInteger } from '../../rules/text';
 import { reportError } from '../../services/errors';
-import { changeCharacter } from '../../services/parties';
+import { changeCharacter, editionOfParty } from '../../services/parties';
 import {
   Button,
   Chip,
@@ -21,6 +22,7 @@ import {
   Toggle,
   Txt,
 } from '../Kit';
+import { LastingChoice } from './LastingChoice';
 
 function DefenceChoice({ title, word, options, value, onChange }) {
   return (
@@ -43,12 +45,13 @@ function DefenceChoice({ title, word, options, value, onChange }) {
   );
 }
 
-/** A stored character's state and defences. Takes `{ character }`. */
-export function CharacterSheet({ character, close }) {
+/** A stored character's state and defences. Takes `{ character, campaignId }`. */
+export function CharacterSheet({ character, campaignId, close }) {
   const app = useApp();
   const [values, setValues] = useState(() => characterValues(character));
   const [failure, setFailure] = useState(null);
-  const { value, errors } = checkCharacterState(character, values);
+  const edition = useDerived((app) => editionOfParty(app, character.partyId, campaignId));
+  const { value, errors } = checkCharacterState(character, values, edition);
   const choice = (key) => ({
     value: values[key],
     onChange: (to) => setValues((all) => ({ ...all, [key]: to })),
@@ -88,6 +91,7 @@ export function CharacterSheet({ character, close }) {
       </Inline>
       {readInteger(values.hp) === 0 && !values.dead ? <Toggle label="Stable" {...choice('stable')} /> : null}
       <Toggle label="Dead" {...choice('dead')} />
+      <LastingChoice stored={character.lasting} {...choice('lasting')} />
       <DefenceChoice title="Resistances" word="Resistant" options={DAMAGE_TYPES} {...choice('resistances')} />
       <DefenceChoice
         title="Immunities"

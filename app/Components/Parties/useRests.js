@@ -16,10 +16,12 @@ export function useRestQuestions() {
   return {
     async long(characters, edition) {
       const lowered = characters.filter(hasLoweredMaximum);
-      if (!lowered.length || longRestRestoresMaximum(edition)) return longRested;
+      const resting = (keepsLoweredMaximum) => (character) =>
+        longRested(character, { keepsLoweredMaximum, edition });
+      if (!lowered.length || longRestRestoresMaximum(edition)) return resting(false);
       let rested;
       const choosing = (keepsLoweredMaximum) => () => {
-        rested = (character) => longRested(character, { keepsLoweredMaximum });
+        rested = resting(keepsLoweredMaximum);
       };
       await open(Menu, {
         title: `Lowered maximum HP: ${namesOf(lowered)}`,

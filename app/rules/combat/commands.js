@@ -12,6 +12,7 @@ import {
   settleConcentration,
 } from './effects';
 import { answerConcentration, answerSave } from './effects/saves';
+import { settleExhaustion } from './exhaustion';
 import { findIn, foesOf, renumber, withEncounter } from './fight';
 import { dropEveryForm, dropForm, settleForms, takeForm } from './forms';
 import { damage, deathSave, grantTempHp, heal, setDefeated, stabilise } from './hitPoints';
@@ -153,7 +154,9 @@ export function applyCommand(fight, command, die) {
   const needed = [...namedIn(command), command.duration?.anchorId, command.byId].filter(Boolean);
   if (!needed.every((id) => findIn(fight, id))) return fight;
   const applied = COMMANDS[command.type][0](fight, command, die);
-  return renumber(keepTurns(fight, settleConcentration(settleForms(applied))));
+  // A caster whose form has fallen still stands, and a form can fall with a caster's concentration.
+  const settled = settleForms(settleConcentration(settleForms(applied)));
+  return renumber(keepTurns(fight, settleExhaustion(settled)));
 }
 
 const ENDING_COMMANDS = ['removeCondition', 'endEffect', 'answerSave', 'answerConcentration'];
@@ -163,12 +166,16 @@ export function sideEffects(command, before, after) {
   const asked = ENDING_COMMANDS.includes(command.type) ? namedIn(command) : [];
   const was = new Map(before.combatants.map((combatant) => [combatant.id, combatant]));
   return after.combatants
-    .filter(({ id }) => !asked.includes(id))
-    .flatMap((combatant) =>
-      (was.get(combatant.id)?.conditions ?? [])
-        .filter((condition) => !combatant.conditions.includes(condition))
-        .map((condition) => `${combatant.name}: ${condition} ends`),
-    );
+    .filter((combatant) => was.has(combatant.id) && was.get(combatant.id) !== combatant)
+    .flatMap(({ id, name, conditions, form, halvedBy }) => {
+      const old = was.get(id);
+      const ended = asked.includes(id) ? [] : old.conditions.filter((each) => !conditions.includes(each));
+      return [
+        ...ended.map((condition) => `${name}: ${condition} ends`),
+        old.form && !form && command.type !== 'dropForm' && `${name} changes back`,
+        halvedBy > 0 && !old.halvedBy && `${name}: maximum HP halved`,
+      ].filter(Boolean);
+    });
 }
 
 /** A command as a line of the log. */

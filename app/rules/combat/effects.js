@@ -35,7 +35,7 @@ const withoutEffects = (combatant, ends) =>
     : combatant;
 
 /** An effect that Previous may yet bring back keeps its id. */
-const freeId = ({ effects, marks }) =>
+export const freeId = ({ effects, marks }) =>
   1 + Math.max(0, ...effects.map(({ id }) => id), ...marks.map((mark) => mark.effect?.id ?? 0));
 
 export const isConcentration = (effect) => effect.conditions.includes(CONCENTRATING);
@@ -70,6 +70,12 @@ function timerFor(fight, bearer, { kind, rounds, edge, anchorId = bearer.id, thi
     return { kind, anchorId: activeId ?? fight.combatants[0].id, edge: 'start', round: round + rounds };
   return { kind, anchorId, edge, round: thisTurn || isStillToAct(fight, anchorId) ? round : round + 1 };
 }
+
+const ROUNDS_IN_AN_HOUR = 600;
+const ROUNDS_IN_A_LONG_REST = 8 * ROUNDS_IN_AN_HOUR;
+
+const spanOf = (rounds) =>
+  rounds >= ROUNDS_IN_AN_HOUR && { span: rounds > ROUNDS_IN_A_LONG_REST ? 'days' : 'hours' };
 
 function withAdded(combatant, effect) {
   const added = { ...effect, id: freeId(combatant) };
@@ -107,6 +113,7 @@ export function addEffect(fight, { ids, name = '', conditions = [], byId = null,
       ? { ability: save.ability ?? null, dc: save.dc ?? null, dueRound: null, failedRound: 0 }
       : null,
     ...(ongoing && { ongoing }),
+    ...spanOf(duration?.rounds),
   };
   const timed = (bearer) => ({ ...effect, timer: duration ? timerFor(fight, bearer, duration) : null });
   return changeEach(cast, (bearer) => withAdded(bearer, timed(bearer)), ids);
@@ -147,7 +154,7 @@ export const setExhaustion = (fight, { id, level }) =>
     return withLastingExhaustion(combatant, Math.max(0, level - passing));
   });
 
-const canConcentrate = (combatant) =>
+export const canConcentrate = (combatant) =>
   !combatant.defeated && (combatant.hp > 0 || combatant.noHp) && !isIncapacitated(combatant);
 
 /** Whether an effect hangs on a concentration that is over. */

@@ -2,7 +2,8 @@
 import { formHasOwnHp } from '../edition';
 import { pick } from '../equal';
 import { isIncapacitated } from './conditions';
-import { changeEach, changeOne } from './fight';
+import { canConcentrate, concentrationOf, isOrphaned, startConcentration } from './effects';
+import { changeEach, changeOne, findIn } from './fight';
 import { leaveMob } from './mobs';
 
 const BORROWED = ['ac', 'attacks', 'counters', 'defences', 'conditionImmunities'];
@@ -11,13 +12,20 @@ const HIT_POINTS = ['hp', 'maxHp', 'maxHpChange'];
 /** A 'pool' form has HP of its own. The others give temporary HP, and Polymorph ends with them. */
 export const hasFormHp = ({ form }) => form?.kind === 'pool';
 
-const borrowedBy = (combatant) => (hasFormHp(combatant) ? [...BORROWED, ...HIT_POINTS] : BORROWED);
+const BORROWED_BY = {
+  pool: [...BORROWED, ...HIT_POINTS],
+  polymorph: [...BORROWED, 'tempHp'],
+  'wild shape': BORROWED,
+};
+
+const borrowedBy = ({ form }) => BORROWED_BY[form.kind];
 
 /** The combatant as it is under its form. */
 export const ownForm = (combatant) =>
   combatant.form ? { ...combatant, ...pick(combatant.form.own, borrowedBy(combatant)) } : combatant;
 
-const keptOf = (combatant) => pick(combatant, [...BORROWED, ...HIT_POINTS]);
+/** Temporary HP does not stack, so Polymorph's take the place of any that it had. */
+const keptOf = (combatant) => ({ ...pick(combatant, [...BORROWED, ...HIT_POINTS]), tempHp: 0 });
 
 /** Changes what is under the form, and leaves the form on. */
 export function changeOwnForm(combatant, change) {
@@ -27,21 +35,40 @@ export function changeOwnForm(combatant, change) {
   return { ...own, ...pick(combatant, borrowedBy(combatant)), form };
 }
 
-export const reverted = (combatant) =>
-  combatant.form
-    ? { ...ownForm(combatant), form: null, ...(combatant.form.kind === 'polymorph' && { tempHp: 0 }) }
-    : combatant;
+export const reverted = (combatant) => (combatant.form ? { ...ownForm(combatant), form: null } : combatant);
 
-/** `shape` is a recruit made from the other creature's stat block. One of a mob gets a row of its own. */
-export const takeForm = (fight, { id, shape, wildShape }) =>
-  changeOne(leaveMob(fight, { id }), id, (combatant) => {
-    if (combatant.noHp || combatant.defeated || combatant.hp === 0) return null;
+export const canTakeForm = ({ noHp, defeated, hp }) => !noHp && !defeated && hp > 0;
+
+const SPELL = 'Polymorph';
+
+/** The caster may have cast it already, for the slot or the save. A second form takes a second casting. */
+function concentratingOnForm(fight, casterId) {
+  const { id, name = '' } = concentrationOf(findIn(fight, casterId)) ?? {};
+  const isInUse = fight.combatants.some(({ form }) => form?.byId === casterId && form.tiedTo === id);
+  return name.includes(SPELL) && !isInUse ? fight : startConcentration(fight, { id: casterId, name: SPELL });
+}
+
+/**
+ * `shape` is a recruit made from the other creature's stat block. With `byId`, the form ends with that caster's
+ * concentration. One of a mob gets a row of its own.
+ */
+export function takeForm(fight, { id, shape, wildShape, byId = null }) {
+  if (!canTakeForm(findIn(fight, id)) || (byId && !canConcentrate(findIn(fight, byId)))) return fight;
+  const cast = byId ? concentratingOnForm(fight, byId) : fight;
+  const tie = { byId, tiedTo: byId && concentrationOf(findIn(cast, byId)).id };
+  return changeOne(leaveMob(cast, { id }), id, (combatant) => {
     const own = reverted(combatant);
     const kind = formHasOwnHp(fight.encounter.edition) ? 'pool' : wildShape ? 'wild shape' : 'polymorph';
-    const form = { ...pick(shape, ['name', 'sourceType', 'sourceId', 'card']), kind, own: keptOf(own) };
+    const form = {
+      ...pick(shape, ['name', 'sourceType', 'sourceId', 'card']),
+      kind,
+      ...tie,
+      own: keptOf(own),
+    };
     const granted = { pool: 0, polymorph: shape.maxHp, 'wild shape': own.level ?? 1 }[kind];
     return { ...own, ...pick(shape, borrowedBy({ form })), form, tempHp: Math.max(own.tempHp, granted) };
   });
+}
 
 export const dropForm = (fight, { id }) => changeOne(fight, id, reverted);
 
@@ -54,4 +81,4 @@ const isOver = ({ form: { kind }, ...combatant }) =>
   (kind === 'wild shape' && isIncapacitated(combatant));
 
 export const settleForms = (fight) =>
-  changeEach(fight, (each) => each.form && isOver(each) && reverted(each));
+  changeEach(fight, (each) => each.form && (isOver(each) || isOrphaned(fight, each.form)) && reverted(each));

@@ -38,14 +38,14 @@ export function rollBlanks(fight, die) {
 
 export const rollOne = (fight, { id }, die) => reseat(fight, holds(id), (row) => rolled(row, die));
 
-/** In setup, a monster that is given the number of an identical one joins its row. */
+/** In setup, a monster that is given the number of an identical one shares its row. A chance tie leaves them apart. */
 export function setInitiative(fight, { id, initiative }) {
   const set = reseat(fight, holds(id), (row) => numbered(row, initiative, initiative !== null));
   const row = rowOf(set, id);
   const kind = fight.encounter.status === 'setup' && initiative !== null && mobKindOf(row[0]);
-  const isTwin = (each) => each.typed && each.initiative === initiative && mobKindOf(each) === kind;
+  const isTwin = (each) => each.initiative === initiative && mobKindOf(each) === kind;
   const twin = kind && set.combatants.find((each) => isTwin(each) && !row.includes(each));
-  return twin ? joinRow(set, twin.id, row) : set;
+  return twin ? joinRow(set, id, rowOf(set, twin.id)) : set;
 }
 
 /** `to` counts rows. */

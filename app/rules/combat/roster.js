@@ -10,6 +10,7 @@ import {
   holds,
   joinRow,
   kindsIn,
+  leaveMob,
   mobKindOf,
   rowOf,
   rowsOf,
@@ -170,7 +171,9 @@ export function editCombatant(fight, { id, fields: { hp, maxHp, ...rest } }) {
   const base = { ...old, ...rest, ...(old.noHp && maxHp && { noHp: false, hp: maxHp, maxHp }) };
   const edited = withHp(base, hp ?? base.hp, maxHp ?? base.maxHp);
   if (base.sourceType !== old.sourceType) edited.defeated = edited.hp === 0 && !isCharacter(edited);
-  return changeOne(edited.name === old.name ? fight : retireNumber(fight, old), id, () => edited);
+  const changed = changeOne(edited.name === old.name ? fight : retireNumber(fight, old), id, () => edited);
+  // A mob's row shows one side and one AC.
+  return isEnemy(edited) === isEnemy(old) && edited.ac === old.ac ? changed : leaveMob(changed, { id });
 }
 
 /** Sets several combatants to full HP. `changes` are `{ id, maxHp }`. */

@@ -1,3 +1,4 @@
+import { keepLaterStates } from './characters/following';
 import { applyCommand, describeCommand } from './commands';
 import { renumber, withEncounter } from './fight';
 import { applyDiff, diffFights, lastDone } from './history';
@@ -33,9 +34,14 @@ export function withCommand(openFight, command, die) {
   };
 }
 
+const OTHER_SIDE = { before: 'after', after: 'before' };
+
+const travel = (fight, diff, side) =>
+  keepLaterStates(applyDiff(fight, diff, side), fight, applyDiff(fight, diff, OTHER_SIDE[side]));
+
 /** The open fight with one step taken back ('before') or done again ('after'). */
 export const withStepAt = (openFight, step, side) => ({
   ...openFight,
-  fight: renumber(applyDiff(openFight.fight, step.diff, side)),
+  fight: renumber(travel(openFight.fight, step.diff, side)),
   steps: openFight.steps.map((each) => (each === step ? { ...step, undone: side === 'before' } : each)),
 });

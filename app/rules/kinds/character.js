@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { conditionName } from '../combat/effects/schema';
 import { LIMITS } from '../limits';
 import * as f from '../records/fields';
 import { listReference } from '../records/references';
@@ -13,6 +14,13 @@ export const characterState = {
   /** How far a drain or a spell has moved the maximum from that on the sheet. */
   maxHpChange: v.nullish(f.integer('The change of max HP', -LIMITS.hitPoints, LIMITS.hitPoints), 0),
   exhaustion: upTo('Exhaustion', 6),
+  /** How much of `maxHpChange` exhaustion took, and gives back when it eases. */
+  halvedBy: upTo('The halving of max HP', LIMITS.hitPoints),
+  /** See `rules/combat/effects/lasting.js`. */
+  lasting: f.listOf(
+    'Lasting conditions',
+    f.record({ name: conditionName, untilRest: f.flag('Until a rest') }),
+  ),
   /** Three is stable. */
   successes: upTo('Death save successes', 3),
   failures: upTo('Death save failures', 3),

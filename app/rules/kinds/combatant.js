@@ -81,7 +81,7 @@ const fromStatBlock = {
 
 const ac = f.integer('AC', 0, 99);
 const initBonus = f.integer('Initiative bonus', -99, 99);
-const { maxHpChange, exhaustion, successes, failures } = characterState;
+const { maxHpChange, halvedBy, tempHp, exhaustion, successes, failures } = characterState;
 
 const baseline = f.record({
   partyId: f.orNull(f.id('Party')),
@@ -103,7 +103,17 @@ const form = f.record({
   sourceType: f.oneOf('Source', ['monster', 'boss']),
   sourceId: f.id('Source'),
   card: f.orNull(bossKind.schema),
-  own: f.record({ ac, hp: hitPoints('HP'), maxHp: hitPoints('Max HP'), maxHpChange, ...fromStatBlock }),
+  /** As for an effect: the caster, and the concentration that it ends with. */
+  byId: effectSchema.entries.byId,
+  tiedTo: effectSchema.entries.tiedTo,
+  own: f.record({
+    ac,
+    hp: hitPoints('HP'),
+    maxHp: hitPoints('Max HP'),
+    maxHpChange,
+    tempHp,
+    ...fromStatBlock,
+  }),
 });
 
 const schema = f.record({
@@ -135,6 +145,7 @@ const schema = f.record({
   xp: f.count('XP'),
   hpChangedAt: f.orNull(f.instant('The HP change time')),
   maxHpChange,
+  halvedBy,
   exhaustion,
   successes,
   failures,

@@ -95,7 +95,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
           autoFocus={row.id === addedId}
           onNext={() => goToRow(at + 1)}
           onRemove={() => removeRow(row, at)}
-          onSetHp={() => open(CharacterSheet, { character: storedAs(row.id) })}
+          onSetHp={() => open(CharacterSheet, { character: storedAs(row.id), campaignId: params.campaignId })}
         />
       ))}
       <Button icon="plus" title="Add character" onPress={() => goToRow(firstFree)} />

@@ -8,7 +8,8 @@ import {
   withoutRecord,
 } from '../../rules/combat/characters/following';
 import { applyCommand } from '../../rules/combat/commands';
-import { isCharacter, renumber } from '../../rules/combat/fight';
+import { isCharacter, renumber, withEncounter } from '../../rules/combat/fight';
+import { idsOf } from '../../rules/combat/mobs';
 import { fromCharacter } from '../../rules/combat/recruits';
 import { whyNoRoom } from '../../rules/combat/roster';
 import { inSeatOrder } from '../../rules/party';
@@ -16,13 +17,15 @@ import { statePatch } from '../parties';
 
 const finder = (records) => (id) => records.get('characters', id);
 
+const isAbsent = ({ encounter, combatants }, { id }) =>
+  !encounter.leftOut.includes(id) && !combatants.some((each) => each.sourceId === id);
+
 /** A setup gains those who join its party, and loses those who are deleted from it. It outlives a whole party. */
 function followMembers({ records, newId, die }, fight) {
-  const { partyId, leftOut } = fight.encounter;
+  const { partyId } = fight.encounter;
   const isDeleted = ({ baseline, sourceId }) =>
     baseline && records.get('parties', baseline.partyId) && !records.get('characters', sourceId);
-  const isMissing = ({ id }) =>
-    !leftOut.includes(id) && !fight.combatants.some((each) => each.sourceId === id);
+  const isMissing = (member) => isAbsent(fight, member);
   const staying = fight.combatants.filter((each) => !isDeleted(each));
   const joining = partyId ? inSeatOrder(records.children('characters', partyId).filter(isMissing)) : [];
   const left = staying.length < fight.combatants.length ? renumber({ ...fight, combatants: staying }) : fight;
@@ -31,16 +34,30 @@ function followMembers({ records, newId, die }, fight) {
   return applyCommand(left, { type: 'addCombatants', recruits }, die);
 }
 
+/** The first release did not list whom a fight left out. They are the members whom it knew of when last saved. */
+function noteAbsentees({ records }, fight) {
+  const { id, partyId, leftOut } = fight.encounter;
+  const isUnfollowed = (each) =>
+    isCharacter(each) && !each.baseline && records.get('characters', each.sourceId);
+  if (!partyId || !fight.combatants.some(isUnfollowed)) return fight;
+  const savedAt = Date.parse(records.get('encounters', id)?.updatedAt);
+  const absent = records
+    .children('characters', partyId)
+    .filter((member) => isAbsent(fight, member) && !(Date.parse(member.updatedAt) > savedAt));
+  return absent.length ? withEncounter(fight, { leftOut: [...leftOut, ...idsOf(absent)] }) : fight;
+}
+
 /** The open fight with its characters as they now are. It keeps its identity if they are as they were. */
 export function followParty(app, openFight) {
   if (!openFight) return openFight;
-  const { fight, steps } = openFight;
+  const { steps } = openFight;
+  const fight = noteAbsentees(app, openFight.fight);
   const members = fight.encounter.status === 'setup' ? followMembers(app, fight) : fight;
   const followed = followRecords(members, finder(app.records));
   // What was undone can't be redone among other people.
   if (members !== fight)
     return { ...openFight, fight: followed, steps: steps.filter((step) => !step.undone) };
-  return followed === fight ? openFight : { ...openFight, fight: followed };
+  return followed === openFight.fight ? openFight : { ...openFight, fight: followed };
 }
 
 export const disputesOf = ({ records }, openFight) =>

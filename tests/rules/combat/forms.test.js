@@ -38,6 +38,24 @@ test('2024 Wild Shape outlasts its temporary HP, and ends on being incapacitated
   expect(after('2024', ...wounded, stun)).toMatchObject({ ...OWN, hp: 17 });
 });
 
+describe.each(['2014', '2024'])('a %s Polymorph with a caster', (edition) => {
+  const cast = (id) => ({ ...change(id), byId: 'Mage' });
+  const formsAfter = (...commands) =>
+    play(fightOf([hero('A', 10), hero('B', 9), hero('Mage', 8)], edition), ...commands)
+      .combatants.filter(({ form }) => form)
+      .map(({ id }) => id);
+
+  test.each([
+    ['a lost save', [hit('Mage', 1), { type: 'answerConcentration', id: 'Mage', kept: false }], []],
+    ['the caster’s fall', [hit('Mage', 20)], []],
+    ['another spell', [{ type: 'startConcentration', id: 'Mage', name: 'Bless' }], []],
+    ['a second casting', [cast('B')], ['B']],
+  ])('ends with %s', (_, commands, left) => {
+    expect(formsAfter(cast('A'), hit('Mage', 1), 'nextTurn')).toEqual(['A']);
+    expect(formsAfter(cast('A'), ...commands)).toEqual(left);
+  });
+});
+
 test('one of a mob that changes form gets its own row', () => {
   const mob = play(
     setupOf([]),

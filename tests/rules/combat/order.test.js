@@ -148,6 +148,26 @@ describe('a mob', () => {
     expect(rows(play(shared, { type: 'shareRolls', on: false }))).toHaveLength(5);
     expect(rows(play(apart(3), type('a0', 30), type('a2', 30)))).toEqual(['Rat ×2', 'Rat 2']);
   });
+
+  test('forms when one is given the number that another rolled, but never by a chance tie', () => {
+    const rolled = play(setupOf([]), add(copies('Rat', 25), { rollEnemies: true }));
+    expect(rows(play(rolled, BEGIN))).toHaveLength(25);
+    expect(rows(play(rolled, type('a0', rolled.combatants.at(-1).initiative)))).toContain('Rat ×2');
+  });
+
+  test.each([{ side: 'ally' }, { ac: 17 }])('loses a member who is edited to %j', (fields) =>
+    expect(rows(play(begun(), { type: 'editCombatant', id: 'a4', fields }))).toEqual([
+      'A',
+      'Rat ×11',
+      'Rat 5',
+      'Z',
+    ]),
+  );
+});
+
+test('an ally acts next even if the active row has moved down in its turn', () => {
+  const fight = fightOf([hero('A', 20), foe('B', 10)]);
+  expect(turns(play(fight, type('A', 1), add([foe('Wolf')], { actNext: true })), 3)).toBe('Wolf:1 B:1 B:2');
 });
 
 test('allies act straight after the turn under way, and give no XP', () => {

@@ -5,7 +5,7 @@ import { changedKeys, equal, pick } from '../../equal';
 import { stateOf } from '../../party';
 import { changeEach, findIn, isCharacter } from '../fight';
 import { changeOwnForm, ownForm } from '../forms';
-import { baselineOf, sheetFields, stateInFight, withState } from './state';
+import { asCharacter, baselineOf, sheetFields, stateInFight, withState } from './state';
 
 const isSame = (record, state, other = record) =>
   Boolean(state) && equal(stateOf(record, state), stateOf(record, other));
@@ -69,6 +69,19 @@ export const forgetOwnChanges = (reopened, ended, recordOf) =>
     if (isSame(record, stateInFight(findIn(ended, combatant.id)))) return null;
     const known = combatant.baseline ? combatant : adopted(combatant, record, true);
     return withBaseline(known, { state: stateInFight(known), unsent: false });
+  });
+
+/**
+ * For Undo and Redo, which lead from the `current` fight to `travelled`. A character who is no longer as the step
+ * `expected` has since followed their record, as through a rest, and the step must not throw that away.
+ */
+export const keepLaterStates = (travelled, current, expected) =>
+  changeEach(travelled, (combatant) => {
+    const [now, then] = isCharacter(combatant)
+      ? [current, expected].map((each) => findIn(each, combatant.id))
+      : [];
+    if (!now || !then || isSame(asCharacter(now), stateInFight(then))) return null;
+    return withState(combatant, stateInFight(now), asCharacter(now).maxHp);
   });
 
 /** What a step of a fight owes the records, as `changes` ([{ id, before, after }]), and the `fight` that has sent them. */

@@ -4,6 +4,7 @@ import { pick } from '../../equal';
 import { currentHp, currentMaxHp, stateOf } from '../../party';
 import { DAMAGE_TYPES } from '../../statblock/defences';
 import { lastingExhaustion, withLastingExhaustion } from '../effects';
+import { lastingConditions, withLastingConditions } from '../effects/lasting';
 import { changeEach } from '../fight';
 import { changeOwnForm, ownForm } from '../forms';
 
@@ -12,9 +13,11 @@ const SHEET = ['partyId', ...PLAIN_FIELDS, 'maxHp', 'resistances', 'immunities']
 
 /** A row in the shape of a character's record. */
 export function asCharacter(combatant) {
-  const { id, name, hp, maxHp, maxHpChange, tempHp, successes, failures, defeated } = ownForm(combatant);
-  const state = { currentHp: hp, maxHpChange, tempHp, successes, failures, dead: defeated };
-  return { id, name, maxHp: maxHp - maxHpChange, exhaustion: lastingExhaustion(combatant), ...state };
+  const { id, name, hp, maxHp, maxHpChange, halvedBy, tempHp, successes, failures, defeated } =
+    ownForm(combatant);
+  const carried = { exhaustion: lastingExhaustion(combatant), lasting: lastingConditions(combatant) };
+  const state = { currentHp: hp, maxHpChange, halvedBy, tempHp, successes, failures, dead: defeated };
+  return { id, name, maxHp: maxHp - maxHpChange, ...carried, ...state };
 }
 
 export const stateInFight = (combatant) => stateOf(asCharacter(combatant));
@@ -23,12 +26,13 @@ export const stateInFight = (combatant) => stateOf(asCharacter(combatant));
 export function withState(combatant, state, maxHp = asCharacter(combatant).maxHp) {
   const character = { maxHp, ...state };
   const points = {
-    ...pick(stateOf(character), ['tempHp', 'maxHpChange', 'successes', 'failures']),
+    ...pick(stateOf(character), ['tempHp', 'maxHpChange', 'halvedBy', 'successes', 'failures']),
     hp: currentHp(character),
     maxHp: currentMaxHp(character),
     defeated: state.dead,
   };
-  return changeOwnForm(withLastingExhaustion(combatant, state.exhaustion), (own) => ({ ...own, ...points }));
+  const affected = withLastingConditions(withLastingExhaustion(combatant, state.exhaustion), state.lasting);
+  return changeOwnForm(affected, (own) => ({ ...own, ...points }));
 }
 
 /** As after a rest. `states` are `{ id, state }`. */

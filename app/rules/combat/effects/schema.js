@@ -48,6 +48,8 @@ export const effectSchema = f.record({
   timer: f.orNull(timer),
   save: f.orNull(save),
   ongoing: v.optional(ongoing),
+  /** For a duration that outlasts any fight. A long rest outlasts 'hours'. */
+  span: v.optional(f.oneOf('Span', ['hours', 'days'])),
 });
 
 export const BLANK_EFFECT = { name: '', level: 0, byId: null, tiedTo: null, timer: null, save: null };

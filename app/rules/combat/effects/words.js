@@ -29,13 +29,14 @@ export function chipText(fight, combatant, condition) {
 }
 
 /** Where an effect came from and what ends it. */
-export function describeEffect(fight, { name, byId, tiedTo, timer, save }) {
+export function describeEffect(fight, { name, byId, tiedTo, timer, save, span }) {
   const source = findIn(fight, byId)?.name;
   const origin = [name, source].filter(Boolean).join(', from ');
   const anchor = findIn(fight, timer?.anchorId)?.name ?? 'a combatant';
   const round = Math.max(timer?.round, fight.encounter.round);
   const endings = [
     timer && `Ends at the ${timer.edge} of the turn of ${anchor}, in round ${round}.`,
+    !timer && span === 'hours' && 'Lasts some hours, and no longer than a long rest.',
     save && `A ${saveName(save)} at the end of each turn ends it.`,
     tiedTo && `Ends when ${source} stops concentrating.`,
   ].filter(Boolean);

@@ -20,7 +20,7 @@ export const isStillToAct = (fight, id) => turnOf(fight, id) > turnOf(fight, fig
 
 /**
  * After a change to the list, those who have had this round's turn get no other, and the rest keep theirs.
- * A newcomer above all who are still to act waits for the next round.
+ * A newcomer above all who are still to act waits for the next round, and one seated by hand acts next.
  */
 export function keepTurns(before, after) {
   const { status, round, activeId, roundOrders } = before.encounter;
@@ -37,7 +37,8 @@ export function keepTurns(before, after) {
   );
   const firstToAct = list.findIndex((id) => known.has(id) && !acted.includes(id));
   const passed = [...list.slice(0, firstToAct).filter((id) => !known.has(id)), ...acted];
-  const reached = [...passed, ...idsOf(activeRow(after))];
+  const actNext = after.combatants.filter(({ id, moved }) => moved && !known.has(id));
+  const reached = [...passed, ...idsOf([...activeRow(after), ...actNext])];
   const ids = [...reached, ...list.filter((id) => !reached.includes(id))];
 
   const followsList = equal(ids.slice(passed.length), list.slice(passed.length));
