@@ -60,7 +60,12 @@ export const ROUTES = {
     await visit('attack', 'Use Glaive', `Target ${hero}`);
     await visit('attack line', `Glaive on ${hero}`);
     await visit('crit table', 'Crit table');
-    await visit('condition pad', SHUT, SHUT, `Conditions of ${hero}`, 'End of turn');
+    await visit('legendary actions', SHUT, SHUT, /^Legendary of/);
+    await visit('cast', SHUT, f.rowOf(hero), /^Cast with/);
+    await visit('save DC', 'Acid Splash');
+    await visit('spell', '15', `Target ${boss}`);
+    await visit('typed damage', /^Change \d+ acid/);
+    await visit('condition pad', SHUT, SHUT, SHUT, `Conditions of ${hero}`, 'End of turn');
     await visit('condition', 'Concentrating', /^Concentrating/);
     await visit('damage pad', SHUT, f.hpOf(hero), '2');
     await visit('save prompt', 'Damage');

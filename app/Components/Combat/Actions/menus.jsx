@@ -92,14 +92,7 @@ export function LegendaryMenu({ id, close }) {
         badgeOf={(action) => (isTaken(action) ? 'Used this round' : `Costs ${action.cost}`)}
         close={close}
       />
-      {hasLairRow ? null : (
-        <LinkButton
-          title="Add a lair action at initiative 20"
-          label="Add a lair action"
-          once
-          onPress={() => run(addLairAction)}
-        />
-      )}
+      {hasLairRow ? null : <LinkButton title="Add a lair action" once onPress={() => run(addLairAction)} />}
     </Sheet>
   );
 }
