@@ -79,4 +79,10 @@ describe('a zip', () => {
   ])('with none, or several, is refused (%#)', (files, message) =>
     expect(open(files)).rejects.toThrow(message),
   );
+
+  test('with one letter changed is refused', async () => {
+    const zip = Buffer.from(zipSync({ 'backup.json': backup }, { level: 0 }));
+    zip.write('G', zip.indexOf(frost.name));
+    await expect(openBackup({ yieldToUi: async () => {} }, new Uint8Array(zip))).rejects.toThrow('damaged');
+  });
 });

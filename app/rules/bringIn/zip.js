@@ -38,7 +38,7 @@ function withZip64(figures, extra) {
   );
 }
 
-/** The files in a zip's list, as `{ path, size, packedSize, offset, method, locked }`. */
+/** The files in a zip's list, as `{ path, size, packedSize, offset, method, checksum, locked }`. */
 export function readZipList(bytes) {
   const view = viewOf(bytes);
   const files = [];
@@ -53,8 +53,9 @@ export function readZipList(bytes) {
     const path = strFromU8(bytes.subarray(at + ENTRY_BYTES, extraAt))
       .replaceAll('\\', '/')
       .normalize();
+    const checksum = view.getInt32(at + 16, true);
     if (!path.endsWith('/'))
-      files.push({ path, size, packedSize, offset, method, locked: Boolean(flags & 1) });
+      files.push({ path, size, packedSize, offset, method, checksum, locked: Boolean(flags & 1) });
     at = extraAt + extraSize + commentSize;
   }
   return files;

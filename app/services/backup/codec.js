@@ -1,6 +1,5 @@
-import { Gunzip, Gzip, unzipSync } from 'fflate';
+import { Gunzip, Gzip } from 'fflate';
 import { damagedFile, InvalidBackup, NotABackup, refuseIfTooLarge } from '../../rules/backup/failures';
-import { FORMAT } from '../../rules/backup/format';
 import { createParser } from '../../rules/backup/parse';
 import { Refusal } from '../../rules/refusal';
 import { logAs } from '../errors';
@@ -83,31 +82,6 @@ export async function decode(pieces, { yieldToUi, onProgress, limited }) {
     throw error instanceof Refusal ? error : damagedFile();
   }
   return parser.finish();
-}
-
-function entriesOf(zip, filter) {
-  try {
-    return Object.values(unzipSync(zip, { filter }));
-  } catch {
-    throw damagedFile();
-  }
-}
-
-/** The backup inside a zip, or any other file as it is. */
-export function unzipped(bytes) {
-  if (bytes.subarray(0, 4).join() !== '80,75,3,4') return bytes;
-  const entries = [];
-  entriesOf(bytes, (entry) => void entries.push(entry));
-  // A name that begins with a dot is the system's own, such as a Mac's "._backup.json".
-  const possible = entries.filter(({ name }) => /(^|\/)[^./][^/]*\.(json|gz|txt)$/i.test(name));
-  const named = possible.filter(({ name }) => name.split('/').at(-1).includes(FORMAT));
-  const found = named.length > 0 ? named : possible;
-  if (named.length > 1) {
-    throw new InvalidBackup('Unzip it, and choose one of them.', 'This zip holds several backups');
-  }
-  if (found.length !== 1) throw new NotABackup();
-  refuseIfTooLarge(found[0].originalSize);
-  return entriesOf(bytes, ({ name }) => name === found[0].name)[0];
 }
 
 function agree(one, other, from, to) {

@@ -4,12 +4,15 @@ import { isForBringIn } from '../../rules/bringIn/recognise';
 import { keyOf } from '../../rules/kinds';
 import { upgradeRecord } from '../../rules/records/upgrade';
 import { logAs } from '../errors';
-import { decode, unzipped } from './codec';
+import { decode } from './codec';
 import { isBundle, unbundled } from './pieces';
+import { unzipped } from './unzipping';
 
 /** A file's bytes as a validated backup. Rejects with an InvalidBackup. */
-export const openBackup = async ({ yieldToUi }, bytes, onProgress) =>
-  readBackup(await decode([{ bytes: unzipped(bytes) }], { yieldToUi, onProgress, limited: true }), yieldToUi);
+export async function openBackup({ yieldToUi }, file, onProgress) {
+  const bytes = await unzipped(file, yieldToUi);
+  return readBackup(await decode([{ bytes }], { yieldToUi, onProgress, limited: true }), yieldToUi);
+}
 
 /** No limit applies to a snapshot: whatever the app wrote, it must read back. */
 const decodeSnapshot = ({ yieldToUi }, bytes, onProgress) =>

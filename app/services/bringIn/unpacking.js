@@ -1,4 +1,4 @@
-import { Gunzip, Inflate, strFromU8 } from 'fflate';
+import { Gunzip, Inflate, strFromU8, ZipPassThrough } from 'fflate';
 import { FORMAT } from '../../rules/backup/format';
 import { BackupChosen, WORD_DOCUMENT } from '../../rules/bringIn/recognise';
 import {
@@ -39,12 +39,14 @@ export async function listZip(file) {
 }
 
 /** Gives `take` the bytes of one file in a zip. The limits trust the size in the zip's list, so no more is unpacked. */
-export async function readZipped(file, { offset, size, packedSize, method }, take) {
+export async function readZipped(file, { offset, size, packedSize, method, checksum }, take) {
   if (offset + ZIP_HEADER_BYTES > file.size) throw damagedZip();
   const start = offset + zipHeaderSize(await file.readAt(offset, ZIP_HEADER_BYTES));
   if (start + packedSize > file.size) throw damagedZip();
   const ready = [];
   const inflate = method === 8 && new Inflate((bytes) => ready.push(bytes));
+  // fflate checks no checksum, but works one out for a file that it is given to zip.
+  const summed = Object.assign(new ZipPassThrough(''), { ondata() {} });
   let unpacked = 0;
   await readPieces(file, { offset: start, size: packedSize, step: PACKED_STEP_BYTES }, async (piece) => {
     try {
@@ -55,10 +57,15 @@ export async function readZipped(file, { offset, size, packedSize, method }, tak
     }
     for (const bytes of ready.splice(0)) {
       if ((unpacked += bytes.length) > size) throw damagedZip();
-      for (let at = 0; at < bytes.length; at += STEP_BYTES) await take(bytes.subarray(at, at + STEP_BYTES));
+      for (let at = 0; at < bytes.length; at += STEP_BYTES) {
+        const step = bytes.subarray(at, at + STEP_BYTES);
+        summed.push(step);
+        await take(step);
+      }
     }
   });
-  if (unpacked !== size) throw damagedZip();
+  summed.push(new Uint8Array(0), true);
+  if (unpacked !== size || summed.crc !== checksum) throw damagedZip();
 }
 
 /** Why a gzip is not read, from its first bytes. The app's snapshots are gzipped backups. */
