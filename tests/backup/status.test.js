@@ -10,6 +10,7 @@ import {
 import { markExported, prepareExport } from '../../app/services/backup/exporting';
 import { newestGoodSnapshot } from '../../app/services/backup/recovery';
 import { campaignSummaries } from '../../app/services/campaignSummary';
+import { newestFirst } from '../../app/services/fights/storage';
 import { createImportStore } from '../../app/store/importStore';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
 import { appWith, createClock, importFile } from '../support/backupApp';
@@ -84,6 +85,12 @@ test('a campaign edited with the clock a year ahead does not stay at the top of 
   clock.time -= YEAR;
   await app.records.commit([patch('campaigns', data.campaigns[1].id, { name: 'Just now' })]);
   expect(campaignSummaries(app)[0].name).toBe('Just now');
+});
+
+test('nor does a fight', () => {
+  const stamped = (id, time) => ({ id, updatedAt: new Date(time).toISOString() });
+  const fights = [stamped('ahead', clock.time + YEAR), stamped('tonight', clock.time - HOUR)];
+  expect(newestFirst(fights, clock.now())[0].id).toBe('tonight');
 });
 
 test('five snapshots taken by hand are five', async () => {

@@ -1,3 +1,4 @@
+import { useNow } from '../../Components/History/useNow';
 import { Badge, Button, Empty, IconButton, List, Row, Screen } from '../../Components/Kit';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightLauncher } from '../../hooks/useFightLauncher';
@@ -20,7 +21,8 @@ export function FightListScreen({ navigation }) {
   const currentId = useRecordStore((_, app) => currentFightId(app));
   const { start, resume } = useFightLauncher();
   const { run, offerRestore } = useFeedback();
-  const fights = sortBy(newestFirst(encounters), (row) => STATUSES[row.status].rank);
+  const now = useNow();
+  const fights = sortBy(newestFirst(encounters, now), (row) => STATUSES[row.status].rank);
 
   async function remove(id, name) {
     const undo = await run(deleteFight, id);

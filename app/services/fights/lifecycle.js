@@ -55,7 +55,7 @@ export function begunSetup(app, sources) {
   const same = { sourceId, campaignId: sources.campaignId ?? null, status: 'setup', disposable: false };
   const partyId = partyFor(app, sources);
   const isSame = (row) => changedKeys(row, same).length === 0 && (!partyId || row.partyId === partyId);
-  const [setup] = newestFirst(records.all('encounters').filter(isSame));
+  const [setup] = newestFirst(records.all('encounters').filter(isSame), app.now());
   const source = records.get('groups', sourceId) ?? records.find('bosses', sourceId);
   return (
     setup && { id: setup.id, name: source?.name, isOutdated: ms(source?.updatedAt) > ms(setup.createdAt) }

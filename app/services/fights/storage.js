@@ -5,7 +5,7 @@ import { upgradeToEffects } from '../../rules/combat/effects/upgrade';
 import { fightFromRecords, isCharacter, renumber, withEncounter } from '../../rules/combat/fight';
 import { readBlock } from '../../rules/combat/recruits';
 import { upgradeFight } from '../../rules/combat/upgradeFight';
-import { stampAfter } from '../../rules/dates';
+import { ifPast, ms, stampAfter } from '../../rules/dates';
 import { combatantKind } from '../../rules/kinds/combatant';
 import { encounterKind } from '../../rules/kinds/encounter';
 import { put, remove, setDeviceValue } from '../../rules/records/changes';
@@ -22,14 +22,17 @@ export const NOTHING_STORED = { fight: { combatants: [] }, steps: [] };
 
 export const makeCurrent = (id) => setDeviceValue(CURRENT, id);
 
-export const newestFirst = (encounters) =>
-  sortBy(encounters, (row) => -Date.parse(row.updatedAt ?? row.createdAt));
+export const newestFirst = (encounters, now) =>
+  sortBy(encounters, (row) => -ifPast(ms(row.updatedAt ?? row.createdAt), now));
 
 /** The fight that the Combat tab shows: the last one opened, else the latest under way, else the latest in setup. */
-export function currentFightId({ records }) {
+export function currentFightId({ records, now }) {
   const chosen = records.get('encounters', records.device(CURRENT));
   if (chosen && chosen.status !== 'ended') return chosen.id;
-  const open = newestFirst(records.all('encounters').filter((row) => row.status !== 'ended'));
+  const open = newestFirst(
+    records.all('encounters').filter((row) => row.status !== 'ended'),
+    now(),
+  );
   return (open.find((row) => row.status === 'active') ?? open[0])?.id;
 }
 
