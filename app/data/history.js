@@ -8,10 +8,13 @@ import { storedAmong } from './history/deletionStorage';
 import { keepReplaced, keepUnused } from './history/versions';
 
 /** What History and Recently deleted stamp an entry with, and how they get its id. */
-export const entryContext = ({ newId, now, use, source }) => ({
+const entryContext = ({ newId, now, use, source }) => ({
   newId,
   stamp: { at: now, dayOfUse: use?.days ?? 0, source },
 });
+
+export const entryContextOf = ({ records, newId, now }, source) =>
+  entryContext({ newId, now: now(), use: records.device(DAYS_OF_USE), source });
 
 /** The changes that give restored records their places back. `returning` has the records about to be stored. */
 export async function placeChanges(tx, places, returning = new Map()) {
@@ -68,18 +71,22 @@ export function createHistory(newId) {
       };
     },
 
-    /** Runs a rewrite's `work(tx, { keepUnused })`. Resolves to the places that the records now back once had. */
+    /** Runs a rewrite's `work(tx, { keepUnused, keepDeleted })`. Resolves to the places that the records now back once had. */
     async aroundRewrite(tx, { cache, now, source }, work) {
       spells.clear();
       const losers = [];
-      const history = { keepUnused: (collection, key, record) => losers.push({ collection, key, record }) };
+      const displaced = [];
+      const history = {
+        keepUnused: (collection, key, record) => losers.push({ collection, key, record }),
+        keepDeleted: (collection, before) => displaced.push({ collection, key: before.id, before }),
+      };
       if (!source) {
         await work(tx, history);
         return [];
       }
       const watched = watching(tx);
       await work(watched.tx, history);
-      const changed = watched.changed();
+      const changed = [...watched.changed(), ...displaced];
       const context = contextOf(cache, now, source);
       const cleared = changed.filter(({ collection }) => collection === 'drafts');
       const keeps = new Map(cleared.map(({ collection, key }) => [recordId(collection, key), true]));

@@ -170,16 +170,16 @@ export async function openRecords(repository, now, newId) {
     /**
      * For an import: saves what editors hold, runs `work(tx, history)` on the tables, then reloads every screen.
      * What it replaces or removes is kept, unless `source` is null. `history.keepUnused(collection, key, fields)`
-     * keeps incoming values that it turns down. A record that a restore brings back gets its places back too,
-     * unless the data must be left `exact`ly as `work` wrote it.
+     * keeps incoming values that it turns down, and `history.keepDeleted(collection, record)` a whole record.
+     * A deleted record that comes back gets each of its places back too, if `regains(place)`.
      */
-    async rewrite(work, { source = 'import', exact = false } = {}) {
+    async rewrite(work, { source = 'import', regains = () => false } = {}) {
       await flush();
       await enqueue(async () => {
         const fresh = createCache();
         const fill = await repository.transaction(async (tx) => {
           const places = await history.aroundRewrite(tx, { cache, now: now(), source }, work);
-          if (source === 'restore' && !exact) await givePlacesBack(tx, places);
+          await givePlacesBack(tx, places.filter(regains));
           await tx.upsert('device', [changeStamp()]);
           return fresh.readAtStart(tx);
         });

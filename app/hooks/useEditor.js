@@ -38,6 +38,13 @@ function editsOf(editor) {
   };
 }
 
+/** The first error, after the name of its row if that has one, since the user may be on another screen by then. */
+function firstError({ values, errors }) {
+  const [path, error] = Object.entries(errors)[0] ?? [];
+  const name = /\.\d+\.(?!name$)/.test(path) && valueAt(values, path.replace(/\w+$/, 'name'));
+  return name ? `${name}: ${error}` : error;
+}
+
 /** An autosaving form over one record. See `services/editing.js` for `form` and `target`. */
 export function useEditor(form, { savedId, ...given }) {
   const target = { ...given, id: given.id ?? savedId };
@@ -78,14 +85,14 @@ export function useEditor(form, { savedId, ...given }) {
     /** The props of a Field. A field that is still blank complains only after `finish`. */
     field(path) {
       const value = valueAt(state.values, path);
-      const isDue = showAll || state.restored || isBegun(value) || valueAt(record, path);
+      const isDue = showAll || state.restored || isBegun(value) || state.emptied.includes(path);
       return { value, ...edits.handlersOf(path), error: isDue ? state.errors[path] : undefined };
     },
     /** Saves, and says what is held back. Resolves to whether the record is there, with every valid field. */
     async finish() {
       setShowAll(true);
       const stored = await editor.finish();
-      const [error] = Object.values(editor.get().errors);
+      const error = firstError(editor.get());
       if (error) toast(stored ? `${error}. Everything else is saved.` : `${error}.`);
       return stored;
     },

@@ -2,10 +2,11 @@ import { changedKeys, equal, pick } from '../rules/equal';
 import { COLLECTIONS } from '../rules/kinds';
 import { discard, remove, save } from '../rules/records/changes';
 import { draftIdOf, newDraftIdOf, upgradeDraft } from '../rules/records/drafts';
-import { holdBack, rebase, withValue } from '../rules/records/formValues';
+import { holdBack, isAsNew, rebase, withValue } from '../rules/records/formValues';
 
 // A form is `{ collection, toValues(app, target), validate(values, target), toChanges(app, parsed, target, tx) }`.
 // `validate` returns `{ value }` or `{ errors }` by path. See `upgradeDraft` for `blankRows`, `rebase` for `appendable`.
+// A form whose rows are typed in has `isBlankRow(row)`.
 // A target is `{ id, campaignId, … }`.
 
 /** Reads into memory what `toValues` needs. */
@@ -49,7 +50,11 @@ export async function planForm(app, form, { values, unfinished }, target, tx) {
   const finished = unfinished ? withValue(values, unfinished.path, unfinished.was) : values;
   const part = storablePart(app, form, finished, target);
   const newDraftId = newDraftIdOf(form.collection, target.campaignId);
-  if (!part && target.isNew) return { changes: [save('drafts', draftOf(newDraftId, target.id, values))] };
+  if (!part && target.isNew) {
+    const isBlank = isAsNew(values, form.toValues(app, target));
+    const draft = draftOf(newDraftId, target.id, values);
+    return { changes: [isBlank ? remove('drafts', newDraftId) : save('drafts', draft)] };
+  }
 
   const id = draftIdOf(form.collection, target.id);
   const accepted = part?.values ?? form.toValues(app, target);

@@ -1,9 +1,17 @@
 import { equal } from '../rules/equal';
 import { childKindsOf } from '../rules/kinds';
 import { draftIdOf, newDraftIdOf } from '../rules/records/drafts';
-import { rebase, valueAt, withBlanksRefilled, withValue } from '../rules/records/formValues';
+import {
+  dropsUnstoredRow,
+  emptiedPaths,
+  holdBack,
+  rebase,
+  valueAt,
+  withValue,
+} from '../rules/records/formValues';
 import { discardDraft, draftOf, loadForForm, planForm, valuesOfDraft } from '../services/editing';
 import { logAs, reportError } from '../services/errors';
+import { keepDeletedDraft } from '../services/history/deleted';
 import { createStore } from './createStore';
 import { createStrandedWork } from './strandedWorkStore';
 
@@ -30,7 +38,6 @@ export function createEditor(app, form, given) {
   const target = { ...given, id: given.id ?? keptUnder(newDraftId)?.recordId ?? app.newId() };
   const exists = () => Boolean(records.get(form.collection, target.id));
   const draftId = () => (exists() ? draftIdOf(form.collection, target.id) : newDraftId);
-  const errorsOf = (values) => form.validate(values, target).errors ?? {};
 
   /** The record as the form reads it, and as it was typed. They differ only in spelling: "38" and "+38". */
   let stored;
@@ -46,11 +53,17 @@ export function createEditor(app, form, given) {
 
   const isGone = () => records.epoch() !== epoch || (existed && !exists());
 
+  /** The values with their `errors`, and the paths of the required fields that were `emptied`. */
+  function checked(values) {
+    const errors = form.validate(values, target).errors ?? {};
+    return { values, errors, emptied: exists() ? emptiedPaths(values, stored, Object.keys(errors)) : [] };
+  }
+
   function opened() {
     const kept = keptUnder(draftId());
     accepted = stored = form.toValues(app, target);
     const values = kept ? valuesOfDraft(form, kept, stored) : stored;
-    return { values, errors: errorsOf(values), restored: Boolean(kept), dirty: Boolean(kept) };
+    return { ...checked(values), restored: Boolean(kept), dirty: Boolean(kept) };
   }
 
   const store = createStore(opened());
@@ -64,7 +77,15 @@ export function createEditor(app, form, given) {
     const values = rebase(accepted, store.get().values, latest, form.appendable);
     accepted = stored = latest;
     unfinished = null;
-    store.update({ values, errors: errorsOf(values) });
+    store.update(checked(values));
+  }
+
+  /** Takes up a draft that was stored from elsewhere, such as Recently deleted. */
+  function takeUpDraft() {
+    const { values, restored } = opened();
+    if (equal(values, store.get().values)) return;
+    store.update({ restored });
+    editor.set(values);
   }
 
   /** Its own writes are not taken up, since they would tidy the text under the cursor. */
@@ -73,6 +94,7 @@ export function createEditor(app, form, given) {
     const hasChildren = childKindsOf(form.collection).some(({ collection }) => writes?.has(collection));
     if (ownWrite) return;
     if (hasChildren || writes?.get(form.collection)?.has(target.id)) refresh();
+    if (writes?.get('drafts')?.get(draftId()) && !store.get().dirty) takeUpDraft();
   }
 
   /** The editor that has this record now, since this one's screen may have closed. Undefined once it is deleted. */
@@ -82,13 +104,14 @@ export function createEditor(app, form, given) {
     return existed && !exists() ? undefined : openEditor(app, form, existed ? target : given);
   }
 
+  const asDraft = (id) => draftOf(id, target.id, store.get().values, existed && accepted);
+
   function strand(id, error) {
-    const draft = draftOf(id, target.id, store.get().values, existed && accepted);
     const save = async () => {
       const latest = await reopen();
       return latest ? latest.flush() : stranded.delete(id);
     };
-    stranded.keep(draft, reportError(error, 'saving a form'), () =>
+    stranded.keep(asDraft(id), reportError(error, 'saving a form'), () =>
       save().catch(logAs('saving a form again')),
     );
   }
@@ -133,14 +156,14 @@ export function createEditor(app, form, given) {
   const flush = () => save({ finishing: true });
 
   function show(values) {
-    store.update({ values, errors: errorsOf(values), dirty: true, touched: true });
+    store.update({ ...checked(values), dirty: true, touched: true });
     timer ??= setTimeout(() => save({ finishing: false }), SAVE_WITHIN_MS);
   }
 
+  /** A required field that was left empty has no words to keep, so it takes its stored value. */
   function refillBlanks() {
-    const { values, errors } = store.get();
-    const refilled = exists() ? withBlanksRefilled(values, stored, Object.keys(errors)) : values;
-    if (!equal(refilled, values)) show(refilled);
+    const { values, emptied } = checked(store.get().values);
+    if (emptied.length > 0) show(holdBack(values, stored, emptied));
   }
 
   function hold() {
@@ -162,6 +185,9 @@ export function createEditor(app, form, given) {
     },
 
     set(values) {
+      if (dropsUnstoredRow(store.get().values, values, accepted, form.isBlankRow)) {
+        keepDeletedDraft(app, asDraft(draftId())).catch(logAs('keeping a deleted row'));
+      }
       unfinished = null;
       show(values);
     },

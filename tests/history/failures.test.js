@@ -1,9 +1,13 @@
 import { COLLECTIONS } from '../../app/rules/kinds';
+import { UNDO } from '../../app/services/backup/deviceValues';
+import { listSnapshots } from '../../app/services/backup/snapshots';
 import { deleteCampaign } from '../../app/services/campaigns';
-import { listDeleted } from '../../app/services/history/deleted';
+import { keepDeletedDraft, listDeleted } from '../../app/services/history/deleted';
 import { restoreDeleted } from '../../app/services/history/restoring';
 import { emptyDeleted, tidyHistory } from '../../app/services/history/tidying';
 import { restoreFields } from '../../app/services/history/versions';
+import { eraseHistoryAndSnapshots } from '../../app/store/historyActions';
+import { dataOf } from '../support/backupApp';
 import { atEachWrite } from '../support/failingPhone';
 import { edit } from '../support/history';
 
@@ -26,6 +30,7 @@ const STEPS = {
     await deleteCampaign(app, note.campaignId);
     return () => emptyDeleted(app);
   },
+  'keeping a deleted row': (app) => () => keepDeletedDraft(app, { id: 'bosses:new:', values: { hp: '9' } }),
   async thinning(app, note) {
     for (const end of ['One', 'Two']) await restoreFields(app, 'notes', note.id, { summary: LONG + end });
     return () => tidyHistory(app);
@@ -55,4 +60,23 @@ describe.each([false, true])('when a write fails (and the app dies: %s)', (crash
     },
     60_000,
   );
+
+  test('erasing history and snapshots leaves the data whole, and can be finished later', () => {
+    let before;
+    return atEachWrite(
+      crash,
+      async ({ app }) => {
+        const [note] = await app.records.read((tx) => tx.list('notes'));
+        await edit(app, 'notes', note.id, { summary: LONG });
+        before = await dataOf(app);
+        return () => eraseHistoryAndSnapshots(app);
+      },
+      async (phone, finished) => {
+        const app = await phone.open();
+        if (!finished) await eraseHistoryAndSnapshots(app);
+        const left = [await app.records.read((tx) => tx.list('versions')), await listSnapshots(app)];
+        expect([await dataOf(app), left, app.records.device(UNDO)]).toEqual([before, [[], []], null]);
+      },
+    );
+  }, 60_000);
 });

@@ -126,8 +126,11 @@ test('a boss returns to its place in a group that has changed since', async () =
 test('a boss that comes back from a snapshot returns to its group too', async () => {
   const boss = await add(app, 'bosses');
   const group = await add(app, 'groups', { bosses: members(boss) });
+  const [snapshots, imports] = [createSnapshotStore, createImportStore].map((make) => app.singleton(make));
+  const name = await snapshots.take('manual');
   await deleteRecord(app, 'boss', boss.id);
-  await app.records.rewrite((tx) => tx.upsert('bosses', [boss]), { source: 'restore' });
+  await imports.open(await snapshots.open(name), 'restore');
+  await imports.apply();
   expect([bossesIn(group), await deletedTitles(app)]).toEqual([[boss.id], []]);
 });
 

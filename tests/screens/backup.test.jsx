@@ -182,7 +182,7 @@ test('Settings says that a draft is in no export, and the Library leads back to 
   await press('Library', /^Bosses/, 'New boss');
   await fill({ AC: '17' });
   await press('Back', 'Settings');
-  await shows('1 unfinished draft is left out of exports until complete: “untitled”.');
+  await shows('Exports leave out what is incomplete in “untitled”.');
   await press('Library', 'Unfinished boss');
   expect(screen.getByLabelText('AC')).toHaveDisplayValue('17');
 });

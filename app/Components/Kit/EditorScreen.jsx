@@ -9,7 +9,7 @@ function statusOf({ failed, dirty, valid, record, restored, touched }) {
   if (failed) return 'Not saved';
   if (dirty) return 'Saving…';
   if (valid) return record ? 'Saved' : 'Saves as you type';
-  if (record) return 'Saved, but for what is incomplete';
+  if (record) return 'Saved in part';
   return restored || touched ? 'A draft until complete' : 'Saves as you type';
 }
 

@@ -1,5 +1,27 @@
-/** The fields that name a combatant, at any depth of a fight or of its combatants. */
-const REFERENCES = ['activeId', 'anchorId', 'byId'];
+/** The fields that name combatants, at any depth of a fight or of its combatants. */
+const REFERENCES = ['activeId', 'anchorId', 'byId', 'ids'];
+
+/** Fights and their combatants, with each combatant's id that is in `renamed` changed wherever it appears. */
+function withIds({ encounters, combatants }, renamed) {
+  const renew = (id) => (Array.isArray(id) ? id.map(renew) : (renamed.get(id) ?? id));
+  const follow = (key, value) => (REFERENCES.includes(key) ? renew(value) : value);
+  const copy = (records) => JSON.parse(JSON.stringify(records), follow);
+  return {
+    encounters: copy(encounters),
+    combatants: copy(combatants).map((combatant) => ({ ...combatant, id: renew(combatant.id) })),
+  };
+}
+
+/** A fight under new ids, which can stand beside the original. */
+export function copyOfFight({ record, members }, newId) {
+  const id = newId();
+  const renamed = new Map(members.map((member) => [member.id, newId()]));
+  const { encounters, combatants } = withIds({ encounters: [record], combatants: members }, renamed);
+  return {
+    encounter: { ...encounters[0], id, followedBy: null },
+    combatants: combatants.map((combatant) => ({ ...combatant, encounterId: id })),
+  };
+}
 
 /**
  * A file's data, with a new id for each combatant whose id belongs to another fight on this phone.
@@ -17,14 +39,5 @@ export function withOwnCombatantIds(file, local) {
     used.add(free);
     renamed.set(id, free);
   }
-  if (renamed.size === 0) return file;
-
-  const renew = (id) => renamed.get(id) ?? id;
-  const follow = (key, value) => (REFERENCES.includes(key) ? renew(value) : value);
-  const copy = (records) => JSON.parse(JSON.stringify(records), follow);
-  return {
-    ...file,
-    encounters: copy(file.encounters),
-    combatants: copy(file.combatants).map((combatant) => ({ ...combatant, id: renew(combatant.id) })),
-  };
+  return renamed.size === 0 ? file : { ...file, ...withIds(file, renamed) };
 }

@@ -1,5 +1,6 @@
 import { equal } from '../equal';
-import { keyOf } from '../kinds';
+import { recordId } from '../history/tracked';
+import { keyOf, targetsOf } from '../kinds';
 import { stampEdit } from '../records/edits';
 import { isTaken, takenRows, takesFromFile } from './choices';
 import { eachList } from './format';
@@ -31,12 +32,23 @@ function turnedDown({ collection, theirs, fields }, record, choices) {
 const onlyLearns = (row, choices) =>
   ['same', 'older'].includes(row.status) && !isTaken(row, choices) && !equal(row.merged, row.mine.record);
 
+/** Whether the file's copy of a record still has a place (see `rules/history/deletions.js`) for its target. */
+export function hasPlace({ rows }, { collection, key, target }) {
+  const holder = rows.get(recordId(collection, key))?.theirs?.record;
+  const isTarget = (one) => recordId(one.collection, one.key) === target;
+  return Boolean(holder) && targetsOf(collection, holder).some(isTarget);
+}
+
+/** Whether this phone's copy of a fight holds play that the file's does not follow from. */
+const holdsOwnPlay = ({ mine, fields }) =>
+  !mine.record.disposable && fields.some(({ fromFile, conflict }) => conflict || !fromFile);
+
 /**
  * What a merge writes: `lists` of records, the fights whose combatants and history make way, and for History,
- * the file's `losers`. `editor` is `{ phone, now }`.
+ * the file's `losers` and this phone's `lostFights`. `editor` is `{ phone, now }`.
  */
 export function mergeWrites(plan, choices, editor) {
-  const writes = { lists: eachList(() => []), replacedFights: [], losers: [] };
+  const writes = { lists: eachList(() => []), replacedFights: [], lostFights: [], losers: [] };
   for (const row of takenRows(plan, choices)) {
     const record = outcomeOf(row, choices, editor);
     writes.lists[row.collection].push(record);
@@ -44,6 +56,7 @@ export function mergeWrites(plan, choices, editor) {
     if (row.collection !== 'encounters' || !takesFromFile(row, choices)) continue;
     writes.lists.combatants.push(...row.theirs.members);
     if (row.mine) writes.replacedFights.push(row.mine);
+    if (row.mine && holdsOwnPlay(row)) writes.lostFights.push(row.mine);
   }
   for (const row of plan.rows.values())
     if (onlyLearns(row, choices)) writes.lists[row.collection].push(row.merged);

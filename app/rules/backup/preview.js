@@ -92,7 +92,7 @@ const firstFew = (names) =>
 const draftNames = (drafts) => firstFew(drafts.map(({ values }) => quoted(nameOf(values) ?? 'untitled')));
 
 export const describeUnexported = (drafts) =>
-  `${counted(drafts.length, 'unfinished draft is', 'unfinished drafts are')} left out of exports until complete: ${draftNames(drafts)}.`;
+  `Exports leave out what is incomplete in ${draftNames(drafts)}.`;
 
 /** What else the user should know before they confirm, a sentence each. */
 export function cautions({ mode, rows, skipped }, { campaign, unknown, unknownLinks = [], drafts }) {
@@ -106,7 +106,7 @@ export function cautions({ mode, rows, skipped }, { campaign, unknown, unknownLi
   const conflicts = [...rows.values()].filter(({ status }) => status === 'both').length;
   return [
     conflicts > 0 &&
-      `${counted(conflicts, 'record was', 'records were')} changed on both sides. The newer edit stays unless you open the row and choose. The other goes to History, except for a fight.`,
+      `${counted(conflicts, 'record was', 'records were')} changed on both sides. The newer edit stays unless you open the row and choose. The other goes to History, or your copy of a fight to Recently deleted.`,
     campaign !== undefined &&
       mode === 'replace' &&
       `This file holds only ${quoted(campaign)}. Choose Merge to keep your other campaigns.`,

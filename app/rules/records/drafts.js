@@ -8,6 +8,8 @@ export const draftIdOf = (collection, key) => `${collection}:${key}`;
 /** Each campaign, and the Library, has at most one unfinished new record of a kind. */
 export const newDraftIdOf = (collection, campaignId) => draftIdOf(collection, `new:${campaignId ?? ''}`);
 
+export const isNewDraft = ({ id }) => /^\w+:new:/.test(id);
+
 /**
  * Changes a record from outside its editor. A draft stored by release 1.0 has no `base` to tell such a change
  * from typing, so it changes too.

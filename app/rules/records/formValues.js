@@ -33,8 +33,9 @@ function replaced(value, stored, paths) {
   if (hasIds(value)) {
     return value.map((row, at) => replaced(row, rowWith(stored, row.id), under(at))).filter(Boolean);
   }
-  return value.length === stored.length
-    ? value.map((row, at) => replaced(row, stored[at], under(at)))
+  // Rows without ids go by their place, which holds only while none before them has been taken out.
+  return value.length >= stored.length
+    ? value.map((row, at) => replaced(row, stored[at], under(at))).filter(Boolean)
     : stored;
 }
 
@@ -46,26 +47,46 @@ export const holdBack = (values, stored, paths) =>
     paths.map((path) => path.split('.')),
   );
 
-/** A required field that was left empty has no words to keep, so it takes its stored value, if it has one. */
-export function withBlanksRefilled(values, stored, invalidPaths) {
-  return invalidPaths.reduce((refilled, path) => {
-    if (isBegun(valueAt(refilled, path))) return refilled;
-    const held = holdBack(refilled, stored, [path]);
-    const changesOnlyThatField = equal(held, withValue(refilled, path, valueAt(held, path)));
-    return changesOnlyThatField ? held : refilled;
-  }, values);
+/** Those of the invalid paths whose field is blank, and has a stored value to go back to. */
+export const emptiedPaths = (values, stored, invalidPaths) =>
+  invalidPaths.filter((path) => {
+    if (isBegun(valueAt(values, path))) return false;
+    const held = holdBack(values, stored, [path]);
+    return isBegun(valueAt(held, path)) && equal(held, withValue(values, path, valueAt(held, path)));
+  });
+
+/** Whether a row that holds typing, and that `stored` never took, is in the values `before` but not `after`. */
+export function dropsUnstoredRow(before, after, stored, isBlankRow) {
+  const lacks = (rows, row) => !rows.some((other) => (row.id ? other.id === row.id : equal(other, row)));
+  const isLost = (list, row) =>
+    isObject(row) && !isBlankRow(row) && lacks(after[list], row) && lacks(stored[list], row);
+  return Object.entries(isBlankRow ? before : {}).some(
+    ([list, rows]) =>
+      Array.isArray(rows) && rows.length > after[list].length && rows.some((row) => isLost(list, row)),
+  );
 }
+
+const withoutIds = (values) => JSON.stringify(values, (key, value) => (key === 'id' ? undefined : value));
+
+/** Whether values are as a new form has them. Its blank rows get other ids each time. */
+export const isAsNew = (values, fresh) => withoutIds(values) === withoutIds(fresh);
 
 function rebaseRows(base, mine, theirs) {
   const rows = mine.flatMap((row) => {
     const [was, other] = [rowWith(base, row.id), rowWith(theirs, row.id)];
-    if (other) return [rebase(was ?? other, row, other)];
+    if (other) return [was ? rebase(was, row, other) : other];
     return equal(row, was) ? [] : [row];
   });
   theirs.forEach((row, at) => {
     if (!rowWith(base, row.id) && !rowWith(mine, row.id)) rows.splice(at, 0, row);
   });
   return rows;
+}
+
+/** Rows without ids can be told apart only where `mine` just added some. Otherwise it wins. */
+function rebaseList(base, mine, theirs) {
+  if (!equal(mine.slice(0, base.length), base)) return mine;
+  return [...theirs, ...mine.slice(base.length).filter((row) => !theirs.some((other) => equal(other, row)))];
 }
 
 /** Keeps what was added to the end of the stored text, such as a fight's summary. */
@@ -85,6 +106,7 @@ export function rebase(base, mine, theirs, appendable = []) {
   if (equal(mine, base)) return theirs;
   if (equal(theirs, base) || equal(theirs, mine)) return mine;
   if ([base, mine, theirs].every(hasIds)) return rebaseRows(base, mine, theirs);
+  if ([base, mine, theirs].every(Array.isArray)) return rebaseList(base, mine, theirs);
   if (![base, mine, theirs].every(isObject)) return mine;
   const merge = (key) => (appendable.includes(key) && !equal(mine[key], base[key]) ? rebaseText : rebase);
   return Object.fromEntries(

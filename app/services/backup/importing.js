@@ -1,9 +1,10 @@
 import { strToU8 } from 'fflate';
 import { defaultSettings } from '../../data/records';
 import { draftsOver, replacement, usualChoices } from '../../rules/backup/choices';
+import { copyOfFight } from '../../rules/backup/combatantIds';
 import { explained } from '../../rules/backup/failures';
 import { countsOf, eachList, LISTS, megabytes } from '../../rules/backup/format';
-import { mergeWrites } from '../../rules/backup/mergeWrites';
+import { hasPlace, mergeWrites } from '../../rules/backup/mergeWrites';
 import { planImport } from '../../rules/backup/plan';
 import { keyOf } from '../../rules/kinds';
 import { LAST_CHANGE, PHONE } from '../../rules/kinds/deviceValue';
@@ -58,7 +59,7 @@ async function refuseOvergrowth({ yieldToUi }, local, lists) {
 
 async function merge(app, tx, history, { plan, choices, local }, onProgress) {
   const editor = { phone: app.records.phone(), now: app.now() };
-  const { lists, replacedFights, losers } = mergeWrites(plan, choices, editor);
+  const { lists, replacedFights, lostFights, losers } = mergeWrites(plan, choices, editor);
   await refuseOvergrowth(app, local, lists);
   await erase(
     tx,
@@ -69,6 +70,10 @@ async function merge(app, tx, history, { plan, choices, local }, onProgress) {
   await erase(tx, 'drafts', draftsOver(plan, choices, await tx.list('drafts')));
   await store(tx, lists, onProgress);
   for (const { collection, key, record } of losers) history.keepUnused(collection, key, record);
+  for (const { encounter, combatants } of lostFights.map((fight) => copyOfFight(fight, app.newId))) {
+    history.keepDeleted('encounters', encounter);
+    for (const combatant of combatants) history.keepDeleted('combatants', combatant);
+  }
 }
 
 /** Leaves exactly this data and these drafts. */
@@ -164,7 +169,9 @@ export async function applyImport(app, pending, snapshot, onProgress) {
     else await replace(tx, { data: replacement(plan), drafts: backup.drafts }, onProgress);
     return offerToUndo(app, snapshot, reason);
   }
-  await rewrite(app, work, { source: reason, exact: plan.mode !== 'merge' });
+  // A place that the other phone lacks would be an edit, and merging both ways would leave the two apart.
+  const regains = (place) => plan.mode === 'merge' && (reason === 'restore' || hasPlace(plan, place));
+  await rewrite(app, work, { source: reason, regains });
   await noteFileAsExport(app, pending);
 }
 

@@ -5,7 +5,7 @@ import { logAs } from '../errors';
 import { UNDO } from './deviceValues';
 import { stowOldDatabases } from './recovery';
 import { listSnapshots, pruneSnapshots, writeSnapshot } from './snapshots';
-import { currentDump } from './state';
+import { currentDump, dumpState } from './state';
 
 /** Resolves to the new snapshot's name. `unsaved()` gives the drafts that the disk refused, which it keeps too. */
 export async function takeSnapshot(app, reason, unsaved, state) {
@@ -18,7 +18,8 @@ export async function takeSnapshotIfDue(app, leaving, unsaved) {
   const changedAt = app.records.device(LAST_CHANGE);
   const reason = dueReason(await listSnapshots(app), { now: app.now(), changedAt, leaving });
   if (!reason) return undefined;
-  const state = await currentDump(app);
+  // Saving the editors first would store a name or number that is half typed.
+  const state = await app.records.read(dumpState);
   // An empty snapshot would only take the place of the last good daily one.
   return countsOf(state.lists, 'count').some(Boolean) ? takeSnapshot(app, reason, unsaved, state) : undefined;
 }

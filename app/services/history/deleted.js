@@ -1,3 +1,5 @@
+import { entryContextOf } from '../../data/history';
+import { refile } from '../../data/history/deletions';
 import { readDeletions } from '../../data/history/deletionStorage';
 import { countOf } from '../../rules/backup/format';
 import { standsAlone, versionedFields } from '../../rules/history/tracked';
@@ -31,6 +33,13 @@ function whatItWas({ collection, key, head, counts }, nameOfId) {
     .filter(Boolean)
     .join(' ');
 }
+
+/** Puts a copy of a draft in Recently deleted, for a row that is about to leave it. */
+export const keepDeletedDraft = (app, record) =>
+  app.records.commit(async (tx) => {
+    await refile(tx, { rows: [{ collection: 'drafts', record }], places: [] }, entryContextOf(app, 'edit'));
+    return [];
+  });
 
 /** Recently deleted, latest first: `{ id, collection, at, source, icon, title, detail }`. */
 export const listDeleted = (app) =>

@@ -1,11 +1,11 @@
-import { entryContext, placeChanges } from '../../data/history';
+import { entryContextOf, placeChanges } from '../../data/history';
 import { refile } from '../../data/history/deletions';
 import { readDeletions, storedAmong } from '../../data/history/deletionStorage';
 import { needsOf, ownerIdsOf, rowId, withoutTargets } from '../../rules/history/deletions';
-import { DAYS_OF_USE } from '../../rules/history/expiry';
 import { recordAt, recordId, standsAlone } from '../../rules/history/tracked';
 import { COLLECTIONS, keyOf, parentOf } from '../../rules/kinds';
 import { discard, patch, put } from '../../rules/records/changes';
+import { isNewDraft } from '../../rules/records/drafts';
 import { Refusal } from '../../rules/refusal';
 
 const idOf = ({ collection, key }) => recordId(collection, key);
@@ -50,7 +50,11 @@ async function makingRoom(tx, { collection, record }) {
     .map((row) => patch(collection, keyOf(collection, row), { order: row.order + 1 }));
 }
 
-async function plan({ records, newId, now }, tx, id) {
+/** The id that a draft had set aside for its new record may have gone to another record since. */
+const asRestored = ({ newId }, { collection, record }) =>
+  put(collection, collection === 'drafts' && isNewDraft(record) ? { ...record, recordId: newId() } : record);
+
+async function plan(app, tx, id) {
   const [asked] = await readDeletions(tx, [id]);
   if (!asked) throw new Refusal('That is no longer in Recently deleted.');
   const deletions = await withOwners(tx, asked);
@@ -62,15 +66,14 @@ async function plan({ records, newId, now }, tx, id) {
   // A group comes back without a boss that has been deleted since. That boss then has a place in it.
   const cut = new Map([...returning].map(([key, row]) => [key, withoutTargets(row, isDeleted)]));
   const waiting = [...cut.values()].flatMap(({ places }) => places);
-  const context = entryContext({ newId, now: now(), use: records.device(DAYS_OF_USE), source: 'restore' });
-  await refile(tx, { rows: [], places: waiting }, context);
+  await refile(tx, { rows: [], places: waiting }, entryContextOf(app, 'restore'));
   // Any other deletion closes by itself, as its record is stored again.
   if (asked.collection === 'drafts') await tx.delete('deletions', [id]);
 
   const places = deletions.flatMap((deletion) => deletion.places).filter(({ target }) => !isDeleted(target));
   return [
     ...(await makingRoom(tx, asked.rows[0])),
-    ...[...returning.values()].map(({ collection, record }) => put(collection, record)),
+    ...[...returning.values()].map((row) => asRestored(app, row)),
     ...waiting.map(({ collection, key, left }) => patch(collection, key, left)),
     ...(await placeChanges(tx, places, new Map([...cut].map(([key, { record }]) => [key, record])))),
   ];

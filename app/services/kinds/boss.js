@@ -39,6 +39,7 @@ export const isBlankEntry = ({ name, text }) => !name.trim() && !text.trim();
 
 export const bossForm = {
   collection: 'bosses',
+  isBlankRow: isBlankEntry,
   toValues: ({ records }, { id }) => typedValues(records.get('bosses', id) ?? { ac: 10 }),
   validate: (values) =>
     checkForm(

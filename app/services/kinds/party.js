@@ -24,6 +24,7 @@ function removingCharacters(app, partyId, ids) {
 export const partyForm = {
   collection: 'parties',
   blankRows: { characters: blankCharacter() },
+  isBlankRow: isBlankCharacter,
 
   toValues({ records, newId }, { id }) {
     const rows = inSeatOrder(records.children('characters', id)).map((stored) => ({

@@ -12,7 +12,7 @@ function watchDatabase() {
     watched.add(this);
     disk.pending += 1;
     if (disk.failing && /^(INSERT|DELETE)/.test(message?.data?.source))
-      message.data.source = 'THE DISK IS BROKEN';
+      message.data.source = 'DISK IS BROKEN';
     return send.call(this, message, ...rest);
   };
 }
