@@ -5,11 +5,11 @@ import { startFight, switchToFight } from '../store/fightActions';
 import { useApp } from './useApp';
 import { useFeedback } from './useFeedback';
 
-const launch = (app, campaignId, partyId, groupId, bossId, replacedId) =>
-  startFight(app, { campaignId, partyId, groupId, bossId, replacedId });
+const launch = (app, campaignId, partyId, groupId, bossId, pageId, replacedId) =>
+  startFight(app, { campaignId, partyId, groupId, bossId, pageId, replacedId });
 
 /**
- * `start({ campaignId, partyId, groupId, bossId }, replacedId)` and `resume(encounterId)` both lead to the Combat tab.
+ * `start({ campaignId, partyId, groupId, bossId, pageId }, replacedId)` and `resume(encounterId)` both lead to the Combat tab.
  * `replacedId` is a setup that the new one takes the place of.
  */
 export function useFightLauncher() {
@@ -19,10 +19,10 @@ export function useFightLauncher() {
 
   const show = () => navigation.navigate('Combat', { screen: 'Fight', pop: true });
   return {
-    async start({ campaignId, partyId, groupId, bossId }, replacedId) {
+    async start({ campaignId, partyId, groupId, bossId, pageId }, replacedId) {
       const pausing = app.records.get('encounters', currentFightId(app))?.status === 'active';
       // Passed one by one, so that `run` can tell a double tap from another fight.
-      const missing = await run(launch, campaignId, partyId, groupId, bossId, replacedId);
+      const missing = await run(launch, campaignId, partyId, groupId, bossId, pageId, replacedId);
       if (missing) show();
       if (missing?.length) toast(describeMissing(missing));
       else if (missing && pausing)

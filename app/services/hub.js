@@ -1,9 +1,8 @@
 import { lastChange } from '../rules/dates';
 import { HUB_KINDS, LINKABLE_KINDS, targetsOf } from '../rules/kinds';
-import { latestPlanned, linesOf } from '../rules/notes';
-import { gatherNames, mentions } from '../rules/notes/names';
+import { latestPlanned } from '../rules/notes';
 import { searchKeys } from '../rules/search/match';
-import { byName, fold, sortBy } from '../rules/text';
+import { byName, sortBy } from '../rules/text';
 import { weakMemo } from '../rules/weakMemo';
 import { fightsOf } from './campaignSummary';
 import { editionFor, resolveEntry } from './editions';
@@ -11,14 +10,6 @@ import { inPlayOrder } from './groupOrder';
 import { HUB_SECTIONS, RECORD_TYPES } from './kinds';
 
 const plannedNote = weakMemo(latestPlanned);
-
-const gathered = weakMemo((noteEntries) => {
-  const notes = noteEntries.map(({ record }) => record).reverse();
-  return { npcs: gatherNames(notes, 'npcs'), locations: gatherNames(notes, 'locations') };
-});
-
-/** The 'npcs' or 'locations' in a hub's notes. */
-export const namesIn = (contents, field) => gathered(contents.entries.note)[field];
 
 /** What a campaign links of one kind, groups in play order, and the rest most recently linked or changed first. */
 function linkedEntries(app, campaignId, { type, collection, noun }) {
@@ -101,11 +92,3 @@ export function lazyIndex(app, entries) {
   let index;
   return () => (index ??= entries.map(indexed));
 }
-
-/** The indexed notes that mention an NPC or a location, by its folded name. */
-export const notesMentioning = (noteEntries, id) =>
-  noteEntries
-    .map(searchableOwned)
-    .filter(({ folded }) => folded.includes(id.split(' ')[0]) && mentions(folded, id));
-
-export const linesMentioning = ({ text }, id) => linesOf(text).filter((line) => mentions(fold(line), id));

@@ -8,6 +8,7 @@ import { editionFor } from './editions';
 import { hubContents, lazyIndex, loadHub, loadSearchText } from './hub';
 import { LIBRARY_TYPES } from './kinds';
 import { campaignsUsing } from './links';
+import { loadNames, pageEntries } from './names';
 
 const CATALOGUES = { monster: 'Monsters', spell: 'Spells', item: 'Magic items' };
 const NONE = [];
@@ -17,13 +18,16 @@ const campaignsIn = ({ records, now }, campaignId) =>
     ? [records.get('campaigns', campaignId)].filter(Boolean)
     : sortBy(records.all('campaigns'), (campaign) => -lastChange(campaign, now()));
 
-const hubEntries = (app, campaignId) => Object.values(hubContents(app, campaignId)?.entries ?? {}).flat();
+const hubEntries = (app, campaignId) => [
+  ...pageEntries(app, campaignId),
+  ...Object.values(hubContents(app, campaignId)?.entries ?? {}).flat(),
+];
 
 /** Reads all that a search of one campaign, or with no `campaignId` of every campaign, looks through. */
 export async function loadEverything(app, campaignId) {
   await Promise.all(Object.keys(CATALOGUES).map((type) => app.library.loadList(type)));
   for (const { id } of campaignsIn(app, campaignId)) {
-    await loadHub(app, id);
+    await Promise.all([loadHub(app, id), loadNames(app, id)]);
     await loadSearchText(app, hubEntries(app, id));
   }
 }

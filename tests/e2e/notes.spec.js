@@ -12,17 +12,17 @@ async function writeNote(app, fields) {
 test('Back, a tab switch and a kill lose nothing that was typed', async ({ app, page }) => {
   const summary = `<b>Bold</b> **not bold** '; -- 🐉`;
   await writeNote(app, { Summary: summary });
-  await app.tap('Back', 'Session 1');
+  await app.tap('Back', 'Session 1', 'Edit');
   await app.fill({ 'Key events': 'Crossed the ford' });
   await app.tab('Settings');
   await app.restart();
-  await app.tap('Frost Crown', 'Session 1');
+  await app.tap('Frost Crown', 'Session 1', 'Edit');
   await app.fill({ 'Next-session plans': 'Ambush at dawn' });
   await page.waitForTimeout(1000);
   await app.restart();
   await app.tap('Frost Crown');
   await expect(app.text('Ambush at dawn')).toBeVisible();
-  await app.tap('Open the note with these plans');
+  await app.tap('Open the note with these plans', 'Edit');
   await expect(app.field('Summary')).toHaveValue(summary);
   await expect(app.field('Key events')).toHaveValue('Crossed the ford');
 });
@@ -32,10 +32,10 @@ test('a blank title and an ambiguous date are named, and hold back only themselv
   await expect(app.text('could be 4 Mar 2027 or 3 Apr 2027')).toBeVisible();
   await app.tap('Back');
   await app.restart();
-  await app.tap('Frost Crown', 'Session 1');
+  await app.tap('Frost Crown', 'Session 1', 'Edit');
   await expect(app.field('Summary')).toHaveValue('Half written');
   await app.fill({ Title: 'The Ford', Date: 'april 3rd, 2027' });
-  await app.tap('Done');
+  await app.tap('Done', 'Back');
   await expect(app.button('The Ford')).toContainText('3 Apr 2027');
   await expect(app.button('Unfinished note')).toBeHidden();
 });

@@ -88,9 +88,9 @@ test('search shows the matching line, and an NPC leads to their notes', async ()
   await press('Frost Crown', 'Search');
   await fill({ 'Search everything': 'eowyn' });
   shows('20 Dec 2026 · We met Éowyn');
-  await press('Back', 'See all NPCs', 'Ysolde');
+  await press('Back', 'Names', 'Ysolde');
   shows('In 1 note');
-  await press('The Broken Bridge');
+  await press('The Broken Bridge', 'Edit');
   expect(screen.getByLabelText('Summary')).toHaveDisplayValue('We met Éowyn');
 });
 
@@ -130,7 +130,7 @@ test('a new note has a numbered title, the previous plans and a calendar', async
 
 test('a note that the disk refuses says so, keeps the old record, and saves on Retry', async () => {
   const { app, note } = await withCampaign();
-  await press('Frost Crown', 'The Broken Bridge');
+  await press('Frost Crown', 'The Broken Bridge', 'Edit');
   app.disk.full = true;
   await fill({ Summary: 'Rewritten' });
   await screen.findByText(/out of space/, {}, { timeout: 10_000 });
@@ -143,7 +143,7 @@ test('a note that the disk refuses says so, keeps the old record, and saves on R
 
 test('a deleted note comes back with Undo', async () => {
   const { app, note } = await withCampaign();
-  await press('Frost Crown', 'The Broken Bridge', 'Delete note', 'Delete');
+  await press('Frost Crown', 'The Broken Bridge', 'Edit', 'Delete note', 'Delete');
   expect(await app.repository.get('notes', note.id)).toBeUndefined();
   await press('Undo');
   expect(await app.repository.get('notes', note.id)).toEqual(note);

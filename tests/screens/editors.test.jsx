@@ -20,7 +20,7 @@ test('an ambiguous date offers both days, and the text is saved meanwhile', asyn
   const app = await renderApp(await stockedApp());
   const note = async () =>
     (await app.repository.list('notes')).find(({ summary }) => summary === 'Rewritten');
-  await press('Frost Crown', 'The Broken Bridge');
+  await press('Frost Crown', 'The Broken Bridge', 'Edit');
   await fill({ Date: '3/4/2027', Summary: 'Rewritten' });
   await press('Done');
   expect(await note()).toBeDefined();

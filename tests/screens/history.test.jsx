@@ -32,7 +32,7 @@ async function open(...steps) {
 
 test('a cleared summary is read, copied and restored from History, and shows in its editor', async () => {
   await add(app, 'notes', { campaignId, summary: STORY });
-  await open('Frost Crown', 'The Broken Bridge');
+  await open('Frost Crown', 'The Broken Bridge', 'Edit');
   await fill({ Summary: '', 'Key events': 'A fight' });
   await press('History');
   expect(await screen.findByLabelText(/Removed: The company crossed/)).toBeOnTheScreen();

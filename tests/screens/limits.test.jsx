@@ -14,8 +14,8 @@ const tooLong = (limit) => new RegExp(`can be at most ${grouped(limit)} characte
 const holds = (records, text) => JSON.stringify(records).includes(`"${text}"`);
 
 test.each([
-  ['a note’s text', LIMITS.text, 'notes', ['The Broken Bridge'], 'Summary'],
-  ['a note’s title', LIMITS.noteTitle, 'notes', ['The Broken Bridge'], 'Title'],
+  ['a note’s text', LIMITS.text, 'notes', ['The Broken Bridge', 'Edit'], 'Summary'],
+  ['a note’s title', LIMITS.noteTitle, 'notes', ['The Broken Bridge', 'Edit'], 'Title'],
   ['a name', LIMITS.name, 'groups', ['Ambush at the ford'], 'Group name'],
   ['a line', LIMITS.line, 'bosses', ['Frost Warden'], 'Senses'],
   ['a remark', LIMITS.text, 'links', ['More for Ferry Token', 'Holder and remark'], 'Private remark'],

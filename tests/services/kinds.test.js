@@ -6,6 +6,7 @@ import { search } from '../../app/rules/search/search';
 import { prepareExport } from '../../app/services/backup/exporting';
 import { deleteCampaign } from '../../app/services/campaigns';
 import { summariseCampaign } from '../../app/services/campaignSummary';
+import { loadForForm } from '../../app/services/editing';
 import { hubContents, lazyIndex, loadHub } from '../../app/services/hub';
 import { RECORD_TYPES } from '../../app/services/kinds';
 import { addLinks } from '../../app/services/links';
@@ -39,6 +40,7 @@ describe.each(Object.values(RECORD_TYPES))(
       app = await createSqliteApp();
       campaignId = (await add(app, 'campaigns')).id;
       await loadHub(app, campaignId);
+      await loadForForm(app, form, { campaignId });
       const editor = createEditor(app, form, { campaignId });
       editor.set(typedInto(editor.get().values, collection));
       expect(await editor.finish()).toBe(true);

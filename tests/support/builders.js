@@ -16,6 +16,7 @@ export const USUAL = {
     abilities: { str: 19, dex: 10, con: 18, int: 11, wis: 13, cha: 15 },
   },
   notes: { title: 'The Broken Bridge', sessionDate: '2026-12-20' },
+  pages: { name: 'Old Hob' },
   spells: { name: 'Lantern Ward', level: 2 },
   customItems: { name: 'Ferry Token', type: 'Wondrous Item', rarity: 'common' },
 };

@@ -1,6 +1,5 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useHub } from '../../hooks/useHub';
+import { useLeaveIfGone } from '../../hooks/useLeave';
 import { Screen } from '../Kit';
 
 /**
@@ -8,14 +7,8 @@ import { Screen } from '../Kit';
  * If the campaign is deleted, here or in another tab, the screen leaves.
  */
 export function CampaignScope({ campaignId, Body, ...props }) {
-  const navigation = useNavigation();
   const { campaign, contents } = useHub(campaignId);
-  const gone = !campaign;
-  useFocusEffect(
-    useCallback(() => {
-      if (gone) navigation.goBack();
-    }, [gone, navigation]),
-  );
+  useLeaveIfGone(!campaign);
   if (!campaign || !contents) return <Screen title={campaign?.name} />;
   return <Body campaign={campaign} contents={contents} {...props} />;
 }

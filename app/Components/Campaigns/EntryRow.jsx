@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useRecord } from '../../hooks/useRecords';
 import { showDate } from '../../rules/dates';
 import { opening } from '../../rules/excerpt';
-import { entriesOf } from '../../rules/notes/names';
+import { entriesOf } from '../../rules/notes/entries';
 import { draftIdOf } from '../../rules/records/drafts';
 import { dotted } from '../../rules/text';
 

@@ -3,6 +3,7 @@ import { matchingLine } from '../../rules/excerpt';
 import { capitalised } from '../../rules/text';
 import { RECORD_TYPES } from '../../services/kinds';
 import { markedText, Row } from '../Kit';
+import { PAGE_LOOKS } from '../Pages/pageLooks';
 
 /** A found entry, with the one of its `lines` that best matches the folded `words`. */
 export function MatchRow({ entry, lines, words, ...row }) {
@@ -10,7 +11,9 @@ export function MatchRow({ entry, lines, words, ...row }) {
   const pieces = matchingLine(lines, words) ?? [];
   const detail = (
     <>
-      {entry.type === 'note' ? showDate(entry.record.sessionDate) : capitalised(entry.type)}
+      {entry.type === 'note'
+        ? showDate(entry.record.sessionDate)
+        : capitalised(PAGE_LOOKS[entry.record?.field]?.noun ?? entry.type)}
       {pieces.length ? ' · ' : null}
       {markedText(pieces)}
     </>

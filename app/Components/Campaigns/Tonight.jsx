@@ -30,7 +30,7 @@ export function Tonight({ fights, planned }) {
         <PlansCard
           heading="Next session"
           note={planned}
-          onOpen={() => navigation.navigate('NoteEditor', { id: planned.id, campaignId: planned.campaignId })}
+          onOpen={() => navigation.navigate('Note', { id: planned.id, campaignId: planned.campaignId })}
         />
       ) : null}
     </>

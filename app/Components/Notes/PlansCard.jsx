@@ -1,42 +1,54 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { opening } from '../../rules/excerpt';
-import { Frame, Icon, IconButton, Tap, Txt } from '../Kit';
+import { blocksOf, openingBlocks } from '../../rules/notes/reading';
+import { Frame, Icon, IconButton, Stack, Tap, Txt } from '../Kit';
+import { NoteBlock } from './NoteText';
+import { useNoteLinks } from './useNoteLinks';
 
-const LINES_SHOWN = 3;
-
-/** A note's next-session plans. A tap unfolds them; `onOpen` adds a button that leads to the note. */
+/** A note's next-session plans, with their links. Long ones unfold; `onOpen` adds a button that leads to the note. */
 export function PlansCard({ heading, note, onOpen }) {
   const [unfolded, setUnfolded] = useState(false);
+  const linksOf = useNoteLinks(note.campaignId);
+  const opening = openingBlocks(note.plans);
+  const title = (
+    <Txt kind="small" color="gold" lines={unfolded ? undefined : 1} style={styles.heading}>
+      {heading} · from “{note.title}”
+    </Txt>
+  );
   return (
-    <Frame tone="wood" style={styles.card}>
-      <Tap role="button" aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)} style={styles.body}>
-        <View style={styles.words}>
-          <Txt kind="small" color="gold" lines={unfolded ? undefined : 1}>
-            {heading} · from “{note.title}”
-          </Txt>
-          <Txt lines={unfolded ? undefined : LINES_SHOWN}>
-            {unfolded ? note.plans.trim() : opening(note.plans)}
-          </Txt>
-        </View>
-        {onOpen ? null : <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} />}
-      </Tap>
-      {onOpen ? (
-        <IconButton icon="chevron-right" label="Open the note with these plans" once onPress={onOpen} />
-      ) : null}
+    <Frame tone="wood">
+      <View style={styles.top}>
+        {opening.isCut ? (
+          <Tap aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)} style={styles.title}>
+            {title}
+            <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} color="gold" />
+          </Tap>
+        ) : (
+          <View style={styles.title}>{title}</View>
+        )}
+        {onOpen ? (
+          <IconButton icon="chevron-right" label="Open the note with these plans" once onPress={onOpen} />
+        ) : null}
+      </View>
+      <Stack style={styles.plans}>
+        {(unfolded ? blocksOf(note.plans) : opening.blocks).map((block, at) => (
+          <NoteBlock key={at} block={block} linksOf={linksOf} />
+        ))}
+      </Stack>
     </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  body: {
+  top: { flexDirection: 'row' },
+  title: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 8,
+    minHeight: 44,
     paddingLeft: 12,
     paddingRight: 8,
   },
-  words: { flex: 1 },
+  heading: { flexShrink: 1 },
+  plans: { marginTop: -6, paddingHorizontal: 12, paddingBottom: 10, pointerEvents: 'box-none' },
 });

@@ -9,7 +9,7 @@ import { campaignParty } from '../../services/parties';
 import { Menu } from '../Kit';
 
 /**
- * Gives `run(type, id, { campaignId, partyId })`, which is what Run does for a party, group or boss. Outside a
+ * Gives `run(type, id, { campaignId, partyId })`, which is what Run does for a party, group, boss or NPC. Outside a
  * campaign it runs in the one that links the record, and it returns to a setup that is already begun.
  */
 export function useRun() {

@@ -20,7 +20,9 @@ export const MIGRATIONS = [
     await db.execAsync(
       'CREATE TABLE packedFights (fight TEXT PRIMARY KEY NOT NULL, tails TEXT NOT NULL, body BLOB NOT NULL)',
     );
-    await db.execAsync(['versions', 'deletions', 'spells', 'books', 'bookEntries'].map(table).join(''));
+    await db.execAsync(
+      ['versions', 'deletions', 'spells', 'books', 'bookEntries', 'pages'].map(table).join(''),
+    );
     const ended = await db.getAllAsync("SELECT key FROM encounters WHERE body ->> 'status' = 'ended'", []);
     await packFights(
       db,

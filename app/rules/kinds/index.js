@@ -12,6 +12,7 @@ import { groupKind } from './group';
 import { linkKindFor } from './link';
 import { noteKind } from './note';
 import { overrideKind } from './override';
+import { pageKind } from './page';
 import { partyKind } from './party';
 import { settingsKind } from './settings';
 import { spellKind } from './spell';
@@ -29,6 +30,7 @@ const LISTED = [
   encounterKind,
   combatantKind,
   noteKind,
+  pageKind,
   customItemKind,
   spellKind,
   bookKind,

@@ -6,9 +6,11 @@ import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
 import { Button, Empty, Inline, List, Screen, SearchField } from '../../Components/Kit';
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
 import { useSearchIndex } from '../../hooks/useHub';
+import { useRecordStore } from '../../hooks/useRecords';
 import { linesOf } from '../../rules/notes';
 import { matchedWords, search } from '../../rules/search/search';
 import { RECORD_TYPES } from '../../services/kinds';
+import { pageEntries } from '../../services/names';
 
 const NOTHING_TYPED = {
   icon: 'magnify',
@@ -60,7 +62,8 @@ function Entries({ campaign, contents, type, firstQuery }) {
   const [typed, setTyped] = useState(firstQuery ?? '');
   const query = useDeferredValue(typed).trim();
   const actions = useEntryActions(campaign.id);
-  const entries = type ? contents.entries[type] : Object.values(contents.entries).flat();
+  const pages = useRecordStore((_, app) => pageEntries(app, campaign.id));
+  const entries = type ? contents.entries[type] : [...pages, ...Object.values(contents.entries).flat()];
   const index = useSearchIndex(entries);
   const title = RECORD_TYPES[type]?.title ?? 'Search';
   const label = type ? `Search ${title.toLowerCase()}` : NOTHING_TYPED.title;

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
-import { HubSection, NameSection } from '../../Components/Campaigns/HubSection';
-import { NAME_LISTS } from '../../Components/Campaigns/nameLists';
+import { HubSection } from '../../Components/Campaigns/HubSection';
 import { Tonight } from '../../Components/Campaigns/Tonight';
 import { useCampaignActions } from '../../Components/Campaigns/useCampaignActions';
 import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
@@ -42,9 +41,12 @@ function Hub({ campaign: { id, name }, contents }) {
       {HUB_SECTIONS.slice(0, SECTIONS_AT_FIRST).map(drawSection)}
       <Later>
         {HUB_SECTIONS.slice(SECTIONS_AT_FIRST).map(drawSection)}
-        {Object.keys(NAME_LISTS).map((field) => (
-          <NameSection key={field} field={field} campaignId={id} contents={contents} />
-        ))}
+        <Button
+          once
+          icon="account-search"
+          title="Names"
+          onPress={() => navigation.navigate('CampaignNames', { id })}
+        />
         <Button
           once
           icon="import"

@@ -1,52 +1,106 @@
 import { useNavigation } from '@react-navigation/native';
-import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
-import { NAME_LISTS } from '../../Components/Campaigns/nameLists';
-import { Empty, List, Row, Screen, SearchField } from '../../Components/Kit';
+import { useState } from 'react';
+import {
+  Button,
+  Empty,
+  Inline,
+  Prompt,
+  Row,
+  Screen,
+  SearchField,
+  Segmented,
+  WellList,
+} from '../../Components/Kit';
+import { PAGE_LOOKS } from '../../Components/Pages/pageLooks';
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
+import { useApp } from '../../hooks/useApp';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useLeaveIfGone } from '../../hooks/useLeave';
+import { useNames } from '../../hooks/useNames';
+import { useRecord, useRecordStore } from '../../hooks/useRecords';
 import { useSearch } from '../../hooks/useSearch';
 import { opening } from '../../rules/excerpt';
+import { withoutMarkup } from '../../rules/markdown/lines';
+import { withoutWikiLinks } from '../../rules/notes/wikiLinks';
 import { byName } from '../../rules/text';
-import { namesIn } from '../../services/hub';
+import { pageEntries } from '../../services/names';
+import { createPage } from '../../services/pages';
 
-const textOf = ({ name, description }) => `${name} ${description}`;
+const SORTS = [
+  { value: null, title: 'All' },
+  ...Object.entries(PAGE_LOOKS).map(([value, { title }]) => ({ value, title })),
+];
+const NO_NAMES = {
+  icon: 'account-search',
+  title: 'No names yet',
+  text: 'List NPCs and locations in a note, one a line, and each gets a page.',
+};
 
-function Names({ campaign, contents, field }) {
+const nameOf = ({ name }) => name;
+const textOf = ({ record }) => [...record.aliases, record.about].join('\n');
+
+function Names({ campaign }) {
+  const app = useApp();
   const navigation = useNavigation();
+  const { open } = useFeedback();
+  const [sort, setSort] = useState(null);
+  const campaignId = campaign.id;
+  const entries = useRecordStore((_, current) => pageEntries(current, campaignId));
+  const listed = byName(entries.filter(({ record }) => !sort || record.field === sort));
+  const { found, search } = useSearch(listed, nameOf, textOf);
+  const show = (id) => navigation.navigate('Page', { id, campaignId });
 
-  const { title, plural, icon } = NAME_LISTS[field];
-  const names = namesIn(contents, field);
-  const sorted = byName(names);
-  const { found, search } = useSearch(sorted, textOf);
-  const none = { icon, title: `No ${plural} yet`, text: 'List them in a note, one a line.' };
+  async function create(field) {
+    const id = await open(Prompt, {
+      title: `New ${PAGE_LOOKS[field].noun}`,
+      label: 'Name',
+      confirm: 'Create',
+      autoCapitalize: 'words',
+      submit: (name) => createPage(app, campaignId, field, name),
+    });
+    if (id) show(id);
+  }
 
-  const drawName = ({ item: { id, name, description } }) => (
+  const drawName = ({ item: { id, name, record } }) => (
     <Row
-      tone="wood"
-      title={name}
-      detail={opening(description)}
       once
-      onPress={() => navigation.navigate('Mentions', { id, campaignId: campaign.id, field })}
+      icon={PAGE_LOOKS[record.field].icon}
+      title={name}
+      detail={opening(withoutMarkup(withoutWikiLinks(record.about)))}
+      detailLines={1}
+      onPress={() => show(id)}
     />
+  );
+  const pinned = (
+    <>
+      <SearchField label="Search names" {...search} />
+      <Segmented label="Show" options={SORTS} value={sort} onChange={setSort} />
+    </>
+  );
+  const footer = !search.value && (
+    <Inline>
+      {Object.entries(PAGE_LOOKS).map(([field, { noun }]) => (
+        <Button key={field} large grow once title={`New ${noun}`} onPress={() => create(field)} />
+      ))}
+    </Inline>
   );
 
   return (
-    <Screen
-      title={title}
-      subtitle={campaign.name}
-      scroll={false}
-      pinned={<SearchField label={`Search ${plural}`} {...search} />}
-    >
-      <List
+    <Screen title="Names" subtitle={campaign.name} scroll={false} pinned={pinned} footer={footer}>
+      <WellList
         data={found}
-        topKey={search.value}
+        topKey={`${sort} ${search.value}`}
         renderItem={drawName}
-        ListEmptyComponent={<Empty {...(names.length ? NO_MATCH : none)} />}
+        ListEmptyComponent={<Empty {...(listed.length ? NO_MATCH : NO_NAMES)} />}
       />
     </Screen>
   );
 }
 
-/** Every NPC or every location in a campaign's notes. */
-export const CampaignNamesScreen = ({ route: { params } }) => (
-  <CampaignScope campaignId={params.id} Body={Names} field={params.field} />
-);
+/** Every NPC and place of a campaign. */
+export function CampaignNamesScreen({ route: { params } }) {
+  const campaign = useRecord('campaigns', params.id);
+  const directory = useNames(params.id);
+  useLeaveIfGone(!campaign);
+  return campaign && directory ? <Names campaign={campaign} /> : <Screen title="Names" />;
+}

@@ -2,12 +2,14 @@ import { CampaignEntriesScreen } from './CampaignEntriesScreen';
 import { CampaignHubScreen } from './CampaignHubScreen';
 import { CampaignListScreen } from './CampaignListScreen';
 import { CampaignNamesScreen } from './CampaignNamesScreen';
-import { MentionsScreen } from './MentionsScreen';
+import { NoteScreen } from './NoteScreen';
+import { PageScreen } from './PageScreen';
 
 export const campaignRoutes = {
   CampaignList: () => CampaignListScreen,
   CampaignHub: () => CampaignHubScreen,
   CampaignEntries: () => CampaignEntriesScreen,
   CampaignNames: () => CampaignNamesScreen,
-  Mentions: () => MentionsScreen,
+  Note: () => NoteScreen,
+  Page: () => PageScreen,
 };

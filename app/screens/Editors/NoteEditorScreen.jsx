@@ -1,12 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button, EditorScreen, Field, IconButton, Screen } from '../../Components/Kit';
 import { DateField } from '../../Components/Notes/DateField';
 import { PlansCard } from '../../Components/Notes/PlansCard';
 import { useNoteActions } from '../../Components/Notes/useNoteActions';
+import { useSectionCursor } from '../../Components/Notes/useSectionCursor';
 import { HistoryButton } from '../../Components/Records/HistoryButton';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useLeaveRecord } from '../../hooks/useLeave';
 import { useChildren } from '../../hooks/useRecords';
 import { latestPlanned, NOTE_SECTIONS } from '../../rules/notes';
 import { noteForm } from '../../services/kinds/note';
@@ -18,21 +19,15 @@ const HELP = {
   keyEvents: { placeholder: 'Fights, finds and promises' },
   npcs: { placeholder: 'Ysolde: keeps the ferry', hint: NAMES_HINT },
   locations: { placeholder: 'The ford - frozen over', hint: NAMES_HINT },
-  plans: { hint: 'Shown at the top of the campaign, and left off shared images.' },
+  plans: { hint: 'Shown at the top of the campaign, and left out when you share.' },
 };
-
-const FIELDS = [
-  { path: 'title', label: 'Title' },
-  { path: 'sessionDate', label: 'Date', Input: DateField },
-  ...NOTE_SECTIONS.map(({ key, title }) => ({ path: key, label: title, multiline: true, ...HELP[key] })),
-];
 
 function DeleteButton({ id }) {
   const { records } = useApp();
-  const navigation = useNavigation();
+  const leave = useLeaveRecord(id);
   const { confirmDelete } = useNoteActions();
   async function remove() {
-    if (await confirmDelete(records.get('notes', id))) navigation.goBack();
+    if (await confirmDelete(records.get('notes', id))) leave();
   }
   return <Button icon="delete-outline" title="Delete note" once onPress={remove} />;
 }
@@ -42,7 +37,9 @@ function NoteEditor({ params, notes }) {
   const editor = useEditor(noteForm, params);
   const { toast } = useFeedback();
   const { share } = useNoteActions();
+  const { propsOf, markSecret } = useSectionCursor(editor, params);
   const { record, errors } = editor;
+  const field = (path) => ({ ...editor.field(path), error: errors[path] });
 
   const previous = latestPlanned(notes, record);
 
@@ -62,10 +59,15 @@ function NoteEditor({ params, notes }) {
           <IconButton icon="share-variant" label="Share as image" once onPress={shareSaved} />
         </>
       }
+      footer={
+        <Button icon="eye-off-outline" title="Secret line" caption="never shared" onPress={markSecret} />
+      }
     >
       {previous ? <PlansCard heading="Planned" note={previous} /> : null}
-      {FIELDS.map(({ path, Input = Field, ...look }) => (
-        <Input key={path} {...look} {...editor.field(path)} error={errors[path]} />
+      <Field label="Title" {...field('title')} />
+      <DateField label="Date" {...field('sessionDate')} />
+      {NOTE_SECTIONS.map(({ key, title }) => (
+        <Field key={key} label={title} multiline {...HELP[key]} {...field(key)} {...propsOf(key)} />
       ))}
       {record ? <DeleteButton id={record.id} /> : null}
     </EditorScreen>

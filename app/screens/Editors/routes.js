@@ -3,6 +3,7 @@ import { GroupEditorScreen } from './GroupEditorScreen';
 import { ItemEditorScreen } from './ItemEditorScreen';
 import { ItemHolderScreen } from './ItemHolderScreen';
 import { NoteEditorScreen } from './NoteEditorScreen';
+import { PageEditorScreen } from './PageEditorScreen';
 import { PartyEditorScreen } from './PartyEditorScreen';
 import { SpellEditorScreen } from './SpellEditorScreen';
 
@@ -11,6 +12,7 @@ export const editorRoutes = {
   GroupEditor: () => GroupEditorScreen,
   BossEditor: () => BossEditorScreen,
   NoteEditor: () => NoteEditorScreen,
+  PageEditor: () => PageEditorScreen,
   ItemEditor: () => ItemEditorScreen,
   SpellEditor: () => SpellEditorScreen,
   ItemHolder: () => ItemHolderScreen,

@@ -9,9 +9,9 @@ const NOTHING_TYPED = {
   text: 'A monster, a spell, an item, a rule, or a word in your notes.',
 };
 
-/** The Library's search, opened from a hub or a fight. Takes `{ campaignId, edition, inFight }`. */
+/** The Library's search, opened from a hub or a fight. Takes `{ campaignId, edition, inFight, query }`. */
 export function SearchScreen({ route: { params = {} } }) {
-  const [text, setText] = useState('');
+  const [text, setText] = useState(params.query ?? '');
   const campaign = useRecord('campaigns', params.campaignId);
   return (
     <Screen

@@ -43,7 +43,10 @@ const opening = (app, openFight) => [
 const partyFor = (app, { campaignId, partyId }) =>
   partyId ?? (campaignId ? campaignParty(app, campaignId)?.id : undefined);
 
-const sourceOf = ({ groupId, bossId, partyId }) => groupId ?? bossId ?? partyId;
+const sourceOf = ({ groupId, bossId, pageId, partyId }) => groupId ?? bossId ?? pageId ?? partyId;
+
+const recordOf = (records, sourceId) =>
+  records.get('groups', sourceId) ?? records.find('bosses', sourceId) ?? records.get('pages', sourceId);
 
 /**
  * The setup that an earlier Run of the same sources made, if someone has worked on it: `{ id, name, isOutdated }`.
@@ -56,7 +59,7 @@ export function begunSetup(app, sources) {
   const partyId = partyFor(app, sources);
   const isSame = (row) => changedKeys(row, same).length === 0 && (!partyId || row.partyId === partyId);
   const [setup] = newestFirst(records.all('encounters').filter(isSame), app.now());
-  const source = records.get('groups', sourceId) ?? records.find('bosses', sourceId);
+  const source = recordOf(records, sourceId);
   return (
     setup && { id: setup.id, name: source?.name, isOutdated: ms(source?.updatedAt) > ms(setup.createdAt) }
   );
@@ -65,12 +68,12 @@ export function begunSetup(app, sources) {
 /** A new `setup` with the enemies rolled, the `plan` that stores it, and the ids of the `missing` monsters. */
 export async function planStart(app, given) {
   const { records } = app;
-  const { campaignId, groupId, bossId, replacedId } = given;
+  const { campaignId, groupId, bossId, pageId, replacedId } = given;
   await records.flush();
   const partyId = partyFor(app, given);
-  const name = (records.get('groups', groupId) ?? records.find('bosses', bossId))?.name;
+  const name = recordOf(records, sourceOf(given))?.name;
   const openFight = newFight(app, { campaignId, name, partyId, sourceId: sourceOf(given) });
-  const sources = { partyId, groupId, bosses: bossId ? [{ bossId, qty: 1 }] : [] };
+  const sources = { partyId, groupId, pageId, bosses: bossId ? [{ bossId, qty: 1 }] : [] };
   const { recruits, waves, missing } = await recruit(app, sources, openFight.fight.encounter.edition);
   const setup = filledWith(app, openFight, {
     recruits,

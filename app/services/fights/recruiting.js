@@ -35,17 +35,19 @@ function playing(recruits, line) {
   return recruits.map((each) => ({ ...each, ...part, ...(line.inLair && lairFields(each, true)) }));
 }
 
+const lineOfNpc = ({ name, monsterId, bossId, edition }) => ({ name, qty: 1, monsterId, bossId, edition });
+
 function waveOf({ newId }, line, { block }) {
   const { bossId, monsterId = bossId, ...rest } = line;
   return { ...rest, id: newId(), monsterId, name: givenName(line) || block.name, xp: block.xp };
 }
 
 /**
- * Copies sources into recruits: a `partyId`, a `groupId`, and `monsters` and `bosses` as a group's lines, where a
+ * Copies sources into recruits: a `partyId`, a `groupId`, an NPC's `pageId`, and `monsters` and `bosses` as a group's lines, where a
  * `monsterId` may be a boss's. The lines that arrive later become `waves`. `missing` lists the ids that the
  * catalogue lacks.
  */
-export async function recruit(app, { partyId, groupId, monsters = [], bosses = [] }, edition) {
+export async function recruit(app, { partyId, groupId, pageId, monsters = [], bosses = [] }, edition) {
   const { records } = app;
   const group = records.get('groups', groupId);
   const characters = partyId ? inSeatOrder(records.children('characters', partyId)) : [];
@@ -53,9 +55,10 @@ export async function recruit(app, { partyId, groupId, monsters = [], bosses = [
   const [waves, missing] = [[], []];
   const ofGroup = (list) =>
     group?.[list].map((line) => ({ ...line, inLair: group.inLair && !line.ally })) ?? [];
+  const npcs = pageId ? [lineOfNpc(records.get('pages', pageId))] : [];
   let hasLairActions = takesLairTurn(edition);
 
-  for (const line of [...bosses, ...ofGroup('bosses'), ...monsters, ...ofGroup('entries')]) {
+  for (const line of [...bosses, ...ofGroup('bosses'), ...monsters, ...ofGroup('entries'), ...npcs]) {
     const creature = await creatureOf(app, line, edition);
     if (!creature) missing.push(...(line.monsterId ? [line.monsterId] : []));
     else if (arrivesLater(line)) waves.push(waveOf(app, line, creature));

@@ -4,10 +4,11 @@ import { bossType } from './boss';
 import { customItemType } from './customItem';
 import { groupType } from './group';
 import { noteType } from './note';
+import { pageType } from './page';
 import { partyType } from './party';
 import { spellType } from './spell';
 
-const LISTED = [partyType, groupType, bossType, noteType, customItemType, spellType];
+const LISTED = [partyType, groupType, bossType, noteType, pageType, customItemType, spellType];
 
 /**
  * Each kind that users open and edit, by its `type`: the fields of its kind, and those that screens need.

@@ -33,6 +33,7 @@ export const noteType = {
   icon: 'notebook',
   tone: 'wood',
   editor: 'NoteEditor',
+  viewer: 'Note',
   hint: 'Log a session, or plan the next.',
   sort: (notes) => newestFirst(notes),
   searchText: (_, { record }) => [

@@ -33,7 +33,7 @@ export const LONG = {
   group: 'Ambush at the ford below the ruined watchtower',
   note: 'In which the bridge breaks and nobody is to blame for it',
   item: 'The Ferryman’s Lantern of Unreasonably Distant Shores',
-  npc: 'Ysolde Winterbourne, Keeper of the Last Ferry',
+  npc: 'Ysolde Winterbourne of the Last Ferry at Hollow Ford',
 };
 
 export function worldOf(names) {

@@ -1,0 +1,22 @@
+// English words that names are confused with, or that stand before one.
+
+const setOf = (words) => new Set(words.split(' '));
+
+/** These may be left off: "Captain Ysolde" is also "Ysolde". */
+export const TITLES = setOf(
+  'the old young little big mad captain capt commander general sergeant sgt lieutenant admiral marshal sheriff ' +
+    'mayor king queen prince princess emperor empress duke duchess baron baroness count countess earl jarl lord ' +
+    'lady sir ser dame master mistress madam madame mr mrs ms miss dr doctor professor father mother brother ' +
+    'sister aunt auntie uncle granny elder chief high priest priestess bishop abbot archmage saint st warden guard',
+);
+
+/** In lower case these are words, not names. So is any word of up to four letters. */
+export const EVERYDAY = setOf(
+  'will may mark bill rose hope art rob pat sue amber angel ashes autumn baker basil black blade blaze brook brown ' +
+    'carol chance chase clay cliff crystal daisy ember faith flint frank frost ghost giant glory goblin grace grant ' +
+    'green guard hazel heath holly honey honor honour hunter mason mercy miles miller olive patience pearl penny ' +
+    'pierce raven reed river robin rusty sandy shade shadow silver smith spike steel stone storm summer thorn ' +
+    'victor violet walker whisper white willow winter north south fight ambush horde',
+);
+
+export const MONTH = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|march|april|june|july|august)$/;

@@ -1,0 +1,45 @@
+import { pageKind } from '../../rules/kinds/page';
+import { save } from '../../rules/records/changes';
+import { checkForm } from '../../rules/records/forms';
+
+const BLANK = { name: '', aliases: [], about: '', secret: '' };
+
+/** One a line, since a name may hold a comma. */
+const namesIn = (typed) =>
+  typed
+    .split('\n')
+    .map((name) => name.trim())
+    .filter(Boolean);
+
+/** The campaign's pages must be loaded before this opens. */
+export const pageForm = {
+  collection: 'pages',
+  appendable: ['about', 'secret', 'aliases'],
+
+  toValues({ records }, { id }) {
+    const { name, aliases, about, secret } = records.get('pages', id) ?? BLANK;
+    return { name, aliases: aliases.join('\n'), about, secret };
+  },
+
+  validate(values) {
+    const { value, errors } = checkForm(pageKind.schema, { ...values, aliases: namesIn(values.aliases) });
+    if (value) return { value };
+    return {
+      errors: Object.fromEntries(Object.entries(errors).map(([path, text]) => [path.split('.')[0], text])),
+    };
+  },
+
+  toChanges: (_, fields, { id, campaignId, isNew }) => [
+    save('pages', { ...fields, id, ...(isNew && { campaignId }) }),
+  ],
+};
+
+export const pageType = {
+  kind: pageKind,
+  form: pageForm,
+  icon: 'account-search',
+  tone: 'wood',
+  editor: 'PageEditor',
+  viewer: 'Page',
+  searchText: (_, { record }) => [record.about, record.secret, ...record.aliases],
+};
