@@ -29,14 +29,15 @@ export function createFeedback(app) {
     }
   }
 
-  /** Shows `text` with an Undo button that takes back what is unchanged since. */
-  function offerUndo(text, changes) {
-    async function undo() {
-      const whole = await run(takeBack, changes);
-      if (whole === false) toast('Couldn’t undo the part that has changed since. It was left as it is.');
-    }
-    toast(text, { label: 'Undo', run: undo });
+  /** Takes back what is unchanged since. Resolves to whether that was all of it. */
+  async function undoChanges(changes) {
+    const whole = await run(takeBack, changes);
+    if (whole === false) toast('Couldn’t undo the part that has changed since. It was left as it is.');
+    return whole;
   }
+
+  /** Shows `text` with an Undo button that does so. */
+  const offerUndo = (text, changes) => toast(text, { label: 'Undo', run: () => undoChanges(changes) });
 
   /**
    * Says that a row was removed, such as "Deleted Aria", with an Undo button that runs `restore`.
@@ -69,6 +70,7 @@ export function createFeedback(app) {
     runUndoable,
     runDelete,
     offerUndo,
+    undoChanges,
     offerRestore,
     toast,
     open: app.singleton(createOverlayStore).open,

@@ -19,14 +19,15 @@ export const setCampaignEdition = ({ records }, id, editionOverride) =>
 export const unfinishedIn = ({ records }, id) =>
   HUB_KINDS.flatMap(({ collection }) => records.get('drafts', newDraftIdOf(collection, id)) ?? []);
 
-/** Deletes a campaign with its notes, links and drafts. Its fights go on without it. Resolves to the undo. */
-export async function deleteCampaign(app, id) {
-  const { records } = app;
-  await records.flush();
+/** The changes that delete a campaign with its notes, links and drafts. Its fights go on without it. */
+export const campaignRemoval = (app, id) => [
+  remove('campaigns', id),
+  remove('device', removalStampId(id)),
+  ...unfinishedIn(app, id).map((draft) => remove('drafts', draft.id)),
+];
 
-  return records.commit(() => [
-    remove('campaigns', id),
-    remove('device', removalStampId(id)),
-    ...unfinishedIn(app, id).map((draft) => remove('drafts', draft.id)),
-  ]);
+/** Resolves to the undo. */
+export async function deleteCampaign(app, id) {
+  await app.records.flush();
+  return app.records.commit(() => campaignRemoval(app, id));
 }

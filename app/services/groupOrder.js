@@ -17,8 +17,8 @@ export const playedChanges = (campaignId, groupIds, played) =>
   groupIds.map((id) => patch('links', keyOf(campaignId, id), { played }));
 
 /** Resolves to the undo. */
-export const setPlayed = ({ records }, campaignId, groupId, played) =>
-  records.commit(playedChanges(campaignId, [groupId], played));
+export const markPlayed = ({ records }, campaignId, groupId) =>
+  records.commit(playedChanges(campaignId, [groupId], true));
 
 /** A campaign's groups as `{ id, name, link }`, in play order. */
 export const groupsOf = (app, campaignId) =>

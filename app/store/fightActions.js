@@ -14,6 +14,7 @@ import { planEnd, planStart, planUndoEnd } from '../services/fights/lifecycle';
 import { rememberMonsters } from '../services/fights/recruiting';
 import { makeCurrent } from '../services/fights/storage';
 import { changeCharacter } from '../services/parties';
+import { planSampleRemoval } from '../services/sample';
 import { changeSettings, declineMobs } from '../services/settings';
 import { createFightStore } from './fightStore';
 
@@ -34,6 +35,12 @@ export const undoEnd = (app, id) => storeOf(app).switchOver(() => planUndoEnd(ap
 
 /** Resolves to what `restoreFight` needs. */
 export const deleteFight = (app, id) => storeOf(app).switchOver(() => [remove('encounters', id)]);
+
+/** Its fights go too, so the Combat tab must move on. Resolves to what `restoreFight` needs. */
+export async function removeSample(app, campaignId) {
+  await app.records.flush();
+  return storeOf(app).switchOver(() => planSampleRemoval(app, campaignId));
+}
 
 export const restoreFight = (app, undo) => storeOf(app).switchOver(() => undo);
 

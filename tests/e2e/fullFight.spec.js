@@ -150,11 +150,11 @@ test('five rounds of four characters against a dragon and six goblins', async ({
     await app.tap('Undo');
     await expect(app.heading('Round 5')).toBeVisible();
     await app.tap('End', 'Summary');
-    await expect(page.getByRole('img', { name: 'XP each: 4575' })).toBeVisible();
-    await app.tap('Add to today’s note');
-    await shows('Added to today’s note');
+    await expect(app.field('XP each')).toHaveValue('4575');
+    await app.tap('Award and add to note');
+    await shows('Wrapped up');
     const { data } = (await exportBackup(app)).backup;
-    expect(data.notes[0].keyEvents).toContain('5 rounds. Defeated: Adult Red Dragon, Goblin 1');
+    expect(data.notes[0].keyEvents).toContain('5 rounds. Defeated: Adult Red Dragon, 6 Goblins');
     expect(data.characters.map((character) => character.currentHp)).toEqual([null, 9, 17, null]);
   });
 });

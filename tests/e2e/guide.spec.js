@@ -18,7 +18,7 @@ test('the guide’s first fight leads to a shared note, and a backup restores bo
   await f.expectHp(app, 'Aria', '38 of 38, and 5 temporary');
   await app.tap(f.hpOf('Aria'), '0', 'Temp HP');
   await f.expectHp(app, 'Aria', '38 of 38');
-  await app.tap('Next', f.hpOf('Ogre'), '9', '9', 'Damage', 'End', 'Summary', 'Add to today’s note');
+  await app.tap('Next', f.hpOf('Ogre'), '9', '9', 'Damage', 'End', 'Summary', 'Award and add to note');
 
   await app.tab('Campaigns');
   await app.tap('Back', 'Session 1', 'Share as image');

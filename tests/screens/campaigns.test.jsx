@@ -30,7 +30,7 @@ test('a campaign needs a name, and a failed write keeps what was typed', async (
   shows(/out of space/);
   app.disk.full = false;
   await press('Create');
-  shows(`<b>Frost</b> '; --`);
+  expect(screen.getByRole('heading', { name: `<b>Frost</b> '; --` })).toBeOnTheScreen();
 });
 
 test('the hub renames its campaign and overrides its edition', async () => {

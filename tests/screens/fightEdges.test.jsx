@@ -115,7 +115,7 @@ describe('with a campaign’s party', () => {
 
   test('a fight begun outside the campaign can still go into its note', async () => {
     await showSetup();
-    await press('Begin combat', 'End', 'Summary', 'Add to today’s note');
+    await press('Begin combat', 'End', 'Summary', 'Award and add to note');
     expect(await app.records.load('notes', campaign.id)).toMatchObject([
       { keyEvents: expect.stringContaining('1 round') },
     ]);
@@ -130,9 +130,10 @@ describe('with a campaign’s party', () => {
 
   test('a summary goes into the note once, and so does a second fight that ends alike', async () => {
     await showSetup();
-    const fight = ['Begin combat', 'End', 'Summary', 'Add to today’s note', 'Back'];
+    const fight = ['Begin combat', 'End', 'Summary', 'Award and add to note', 'Back'];
     await press(...fight, 'Summary');
-    expect(screen.getByLabelText('In today’s note')).toBeDisabled();
+    expect(await screen.findByText('Wrapped up, in “Session 1”')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Award and add to note')).toBeNull();
     await press('Back', ...fight);
     const [{ keyEvents }] = await app.records.load('notes', campaign.id);
     expect(keyEvents.match(/1 round/g)).toHaveLength(2);

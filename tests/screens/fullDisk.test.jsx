@@ -76,7 +76,7 @@ const ACTIONS = {
     'Begin combat',
     'End',
     'Summary',
-    'Add to today’s note',
+    'Award and add to note',
   ),
   'deleting all data': ['Settings', 'Delete all data', 'Delete everything'],
 };

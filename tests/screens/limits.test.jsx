@@ -115,7 +115,7 @@ test('a summary that would overfill today’s note is refused', async () => {
   await fill({ 'Key events': 'x'.repeat(LIMITS.text) });
   await press('Back', 'Run Frost Warden', 'Begin combat', 'End', 'Summary');
   const before = await everythingStored(app);
-  await press('Add to today’s note');
+  await press('Award and add to note');
   expect(screen.getByText(tooLong(LIMITS.text))).toBeOnTheScreen();
   expect(await everythingStored(app)).toEqual(before);
 });

@@ -7,6 +7,7 @@ import { draftIdOf } from '../../rules/records/drafts';
 import { dotted } from '../../rules/text';
 
 import { describeItem } from '../../services/items';
+import { RECORD_TYPES } from '../../services/kinds';
 import { Badge, Row } from '../Kit';
 import { RecordRow } from '../Records/RecordRow';
 
@@ -26,15 +27,31 @@ function NoteRow({ note, ...row }) {
   );
 }
 
-/** One of a hub's entries. `actions` are `useEntryActions`'. */
-export const EntryRow = memo(function EntryRow({ entry, actions }) {
+/** One of a hub's entries. `actions` are `useEntryActions`'. `remark` and children are a RecordRow's. */
+export const EntryRow = memo(function EntryRow({ entry, actions, remark, children }) {
   const { type, id, name, record, link } = entry;
   const onMenu = () => actions.showMenu(entry);
-  const row = { tone: 'wood', title: name, once: true, onPress: () => actions.show(entry), onMenu };
+  const row = {
+    icon: RECORD_TYPES[type].icon,
+    title: name,
+    once: true,
+    onPress: () => actions.show(entry),
+    onMenu,
+  };
   if (type === 'note') return <NoteRow note={record} {...row} />;
   if (type === 'item') {
     const detail = [describeItem(entry), opening(link.remark)].filter(Boolean).join('\n');
     return <Row {...row} detail={detail} detailLines={3} />;
   }
-  return <RecordRow type={type} id={id} campaignId={link.campaignId} onMenu={onMenu} />;
+  return (
+    <RecordRow
+      type={type}
+      id={id}
+      campaignId={link.campaignId}
+      remark={link.played ? 'Played' : remark}
+      onMenu={onMenu}
+    >
+      {children}
+    </RecordRow>
+  );
 });

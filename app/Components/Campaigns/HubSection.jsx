@@ -2,23 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { grouped } from '../../rules/text';
 import { RECORD_TYPES } from '../../services/kinds';
-import { LinkButton, SectionHeader, Stack, Txt } from '../Kit';
+import { LinkButton, SectionHeader, Txt, Well } from '../Kit';
 import { DraftRow } from '../Records/DraftRow';
 import { EntryRow } from './EntryRow';
 
 const ROWS_SHOWN = 3;
 
-/** "See all" takes the room of a row, so it never stands in for just one. */
-const firstFew = (rows, few) => (rows.length > few + 1 ? rows.slice(0, few) : rows);
+/** The link to the rest takes the room of a row, so it never stands in for just one. */
+export const firstFew = (rows) => (rows.length > ROWS_SHOWN + 1 ? rows.slice(0, ROWS_SHOWN) : rows);
 
-export function HubSection({ type, campaignId, entries, actions }) {
+/**
+ * One of a hub's five sections. Its rows are the children, or else the entries that are `shown`, and `left` counts
+ * those that are a screen away. `hint` is for a section with no rows, and `link` goes beside the way to the rest.
+ */
+export function HubSection({ type, campaignId, actions, shown, left, hint, count, link, children }) {
   const navigation = useNavigation();
-  const { title, icon, hint } = RECORD_TYPES[type];
-  const plural = title.toLowerCase();
-  const shown = firstFew(entries, ROWS_SHOWN);
+  const { title, plural, hint: usualHint } = RECORD_TYPES[type];
   return (
     <View>
-      <SectionHeader icon={icon} title={title} count={entries.length ? grouped(entries.length) : ''}>
+      <SectionHeader title={title} count={count}>
         <LinkButton
           title="Link existing"
           label={`Link existing ${plural}`}
@@ -26,29 +28,38 @@ export function HubSection({ type, campaignId, entries, actions }) {
         />
         <LinkButton title="New" label={`New ${type}`} once onPress={() => actions.create(type)} />
       </SectionHeader>
-      <Stack>
+      <Well>
         <DraftRow type={type} campaignId={campaignId} onPress={() => actions.create(type)} />
-        {shown.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} actions={actions} />
-        ))}
-      </Stack>
-      {entries.length === 0 ? (
-        <Txt kind="small" color="muted" style={styles.hint}>
-          {hint}
+        {children ?? shown.map((entry) => <EntryRow key={entry.id} entry={entry} actions={actions} />)}
+      </Well>
+      {shown.length === 0 ? (
+        <Txt kind="small" color="muted">
+          {hint ?? usualHint}
         </Txt>
       ) : null}
-      {shown.length < entries.length ? (
-        <LinkButton
-          title={`See all ${grouped(entries.length)}`}
-          label={`See all ${plural}`}
-          spoken={[`See all ${grouped(entries.length)} ${plural}`]}
-          once
-          style={styles.seeAll}
-          onPress={() => navigation.navigate('CampaignEntries', { id: campaignId, type })}
-        />
+      {left > 0 || link ? (
+        <View style={styles.links}>
+          {link}
+          {left > 0 ? (
+            <LinkButton
+              title={`${grouped(left)} more`}
+              label={`${grouped(left)} more ${plural}`}
+              once
+              onPress={() => navigation.navigate('CampaignEntries', { id: campaignId, type })}
+            />
+          ) : null}
+        </View>
       ) : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ hint: { paddingBottom: 6 }, seeAll: { marginBottom: -8 } });
+/** A section that shows its first few `entries`. */
+export function PlainSection({ entries, ...section }) {
+  const shown = firstFew(entries);
+  return <HubSection {...section} shown={shown} left={entries.length - shown.length} />;
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', justifyContent: 'flex-end', marginRight: -8, marginBottom: -14 },
+});

@@ -12,18 +12,12 @@ export function Tonight({ fights, planned }) {
       {fights.map(({ id, name, round }) => (
         <Row
           key={id}
-          tone="foe"
+          iconColor="danger"
           icon="sword-cross"
           title={name || 'Fight'}
           detail={`Under way · round ${round}`}
         >
-          <Button
-            tone="primary"
-            title="Resume"
-            label={`Resume ${name || 'the fight'}`}
-            once
-            onPress={() => resume(id)}
-          />
+          <Button title="Resume" label={`Resume ${name || 'the fight'}`} once onPress={() => resume(id)} />
         </Row>
       ))}
       {planned ? (

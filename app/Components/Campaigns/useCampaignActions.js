@@ -1,8 +1,12 @@
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { describeDelete } from '../../rules/campaigns';
+import { RESTORABLE } from '../../rules/history/wording';
+import { isSample } from '../../rules/sample';
 import { deleteCampaign, renameCampaign, unfinishedIn } from '../../services/campaigns';
 import { summariseCampaign } from '../../services/campaignSummary';
+import { removeSample as removeWholeSample, restoreFight } from '../../store/fightActions';
+import { createProgressStore } from '../../store/progressStore';
 import { useCampaignExport } from '../Backup/useCampaignExport';
 import { useSafetySnapshot } from '../Backup/useSafetySnapshot';
 import { Confirm, Menu, Prompt } from '../Kit';
@@ -12,7 +16,7 @@ import { CampaignEdition } from './CampaignEdition';
 /** What the list and the hub can do to a campaign, each given its id. */
 export function useCampaignActions() {
   const app = useApp();
-  const { open, runDelete } = useFeedback();
+  const { open, run, runDelete, offerRestore } = useFeedback();
   const showExports = useCampaignExport();
   const protect = useSafetySnapshot();
   const historyOption = useHistoryOption();
@@ -29,7 +33,21 @@ export function useCampaignActions() {
       submit: (name) => renameCampaign(app, id, name),
     });
 
+  async function removeSample(id) {
+    const undo = await app
+      .singleton(createProgressStore)
+      .during('Deleting', () => run(removeWholeSample, id));
+    if (undo) offerRestore('Removed', 'the sample', () => run(restoreFight, undo));
+  }
+
+  async function confirmRemoval(id) {
+    const text = `Its party, groups, boss, notes and fights go with it. ${RESTORABLE}`;
+    if (await open(Confirm, { title: 'Remove the sample?', text, confirm: 'Remove', danger: true }))
+      await removeSample(id);
+  }
+
   async function confirmDelete(id) {
+    if (isSample(id)) return confirmRemoval(id);
     const summary = summariseCampaign(app, campaignOf(id));
     const text = describeDelete({ ...summary, drafts: unfinishedIn(app, id).length });
     const question = { title: 'Delete this campaign?', text };
@@ -49,5 +67,5 @@ export function useCampaignActions() {
       ],
     });
 
-  return { showMenu, chooseEdition, confirmDelete };
+  return { showMenu, chooseEdition, confirmDelete, removeSample };
 }

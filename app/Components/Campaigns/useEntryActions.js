@@ -13,6 +13,7 @@ import { CopyNotes } from '../Notes/CopyNotes';
 import { useNoteActions } from '../Notes/useNoteActions';
 import { useRecordMenu } from '../Records/useRecordMenu';
 import { LinkExisting } from './LinkExisting';
+import { useGroupOptions } from './useGroupOptions';
 
 /** What a hub's sections and rows can do. Each takes a section's type, or one of `hubContents`' entries. */
 export function useEntryActions(campaignId) {
@@ -20,6 +21,7 @@ export function useEntryActions(campaignId) {
   const navigation = useNavigation();
   const { open, runUndoable } = useFeedback();
   const recordOptions = useRecordMenu();
+  const groupOptions = useGroupOptions(campaignId);
   const notes = useNoteActions();
 
   const create = (type) => navigation.navigate(RECORD_TYPES[type].editor, { campaignId });
@@ -59,6 +61,7 @@ export function useEntryActions(campaignId) {
   }
 
   const linkedOptions = ({ type, id, name, link }) => [
+    ...(type === 'group' ? groupOptions({ id, name, link }) : []),
     type === 'item' && {
       title: 'Holder and remark',
       icon: 'hand-coin',

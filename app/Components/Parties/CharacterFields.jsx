@@ -1,7 +1,9 @@
 import { createRef, useImperativeHandle, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeHealth, describeState, isWounded } from '../../rules/party';
 import { dotted } from '../../rules/text';
-import { Field, FieldError, Frame, IconButton, Inline, NumberField, Txt } from '../Kit';
+import { TOUCH } from '../../theme/metrics';
+import { Field, FieldError, Frame, IconButton, Inline, NumberField, Tap, Txt } from '../Kit';
 
 const NUMBERS = [
   { key: 'ac', label: 'AC', name: 'AC' },
@@ -14,7 +16,7 @@ const NUMBERS = [
     grow: 1.8,
     placeholder: '0',
   },
-  { key: 'level', label: 'Level', name: 'level' },
+  { key: 'level', label: 'Level', name: 'level', selectTextOnFocus: true },
 ];
 
 const describeDefences = ({ resistances, immunities }) =>
@@ -24,10 +26,11 @@ const describeDefences = ({ resistances, immunities }) =>
   );
 
 /** One character's fields. Return moves along them, and from the last to `onNext`. */
-export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, onRemove, onSetHp }) {
+export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, onRemove, onSetHp, onOpen }) {
   const [inputs] = useState(() => Array.from({ length: NUMBERS.length + 1 }, createRef));
   useImperativeHandle(ref, () => ({ focus: () => inputs[0].current.focus() }));
   const who = `Character ${at + 1}`;
+  const details = dotted(stored && describeDefences(stored), 'Notes, companions and more');
   const field = (key, place) => ({
     ...editor.field(`characters.${at}.${key}`),
     ref: inputs[place],
@@ -73,11 +76,22 @@ export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, on
           {describeHealth(stored)}
         </Txt>
       ) : null}
-      {stored && describeDefences(stored) ? (
-        <Txt kind="small" color="muted">
-          {describeDefences(stored)}
+      <Tap
+        label={`Details of ${stored?.name ?? who}`}
+        spoken={[details, `Details of ${stored?.name ?? who}`]}
+        once
+        disabled={!stored}
+        onPress={onOpen}
+        style={styles.details}
+      >
+        <Txt kind="small" color="link">
+          {details}
         </Txt>
-      ) : null}
+      </Tap>
     </Frame>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { minHeight: TOUCH, justifyContent: 'center', marginTop: -6, marginBottom: -12 },
+});

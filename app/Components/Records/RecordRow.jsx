@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDerived } from '../../hooks/useDerived';
+import { dotted } from '../../rules/text';
 import { RECORD_TYPES } from '../../services/kinds';
 import { summariseRecord } from '../../services/records';
 import { DifficultyLabel } from './DifficultyLabel';
@@ -9,10 +10,10 @@ import { useRests } from '../Parties/useRests';
 import { useRun } from './useRun';
 
 /**
- * A party, group, boss or custom item in a list, with Rest or Run. A tap opens it.
+ * A party, group, boss or custom item in a list, with Rest or Run unless it is given children. A tap opens it.
  * `onMenu` is given `{ type, id, name }`, so one function can serve every row.
  */
-export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu }) {
+export const RecordRow = memo(function RecordRow({ type, id, campaignId, remark, onMenu, children }) {
   const navigation = useNavigation();
   const rests = useRests(id, campaignId);
   const startFight = useRun();
@@ -20,14 +21,14 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu 
   if (!summary) return null;
   const { name, facts, rating, uses, wounded, runnable, drafted } = summary;
 
-  const detail = (
+  const words = dotted(drafted && 'Has an unfinished edit', remark, facts, uses);
+  const detail = rating ? (
     <>
-      {drafted ? 'Has an unfinished edit · ' : null}
-      {facts}
-      {rating ? ' · ' : null}
       <DifficultyLabel rating={rating} />
-      {uses ? ` · ${uses}` : null}
+      {` · ${words}`}
     </>
+  ) : (
+    words
   );
   const rest = wounded && <Button once title="Rest" label={`Long rest for ${name}`} onPress={rests.long} />;
   const run = runnable && (
@@ -40,12 +41,12 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, onMenu 
       icon={icon}
       title={name}
       detail={detail}
-      spoken={[name, facts, rating, uses]}
+      spoken={[name, rating, words]}
       detailLines={3}
       onPress={() => navigation.navigate(viewer, { id, campaignId })}
       onMenu={onMenu && (() => onMenu({ type, id, name }))}
     >
-      {rest || run || null}
+      {children || rest || run || null}
     </Row>
   );
 });

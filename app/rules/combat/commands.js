@@ -45,9 +45,9 @@ function begin(fight, _, die) {
   return startTurn(withEncounter(rolled, { status: 'active', round: 1, activeId: first.id, name }));
 }
 
-const end = (fight, { followedBy }) =>
+const end = (fight, { followedBy, endedAt = null }) =>
   fight.encounter.status === 'active'
-    ? withEncounter(dropEveryForm(fight), { status: 'ended', followedBy })
+    ? withEncounter(dropEveryForm(fight), { status: 'ended', followedBy, endedAt })
     : fight;
 
 const nameOfRow = ({ id }, fight) => rowName(rowOf(fight, id));

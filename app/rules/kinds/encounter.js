@@ -50,6 +50,7 @@ const schema = f.record({
   /** The groups in it, which give its tactics and loot. */
   groupIds: f.listOf('Groups', f.id('Group')),
   waves: f.listOf('Later arrivals', wave),
+  endedAt: f.orNull(f.instant('The end time')),
   /** Its rewards have been handed out. Reopening clears this, and keeps `awardedXp`, so none is given twice. */
   wrappedUp: f.flag('Wrapped up'),
   awardedXp: f.orNull(f.integer('Awarded XP', 0, Number.MAX_SAFE_INTEGER)),

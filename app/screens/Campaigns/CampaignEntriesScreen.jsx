@@ -3,7 +3,7 @@ import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { EntryRow } from '../../Components/Campaigns/EntryRow';
 import { MatchRow } from '../../Components/Campaigns/MatchRow';
 import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
-import { Button, Empty, Inline, List, Screen, SearchField } from '../../Components/Kit';
+import { Button, Empty, Inline, Screen, SearchField, WellList } from '../../Components/Kit';
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
 import { useSearchIndex } from '../../hooks/useHub';
 import { useRecordStore } from '../../hooks/useRecords';
@@ -36,7 +36,7 @@ function Matches({ index, query, type, actions }) {
       />
     );
   return (
-    <List
+    <WellList
       data={found}
       topKey={query}
       renderItem={drawMatch}
@@ -50,7 +50,7 @@ function Matches({ index, query, type, actions }) {
 function Section({ entries, type, actions }) {
   const { title, icon, hint } = RECORD_TYPES[type];
   return (
-    <List
+    <WellList
       data={entries}
       renderItem={({ item }) => <EntryRow entry={item} actions={actions} />}
       ListEmptyComponent={<Empty icon={icon} title={`No ${title.toLowerCase()} yet`} text={hint} />}

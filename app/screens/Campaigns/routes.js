@@ -4,6 +4,7 @@ import { CampaignListScreen } from './CampaignListScreen';
 import { CampaignNamesScreen } from './CampaignNamesScreen';
 import { NoteScreen } from './NoteScreen';
 import { PageScreen } from './PageScreen';
+import { WrapUpScreen } from './WrapUpScreen';
 
 export const campaignRoutes = {
   CampaignList: () => CampaignListScreen,
@@ -12,4 +13,5 @@ export const campaignRoutes = {
   CampaignNames: () => CampaignNamesScreen,
   Note: () => NoteScreen,
   Page: () => PageScreen,
+  WrapUp: () => WrapUpScreen,
 };

@@ -1,5 +1,14 @@
 import { useRef, useState } from 'react';
-import { Button, EditorScreen, Field, Inline, LinkButton, SectionHeader } from '../../Components/Kit';
+import {
+  Button,
+  EditorScreen,
+  Field,
+  Inline,
+  Later,
+  LinkButton,
+  NumberField,
+  SectionHeader,
+} from '../../Components/Kit';
 import { CharacterFields } from '../../Components/Parties/CharacterFields';
 import { CharacterSheet } from '../../Components/Parties/CharacterSheet';
 import { useRests } from '../../Components/Parties/useRests';
@@ -17,7 +26,7 @@ import { restoreCharacter } from '../../services/parties';
 
 const FIRST_SCREENFUL = 4;
 
-export function PartyEditorScreen({ route: { params = {} } }) {
+export function PartyEditorScreen({ navigation, route: { params = {} } }) {
   const app = useApp();
   const editor = useEditor(partyForm, params);
   const stored = useChildren('characters', editor.id);
@@ -31,7 +40,7 @@ export function PartyEditorScreen({ route: { params = {} } }) {
 
   function goToRow(at) {
     if (at < characters.length) return rows.current[at].focus();
-    const row = blankCharacter(app.newId());
+    const row = { ...blankCharacter(app.newId()), level: characters.at(-1)?.level ?? '' };
     setAddedId(row.id);
     return editor.set({ characters: [...characters, row] });
   }
@@ -96,10 +105,14 @@ export function PartyEditorScreen({ route: { params = {} } }) {
           onNext={() => goToRow(at + 1)}
           onRemove={() => removeRow(row, at)}
           onSetHp={() => open(CharacterSheet, { character: storedAs(row.id), campaignId: params.campaignId })}
+          onOpen={() => navigation.navigate('CharacterEditor', { id: row.id, campaignId: params.campaignId })}
         />
       ))}
       <Button icon="plus" title="Add character" onPress={() => goToRow(firstFree)} />
-      <UsedBy type="party" id={editor.id} />
+      <Later>
+        <NumberField label="Gold" placeholder="0" {...editor.field('gold')} />
+        <UsedBy type="party" id={editor.id} />
+      </Later>
     </EditorScreen>
   );
 }

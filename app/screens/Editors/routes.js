@@ -1,4 +1,5 @@
 import { BossEditorScreen } from './BossEditorScreen';
+import { CharacterEditorScreen } from './CharacterEditorScreen';
 import { GroupEditorScreen } from './GroupEditorScreen';
 import { ItemEditorScreen } from './ItemEditorScreen';
 import { ItemHolderScreen } from './ItemHolderScreen';
@@ -9,6 +10,7 @@ import { SpellEditorScreen } from './SpellEditorScreen';
 
 export const editorRoutes = {
   PartyEditor: () => PartyEditorScreen,
+  CharacterEditor: () => CharacterEditorScreen,
   GroupEditor: () => GroupEditorScreen,
   BossEditor: () => BossEditorScreen,
   NoteEditor: () => NoteEditorScreen,

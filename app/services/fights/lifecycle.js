@@ -99,7 +99,7 @@ export function planEnd(app, { openFight, stored }) {
   const { fight } = openFight;
   const { campaignId, partyId } = app.records.get('encounters', fight.encounter.id);
   const next = newFight(app, { campaignId, partyId, leftOut: fight.encounter.leftOut });
-  const end = { type: 'endCombat', followedBy: next.fight.encounter.id };
+  const end = { type: 'endCombat', followedBy: next.fight.encounter.id, endedAt: app.now() };
   const { openFight: ended, patches } = shareWithParty(app, openFight, withCommand(openFight, end, app.die));
   const setup = filledWith(app, next, { recruits: partyAfter(app, ended.fight) });
   return async (tx) => [

@@ -39,7 +39,7 @@ export const groupType = {
     const { members, xp, difficulty, runnable } = assessGroup(app, group, { campaignId, partyId });
     const facts = dotted(
       describeRoster(members),
-      runnable && `${grouped(xp)}\u00a0XP`,
+      runnable && !difficulty && `${grouped(xp)}\u00a0XP`,
       describeExtras(group),
     );
     return { facts, rating: difficulty?.rating, runnable };

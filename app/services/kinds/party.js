@@ -3,14 +3,16 @@ import { partyKind } from '../../rules/kinds/party';
 import { describeParty, inSeatOrder, needsRest } from '../../rules/party';
 import { remove, save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
-import { typedInteger } from '../../rules/text';
+import { dotted, grouped, typedInteger } from '../../rules/text';
 import { campaignsUsing, linkOnCreate, stampRemoval } from '../links';
 
 const NUMBERS = ['ac', 'maxHp', 'initBonus', 'level'];
 
 export const blankCharacter = (id) => ({ id, name: '', ac: '', maxHp: '', initBonus: '', level: '' });
 
-export const isBlankCharacter = (row) => ['name', ...NUMBERS].every((key) => row[key].trim() === '');
+/** A new row starts with the level of the one above, so a level alone does not make a character. */
+export const isBlankCharacter = (row) =>
+  ['name', 'ac', 'maxHp', 'initBonus'].every((key) => row[key].trim() === '');
 
 function removingCharacters(app, partyId, ids) {
   const stored = ids.filter((id) => app.records.get('characters', id));
@@ -33,11 +35,12 @@ export const partyForm = {
       ...Object.fromEntries(NUMBERS.map((key) => [key, typedInteger(stored[key])])),
     }));
     const characters = rows.length ? rows : [blankCharacter(newId())];
-    return { name: records.get('parties', id)?.name ?? '', characters, removed: [] };
+    const { name = '', gold = null } = records.get('parties', id) ?? {};
+    return { name, gold: typedInteger(gold), characters, removed: [] };
   },
 
-  validate({ name, characters, removed }) {
-    const head = checkForm(partyKind.schema, { name });
+  validate({ name, gold, characters, removed }) {
+    const head = checkForm(partyKind.schema, { name, gold }, ['gold']);
     const errors = { ...head.errors };
     const rows = characters.flatMap((row, at) => {
       if (isBlankCharacter(row)) return [];
@@ -55,8 +58,8 @@ export const partyForm = {
     return { value: { ...head.value, characters: rows, removed: [...removed, ...emptied] } };
   },
 
-  toChanges: (app, { name, characters, removed }, target) => [
-    save('parties', { id: target.id, name, ...(target.isNew && { createdAt: app.now() }) }),
+  toChanges: (app, { name, gold, characters, removed }, target) => [
+    save('parties', { id: target.id, name, gold, ...(target.isNew && { createdAt: app.now() }) }),
     ...removingCharacters(app, target.id, removed),
     ...characters.map((row, order) => save('characters', { ...row, partyId: target.id, order })),
     ...linkOnCreate(app, target, 'party'),
@@ -75,8 +78,10 @@ export const partyType = {
 
   summary({ records }, party) {
     const characters = records.children('characters', party.id);
-    return { facts: describeParty(characters), wounded: characters.some(needsRest) };
+    const gold = party.gold > 0 && `${grouped(party.gold)}\u00a0gp`;
+    return { facts: dotted(describeParty(characters), gold), wounded: characters.some(needsRest) };
   },
 
-  searchText: ({ records }, { id }) => records.children('characters', id).map((character) => character.name),
+  searchText: ({ records }, { id }) =>
+    records.children('characters', id).flatMap(({ name, notes }) => [name, notes && `${name}: ${notes}`]),
 };

@@ -1,11 +1,13 @@
-export async function createCampaign(app, name) {
+export async function openNewCampaign(app, name = 'Frost Crown') {
   await app.tap('New campaign');
   await app.fill({ 'Campaign name': name });
   await app.tap('Create');
-  await app.button(name).waitFor();
+  await app.button('Wrap up').waitFor();
 }
 
-export async function openNewCampaign(app, name = 'Frost Crown') {
-  await createCampaign(app, name);
-  await app.tap(name);
+/** Ends on the list of campaigns. */
+export async function createCampaign(app, name) {
+  await openNewCampaign(app, name);
+  await app.tap('Back');
+  await app.button(name).waitFor();
 }

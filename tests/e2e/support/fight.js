@@ -22,7 +22,9 @@ export async function typeParty(app, name, characters) {
   await expect(app.field('Party name')).toBeFocused();
   for (const [at, text] of [name, ...characters.flat()].entries()) {
     if (at) await app.page.keyboard.press('Enter');
-    await app.page.keyboard.type(String(text));
+    // A row comes with the level of the one above.
+    if ((await app.page.locator('input:focus').inputValue()) !== String(text))
+      await app.page.keyboard.type(String(text));
   }
 }
 

@@ -55,6 +55,8 @@ const WAYS = {
   GroupEditor: hub('Ambush'),
   BossEditor: hub('Frost Warden'),
   PartyEditor: hub('The Lantern Company'),
+  CharacterEditor: hub('Aria in the party'),
+  WrapUp: hub('Wrap up'),
   Fight: hub('Run Frost Warden', 'Roll all'),
   FightList: fight('More', 'Other fights'),
   FightSummary: fight('End', 'Summary'),

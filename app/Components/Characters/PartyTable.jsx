@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useChildren } from '../../hooks/useRecords';
+import { currentHp, currentMaxHp, describeState, inSeatOrder, isWounded } from '../../rules/party';
+import { DISPLAY_GROWTH, TOUCH } from '../../theme/metrics';
+import { Tap, Txt, WellItem } from '../Kit';
+
+const hpOf = (character) =>
+  isWounded(character) ? `${currentHp(character)}/${currentMaxHp(character)}` : currentMaxHp(character);
+
+const COLUMNS = [
+  { title: 'HP', valueOf: hpOf, isAlarming: isWounded, flex: 1.5 },
+  { title: 'AC', valueOf: ({ ac }) => ac, flex: 0.8 },
+  { title: 'Perc.', says: 'passive Perception', valueOf: ({ perception }) => perception, flex: 1 },
+  { title: 'DC', says: 'spell DC', valueOf: ({ spellDc }) => spellDc, flex: 0.8 },
+];
+
+const cell = (flex) => ({ maxFontSizeMultiplier: DISPLAY_GROWTH, style: { flex, textAlign: 'right' } });
+
+/** A party's numbers, for a Well. A column shows once anyone has a value in it, and a tap opens the character. */
+export function PartyTable({ partyId, campaignId }) {
+  const navigation = useNavigation();
+  const characters = inSeatOrder(useChildren('characters', partyId));
+  const columns = COLUMNS.filter(({ valueOf }) =>
+    characters.some((character) => valueOf(character) !== null),
+  );
+  if (characters.length === 0) return null;
+
+  function drawRow(character) {
+    const { id, name } = character;
+    const state = describeState(character);
+    const spoken = columns.map(
+      ({ title, says = title, valueOf }) => `${says} ${valueOf(character) ?? 'not given'}`,
+    );
+    return (
+      <Tap
+        key={id}
+        label={`${name} in the party`}
+        spoken={[name, state, ...spoken]}
+        once
+        onPress={() => navigation.navigate('CharacterEditor', { id, campaignId })}
+        style={styles.row}
+      >
+        <Txt kind="strong" lines={3} style={styles.name}>
+          {name}
+          {state ? <Txt kind="small" color="arcane">{` ${state}`}</Txt> : null}
+        </Txt>
+        {columns.map(({ title, valueOf, isAlarming, flex }) => (
+          <Txt key={title} color={isAlarming?.(character) ? 'danger' : 'text'} {...cell(flex)}>
+            {valueOf(character) ?? '–'}
+          </Txt>
+        ))}
+      </Tap>
+    );
+  }
+
+  return (
+    <>
+      <WellItem aria-hidden style={styles.head}>
+        <View style={styles.name} />
+        {columns.map(({ title, flex }) => (
+          <Txt key={title} kind="small" color="muted" {...cell(flex)}>
+            {title}
+          </Txt>
+        ))}
+      </WellItem>
+      {characters.map(drawRow)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', paddingTop: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH },
+  name: { flex: 2.6 },
+});

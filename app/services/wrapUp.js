@@ -1,0 +1,137 @@
+import { isCharacter } from '../rules/combat/fight';
+import { lastDone } from '../rules/combat/history';
+import { ms, nightOf } from '../rules/dates';
+import { pairId } from '../rules/edition';
+import { withGiven } from '../rules/holders';
+import { LIMITS } from '../rules/limits';
+import { inSeatOrder } from '../rules/party';
+import { patch, save } from '../rules/records/changes';
+import { Refusal } from '../rules/refusal';
+import { sortBy } from '../rules/text';
+import { itemFinder, readLoot } from '../rules/wrapUp/loot';
+import { advanced } from '../rules/wrapUp/rewards';
+import { browseEntries } from './browse';
+import { fightsOf } from './campaignSummary';
+import { editionFor } from './editions';
+import { readFight } from './fights/storage';
+import { campaignOfRecord, findLink } from './links';
+import { loadTonight, tonightChanges } from './notes';
+import { campaignParty } from './parties';
+
+/** Older fights are wrapped up one by one, from their summaries. */
+const RECENT_MS = 6 * 86_400_000;
+const UNCLAIMED = 'The party';
+
+const endOf = (encounter) => encounter.endedAt ?? encounter.updatedAt ?? encounter.createdAt;
+
+/** The fights of a campaign's last game night that have yet to be wrapped up, in the order that they ended. */
+function unwrappedFights(app, campaignId) {
+  const since = ms(app.now()) - RECENT_MS;
+  const waiting = fightsOf(app, campaignId).filter(
+    (fight) => fight.status === 'ended' && !fight.wrappedUp && ms(endOf(fight)) > since,
+  );
+  const inOrder = sortBy(waiting, (fight) => ms(endOf(fight)));
+  const last = inOrder.at(-1);
+  return inOrder.filter(
+    (fight) => nightOf(endOf(fight)) === nightOf(endOf(last)) && fight.partyId === last.partyId,
+  );
+}
+
+/** Reads lines of loot. A name is looked for among the campaign's items first, then the user's own, then the books. */
+export async function lootIn(app, campaignId, text) {
+  if (!text.trim()) return { gold: 0, things: [] };
+  await app.library.loadList('item');
+  const entries = browseEntries(app, 'item', editionFor(app, campaignId));
+  const standing = ({ row, standing: usual }) => (findLink(app, campaignId, 'item', row.id) ? -1 : usual);
+  const items = sortBy(entries, standing).flatMap(({ row, twin }) =>
+    [row, ...(twin ? [twin] : [])].map(({ name }) => ({ id: pairId(row), name })),
+  );
+  return readLoot(text, itemFinder(items));
+}
+
+async function readNight(app, campaignId, encounters) {
+  const { records } = app;
+  const read = await Promise.all(encounters.map(({ id }) => readFight(app, id)));
+  const fights = read.map(({ openFight }) => openFight.fight);
+  const last = encounters.at(-1);
+  const party = records.get('parties', last?.partyId) ?? (campaignId && campaignParty(app, campaignId));
+  const members = party ? inSeatOrder(records.children('characters', party.id)) : [];
+  const guests = fights
+    .flatMap((fight) => fight.combatants.filter(isCharacter))
+    .flatMap(({ sourceId }) => records.get('characters', sourceId) ?? []);
+  // A fight that was wrapped up, reopened and ended again has given its loot already.
+  const groups = encounters
+    .filter(({ awardedXp }) => awardedXp === null)
+    .flatMap(({ groupIds }) => groupIds.flatMap((id) => records.get('groups', id) ?? []));
+  const loot = await Promise.all(groups.map((group) => lootIn(app, campaignId, group.loot)));
+  if (campaignId) await records.load('notes', campaignId);
+  return {
+    campaignId,
+    at: last ? endOf(last) : app.now(),
+    fights,
+    canReopen: lastDone(read.at(-1)?.openFight.steps ?? [])?.type === 'endCombat',
+    party,
+    characters: [...new Set([...members, ...guests])],
+    loot: {
+      gold: groups.reduce((sum, group, at) => sum + (group.gold ?? 0) + loot[at].gold, 0),
+      things: loot.flatMap(({ things }) => things),
+    },
+  };
+}
+
+/** A campaign's last game night, as `rules/wrapUp/rewards.js` takes it. */
+export const nightOfCampaign = (app, campaignId) =>
+  readNight(app, campaignId, unwrappedFights(app, campaignId));
+
+/** The same for one ended fight. It belongs to its own campaign, else to the only one that has its party. */
+export async function nightOfFight(app, id) {
+  const encounter = app.records.get('encounters', id);
+  if (!encounter) throw new Refusal('This fight has been deleted.');
+  return readNight(app, campaignOfRecord(app, 'party', encounter.partyId, encounter.campaignId), [encounter]);
+}
+
+function fightChange({ records }, { encounter: { id }, name, xp }) {
+  const stored = records.get('encounters', id);
+  if (stored?.status !== 'ended' || stored.wrappedUp)
+    throw new Refusal(`${name} has since been wrapped up, reopened or deleted. Nothing was handed out.`);
+  return patch('encounters', id, {
+    wrappedUp: true,
+    awardedXp: Math.max(xp, stored.awardedXp ?? 0),
+    endedAt: endOf(stored),
+  });
+}
+
+/** Each item is linked to the campaign, and added to what its holders have. */
+function holderChanges(app, campaignId, things) {
+  const given = things.filter(({ item, taken }) => item && taken);
+  return [...new Set(given.map(({ item }) => item.id))].map((itemId) => {
+    const shares = given
+      .filter(({ item }) => item.id === itemId)
+      .flatMap(({ qty, shares: dealt }) => (dealt.length ? dealt : { name: UNCLAIMED, qty }));
+    const { entityId = itemId, holder = '' } = findLink(app, campaignId, 'item', itemId) ?? {};
+    return save('links', { campaignId, entityType: 'item', entityId, holder: withGiven(holder, shares) });
+  });
+}
+
+/** Hands out the `rewards` of a `night` and adds them to its note, all or nothing. Resolves to the undo. */
+export async function wrapUp(app, { campaignId, at, party }, rewards) {
+  const { records } = app;
+  await (campaignId ? loadTonight(app, campaignId) : records.flush());
+  return records.commit(() => {
+    const purse = records.get('parties', party?.id);
+    const gold = rewards.gold > 0 && { gold: Math.min(LIMITS.gold, (purse?.gold ?? 0) + rewards.gold) };
+    return [
+      ...rewards.summaries.map((summary) => fightChange(app, summary)),
+      ...rewards.sharers
+        .flatMap(({ id }) => records.get('characters', id) ?? [])
+        .map((character) => patch('characters', character.id, advanced(character, rewards))),
+      ...(purse ? [patch('parties', purse.id, { milestones: rewards.milestones, ...gold })] : []),
+      ...(campaignId
+        ? [
+            ...holderChanges(app, campaignId, rewards.things),
+            ...tonightChanges(app, campaignId, rewards.text, { at }),
+          ]
+        : []),
+    ];
+  });
+}

@@ -1,0 +1,132 @@
+import { foeLines } from '../../app/rules/combat/summary';
+import { firstChoices, workOutRewards } from '../../app/rules/wrapUp/rewards';
+import { takeBack } from '../../app/services/undo';
+import { nightOfCampaign, nightOfFight, wrapUp } from '../../app/services/wrapUp';
+import { endFight, startFight, undoEnd } from '../../app/store/fightActions';
+import { add } from '../support/builders';
+import { hit, opened } from '../support/fights';
+import { preparedApp } from '../support/preparedApp';
+
+const BAG = 'srd-2014:bag-of-holding';
+const PREPARED = { gold: 100, loot: '3 Bags of Holding: one is a mimic\n20 gp\nA map', tactics: 'They hide' };
+
+/** Of four goblins, two are defeated, one is removed while it stands, and one is still there at the end. */
+async function fought(fields = PREPARED) {
+  const world = await preparedApp(fields);
+  const { app, campaignId, groupId } = world;
+  const store = await opened(app);
+  const goblin = (number) => store.fight().combatants.find(({ name }) => name === `Goblin ${number}`).id;
+  async function fight() {
+    await startFight(app, { campaignId, groupId });
+    store.dispatch({ type: 'beginCombat' });
+    for (const number of [1, 2]) store.dispatch(hit(goblin(number), 99));
+    store.dispatch({ type: 'removeCombatant', id: goblin(3) });
+    const { id } = store.fight().encounter;
+    await endFight(app);
+    return id;
+  }
+  return { ...world, store, goblin, fight, fightId: await fight() };
+}
+
+const rewardsOf = (night, choices) => workOutRewards(night, { ...firstChoices(night), ...choices });
+
+const held = ({ records }, { campaignId, partyId }) => ({
+  characters: records.children('characters', partyId).map(({ xp, level }) => [xp, level]),
+  gold: records.get('parties', partyId).gold,
+  holders: records.all('links').flatMap(({ holder }) => holder || []),
+  notes: records.children('notes', campaignId).map(({ keyEvents }) => keyEvents),
+});
+
+test('XP, gold, loot and the note are stored together, and undone together', async () => {
+  const { app, ...world } = await fought();
+  await add(app, 'links', {
+    campaignId: world.campaignId,
+    entityType: 'item',
+    entityId: BAG,
+    holder: 'Borin',
+  });
+  const night = await nightOfCampaign(app, world.campaignId);
+  const before = held(app, world);
+  const left = foeLines(night.fights[0]).find(({ fate }) => fate === 'left');
+  const undo = await wrapUp(
+    app,
+    night,
+    rewardsOf(night, { foes: { [left.key]: true }, holders: { 0: ['aria'] } }),
+  );
+  expect(held(app, world)).toEqual({
+    characters: [
+      [975, 3],
+      [975, 3],
+    ],
+    gold: 120,
+    holders: ['Borin, Aria ×3'],
+    notes: [
+      'Ambush at the ford: 1 round. Defeated: 2 Goblins. Overcome: Goblin.\n' +
+        '75 XP each. Loot: 120 gp; 3 Bags of Holding (Aria ×3); A map.',
+    ],
+  });
+  expect((await nightOfCampaign(app, world.campaignId)).fights).toEqual([]);
+  expect(await takeBack(app, undo)).toBe(true);
+  expect(held(app, world)).toEqual(before);
+  expect((await nightOfCampaign(app, world.campaignId)).fights).toHaveLength(1);
+});
+
+test('a night’s fights add up, a typed award wins, and a level follows the total', async () => {
+  const { app, fight, ...world } = await fought({});
+  await fight();
+  const night = await nightOfCampaign(app, world.campaignId);
+  expect(rewardsOf(night)).toMatchObject({ xp: 200, xpEach: 100 });
+  expect(rewardsOf(night, { typedXp: 'lots' }).errors.xp).toMatch(/^XP must be a whole number/);
+  const rewards = rewardsOf(night, { typedXp: '1,800', sharers: { borin: false } });
+  await wrapUp(app, night, rewards);
+  expect(rewards.text).toMatch(/\n1,800 XP each\. Aria reaches level 4\.$/);
+  expect(held(app, world).characters).toEqual([
+    [2700, 4],
+    [null, 3],
+  ]);
+});
+
+test('a milestone levels everyone with no XP, and the party remembers that it plays so', async () => {
+  const { app, ...world } = await preparedApp();
+  const night = await nightOfCampaign(app, world.campaignId);
+  await wrapUp(app, night, rewardsOf(night, { milestones: true, levelUp: true }));
+  expect(held(app, world)).toMatchObject({
+    characters: [
+      [null, 4],
+      [null, 4],
+    ],
+    notes: ['The party reaches level 4.'],
+  });
+  expect(firstChoices(await nightOfCampaign(app, world.campaignId))).toMatchObject({
+    milestones: true,
+    levelUp: false,
+  });
+});
+
+test('nothing is given twice, by a second sheet or by a fight that was reopened', async () => {
+  const { app, store, goblin, fightId, ...world } = await fought();
+  const night = await nightOfFight(app, fightId);
+  await wrapUp(app, night, rewardsOf(night));
+  await expect(wrapUp(app, night, rewardsOf(night))).rejects.toThrow('Nothing was handed out');
+  await undoEnd(app, fightId);
+  store.dispatch(hit(goblin(4), 99));
+  await endFight(app);
+  const again = await nightOfFight(app, fightId);
+  await wrapUp(app, again, rewardsOf(again));
+  expect(held(app, world)).toMatchObject({
+    characters: [
+      [975, 3],
+      [975, 3],
+    ],
+    gold: 120,
+    holders: ['The party ×3'],
+  });
+});
+
+test('a fight that is wrapped up the next day goes in the note of its own night', async () => {
+  const { app, campaignId } = await fought();
+  const later = { ...app, now: () => '2027-01-07T12:00:00.000Z' };
+  const night = await nightOfCampaign(later, campaignId);
+  await wrapUp(later, night, rewardsOf(night));
+  expect(app.records.children('notes', campaignId)).toMatchObject([{ sessionDate: '2027-01-05' }]);
+});
