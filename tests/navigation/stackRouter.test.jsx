@@ -73,7 +73,7 @@ test('from a boss to its group and to that boss again, the native stack keeps it
   await press('Frost Crown', 'Frost Warden', 'Open the group Honour guard');
   const before = nativeStack();
   expect(before).toHaveLength(4);
-  await press(/^Frost Warden/);
+  await press('Frost Warden', 'Stat block of Frost Warden');
   expect(nativeStack()).toEqual([...before, expect.stringMatching(/^BossEditor/)]);
   await press('Back');
   expect(nativeStack()).toEqual(before);

@@ -125,6 +125,6 @@ test('a backup file past its limit is refused unread', async () => {
   const before = await everythingStored(app);
   app.files.picked = { length: LIMITS.backupBytes + 1 };
   await press('Settings', 'Import backup');
-  expect(await screen.findByText(/A backup can be at most 100 MB/)).toBeOnTheScreen();
+  expect(await screen.findByText(/A backup can hold at most 100 MB/)).toBeOnTheScreen();
   expect(await everythingStored(app)).toEqual(before);
 });
