@@ -77,7 +77,14 @@ test('five rounds of four characters against a dragon and six goblins', async ({
     await f.loadDice(app, 5);
     await app.tap('Roll to recharge Fire Breath');
     await shows('rolled 5: recharged');
-    await app.tap('Conditions of Aria', f.rowOf('Borin'), 'End of turn', 'Turn of Aria', 'Frightened');
+    await app.tap(
+      'Conditions of Aria',
+      f.rowOf('Borin'),
+      'End of turn',
+      'Next turn of',
+      'Aria',
+      'Frightened',
+    );
     await app.tap(
       'Conditions of Dara',
       'Until saved',

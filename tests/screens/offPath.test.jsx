@@ -37,7 +37,7 @@ test('a save that comes due has its ability and DC, and Roll for a monster', asy
     'More DC',
     'Held by a caster’s concentration',
   );
-  await press('Concentration of Aria', 'Paralyzed', 'Next');
+  await press('Concentration of', 'Aria', 'Paralyzed', 'Next');
   await shows('Goblin: DC 14 Wis save against Paralyzed');
   await press('Roll the save');
   await shows(/^Goblin rolled \d+ and (saved|failed) against Paralyzed/);

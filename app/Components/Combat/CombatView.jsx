@@ -1,9 +1,10 @@
-import { useWindowDimensions } from 'react-native';
-import { useFight, useFightActions, useFightCampaign, useFightState } from '../../hooks/useFight';
-import { lastDone } from '../../rules/combat/history';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFight, useFightCampaign, useFightState } from '../../hooks/useFight';
 import { turnOf, turnsOf } from '../../rules/combat/order/playOrder';
-import { Button, Empty, Notice, Screen } from '../Kit';
+import { Button, Empty, IconButton, Notice, Screen } from '../Kit';
+import { useQuickNote } from '../Notes/useQuickNote';
 import { SearchButton } from '../Records/SearchButton';
+import { ActiveBlock } from './ActiveBlock';
 import { CombatList } from './Rows/CombatList';
 import { useEnding } from './Disputes';
 import { FightControls } from './FightControls';
@@ -12,26 +13,24 @@ import { useAdding } from './useAdding';
 import { useCombatHandlers } from './useCombatHandlers';
 import { usePadControls } from './Pads/usePad';
 
+/** From this width, the active creature's stat block has room beside the order. */
+const TABLET = 720;
+
 const TurnCount = () =>
   useFight((fight) => `Turn ${turnOf(fight, fight.encounter.activeId) + 1} of ${turnsOf(fight).length}`);
-
-function UndoButton() {
-  const { undo } = useFightActions();
-  const canUndo = useFight((_, steps) => Boolean(lastDone(steps)));
-  return <Button icon="undo-variant" label="Undo" disabled={!canUndo} onPress={undo} />;
-}
 
 function HeaderButtons() {
   const campaignId = useFightCampaign(useFight(({ encounter }) => encounter.id))?.id;
   const edition = useFight(({ encounter }) => encounter.edition);
   const end = useEnding();
+  const quickNote = useQuickNote();
   const adding = useAdding();
   const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= 420;
+  const roomy = width / fontScale >= 390;
   return (
     <>
       <SearchButton inFight campaignId={campaignId} edition={edition} />
-      <UndoButton />
+      <IconButton once icon="pencil-plus" label="Quick note" onPress={() => quickNote(campaignId)} />
       <Button icon="plus" title={roomy ? 'Monster' : ''} label="Add monster" once onPress={adding.monster} />
       <Button title="End" once onPress={end} />
     </>
@@ -45,6 +44,8 @@ export function CombatView({ reorder }) {
   const failure = useFightState((state) => state.failure);
   const controls = usePadControls();
   const handlers = useCombatHandlers(controls, reorder);
+  const { width, fontScale } = useWindowDimensions();
+  const tablet = width / fontScale >= TABLET;
 
   return (
     <Screen
@@ -58,13 +59,25 @@ export function CombatView({ reorder }) {
         </>
       }
       scroll={false}
+      wide={tablet}
       panel={<FightControls controls={controls} reorder={reorder} />}
     >
       {peopled ? (
-        <CombatList controls={controls} handlers={handlers} />
+        <View style={styles.panes}>
+          <View style={styles.pane}>
+            <CombatList controls={controls} handlers={handlers} />
+          </View>
+          {tablet ? (
+            <View style={styles.pane}>
+              <ActiveBlock />
+            </View>
+          ) : null}
+        </View>
       ) : (
         <Empty icon="sword-cross" title="Nobody is left" text="Add a monster, undo, or end the fight." />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ panes: { flex: 1, flexDirection: 'row' }, pane: { flex: 1 } });

@@ -1,18 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from '../../hooks/useApp';
-import { useFight, useFightActions, useFightCampaign } from '../../hooks/useFight';
+import { useFight, useFightActions } from '../../hooks/useFight';
 import { everyEnemyIsDown } from '../../rules/combat/fight';
 import { rowName } from '../../rules/combat/mobs';
 import { canGoBack, canGoOn, upNext } from '../../rules/combat/turns';
 import { GAP, GUTTER } from '../../theme/metrics';
 import { Button, Inline, Notice } from '../Kit';
-import { useQuickNote } from '../Notes/useQuickNote';
 import { DisputeNotice, useEnding } from './Disputes';
 import { ConditionPad } from './Pads/ConditionPad';
 import { DamagePad } from './Pads/DamagePad';
 import { InitiativePad } from './Setup/InitiativePad';
 import { ArrivalNotice } from './Prepared/ArrivalNotice';
 import { SavePrompts } from './SavePrompts';
+import { UndoButton } from './UndoButton';
 import { useFightMenu } from './useFightMenu';
 import { usePad } from './Pads/usePad';
 
@@ -20,14 +20,6 @@ const PADS = { hp: DamagePad, conditions: ConditionPad, initiative: InitiativePa
 
 function MoreButton({ reorder }) {
   return <Button large icon="dots-vertical" label="More" once onPress={useFightMenu(reorder)} />;
-}
-
-function QuickNoteButton() {
-  const campaignId = useFightCampaign(useFight(({ encounter }) => encounter.id))?.id;
-  const quickNote = useQuickNote();
-  return (
-    <Button large tight once icon="pencil-plus" label="Quick note" onPress={() => quickNote(campaignId)} />
-  );
 }
 
 function TurnButton({ command, isPossible, captionOf, ...look }) {
@@ -58,6 +50,8 @@ function OpenPad({ controls }) {
 /** What is under the thumb: Next, or a pad. */
 export function FightControls({ controls, reorder }) {
   const padOpen = useStore(controls, () => Boolean(controls.get()));
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < 350;
   if (padOpen) return <OpenPad controls={controls} />;
   return (
     <View style={styles.footer}>
@@ -67,15 +61,15 @@ export function FightControls({ controls, reorder }) {
       <Victory />
       <Inline>
         <MoreButton reorder={reorder} />
-        <QuickNoteButton />
-        <TurnButton command="previousTurn" title="Previous" isPossible={canGoBack} />
+        <UndoButton />
+        <TurnButton command="previousTurn" title="Previous" tight={narrow} isPossible={canGoBack} />
         <TurnButton
           command="nextTurn"
           title="Next"
           grow
           tone="primary"
           isPossible={canGoOn}
-          captionOf={(fight) => (canGoOn(fight) ? rowName(upNext(fight)) : undefined)}
+          captionOf={(fight) => (canGoOn(fight) && !narrow ? rowName(upNext(fight)) : undefined)}
         />
       </Inline>
     </View>

@@ -1,28 +1,50 @@
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
+import { likelyCasters } from '../../rules/combat/effects/casters';
 import { isCharacter } from '../../rules/combat/fight';
 import { formHasOwnHp } from '../../rules/edition';
+import { dotted } from '../../rules/text';
 import { shapeOf } from '../../services/fights/commands';
 import { MonsterPicker } from '../Bestiary/MonsterPicker';
 import { Menu } from '../Kit';
 
-/** Asks whose form a combatant takes and, where the edition makes it matter, by what means. */
+/** `choose(combatant)` asks whose form it takes, and `become(combatant, shape)` by what means, unless that is given. */
 export function useFormChange() {
   const { open, run } = useFeedback();
   const { actAloud, fight } = useFightActions();
-  return async (combatant) => {
+
+  function become(combatant, shape, means) {
+    const taking = (how) => () => actAloud({ type: 'takeForm', id: combatant.id, shape, ...how });
+    if (means === 'wild shape') return taking({ wildShape: true })();
+    const ownHp = formHasOwnHp(fight().encounter.edition);
+    const wildShape = {
+      title: dotted('Wild Shape', !ownHp && `${combatant.level ?? 1} temporary HP`),
+      icon: 'paw',
+      onPress: taking({ wildShape: true }),
+    };
+    return open(Menu, {
+      title: `${combatant.name} as ${shape.name}`,
+      subtitle: ownHp
+        ? `The form has ${shape.maxHp} HP of its own.`
+        : `Polymorph gives ${shape.maxHp} temporary HP.`,
+      options: [
+        !means && isCharacter(combatant) && wildShape,
+        { title: 'With no concentration', icon: 'auto-fix', onPress: taking() },
+        ...likelyCasters(fight()).map(({ id, name }) => ({
+          title: `Polymorph by ${name}`,
+          icon: 'link-variant',
+          onPress: taking({ byId: id }),
+        })),
+      ],
+    });
+  }
+
+  async function choose(combatant) {
     const { edition } = fight().encounter;
     const row = await open(MonsterPicker, { edition, title: `A form for ${combatant.name}` });
     const shape = row && (await run(shapeOf, row, edition));
-    if (!shape) return;
-    const taking = (wildShape) => () => actAloud({ type: 'takeForm', id: combatant.id, shape, wildShape });
-    if (formHasOwnHp(edition) || !isCharacter(combatant)) return taking(false)();
-    await open(Menu, {
-      title: shape.name,
-      options: [
-        { title: `Polymorph: ${shape.maxHp} temporary HP`, icon: 'auto-fix', onPress: taking(false) },
-        { title: `Wild Shape: ${combatant.level ?? 1} temporary HP`, icon: 'paw', onPress: taking(true) },
-      ],
-    });
-  };
+    if (shape) await become(combatant, shape);
+  }
+
+  return { choose, become };
 }

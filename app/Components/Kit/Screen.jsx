@@ -16,11 +16,17 @@ import { useHeight } from './useHeight';
 const LONG_TITLE = 16;
 
 /** The night sky behind everything, with a column that is clear of the notch. */
-export function Backdrop({ children }) {
+export function Backdrop({ wide, children }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <Gradient colors={backdrop} style={styles.sky}>
-      <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View
+        style={[
+          styles.column,
+          wide && styles.wide,
+          { paddingTop: top, paddingLeft: left, paddingRight: right },
+        ]}
+      >
         {children}
       </View>
     </Gradient>
@@ -40,7 +46,7 @@ export const Scroll = (scroll) => (
 /**
  * A screen: a header with Back and `actions`, a `pinned` part that does not scroll, the children,
  * and a `footer` under the thumb. With `scroll={false}` the children fill the space, as a List needs.
- * `panel` is a footer that runs from edge to edge.
+ * `panel` is a footer that runs from edge to edge. `wide` makes room for two columns on a tablet.
  */
 export function Screen({
   title,
@@ -49,6 +55,7 @@ export function Screen({
   pinned,
   footer,
   panel,
+  wide,
   scroll = true,
   scrollRef,
   children,
@@ -59,7 +66,7 @@ export function Screen({
   const [footerHeight, measureFooter] = useHeight();
   const long = title?.length > LONG_TITLE;
   return (
-    <Backdrop>
+    <Backdrop wide={wide}>
       <View style={[styles.header, pushed && styles.pushed]}>
         {pushed ? (
           <IconButton icon="chevron-left" size={30} label="Back" onPress={navigation.goBack} />
@@ -107,6 +114,7 @@ const styles = StyleSheet.create({
   sky: { position: 'absolute', inset: 0 },
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  wide: { maxWidth: 2 * COLUMN },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 60, paddingHorizontal: GUTTER },
   pushed: { paddingLeft: 2 },
   titles: { flex: 1 },

@@ -69,7 +69,9 @@ export const ROUTES = {
     await visit('save DC', 'Acid Splash');
     await visit('spell', '15', `Target ${boss}`);
     await visit('typed damage', /^Change \d+ acid/);
-    await visit('condition pad', SHUT, SHUT, SHUT, `Conditions of ${hero}`, 'End of turn');
+    // A short screen keeps the durations in a menu.
+    const durations = app.page.viewportSize().height > 700 ? [] : ['Lasts'];
+    await visit('condition pad', SHUT, SHUT, SHUT, `Conditions of ${hero}`, ...durations, 'End of turn');
     await visit('condition', 'Concentrating', /^Concentrating/);
     await visit('damage pad', SHUT, f.hpOf(hero), '2');
     await visit('save prompt', 'Damage');

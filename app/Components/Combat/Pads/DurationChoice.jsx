@@ -1,38 +1,37 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { ABILITIES } from '../../../rules/abilities';
-import { CONCENTRATING, has } from '../../../rules/combat/conditions';
-import { rowName, rowOf, rowsOf, standingIn } from '../../../rules/combat/mobs';
-import { capitalised, sortBy } from '../../../rules/text';
+import { likelyCasters } from '../../../rules/combat/effects/casters';
+import { holds, rowName, rowsOf } from '../../../rules/combat/mobs';
+import { capitalised } from '../../../rules/text';
 import { colors } from '../../../theme/palette';
-import { Chip, Chips, Stepper, Txt } from '../../Kit';
+import { Chip, Chips, Menu, Stepper, Txt } from '../../Kit';
 
 const USUAL_DC = 13;
 
-/** Whoever's turn it is, then those who are concentrating, then the rest, with mobs last. */
-const likelyCasters = (fight) =>
-  sortBy(standingIn(fight.combatants), (each) => {
-    if (rowOf(fight, each.id).length > 1) return 3;
-    return each.id === fight.encounter.activeId ? 0 : has(each, CONCENTRATING) ? 1 : 2;
-  });
-
-function WhoseChoice({ title, label, rows, value, onChange }) {
+/** A chip that shows a choice, and opens the others in a menu. `options` are `{ title, onPress }`. */
+function MenuChip({ title, chosen, options }) {
+  const { open } = useFeedback();
   return (
-    <Chips scroll>
-      <Txt kind="small" color="muted">
-        {title}
-      </Txt>
-      {rows.map((row) => (
-        <Chip
-          key={row[0].id}
-          text={rowName(row)}
-          label={`${label} ${rowName(row)}`}
-          selected={row[0].id === value}
-          onPress={() => onChange(row[0].id)}
-        />
-      ))}
-    </Chips>
+    <Chip
+      text={`${title}: ${chosen}`}
+      label={title}
+      spoken={[`${title}: ${chosen}`]}
+      icon="menu-down"
+      iconColor="gold"
+      once
+      onPress={() => open(Menu, { title, options })}
+    />
   );
 }
+
+const WhoseChoice = ({ title, rows, value, onChange }) => (
+  <MenuChip
+    title={title}
+    chosen={rowName(rows.find(holds(value)) ?? rows[0])}
+    options={rows.map((row) => ({ title: rowName(row), onPress: () => onChange(row[0].id) }))}
+  />
+);
 
 function SaveChoice({ value, onChange }) {
   const choose = (ability) =>
@@ -85,11 +84,13 @@ export function DurationChoice({ fight, ownerId, value: { duration: value, caste
     ['This turn only', { kind: 'turn', edge: 'end', anchorId: activeId, thisTurn: true }],
   ];
   const setDuration = (duration) => onChange({ duration, casterId });
+  const isChosen = (duration) =>
+    ['kind', 'edge', 'thisTurn'].every((key) => duration?.[key] === value?.[key]);
   const setCaster = (id) => onChange({ duration: value, casterId: id });
   const setRounds = (rounds) => setDuration({ ...value, rounds });
   return (
     <View style={styles.duration}>
-      <Chips scroll={!roomy}>
+      <Chips>
         <Chip
           text="Spell"
           label="Held by a caster’s concentration"
@@ -98,14 +99,22 @@ export function DurationChoice({ fight, ownerId, value: { duration: value, caste
           selected={Boolean(casterId)}
           onPress={() => setCaster(casterId ? null : casters[0]?.id)}
         />
-        {options.map(([text, duration]) => (
-          <Chip
-            key={text}
-            text={text}
-            selected={['kind', 'edge', 'thisTurn'].every((key) => duration?.[key] === value?.[key])}
-            onPress={() => setDuration(duration)}
+        {roomy ? (
+          options.map(([text, duration]) => (
+            <Chip
+              key={text}
+              text={text}
+              selected={isChosen(duration)}
+              onPress={() => setDuration(duration)}
+            />
+          ))
+        ) : (
+          <MenuChip
+            title="Lasts"
+            chosen={options.find(([, duration]) => isChosen(duration))[0]}
+            options={options.map(([title, duration]) => ({ title, onPress: () => setDuration(duration) }))}
           />
-        ))}
+        )}
       </Chips>
       {value?.kind === 'rounds' ? (
         <Chips>
@@ -115,24 +124,24 @@ export function DurationChoice({ fight, ownerId, value: { duration: value, caste
         </Chips>
       ) : null}
       {value?.kind === 'save' ? <SaveChoice value={value} onChange={setDuration} /> : null}
-      {value?.kind === 'turn' && !value.thisTurn ? (
-        <WhoseChoice
-          title="Next turn of"
-          label="Turn of"
-          rows={rowsOf(fight.combatants)}
-          value={anchorId}
-          onChange={(id) => setDuration({ ...value, anchorId: id })}
-        />
-      ) : null}
-      {casterId ? (
-        <WhoseChoice
-          title="Concentration of"
-          label="Concentration of"
-          rows={casters.map((each) => [each])}
-          value={casterId}
-          onChange={setCaster}
-        />
-      ) : null}
+      <Chips>
+        {value?.kind === 'turn' && !value.thisTurn ? (
+          <WhoseChoice
+            title="Next turn of"
+            rows={rowsOf(fight.combatants)}
+            value={anchorId}
+            onChange={(id) => setDuration({ ...value, anchorId: id })}
+          />
+        ) : null}
+        {casterId ? (
+          <WhoseChoice
+            title="Concentration of"
+            rows={casters.map((each) => [each])}
+            value={casterId}
+            onChange={setCaster}
+          />
+        ) : null}
+      </Chips>
     </View>
   );
 }

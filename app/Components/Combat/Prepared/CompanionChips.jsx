@@ -1,17 +1,18 @@
 import { useDerived } from '../../../hooks/useDerived';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions } from '../../../hooks/useFight';
 import { isCharacter } from '../../../rules/combat/fight';
+import { canTakeForm } from '../../../rules/combat/forms';
 import { companionsOf } from '../../../services/companions';
 import { shapeOfLine } from '../../../services/fights/commands';
 import { describeMissing } from '../../../services/fights/recruiting';
 import { addToFight } from '../../../store/fightActions';
 import { Chip } from '../../Kit';
+import { useFormChange } from '../useFormChange';
 
 /** A character's own companions and forms. A tap brings one in, or changes them into it. */
 export function CompanionChips({ fight, combatant, close }) {
   const { run, toast } = useFeedback();
-  const { actAloud } = useFightActions();
+  const forms = useFormChange();
   const { edition } = fight.encounter;
   const companions = useDerived((app) => {
     const record = isCharacter(combatant) && app.records.get('characters', combatant.sourceId);
@@ -27,14 +28,13 @@ export function CompanionChips({ fight, combatant, close }) {
   async function become({ line, kind }) {
     close();
     const shape = await run(shapeOfLine, line, edition);
-    if (shape) actAloud({ type: 'takeForm', id: combatant.id, shape, wildShape: kind === 'wild shape' });
+    if (shape) await forms.become(combatant, shape, kind);
   }
 
-  const canChange = !combatant.defeated && combatant.hp > 0;
   return companions.map((companion, at) => {
     const { name, kind, missing } = companion;
     const joins = kind === 'companion';
-    if (missing || (!joins && !canChange)) return null;
+    if (missing || (!joins && !canTakeForm(combatant))) return null;
     return (
       <Chip
         key={at}

@@ -4,17 +4,17 @@ import { useScreenBack } from '../../../hooks/useBack';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useEndedBefore, useFightActions, useFightCampaign, useFightState } from '../../../hooks/useFight';
 import { foesOf, isCharacter } from '../../../rules/combat/fight';
-import { lastDone } from '../../../rules/combat/history';
 import { rateEncounter } from '../../../rules/difficulty';
 import { creatureXps } from '../../../rules/group';
 import { capitalised, dotted, grouped } from '../../../rules/text';
-import { Button, Empty, IconButton, Inline, Menu, Notice, Screen, Scroll } from '../../Kit';
+import { Button, Empty, Inline, Menu, Notice, Screen, Scroll } from '../../Kit';
 import { SearchButton } from '../../Records/SearchButton';
 import { InitiativePad } from './InitiativePad';
 import { LogSheet } from '../Sheets/LogSheet';
 import { OrderList } from './OrderList';
 import { SetupNotices } from './SetupNotices';
 import { SetupOptionsSheet } from './SetupOptionsSheet';
+import { UndoButton } from '../UndoButton';
 import { useAdding } from '../useAdding';
 import { usePad, usePadControls } from '../Pads/usePad';
 import { useRolling } from '../useRolling';
@@ -48,7 +48,7 @@ export function SetupView({ onDone }) {
   const { openFight, failure } = useFightState();
   const navigation = useNavigation();
   const { open } = useFeedback();
-  const { act, undo } = useFightActions();
+  const { act } = useFightActions();
   const { rollAll } = useRolling();
   const adding = useAdding();
   const fight = openFight?.fight;
@@ -61,13 +61,10 @@ export function SetupView({ onDone }) {
   const empty = !fight?.combatants.length;
   useScreenBack(onDone);
 
-  const search = { inFight: true, campaignId: campaign?.id, edition: fight?.encounter.edition };
-
   const showMenu = () =>
     open(Menu, {
       title: 'Initiative setup',
       options: [
-        !roomy && { title: 'Search', icon: 'magnify', onPress: () => navigation.navigate('Search', search) },
         { title: 'Setup options', icon: 'tune', onPress: () => open(SetupOptionsSheet) },
         { title: 'Add a lair action', icon: 'castle', onPress: adding.lair },
         { title: 'Log, undo and redo', icon: 'history', onPress: () => open(LogSheet) },
@@ -97,13 +94,16 @@ export function SetupView({ onDone }) {
         ))}
       </Inline>
       <Inline>
-        <Button large icon="dice-d20" title="Roll all" disabled={empty} once onPress={rollAll} />
+        <Button large once icon="dots-vertical" label="More" onPress={showMenu} />
+        <UndoButton />
+        <Button large tight={!roomy} title="Roll all" disabled={empty} once onPress={rollAll} />
         <Button
           large
           grow
           once
           tone="primary"
-          title={onDone ? 'Done' : 'Begin combat'}
+          title={onDone ? 'Done' : roomy ? 'Begin combat' : 'Begin'}
+          label={onDone ? 'Done' : 'Begin combat'}
           disabled={empty && !onDone}
           onPress={onDone ?? begin}
         />
@@ -115,18 +115,7 @@ export function SetupView({ onDone }) {
     <Screen
       title={onDone ? 'Turn order' : 'Initiative setup'}
       subtitle={fight && describeDifficulty(fight)}
-      actions={
-        <>
-          {roomy ? <SearchButton {...search} /> : null}
-          <Button
-            icon="undo-variant"
-            label="Undo"
-            disabled={!ended && !lastDone(openFight?.steps ?? [])}
-            onPress={undo}
-          />
-          <IconButton icon="dots-vertical" label="More" onPress={showMenu} />
-        </>
-      }
+      actions={<SearchButton inFight campaignId={campaign?.id} edition={fight?.encounter.edition} />}
       pinned={
         <>
           <Notice danger text={failure} />

@@ -1,16 +1,13 @@
-import { useCallback, useState } from 'react';
-import { useApp } from '../../../hooks/useApp';
+import { useState } from 'react';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightState } from '../../../hooks/useFight';
-import { useLoaded } from '../../../hooks/useLoaded';
+import { useFightActions, useFightState } from '../../../hooks/useFight';
 import { describeCombatant } from '../../../rules/combat/describeCombatant';
 import { findIn, hasStatBlock, isCharacter } from '../../../rules/combat/fight';
 import { isDown, isStable } from '../../../rules/combat/hitPoints';
 import { rowName, rowOf } from '../../../rules/combat/mobs';
 import { dotted } from '../../../rules/text';
-import { blockOf } from '../../../services/fights/recruiting';
-import { StatBlock } from '../../Bestiary/StatBlock';
 import { Chip, Chips, Notice, Sheet } from '../../Kit';
+import { blockKeyOf, CombatantBlock } from './CombatantBlock';
 import { MobOptions, MoveChips, placeOfRow, ShapeChips, useLeaving } from './rowOptions';
 import { EditCombatantDialog } from './EntryDialogs';
 import { TurnActions } from '../Actions/TurnActions';
@@ -19,29 +16,43 @@ import { useUses } from '../Actions/useUses';
 import { CompanionChips } from '../Prepared/CompanionChips';
 import { DeathSaveChips } from '../Rows/Trackers';
 
-/** `brief` keeps them to a line each, above a stat block. */
-function Actions({ fight, combatant, brief, close }) {
+/** A setup's rows have no chips, so what a character brings from the last fight is ended here. */
+function CarriedChips({ combatant: { id, conditions } }) {
+  const { act } = useFightActions();
+  return conditions.map((condition) => (
+    <Chip
+      key={condition}
+      icon="close"
+      text={`End ${condition}`}
+      color="arcane"
+      once
+      onPress={() => act({ type: 'removeCondition', ids: [id], condition })}
+    />
+  ));
+}
+
+/** What can happen to a combatant in play. */
+function PlayChips({ fight, combatant, close }) {
   const { open } = useFeedback();
   const { id, defeated, noHp } = combatant;
   const leaving = useLeaving(id, close);
   const defeat = isCharacter(combatant) ? 'Mark dead' : 'Mark defeated';
+  const begun = fight.encounter.status !== 'setup';
   return (
-    <Chips scroll={brief}>
-      <CompanionChips fight={fight} combatant={combatant} close={close} />
+    <Chips>
       {combatant.counters.length > 0 ? (
         <Chip icon="counter" text="Uses left" once onPress={() => open(UsesSheet, { id })} />
       ) : null}
-      <Chip icon="pencil" text="Edit" onPress={() => open(EditCombatantDialog, { combatant })} />
-      <MoveChips fight={fight} id={id} />
+      {begun ? null : <CarriedChips combatant={combatant} />}
+      <CompanionChips fight={fight} combatant={combatant} close={close} />
       <ShapeChips fight={fight} combatant={combatant} close={close} />
-      <Chip icon="delete-outline" text="Remove" color="danger" {...leaving({ type: 'removeCombatant' })} />
-      {noHp || fight.encounter.status === 'setup' ? null : (
+      {defeated || (begun && !noHp) ? (
         <Chip
           icon={defeated ? 'heart-pulse' : 'skull-outline'}
           text={defeated ? 'Revive' : defeat}
           {...leaving({ type: 'setDefeated', defeated: !defeated })}
         />
-      )}
+      ) : null}
       {isDown(combatant) && !isStable(combatant) ? (
         <>
           <Chip icon="bandage" text="Stabilise" {...leaving({ type: 'stabilise' })} />
@@ -52,47 +63,52 @@ function Actions({ fight, combatant, brief, close }) {
   );
 }
 
-/** What can be done to a combatant, over its stat block. */
+function RowChips({ fight, combatant, asMob, close }) {
+  const { open } = useFeedback();
+  const leaving = useLeaving(combatant.id, close);
+  return (
+    <Chips>
+      {asMob ? null : <Chip grow text="Edit" onPress={() => open(EditCombatantDialog, { combatant })} />}
+      <MoveChips fight={fight} id={combatant.id} />
+      <Chip
+        grow
+        text={asMob ? 'Remove all' : 'Remove'}
+        color="danger"
+        {...leaving({ type: asMob ? 'removeMob' : 'removeCombatant' })}
+      />
+    </Chips>
+  );
+}
+
+/** A combatant's actions, then its stat block, and at the foot, what can be done to its row. */
 export function CombatantSheet({ id: openedId, wholeMob, close }) {
   const [memberId, setMemberId] = useState(null);
   const id = memberId ?? openedId;
   const asMob = wholeMob && !memberId;
-  const app = useApp();
   const uses = useUses();
   const { openFight, failure } = useFightState();
-  const [opened] = useState(openFight.fight);
-  const combatant = openFight && findIn(openFight.fight, id);
-  const load = useCallback(
-    () => blockOf(app, findIn(opened, id), opened.encounter.edition),
-    [app, opened, id],
-  );
-  const { value: block, error, loading } = useLoaded(load, id);
+  const fight = openFight?.fight;
+  const [opened] = useState(fight);
+  const combatant = fight && findIn(fight, id);
+  const shown = combatant ?? findIn(opened, id);
   const begun = opened.encounter.status === 'active';
-  const name = asMob ? rowName(rowOf(opened, id)) : (combatant ?? findIn(opened, id)).name;
-  const hasBlock = hasStatBlock(findIn(opened, id));
 
   const roll = async (tapped) => (await uses.tapped(id, tapped)) && close();
 
   return (
     <Sheet
-      title={name}
-      subtitle={
-        combatant && dotted(describeCombatant(combatant), `place ${placeOfRow(openFight.fight, id) + 1}`)
-      }
-      tall={hasBlock}
+      title={asMob ? rowName(rowOf(opened, id)) : shown.name}
+      subtitle={combatant && dotted(describeCombatant(combatant), `place ${placeOfRow(fight, id) + 1}`)}
+      tall={hasStatBlock(shown)}
       close={close}
+      footer={combatant && <RowChips fight={fight} combatant={combatant} asMob={asMob} close={close} />}
     >
       <Notice danger text={failure} />
-      {begun && !asMob ? <TurnActions id={id} onApplied={close} /> : null}
-      {combatant && asMob ? (
-        <MobOptions fight={openFight.fight} id={id} onMember={setMemberId} close={close} />
-      ) : null}
-      {combatant && !asMob ? (
-        <Actions fight={openFight.fight} combatant={combatant} brief={hasBlock} close={close} />
-      ) : null}
-      {block ? <StatBlock block={block} onRoll={begun ? roll : undefined} /> : null}
-      {hasBlock && !block && !loading ? (
-        <Notice text={error ? 'Its stat block could not be read.' : 'This app has no stat block for it.'} />
+      {begun ? <TurnActions id={id} onApplied={close} /> : null}
+      {combatant && asMob ? <MobOptions fight={fight} id={id} onMember={setMemberId} close={close} /> : null}
+      {combatant && !asMob ? <PlayChips fight={fight} combatant={combatant} close={close} /> : null}
+      {hasStatBlock(shown) ? (
+        <CombatantBlock id={id} blockKey={blockKeyOf(shown)} onRoll={begun ? roll : undefined} />
       ) : null}
     </Sheet>
   );

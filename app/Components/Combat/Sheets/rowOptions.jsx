@@ -1,5 +1,6 @@
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightActions } from '../../../hooks/useFight';
+import { canTakeForm } from '../../../rules/combat/forms';
 import { holds, rowOf, rowsOf } from '../../../rules/combat/mobs';
 import { Chip, Chips, Menu } from '../../Kit';
 import { useFormChange } from '../useFormChange';
@@ -15,8 +16,8 @@ export function MoveChips({ fight, id }) {
   });
   return (
     <>
-      <Chip icon="arrow-up" text="Up" label="Move up" {...move(-1)} />
-      <Chip icon="arrow-down" text="Down" label="Move down" {...move(1)} />
+      <Chip grow icon="arrow-up" text="Up" label="Move up" {...move(-1)} />
+      <Chip grow icon="arrow-down" text="Down" label="Move down" {...move(1)} />
     </>
   );
 }
@@ -35,12 +36,12 @@ export function useLeaving(id, close) {
 
 /** A combatant's ways out of its mob, and into or out of another form. */
 export function ShapeChips({ fight, combatant, close }) {
-  const { id, form, noHp, defeated, hp } = combatant;
+  const { id, form } = combatant;
   const leaving = useLeaving(id, close);
-  const changeForm = useFormChange();
+  const forms = useFormChange();
   function choose() {
     close();
-    changeForm(combatant);
+    forms.choose(combatant);
   }
   return (
     <>
@@ -48,7 +49,7 @@ export function ShapeChips({ fight, combatant, close }) {
         <Chip icon="call-split" text="Leave the mob" {...leaving({ type: 'leaveMob' })} />
       ) : null}
       {form ? <Chip icon="undo-variant" text="Change back" {...leaving({ type: 'dropForm' })} /> : null}
-      {noHp || defeated || !hp ? null : <Chip icon="paw" text="Change form" once onPress={choose} />}
+      {canTakeForm(combatant) ? <Chip icon="paw" text="Change form" once onPress={choose} /> : null}
     </>
   );
 }
@@ -68,12 +69,10 @@ export function MobOptions({ fight, id, onMember, close }) {
         once
         onPress={() => open(Menu, { title: 'Which one?', options })}
       />
-      <MoveChips fight={fight} id={id} />
       {half > 1 ? (
         <Chip icon="call-split" text="Split in two" {...leaving({ type: 'splitMob', size: half })} />
       ) : null}
       <Chip text="Split all" {...leaving({ type: 'splitMob', size: 1 })} />
-      <Chip icon="delete-outline" text="Remove all" color="danger" {...leaving({ type: 'removeMob' })} />
     </Chips>
   );
 }
