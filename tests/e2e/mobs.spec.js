@@ -23,6 +23,21 @@ test('four characters, a dragon and 20 zombies are six rows, and the answer is r
   await expect(app.button(f.initiativeOf('Zombie ×20'))).toBeAttached();
 });
 
+test('Undo stays under the thumb across End and Begin, and a tablet shows the block that comes next', async ({
+  app,
+  page,
+}) => {
+  await seed(app, f.campaignWith({ ogre: 1 }));
+  await app.tap(/^Frost Crown/, 'Run Ambush');
+  const inSetup = await app.button('Undo').boundingBox();
+  await app.tap('Begin combat');
+  expect(await app.button('Undo').boundingBox()).toEqual(inSetup);
+  expect(inSetup.y).toBeGreaterThan(page.viewportSize().height * 0.75);
+  await expect(page.getByTestId('stat-block')).toHaveCount(0);
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await expect(page.getByTestId('stat-block')).toContainText('Greatclub');
+});
+
 test('a quantity of 20 takes 4 taps, allies act next, and the keypad rolls dice', async ({ app, page }) => {
   await seed(app, f.campaignWith({ ogre: 1 }));
   await app.tap(/^Frost Crown/, 'Run Ambush', 'Begin combat', 'Add monster');

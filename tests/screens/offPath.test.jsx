@@ -56,6 +56,14 @@ test('a mob’s pips choose who is hit, who saved and who gets a condition', asy
   expect(await rats('hp')).toEqual([11, 15, 19, 19, 19]);
   await press('Conditions of Rat ×5', pip(3), pip(5), 'Prone');
   await shows('Prone on 3, 5');
+  await press(
+    'Conditions of Rat ×5',
+    'Exhaustion',
+    'Exhaustion 1 on all of Rat ×5',
+    'More exhaustion',
+    'Close',
+  );
+  await shows('Exhaustion 2 on all');
   await press('Rat ×5', 'Split in two');
   await shows('Turn 1 of 3');
 });

@@ -2,6 +2,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFight';
 import { likelyCasters } from '../../rules/combat/effects/casters';
 import { isCharacter } from '../../rules/combat/fight';
+import { rowOf } from '../../rules/combat/mobs';
 import { formHasOwnHp } from '../../rules/edition';
 import { dotted } from '../../rules/text';
 import { shapeOf } from '../../services/fights/commands';
@@ -17,6 +18,7 @@ export function useFormChange() {
     const taking = (how) => () => actAloud({ type: 'takeForm', id: combatant.id, shape, ...how });
     if (means === 'wild shape') return taking({ wildShape: true })();
     const ownHp = formHasOwnHp(fight().encounter.edition);
+    const casters = likelyCasters(fight()).filter(({ id }) => rowOf(fight(), id).length === 1);
     const wildShape = {
       title: dotted('Wild Shape', !ownHp && `${combatant.level ?? 1} temporary HP`),
       icon: 'paw',
@@ -30,7 +32,7 @@ export function useFormChange() {
       options: [
         !means && isCharacter(combatant) && wildShape,
         { title: 'With no concentration', icon: 'auto-fix', onPress: taking() },
-        ...likelyCasters(fight()).map(({ id, name }) => ({
+        ...casters.map(({ id, name }) => ({
           title: `Polymorph by ${name}`,
           icon: 'link-variant',
           onPress: taking({ byId: id }),

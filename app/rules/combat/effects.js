@@ -148,11 +148,15 @@ export const endEffect = (fight, { id, effectId }) =>
   changeOne(fight, id, (combatant) => withoutEffects(combatant, (effect) => effect.id === effectId));
 
 /** Sets the total. Levels that are about to run out by themselves stay as they are. */
-export const setExhaustion = (fight, { id, level }) =>
-  changeOne(fight, id, (combatant) => {
-    const passing = levelsOf(combatant.effects.filter((effect) => !isLastingExhaustion(effect)));
-    return withLastingExhaustion(combatant, Math.max(0, level - passing));
-  });
+export const setExhaustion = (fight, { ids, level }) =>
+  changeEach(
+    fight,
+    (combatant) => {
+      const passing = levelsOf(combatant.effects.filter((effect) => !isLastingExhaustion(effect)));
+      return withLastingExhaustion(combatant, Math.max(0, level - passing));
+    },
+    ids,
+  );
 
 export const canConcentrate = (combatant) =>
   !combatant.defeated && (combatant.hp > 0 || combatant.noHp) && !isIncapacitated(combatant);

@@ -9,7 +9,7 @@ import { dotted } from '../../../rules/text';
 import { GUTTER } from '../../../theme/metrics';
 import { List } from '../../Kit';
 import { CombatantRow } from './CombatantRow';
-import { MobRow } from './MobRow';
+import { mobChips, MobRow } from './MobRow';
 import { partsOf, usePad } from '../Pads/usePad';
 import { useReveal } from './useReveal';
 
@@ -43,6 +43,7 @@ export function CombatList({ controls, handlers }) {
       return (
         <MobRow
           members={members}
+          chips={mobChips(fight, members)}
           tick={tick}
           pad={pad}
           edition={encounter.edition}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { chipText } from '../../../rules/combat/effects/words';
 import { workOutDamage } from '../../../rules/combat/hitPoints';
 import { idsOf, rowName, standingIn } from '../../../rules/combat/mobs';
 import { Frame, IconButton, Tap, Txt } from '../../Kit';
@@ -13,13 +14,20 @@ import { rowRing } from './rowRing';
 
 const sumOf = (members, key) => members.reduce((sum, member) => sum + member[key], 0);
 
-/** Each condition that any of them has, with who has it. */
-function conditionsIn(members) {
-  const names = [...new Set(members.flatMap((member) => member.conditions))];
-  return names.map((condition) => {
-    const bearers = members.filter((member) => member.conditions.includes(condition));
-    const who = bearers.length === members.length ? 'all' : bearers.map(tagOf).join(', ');
-    return { condition, ids: idsOf(bearers), text: `${condition} on ${who}` };
+const NO_CHIPS = [];
+
+/** A chip for each condition that any who stand have, with who has it. Those with another level or time get their own. */
+export function mobChips(fight, members) {
+  const standing = standingIn(members);
+  const held = standing.flatMap((member) =>
+    member.conditions.map((condition) => ({ member, condition, words: chipText(fight, member, condition) })),
+  );
+  if (!held.length) return NO_CHIPS;
+  return [...new Set(held.map(({ words }) => words))].map((words) => {
+    const alike = held.filter((each) => each.words === words);
+    const bearers = alike.map(({ member }) => member);
+    const who = bearers.length === standing.length ? 'all' : bearers.map(tagOf).join(', ');
+    return { condition: alike[0].condition, ids: idsOf(bearers), text: `${words} on ${who}` };
   });
 }
 
@@ -31,7 +39,7 @@ function targetProps(member, pad, edition) {
 }
 
 /** A mob: one row and one turn, with a pip for each member. `tick` is given on its turn. */
-export function MobRow({ members, tick, pad, edition, narrow, on }) {
+export function MobRow({ members, chips, tick, pad, edition, narrow, on }) {
   const standing = standingIn(members);
   const first = standing[0] ?? members[0];
   const name = rowName(members);
@@ -41,7 +49,6 @@ export function MobRow({ members, tick, pad, edition, narrow, on }) {
   const detail = aimedAt && pad.kind === 'hp' ? 'Again for ½' : count;
   const whole = { id: first.id, name, hp: sumOf(standing, 'hp'), maxHp: sumOf(members, 'maxHp'), tempHp: 0 };
   const armour = <Armour ac={first.ac} />;
-  const conditions = conditionsIn(standing);
 
   return (
     <View role="listitem" style={rowRing.room}>
@@ -95,11 +102,11 @@ export function MobRow({ members, tick, pad, edition, narrow, on }) {
             <MobPip key={member.id} member={member} on={on} {...targetProps(member, pad, edition)} />
           ))}
         </View>
-        {conditions.length ? (
+        {chips.length ? (
           <View style={rowLayout.chips}>
-            {conditions.map(({ condition, ids, text }) => (
+            {chips.map(({ condition, ids, text }) => (
               <ConditionChip
-                key={condition}
+                key={text}
                 condition={condition}
                 text={text}
                 label={`${text} of ${name}`}

@@ -56,7 +56,7 @@ export function ConditionSheet({ id, condition, ids = [id], close }) {
             value={exhaustionOf(combatant)}
             min={1}
             max={DEADLY_EXHAUSTION}
-            onChange={(level) => act({ type: 'setExhaustion', id, level })}
+            onChange={(level) => act({ type: 'setExhaustion', ids, level })}
           />
         </Inline>
       ) : null}
@@ -65,7 +65,7 @@ export function ConditionSheet({ id, condition, ids = [id], close }) {
           <Stack grow>
             <Txt color="muted">{describeEffect(fight, effect)}</Txt>
           </Stack>
-          {effects.length > 1 || effect.conditions.length > 1 ? (
+          {ids.length === 1 && (effects.length > 1 || effect.conditions.length > 1) ? (
             <LinkButton
               title="End"
               label={`End this: ${describeEffect(fight, effect)}`}
