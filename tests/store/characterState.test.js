@@ -261,6 +261,12 @@ test.each([
   },
 );
 
+test('a wound in the fight and exhaustion outside it are both kept, with no question', async () => {
+  await act(BEGIN, hurt(8));
+  await changeCharacter(app, ariaId, { exhaustion: 1 });
+  expect([store.get().disputes, ...health()]).toEqual([[], ...inBoth('30 of 38 HP · Exhaustion 1')]);
+});
+
 test('a level-up in mid-fight keeps the wounds and an AC that the fight raised, with no question', async () => {
   await act(BEGIN, hurt(8), onAria('editCombatant', { fields: { ac: 17 } }));
   await app.records.commit([patch('characters', ariaId, { maxHp: 45 })]);

@@ -1,5 +1,5 @@
 // A fight writes each change of a character's state to their record, so the two differ only when something else has
-// changed the record. The row then follows it, unless this fight has changed them too: that is a dispute, which
+// changed the record. The row then follows it, unless this fight has changed the same thing: that is a dispute, which
 // the game master settles. A row's `baseline` is the record as it was when the row last followed it.
 import { changedKeys, equal, pick } from '../../equal';
 import { stateOf } from '../../party';
@@ -29,11 +29,19 @@ function withSheet(combatant, record) {
   return { ...withState(edited, stateInFight(edited), record.maxHp), baseline };
 }
 
+/** Whether the record differs from the row (`here`), and only in parts that this fight has left as they `were`. */
+function changedOnlyElsewhere(record, were, here) {
+  if (!were) return false;
+  const changedFrom = (state) => changedKeys(stateOf(record, state), stateOf(record, here));
+  const elsewhere = changedFrom(record);
+  return elsewhere.length > 0 && !changedFrom(were).some((key) => elsewhere.includes(key));
+}
+
 function followed(given, record, begun) {
   const combatant = withSheet(given.baseline ? given : adopted(given, record, begun), record);
   const { state, unsent } = combatant.baseline;
   const here = stateInFight(combatant);
-  const follows = !begun || (isSame(record, state, here) && !isSame(record, here));
+  const follows = !begun || changedOnlyElsewhere(record, state, here);
   if (follows) return { ...withState(combatant, stateOf(record)), baseline: baselineOf(record) };
   return unsent && !isSame(record, state) ? withBaseline(combatant, { unsent: false }) : combatant;
 }
