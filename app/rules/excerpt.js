@@ -51,7 +51,8 @@ export function matchingLine(lines, words) {
 function everyPlaceOf(folded, word) {
   const places = [];
   for (let at = folded.indexOf(word); at >= 0 && word; at = folded.indexOf(word, at + word.length)) {
-    places.push([at, word.length]);
+    // As in a search, one or two letters count only at the start of a word.
+    if (word.length > 2 || !/[a-z\d]/.test(folded[at - 1] ?? '')) places.push([at, word.length]);
   }
   return places;
 }

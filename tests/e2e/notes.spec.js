@@ -35,7 +35,9 @@ test('a blank title and an ambiguous date are named, and hold back only themselv
   await app.tap('Frost Crown', 'Session 1', 'Edit');
   await expect(app.field('Summary')).toHaveValue('Half written');
   await app.fill({ Title: 'The Ford', Date: 'april 3rd, 2027' });
-  await app.tap('Done', 'Back');
+  await app.tap('Done');
+  await expect(app.heading('The Ford')).toBeVisible();
+  await app.tap('Back');
   await expect(app.button('The Ford')).toContainText('3 Apr 2027');
   await expect(app.button('Unfinished note')).toBeHidden();
 });

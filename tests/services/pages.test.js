@@ -139,10 +139,10 @@ test('a search finds a page, stored or not', async () => {
 });
 
 test('names, [[links]] and dice in a text become links, the longest name first', async () => {
-  await write({ npcs: 'Frost Maiden\nYsolde', locations: 'The Hollow Ford' });
+  await write({ npcs: 'Frost Maiden\nYsolde\nThe ferryman', locations: 'The Hollow Ford' });
   const tables = [directory().table, tableOf([{ name: 'Frost Warden' }, { name: 'Ferryman’s Lantern' }])];
   const text =
-    "Frost Warden, Frost Giant, hollow ford, Ferryman's Lantern, [[Ysolde|her]], [[Vecna]]; 2d6 + 3, d20, room D12, 900d6";
+    "Frost Warden, Frost Giant, hollow ford, the Ferryman's Lantern, [[Ysolde|her]], [[Vecna]]; 2d6 + 3, d20, room D12, 900d6";
   expect(
     linksIn(text, tables).map((link) => [
       link.text ?? text.slice(link.start, link.end),

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useDerived } from '../../hooks/useDerived';
 import { opening } from '../../rules/excerpt';
 import { cardPages, cardParts, cardText, mentionsCurse } from '../../rules/itemCard';
-import { withoutMarkup } from '../../rules/markdown/lines';
+import { linesOf, withoutMarkup } from '../../rules/markdown/lines';
 import { PAGE_LINES } from '../../rules/markdown/pages';
 import { dotted } from '../../rules/text';
 import { sourceOf } from '../../services/browse';
@@ -13,7 +13,7 @@ import { ItemCard } from './ItemCard';
 
 const PartRow = ({ part, shown, onPress }) => (
   <Row
-    title={opening(withoutMarkup(part.text).replace(/[\s|]+/g, ' '))}
+    title={opening(withoutMarkup(linesOf(part.text)[0]))}
     titleKind="small"
     checked={shown}
     badge={part.cursed ? <Badge text="Curse" color="arcane" /> : null}

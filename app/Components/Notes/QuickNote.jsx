@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useApp } from '../../hooks/useApp';
+import { useApp, useSingleton, useStore } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useChildren, useDeviceValue, useRecordStore } from '../../hooks/useRecords';
 import { isBlank, nextTitle } from '../../rules/notes';
@@ -7,10 +7,14 @@ import { strangerName } from '../../rules/notes/strangers';
 import { logAs, reportError } from '../../services/errors';
 import { tonightsNote } from '../../services/notes';
 import { addQuickNote, dropQuickNote, keepQuickNote, UNSENT_QUICK_NOTE } from '../../services/quickNote';
+import { createStore } from '../../store/createStore';
 import { Button, Chip, Chips, Field, Sheet } from '../Kit';
 
 const BLANK = { text: '', secret: false, stranger: '' };
 const KEEP_AFTER_MS = 400;
+
+/** What is typed outlives the sheet, since a full disk takes neither the line nor its draft. */
+const createTypedStore = () => createStore(null);
 
 /** Another suggestion takes the place of the last. */
 function withStranger({ text, stranger }, name) {
@@ -25,7 +29,10 @@ export function QuickNote({ campaignId, close }) {
   const notes = useChildren('notes', campaignId);
   const tonight = useRecordStore((_, current) => tonightsNote(current, campaignId));
   const unsent = useDeviceValue(UNSENT_QUICK_NOTE);
-  const [typed, setTyped] = useState(unsent ?? BLANK);
+  const store = useSingleton(createTypedStore);
+  const [opened] = useState(unsent ?? BLANK);
+  const typed = useStore(store) ?? opened;
+  const setTyped = store.set;
   const [failure, setFailure] = useState(null);
   const sending = useRef(false);
   const title = tonight?.title ?? (notes && nextTitle(notes));
@@ -43,6 +50,7 @@ export function QuickNote({ campaignId, close }) {
 
   function added(undo) {
     close(true);
+    store.set(null);
     offerUndo(`Added to ${tonightsNote(app, campaignId).title}`, undo);
   }
 
@@ -57,6 +65,7 @@ export function QuickNote({ campaignId, close }) {
     if (!isBlank(typed.text)) return void addQuickNote(app, campaignId, typed).then(added, refused);
     if (unsent) dropQuickNote(app).catch(logAs('dropping a quick note'));
     close();
+    store.set(null);
   }
 
   function suggest() {

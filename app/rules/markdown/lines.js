@@ -1,4 +1,5 @@
 // What one line of Markdown is, as far as its start tells.
+import { capitalised } from '../text';
 
 export const isBlank = (text) => !/\S/.test(text);
 
@@ -19,6 +20,26 @@ export const withoutMarkup = (line) =>
   line
     .replace(/^[\s>]*(?:#{1,6}\s+)?/, '')
     .replace(LIST_MARK, '')
+    .replace(/^\|.*/, (row) =>
+      row
+        .split('|')
+        .map((cell) => cell.trim())
+        .filter(Boolean)
+        .join(' · '),
+    )
     .replace(/\*\*+|__+|~~|`/g, '')
     .replace(/(?<![\w*])[*_](\S[^*_]{0,200})[*_](?![\w*])/g, '$1')
     .trim();
+
+/** The callouts, task lists and highlights of other note apps, in Markdown that every parser draws. */
+export const inCommonMarkdown = (text) =>
+  text
+    .replace(
+      /^(> ?)\[!(\w+)\][+-]?(.*)/gm,
+      (_, quote, sort, title) => `${quote}**${title.trim() || capitalised(sort)}**`,
+    )
+    .replace(/^([ \t>]*[-*+] )\[([ xX])\](?= )/gm, (_, bullet, tick) => bullet + (tick === ' ' ? '☐' : '☑'))
+    .replace(/(?<!=)==([^\s=][^=\n]{0,500})==(?!=)/g, '**$1**');
+
+/** Without the blank lines round it. The first line keeps its indent. */
+export const withoutBlankEnds = (text) => text.trimEnd().replace(/^\s*\n/, '');

@@ -14,7 +14,7 @@ function kindOf(line) {
 }
 
 const continuesItem = (item, line, afterBlank) =>
-  indentOf(line) > indentOf(item.text) + 1 || (!afterBlank && kindOf(line) === 'line' && !line.includes('|'));
+  indentOf(line) > item.indent + 1 || (!afterBlank && kindOf(line) === 'line' && !line.includes('|'));
 
 /** A list typed as "1. 1. 1." gets its real numbers, so that any part of it can be drawn alone. */
 function numbered(units) {
@@ -50,7 +50,7 @@ export function unitsOf(markdown) {
     if (head) units.push({ text: line, kind: 'row', glue, head });
     else if (last?.kind === 'item' && continuesItem(last, line, glue !== '\n')) last.text += glue + line;
     else {
-      units.push({ text: line, kind: kindOf(line), glue });
+      units.push({ text: line, kind: kindOf(line), indent: indentOf(line), glue });
       fence = FENCE.exec(line)?.[1];
     }
     glue = '\n';

@@ -1,4 +1,5 @@
 // Reads the NPCs or locations field of a note.
+import { LIMITS } from '../limits';
 import { headingLevel, indentOf, isBlank, withoutMarkup } from '../markdown/lines';
 import { readSecrets } from './secrets';
 import { withoutWikiLinks } from './wikiLinks';
@@ -74,7 +75,7 @@ function readLine(line, field) {
       const own = rest && at === named.length - 1 ? head.slice(rest.start).trim() : '';
       return { name, description: [description, own, shared].filter(Boolean).join('; ') };
     })
-    .filter(({ name }) => /[^\s*•·–—_-]/.test(name));
+    .filter(({ name }) => name.length <= LIMITS.name && /[^\s*•·–—_-]/.test(name));
 }
 
 /**
@@ -92,12 +93,12 @@ export function entriesOf(text, field = 'npcs') {
   }
   readSecrets(text).forEach(({ open = '', secret = '' }, at) => {
     const words = withoutMarkup(withoutWikiLinks(open)).replace(/\s+/g, ' ');
-    if (headingLevel(open) || /^[|!]/.test(words)) latest = [];
+    if (headingLevel(open) || /^\s*[|!]/.test(open)) latest = [];
     else if (words && latest.length > 0 && indentOf(open) > indent + 1) addTo('description', words, at);
     else if (words) {
       latest = readLine(words, field).map((entry) => ({ ...entry, secret: '', lines: [at] }));
       indent = indentOf(open);
-      entries.push(...latest);
+      for (const entry of latest) entries.push(entry);
     }
     if (!isBlank(secret)) addTo('secret', withoutMarkup(secret), at);
   });

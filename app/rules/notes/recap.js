@@ -1,6 +1,6 @@
 // What players get of a note. Every image and every shared text is made from a recap, never from the note.
 import { showDate } from '../dates';
-import { isBlank } from '../markdown/lines';
+import { inCommonMarkdown, isBlank } from '../markdown/lines';
 import { paginate } from '../markdown/pages';
 import { joinUnits, unitsOf } from '../markdown/units';
 import { NOTE_SECTIONS } from '../notes';
@@ -9,7 +9,7 @@ import { entriesOf } from './entries';
 import { withoutSecrets } from './secrets';
 import { withoutWikiLinks } from './wikiLinks';
 
-const forPlayers = (text) => withoutWikiLinks(withoutSecrets(text));
+const forPlayers = (text) => inCommonMarkdown(withoutWikiLinks(withoutSecrets(text)));
 
 const namesAlone = (text, field) => [...new Set(entriesOf(text, field).map(({ name }) => name))].join('\n');
 

@@ -1,5 +1,13 @@
 // What only the game master may read. docs/notes.md says how far each kind of secret runs.
-import { headingLevel, indentOf, isBlank, isListItem, linesOf, LIST_MARK } from '../markdown/lines';
+import {
+  headingLevel,
+  indentOf,
+  isBlank,
+  isListItem,
+  linesOf,
+  LIST_MARK,
+  withoutBlankEnds,
+} from '../markdown/lines';
 
 const WORD = "(?:secrets?|[gd]m(?:['’]s)?(?:[ -](?:only|notes?|secrets?))?)";
 const MAY_HOLD_ONE = /secret|[gd]m/i;
@@ -61,18 +69,16 @@ export function readSecrets(text) {
     const secret = line.slice(inner.index + inner[0].length);
     extent = { kind: leadsOn(secret) ? 'paragraph' : 'line', indent: indentOf(line), last: secret };
     return {
-      open: line.slice(0, inner.index).replace(/[\s:;,—–-]+$/, ''),
+      open: line.slice(0, inner.index).replace(/[\s:;,—–-]{1,20}$/, ''),
       secret: /^[([]/.test(inner[0]) ? secret.replace(/[)\]](\.?)\s*$/, '$1') : secret,
     };
   });
 }
 
-export const withoutSecrets = (text) =>
-  readSecrets(text)
-    .flatMap(({ open }) => open ?? [])
-    .join('\n')
-    .replace(/\n{3,}/g, '\n\n')
-    .replace(/^\s*\n|\s+$/g, '');
+export function withoutSecrets(text) {
+  const lines = readSecrets(text).flatMap(({ open }) => open ?? []);
+  return withoutBlankEnds(lines.join('\n').replace(/\n{3,}/g, '\n\n'));
+}
 
 /** The text in order, as `{ text, secret }` runs. None is blank. */
 export function splitSecrets(text) {
@@ -87,7 +93,7 @@ export function splitSecrets(text) {
     if (secret) add(secret, true);
   }
   return runs
-    .map(({ lines, secret }) => ({ text: lines.join('\n').replace(/^\s*\n|\s+$/g, ''), secret }))
+    .map(({ lines, secret }) => ({ text: withoutBlankEnds(lines.join('\n')), secret }))
     .filter((run) => run.text);
 }
 

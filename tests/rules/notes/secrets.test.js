@@ -93,6 +93,13 @@ describe('a recap', () => {
     expect([npcs.text, plans.text]).toEqual([note.npcs.replace('\nSecret: x', ''), 'Ambush']);
   });
 
+  test('draws the callouts, tasks and highlights of other note apps', () => {
+    const summary = '> [!quote]- Read aloud\n> [!tip]\n\n- [ ] ask\n- [x] ==pay== up';
+    expect(recapOf({ ...EMPTY, summary }).sections[0].text).toBe(
+      '> **Read aloud**\n> **Tip**\n\n- ☐ ask\n- ☑ **pay** up',
+    );
+  });
+
   test('has pages that hold every character in order, and none is blank or too long', () => {
     const piece = fc.oneof(
       fc.constantFrom(

@@ -80,25 +80,33 @@ function isMeant(text, word, key, { short, loose }) {
   return !(['will', 'may'].includes(key) && !/[a-z,] $/i.test(before) && AFTER_A_VERB.test(after));
 }
 
+/** The longest name that starts at a word, as `{ to, name }`, where `to` is its last word. */
+function nameAt(text, words, at, tables) {
+  const first = foldWord(words[at][0]);
+  let best;
+  for (const { names, mostWords } of tables) {
+    const limit = Math.min(words.length, at + (mostWords.get(first) ?? 0));
+    for (let to = at, key = first; to < limit; to += 1) {
+      if (to > at) key += joined(text, words[to - 1], words[to]);
+      const name = names.get(key);
+      const beats = name && (!best || to > best.to || (to === best.to && best.name.short && !name.short));
+      if (beats && (to > at || isMeant(text, words[at], key, name))) best = { to, name };
+    }
+  }
+  return best;
+}
+
 /** The names of these tables in a text, in order, as `{ start, end, target }`. The longest wins, then the first table. */
 export function findNames(text, tables) {
   const words = [...text.matchAll(WORD)];
   const found = [];
   for (let at = 0; at < words.length; at += 1) {
-    const first = foldWord(words[at][0]);
-    let best;
-    for (const { names, mostWords } of tables) {
-      const limit = Math.min(words.length, at + (mostWords.get(first) ?? 0));
-      for (let to = at, key = first; to < limit; to += 1) {
-        if (to > at) key += joined(text, words[to - 1], words[to]);
-        const name = names.get(key);
-        const beats = name && (!best || to > best.to || (to === best.to && best.name.short && !name.short));
-        if (beats && (to > at || isMeant(text, words[at], key, name))) best = { to, name };
-      }
-    }
+    const best = nameAt(text, words, at, tables);
     if (!best) continue;
-    found.push({ start: words[at].index, end: endOf(words[best.to]), target: best.name.target });
-    at = best.to;
+    const next = { start: words[at].index, end: endOf(words[best.to]), target: best.name.target };
+    const last = found.at(-1);
+    if (!last || last.end <= next.start) found.push(next);
+    else if (next.end - next.start > last.end - last.start) found[found.length - 1] = next;
   }
   return found;
 }
