@@ -3,6 +3,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { showDate } from '../../rules/dates';
 import { opening } from '../../rules/excerpt';
 import { entriesOf } from '../../rules/notes/entries';
+import { gistOf } from '../../rules/notes/reading';
 import { draftIdOf } from '../../rules/records/drafts';
 import { dotted } from '../../rules/text';
 
@@ -16,7 +17,7 @@ const NAMES_SHOWN = 3;
 function NoteRow({ note, ...row }) {
   const draft = useRecord('drafts', draftIdOf('notes', note.id));
   const npcs = entriesOf(note.npcs).slice(0, NAMES_SHOWN);
-  const gist = opening(npcs.map(({ name }) => name).join(', ') || note.summary || note.keyEvents);
+  const gist = npcs.map(({ name }) => name).join(', ') || gistOf(note.summary || note.keyEvents);
   return (
     <Row
       {...row}

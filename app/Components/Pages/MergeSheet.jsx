@@ -1,5 +1,5 @@
-import { opening } from '../../rules/excerpt';
 import { aboutOf } from '../../rules/notes/names/directory';
+import { gistOf } from '../../rules/notes/reading';
 import { byName } from '../../rules/text';
 import { Row } from '../Kit';
 import { SearchSheet } from '../Records/SearchSheet';
@@ -9,7 +9,7 @@ import { PAGE_LOOKS } from './pageLooks';
 export function MergeSheet({ page, directory, close }) {
   const { noun, icon } = PAGE_LOOKS[page.field];
   const rows = byName(directory.pages.filter((other) => other !== page && other.field === page.field)).map(
-    (other) => ({ id: other.id, title: other.name, detail: opening(aboutOf(directory, other)) }),
+    (other) => ({ id: other.id, title: other.name, detail: gistOf(aboutOf(directory, other)) }),
   );
   return (
     <SearchSheet

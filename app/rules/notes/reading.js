@@ -1,9 +1,11 @@
 // A note as the blocks of its reading view. Each is short, so a long note draws only what shows.
-import { isBlank } from '../markdown/lines';
+import { opening } from '../excerpt';
+import { isBlank, linesOf, withoutMarkup } from '../markdown/lines';
 import { cutToFit, joinUnits, unitsOf } from '../markdown/units';
 import { NOTE_SECTIONS } from '../notes';
 import { fold } from '../text';
 import { splitSecrets } from './secrets';
+import { withoutWikiLinks } from './wikiLinks';
 
 /** In characters. A paragraph or a table stays in one block up to the longer length. */
 const BLOCK = 400;
@@ -82,3 +84,12 @@ export function openingBlocks(text) {
   const start = lines.length > OPENING.letters ? lines.replace(/\s+\S{0,30}$|[\ud800-\udbff]$/, '') : lines;
   return { isCut, blocks: blocksOf(isCut ? `${start.trimEnd()}…` : whole) };
 }
+
+/** The first words of a text, for a row that draws no Markdown. */
+export const gistOf = (text) =>
+  opening(
+    linesOf(withoutWikiLinks(text.trimStart().slice(0, BLOCK)))
+      .map(withoutMarkup)
+      .filter(Boolean)
+      .join(' · '),
+  );

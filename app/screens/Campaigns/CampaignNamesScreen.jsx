@@ -19,9 +19,7 @@ import { useLeaveIfGone } from '../../hooks/useLeave';
 import { useNames } from '../../hooks/useNames';
 import { useRecord, useRecordStore } from '../../hooks/useRecords';
 import { useSearch } from '../../hooks/useSearch';
-import { opening } from '../../rules/excerpt';
-import { withoutMarkup } from '../../rules/markdown/lines';
-import { withoutWikiLinks } from '../../rules/notes/wikiLinks';
+import { gistOf } from '../../rules/notes/reading';
 import { byName } from '../../rules/text';
 import { pageEntries } from '../../services/names';
 import { createPage } from '../../services/pages';
@@ -66,7 +64,7 @@ function Names({ campaign }) {
       once
       icon={PAGE_LOOKS[record.field].icon}
       title={name}
-      detail={opening(withoutMarkup(withoutWikiLinks(record.about)))}
+      detail={gistOf(record.about)}
       detailLines={1}
       onPress={() => show(id)}
     />
