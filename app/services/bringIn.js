@@ -2,7 +2,7 @@ import { explained } from '../rules/backup/failures';
 import { changesFor, takenRows } from '../rules/bringIn/adding/changes';
 import { describeTaken } from '../rules/bringIn/adding/preview';
 import { Refusal } from '../rules/refusal';
-import { matchLibrary } from './bringIn/matching';
+import { loadSpellLevels, matchLibrary } from './bringIn/matching';
 import { planBringIn } from './bringIn/planning';
 import { readFiles, readPasted } from './bringIn/reading';
 import { logAs } from './errors';
@@ -27,14 +27,14 @@ export async function readPicked(app, picked, step) {
     readAt: (...range) => explained('The file could not be read.', () => readAt(...range)),
   }));
   try {
-    return await withMatches(app, await readFiles(files, step), step);
+    return await withMatches(app, await readFiles(files, step, await loadSpellLevels(app)), step);
   } finally {
     for (const file of picked) await file.release().catch(logAs('removing a picked file'));
   }
 }
 
 export const readClipboardText = async (app, text, step) =>
-  withMatches(app, await readPasted(text, step), step);
+  withMatches(app, await readPasted(text, step, await loadSpellLevels(app)), step);
 
 /**
  * Stores what is ticked, all or none, and resolves to `{ added, undo }`. It plans again first, since records can

@@ -29,8 +29,9 @@ function readCharacter(character) {
   const stats = asObject(character.StatBlock ?? character);
   const block = { ...stats, Name: asText(character.Name) || asText(stats.Name) };
   if (!block.Name) return skipped('', 'It is a blank character.');
-  if (!asText(block.Player)) return readMonster(block, { notes: asText(character.Notes) });
-  const finding = readPlayer(block, character.CurrentHP);
+  const notes = asText(character.Notes);
+  if (!asText(block.Player)) return readMonster(block, { notes });
+  const finding = readPlayer(block, { currentHp: character.CurrentHP, notes });
   const { name, maxHp, ac } = finding.record ?? {};
   const isSample = TUTORIAL.includes(`${name} ${maxHp} ${ac}`);
   return isSample ? skipped(name, 'It is a character from Improved Initiative’s tutorial.') : finding;

@@ -12,7 +12,7 @@ import { lookUp, quoted } from './values';
 const ROOTS = ['compendium', 'data', 'campaign', 'characters', 'pc'];
 const LINK_LISTS = ['collection', 'source'];
 
-const readMonster = (element) => monsterFinding(readCreature(element));
+const readMonster = (element, spellLevelOf) => monsterFinding(readCreature(element, spellLevelOf));
 const READERS = {
   monster: readMonster,
   npc: readMonster,
@@ -41,7 +41,7 @@ const brokenReason = ({ line, truncated }) =>
     : `Its XML is broken after line ${grouped(line)}.`;
 
 /** Reads the XML of Lion's Den's Fight Club 5 and Game Master 5: a compendium, a campaign or characters. */
-export function createLionsDenReader({ title }) {
+export function createLionsDenReader({ title, spellLevelOf }) {
   let root;
   let ready = [];
   const campaignAsRoot = { name: 'campaign', children: [] };
@@ -57,7 +57,7 @@ export function createLionsDenReader({ title }) {
     for (const element of elements) {
       if (element.skipped) yield element;
       else if (element.name === 'campaign') yield* readCampaign(element, title);
-      else if (lookUp(READERS, element.name)) yield READERS[element.name](element);
+      else if (lookUp(READERS, element.name)) yield READERS[element.name](element, spellLevelOf);
       else if (element.children.length > 0 && element.name !== 'imagedata') {
         yield skipped(
           fieldsOf(element).name ?? element.name,

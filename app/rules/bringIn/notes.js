@@ -25,6 +25,11 @@ export function titleOfText(text) {
 
 export const isSessionTitle = (title) => SESSION.test(title) || hasDate(title);
 
+/** Whether a text links to other pages or has a note's sections, so that a stat block is only a part of it. */
+export const readsAsNote = (text) =>
+  /\[\[[^[\]]{1,200}\]\]/.test(text) ||
+  (text.length <= LIMITS.text && Object.keys(readNoteSections(text)).some((field) => field !== 'summary'));
+
 /** Sorts files as a person would, with "Session 9" before "Session 10", and sessions last so that they are newest. */
 export function orderOfPath(path) {
   const title = titleOfPath(path);

@@ -3,7 +3,7 @@ import { skipped } from './findings';
 import { createJsonReader } from './json';
 import { BRING_IN_LIMITS, TOO_MANY_NOTES } from './limits';
 import { createLionsDenReader } from './lionsDen';
-import { isSessionTitle, readNotes, titleOfPath, titleOfText } from './notes';
+import { isSessionTitle, readNotes, readsAsNote, titleOfPath, titleOfText } from './notes';
 import { recogniseText } from './recognise';
 import { readStatBlocks } from './statText';
 
@@ -29,7 +29,7 @@ function createProseReader({ path, title, inVault }) {
         .replace(/\r\n?|[\u2028\u2029]/g, '\n');
       if (!/\S/.test(text)) throw new Refusal('It is empty.');
       const allOnCards = yield* readStatBlocks(text);
-      if (allOnCards && !inVault && !isSessionTitle(title)) return;
+      if (allOnCards && !inVault && !isSessionTitle(title) && !readsAsNote(text)) return;
       if (text.length <= BRING_IN_LIMITS.noteCharacters)
         yield* readNotes(text, path, path === PASTED ? titleOfText(text) : title);
       else yield skipped(title, TOO_MANY_NOTES);
@@ -42,8 +42,9 @@ const READERS = { xml: createLionsDenReader, json: createJsonReader, prose: crea
 /**
  * Reads one file's text, in pieces of any size, in whichever format its start shows. `write(piece)` and `end()`
  * each give an iterable of findings, which does its work as it is iterated. Both throw a Refusal for a wrong file.
+ * `spellLevelOf(name)` is the level of a known spell, for files that list a creature's spells by name alone.
  */
-export function createReader({ path, inVault = false }) {
+export function createReader({ path, inVault = false, spellLevelOf }) {
   let head = '';
   let reader = null;
 
@@ -51,6 +52,7 @@ export function createReader({ path, inVault = false }) {
     reader = READERS[recogniseText(head.slice(0, HEAD_CHARACTERS))]({
       path,
       inVault,
+      spellLevelOf,
       title: titleOfPath(path),
     });
     return reader.write(head.replace(/^\ufeff/, ''));

@@ -5,6 +5,7 @@ import { startsWithSize } from './records/wording';
 import { readBlock } from './statText/block';
 import { labelOf } from './statText/fields';
 import { proseMarkdown, readLines, withoutHiddenText } from './statText/lines';
+import { withLineBreaks } from './statText/runOn';
 import { paragraphs } from './values';
 
 const ARMOUR_LINE = /^[ \t>*_•|-]{0,12}(?:armou?r[\s*_]{1,5}class|ac)[\s*_:|.]{0,30}\d/gim;
@@ -83,7 +84,7 @@ function splitLore(lore, name, nextName) {
  * block goes on its card. Returns whether that took in the whole text.
  */
 export function* readStatBlocks(document) {
-  const text = withoutHiddenText(document);
+  const text = withLineBreaks(withoutHiddenText(document));
   const tops = findBlocks(text);
   let top = tops.next().value;
   let whole = Boolean(top);

@@ -1,6 +1,14 @@
 import { isSameEntry } from '../../rules/bringIn/adding/matching';
 import { recordOf } from '../../rules/bringIn/adding/packing';
+import { indexSpells } from '../../rules/spells/spellNames';
 import { fold } from '../../rules/text';
+
+/** Resolves to `spellLevelOf(name)`. Only bundled spells count, so that a file reads the same on every phone. */
+export async function loadSpellLevels({ library }) {
+  await library.loadList('spell');
+  const spells = indexSpells(library.list('spell').filter(({ custom, bookName }) => !custom && !bookName));
+  return (name) => spells.find(name)?.level;
+}
 
 /** The library's rows of a type, other than the user's own, by folded name. */
 async function rowsByName({ library }, type) {

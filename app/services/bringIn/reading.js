@@ -25,8 +25,8 @@ function createDecoder() {
 }
 
 /** The packed findings of one text. `feed(take)` gives `take` its bytes. */
-async function readText({ path, inVault, feed }, { allowance, step, onBytes }) {
-  const reader = createReader({ path, inVault });
+async function readText({ path, inVault, feed }, { allowance, step, onBytes, spellLevelOf }) {
+  const reader = createReader({ path, inVault, spellLevelOf });
   const decode = createDecoder();
   const findings = [{ campaign: null }];
   async function keep(fresh) {
@@ -82,7 +82,7 @@ async function openFile(file) {
  * Reads files, each `{ name, size, readAt }`, into `{ title, finds, skipped }`. Of several, a wrong one is skipped
  * with its reason; a single one is refused. `step(fraction)` is awaited often, and stops the work by rejecting.
  */
-export async function readFiles(files, step) {
+export async function readFiles(files, step, spellLevelOf) {
   const allowance = createAllowance();
   const sources = [];
   const refused = [];
@@ -112,7 +112,7 @@ export async function readFiles(files, step) {
     const lists = [source.unread];
     for (const text of source.texts) {
       await unlessRefused(text.path, files.length === 1 && !source.isZip, async () =>
-        lists.push(await readText(text, { allowance, step, onBytes })),
+        lists.push(await readText(text, { allowance, step, onBytes, spellLevelOf })),
       );
     }
     source.findings = lists.flat();
@@ -122,10 +122,10 @@ export async function readFiles(files, step) {
 }
 
 /** The same for pasted text. */
-export async function readPasted(text, step) {
+export async function readPasted(text, step, spellLevelOf) {
   if (!/\S/.test(text))
     throw new Refusal('There is no text on the clipboard. Copy a stat block or a note first.');
   const bytes = strToU8(text);
   const readAt = async (offset, length) => bytes.subarray(offset, offset + length);
-  return readFiles([{ name: PASTED, size: bytes.length, readAt }], step);
+  return readFiles([{ name: PASTED, size: bytes.length, readAt }], step, spellLevelOf);
 }

@@ -33,7 +33,7 @@ test('an export gives spells, characters, and groups without the characters', ()
     { name: 'Pebble', level: 1, school: 'Conjuration' },
   ]);
   expect(recordsIn(INITIATIVE_EXPORT, 'characters')).toMatchObject([
-    { name: 'Wren', level: 4, maxHp: 30, currentHp: 12, initBonus: 4 },
+    { name: 'Wren', level: 4, maxHp: 30, currentHp: 12, initBonus: 4, notes: 'Owes Pike a boat.' },
   ]);
   expect(ofKind(findingsIn(INITIATIVE_EXPORT), 'groups')).toMatchObject([
     { record: { name: 'Quarry', tactics: 'Alpha: Slate Hound' }, members: [{ qty: 2 }] },

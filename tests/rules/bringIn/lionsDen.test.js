@@ -37,7 +37,33 @@ describe('a compendium', () => {
       ['Dens'],
       ['Mythic Actions', 'Frenzy'],
     ]);
-    expect(card).toMatchObject({ legendaryUses: 2, description: 'Source: Den Notes p. 2' });
+    expect(card).toMatchObject({
+      legendaryUses: 2,
+      description: 'Source: Den Notes p. 2\n\nLegendary actions: It acts out of turn.',
+    });
+  });
+
+  test('drops only the usual words before legendary actions, and keeps a second CR', () => {
+    const usual = 'The pup can take 2 legendary actions, choosing from the options below.';
+    const withIntro = (text) =>
+      cardWith(entry('legendary', '', text), entry('legendary', 'Sniff', 'It sniffs.'));
+    expect(withIntro(usual)).toMatchObject({ legendaryUses: 2, description: '' });
+    expect(withIntro(`${usual} It has none by day.`).description).toBe(
+      'Legendary actions: It has none by day.',
+    );
+    const inPack = compendium(xmlMonster('Pup').replace('1/4', '1/4 (50 XP) or 1 in a pack'));
+    expect(recordsIn(inPack, 'bosses')).toMatchObject([
+      { crOverride: '1/4', description: 'Challenge: 1/4 (50 XP) or 1 in a pack' },
+    ]);
+  });
+
+  test('keeps a spell that the text’s own list leaves out', () => {
+    const list = entry('trait', 'Spellcasting', 'It knows:\nAt will: dig, hunter’s nose');
+    const card = cardWith(list, "<spells>Dig [5.5e], Hunter's Nose (HB), Bury</spells>");
+    expect([card.traits, card.description]).toEqual([
+      [{ name: 'Spellcasting', text: 'It knows:\n• At will: dig, hunter’s nose' }],
+      'Other spells: Bury',
+    ]);
   });
 
   test('reads the habits of older files', () => {
@@ -118,6 +144,9 @@ describe('a campaign', () => {
     expect(skippedIn(CAMPAIGN)).toEqual([]);
     expect(recordsIn(CAMPAIGN, 'characters')).toMatchObject([
       { name: 'Odile', ac: 15, maxHp: 31, currentHp: 0, initBonus: 3, level: 5 },
+    ]);
+    expect(recordsIn(CAMPAIGN, 'characters')).toMatchObject([
+      { perception: 14, notes: 'Elf Rogue 3/Bard 2\nFears eels.' },
     ]);
     expect(recordsIn(CAMPAIGN, 'notes')).toMatchObject([
       { title: 'Salt Road', npcs: 'Mother Sedge: Hedge Witch. Keeps the ferry.\nTam' },

@@ -102,3 +102,10 @@ test('no word of a note is dropped', () => {
     { numRuns: 400 },
   );
 });
+
+test('a late recap keeps its heading, and prose after a line of places names none', () => {
+  const text = '## Loot\n5 gp\n\n## Recap\nWe fled.\n**Places:** Mill, Ford\nIt rained.';
+  expect(recordsIn(text, 'notes')).toMatchObject([
+    { summary: '## Loot\n5 gp\n\n## Recap\nWe fled.\n\nIt rained.', locations: 'Mill\nFord' },
+  ]);
+});

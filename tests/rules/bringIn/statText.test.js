@@ -52,7 +52,7 @@ test('a 2024 block with shared lines, a footer and a soft hyphen gives a whole c
       editionOverride: '2024',
       legendaryUses: 2,
       legendaryUsesInLair: 3,
-      description: '',
+      description: "Legendary actions: It takes one after another creature's turn.",
     },
     gear: 'Prayer Beads',
     bonusActions: [{ name: 'Begone!' }],
@@ -163,4 +163,44 @@ test('a variant under a block is lore, and adds no actions', () => {
     2,
     expect.stringContaining('It deals 1d4 damage'),
   ]);
+});
+
+describe('a block as it was typed or badly copied', () => {
+  const sting = (name) =>
+    `${name}. Melee Weapon Attack: +4 to hit, reach 5 ft. Hit: 5 (1d6 + 2) piercing damage.`;
+  const linesOf = (name, hp = '22 (4d8 + 4)') => [
+    ...[
+      name,
+      'Medium or Small beast, unaligned',
+      'Armor Class 13 (hide)',
+      `Hit Points ${hp}`,
+      'Speed 20 ft.',
+    ],
+    ...['STR 14 DEX 12 CON 12 INT 2 WIS 10 CHA 5', 'Challenge 1/2 (100 XP)', 'Damp. It is never dry.'],
+    ...['Standing Leap. It jumps far.', 'Actions', sting('Bite'), sting('Old Tongue (Recharge 6)')],
+    ...['Reactions', 'Puff Up. It swells when struck.'],
+  ];
+  const cardsIn = (text) => recordsIn(text, 'bosses');
+
+  test('reads the same without its line breaks', () => {
+    const lines = [...linesOf('Mud Toad'), ...linesOf('Reed Toad')];
+    expect(cardsIn(lines.join('\n')).map(({ actions }) => actions.length)).toEqual([2, 2]);
+    expect(cardsIn(lines.join(' '))).toEqual(cardsIn(lines.join('\n')));
+    expect(cardsIn(lines.join('\n').replaceAll('\nOld', ' Old'))).toEqual(cardsIn(lines.join('\n')));
+  });
+
+  test.each([
+    ['4d8 + 4 (22)', { hp: 22, hpDice: '4d8 + 4', description: '' }],
+    ['1.200', { hp: 1200, description: '' }],
+    ['1 200 (100d20 + 150)', { hp: 1200, description: '' }],
+    ['5 + five times your level', { hp: 5, description: expect.stringMatching(/HP reads .* set to 5/) }],
+  ])('with HP %s', (hp, card) => expect(cardsIn(linesOf('Toad', hp).join('\n'))).toMatchObject([card]));
+
+  test('inside a note leaves the note whole', () => {
+    const text = `We meet [[Hob]]. <!-- a spy -->\n\n${linesOf('Toad').join('\n')}`;
+    expect([cardsIn(text), recordsIn(text, 'notes')]).toMatchObject([
+      [{ name: 'Toad' }],
+      [{ summary: text }],
+    ]);
+  });
 });

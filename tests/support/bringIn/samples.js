@@ -171,7 +171,7 @@ export const codedMonster = (label, more = '<hpMax>9</hpMax><cr>-1</cr>') =>
 
 export const CAMPAIGN = `<data version="5"><campaign><name>Salt Road</name><imageData><encoded>AAAA</encoded></imageData>
 <pc><uid>1</uid><label>Odile</label><name>Elf Rogue 3/Bard 2</name><abilities>8,16,12,10,10,14</abilities><ac>15</ac>
-<hpMax>31</hpMax><hpCurrent>-2</hpCurrent></pc>
+<hpMax>31</hpMax><hpCurrent>-2</hpCurrent><passive>14</passive><text>Fears eels.</text></pc>
 <npc><uid>2</uid><label>Mother Sedge</label><name>Hedge Witch</name><abilities>8,10,10,14,16,12</abilities>
 <hpMax>22</hpMax><hd>5d8</hd><cr>0</cr><text>Keeps the ferry.</text><slots>2,3,0,</slots>
 <action><name>Stick</name><text>It stings.</text></action>
@@ -224,6 +224,7 @@ export const INITIATIVE_EXPORT = JSON.stringify({
   'ImprovedInitiative.PersistentCharacters.w': JSON.stringify({
     Name: 'Wren',
     CurrentHP: 12,
+    Notes: 'Owes Pike a boat.',
     StatBlock: hero,
   }),
   'PersistentCharacters.n': { Name: 'Old Pike', Notes: 'Owes a debt.', StatBlock: initiativeBlock({}) },

@@ -92,7 +92,7 @@ export function readMonster(block, { notes, fromConverter }) {
 }
 
 /** A character's `Challenge` holds its levels, as in "Rogue 3, Bard 2". */
-export const readPlayer = (block, currentHp) =>
+export const readPlayer = (block, { currentHp, notes }) =>
   characterFinding({
     name: asText(block.Name),
     ac: asObject(block.AC).Value,
@@ -100,4 +100,6 @@ export const readPlayer = (block, currentHp) =>
     currentHp,
     ...initiativeOf(block),
     level: (asText(block.Challenge).match(/\d+/g) ?? []).reduce((sum, level) => sum + Number(level), 0),
+    perception: /passive perception:? (\d+)/i.exec(commaList(block.Senses))?.[1],
+    notes: paragraphs(asText(block.Description), notes),
   });

@@ -1,6 +1,6 @@
 import { abilityModifier } from '../../statblock/rollable';
 import { characterFinding } from '../records/character';
-import { asInteger } from '../values';
+import { asInteger, joined } from '../values';
 import { readCreature } from './creature';
 import { childrenOf, fieldsOf } from './xml';
 
@@ -20,6 +20,8 @@ export function readPlayer(element) {
     currentHp: fields.hpcurrent ?? fields.hp,
     initBonus: fields.init ?? dexterityBonus(block.abilities.dex),
     level: fields.level ?? sum((fields.label && fields.name?.match(/\b\d{1,2}(?=\/|$)/g)) ?? []),
+    perception: fields.passive,
+    notes: joined([fields.label && fields.name, fields.description, fields.text], '\n'),
   });
 }
 
@@ -33,6 +35,10 @@ export function readCharacterSheet(element) {
     currentHp: fields.hpcurrent,
     initBonus: dexterityBonus(fields.abilities?.split(',')[1]),
     level: sum(childrenOf(element, 'class').map((each) => asInteger(fieldsOf(each).level) ?? 1)),
+    notes: childrenOf(element, 'note')
+      .map(fieldsOf)
+      .map(({ name, text }) => joined([name, text], ': '))
+      .join('\n'),
     doubts: ['Initiative comes from Dexterity before any racial bonus.'],
   });
 }

@@ -1,8 +1,9 @@
 import terms from '../../terms.json';
 import { capitalised } from '../../text';
 import { rechargeText, withLimit } from '../records/sections';
-import { bonusText, plainToMarkdown, SIZES, spellLevelLine, withoutEditionMark } from '../records/wording';
-import { asInteger, joined, lookUp, paragraphs } from '../values';
+import { bonusText, plainToMarkdown, SIZES } from '../records/wording';
+import { asInteger, lookUp, paragraphs } from '../values';
+import { addSpellcasting } from './spellcasting';
 import { childrenOf, fieldsOf } from './xml';
 
 const ABILITIES = Object.keys(terms.abilities);
@@ -55,23 +56,6 @@ function readSections(element) {
   return sections;
 }
 
-/** The spells and slots of a creature whose text does not list them. Only a campaign gives each spell's level. */
-function spellcastingOf(element, fields) {
-  const slots = (fields.slots ?? '').split(',').map(asInteger);
-  const levelled = childrenOf(element, 'spell').map(fieldsOf);
-  const lines = Array.from({ length: 10 }, (_, level) => {
-    const spells = levelled.filter((spell) => (asInteger(spell.level) ?? 0) === level);
-    const names = spells.map((spell) => spell.name).join(', ');
-    return (names || (level > 0 && slots[level] > 0)) && spellLevelLine(level, slots[level], names);
-  });
-  const text = joined([...lines, fields.spells && `• Spells: ${fields.spells}`], '\n');
-  return text
-    ? [{ name: 'Spellcasting', text: `It has the following spells:\n${withoutEditionMark(text)}` }]
-    : [];
-}
-
-const listsSpells = ({ name, text }) => /spellcasting|spells/i.test(name) || /\bcasts?\b/.test(text);
-
 const noted = (figure, note) => (note ? `${figure} (${note})` : figure);
 
 /** A compendium writes a creature as it is printed. */
@@ -112,13 +96,10 @@ function codedFigures(fields, element) {
 }
 
 /** A `monster`, `npc` or `pc` element as the stat block that `monsterFinding` takes. */
-export function readCreature(element) {
+export function readCreature(element, spellLevelOf) {
   const fields = fieldsOf(element);
   const sections = readSections(element);
-  const hasSpells = fields.spells || fields.slots || element.children.some(({ name }) => name === 'spell');
-  if (hasSpells && !Object.values(sections).some((entries) => entries.some(listsSpells))) {
-    sections.traits.push(...spellcastingOf(element, fields));
-  }
+  const { doubts, remark } = addSpellcasting(sections, element, fields, spellLevelOf);
   // Older files put the book after the type: "humanoid (elf, drow), monster manual".
   const [, type = fields.type, book] = /^([^(),]*(?:\([^()]*\))?),\s*([^()]+)$/.exec(fields.type ?? '') ?? [];
   const coded = 'abilities' in fields || 'hpmax' in fields;
@@ -135,6 +116,9 @@ export function readCreature(element) {
     vulnerabilities: fields.vulnerable,
     conditionImmunities: fields.conditionimmune,
     sections,
-    description: plainToMarkdown(paragraphs(fields.description, fields.text, book && `Source: ${book}`)),
+    doubts,
+    description: plainToMarkdown(
+      paragraphs(fields.description, fields.text, remark, book && `Source: ${book}`),
+    ),
   });
 }

@@ -32,9 +32,12 @@ function labelOf(line) {
   };
 }
 
+const isList = ({ field }) => field === 'npcs' || field === 'locations';
+
 function ends(part, line, label) {
   if (part.isCallout) return line[0] !== '>';
   if (part.level < BELOW_HEADINGS) return label?.level <= part.level;
+  if (isList(part) && part.rest && !/^\s*[-*+•] /.test(line)) return true;
   return Boolean(label) || (!line.trim() && part.body.some((each) => each.trim()));
 }
 
@@ -83,13 +86,14 @@ export function readNoteSections(markdown) {
 
   const sections = {};
   for (const each of parts) {
-    const isList = each.field === 'npcs' || each.field === 'locations';
-    const own = isList ? asNameLines(each) : each.body.join('\n');
+    // Without its heading, a recap would read as more of whatever came before it.
+    const keepsHeading = each.field === 'summary' && /^#{1,6} .*\n+[^#\n]/m.test(sections.summary ?? '');
+    const own = isList(each) ? asNameLines(each) : (keepsHeading ? each.lines : each.body).join('\n');
     const field = own === null ? 'summary' : (each.field ?? 'summary');
     const text = (own ?? each.lines.join('\n')).trim();
     if (text)
       sections[field] = sections[field]
-        ? `${sections[field]}${field === each.field && isList ? '\n' : '\n\n'}${text}`
+        ? `${sections[field]}${field === each.field && isList(each) ? '\n' : '\n\n'}${text}`
         : text;
   }
   return sections;

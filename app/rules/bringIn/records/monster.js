@@ -48,13 +48,24 @@ export function readHitDice(text) {
   return { text: formatDice(dice).replace(/[+-]/g, ' $& '), average: Math.max(1, averageOf(dice)) };
 }
 
+/** "4d8 + 4 (22)" as "22 (4d8 + 4)", and "1.200" or "1 200" as "1200". */
+const inUsualForm = (hp) =>
+  hp
+    .replace(/^(\d+d\d[^()]{0,12}?) ?\((\d+)\)$/i, '$2 ($1)')
+    .replace(/^(\d)[. ](?=\d{3}\b)/, '$1')
+    .replace(/[,;]$/, '');
+
 function readHitPoints(given, doubts, unread) {
-  const onlyDice = readHitDice(given);
+  const text = inUsualForm(given);
+  const onlyDice = readHitDice(text);
   if (onlyDice) doubts.push(`HP is given only as dice, so it is set to their average, ${onlyDice.average}.`);
-  const hp = readFigure('HP', onlyDice?.average ?? given, HP, doubts);
-  const note = noteAfterFigure(given);
+  const hp = readFigure('HP', onlyDice?.average ?? text, HP, doubts);
+  const note = noteAfterFigure(text);
   const dice = onlyDice ?? readHitDice(note);
   if (note && !dice) unread.push(`Hit Points: ${given}`);
+  // Such as "5 + five times your level", of which the first number is only a part.
+  if (hp && !onlyDice && !/^[\d,]+(?: ?\(|$)/.test(text))
+    doubts.push(`HP reads ${quoted(given)}, so it is set to ${hp}.`);
   return { hp, hpDice: dice?.text ?? '' };
 }
 
@@ -97,7 +108,7 @@ export function monsterFinding(block) {
   const givenName = line(block.name);
   const name = withoutEditionMark(givenName);
   const { fields, remarks } = arrangeSections(block.sections);
-  const [ac, initiative, habitat] = [line(block.ac), line(block.initBonus), line(block.habitats)];
+  const [ac, initiative, habitat, cr] = [block.ac, block.initBonus, block.habitats, block.cr].map(line);
 
   const card = Object.assign(fields, readHitPoints(line(block.hp), doubts, unread), {
     name: name || UNNAMED,
@@ -120,11 +131,13 @@ export function monsterFinding(block) {
     vulnerabilities: line(block.vulnerabilities).toLowerCase(),
     conditionImmunities: line(block.conditionImmunities).toLowerCase(),
     habitats: readHabitats(habitat),
-    crOverride: readChallenge(line(block.cr), doubts),
+    crOverride: readChallenge(cr, doubts),
     editionOverride: markedEdition(givenName) ?? editionByWording(fields.actions),
   });
   // A card's initiative follows its Dexterity unless it really differs.
   if (card.initBonus === abilityModifier(card.abilities.dex)) card.initBonus = null;
+  // More than its XP and proficiency, such as another CR in a coven.
+  if (card.crOverride && /[a-z]{4}/i.test(cr)) remarks.push(`Challenge: ${cr}`);
   if (habitat && card.habitats.length === 0) remarks.push(`Habitat: ${habitat}`);
 
   // The doubts stay on the card, since nobody reads the preview of a thousand monsters.

@@ -10,8 +10,19 @@ const LEGENDARY_INTRO = /^(?:legendary actions?(?: uses)?\b.{0,30})?$/i;
 const USES = /(?:uses:? |take |has |\()(\d\d?|one|two|three|four|five)(?= legendary| ?\/| ?\(|[.)]| per|$)/i;
 const USES_IN_LAIR = /(\d\d?) (?:while |when )?in (?:its )?lair/i;
 const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
-/** The usual introduction to legendary actions is about 250 characters, and a card writes its own. */
-const USUAL_INTRO_LENGTH = 340;
+/** The sentences that introduce legendary actions in the SRDs. A card writes its own in their place. */
+const USUAL_INTRO = new RegExp(
+  [
+    '^(?:(?:legendary action )?uses: )?\\d+(?: \\(\\d+ in lair\\))?',
+    '^.{1,60} can take \\w+ legendary actions?(?:, choosing from the options below)?',
+    '^only one legendary action(?: option)? can be used at a time,? and only at the end of another creature.s turn',
+    '^immediately after another creature.s turn, .{1,60} can expend a use to take one of the following actions',
+    '^.{1,60} regains (?:all )?(?:spent legendary actions|expended uses) at the start of (?:each of )?\\w+ turns?',
+  ]
+    .map((sentence) => `${sentence}\\.?$`)
+    .join('|'),
+  'i',
+);
 const NOT_TRAITS = /^(?:source|treasure|description|habitat)$/i;
 
 function tidyText(text) {
@@ -20,6 +31,13 @@ function tidyText(text) {
   const lines = trimmed.split('\n').map((line) => line.trim());
   return joined(lines, '\n').replace(SPELL_LINE, '\n• ');
 }
+
+/** What an introduction says beyond the usual, such as a condition. */
+const ownWordsOf = (intro) =>
+  intro
+    .split(/(?<=\.)\s+/)
+    .filter((sentence) => !USUAL_INTRO.test(sentence))
+    .join(' ');
 
 function readUses(intro) {
   const count = USES.exec(intro)?.[1].toLowerCase();
@@ -47,7 +65,8 @@ export function arrangeSections(given) {
       if (section === 'legendary' && LEGENDARY_INTRO.test(name) && fields.legendary.length === 0) {
         const uses = readUses(joined([name, text], ' '));
         if (uses.legendaryUses !== null) Object.assign(fields, uses);
-        if (uses.legendaryUses === null || text.length > USUAL_INTRO_LENGTH) remarks.push(text);
+        const own = ownWordsOf(text);
+        if (own) remarks.push(`Legendary actions: ${own}`);
       } else if (section === 'traits' && name === 'Gear' && !fields.gear && text.length <= LIMITS.line) {
         fields.gear = text;
       } else if (section === 'traits' && NOT_TRAITS.test(name)) {
