@@ -18,6 +18,17 @@ const entryOf = weakMemo((copy) => {
   return fromBook(library.toEntry(record), { id: copy.bookId, name: copy.bookName });
 });
 
+/** An entry that several books share is one row, the first's, with all their ids as its `sources`. */
+function joinRows(tables) {
+  if (tables.length === 1) return tables[0].rows;
+  const rows = new Map();
+  for (const row of tables.flatMap((table) => table.rows)) {
+    const first = rows.get(row.id);
+    rows.set(row.id, first ? { ...first, sources: [...(first.sources ?? [first.source]), row.source] } : row);
+  }
+  return [...rows.values()];
+}
+
 /**
  * The books that the user brought in, as a provider of the library. A `books` record says that a book is wanted,
  * and its files that it is here. An entry that some record uses is found without them, from its copy.
@@ -89,7 +100,7 @@ export function createBooks({ records, files, now }) {
   return {
     loadList,
 
-    /** The rows of the books that are not `hidden`. An entry that two of them share is listed once. */
+    /** The rows of the books that are not `hidden`. */
     list(type, hidden) {
       const shown = booksWith(type).filter(({ id }) => !hidden.includes(id));
       const open = shown.map((book) => tableOf(type, book));
@@ -97,13 +108,13 @@ export function createBooks({ records, files, now }) {
       if (open.includes(undefined)) return undefined;
       const known = lists[type]?.open;
       if (known?.length !== open.length || open.some((table, at) => table !== known[at])) {
-        const whole = open.filter(Boolean);
-        const isFirst = (row, at) => !whole.some((other, before) => before < at && other.find(row.id));
-        const rows = whole.flatMap((table, at) => table.rows.filter((row) => at === 0 || isFirst(row, at)));
-        lists[type] = { open, rows };
+        lists[type] = { open, rows: joinRows(open.filter(Boolean)) };
       }
       return lists[type].rows;
     },
+
+    /** One book's rows, of the types that have been listed. */
+    rowsOf: (book) => ENTRY_TYPES.flatMap((type) => tableOf(type, book)?.rows ?? NONE),
 
     find(type, id) {
       if (!isBookEntryId(id)) return undefined;

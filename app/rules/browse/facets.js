@@ -45,7 +45,7 @@ function sizeRank(row) {
 const sourceFacet = (sources) => ({
   key: 'source',
   title: 'Source',
-  valuesOf: (row) => [row.source],
+  valuesOf: (row) => row.sources ?? [row.source],
   rankOf: placeIn(['custom', ...sources.map((source) => source.key)]),
   labelOf: (key) => sourceIn(sources, key).title,
   pinsEdition: true,

@@ -1,9 +1,10 @@
+import { ENTRY_TYPES } from '../../rules/books';
 import { dayBeforeNotes, fillDays } from '../../rules/bringIn/adding/dating';
 import { UNNAMED } from '../../rules/bringIn/records/monster';
 import { nightOf } from '../../rules/dates';
 import { COLLECTIONS } from '../../rules/kinds';
 import { fold } from '../../rules/text';
-import { editionFor } from '../editions';
+import { editionFor, monsterChoice } from '../editions';
 import { findLink } from '../links';
 import { noteId, placeFinds } from './campaigns';
 
@@ -13,6 +14,8 @@ import { noteId, placeFinds } from './campaigns';
 // - `canTake`: whether adding it would change anything, and `ticked`: whether it is added unless the user objects.
 // - `needs`: the rows that it cannot do without.
 // A group also has `members`, a note its `day`, and a book the one that it `replaces`.
+
+const KEPT_BY_A_NEW_PRINTING = 0.9;
 
 const idOf = (find, campaigns) =>
   find.collection === 'notes' ? noteId(find, campaigns[0]) : `in-${find.fingerprint}`;
@@ -63,15 +66,20 @@ function recordRow(app, find, { campaigns, match, neighbours }) {
   };
 }
 
-/** A book of the same name is an earlier printing if it shares an entry, or if a restore left only its name. */
+/** Two files called "Compendium" can share the SRD and little else, so one common entry proves nothing. */
+function holdsMostOf({ books }, book, { entries }) {
+  const names = new Set(entries.map(({ name }) => name));
+  const rows = books.rowsOf(book);
+  return rows.filter(({ name }) => names.has(name)).length > rows.length * KEPT_BY_A_NEW_PRINTING;
+}
+
+/** A book of the same name is an earlier printing if the file has nearly all of it, or a restore left only its name. */
 function bookRow({ records, library }, find) {
   const { id } = find.record;
   const here = library.books.here();
   const stored = records.get('books', id);
   const isEarlier = (book) =>
-    book.name === find.name &&
-    (!here.has(book.id) ||
-      find.entries.some(({ type, indexRow }) => library.find(type, indexRow.id)?.source === book.id));
+    book.name === find.name && (!here.has(book.id) || holdsMostOf(library, book, find));
   const replaces = stored ? undefined : records.all('books').find(isEarlier);
   const isTaken = (name) => records.all('books').some((book) => book !== replaces && book.name === name);
   let name = stored?.name ?? find.name;
@@ -98,7 +106,9 @@ function seatMembers(app, group, { finds, matches }, rowOf) {
         ...group.doubts,
         `No stat block was found for ${name}, so it is only named in the tactics.`,
       ];
-    return { name, qty, monster, monsterId, bossId: card?.id };
+    // A copy was matched figure for figure, so the campaign's edition must not swap it for its counterpart.
+    const pin = matches.has(monster) ? monsterChoice(app, match, edition).edition : undefined;
+    return { name, qty, monster, monsterId, bossId: card?.id, edition: pin };
   });
 }
 
@@ -124,7 +134,7 @@ async function loadWhatIsCompared({ records, library }, finds, campaignsOf) {
   for (const { id, isNew } of new Set(campaigns)) if (!isNew) await records.load('notes', id);
   if (!collections.has('books')) return;
   await library.books.loadHere();
-  for (const type of new Set(finds.flatMap((find) => find.type ?? []))) await library.books.loadList(type);
+  for (const type of ENTRY_TYPES) await library.books.loadList(type);
 }
 
 /** Sets what was read, `haul`, beside what the phone has. Resolves to `{ campaignId, campaigns, rows, skipped }`. */

@@ -1,6 +1,7 @@
 import { newestFirst } from '../../../app/rules/notes';
 import { patch, remove } from '../../../app/rules/records/changes';
 import { prepareNotesExport } from '../../../app/services/backup/campaignExport';
+import { readCreature } from '../../../app/rules/statblock/creature';
 import { assessGroup } from '../../../app/services/groups';
 import { takeBack } from '../../../app/services/undo';
 import { createBringInStore } from '../../../app/store/bringInStore';
@@ -118,6 +119,13 @@ describe('an encounter’s monster', () => {
     expect(groups[0].entries).toMatchObject([{ monsterId: 'srd-2014:goblin', qty: 2 }]);
     expect(bosses).toMatchObject([{ id: groups[0].bosses[0].bossId, hp: 12 }]);
     expect(rosterOf(app, groups[0], campaigns[0].id)).toEqual(['1 Goblin', '2 Goblin']);
+  });
+
+  test('keeps its figures in a campaign of the other edition', async () => {
+    const app = await createTestApp();
+    const { id } = await add(app, 'campaigns', { editionOverride: '2024' });
+    await bringIn(app, { 'caves.xml': campaignOf(goblin(7), goblin(7)) }, id);
+    expect(rosterOf(app, app.records.all('groups')[0], id)).toEqual(['2 Goblin']);
   });
 
   test('that is only named is looked up, or else kept in the tactics', async () => {
@@ -244,3 +252,27 @@ describe('pasted text', () => {
     expect((await pasted(' \n')).store.get().failure.text).toMatch(/no text on the clipboard/);
   });
 });
+
+test.each([
+  ['cantrips first', '1,4,3,2,0,', false],
+  ['1st level first', '4,3,2,0,0,', true],
+])(
+  'a caster whose spells are only in their own field casts them, with slots given %s',
+  async (_, slots, doubted) => {
+    const app = await createTestApp();
+    const casting =
+      '<trait><name>Spellcasting</name><text>It has these prepared (spell save DC 13): </text></trait>' +
+      `<spells>Hailstone,Kettle Call,Cinder Burst,Own Trick</spells><slots>${slots}</slots>`;
+    await bringIn(app, { 'a.xml': samples.compendium(samples.xmlMonster('Pup', casting)) });
+    const block = await app.library.load('monster', (await dataOf(app)).bosses[0].id);
+    expect(readCreature(block).actions.find((action) => action.spellcasting).spellcasting).toMatchObject({
+      dc: 13,
+      slots: [4, 3, 2].map((max, at) => ({ level: at + 1, max })),
+      spells: [{ name: 'Hailstone' }, { name: 'Kettle Call', level: 1 }, { name: 'Cinder Burst', level: 3 }],
+    });
+    expect(block.sections.traits).toMatchObject([
+      { text: expect.stringMatching(/Other spells: Own Trick$/) },
+    ]);
+    expect(block.description.includes('starting at 1st level')).toBe(doubted);
+  },
+);

@@ -1,4 +1,6 @@
 import { toggled } from '../../../app/rules/backup/choices';
+import { filterEntries } from '../../../app/rules/browse/entries';
+import { facetsOf } from '../../../app/rules/browse/facets';
 import { prepareCampaignExport } from '../../../app/services/backup/campaignExport';
 import { missingBooks, removeBook, setBookHidden, sweepBooks } from '../../../app/services/books';
 import { browseEntries, sourceOf } from '../../../app/services/browse';
@@ -130,6 +132,33 @@ test('the same file adds nothing, a newer one replaces it, and neither a namesak
   await bringIn(app, { 'All.xml': largeCompendium(210) });
   expect(namesOf(app.records.all('books'))).toEqual(['Burrows', 'Burrows (2)', 'All']);
   expect(await fromBooks(app)).toHaveLength(410);
+});
+
+test('a file that only shares a book’s name and a few entries does not replace it, and a replaced one can be restored', async () => {
+  const app = await createTestApp();
+  await bringIn(app, BOOK);
+  await bringIn(app, { 'Burrows.xml': largeCompendium(200).replaceAll('Pup', 'Mole') });
+  expect(namesOf(app.records.all('books'))).toEqual(['Burrows', 'Burrows (2)']);
+  await bringIn(app, { 'Burrows.xml': BOOK['Burrows.xml'].replaceAll('<ac>', '<ac>2') });
+  expect(app.records.all('books')).toHaveLength(2);
+  expect(await app.records.read((tx) => tx.index('deletions'))).toMatchObject([{ collection: 'books' }]);
+});
+
+test('an entry that two books share is under each in the Source filter, and outlives either', async () => {
+  const app = await createTestApp();
+  await bringIn(app, BOOK);
+  await bringIn(app, { 'All.xml': largeCompendium(210) });
+  const [first, second] = app.records.all('books').map(({ id }) => id);
+  await app.library.loadList('monster');
+  const countIn = (id) =>
+    filterEntries(browseEntries(app, 'monster', '2024'), facetsOf('monster', []), { source: [id] }).length;
+  expect([countIn(first), countIn(second)]).toEqual([199, 210]);
+  await removeBook(app, first);
+  const rows = await fromBooks(app);
+  expect([rows.length, await app.library.load('monster', rows[0].id)]).toMatchObject([
+    210,
+    { bookName: 'All' },
+  ]);
 });
 
 test('an encounter in a large export uses the book’s monster, with a copy for backups', async () => {

@@ -3,7 +3,7 @@ import { estimateCr } from '../../challenge';
 import { ms } from '../../dates';
 import { COLLECTIONS } from '../../kinds';
 import { LIMITS } from '../../limits';
-import { drop, put, save } from '../../records/changes';
+import { put, remove, save } from '../../records/changes';
 import { joined } from '../values';
 import { recordOf } from './packing';
 
@@ -15,12 +15,14 @@ export function takenRows({ rows }, ticks) {
 
 /** Equal members share a line, and one line holds only so many. */
 function linesOf(members, field) {
-  const counts = new Map();
-  for (const { [field]: id, qty } of members) if (id) counts.set(id, (counts.get(id) ?? 0) + qty);
-  return [...counts].flatMap(([id, total]) =>
+  const lines = new Map();
+  for (const { [field]: id, qty, edition } of members)
+    if (id) lines.set(id, { total: (lines.get(id)?.total ?? 0) + qty, edition });
+  return [...lines].flatMap(([id, { total, edition }]) =>
     Array.from({ length: Math.ceil(total / LIMITS.quantity) }, (_, at) => ({
       [field]: id,
       qty: Math.min(LIMITS.quantity, total - at * LIMITS.quantity),
+      ...(edition && { edition }),
     })),
   );
 }
@@ -49,7 +51,7 @@ function groupChanges({ id, find, members }, { now }) {
 
 const STORE = {
   books: ({ find, name, replaces }) => [
-    ...(replaces ? [drop('books', replaces.id)] : []),
+    ...(replaces ? [remove('books', replaces.id)] : []),
     save('books', { ...find.record, name }),
   ],
   groups: groupChanges,
