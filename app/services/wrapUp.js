@@ -80,8 +80,11 @@ async function readNight(app, campaignId, encounters) {
 }
 
 /** A campaign's last game night, as `rules/wrapUp/rewards.js` takes it. */
-export const nightOfCampaign = (app, campaignId) =>
-  readNight(app, campaignId, unwrappedFights(app, campaignId));
+export async function nightOfCampaign(app, campaignId) {
+  // A fight that has just ended may still be on its way to the disk.
+  await app.records.flush();
+  return readNight(app, campaignId, unwrappedFights(app, campaignId));
+}
 
 /** The same for one ended fight. It belongs to its own campaign, else to the only one that has its party. */
 export async function nightOfFight(app, id) {

@@ -37,11 +37,11 @@ export const groupType = {
     const campaignId = campaignOfRecord(app, 'group', group.id, shownIn);
     const partyId = campaignId && campaignParty(app, campaignId)?.id;
     const { members, xp, difficulty, runnable } = assessGroup(app, group, { campaignId, partyId });
-    const facts = dotted(
-      describeRoster(members),
-      runnable && !difficulty && `${grouped(xp)}\u00a0XP`,
-      describeExtras(group),
-    );
+    const extras = describeExtras(group);
+    // A row has two lines. The rating stands for the XP, and what was prepared for the roster.
+    const facts = difficulty
+      ? extras || describeRoster(members)
+      : dotted(describeRoster(members), runnable && `${grouped(xp)}\u00a0XP`, extras);
     return { facts, rating: difficulty?.rating, runnable };
   },
 

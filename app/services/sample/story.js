@@ -61,19 +61,19 @@ export const GROUPS = [
   {
     name: 'Wreckers on the causeway',
     entries: [
-      { monsterId: srd('scout'), qty: 1, name: 'Gannet' },
+      { monsterId: srd('bandit-captain'), qty: 1, name: 'Gannet' },
       { monsterId: srd('bandit'), qty: 4 },
       { monsterId: srd('guard'), qty: 1, name: 'Warden Pell', ally: true },
       { monsterId: srd('wolf'), qty: 2, round: 2 },
     ],
-    tactics: 'Gannet shoots from the marker post and whistles for the wolves. The rest run once he falls.',
+    tactics: 'Gannet holds the marker post and whistles for the wolves. The rest run once he falls.',
     loot: 'Lantern of Low Tide\n2 Potions of Healing\nA tide table, marked in red',
     gold: 60,
   },
   {
     name: 'The belfry',
     withBoss: true,
-    entries: [{ monsterId: srd('zombie'), qty: 2, round: 3 }],
+    entries: [{ monsterId: srd('zombie'), qty: 4, round: 3 }],
     inLair: true,
     tactics:
       'He opens with Toll. On the lair’s turn the water rises a step: the lowest floor is difficult ground.',

@@ -12,7 +12,6 @@ import { declineMobs, MOBS_DECLINED } from '../../../services/settings';
 import { chooseSharedRolls } from '../../../store/fightActions';
 import { Notice } from '../../Kit';
 import { useRestQuestions } from '../../Parties/useRests';
-import { TacticsLine } from '../Prepared/Tactics';
 
 function RestNotice({ fight }) {
   const { act } = useFightActions();
@@ -62,7 +61,6 @@ export function SetupNotices({ fight, ended }) {
           ]}
         />
       ) : null}
-      <TacticsLine />
       <RestNotice fight={fight} />
       <MobOffer fight={fight} />
     </>
