@@ -63,7 +63,9 @@ export function suggestFoes({ candidates, present, levels, edition, rating }, di
 
   function firstFit(pool) {
     for (const leader of shuffled(pool, die).slice(0, LEADERS_TRIED)) {
-      const kin = pool.filter((row) => row.xp < leader.xp && row.name !== leader.name && belongTogether(leader, row));
+      const kin = pool.filter(
+        (row) => row.xp < leader.xp && row.name !== leader.name && belongTogether(leader, row),
+      );
       const fitting = lineUps(leader, shuffled(kin, die).slice(0, FOLLOWERS_TRIED), room).filter(fits);
       const mixed = fitting.filter((lines) => lines.length > 1);
       const best = mixed.length ? mixed : fitting;

@@ -35,8 +35,12 @@ export const ROUTES = {
     await visit('calendar', 'Pick from a calendar');
     await visit('share note', SHUT, 'Share as image');
     await visit('party', SHUT, 'Back', 'Back', party);
-    await visit('group', 'Back', group);
-    await visit('boss', 'Back', boss);
+    await visit('character', `Details of ${hero}`);
+    await visit('group', 'Back', 'Back', group);
+    await visit('group line', boss);
+    await visit('suggest', 'Suggest');
+    await visit('group picker', SHUT, 'Add monster');
+    await visit('boss', SHUT, 'Back', boss);
     await visit('boss card', 'Stat block');
     await visit('empty hub', 'Back', 'Back', 'Salt Road');
   },
@@ -79,10 +83,12 @@ export const ROUTES = {
     await visit('combatant', f.rowOf(boss));
     await visit('edit combatant', 'Edit');
     await visit('add monster', SHUT, SHUT, 'Add monster');
+    await visit('tactics', SHUT, 'Tactics');
     await visit('fight menu', SHUT, 'More');
     await visit('log', 'Log, undo and redo');
     await visit('ended', SHUT, 'End');
     await visit('summary', 'Summary');
+    await visit('wrapped up', 'Award and add to note');
     await visit('fights', 'Back', 'More', 'Other fights');
   },
 

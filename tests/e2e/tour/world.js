@@ -58,7 +58,7 @@ export function worldOf(names) {
     parties: [{ id: 'party', name: names.party, ...stamps }],
     characters: characters.map(([name, ac, maxHp, currentHp], order) => ({
       ...{ id: `character-${order}`, partyId: 'party', name, ac, maxHp, currentHp, order },
-      ...{ initBonus: 2, level: 5 },
+      ...{ initBonus: 2, level: 5, perception: 11 + order },
     })),
     bosses: [
       boss('boss', names.boss, 15, 150, 40, '6', {
@@ -74,7 +74,12 @@ export function worldOf(names) {
       boss('brute', 'Ford Lurker', 11, 68, 14, '1'),
     ],
     groups: [
-      group('group', names.group, { boss: 1, imp: 2, brute: 1 }),
+      {
+        ...group('group', names.group, { boss: 1, imp: 2, brute: 1 }),
+        tactics: 'The imps drag stragglers onto the ice.',
+        loot: names.item,
+        gold: 120,
+      },
       group('pack', 'Ice cave pack', { brute: 3 }),
     ],
     customItems: [

@@ -36,7 +36,9 @@ export const STOCK = Object.fromEntries(
 );
 
 const hub = (...steps) => ['Campaigns', 'Frost Crown', ...steps];
-const fight = (...steps) => hub('Run Ambush', 'Begin combat', ...steps);
+/** Ambush folds away once the walk has ended a fight of it. */
+const unfolded = (...steps) => hub({ ifShown: /^\d+ played$/ }, ...steps);
+const fight = (...steps) => unfolded('Run Ambush', 'Begin combat', ...steps);
 const hurt = (who, ...steps) => fight(new RegExp(`^HP of ${who}`), ...steps);
 const concentrating = ['Conditions of Aria', 'Concentrating'];
 
@@ -52,7 +54,7 @@ const WAYS = {
   ItemHolder: hub('More for Ferry Token', 'Holder and remark'),
   Note: hub('The Broken Bridge'),
   NoteEditor: hub('The Broken Bridge', 'Edit'),
-  GroupEditor: hub('Ambush'),
+  GroupEditor: unfolded('Ambush'),
   BossEditor: hub('Frost Warden'),
   PartyEditor: hub('The Lantern Company'),
   CharacterEditor: hub('Aria in the party'),
@@ -80,7 +82,7 @@ const WAYS = {
   SettingsHome: ['Settings'],
   ImportBackup: ['Settings', 'Snapshots', /^Before /, 'Replace all'],
   Snapshots: ['Settings', 'Snapshots'],
-  History: hub('More for Ambush', 'History'),
+  History: unfolded('More for Ambush', 'History'),
   RecentlyDeleted: hub('More for Ferry Token', 'Delete', 'Delete', 'Settings', 'Recently deleted'),
   About: ['Settings', 'About'],
 };

@@ -98,8 +98,9 @@ export async function walkLeg({ seed, length, plan, record }) {
     return untilFree();
   }
 
-  /** Taps a control by its name, once it shows. */
+  /** Taps a control by its name, once it shows. A step given as `{ ifShown }` may be missing. */
   async function follow(step) {
+    if (step.ifShown) return follow(step.ifShown).then(() => true);
     const fits = (text) => (typeof step === 'string' ? text === step : step.test(text));
     for (let frames = 0; frames < (restocking ? 200 : 20); frames += 1) {
       const found = finger.controls().filter((each) => fits(finger.labelOf(each)));
