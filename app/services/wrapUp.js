@@ -49,6 +49,16 @@ export async function lootIn(app, campaignId, text) {
   return readLoot(text, itemFinder(items));
 }
 
+/** What a fight's groups hold. One that was wrapped up, reopened and ended again has given it already. */
+async function lootOf(app, campaignId, { groupIds, awardedXp }) {
+  const groups = awardedXp === null ? groupIds.flatMap((id) => app.records.get('groups', id) ?? []) : [];
+  const read = await Promise.all(groups.map((group) => lootIn(app, campaignId, group.loot)));
+  return {
+    gold: groups.reduce((sum, group, at) => sum + (group.gold ?? 0) + read[at].gold, 0),
+    things: read.flatMap(({ things }) => things),
+  };
+}
+
 async function readNight(app, campaignId, encounters) {
   const { records } = app;
   const read = await Promise.all(encounters.map(({ id }) => readFight(app, id)));
@@ -59,11 +69,7 @@ async function readNight(app, campaignId, encounters) {
   const guests = fights
     .flatMap((fight) => fight.combatants.filter(isCharacter))
     .flatMap(({ sourceId }) => records.get('characters', sourceId) ?? []);
-  // A fight that was wrapped up, reopened and ended again has given its loot already.
-  const groups = encounters
-    .filter(({ awardedXp }) => awardedXp === null)
-    .flatMap(({ groupIds }) => groupIds.flatMap((id) => records.get('groups', id) ?? []));
-  const loot = await Promise.all(groups.map((group) => lootIn(app, campaignId, group.loot)));
+  const loot = await Promise.all(encounters.map((encounter) => lootOf(app, campaignId, encounter)));
   if (campaignId) await records.load('notes', campaignId);
   return {
     campaignId,
@@ -72,10 +78,7 @@ async function readNight(app, campaignId, encounters) {
     canReopen: lastDone(read.at(-1)?.openFight.steps ?? [])?.type === 'endCombat',
     party,
     characters: [...new Set([...members, ...guests])],
-    loot: {
-      gold: groups.reduce((sum, group, at) => sum + (group.gold ?? 0) + loot[at].gold, 0),
-      things: loot.flatMap(({ things }) => things),
-    },
+    loot,
   };
 }
 

@@ -86,6 +86,13 @@ test('a night’s fights add up, a typed award wins, and a level follows the tot
   ]);
 });
 
+test('a party that overcame nobody is offered no loot', async () => {
+  const { app, campaignId } = await fought();
+  const night = await nightOfCampaign(app, campaignId);
+  const foes = Object.fromEntries(foeLines(night.fights[0]).map(({ key }) => [key, false]));
+  expect(rewardsOf(night, { foes })).toMatchObject({ gold: 0, text: 'Ambush at the ford: 1 round.' });
+});
+
 test('a milestone levels everyone with no XP, and the party remembers that it plays so', async () => {
   const { app, ...world } = await preparedApp();
   const night = await nightOfCampaign(app, world.campaignId);

@@ -27,14 +27,15 @@ export function WrapUp({ night, children, ...screen }) {
   const app = useApp();
   const { open, run, undoChanges } = useFeedback();
   const [choices, setChoices] = useState(() => firstChoices(night));
-  const [undo, setUndo] = useState(null);
+  const [awarded, setAwarded] = useState(null);
+  const [busy, setBusy] = useState(false);
   const note = useNoteOf(night);
   const rewards = workOutRewards(night, choices);
   const { campaignId, fights, characters } = night;
 
-  if (undo) {
-    const takeItBack = async () => (await undoChanges(undo)) && setUndo(null);
-    return <Wrapped {...screen} night={night} text={rewards.text} onUndo={takeItBack} />;
+  if (awarded) {
+    const takeItBack = async () => (await undoChanges(awarded.undo)) && setAwarded(null);
+    return <Wrapped {...screen} night={night} text={awarded.text} onUndo={takeItBack} />;
   }
   if (fights.some(({ encounter }) => encounter.wrappedUp)) {
     return <Wrapped {...screen} night={night} text={rewards.summaries.map(summaryText).join('\n')} />;
@@ -59,8 +60,10 @@ export function WrapUp({ night, children, ...screen }) {
     });
 
   async function award() {
-    const changes = await run(wrapUp, night, rewards);
-    if (changes) setUndo(changes);
+    setBusy(true);
+    const undo = await run(wrapUp, night, rewards);
+    setBusy(false);
+    if (undo) setAwarded({ undo, text: rewards.text });
   }
 
   const footer =
@@ -73,7 +76,7 @@ export function WrapUp({ night, children, ...screen }) {
         tone="primary"
         icon="check-bold"
         title={campaignId ? 'Award and add to note' : 'Award'}
-        disabled={!rewards.text || Object.values(rewards.errors).some(Boolean)}
+        disabled={busy || !rewards.text || Object.values(rewards.errors).some(Boolean)}
         onPress={award}
       />
     );

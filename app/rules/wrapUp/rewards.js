@@ -1,4 +1,4 @@
-// A night is what there is to wrap up: `{ campaignId, at, fights, party, characters, loot }`.
+// A night is what there is to wrap up: `{ campaignId, at, fights, party, characters, loot }`, with loot by fight.
 // Choices are what the user has changed on the sheet. Whatever is left alone follows from the night.
 import { isDefeated, summarise, summaryText } from '../combat/summary';
 import { showHolders } from '../holders';
@@ -82,15 +82,26 @@ export function workOutRewards(night, choices) {
     sharers.length && Math.floor(xp / sharers.length),
     f.xp,
   );
-  const gold = typedOr(choices.typedGold, night.loot.gold + found.gold, f.gold);
+  // A party that overcame nobody gets none of that fight's loot, unless it is ticked.
+  const hoards = [
+    ...summaries.map(({ defeated, routed }, at) => ({
+      ...night.loot[at],
+      won: defeated.length + routed.length > 0,
+    })),
+    { ...found, won: true },
+  ];
+  const goldWon = hoards.reduce((sum, hoard) => sum + (hoard.won ? hoard.gold : 0), 0);
+  const gold = typedOr(choices.typedGold, goldWon, f.gold);
 
   const nameOf = (id) => night.characters.find((character) => character.id === id).name;
-  const things = [...night.loot.things, ...found.things].map((thing, at) => ({
-    ...thing,
-    taken: choices.taken[at] ?? true,
-    holderIds: choices.holders[at] ?? [],
-    shares: dealtOut(thing.qty, (choices.holders[at] ?? []).map(nameOf)),
-  }));
+  const things = hoards
+    .flatMap(({ things: held, won }) => held.map((thing) => ({ ...thing, won })))
+    .map(({ won, ...thing }, at) => ({
+      ...thing,
+      taken: choices.taken[at] ?? won,
+      holderIds: choices.holders[at] ?? [],
+      shares: dealtOut(thing.qty, (choices.holders[at] ?? []).map(nameOf)),
+    }));
 
   const rewards = {
     milestones,
