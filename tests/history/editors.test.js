@@ -5,6 +5,7 @@ import { blankCharacter, partyForm } from '../../app/services/kinds/party';
 import { deleteRecord } from '../../app/services/records';
 import { openEditor } from '../../app/store/editorStore';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
+import { dataOf, importFile } from '../support/backupApp';
 import { add } from '../support/builders';
 import { deletedTitles, restore } from '../support/history';
 import { createTestApp } from '../support/testApp';
@@ -70,6 +71,15 @@ test('an open draft lets go of a boss that is deleted', async () => {
   editor.put('bosses', [{ bossId: boss.id, qty: 1 }]);
   await deleteRecord(app, 'boss', boss.id);
   expect(editor.values().bosses).toEqual([]);
+});
+
+test('a merge that changes a record leaves its half-typed row where it is', async () => {
+  const editor = await partyWithEdda();
+  await editor.close();
+  const data = await dataOf(app);
+  const characters = [{ ...data.characters[0], maxHp: 60, updatedAt: '2099-01-01T00:00:00Z' }];
+  await importFile(app, { ...data, characters }, 'merge');
+  expect(screenOn(partyForm, { id: editor.id }).values().characters).toMatchObject([{ maxHp: '60' }, EDDA]);
 });
 
 describe('a deleted row', () => {

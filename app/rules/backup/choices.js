@@ -54,7 +54,10 @@ export const takenRows = ({ rows }, choices) =>
 export const takesFromFile = (row, choices) =>
   row.fields.length === 0 || row.fields.some(({ id }) => choices.has(id));
 
-/** The drafts that would hide what a merge brings. A party's form holds its characters too. */
+/**
+ * The drafts that would hide what a merge brings: those with no `base` to tell it from typing.
+ * A party's form holds its characters too.
+ */
 export function draftsOver(plan, choices, drafts) {
   const ids = new Set(
     takenRows(plan, choices)
@@ -63,7 +66,7 @@ export function draftsOver(plan, choices, drafts) {
         collection === 'characters' ? rowId('parties', theirs.record.partyId) : id,
       ),
   );
-  return drafts.filter((draft) => ids.has(draft.id));
+  return drafts.filter((draft) => !draft.base && ids.has(draft.id));
 }
 
 /** What a replace leaves: the file, less its skipped links. */
