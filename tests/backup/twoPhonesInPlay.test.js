@@ -1,5 +1,6 @@
 import { sections } from '../../app/rules/backup/preview';
 import { HOUR } from '../../app/rules/backup/snapshots';
+import { save } from '../../app/rules/records/changes';
 import { prepareExport } from '../../app/services/backup/exporting';
 import { deleteCampaign } from '../../app/services/campaigns';
 import { listDeleted } from '../../app/services/history/deleted';
@@ -91,6 +92,18 @@ test('a fight that was played on both phones leaves the loser in Recently delete
   expect([copy.campaignId, await hpOf(a, 'Warden')]).toEqual(['campaign', 90]);
   await switchToFight(a, winner.encounter.id);
   expect(await hpOf(a, 'Warden')).toBe(70);
+});
+
+test('a page that each phone made for one NPC keeps what each wrote', async () => {
+  const page = { id: 'page-ysolde', campaignId: 'campaign', name: 'Ysolde' };
+  await a.records.commit([save('pages', { ...page, about: 'Keeps the ferry.' })]);
+  clock.time += HOUR;
+  await b.records.commit([save('pages', { ...page, secret: 'Has the shard.' })]);
+  await send(b, a);
+  await send(a, b);
+  const [onA, onB] = await Promise.all([a, b].map((phone) => phone.repository.get('pages', page.id)));
+  expect(onA).toMatchObject({ about: 'Keeps the ferry.', secret: 'Has the shard.' });
+  expect(onB).toEqual(onA);
 });
 
 describe('what a merged export brings back', () => {

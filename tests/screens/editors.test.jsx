@@ -34,7 +34,7 @@ test('the warning about a failed save stays on every screen until it lands', asy
   await press('Frost Crown', 'Ambush at the ford');
   app.disk.full = true;
   await fill({ 'Group name': 'Ambush by night' });
-  await press('Back', 'Tools');
+  await press('Back', 'Settings');
   expect(screen.getByText(OUT_OF_SPACE)).toBeOnTheScreen();
   app.disk.full = false;
   await press('Retry');

@@ -4,6 +4,7 @@ import { patch, put, remove } from '../../rules/records/changes';
 import { draftIdOf } from '../../rules/records/drafts';
 import { partOf, stampEdit, withoutStamps } from '../../rules/records/edits';
 import { parseOrThrow } from '../../rules/records/forms';
+import { upgradeRecord } from '../../rules/records/upgrade';
 import { Refusal } from '../../rules/refusal';
 
 const valid = (collection, record) => parseOrThrow(COLLECTIONS[collection].schema, record);
@@ -35,8 +36,13 @@ export async function planWrites(changes, { read, list, now, phone }) {
     return stored.map((record) => latest(record)).filter(Boolean);
   }
 
+  /** A record that two phones can each make starts as an edit of a blank one, so neither's blanks win a merge. */
+  function firstStamps(collection, record) {
+    if (!COLLECTIONS[collection].madeAnywhere) return { updatedAt: now };
+    return stamps(collection, {}, changedKeys(upgradeRecord(collection, {}), record));
+  }
+
   function stamps(collection, old, changed) {
-    if (!old) return { updatedAt: now };
     const parts = changed.map((field) => partOf(collection, field));
     const { updatedAt, edits } = stampEdit(old, parts, { phone, now });
     return COLLECTIONS[collection].local || collection === 'settings' ? { updatedAt } : { updatedAt, edits };
@@ -46,7 +52,10 @@ export async function planWrites(changes, { read, list, now, phone }) {
     const next = valid(collection, withoutStamps({ ...old, ...fields }));
     const changed = old && changedKeys(old, next);
     if (changed?.length === 0) return;
-    write(collection, key, { ...next, ...stamps(collection, old, changed) });
+    write(collection, key, {
+      ...next,
+      ...(old ? stamps(collection, old, changed) : firstStamps(collection, next)),
+    });
     const left = old ? pick(next, changed) : next;
     undo.push({ ...(old ? patch(collection, key, pick(old, changed)) : remove(collection, key)), left });
   }

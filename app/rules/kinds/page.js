@@ -30,6 +30,7 @@ export const pageKind = {
   parent: { collection: 'campaigns', field: 'campaignId' },
   references: [optionalReference('bosses', 'bossId')],
   loads: 'byParent',
+  madeAnywhere: true,
   mergesTogether: { statBlock: ['monsterId', 'edition', 'bossId'] },
   unversioned: ['field'],
 };
