@@ -90,6 +90,14 @@ test('End asks what to keep of a character who changed on both sides, and a rest
   expect(app.records.get('characters', aria.id)).toMatchObject({ currentHp: null, maxHpChange: -8 });
 });
 
+test('a curse that a fight leaves is shown in the next setup, and can be ended there', async () => {
+  await switchToFight([BEGIN, { type: 'addCondition', ids: ['Aria'], condition: 'Mummy rot' }]);
+  await press('End');
+  await shows(/init\. · Mummy rot$/);
+  await press(/^Aria/, 'End Mummy rot');
+  expect(screen.queryByText(/Mummy rot/)).toBeNull();
+});
+
 test('the crit table starts a new number after a roll, and Reference forgets a glance', async () => {
   await renderApp();
   await press('Tools', 'Crit tables', 'Roll for me');

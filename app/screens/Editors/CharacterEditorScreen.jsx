@@ -31,7 +31,7 @@ export function CharacterEditorScreen({ route: { params } }) {
         detail={describeHealth(character)}
         chevron
         once
-        onPress={() => open(CharacterSheet, { character })}
+        onPress={() => open(CharacterSheet, { character, campaignId: params.campaignId })}
       />
       <Inline top>
         <NumberField grow={1.5} label="Passive Perception" {...editor.field('perception')} />

@@ -118,6 +118,7 @@ export function TurnActions({ id, onApplied }) {
           <Button
             title="More"
             label="More actions"
+            spoken={['More', ...rest.map(({ title }) => title)]}
             detail={rest.map(({ title }) => title).join(', ')}
             style={styles.button}
             {...pressing(() => uses.more(actingIds, rest))}
