@@ -1,7 +1,7 @@
 import { excerptAt, opening } from '../../excerpt';
 import { withoutMarkup } from '../../markdown/lines';
 import { NOTE_SECTIONS } from '../../notes';
-import { capitalised } from '../../text';
+import { capitalised, fold } from '../../text';
 import { weakMemo } from '../../weakMemo';
 import { readSecrets } from '../secrets';
 import { withWikiNames } from '../wikiLinks';
@@ -24,12 +24,15 @@ const linesIn = weakMemo((note) =>
 
 const plainOf = weakMemo(({ text }) => withoutMarkup(withWikiNames(text)));
 
-function mentionsIn(note, page, { table, pageAt }) {
+/** A line can mention the page only if it holds one of the folded `clues`. */
+function mentionsIn(note, page, { table, pageAt }, clues) {
   const entries = listedIn(note).filter(({ handle }) => pageAt(handle) === page);
   const isListing = ({ section, number }) =>
     section === page.field && entries.some(({ lines }) => lines.includes(number));
   const told = linesIn(note).flatMap((line) => {
-    const hit = !isListing(line) && findNames(plainOf(line), [table]).find(({ target }) => target === page);
+    const folded = fold(line.text);
+    if (!clues.some((clue) => folded.includes(clue)) || isListing(line)) return [];
+    const hit = findNames(plainOf(line), [table]).find(({ target }) => target === page);
     if (!hit) return [];
     const found = plainOf(line).slice(hit.start, hit.end);
     return { ...line, found, pieces: excerptAt(plainOf(line), hit.start, hit.end) };
@@ -51,13 +54,14 @@ function mentionsIn(note, page, { table, pageAt }) {
  */
 export function firstMentions(page, directory, wanted = Infinity) {
   const names = page.keys.map(wordsIn);
+  const clues = names.map((words) => fold(words.at(-1) ?? ''));
   const mentions = [];
   let noteCount = 0;
   for (const note of directory.notes) {
     if (mentions.length >= wanted) return { mentions, noteCount, isWhole: false };
     const vocabulary = vocabularyOf(note);
     if (!names.some((words) => words.every((word) => vocabulary.has(word)))) continue;
-    const found = mentionsIn(note, page, directory);
+    const found = mentionsIn(note, page, directory, clues);
     mentions.push(...found);
     noteCount += Math.sign(found.length);
   }
