@@ -38,14 +38,17 @@ test('one campaign goes with all that it links, and nothing else', async () => {
 
 test('notes go as a zip of Markdown files with safe names that differ', async () => {
   const twin = (id, title) => ({ id, campaignId: keep.id, title, sessionDate: '2026-12-20', summary: id });
-  const app = await appWith({ ...data, notes: [twin('a', '../Zoë: 1'), twin('b', 'ZOË/1')] });
+  const pages = [{ id: 'hob', campaignId: keep.id, name: '../Hob', secret: 'A spy' }];
+  const app = await appWith({ ...data, pages, notes: [twin('a', '../Zoë: 1'), twin('b', 'ZOË/1')] });
   const { name, bytes } = await prepareNotesExport(app, keep.id);
   const files = unzipSync(bytes);
   expect([name, ...Object.keys(files)]).toEqual([
     'Sunken-Keep-notes.zip',
     '2026-12-20-Zoë-1.md',
     '2026-12-20-ZOË-1-2.md',
+    'NPCs/Hob.md',
   ]);
+  expect(strFromU8(files['NPCs/Hob.md'])).toBe('# ../Hob\n\n## Secret\n\nA spy\n');
   expect(strFromU8(Object.values(files)[0])).toBe('# ../Zoë: 1\n\n2026-12-20\n\n## Summary\n\na\n');
   await expect(prepareNotesExport(app, frost.id)).rejects.toThrow('no notes yet');
 });

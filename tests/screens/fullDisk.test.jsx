@@ -36,7 +36,7 @@ describe.each([
     const app = await renderApp(await stockedApp());
     await press(...way);
     await expectRefused(app, () => fill({ [field]: typed }).then(() => press('Back')));
-    await press(...way.slice(way.includes('Edit item') ? 2 : 1));
+    await press(...way.slice(way.at(-1).startsWith('Edit') ? 2 : 1));
     expect(screen.getByLabelText(field)).toHaveDisplayValue(typed);
     await press('Back');
     expect(await isStored(app)).toBe(true);
@@ -57,6 +57,8 @@ const ACTIONS = {
   duplicating: hub('More for Frost Warden', 'Duplicate'),
   'deleting a boss': hub('More for Frost Warden', 'Delete', 'Delete'),
   'deleting a note': hub('The Broken Bridge', 'Edit', 'Delete note', 'Delete'),
+  'a quick note': hub('Quick note', { 'What happened': 'Rain' }, 'Add'),
+  'a new NPC': hub('Names', 'New NPC', { Name: 'Wen' }, 'Create'),
   'undoing a delete': hub('More for Frost Warden', 'Delete', 'Delete', 'Undo'),
   'marking a group as played': hub('More for Ambush at the ford', 'Mark as played'),
   'a long rest': hub('Long rest for The Lantern Company'),

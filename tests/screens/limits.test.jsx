@@ -25,7 +25,8 @@ test.each([
     const app = await renderApp(await stockedApp());
     const [fits, over] = ['x'.repeat(limit), 'x'.repeat(limit + 1)];
     await perform(['Frost Crown', ...way, { [field]: fits }, 'Back']);
-    const again = screen.queryByTestId(fits) ? [fits] : way;
+    if (way.includes('Edit')) await press('Back');
+    const again = screen.queryByTestId(fits) ? [fits, ...way.slice(1)] : way;
     await perform([...again, { [field]: over }]);
     expect(screen.getByText(tooLong(limit))).toBeOnTheScreen();
     await press('Back');

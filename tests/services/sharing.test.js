@@ -2,6 +2,15 @@ import fc from 'fast-check';
 import { cardPages, cardParts, cardText } from '../../app/rules/itemCard';
 import { NOTE_SECTIONS } from '../../app/rules/notes';
 import { recapOf, recapPages, recapText, USUAL_CHOICE } from '../../app/rules/notes/recap';
+import { patch } from '../../app/rules/records/changes';
+import { firstChoices, workOutRewards } from '../../app/rules/wrapUp/rewards';
+import { tonightsNote } from '../../app/services/notes';
+import { addQuickNote } from '../../app/services/quickNote';
+import { nightOfCampaign, wrapUp } from '../../app/services/wrapUp';
+import { endFight, startFight } from '../../app/store/fightActions';
+import { add } from '../support/builders';
+import { opened } from '../support/fights';
+import { preparedApp } from '../support/preparedApp';
 
 // Every private word holds HIDDEN, and every word meant for players is "shown".
 
@@ -98,4 +107,36 @@ test('no switch lets a secret on to an item’s card', () => {
       expect(cardPages(cardText(cardParts(description), () => true)).join()).not.toMatch(/HIDDEN/);
     }),
   );
+});
+
+test('no tactic, private remark or page reaches the recap of a night that is played and wrapped up', async () => {
+  const loot = fc.oneof(
+    joined(of('Shown', 'Bag of Holding', '2 Shown'), of(': HIDDEN', ' (HIDDEN)', ' - HIDDEN')),
+    secret,
+  );
+  const night = fc.asyncProperty(words, fc.array(loot, { maxLength: 4 }), async (hidden, lines) => {
+    const { app, campaignId, groupId } = await preparedApp({ tactics: hidden, loot: lines.join('\n\n') });
+    await app.records.commit([patch('characters', 'aria', { notes: hidden })]);
+    await add(app, 'pages', { campaignId, name: 'Goblin', about: hidden, secret: hidden });
+    await add(app, 'links', {
+      campaignId,
+      entityType: 'item',
+      entityId: 'srd-2014:bag-of-holding',
+      remark: hidden,
+    });
+    const store = await opened(app);
+    await startFight(app, { campaignId, groupId });
+    store.dispatch({ type: 'beginCombat' });
+    await addQuickNote(app, campaignId, { text: hidden, secret: true });
+    await endFight(app);
+    const played = await nightOfCampaign(app, campaignId);
+    await wrapUp(app, played, workOutRewards(played, firstChoices(played)));
+
+    const shared = allShared(
+      recapOf(tonightsNote(app, campaignId), { keys: ['keyEvents', 'npcs'], described: true }),
+    );
+    expect(shared).toMatch('Ambush at the ford');
+    expect(shared).not.toMatch(/hidden/i);
+  });
+  await fc.assert(night, { numRuns: 40 });
 });

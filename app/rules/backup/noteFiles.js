@@ -11,25 +11,49 @@ const body = (text) =>
     .join('\n')
     .replace(/(?<=[^\n])\n(?=[^\n])/g, '  \n');
 
-export const noteAsMarkdown = (note) =>
+const documentOf = (title, lead, sections) =>
   `${[
-    `# ${escaped(linesOf(note.title).join(' '))}`,
-    note.sessionDate,
-    ...NOTE_SECTIONS.flatMap(({ key, title }) =>
-      isBlank(note[key]) ? [] : [`## ${title}`, body(note[key])],
-    ),
+    `# ${escaped(linesOf(title).join(' '))}`,
+    ...lead,
+    ...sections.flatMap(([heading, text]) => (isBlank(text) ? [] : [`## ${heading}`, body(text)])),
   ].join('\n\n')}\n`;
 
-/** `[file name, Markdown]` for each note, oldest first. No two names are alike, even where case is ignored. */
-export function noteFiles(notes) {
+export const noteAsMarkdown = (note) =>
+  documentOf(
+    note.title,
+    [note.sessionDate],
+    NOTE_SECTIONS.map(({ key, title }) => [title, note[key]]),
+  );
+
+const pageAsMarkdown = ({ name, aliases, about, secret }) =>
+  documentOf(
+    name,
+    [],
+    [
+      ['Other names', aliases.join('\n')],
+      ['Description', about],
+      ['Secret', secret],
+    ],
+  );
+
+const folderOf = ({ field }) => NOTE_SECTIONS.find(({ key }) => key === field).title;
+
+/**
+ * `[path, Markdown]` for each note, oldest first, and then each stored page of an NPC or a place.
+ * No two paths are alike, even where case is ignored.
+ */
+export function noteFiles(notes, pages) {
   const taken = new Set();
-  return newestFirst(notes)
-    .reverse()
-    .map((note) => {
-      const stem = fileName(`${note.sessionDate} ${note.title}`, '');
-      let name = `${stem}.md`;
-      for (let number = 2; taken.has(name.toLowerCase()); number += 1) name = `${stem}-${number}.md`;
-      taken.add(name.toLowerCase());
-      return [name, noteAsMarkdown(note)];
-    });
+  function pathFor(stem) {
+    let path = `${stem}.md`;
+    for (let number = 2; taken.has(path.toLowerCase()); number += 1) path = `${stem}-${number}.md`;
+    taken.add(path.toLowerCase());
+    return path;
+  }
+  return [
+    ...newestFirst(notes)
+      .reverse()
+      .map((note) => [pathFor(fileName(`${note.sessionDate} ${note.title}`, '')), noteAsMarkdown(note)]),
+    ...pages.map((page) => [pathFor(`${folderOf(page)}/${fileName(page.name, '')}`), pageAsMarkdown(page)]),
+  ];
 }

@@ -106,8 +106,12 @@ export function toggleSecret(text, cursor) {
   const start = lineStart + (LIST_MARK.exec(line) ?? /^\s*(?:#+ |> ?)?/.exec(line))[0].length;
   const removed = /^(?:secret|gm): ?/i.exec(text.slice(start))?.[0].length ?? 0;
   const added = removed ? '' : TYPED_LABEL;
+  const [before, after] = [text.slice(0, lineStart), text.slice(lineStart + line.length)];
+  // On a paragraph's first line the label would take the other lines too.
+  const isFirstOfSeveral = isBlank(linesOf(before).at(-2) ?? '') && /^\r?\n\S/.test(after);
+  const gap = added && isFirstOfSeveral && start === lineStart ? '\n' : '';
   return {
-    text: text.slice(0, start) + added + text.slice(start + removed),
+    text: text.slice(0, start) + added + line.slice(start - lineStart + removed) + gap + after,
     cursor: Math.max(start, cursor - removed) + added.length,
   };
 }

@@ -50,7 +50,10 @@ export const listOf = (label, schema) =>
   );
 
 export const id = (label = 'Id') =>
-  v.pipe(v.string(`${label} must be text`), v.regex(/^[ -~]{1,200}$/, `${label} is not a valid id`));
+  labelled(
+    label,
+    v.pipe(v.string(`${label} must be text`), v.regex(/^[ -~]{1,200}$/, `${label} is not a valid id`)),
+  );
 
 export const edition = oneOf('Edition', EDITIONS);
 

@@ -31,18 +31,21 @@ export async function prepareCampaignExport(app, id) {
   };
 }
 
-/** A zip with a Markdown file for each note. They are not compressed, which would only make the user wait. */
+/** A zip with a Markdown file for each note and page. They are not compressed, which would only make the user wait. */
 export async function prepareNotesExport(app, id) {
   await app.records.flush();
-  const notes = await app.records.read((tx) => tx.list('notes', id));
+  const [notes, pages] = await app.records.read(async (tx) => [
+    await tx.list('notes', id),
+    await tx.list('pages', id),
+  ]);
   const name = fileName(`${campaignName(app, id)} notes`, '.zip');
-  if (notes.length === 0) throw new Refusal('This campaign has no notes yet.');
+  if (notes.length + pages.length === 0) throw new Refusal('This campaign has no notes yet.');
   const chunks = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
-  for (const [path, text] of noteFiles(notes)) {
+  for (const [path, text] of noteFiles(notes, pages)) {
     const entry = new ZipPassThrough(path);
     zip.add(entry);
     entry.push(strToU8(text), true);

@@ -51,6 +51,7 @@ describe('a secret', () => {
     const on = toggleSecret('One\n- Two', 8);
     expect(on).toEqual({ text: 'One\n- Secret: Two', cursor: 16 });
     expect(toggleSecret(on.text, on.cursor)).toEqual({ text: 'One\n- Two', cursor: 8 });
+    expect(toggleSecret('One\nTwo', 0).text).toBe('Secret: One\n\nTwo');
   });
 
   test('can be made of any text', () => {
