@@ -62,8 +62,16 @@ export const bossXp = (boss) => xpForCr(bossCr(boss));
 /** A boss card's index fields in the shape of a monster's row, where `edition` is in force. Its own override wins. */
 export function bossRow(boss, edition) {
   const cr = bossCr(boss);
+  const { id, name, size, type, alignment, ac, hp, habitats } = boss;
   return {
-    ...pick(boss, ['id', 'name', 'size', 'type', 'alignment', 'ac', 'hp', 'habitats']),
+    id,
+    name,
+    size,
+    type,
+    alignment,
+    ac,
+    hp,
+    habitats,
     edition: resolveEdition({ entry: boss.editionOverride, fallback: edition }),
     source: null,
     counterpartId: null,

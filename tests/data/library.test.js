@@ -1,6 +1,6 @@
 import { pick } from '../../app/rules/equal';
 import { indexFieldsOf } from '../../app/rules/kinds';
-import { patch } from '../../app/rules/records/changes';
+import { patch, save } from '../../app/rules/records/changes';
 import { hubContents, lazyIndex, loadHub, loadSearchText } from '../../app/services/hub';
 import { search } from '../../app/rules/search/search';
 import { addLinks } from '../../app/services/links';
@@ -9,9 +9,10 @@ import { add } from '../support/builders';
 import { fixtureMonsters } from '../support/fixtureContent';
 import { createSqliteApp } from '../support/testApp';
 
-let app, boss, item;
+let app, db, boss, item;
 beforeEach(async () => {
   app = await createSqliteApp();
+  db = app.db;
   boss = await add(app, 'bosses', {
     crOverride: '6',
     actions: [{ name: 'Glaive', text: 'It rings like ice.' }],
@@ -50,6 +51,21 @@ test('start-up reads no record of a large kind, and a list reads only index fiel
   expect(app.records.find('bosses', boss.id)).toBeUndefined();
   expect(await app.records.loadIndex('customItems')).toEqual([pick(item, indexFieldsOf('customItems'))]);
   expect(app.records.get('customItems', item.id)).toBeUndefined();
+});
+
+test('start-up asks the same of the database, and reads as many rows, with 200 more boss cards', async () => {
+  async function startUpReads() {
+    const reads = jest.spyOn(db, 'getAllAsync');
+    await app.restart();
+    const rows = await Promise.all(reads.mock.results.map(({ value }) => value));
+    const asked = reads.mock.calls.map(([sql], at) => [sql, rows[at].length]);
+    reads.mockRestore();
+    return asked;
+  }
+  const before = await startUpReads();
+  await app.records.commit(Array.from({ length: 200 }, (_, at) => save('bosses', { ...boss, id: `b${at}` })));
+  expect(await startUpReads()).toEqual(before);
+  expect([before.length > 0, before.filter(([sql]) => sql.includes('bosses'))]).toEqual([true, []]);
 });
 
 test('the index row of whatever a record refers to is in memory, after a write and after a restart', async () => {
