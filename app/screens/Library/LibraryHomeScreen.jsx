@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { MissingBooks } from '../../Components/Books/MissingBooks';
-import { Notice, Row, Screen, Scroll, SearchField, SectionHeader, Well } from '../../Components/Kit';
+import {
+  LinkButton,
+  Notice,
+  Row,
+  Screen,
+  Scroll,
+  SearchField,
+  SectionHeader,
+  Well,
+} from '../../Components/Kit';
 import { SEARCH_LABEL, SearchResults } from '../../Components/Search/SearchResults';
 import { useRecords, useRecordStore, useSettings } from '../../hooks/useRecords';
 import { capitalised, counted, dotted } from '../../rules/text';
@@ -63,14 +72,6 @@ function Shelves({ navigation }) {
       </Well>
       <SectionHeader title="Your own" />
       <Well>
-        <Row
-          once
-          chevron
-          icon="import"
-          title="Bring in"
-          detail="Paste a stat block, or choose files"
-          onPress={() => navigation.navigate('BringIn')}
-        />
         {LIBRARY_TYPES.map(({ type }) => (
           <OwnRecords key={type} type={type} onPress={() => navigation.navigate('RecordList', { type })} />
         ))}
@@ -91,8 +92,9 @@ export function LibraryHomeScreen({ navigation }) {
       onFocus={() => setText((typed) => typed ?? '')}
     />
   );
+  const bringIn = <LinkButton once title="Bring in" onPress={() => navigation.navigate('BringIn')} />;
   return (
-    <Screen title="Library" scroll={false} pinned={field}>
+    <Screen title="Library" actions={bringIn} scroll={false} pinned={field}>
       {text === null ? <Scroll>{shelves}</Scroll> : <SearchResults text={text}>{shelves}</SearchResults>}
     </Screen>
   );
