@@ -29,9 +29,12 @@ export function PartyTable({ partyId, campaignId }) {
   function drawRow(character) {
     const { id, name } = character;
     const state = describeState(character);
-    const spoken = columns.map(
-      ({ title, says = title, valueOf }) => `${says} ${valueOf(character) ?? 'not given'}`,
-    );
+    const given = columns.filter(({ valueOf }) => valueOf(character) !== null);
+    // Voice control needs the words on screen first and unbroken, so the columns are named after them.
+    const spoken = [
+      ...given.map(({ valueOf }) => String(valueOf(character))),
+      `for ${given.map(({ title, says = title }) => says).join(', ')}`,
+    ];
     return (
       <Tap
         key={id}

@@ -47,6 +47,7 @@ export function GroupPicker({ lines: atFirst, against, onChange, close }) {
         text={name}
         mark={`×${qty}`}
         label={`One ${name} fewer`}
+        spoken={[`${name} ×${qty}`, 'one fewer']}
         onPress={() => change({ [list]: withOneFewer(lines[list], at) })}
       />
     ));
