@@ -46,7 +46,7 @@ export function PartyTable({ partyId, campaignId }) {
       >
         <Txt kind="strong" lines={3} style={styles.name}>
           {name}
-          {state ? <Txt kind="small" color="arcane">{` ${state}`}</Txt> : null}
+          {state ? <Txt kind="small" color="arcane">{`\n${state}`}</Txt> : null}
         </Txt>
         {columns.map(({ title, valueOf, isAlarming, flex }) => (
           <Txt key={title} color={isAlarming?.(character) ? 'danger' : 'text'} {...cell(flex)}>

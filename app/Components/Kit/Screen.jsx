@@ -75,7 +75,7 @@ export function Screen({
           <Txt
             kind={long ? 'name' : 'title'}
             role="heading"
-            lines={long ? 2 : 1}
+            lines={long || !subtitle ? 2 : 1}
             maxFontSizeMultiplier={DISPLAY_GROWTH}
           >
             {title}
