@@ -5,7 +5,7 @@ import { files } from './platform/files';
 import { yieldToUi } from './platform/lifecycle';
 import { newId, randomWord } from './platform/random';
 import { onUncaughtError } from './platform/uncaughtErrors';
-import { createDie } from './rules/die';
+import { createDie } from './rules/dice/die';
 import { openApp } from './openApp';
 
 const now = () => new Date().toISOString();

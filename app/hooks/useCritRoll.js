@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PERCENTILE_SIDES, findCritRow, parsePercentile } from '../rules/critTables';
+import { PERCENTILE_SIDES, findCritRow, parsePercentile } from '../rules/dice/critTables';
 import { useApp } from './useApp';
 
 const EMPTY = { text: '', finished: false };

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { logAs } from '../services/errors';
-import { hubContents, isHubLoaded, lazyIndex, loadHub, loadSearchText } from '../services/hub';
+import { hubContents, isHubLoaded, lazyIndex, loadHub, loadSearchText } from '../services/campaigns/hub';
 import { useApp } from './useApp';
 import { useBuilt, useDerived } from './useDerived';
 import { useOnDemand, useRecord } from './useRecords';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { logAs } from '../services/errors';
-import { directoryOf, indexNotes, loadNames } from '../services/names';
+import { directoryOf, indexNotes, loadNames } from '../services/notes/names';
 import { useApp } from './useApp';
 import { useOnDemand } from './useRecords';
 

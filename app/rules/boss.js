@@ -1,5 +1,5 @@
-import { estimateCr } from './challenge';
-import { RATINGS, xpForCr } from './crBands';
+import { estimateCr } from './boss/challenge';
+import { RATINGS, xpForCr } from './boss/crBands';
 import { resolveEdition } from './edition';
 import { pick } from './equal';
 import { USUAL_LEGENDARY_USES } from './statblock/counters';

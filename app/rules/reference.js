@@ -1,5 +1,5 @@
 import panels from '../../assets/data/reference.json';
-import { CONDITIONS, conditionRule } from './conditionText';
+import { CONDITIONS, conditionRule } from './reference/conditionText';
 import { searchKeys } from './search/match';
 
 function conditionsPanel(edition) {

@@ -1,8 +1,8 @@
 import { bossCr, bossXp } from '../rules/boss';
-import { rateEncounter } from '../rules/difficulty';
+import { rateEncounter } from '../rules/group/difficulty';
 import { pick } from '../rules/equal';
 import { creatureXps, givenName, totalXp, withBoss, withMonster } from '../rules/group';
-import { candidatesIn, suggestFoes } from '../rules/groups/suggest';
+import { candidatesIn, suggestFoes } from '../rules/group/suggest';
 import { living } from '../rules/party';
 import { save } from '../rules/records/changes';
 import { patchWithDraft } from '../rules/records/drafts';

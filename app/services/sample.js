@@ -1,10 +1,10 @@
-import { estimateCr } from '../rules/challenge';
+import { estimateCr } from '../rules/boss/challenge';
 import { dayOf } from '../rules/dates';
 import { LINKABLE_KINDS } from '../rules/kinds';
 import { remove, save } from '../rules/records/changes';
 import { isSample, SAMPLE_PREFIX } from '../rules/sample';
 import { campaignRemoval } from './campaigns';
-import { fightsOf } from './campaignSummary';
+import { fightsOf } from './campaigns/campaignSummary';
 import { usesOf } from './records';
 import { BOSS, CAMPAIGN, CHARACTERS, GROUPS, ITEM, NOTES, PARTY, POTIONS } from './sample/story';
 

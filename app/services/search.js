@@ -5,10 +5,10 @@ import { searchLists } from '../rules/search/search';
 import { sortBy } from '../rules/text';
 import { browseEntries } from './browse';
 import { editionFor } from './editions';
-import { hubContents, lazyIndex, loadHub, loadSearchText } from './hub';
+import { hubContents, lazyIndex, loadHub, loadSearchText } from './campaigns/hub';
 import { LIBRARY_TYPES } from './kinds';
 import { campaignsUsing } from './links';
-import { loadNames, pageEntries } from './names';
+import { loadNames, pageEntries } from './notes/names';
 
 const CATALOGUES = { monster: 'Monsters', spell: 'Spells', item: 'Magic items' };
 const NONE = [];

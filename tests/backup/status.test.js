@@ -9,7 +9,7 @@ import {
 } from '../../app/services/backup/deviceValues';
 import { markExported, prepareExport } from '../../app/services/backup/exporting';
 import { newestGoodSnapshot } from '../../app/services/backup/recovery';
-import { campaignSummaries } from '../../app/services/campaignSummary';
+import { campaignSummaries } from '../../app/services/campaigns/campaignSummary';
 import { newestFirst } from '../../app/services/fights/storage';
 import { createImportStore } from '../../app/store/importStore';
 import { createSnapshotStore } from '../../app/store/snapshotStore';

@@ -33,7 +33,7 @@ const refusal = (pattern) => ({ code: 1, out: '', said: expect.stringMatching(pa
 beforeEach(async () => {
   root = fs.realpathSync(fs.mkdtempSync(join(tmpdir(), 'content-')));
   host = await serveOpen5e();
-  for (const path of ['scripts/content', 'app/rules/crBandRows.json', 'app/rules/terms.json']) {
+  for (const path of ['scripts/content', 'app/rules/boss/crBandRows.json', 'app/rules/terms.json']) {
     fs.cpSync(path, at(path), { recursive: true });
   }
   fs.symlinkSync(resolve('node_modules'), at('node_modules'), 'junction');

@@ -1,4 +1,4 @@
-import { withoutCurse } from '../../app/rules/itemCard';
+import { withoutCurse } from '../../app/rules/items/itemCard';
 import { builtItems, describeFull } from '../support/builtContent';
 
 describeFull('item cards', () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { rateEncounter, ratingsOf } from '../../app/rules/difficulty';
-import { belongTogether } from '../../app/rules/groups/kinship';
-import { candidatesIn, CREATURE_TYPES, suggestFoes } from '../../app/rules/groups/suggest';
+import { rateEncounter, ratingsOf } from '../../app/rules/group/difficulty';
+import { belongTogether } from '../../app/rules/group/kinship';
+import { candidatesIn, CREATURE_TYPES, suggestFoes } from '../../app/rules/group/suggest';
 import terms from '../../app/rules/terms.json';
 import { builtMonsters } from '../support/builtContent';
 import { seededDie } from '../support/testApp';

@@ -1,7 +1,7 @@
 import { pick } from '../../app/rules/equal';
 import { indexFieldsOf } from '../../app/rules/kinds';
 import { patch, save } from '../../app/rules/records/changes';
-import { hubContents, lazyIndex, loadHub, loadSearchText } from '../../app/services/hub';
+import { hubContents, lazyIndex, loadHub, loadSearchText } from '../../app/services/campaigns/hub';
 import { search } from '../../app/rules/search/search';
 import { addLinks } from '../../app/services/links';
 import { deleteRecord } from '../../app/services/records';

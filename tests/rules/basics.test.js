@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { showDate } from '../../app/rules/dates';
-import { createDie } from '../../app/rules/die';
+import { createDie } from '../../app/rules/dice/die';
 import { resolveEdition } from '../../app/rules/edition';
 import { fold, readInteger } from '../../app/rules/text';
 

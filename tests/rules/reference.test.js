@@ -1,4 +1,4 @@
-import { CONDITIONS, conditionRule } from '../../app/rules/conditionText';
+import { CONDITIONS, conditionRule } from '../../app/rules/reference/conditionText';
 import { referencePanels } from '../../app/rules/reference';
 
 const bodyOf = (id, edition) => referencePanels(edition).find((panel) => panel.id === id).body;

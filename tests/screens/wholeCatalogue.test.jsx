@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 import { StatBlock } from '../../app/Components/Bestiary/StatBlock';
 import { ItemText } from '../../app/Components/Items/ItemText';
-import { cardPages, withoutCurse } from '../../app/rules/itemCard';
+import { cardPages, withoutCurse } from '../../app/rules/items/itemCard';
 import { builtItems, builtMonsters } from '../support/builtContent';
 import { drawnText } from '../support/drawnText';
 

@@ -16,8 +16,8 @@ import {
   renameCampaign,
   setCampaignEdition,
 } from '../../app/services/campaigns';
-import { campaignSummaries, summariseCampaign } from '../../app/services/campaignSummary';
-import { hubContents, lazyIndex, loadSearchText } from '../../app/services/hub';
+import { campaignSummaries, summariseCampaign } from '../../app/services/campaigns/campaignSummary';
+import { hubContents, lazyIndex, loadSearchText } from '../../app/services/campaigns/hub';
 import { appendToTonightsNote, copyNotes, deleteNote, notesElsewhere } from '../../app/services/notes';
 import { openSqliteRepository } from '../../app/data/repository';
 

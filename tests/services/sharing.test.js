@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { cardPages, cardParts, cardText } from '../../app/rules/itemCard';
+import { cardPages, cardParts, cardText } from '../../app/rules/items/itemCard';
 import { NOTE_SECTIONS } from '../../app/rules/notes';
 import { recapOf, recapPages, recapText, USUAL_CHOICE } from '../../app/rules/notes/recap';
 import { patch } from '../../app/rules/records/changes';
 import { firstChoices, workOutRewards } from '../../app/rules/wrapUp/rewards';
 import { tonightsNote } from '../../app/services/notes';
-import { addQuickNote } from '../../app/services/quickNote';
+import { addQuickNote } from '../../app/services/notes/quickNote';
 import { nightOfCampaign, wrapUp } from '../../app/services/wrapUp';
 import { endFight, startFight } from '../../app/store/fightActions';
 import { add } from '../support/builders';

@@ -1,4 +1,4 @@
-import { checkCharacterState, characterValues } from '../../app/rules/characterForms';
+import { checkCharacterState, characterValues } from '../../app/rules/party/characterForms';
 import { asCharacter } from '../../app/rules/combat/characters/state';
 import { checkManualEntry } from '../../app/rules/combat/entryForms';
 import { isStable } from '../../app/rules/combat/hitPoints';

@@ -4,7 +4,7 @@ import { partyForm } from '../../app/services/kinds/party';
 import { add } from '../support/builders';
 import { createTestApp } from '../support/testApp';
 import { put, remove } from '../../app/rules/records/changes';
-import { summariseCampaign } from '../../app/services/campaignSummary';
+import { summariseCampaign } from '../../app/services/campaigns/campaignSummary';
 import { addToGroup } from '../../app/services/groups';
 import { takeBack } from '../../app/services/undo';
 import { createEditor, openEditor } from '../../app/store/editorStore';

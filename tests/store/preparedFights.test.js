@@ -3,7 +3,7 @@ import { rowName, rowsOf } from '../../app/rules/combat/mobs';
 import { patch } from '../../app/rules/records/changes';
 import { deleteCampaign } from '../../app/services/campaigns';
 import { begunSetup } from '../../app/services/fights/lifecycle';
-import { groupsOf, moveGroup } from '../../app/services/groupOrder';
+import { groupsOf, moveGroup } from '../../app/services/campaigns/groupOrder';
 import { assessGroup, withCreature } from '../../app/services/groups';
 import { addLinks } from '../../app/services/links';
 import { campaignParty, chooseParty } from '../../app/services/parties';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createDie } from '../../app/rules/die';
+import { createDie } from '../../app/rules/dice/die';
 import { createMemoryRepository, openSqliteRepository } from '../../app/data/repository';
 import { createApp } from '../../app/createApp';
 import { fixtureContent } from './fixtureContent';

@@ -1,4 +1,4 @@
-import { useBrowse } from '../../hooks/useBrowse';
+import { useBrowse } from '../../hooks/library/useBrowse';
 import { dotted } from '../../rules/text';
 import { Browser } from '../Browse/Browser';
 import { monsterRowLook } from './monsterLook';

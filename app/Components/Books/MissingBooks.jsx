@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMissingBooks } from '../../hooks/useMissingBooks';
+import { useMissingBooks } from '../../hooks/library/useMissingBooks';
 import { Notice } from '../Kit';
 
 /** Names the books that a restore could not bring with it. Usually it is nothing. */

@@ -1,6 +1,6 @@
 import { ABILITIES } from '../../rules/abilities';
 import { copiedCr } from '../../rules/boss';
-import { estimateCr } from '../../rules/challenge';
+import { estimateCr } from '../../rules/boss/challenge';
 import terms from '../../rules/terms.json';
 import { signed } from '../../rules/text';
 import { ratedFigures } from '../../services/kinds/boss';

@@ -1,5 +1,5 @@
 import { useFeedback } from '../../hooks/useFeedback';
-import { RATINGS, xpForCr } from '../../rules/crBands';
+import { RATINGS, xpForCr } from '../../rules/boss/crBands';
 import { counted, grouped, signed } from '../../rules/text';
 import { Button, Chip, Chips, Frame, Inline, LiveText, Sheet, Stack, Txt } from '../Kit';
 

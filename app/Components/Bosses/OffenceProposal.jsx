@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
-import { proposeOffence } from '../../rules/offence';
+import { proposeOffence } from '../../rules/boss/offence';
 import { USUAL_LEGENDARY_USES } from '../../rules/statblock/counters';
 import { dotted, readInteger, signed, typedInteger } from '../../rules/text';
 import { Button, Inline, Stack, Txt } from '../Kit';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useRecord } from '../../hooks/useRecords';
 import { showDate } from '../../rules/dates';
-import { opening } from '../../rules/excerpt';
+import { opening } from '../../rules/search/excerpt';
 import { entriesOf } from '../../rules/notes/entries';
 import { gistOf } from '../../rules/notes/reading';
 import { draftIdOf } from '../../rules/records/drafts';

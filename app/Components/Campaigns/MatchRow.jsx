@@ -1,5 +1,5 @@
 import { showDate } from '../../rules/dates';
-import { matchingLine } from '../../rules/excerpt';
+import { matchingLine } from '../../rules/search/excerpt';
 import { capitalised } from '../../rules/text';
 import { RECORD_TYPES } from '../../services/kinds';
 import { markedText, Row } from '../Kit';

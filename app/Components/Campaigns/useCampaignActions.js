@@ -4,7 +4,7 @@ import { describeDelete } from '../../rules/campaigns';
 import { RESTORABLE } from '../../rules/history/wording';
 import { isSample } from '../../rules/sample';
 import { deleteCampaign, renameCampaign, unfinishedIn } from '../../services/campaigns';
-import { summariseCampaign } from '../../services/campaignSummary';
+import { summariseCampaign } from '../../services/campaigns/campaignSummary';
 import { removeSample as removeWholeSample, restoreFight } from '../../store/fightActions';
 import { createProgressStore } from '../../store/progressStore';
 import { useCampaignExport } from '../Backup/useCampaignExport';

@@ -1,6 +1,6 @@
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
-import { groupsOf, markPlayed, moveGroup } from '../../services/groupOrder';
+import { groupsOf, markPlayed, moveGroup } from '../../services/campaigns/groupOrder';
 import { Menu } from '../Kit';
 
 /** Gives `optionsFor(entry)`: the Menu options that place one of a campaign's groups in its order, or fold it away. */

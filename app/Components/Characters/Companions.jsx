@@ -1,7 +1,7 @@
 import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
 import { useFeedback } from '../../hooks/useFeedback';
-import { companionFrom, companionsOf } from '../../services/companions';
+import { companionFrom, companionsOf } from '../../services/parties/companions';
 import { MonsterPicker } from '../Bestiary/MonsterPicker';
 import { Button, Field, Frame, IconButton, Inline, SectionHeader, Segmented, Stack, Txt } from '../Kit';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { parseDice, rollDice } from '../../rules/dice';
-import { describeRoll, withKey } from '../../rules/diceKeys';
+import { describeRoll, withKey } from '../../rules/dice/diceKeys';
 import { Button, Field, IconButton } from '../Kit';
 
 const ROWS = [

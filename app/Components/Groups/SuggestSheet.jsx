@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
-import { ratingsOf } from '../../rules/difficulty';
-import { CREATURE_TYPES } from '../../rules/groups/suggest';
+import { ratingsOf } from '../../rules/group/difficulty';
+import { CREATURE_TYPES } from '../../rules/group/suggest';
 import { countedAs } from '../../rules/plural';
 import terms from '../../rules/terms.json';
 import { capitalised } from '../../rules/text';

@@ -9,7 +9,7 @@ import { compareWithSnapshot, snapshotReader } from '../../store/historyActions'
 import { Notice, SectionHeader, Stack, Txt } from '../Kit';
 import { Changes } from './Changes';
 import { OpenableRows } from './OpenableRows';
-import { useNow } from './useNow';
+import { useNow } from '../../hooks/useNow';
 
 function SinceSnapshot({ name, collection, id }) {
   const app = useApp();

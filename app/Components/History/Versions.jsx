@@ -3,7 +3,7 @@ import { dotted } from '../../rules/text';
 import { Row, Txt } from '../Kit';
 import { Changes } from './Changes';
 import { OpenableRows } from './OpenableRows';
-import { useNow } from './useNow';
+import { useNow } from '../../hooks/useNow';
 
 /** A record's changes, newest first. */
 export function Versions({ history: { entries, createdAt }, openId, onOpen }) {

@@ -1,6 +1,6 @@
 import { useEditor } from '../../hooks/useEditor';
 import { useChildren, useRecord, useRecordStore } from '../../hooks/useRecords';
-import { heldBy, holdersIn, MOST_HELD, withHeld } from '../../rules/holders';
+import { heldBy, holdersIn, MOST_HELD, withHeld } from '../../rules/items/holders';
 import { linkKey } from '../../rules/kinds/link';
 import { inSeatOrder } from '../../rules/party';
 import { holdingForm } from '../../services/items';

@@ -1,4 +1,4 @@
-import { useBrowse } from '../../hooks/useBrowse';
+import { useBrowse } from '../../hooks/library/useBrowse';
 import { Browser } from '../Browse/Browser';
 import { itemRowLook } from './itemLook';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDerived } from '../../hooks/useDerived';
-import { opening } from '../../rules/excerpt';
-import { cardPages, cardParts, cardText, mentionsCurse } from '../../rules/itemCard';
+import { opening } from '../../rules/search/excerpt';
+import { cardPages, cardParts, cardText, mentionsCurse } from '../../rules/items/itemCard';
 import { linesOf, withoutMarkup } from '../../rules/markdown/lines';
 import { PAGE_LINES } from '../../rules/markdown/pages';
 import { dotted } from '../../rules/text';

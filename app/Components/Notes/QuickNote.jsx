@@ -6,7 +6,12 @@ import { isBlank, nextTitle } from '../../rules/notes';
 import { strangerName } from '../../rules/notes/strangers';
 import { logAs, reportError } from '../../services/errors';
 import { tonightsNote } from '../../services/notes';
-import { addQuickNote, dropQuickNote, keepQuickNote, UNSENT_QUICK_NOTE } from '../../services/quickNote';
+import {
+  addQuickNote,
+  dropQuickNote,
+  keepQuickNote,
+  UNSENT_QUICK_NOTE,
+} from '../../services/notes/quickNote';
 import { createStore } from '../../store/createStore';
 import { Button, Chip, Chips, Field, Sheet } from '../Kit';
 

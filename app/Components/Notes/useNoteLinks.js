@@ -4,12 +4,12 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useHub } from '../../hooks/useHub';
 import { useNames } from '../../hooks/useNames';
 import { rollDice } from '../../rules/dice';
-import { describeRoll } from '../../rules/diceKeys';
+import { describeRoll } from '../../rules/dice/diceKeys';
 import { linksIn } from '../../rules/notes/links';
 import { nameKey, tableOf } from '../../rules/notes/names/matching';
 import { weakMemo } from '../../rules/weakMemo';
 import { RECORD_TYPES } from '../../services/kinds';
-import { createPage } from '../../services/pages';
+import { createPage } from '../../services/notes/pages';
 import { Menu } from '../Kit';
 
 const NONE = [];

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useRecordStore } from '../../hooks/useRecords';
 import { logAs } from '../../services/errors';
-import { statBlockOf } from '../../services/pages';
+import { statBlockOf } from '../../services/notes/pages';
 import { Button, Row } from '../Kit';
 import { useRun } from '../Records/useRun';
 

@@ -11,7 +11,7 @@ import {
   renamePage,
   setStatBlock,
   storePage,
-} from '../../services/pages';
+} from '../../services/notes/pages';
 import { MonsterPicker } from '../Bestiary/MonsterPicker';
 import { Confirm, Menu, Prompt } from '../Kit';
 import { useHistoryOption } from '../Records/useHistoryOption';

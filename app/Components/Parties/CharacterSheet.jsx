@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
-import { characterValues, checkCharacterState } from '../../rules/characterForms';
+import { characterValues, checkCharacterState } from '../../rules/party/characterForms';
 import { DEADLY_EXHAUSTION } from '../../rules/combat/conditions';
-import { CONDITIONS } from '../../rules/conditionText';
+import { CONDITIONS } from '../../rules/reference/conditionText';
 import { DAMAGE_TYPES } from '../../rules/statblock/defences';
 import { capitalised, readInteger } from '../../rules/text';
 import { reportError } from '../../services/errors';

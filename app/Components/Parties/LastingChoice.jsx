@@ -2,7 +2,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { conditionNamed } from '../../rules/combat/conditions';
 import { ENDS_WITH_FIGHT } from '../../rules/combat/effects/lasting';
 import { conditionName } from '../../rules/combat/effects/schema';
-import { CONDITIONS } from '../../rules/conditionText';
+import { CONDITIONS } from '../../rules/reference/conditionText';
 import { parseOrThrow } from '../../rules/records/forms';
 import { Refusal } from '../../rules/refusal';
 import { Chip, Chips, Prompt, SectionHeader } from '../Kit';

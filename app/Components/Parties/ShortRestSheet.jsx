@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { checkHealing } from '../../rules/characterForms';
+import { checkHealing } from '../../rules/party/characterForms';
 import { describeHealth, isWounded } from '../../rules/party';
 import { Button, Inline, NumberField, Sheet, Stack, Txt } from '../Kit';
 

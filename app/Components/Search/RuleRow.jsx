@@ -1,5 +1,5 @@
 import { useFeedback } from '../../hooks/useFeedback';
-import { matchingLine, opening } from '../../rules/excerpt';
+import { matchingLine, opening } from '../../rules/search/excerpt';
 import { linesOf } from '../../rules/notes';
 import { markedText, Row, Sheet } from '../Kit';
 import { Markdown } from '../Kit/Markdown';

@@ -1,5 +1,5 @@
 import { useDeferredValue, useLayoutEffect, useRef } from 'react';
-import { useSearchEverything } from '../../hooks/useSearchEverything';
+import { useSearchEverything } from '../../hooks/library/useSearchEverything';
 import { Empty, LiveText, Scroll } from '../Kit';
 import { NO_MATCH } from '../Records/SearchSheet';
 import { CatalogueSection, RecordSection, RuleSection } from './sections';

@@ -1,4 +1,4 @@
-import { useEntry } from '../../hooks/useEntry';
+import { useEntry } from '../../hooks/library/useEntry';
 import { describeSpell } from '../../rules/spells/spellCard';
 import { dotted } from '../../rules/text';
 import { Sheet, Txt } from '../Kit';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatRange } from '../../rules/critTables';
+import { formatRange } from '../../rules/dice/critTables';
 import { DISPLAY_GROWTH, GAP, RADIUS } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { Frame, Icon, Txt } from '../Kit';

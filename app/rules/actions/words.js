@@ -1,5 +1,5 @@
 // The game's vocabulary. Names in capitals are regex sources for lower-case text.
-import { CONDITIONS } from '../conditionText';
+import { CONDITIONS } from '../reference/conditionText';
 import terms from '../terms.json';
 
 const NUMBERS = [

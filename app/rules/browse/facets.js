@@ -1,4 +1,4 @@
-import { crValue, RATINGS } from '../crBands';
+import { crValue, RATINGS } from '../boss/crBands';
 import { EDITIONS } from '../edition';
 import { RARITIES } from '../items';
 import { levelText } from '../spells/spellCard';

@@ -1,5 +1,5 @@
 // What a combatant's conditions mean. They follow from its effects: see `effects.js`.
-import { CONDITIONS } from '../conditionText';
+import { CONDITIONS } from '../reference/conditionText';
 import { fold } from '../text';
 
 export const CONCENTRATING = 'Concentrating';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ABILITIES } from '../abilities';
 import { bossBlock, bossRow } from '../boss';
-import { RATINGS } from '../crBands';
+import { RATINGS } from '../boss/crBands';
 import { LIMITS } from '../limits';
 import * as f from '../records/fields';
 

@@ -8,7 +8,7 @@ const schemaFor = (types) =>
     campaignId: f.id('Campaign'),
     entityType: f.oneOf('Link type', types),
     entityId: f.id('Linked id'),
-    /** Who holds an item, and how many: "Aria ×2, Borin". See `rules/holders.js`. */
+    /** Who holds an item, and how many: "Aria ×2, Borin". See `rules/items/holders.js`. */
     holder: f.line('Holder'),
     remark: f.text('Remark'),
     /** Its place among the campaign's links of that type. */

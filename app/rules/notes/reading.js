@@ -1,5 +1,5 @@
 // A note as the blocks of its reading view. Each is short, so a long note draws only what shows.
-import { opening } from '../excerpt';
+import { opening } from '../search/excerpt';
 import { isBlank, linesOf, withoutMarkup } from '../markdown/lines';
 import { cutToFit, joinUnits, unitsOf } from '../markdown/units';
 import { NOTE_SECTIONS } from '../notes';

@@ -1,6 +1,6 @@
 import { WEAPON_TYPES, typesIn } from '../actions/words';
 import terms from '../terms.json';
-import { CONDITIONS } from '../conditionText';
+import { CONDITIONS } from '../reference/conditionText';
 
 export const DAMAGE_TYPES = terms.damageTypes;
 

@@ -1,4 +1,4 @@
-import { crValue } from '../crBands';
+import { crValue } from '../boss/crBands';
 import { SIGN } from '../dice';
 import terms from '../terms.json';
 import { capitalised, grouped, signed } from '../text';

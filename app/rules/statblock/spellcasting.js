@@ -1,6 +1,6 @@
 import { MAX_TEXT, sentencesOf, unmarked } from '../actions/sentences';
 import { ABILITY, pattern } from '../actions/words';
-import { crValue } from '../crBands';
+import { crValue } from '../boss/crBands';
 import { SIGN, parseBonus } from '../dice';
 import { readListedSpell, readSpellList } from '../spells/spellLists';
 import { proficiencyBonus } from './layout';

@@ -1,5 +1,5 @@
 // A group's loot is text, one thing a line: "2 Potions of Healing", "120 gp", "A map: leads to the vault".
-import { readCountAfter } from '../holders';
+import { readCountAfter } from '../items/holders';
 import { linesOf, LIST_MARK } from '../markdown/lines';
 import { withoutSecrets } from '../notes/secrets';
 import { countedAs, pluralOf } from '../plural';

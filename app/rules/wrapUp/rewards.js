@@ -1,7 +1,7 @@
 // A night is what there is to wrap up: `{ campaignId, at, fights, party, characters, loot }`, with loot by fight.
 // Choices are what the user has changed on the sheet. Whatever is left alone follows from the night.
 import { isDefeated, summarise, summaryText } from '../combat/summary';
-import { showHolders } from '../holders';
+import { showHolders } from '../items/holders';
 import { living } from '../party';
 import * as f from '../records/fields';
 import { grouped, readInteger } from '../text';

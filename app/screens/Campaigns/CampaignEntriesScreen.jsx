@@ -10,7 +10,7 @@ import { useRecordStore } from '../../hooks/useRecords';
 import { linesOf } from '../../rules/notes';
 import { matchedWords, search } from '../../rules/search/search';
 import { RECORD_TYPES } from '../../services/kinds';
-import { pageEntries } from '../../services/names';
+import { pageEntries } from '../../services/notes/names';
 
 const NOTHING_TYPED = {
   icon: 'magnify',

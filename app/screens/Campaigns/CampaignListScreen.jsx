@@ -7,7 +7,7 @@ import { useNewCampaign } from '../../Components/Records/useNewCampaign';
 import { Button, Empty, Inline, Screen } from '../../Components/Kit';
 import { useDerived } from '../../hooks/useDerived';
 import { useFeedback } from '../../hooks/useFeedback';
-import { campaignSummaries } from '../../services/campaignSummary';
+import { campaignSummaries } from '../../services/campaigns/campaignSummary';
 import { addSample } from '../../services/sample';
 import { GAP, GUTTER } from '../../theme/metrics';
 

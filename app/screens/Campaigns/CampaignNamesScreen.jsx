@@ -21,8 +21,8 @@ import { useRecord, useRecordStore } from '../../hooks/useRecords';
 import { useSearch } from '../../hooks/useSearch';
 import { gistOf } from '../../rules/notes/reading';
 import { byName } from '../../rules/text';
-import { pageEntries } from '../../services/names';
-import { createPage } from '../../services/pages';
+import { pageEntries } from '../../services/notes/names';
+import { createPage } from '../../services/notes/pages';
 
 const SORTS = [
   { value: null, title: 'All' },

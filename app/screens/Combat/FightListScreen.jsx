@@ -1,4 +1,4 @@
-import { useNow } from '../../Components/History/useNow';
+import { useNow } from '../../hooks/useNow';
 import { Badge, Button, Empty, IconButton, List, Row, Screen } from '../../Components/Kit';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightLauncher } from '../../hooks/useFightLauncher';

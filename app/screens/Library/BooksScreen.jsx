@@ -1,6 +1,6 @@
 import { Button, Confirm, Row, RowAction, Screen, SectionHeader, Txt, Well } from '../../Components/Kit';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useMissingBooks } from '../../hooks/useMissingBooks';
+import { useMissingBooks } from '../../hooks/library/useMissingBooks';
 import { useRecordStore, useSettings } from '../../hooks/useRecords';
 import { BOOK_ABOVE, describeBook } from '../../rules/books';
 import { dotted } from '../../rules/text';

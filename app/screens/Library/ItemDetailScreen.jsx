@@ -5,7 +5,7 @@ import { ItemText } from '../../Components/Items/ItemText';
 import { ShareItem } from '../../Components/Items/ShareItem';
 import { Button, IconButton, Inline } from '../../Components/Kit';
 import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
-import { useEntry } from '../../hooks/useEntry';
+import { useEntry } from '../../hooks/library/useEntry';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordStore } from '../../hooks/useRecords';
 import { pairId } from '../../rules/edition';

@@ -2,7 +2,7 @@ import { EntryScreen } from '../../Components/Browse/EntryScreen';
 import { Frame, IconButton, Txt } from '../../Components/Kit';
 import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
 import { SpellText } from '../../Components/Spells/SpellText';
-import { useEntry } from '../../hooks/useEntry';
+import { useEntry } from '../../hooks/library/useEntry';
 import { describeSpell } from '../../rules/spells/spellCard';
 
 const MISSING = { title: 'This spell isn’t here', text: 'It was deleted, or its book was removed.' };

@@ -1,7 +1,7 @@
 import { Browser } from '../../Components/Browse/Browser';
 import { Screen } from '../../Components/Kit';
 import { spellRowLook } from '../../Components/Spells/spellLook';
-import { useBrowse } from '../../hooks/useBrowse';
+import { useBrowse } from '../../hooks/library/useBrowse';
 import { useEdition } from '../../hooks/useRecords';
 
 export function SpellListScreen({ navigation, route: { params = {} } }) {

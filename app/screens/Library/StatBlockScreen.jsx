@@ -3,7 +3,7 @@ import { useAddToFight } from '../../Components/Bestiary/useAddToFight';
 import { EntryScreen } from '../../Components/Browse/EntryScreen';
 import { AddToGroup } from '../../Components/Groups/AddToGroup';
 import { Button, Inline, LinkButton } from '../../Components/Kit';
-import { useEntry } from '../../hooks/useEntry';
+import { useEntry } from '../../hooks/library/useEntry';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useEdition } from '../../hooks/useRecords';
 import { copyAsBoss } from '../../services/bosses';

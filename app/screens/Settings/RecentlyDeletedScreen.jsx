@@ -1,5 +1,5 @@
 import { DeletedSheet } from '../../Components/History/DeletedSheet';
-import { useNow } from '../../Components/History/useNow';
+import { useNow } from '../../hooks/useNow';
 import { Button, Confirm, Empty, LinkButton, Row, Screen, WellList } from '../../Components/Kit';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useStoredData } from '../../hooks/useStoredData';

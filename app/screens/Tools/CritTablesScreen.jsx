@@ -12,7 +12,7 @@ import {
 } from '../../Components/Kit';
 import { CritRow } from '../../Components/Tools/CritRow';
 import { useCritRoll } from '../../hooks/useCritRoll';
-import { CRIT_TABLES, critRows } from '../../rules/critTables';
+import { CRIT_TABLES, critRows } from '../../rules/dice/critTables';
 import { GAP } from '../../theme/metrics';
 import { motionIsReduced } from '../../theme/motion';
 

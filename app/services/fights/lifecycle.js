@@ -18,7 +18,7 @@ import {
   oldHistoryChanges,
   readFight,
 } from './storage';
-import { playedChanges } from '../groupOrder';
+import { playedChanges } from '../campaigns/groupOrder';
 import { campaignParty } from '../parties';
 
 /** A setup that nobody has touched is not worth keeping once another fight takes its place. */

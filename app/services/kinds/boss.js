@@ -1,7 +1,7 @@
 import { ABILITIES } from '../../rules/abilities';
 import { BOSS_LINES, BOSS_SECTIONS, describeBoss, RATED_FIGURES } from '../../rules/boss';
-import { cardFromMonster } from '../../rules/bossCopy';
-import { estimateCr } from '../../rules/challenge';
+import { cardFromMonster } from '../../rules/boss/bossCopy';
+import { estimateCr } from '../../rules/boss/challenge';
 import { bossKind } from '../../rules/kinds/boss';
 import { save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createTestApp } from '../../support/testApp';
 import { browseEntries, setEditionOverride } from '../../../app/services/browse';
-import { crValue, RATINGS } from '../../../app/rules/crBands';
+import { crValue, RATINGS } from '../../../app/rules/boss/crBands';
 import { facetValues, filterEntries, sortEntries, toEntry } from '../../../app/rules/browse/entries';
 import { facetsOf } from '../../../app/rules/browse/facets';
 import { search } from '../../../app/rules/search/search';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { showDate } from '../../../app/rules/dates';
-import { matchingLine, opening } from '../../../app/rules/excerpt';
+import { matchingLine, opening } from '../../../app/rules/search/excerpt';
 import { latestPlanned, newestFirst, nextTitle } from '../../../app/rules/notes';
 import { fold } from '../../../app/rules/text';
 import { monthAfter, weeksOf } from '../../../app/rules/notes/calendar';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useApp } from '../../../hooks/useApp';
-import { CRIT_TABLES, PERCENTILE_SIDES, findCritRow, parsePercentile } from '../../../rules/critTables';
+import { CRIT_TABLES, PERCENTILE_SIDES, findCritRow, parsePercentile } from '../../../rules/dice/critTables';
 import { Button, Field, Sheet } from '../../Kit';
 import { CritRow } from '../../Tools/CritRow';
 

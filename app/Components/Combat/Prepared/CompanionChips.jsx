@@ -2,7 +2,7 @@ import { useDerived } from '../../../hooks/useDerived';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { isCharacter } from '../../../rules/combat/fight';
 import { canTakeForm } from '../../../rules/combat/forms';
-import { companionsOf } from '../../../services/companions';
+import { companionsOf } from '../../../services/parties/companions';
 import { shapeOfLine } from '../../../services/fights/commands';
 import { describeMissing } from '../../../services/fights/recruiting';
 import { addToFight } from '../../../store/fightActions';

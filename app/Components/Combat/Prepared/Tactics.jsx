@@ -3,7 +3,7 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useFight } from '../../../hooks/useFight';
 import { useRecordStore } from '../../../hooks/useRecords';
 import { waveName } from '../../../rules/combat/waves';
-import { opening } from '../../../rules/excerpt';
+import { opening } from '../../../rules/search/excerpt';
 import { dotted } from '../../../rules/text';
 import { TOUCH } from '../../../theme/metrics';
 import { Button, Frame, Icon, Row, SectionHeader, Sheet, Tap, Txt, Well } from '../../Kit';

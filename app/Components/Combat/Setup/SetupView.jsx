@@ -4,7 +4,7 @@ import { useScreenBack } from '../../../hooks/useBack';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useEndedBefore, useFightActions, useFightCampaign, useFightState } from '../../../hooks/useFight';
 import { foesOf, isCharacter } from '../../../rules/combat/fight';
-import { rateEncounter } from '../../../rules/difficulty';
+import { rateEncounter } from '../../../rules/group/difficulty';
 import { creatureXps } from '../../../rules/group';
 import { capitalised, dotted, grouped } from '../../../rules/text';
 import { Button, Empty, Inline, Menu, Notice, Screen, Scroll } from '../../Kit';

@@ -10,7 +10,7 @@ import {
 import { describeEffect } from '../../../rules/combat/effects/words';
 import { findIn } from '../../../rules/combat/fight';
 import { namesOf } from '../../../rules/combat/logWords';
-import { conditionRule } from '../../../rules/conditionText';
+import { conditionRule } from '../../../rules/reference/conditionText';
 import { dotted } from '../../../rules/text';
 import { Button, Inline, LinkButton, Notice, Stack, Sheet, Stepper, Txt } from '../../Kit';
 

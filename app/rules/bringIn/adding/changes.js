@@ -1,5 +1,5 @@
 import { bookEntryCopy } from '../../books';
-import { estimateCr } from '../../challenge';
+import { estimateCr } from '../../boss/challenge';
 import { ms } from '../../dates';
 import { COLLECTIONS } from '../../kinds';
 import { LIMITS } from '../../limits';

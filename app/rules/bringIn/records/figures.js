@@ -1,4 +1,4 @@
-import { RATINGS } from '../../crBands';
+import { RATINGS } from '../../boss/crBands';
 import { asInteger, asText, lookUp, quoted } from '../values';
 
 /** A figure within its range. Otherwise `fallback`, with a sentence in `doubts` that says so. */

@@ -1,4 +1,4 @@
-import { CONDITIONS } from '../../conditionText';
+import { CONDITIONS } from '../../reference/conditionText';
 import { joined } from '../values';
 import { takeAbilities } from './abilities';
 import { unwrap } from './lines';

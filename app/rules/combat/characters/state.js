@@ -1,5 +1,5 @@
 // A character as a row of a fight and as a record of a party are two shapes of one state.
-import { CONDITIONS } from '../../conditionText';
+import { CONDITIONS } from '../../reference/conditionText';
 import { pick } from '../../equal';
 import { currentHp, currentMaxHp, stateOf } from '../../party';
 import { DAMAGE_TYPES } from '../../statblock/defences';

@@ -1,4 +1,4 @@
-import { excerptAt, opening } from '../../excerpt';
+import { excerptAt, opening } from '../../search/excerpt';
 import { withoutMarkup } from '../../markdown/lines';
 import { NOTE_SECTIONS } from '../../notes';
 import { capitalised, fold } from '../../text';

@@ -1,5 +1,0 @@
-import { useState } from 'react';
-import { useApp } from '../../hooks/useApp';
-
-/** The time at which a screen opened, for saying "Today". */
-export const useNow = () => useState(useApp().now)[0];

@@ -1,0 +1,42 @@
+// Who holds a campaign's item is one line of text, as people type it: "Aria ×2, Borin".
+import { fold } from '../text';
+
+export const MOST_HELD = 9999;
+
+const COUNT_AFTER = /^(.+?)(?:\s*×\s*|\s+x\s*|\s*\()(\d{1,4})\)?$/i;
+
+/** "Aria ×2", "Aria x2" or "Aria (2)" as `{ name, qty }`. */
+export function readCountAfter(text) {
+  const [, name = text, qty = 1] = COUNT_AFTER.exec(text) ?? [];
+  return { name, qty: Number(qty) };
+}
+
+export const holdersIn = (text) =>
+  text
+    .split(',')
+    .map((piece) => piece.trim())
+    .filter(Boolean)
+    .map(readCountAfter);
+
+export const showHolders = (holders) =>
+  holders.map(({ name, qty }) => (qty === 1 ? name : `${name} ×${qty}`)).join(', ');
+
+/** A comma would make two holders of "Aria, the Bold". */
+const asHolder = (name) => name.replace(/\s*,\s*/g, ' ');
+
+const isHolder = (name) => (holder) => fold(holder.name) === fold(asHolder(name));
+
+export const heldBy = (text, name) => holdersIn(text).find(isHolder(name))?.qty ?? 0;
+
+/** The line with one holder's count set. Everyone else keeps what they have. */
+export function withHeld(text, name, qty) {
+  const holders = holdersIn(text);
+  const held = holders.find(isHolder(name)) ?? { name: asHolder(name) };
+  const all = holders.includes(held) ? holders : [...holders, held];
+  const counted = all.map((each) => (each === held ? { ...held, qty: Math.min(qty, MOST_HELD) } : each));
+  return showHolders(counted.filter((each) => each.qty > 0));
+}
+
+/** The line after each of `shares`, which are `{ name, qty }`, has been handed over. */
+export const withGiven = (text, shares) =>
+  shares.reduce((line, { name, qty }) => withHeld(line, name, heldBy(line, name) + qty), text);

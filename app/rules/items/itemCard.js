@@ -1,0 +1,106 @@
+import { headingLevel, isBlank, linesOf } from '../markdown/lines';
+import { paginate } from '../markdown/pages';
+import { joinUnits, unitsOf } from '../markdown/units';
+import { withoutSecrets } from '../notes/secrets';
+
+// What goes on an item's card, which players see.
+
+/** "Curse." or "Cursed:" as a label, with any emphasis, at the start of a line or of a sentence. */
+const CURSE_LABEL =
+  /^[\s>#*_•-]*(?:the )?curse[ds]?(?: of [^.:*_]{1,40})?(?:[*_]{2}|[*_\s]*(?:[.:!(–—]|- |$))|(?<=[.!?)] )[*_]*Cursed?[*_]*[.:]/i;
+/** A property begins. A table's caption or a note still belongs to what came before. */
+const LABEL = /^(?:#+ .*|[*_]{2,3}(?![*_]|Table|Note)[^*_]+(?:[.:][*_]+|[*_]+[.:]))/;
+/** A label that names a step in a curse's course, or its end. */
+const STEP =
+  /\d|\b(?:stage|phase|step|level|degree|tier|day|night|week|first|second|third|fourth|final|last|onset|symptom|effect|progress|trigger|drawback|cure|curing|remov|break|lift|ending|escalat)/i;
+const HAS_STEPS = /\b(?:stages|phases|steps|following|follows)\b|:[\s*_]*$/i;
+
+/** Words that give away a curse on the item or its bearer, not one that it lays on others. */
+const TELLTALE =
+  /\b(?:(?:it|this(?: \w+){1,2}) is|it['’]s)(?: also| \w+ly)? [*_]*cursed\b|\byou remain [*_]*cursed\b|\b(?:result of|frees you from) the curse\b/i;
+/** An unlabelled curse usually opens with the bearer's saving throw. */
+const BEARERS_SAVE = /\byou must (?:succeed|make)\b/i;
+/** How often the item's own power can be used, which may follow an unlabelled curse. */
+const USAGE_LIMIT =
+  /(?<=^|[.!?] )(?:Once you(?: have|['’]ve)? use|[^.!?]{1,60} regains [^.!?]{1,40} charges)[^.!?]*[.!?]$/;
+
+export const mentionsCurse = (text) => /curse/i.test(text);
+
+/** Where a curse begins in a line, or -1: at its label, or else at the first sentence that belongs to it. */
+function curseStart(line) {
+  const starts = [line.search(CURSE_LABEL)];
+  if (starts[0] !== 0 && TELLTALE.test(line)) {
+    const first = Math.min(
+      ...[TELLTALE, BEARERS_SAVE].map((words) => line.search(words)).filter((at) => at >= 0),
+    );
+    const stop = Math.max(...['. ', '! ', '? '].map((end) => line.lastIndexOf(end, first)));
+    starts.push(stop < 0 ? 0 : stop + 2);
+  }
+  const found = starts.filter((at) => at >= 0);
+  return found.length ? Math.min(...found) : -1;
+}
+
+/** A heading outranks bold italic, and that outranks bold. */
+const rankOf = (line) => (headingLevel(line) ? 10 - headingLevel(line) : /^[*_]*/.exec(line)[0].length);
+
+/** Whether a line opens a property that is no part of the curse that began with `opening`. */
+function endsCurse(line, opening) {
+  const [label] = LABEL.exec(line) ?? [];
+  if (!label || STEP.test(label) || mentionsCurse(line)) return false;
+  return rankOf(line) > rankOf(opening) || (rankOf(line) === rankOf(opening) && !HAS_STEPS.test(opening));
+}
+
+/** A line as `[text, cursed]` pieces, given where a curse starts in it. */
+function cutAtCurse(line, start) {
+  const limit = CURSE_LABEL.test(line) ? null : USAGE_LIMIT.exec(line);
+  const end = limit?.index > start && !mentionsCurse(limit[0]) ? limit.index : line.length;
+  return [
+    [line.slice(0, start), false],
+    [line.slice(start, end), true],
+    [line.slice(end), false],
+  ];
+}
+
+/**
+ * A description as the parts that can each be switched, `{ text, cursed, glue }`: its paragraphs, cut where a curse
+ * begins or ends. `glue` joins a part to the one before. A "Secret:" is not among them.
+ */
+export function cardParts(description) {
+  const parts = [];
+  let [opening, glue] = [null, '\n\n'];
+  for (const line of linesOf(withoutSecrets(description))) {
+    if (isBlank(line)) {
+      glue = '\n\n';
+      continue;
+    }
+    if (opening !== null && endsCurse(line, opening)) opening = null;
+    const start = opening === null ? curseStart(line) : -1;
+    if (start >= 0) opening = line.slice(start);
+    const pieces = start < 0 ? [[line, opening !== null]] : cutAtCurse(line, start);
+    for (const [text, cursed] of pieces.filter(([piece]) => !isBlank(piece))) {
+      const last = parts.at(-1);
+      if (glue === '\n' && last.cursed === cursed && !LABEL.test(text)) last.text += `\n${text.trimEnd()}`;
+      else parts.push({ text: text.trimEnd(), cursed, glue });
+      glue = ' ';
+    }
+    glue = '\n';
+  }
+  return parts;
+}
+
+/** The parts for which `isShown(part, at)`, as Markdown. */
+export function cardText(parts, isShown) {
+  let [text, glue] = ['', ''];
+  parts.forEach((part, at) => {
+    // A hidden part may have been the start of a paragraph.
+    if (part.glue.length > glue.length || glue === ' ') glue = part.glue;
+    if (isShown(part, at)) [text, glue] = [text + glue + part.text, ''];
+  });
+  return text.trim();
+}
+
+export const withoutCurse = (description) => cardText(cardParts(description), ({ cursed }) => !cursed);
+
+/** Markdown as the pages of a card, of about `lines` lines. There is always one page. */
+export const cardPages = (markdown, lines) =>
+  isBlank(markdown) ? [''] : paginate(unitsOf(markdown), lines).map(joinUnits);
