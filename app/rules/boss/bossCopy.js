@@ -1,4 +1,4 @@
-import { BOSS_LINES } from '.';
+import { BOSS_LINES } from '../boss';
 import { pick } from '../equal';
 import { proposeOffence } from './offence';
 import { abilityModifier } from '../statblock/rollable';

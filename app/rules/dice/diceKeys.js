@@ -1,5 +1,5 @@
 // Typing a sum of dice on the app's own keys.
-import { formatDice } from '.';
+import { formatDice } from '../dice';
 import { signed } from '../text';
 
 const LAST_DIE = /(\d*)d(\d+)$/i;

@@ -1,7 +1,7 @@
 import { inNameOrder } from '../combat/effects/lasting';
 import { changedKeys, pick } from '../equal';
 import { LIMITS } from '../limits';
-import { currentHp, currentMaxHp, withExhaustedMaximum } from '.';
+import { currentHp, currentMaxHp, withExhaustedMaximum } from '../party';
 import * as f from '../records/fields';
 import { checkForm } from '../records/forms';
 import { readInteger } from '../text';

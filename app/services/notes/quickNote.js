@@ -1,6 +1,6 @@
 import { asSecret, withoutSecrets } from '../../rules/notes/secrets';
 import { remove, setDeviceValue } from '../../rules/records/changes';
-import { loadTonight, tonightChanges } from '.';
+import { loadTonight, tonightChanges } from '../notes';
 
 /** A quick note that is being typed, as `{ text, secret, stranger }`. It outlasts the app being closed. */
 export const UNSENT_QUICK_NOTE = 'quickNote';
