@@ -23,12 +23,13 @@ export function useProposal(use) {
   const [{ dieFor, throws }, setDice] = useState(() => ({ dieFor: createThrows(die), throws: 1 }));
   const [decisions, setDecisions] = useState(() => noDecisions(use.targets));
   const isHere = fight && use.actorIds.every((id) => findIn(fight, id));
+  const result = isHere ? resolveUse(fight, use, decisions, { creatureOf, dieFor }) : null;
   return {
     fight,
     creatureOf,
     decisions,
     throws,
-    result: isHere ? resolveUse(fight, use, decisions, { creatureOf, dieFor }) : null,
+    result,
     decide: (fields) => setDecisions((old) => ({ ...old, ...fields })),
     decideOn: (map, key, value) =>
       setDecisions((old) => ({
@@ -37,7 +38,7 @@ export function useProposal(use) {
       })),
     rollAgain() {
       setDice({ dieFor: createThrows(die), throws: throws + 1 });
-      setDecisions(withoutRolls);
+      setDecisions((old) => withoutRolls(old, result));
     },
   };
 }

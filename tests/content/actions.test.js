@@ -58,7 +58,7 @@ test('95% of the spells that damage or heal a target resolve', () => {
   const named = spells.filter(({ description }) => namesAnAmount.test(description));
   const resolves = (spell) =>
     stepsOf(readSpell(spell, CASTER)).some(
-      ({ kind, parts, ongoing }) => parts?.length || ongoing || kind === 'heal',
+      ({ kind, ongoing }) => kind === 'damage' || ongoing || kind === 'heal',
     );
   share('Spells that name damage or healing', named, resolves);
   expect(
@@ -84,6 +84,12 @@ describeFull('readings checked against their text', () => {
     ['srd-2014:adult-red-dragon', 'Multiattack', '1 Frightful Presence, 1 Bite, 2 Claw'],
     ['srd-2024:adult-red-dragon', 'Multiattack', '3 Rend | swap 1 any for Scorching Ray x1'],
     ['srd-2024:adult-red-dragon', 'Pounce', '1 Rend'],
+    ['tob2:culicoid', 'Proboscis', 'melee +9 {2d8+5 piercing + 2d6 poison, con 16 {Poisoned 10 rounds}}'],
+    [
+      'srd-2014:gelatinous-cube',
+      'Engulf',
+      "dex 12 {3d6 acid, Engulfed+Restrained <6d6 acid at source's start>}",
+    ],
     ['srd-2014:vampire', 'Unarmed Strike 2', '1 Unarmed Strike'],
     ['srd-2014:vampire', 'Bite', 'melee +9 {1d6+4 piercing + 3d6 necrotic, drain necrotic, siphon necrotic}'],
     ['srd-2024:gorgon', 'Petrifying Breath', 'con 15 {Restrained <con 15 once at end {Petrified}>}'],
@@ -115,6 +121,14 @@ describeFull('readings checked against their text', () => {
   });
 
   test.each([
+    ['srd-2014:teleport', true],
+    ['srd-2024:find-steed', true],
+    ['srd-2024:prismatic-spray', false],
+  ])('casting %s runs none of its choices: %s', (id, waits) => {
+    expect(readSpell(spells.find((each) => each.id === id)).waits).toBe(waits);
+  });
+
+  test.each([
     ['srd-2024:fireball', 5, 'dex 15 {10d6 fire} half'],
     ['srd-2024:cone-of-cold', 5, 'con 15 {8d8 cold} half'],
     ['srd-2024:harm', 6, 'con 15 {14d6 necrotic, drain necrotic} half'],
@@ -126,7 +140,17 @@ describeFull('readings checked against their text', () => {
     ['srd-2024:arcane-hand', 6, 'Clenched Fist: melee +7 {7d8 force}'],
     ['srd-2024:wall-of-ice', 7, 'dex 15 {12d6 cold} half | Later: con 15 {6d6 cold} half'],
     ['srd-2024:prismatic-spray', 7, 'Indigo: dex 15'],
-    ['srd-2024:power-word-kill', 9, '[off: Otherwise'],
+    ['srd-2024:power-word-kill', 9, 'fewer] dies, 12d12 psychic'],
+    ['srd-2014:hold-monster', 5, 'wis 15 {Paralyzed 10 rounds <wis 15 at end>}'],
+    ['srd-2014:arcane-sword', 7, '{3d10 force}'],
+    ['srd-2014:faithful-hound', 4, 'melee +7 {4d8 piercing}'],
+    ['srd-2024:searing-smite', 1, '1d6 fire | Later'],
+    ['srd-2024:summon-dragon', 6, 'Rend: melee +7 {1d6+10 piercing}'],
+    ['srd-2024:banishment', 4, 'Incapacitated 10 rounds'],
+    ['srd-2024:command', 1, 'Grovel: wis 15 {Prone}'],
+    ['srd-2024:holy-aura', 8, 'self Holy Aura'],
+    ['srd-2024:hex', 2, 'Hex "for as long as its level says"'],
+    ['srd-2024:phantasmal-killer', 5, '<wis 15 at end {5d10 psychic}>'],
   ])('%s at level %d', (id, castLevel, expected) => {
     const spell = spells.find((each) => each.id === id);
     expect(describeAction(readSpell(spell, { ...CASTER, castLevel }))).toContain(expected);

@@ -4,7 +4,9 @@ import { formatDice } from '../../app/rules/dice';
 const words = (...parts) => parts.filter(Boolean).join(' ');
 const amounts = (parts) =>
   parts.map(({ dice, type, types }) => words(formatDice(dice), type ?? types?.join('/'))).join(' + ');
-const guard = (when) => when && `[${when.assumed ? 'on' : 'off'}: ${when.text}]`;
+const guard = (when) =>
+  when &&
+  `[${when.assumed ? 'on' : 'off'}${when.hits ? ` after ${when.hits.count} hits` : ''}: ${when.text}]`;
 const within = (steps) => `{${describeSteps(steps)}}`;
 const save = ({ abilities, dc }) => `${abilities.join('/')} ${dc}`;
 
@@ -27,17 +29,19 @@ const STEPS = {
     ),
   heal: ({ dice }) => `heal ${dice ? formatDice(dice) : 'all'}`,
   tempHp: ({ dice }) => `temp ${formatDice(dice)}`,
-  drain: ({ type }) => words('drain', type),
+  slay: () => 'dies',
+  drain: ({ type, half }) => words('drain', half && 'half', type),
   siphon: ({ type, temporary, half }) => words('siphon', half && 'half', type, temporary && 'temp'),
-  effect: ({ name, conditions, duration, escapeDc, ongoing, repeatSave: repeat }) =>
+  effect: ({ name, conditions, alternative, duration, escapeDc, ongoing, repeatSave: repeat }) =>
     words(
       [...new Set([name, ...conditions])].join('+'),
+      alternative && `or ${alternative}`,
       lasting(duration),
       escapeDc && `escape ${escapeDc}`,
       ongoing &&
         `<${amounts(ongoing.parts)} at ${ongoing.of}'s ${ongoing.once ? 'next ' : ''}${ongoing.edge}>`,
       repeat &&
-        `<${words(save(repeat), repeat.once ? 'once at' : 'at', repeat.edge, repeat.fail.length && within(repeat.fail))}>`,
+        `<${words(save(repeat), repeat.edge && `${repeat.once ? 'once at' : 'at'} ${repeat.edge}`, repeat.onDamage && `when hurt (${repeat.onDamage})`, repeat.fail.length && within(repeat.fail))}>`,
     ),
 };
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFight, useFightActions } from '../../hooks/useFight';
 import { answerTo, waitingSaves } from '../../rules/combat/effects/saves';
-import { effectName, saveName } from '../../rules/combat/effects/words';
+import { saveQuestion } from '../../rules/combat/effects/words';
 import { hasStatBlock } from '../../rules/combat/fight';
 import { rollWaitingSave } from '../../services/fights/effects';
 import { Button, Frame, Inline, LiveText } from '../Kit';
@@ -15,9 +15,7 @@ export function SavePrompts() {
   const [save, ...others] = waitingSaves(fight);
   if (!save) return null;
   const { combatant, ability, dc, effect } = save;
-  const question = effect
-    ? `${saveName(save)} against ${effectName(effect)}`
-    : `concentration save, DC ${dc}`;
+  const question = effect ? saveQuestion(effect) : `concentration save, DC ${dc}`;
 
   async function roll() {
     const command = await run(rollWaitingSave, save, fight.encounter.edition);

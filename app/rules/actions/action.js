@@ -64,9 +64,18 @@ export function readAction(name, text, source = {}) {
     clean.slice(title.index + title[0].length, titles[at + 1]?.index).trim(),
   );
   const saves = bodies.map((body) => (opensWithResult(body) ? named : null));
+  const undecided = action.steps.find(
+    ({ kind, fail }) => kind === 'save' && fail.every(({ conditions }) => conditions?.length === 0),
+  );
   const choices = titles.map(([, title], at) => {
     const choice = readBody(title, bodies[at], source, saves[at]);
-    return saves[at] ? { ...choice, targets: action.targets } : choice;
+    if (saves[at]) return { ...choice, targets: action.targets };
+    // After "…must save or suffer one of these", a choice that only afflicts is what the failure brings.
+    const isFailure =
+      undecided && choice.steps.length > 0 && choice.steps.every(({ kind }) => kind === 'effect');
+    return isFailure
+      ? { ...choice, steps: [{ ...undecided, fail: choice.steps }], targets: action.targets }
+      : choice;
   });
   if (choices.every(({ steps }) => steps.length === 0)) {
     return { ...action, unread: [...action.unread, ...titles.map(([words], at) => words + bodies[at])] };

@@ -13,6 +13,7 @@ const IS_STATE = pattern`^${STATE}`;
 const BECOMES = pattern`^(?:(?:is|are|be|becomes?|becoming|being|falls?|falling|lands?|turns|ha(?:s|ve) the|gains? the) )?
   (?:(?:also|then|magically|knocked|rendered|struck) )*
   (${NAMED}(?:(?:,? and|,) (?:knocked )?${NAMED}){0,6})(?: conditions?)?(?! (?:or|conditions?|creatures?|targets?)\b)`;
+const EITHER = pattern`^(is|be|has the) (?:either )?(${CONDITION}) or (${CONDITION})(?: condition)? \(your choice\)`;
 const SWALLOWS =
   /^the (?:(?!can |may )[^ ,]+ ){1,3}(swallow|engulf|envelop|ingest|devour)s (?:the target|(?:an?|one) [\w ]{0,30}(?:creature|target))/;
 const EXHAUSTS = /^(?:gain|suffer|take)(?:s|ing)? (?:one|a|1) (?:level of exhaustion|exhaustion level)/;
@@ -24,7 +25,7 @@ const LONG_CLAUSE =
   /^(?:\([^)]*\)|(?!; |, (?:and|at which|when|\w+ing) | and (?:it |the target )?(?:takes?|is|has|must|can't) ).)*/;
 const SCENERY = /^(?: (?:by|in|with|from|as|to|into|on|inside|under|within|of)\b.*)?$/;
 const QUALIFIES = /\b(?:when|whenever|after|once|at the (?:start|end)|instead|each|every|only|on a)\b/;
-const EQUAL_TO_DAMAGE = String.raw`equal to (?:that amount|the (?:amount of )?(${TYPE} )?damage(?: (?:taken|dealt|(?:it|the \w+) (?:takes|took)))?)(?=$|,| and )`;
+const EQUAL_TO_DAMAGE = String.raw`equal to (?:that amount|(?:half )?the (?:amount of )?(${TYPE} )?damage(?: (?:taken|dealt|(?:it|the \w+) (?:takes|took)))?)(?=$|,| and )`;
 const DRAINS = pattern`^(?:ha(?:ve|s) )?(?:its|the \w+'s) hp maximum (?:is )?(?:also )?(?:reduced|decreases) (?:for \d+ \w+ )?by (?:an |the )?amount ${EQUAL_TO_DAMAGE}`;
 const SIPHONS = pattern`^(?:re)?gains? (?:a number of )?(temporary )?hp ${EQUAL_TO_DAMAGE}`;
 const HEALS =
@@ -61,6 +62,16 @@ function readTail(text, { spellDuration }) {
     length: tail.length,
     whole: SCENERY.test(left) && !left.includes(' until'),
   };
+}
+
+/** "…is either blinded or deafened (your choice)" as the first, with the other as its `alternative`. */
+function readEither(text, context) {
+  const [words, verb, first, second] = EITHER.exec(text) ?? [];
+  const opening = `${verb} ${first}`;
+  const read = words && readConditions(opening + text.slice(words.length), context);
+  if (!read) return null;
+  const steps = read.steps.map((step) => ({ ...step, alternative: capitalised(second) }));
+  return { ...read, steps, length: read.length + words.length - opening.length };
 }
 
 function readConditions(text, context) {
@@ -109,11 +120,13 @@ export function readHealing(text) {
   };
 }
 
+const halved = (words) => words.includes(' half ') && { half: true };
+
 function readDrain(text) {
   const [words, type] = DRAINS.exec(text) ?? [];
   return (
     words && {
-      steps: [{ kind: 'drain', type: type?.trim() ?? null }],
+      steps: [{ kind: 'drain', type: type?.trim() ?? null, ...halved(words) }],
       length: words.length,
       whole: !words.includes(' for '),
     }
@@ -130,7 +143,11 @@ export function readSwallowing(text) {
 
 /** What befalls the target. `context` has the action's `name`, and a spell's `spellDuration`. */
 export const readTargetClause = (text, context) =>
-  readHarm(text, context) ?? readConditions(text, context) ?? readDrain(text) ?? readHealing(text);
+  readHarm(text, context) ??
+  readEither(text, context) ??
+  readConditions(text, context) ??
+  readDrain(text) ??
+  readHealing(text);
 
 /** What the creature that acts gains. "That amount" is the `earlier` step's drain. */
 export function readOwnClause(text, earlier) {
@@ -142,7 +159,7 @@ export function readOwnClause(text, earlier) {
   const type = named?.trim() ?? (earlier?.kind === 'drain' ? earlier.type : null);
   if (words.includes('that amount') && !earlier) return null;
   return {
-    steps: [{ kind: 'siphon', type, temporary: Boolean(temporary) }],
+    steps: [{ kind: 'siphon', type, temporary: Boolean(temporary), ...halved(words) }],
     length: words.length,
     whole: true,
   };

@@ -3,7 +3,7 @@ import { capitalised } from '../text';
 import { findDuration, findTiming } from './durations';
 import { readOutcomes } from './outcomes';
 import { findSave } from './saveWords';
-import { CONDITION, STATE, VICTIM, pattern } from './words';
+import { ABILITY, CONDITION, STATE, VICTIM, abilitiesIn, pattern } from './words';
 
 const NAMED = `(${CONDITION}|${STATE})`;
 const NOUNS = { grapple: 'grappled', poison: 'poisoned', curse: 'cursed' };
@@ -16,10 +16,13 @@ const LINKS = [
 const LINK_LAST = /^(the target is \w+) (while (?:it is )?\w+ in this way)$/;
 const LASTS = /^(?:this|these|the) (?:effects?|conditions?) lasts? /;
 
-const REPEATS = /\brepeats? (?:the|this|its|that) save\b/;
+const REPEATS = pattern`\brepeats? (?:the|this|its|that) (${ABILITY} )?save\b`;
 const JOINS_A_REPEAT =
   /(?:,? and|, at which point|, when|;) (?:it |the target )?(?:can |must )?(?=repeats? )/;
 const TYPED_REPEAT = /[,;]? \(?save ends\)?$/;
+const ON_DAMAGE = pattern`\b(?:each time|whenever|when|if) (?:it|(?:the|an?) (?:\w+ )?${VICTIM})
+  \s(?:takes (?:any )?damage|suffers any harm)(?:$|,| or )`;
+const WORSENS = /(?:, |\b(?:and|or) )(becoming (?:(?! on a )[\w ])+) on a failure\b/;
 const REPEATER = pattern`\b(?:an?|the) ${NAMED} ${VICTIM}`;
 const ENDS_ON_SUCCESS = /\bending\b|\bto end\b|\bsucce[^.]*\bends\b/;
 const REPEAT_WORDS = pattern`^(?:,? ?(?:(?:an?|the|each) (?:\w+ )?${VICTIM}|it|can|must|may|then|if it is still \w+|
@@ -89,21 +92,31 @@ export function findRepeat(plain, following) {
   const found =
     findTiming(clause) ??
     (joint && /which point|when/.test(joint[0]) && findTiming(head.replace('until the', 'at the')));
-  const named = !repeats && found && findSave(plain);
-  if (!repeats && !(named?.asked && ENDS_ON_SUCCESS.test(`${plain}. ${following}`))) return null;
+  const onDamage = ON_DAMAGE.test(plain);
+  const named = !repeats && (found || onDamage) && findSave(plain);
+  if (!repeats && !(named?.asked && ENDS_ON_SUCCESS.test(`${plain}. ${following.split(REPEATS)[0]}`)))
+    return null;
 
-  const isPlain =
-    found?.timing?.of === 'target' &&
-    !/^(?:if|when|after)\b/.test(clause) &&
-    !/\bthree (?:times|of)/.test(plain + following);
-  const own = named && { abilities: named.abilities, ...(named.dc && { dc: named.dc }) };
+  const isCounted = /\bthree (?:times|of)/.test(plain + following);
+  const isTimed = found?.timing?.of === 'target' && !/^(?:if|when|after)\b/.test(clause);
+  const isPlain = !isCounted && (isTimed || onDamage);
+  const timing = isTimed ? found.timing : { edge: null, once: false };
+  const ability = REPEATS.exec(plain)?.[1];
+  const own = named
+    ? { abilities: named.abilities, ...(named.dc && { dc: named.dc }) }
+    : ability && { abilities: abilitiesIn(ability) };
   return {
     head,
     named: REPEATER.exec(clause)?.[1],
-    save: isPlain ? { edge: found.timing.edge, once: found.timing.once, ...own } : null,
-    failure: /^,? or (.*)/.exec(named ? named.tail.replace(` ${found.words}`, '') : '')?.[1],
+    save: isPlain
+      ? { edge: timing.edge, once: timing.once, ...(onDamage && { onDamage: 'normal' }), ...own }
+      : null,
+    failure:
+      /^,? or (.*)/.exec(named ? named.tail.replace(` ${found?.words}`, '') : '')?.[1] ??
+      WORSENS.exec(clause)?.[1],
     whole:
       isPlain &&
+      isTimed &&
       REPEAT_WORDS.test(clause.replace(found.words, '').replace(/ +/g, ' ').replace(' ,', ',').trim()),
   };
 }

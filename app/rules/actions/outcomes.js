@@ -11,7 +11,7 @@ const PROVISO = pattern`^(if .*?),? (?:then )?(?=(?:(?<=, )(?:the|that|it|its|a|
 const SOMEONE_ELSE = /^(?:the|an?|each|any|all|you|your|this|one)\b(?! speed| (?:target|creature)'s)/;
 /** After a clause with one of these, the rest of the sentence may hang on it. */
 const BRANCHES =
-  /\b(?:if|when|whenever|unless|instead|or|either|otherwise|can|may|choose|chooses|after|at the (?:start|end)|once|must)\b|^(?:until|while|for)\b/;
+  /\b(?:if|when|whenever|unless|instead|or|either|otherwise|can(?!'t)|may|choose|chooses|after|at the (?:start|end)|once|must)\b|^(?:until|while|for)\b/;
 const NEGATED = /\b(?:no|not|immune|immunity|cured|freed|resistance)\b|n't\b/;
 const HAS_VERB = /^(?:is|are|takes?|has|have|be|becomes?|falls?|lands|turns|suffers?|(?:re)?gains?|deals?)\b/;
 const ONGOING = new RegExp(String.raw`(?:,? (?:plus|and) )?(\d+(?: \([^)]+\))?) ongoing (${TYPE}) damage`);
@@ -50,7 +50,7 @@ export function readOutcomes(text, context) {
   function passOver(clause, from) {
     const { duration } =
       (aboutTarget &&
-        !/\b(?:if|when|immune)\b/.test(clause) &&
+        !/\b(?:if|when|immune)\b|^until [^,]*, you\b/.test(clause) &&
         findDuration(clause, context.spellDuration)) ||
       {};
     const last = result.steps.at(-1);

@@ -12,6 +12,8 @@ import { typesIn } from './words';
 
 const TRIGGER =
   /\b(?:when|whenever|the first time|each time|until|while|after|at the (?:start|end)|(?:starts|ends) its turn|enters|touches|every \d+)\b/;
+/** "An undead creature that takes this damage must…" spares other targets. */
+const ONLY_SOME = /^(?:an?|any) (?!creature|target)/;
 const BYSTANDERS = /\b(?:each|all|any|every) (?:\w+ )?creatures?\b/;
 
 function addSuccess(save, text) {
@@ -77,18 +79,23 @@ function placeRider(reading, found, opensHit) {
     : head;
   const read = addOutcomes(reading, hit, own, { opensHit, when: head ? null : reading.lastWhen });
   if (read.stopped || /^ (?:at|after|every|each|when)\b/.test(found.tail)) return undefined;
+  const when = read.when ?? (ONLY_SOME.test(head) && readWhen(`if it is ${head}`));
   const fields = {
-    ...(read.when && { when: read.when }),
+    ...(when && { when }),
     ...(bystanders && { targets: readTargets(head.slice(bystanders.index)) }),
   };
   openSave(reading, reading.list === reading.steps ? reading.steps : hit, found, fields);
   return read.whole && !bystanders;
 }
 
+/** A save that the action does not force on its targets: the actor's own, or one that a spell brings up later. */
+export const isAside = ({ head, tail }, { isActor, comesLater }) =>
+  isActor(head) || Boolean(comesLater?.(head)) || /\bregurgitat/.test(tail);
+
 export function readSave(reading, plain, opensHit) {
   const found = !(reading.save && findResult(plain)) && findSave(plain);
   if (!found) return undefined;
-  const isOwn = reading.context.isActor(found.head) || /\bregurgitat/.test(found.tail);
+  const isOwn = isAside(found, reading.context);
   const isReachable = !reading.attack || reading.list || /^if the /.test(plain);
   const isNew = !isOwn && !reading.asked && isReachable;
   const placed = isNew

@@ -6,7 +6,7 @@ const ABILITIES = `${ABILITY}(?: or ${ABILITY})?`;
 const SAVE = pattern`\b(?:dc ?(\d+) (${ABILITIES})(?: saves?\b|(?=$|[,;:)]| (?:or|for|half|negates)\b))
   |(${ABILITIES})(?: saves?\b(?:[:,]? dc ?(\d+)| \(dc ?(\d+)\))?| dc ?(\d+)))`;
 const ASKS = pattern`(?:^|,? )(?:(?:and|which|must|can|to|then|also|each|immediately|first) )*
-  (?:succeeds?(?: on| at| o)?|makes?(?: on)?|making|pass|attempts?|rolls?|if it fails(?= an? ))(?: an?| another)?(?: successful)? $`;
+  (?:succeeds?(?: on| at| o)?|makes?(?: on)?|making|pass|attempts?|rolls?|if it fails(?= an? ))(?: an?| another)?(?: successful| new)? $`;
 const ASIDE =
   /^(?: \([^)]*\)| against (?:(?! or | on a )[^,])*| when you cast this spell| as (?:(?! or )[^,])*)+/;
 

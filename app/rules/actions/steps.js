@@ -4,7 +4,7 @@ import { rangeOf } from './attackLine';
 import { effectOf } from './clauses';
 import { findEffect, findRepeat, isLasting, readLink } from './lasting';
 import { HAS_RULES, addOutcomes, withoutSenses } from './reading';
-import { openSave, readResult, readSave } from './saveSteps';
+import { isAside, openSave, readResult, readSave } from './saveSteps';
 import { findSave } from './saveWords';
 import { readAim } from './targets';
 import { readUnrolled } from './unrolled';
@@ -16,6 +16,7 @@ const SUBJECTED =
   / (?:(?:is subjected to|is targeted once by) the following effect|must make the following save)$/;
 const BRANCHES = /\b(?:if|when|whenever|instead|can|may|choose|chooses|until|while|after|following)\b/;
 const ANOTHER_ROLL = /\b(?:check|dc|repeats?)\b/;
+const EASIER_WHEN_HURT = /\badvantage on the save if .* triggered by damage$/;
 const USUAL_DRAIN =
   /^th\w+ reduction lasts until (?:it|the \w+) finishes a long rest$|^the target dies if this \w+ reduces its hp maximum to 0$/;
 
@@ -37,6 +38,7 @@ function readRepeat(reading, plain, opensHit, following) {
   const effect = found.named
     ? findEffect(lasting, found.named)
     : (lasting.findLast(({ when }) => !when) ?? lasting[0]);
+  if (effect?.repeatSave && found.save.onDamage) effect.repeatSave.onDamage ??= found.save.onDamage;
   if (!effect || effect.repeatSave) return false;
   effect.repeatSave = { abilities, dc: asked?.dc ?? context.dc ?? null, ...found.save, fail: [] };
   Object.assign(reading, { save: effect.repeatSave, repeated: effect });
@@ -72,17 +74,30 @@ function readSpellAttack(reading, plain) {
 /** A sentence before any roll sets the scene, unless it acts by itself. */
 function readOpening(reading, plain) {
   const actsFirst = !reading.hasRoll || plain.endsWith(' damage when you cast the spell');
-  const read = reading.steps.length === 0 && actsFirst && readUnrolled(plain, reading.context);
+  const isOpen = reading.steps.length === 0 || (reading.steps[0].kind === 'slay' && /^otherwise/.test(plain));
+  const read = isOpen && actsFirst && readUnrolled(plain, reading.context);
   if (reading.steps.length === 0) reading.targeting.push(plain);
   if (!read) return reading.steps.length === 0 && !HAS_RULES.test(withoutSenses(plain));
-  reading.steps.push(...read.steps);
+  // What happens "otherwise" happens to whoever was not slain.
+  const isOtherwise = reading.steps.length > 0;
+  reading.steps.push(...read.steps.map((step) => (isOtherwise ? { ...step, when: undefined } : step)));
   reading.effects.push(...read.steps.filter(isLasting));
-  return read.whole;
+  return isOtherwise || read.whole;
 }
 
 /** A sentence that carries on from a hit or a failure. After a save's own sentence, only a drain surely does. */
 function readMore(reading, plain, opensHit) {
   if (USUAL_DRAIN.test(plain)) return true;
+  const repeat = reading.repeated?.repeatSave;
+  if (repeat?.onDamage && EASIER_WHEN_HURT.test(plain)) {
+    repeat.onDamage = 'advantage';
+    return true;
+  }
+  const harm = reading.asked?.fail.find(({ kind }) => kind === 'damage');
+  if (harm && /^the damage can't reduce the target's hp below 1$/.test(plain)) {
+    harm.leavesOne = true;
+    return true;
+  }
   const limit = /^after (\d+ \w+), it succeeds automatically$/.exec(plain);
   if (limit)
     return readLink(`the effect lasts for ${limit[1]}`, [reading.repeated ?? []].flat(), reading.context);
@@ -111,6 +126,12 @@ function readMore(reading, plain, opensHit) {
   return read.whole;
 }
 
+function asksForRoll(plain, context) {
+  const save = findSave(plain);
+  const isAtOnce = save?.asked && !isAside(save, context) && !/\bat the (?:start|end) of each/.test(plain);
+  return isAtOnce || SPELL_ATTACK.test(plain);
+}
+
 function readSentence(reading, plain, opensHit, following) {
   return (
     readSpellAttack(reading, plain) ??
@@ -131,10 +152,7 @@ export function readSteps(sentences, context, { attack = null, save = null } = {
     context,
     steps: attack ? [attack] : [],
     attack,
-    hasRoll: sentences.some(
-      ({ plain }) =>
-        SPELL_ATTACK.test(plain) || (findSave(plain)?.asked && !/\bat the (?:start|end) of each/.test(plain)),
-    ),
+    hasRoll: sentences.some(({ plain }) => asksForRoll(plain, context)),
     /** The action's saving throw, and the list that it is in. */
     asked: null,
     beside: null,

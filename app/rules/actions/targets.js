@@ -6,7 +6,7 @@ const AREAS = [
   [pattern`${FEET}[- ]long[^.]{0,22}? line\b`, 'line'],
   [pattern`\bline (?:[a-z]+ ){0,6}${FEET} long`, 'line'],
   [pattern`${FEET}[- ](cone|line|cube|emanation|square)`],
-  [pattern`${FEET}[- ]radius`, 'radius'],
+  [pattern`${FEET}[- ]+radius`, 'radius'],
 ];
 const NEARBY = pattern`\bwithin (\d+) feet`;
 const SEVERAL = pattern`\b(?:up to |targets |choose )?(${NUMBER})(?<!\bone|\d) (?:(?!of |feet )[\w-]+ ){0,3}${BEING}s\b`;

@@ -13,6 +13,7 @@ const TRIGGER =
 const ON_A_HIT = /\b(?:hits?|attacks?|attacker|strikes?)\b/;
 const IS_VICTIM = pattern`\b(?:${VICTIM}s?|ally|allies|host)\b`;
 const NOT_A_CREATURE = /(?<!with the )\b(?:object|structure|wall|you)s?(?: each| also)? $/;
+const SLAYS = /^(if the [\w ]+ has \d+ hp or fewer), it dies$/;
 const EACH_TURN = /\bat the (?:start|end) of\b/;
 
 /** The whole sentence is the switch, since its trigger may stand on either side of the amount. */
@@ -43,12 +44,13 @@ function readUnrolledDamage(plain, context) {
   const rest = plain.slice(verb.index + verb[0].length);
   const [amount] = rest
     .replace(' extra ', ' ')
+    .replace(context.isLater ? / (?:to the target )?if .*/ : '', '')
     .split(/ (?=when|each time|for every|for each|on a hit|to (?:each|any|a)\b)(?![^(]*\))/);
   const { steps, whole } = readOutcomes(amount, context);
   if (steps[0]?.kind !== 'damage') return null;
   // What a lasting spell adds to later hits is not dealt as it is cast.
   const ridesOnHits =
-    Boolean(context.spellDuration) && ON_A_HIT.test(plain) && !/^(?:the target|as you hit)/.test(plain);
+    Boolean(context.spellDuration) && ON_A_HIT.test(plain) && !/^(?:the target(?!'s)|as you hit)/.test(plain);
   if (ridesOnHits && !context.isLater) return null;
   if (context.isLater) return { steps, whole: false };
   if (TRIGGER.test(plain)) return { steps: switched(steps, plain), whole: false };
@@ -62,11 +64,19 @@ function readUnrolledCondition(plain, context) {
   return read?.steps.length > 0 ? read : null;
 }
 
+function readSlaying(plain) {
+  const clause = SLAYS.exec(plain)?.[1];
+  return clause && { steps: [{ kind: 'slay', when: readWhen(clause) }], whole: true };
+}
+
 /** A plain sentence as `{ steps, whole }`, or null. */
 export function readUnrolled(plain, context) {
   if (EACH_TURN.test(plain) && !context.isLater) return null;
   if (context.isRider || readSwallowing(plain)) return readOutcomes(plain, context);
   return (
-    readUnrolledDamage(plain, context) ?? readUnrolledHealing(plain) ?? readUnrolledCondition(plain, context)
+    readSlaying(plain) ??
+    readUnrolledDamage(plain, context) ??
+    readUnrolledHealing(plain) ??
+    readUnrolledCondition(plain, context)
   );
 }

@@ -4,6 +4,7 @@ import { VICTIM, pattern } from './words';
 const SIZE = '(tiny|small|medium|large|huge|gargantuan)(?: size| creature)? or smaller';
 const WHO = `(?:(?:the|a|that) ${VICTIM}|it)`;
 const ALWAYS = pattern`^if ${WHO} is a creature$`;
+const BLOODIED = pattern`^if the (?:(${VICTIM})|[\w'-]+(?: [\w'-]+)?) is bloodied$`;
 const MAX_SIZE = pattern`\b${SIZE}`;
 /** What holds for most player characters, most of the time. */
 const USUAL = pattern`^(?:${WHO} (?:
@@ -20,6 +21,7 @@ export function readWhen(clause, assumed = false) {
   const size = MAX_SIZE.exec(clause)?.[1];
   const failBy = /\bfail\w* (?:\w+ save )?by (\d+) or more$/.exec(clause)?.[1];
   const maxHp = /\bhas (\d+) hp or (?:fewer|less)$/.exec(clause)?.[1];
+  const bloodied = BLOODIED.exec(clause);
   const isUsual = clause
     .replace(/^if /, '')
     .split(' and ')
@@ -29,6 +31,7 @@ export function readWhen(clause, assumed = false) {
     assumed: assumed || (isUsual && size !== 'tiny' && size !== 'small'),
     ...(size && { maxSize: capitalised(size) }),
     ...(failBy && { failBy: Number(failBy) }),
+    ...(bloodied && { bloodied: bloodied[1] ? 'target' : 'actor' }),
     ...(maxHp && { maxHp: Number(maxHp) }),
   };
 }

@@ -1,7 +1,7 @@
-import { describeAction, drainMaxHp, endureDamage, markHandled } from '../resolve/parts';
+import { describeAction, drainMaxHp, endureDamage, markHandled, slay } from '../resolve/parts';
 import { sortBy } from '../text';
 import { setStates } from './characters/state';
-import { rollRecharge, setInLair, spendCounter } from './counters';
+import { addCounters, rollRecharge, setInLair, spendCounter } from './counters';
 import {
   addCondition,
   addEffect,
@@ -140,6 +140,8 @@ const COMMANDS = {
   endureDamage: [endureDamage],
   drainMaxHp: [drainMaxHp],
   markHandled: [markHandled],
+  slay: [slay],
+  addCounters: [addCounters],
   rollRecharge: [
     rollRecharge,
     ({ name, face }, { now }) =>

@@ -4,6 +4,21 @@ export const usesLeft = ({ max, used }) => Math.max(0, max - used);
 
 export const legendaryOf = (combatant) => combatant.counters.find(({ kind }) => kind === 'legendary');
 
+/** The slots and daily uses in a stat block that a combatant lacks, as one stored by the first release does. */
+export const missingCounters = (combatant, creature) =>
+  (creature?.counters ?? [])
+    .filter(({ kind }) => kind === 'slot' || kind === 'daily')
+    .filter(({ name }) => !combatant.counters.some((each) => each.name === name))
+    .map((counter) => ({ ...counter, used: 0, rechargeOn: null, tick: 0 }));
+
+export const withEveryCounter = (combatant, creature) => ({
+  ...combatant,
+  counters: [...combatant.counters, ...missingCounters(combatant, creature)],
+});
+
+export const addCounters = (fight, { id, counters }) =>
+  changeOne(fight, id, (combatant) => ({ counters: [...combatant.counters, ...counters] }));
+
 const changeCounter = (fight, { id, name }, change) =>
   changeOne(fight, id, ({ counters }) => ({
     counters: counters.map((counter) => {

@@ -95,7 +95,8 @@ export const startConcentration = (fight, { id, name, duration }) =>
 
 /**
  * Gives each of `ids` an effect, beside any that give the same conditions. With no `conditions`, its name is its chip.
- * With `concentration` it ends when `byId` stops concentrating. `save` is `{ ability, dc }`, either of which may be unknown.
+ * With `concentration` it ends when `byId` stops concentrating. `save` is `{ ability, dc }`, either of which may be unknown,
+ * with any further fields of the schema as its `rules`.
  */
 export function addEffect(fight, { ids, name = '', conditions = [], byId = null, concentration, ...ending }) {
   const { duration, save, ongoing } = ending;
@@ -110,7 +111,7 @@ export function addEffect(fight, { ids, name = '', conditions = [], byId = null,
     byId,
     tiedTo: tied ? concentrationOf(findIn(cast, byId)).id : null,
     save: save
-      ? { ability: save.ability ?? null, dc: save.dc ?? null, dueRound: null, failedRound: 0 }
+      ? { ...save.rules, ability: save.ability ?? null, dc: save.dc ?? null, dueRound: null, failedRound: 0 }
       : null,
     ...(ongoing && { ongoing }),
     ...spanOf(duration?.rounds),

@@ -1,7 +1,9 @@
 import { concentrationDc, petrifiedIgnoresPoison } from '../edition';
 import { CONCENTRATING, has } from './conditions';
+import { askSavesOnDamage } from './effects/saves';
 import { changeEach, changeOne, isCharacter } from './fight';
 import { hasFormHp, reverted } from './forms';
+import { isStillToAct } from './order/playOrder';
 
 const NO_DEATH_SAVES = { successes: 0, failures: 0 };
 const DCS_KEPT = 20;
@@ -61,6 +63,18 @@ function failDeathSaves(combatant, count) {
   return { failures, successes: isStable(combatant) ? 0 : combatant.successes, defeated: failures === 3 };
 }
 
+/** A monster keeps the types of damage that it took, with the round of its next turn, for its Regeneration. */
+function withWounds(fight, combatant, parts) {
+  const types = parts.filter(({ type, amount }) => type && amount).map(({ type }) => type);
+  const { status, round: now } = fight.encounter;
+  if (types.length === 0 || isCharacter(combatant) || status !== 'active') return null;
+  const round = isStillToAct(fight, combatant.id) ? now : now + 1;
+  const earlier = combatant.wounds.filter(
+    (wound) => wound.round >= now && !(wound.round === round && types.includes(wound.type)),
+  );
+  return { wounds: [...earlier, ...[...new Set(types)].map((type) => ({ type, round }))] };
+}
+
 /** `targets` are `{ id, saved }`. */
 export function damage(fight, { targets, parts, met, critical }) {
   const { edition } = fight.encounter;
@@ -75,6 +89,7 @@ export function damage(fight, { targets, parts, met, critical }) {
     });
     if (total === 0) return null;
     const hurt = { ...(reverts ? reverted(combatant) : combatant), hp, tempHp };
+    Object.assign(hurt, askSavesOnDamage(hurt), withWounds(fight, combatant, parts));
     if (isDown(combatant)) Object.assign(hurt, failDeathSaves(combatant, critical ? 2 : 1));
     if (hp === 0 && !isCharacter(combatant)) hurt.defeated = true;
     if (has(combatant, CONCENTRATING)) {

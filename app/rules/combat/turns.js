@@ -47,11 +47,14 @@ function lapseEffects(fight, edge) {
 const changeActive = (fight, change) => changeEach(fight, change, idsOf(standingIn(activeRow(fight))));
 
 const endTurn = (fight) =>
-  changeActive(lapseEffects(fight, 'end'), (combatant) => askSaves(combatant, fight.encounter.round));
+  changeActive(lapseEffects(fight, 'end'), (combatant) => askSaves(combatant, fight.encounter.round, 'end'));
 
 export function startTurn(fight) {
   const { round, tick } = fight.encounter;
-  return changeActive(lapseEffects(fight, 'start'), (combatant) => {
+  const asked = changeActive(lapseEffects(fight, 'start'), (combatant) =>
+    combatant.effects.some(({ save }) => save?.at === 'start') ? askSaves(combatant, round, 'start') : null,
+  );
+  return changeActive(asked, (combatant) => {
     const legendary = combatant.counters.find((counter) => counter.kind === 'legendary');
     if (!legendary || combatant.marks.some((mark) => mark.kind === 'refill' && mark.round === round))
       return null;
@@ -89,7 +92,8 @@ export function stepForward(fight) {
 /** If the order has changed since a mark was made, it waits until Previous reaches the turn that made it. */
 function stepBack(fight) {
   const tick = fight.encounter.tick - 1;
-  const back = withEncounter(fight, { ...beside(fight, -1), tick });
+  const left = changeActive(fight, (combatant) => withdrawSaves(combatant, fight.encounter.round, 'start'));
+  const back = withEncounter(left, { ...beside(fight, -1), tick });
   const crossed = { start: idsOf(activeRow(fight)), end: idsOf(activeRow(back)) };
   const isLater = (mark) => mark.tick > tick;
   function rewind(combatant) {
@@ -102,7 +106,7 @@ function stepBack(fight) {
     };
   }
   const rewound = changeEach(back, (each) => (each.marks.some(isLater) ? rewind(each) : null));
-  return changeActive(rewound, (combatant) => withdrawSaves(combatant, back.encounter.round));
+  return changeActive(rewound, (combatant) => withdrawSaves(combatant, back.encounter.round, 'end'));
 }
 
 const isStanding = (row) => row.some((member) => !member.defeated);

@@ -160,6 +160,8 @@ const schema = f.record({
   form: f.orNull(form),
   /** The reminders that were dealt with, and in which round. */
   handled: f.listOf('Reminders', f.record({ key: f.line('Reminder'), round: f.count('Round') })),
+  /** The types of damage that it has taken before its turn in a round. */
+  wounds: f.listOf('Wounds', f.record({ type: f.line('Damage type'), round: f.count('Round') })),
   inLair: f.flag('In lair'),
   /** The boss card as it was on joining. */
   card: f.orNull(bossKind.schema),

@@ -6,6 +6,8 @@ import { exhaustionOnD20, grappleHindersAttacks } from '../edition';
 import { signed } from '../text';
 
 const HELPLESS = ['Paralyzed', 'Petrified', 'Stunned', 'Unconscious'];
+const MARKED = 'Guiding Bolt';
+const MOCKED = 'Vicious Mockery';
 const D4_SIGNS = { Bless: 1, Bane: -1 };
 
 const among = (combatant, names) =>
@@ -21,7 +23,8 @@ const dodging = (combatant) =>
 
 /** `isClose()` asks whether the attacker is within 5 feet, and is called only where that decides something. */
 export function attackCircumstances(actor, target, isClose, edition) {
-  const prone = among(target, ['Prone']);
+  // Whoever falls unconscious also falls prone.
+  const prone = among(target, ['Prone', 'Unconscious']).length > 0 ? ['Prone'] : [];
   const close = among(target, ['Prone', 'Paralyzed', 'Unconscious']).length > 0 && isClose();
   const grapplers = actor.effects
     .filter(({ conditions }) => conditions.includes('Grappled'))
@@ -29,17 +32,17 @@ export function attackCircumstances(actor, target, isClose, edition) {
   const isHeldByAnother =
     grappleHindersAttacks(edition) && target && grapplers.some((id) => id && id !== target.id);
   const own = [
-    ...among(actor, ['Blinded', 'Frightened', 'Poisoned', 'Prone', 'Restrained']),
+    ...among(actor, ['Blinded', 'Frightened', 'Poisoned', 'Prone', 'Restrained', MOCKED]),
     ...(isHeldByAnother ? ['Grappled'] : []),
   ];
   return {
     advantage: [
       ...among(actor, ['Invisible']).map((name) => `is ${name}`),
-      ...among(target, ['Blinded', 'Restrained', 'Faerie Fire', ...HELPLESS]),
-      ...(close ? prone : []),
+      ...among(target, ['Blinded', 'Restrained', 'Faerie Fire', MARKED, ...HELPLESS]),
+      ...(close ? among(target, ['Prone']) : []),
     ],
     disadvantage: [
-      ...own.map((name) => `is ${name}`),
+      ...own.map((name) => (name === MOCKED ? name : `is ${name}`)),
       ...(among(target, ['Faerie Fire']).length ? [] : among(target, ['Invisible'])),
       ...dodging(target),
       ...(close ? [] : prone),
@@ -47,6 +50,15 @@ export function attackCircumstances(actor, target, isClose, edition) {
     criticalBy: close ? among(target, ['Paralyzed', 'Unconscious'])[0] : undefined,
   };
 }
+
+/** The commands that end what lasts for one attack roll. */
+export const spentByAttack = (actor, target) =>
+  [
+    [actor, MOCKED],
+    [target, MARKED],
+  ].flatMap(([bearer, name]) =>
+    among(bearer, [name]).map((condition) => ({ type: 'removeCondition', ids: [bearer.id], condition })),
+  );
 
 export function saveCircumstances(combatant, ability, resistsMagic) {
   const isDex = ability === 'dex';

@@ -1,9 +1,9 @@
 // Turns what a line gathered into commands: first its damage, as one blow, and then what follows from that.
-import { isImmuneTo } from '../combat/conditions';
 import { usesLeft } from '../combat/counters';
 import { isCharacter } from '../combat/fight';
 import { conditionalDefences, workOutDamage } from '../combat/hitPoints';
 import { capitalised } from '../text';
+import { settleEffect } from './afflictions';
 import { rollToSurvive } from './rolls';
 
 const sum = (parts) => parts.reduce((total, { amount }) => total + amount, 0);
@@ -24,6 +24,7 @@ export function survivalOf(combatant, creature, { total, parts, critical }) {
 /** Undead Fortitude and its like, as `{ name, survives, roll, dc }`, or null where none applies. */
 function trySurviving(run, blow) {
   const { target, targetCreature } = run;
+  if (run.leavesOne) return { name: run.swing.action.name, survives: true };
   const { name, survival, counter } = survivalOf(target, targetCreature, blow) ?? {};
   if (!survival) return null;
   const { ability, baseDc } = survival.save ?? {};
@@ -62,48 +63,6 @@ function settleDamage(run) {
     workOutDamage(target, { parts: parts.filter((part) => !type || part.type === type), met, edition }).total;
 }
 
-function durationOf({ fight, actor }, duration, owner) {
-  if (duration?.kind === 'rounds') return { kind: 'rounds', rounds: duration.rounds };
-  if (duration?.kind !== 'turn') return null;
-  const anchorId = duration.of === 'target' ? owner.id : actor.id;
-  return {
-    kind: 'turn',
-    edge: duration.edge,
-    anchorId,
-    thisTurn: !duration.next && duration.edge === 'end' && anchorId === fight.encounter.activeId,
-  };
-}
-
-function settleEffect(run, step, owner) {
-  const { name, duration, escapeDc, ongoing, repeatSave } = step;
-  const { line, swing, actor } = run;
-  const immune = step.conditions.filter((condition) => isImmuneTo(owner, condition));
-  const conditions = step.conditions.filter((condition) => !immune.includes(condition));
-  if (immune.length > 0) line.notes.push(`immune to ${immune.join(', ')}`);
-  // What comes with a condition, as paralysis "while poisoned" does, falls with it.
-  if (immune.includes(name) || (immune.length > 0 && conditions.length === 0)) return;
-
-  const outlastsSpell = ['Prone', 'Exhaustion'].includes(name);
-  const isRepeated = repeatSave?.edge === 'end' && repeatSave.dc;
-  const shown = conditions.length > 0 ? conditions.join(', ') : name;
-  line.notes.push([shown, duration?.text, escapeDc && `(escape DC ${escapeDc})`].filter(Boolean).join(' '));
-  if (repeatSave && (!isRepeated || repeatSave.fail.length > 0))
-    line.notes.push('read what its later saves do');
-  run.commands.push({
-    type: 'addEffect',
-    ids: [owner.id],
-    name:
-      (swing.spellName && !outlastsSpell && swing.spellName) ||
-      (escapeDc ? `${name}, escape DC ${escapeDc}` : name),
-    ...(conditions.length > 0 && { conditions }),
-    byId: actor.id,
-    concentration: Boolean(swing.concentrates) && !outlastsSpell,
-    duration: durationOf(run, duration, owner),
-    save: isRepeated ? { ability: repeatSave.abilities[0], dc: repeatSave.dc } : null,
-    ongoing: ongoing && { ...ongoing, parts: ongoing.parts.map(({ dice, type }) => ({ dice, type })) },
-  });
-}
-
 function gain(run, owner, amount, temporary) {
   if (amount === 0) return;
   run.commands.push({ type: temporary ? 'grantTempHp' : 'healDamage', ids: [owner.id], amount });
@@ -124,15 +83,16 @@ export function settleRising(run, { blows }) {
 export function settle(run) {
   const { actor, target, line } = run;
   const takenOf = settleDamage(run);
+  const shareOf = ({ type, half }) => Math.floor(takenOf(type) / (half ? 2 : 1));
   for (const step of run.later) {
     const owner = step.self || step.kind === 'siphon' ? actor : target;
     if (!owner || (owner === target && run.isSlain)) continue;
     if (step.kind === 'effect') settleEffect(run, step, owner);
-    else if (step.kind === 'siphon') gain(run, actor, takenOf(step.type), step.temporary);
+    else if (step.kind === 'siphon') gain(run, actor, shareOf(step), step.temporary);
     else if (step.kind !== 'drain') gain(run, owner, step.amount, step.kind === 'tempHp');
-    else if (takenOf(step.type) > 0) {
-      run.commands.push({ type: 'drainMaxHp', id: target.id, amount: takenOf(step.type) });
-      line.notes.push(`maximum HP −${takenOf(step.type)}`);
+    else if (shareOf(step) > 0) {
+      run.commands.push({ type: 'drainMaxHp', id: target.id, amount: shareOf(step) });
+      line.notes.push(`maximum HP −${shareOf(step)}`);
     }
   }
 }

@@ -17,11 +17,13 @@ const KNOWN_OPTIONS = {
   'With advantage': ({ line }) => line.attack?.mode === 'advantage',
 };
 
-function holds(run, { text, assumed, maxSize, failBy, maxHp }) {
+function holds(run, { text, assumed, maxSize, failBy, maxHp, bloodied, hits }) {
   const { target, targetCreature, line } = run;
   let usual = assumed;
   if (maxSize && terms.sizes.indexOf(targetCreature?.size) > terms.sizes.indexOf(maxSize)) usual = false;
   if (failBy && line.save?.total !== undefined) usual = line.save.dc - line.save.total >= failBy;
+  if (hits) usual &&= run.hitsOn(target?.id, hits.of) >= hits.count;
+  if (bloodied && run[bloodied]) usual = isBloodied(run[bloodied]);
   if (maxHp && target) usual = target.hp <= maxHp;
   return run.isOn(text, usual);
 }
@@ -35,7 +37,8 @@ function rollAmount(run, { dice, type = null, types }, place, { critical, heals 
   return amount;
 }
 
-function gatherDamage(run, { parts, options }, { place, share, critical }) {
+function gatherDamage(run, { parts, options, leavesOne }, { place, share, critical }) {
+  run.leavesOne ||= leavesOne;
   const placed = (list, prefix) => list.map((part, at) => ({ part, place: `${place} ${prefix}${at}` }));
   let chosen = placed(parts, '');
   for (const { label, replaces, parts: own } of options) {
@@ -71,6 +74,8 @@ function gatherSave(run, step, { place }) {
     step.half &&
     ['any', save.ability].includes(run.targetCreature?.evasion) &&
     !save.reasons[0]?.startsWith('fails');
+  if (save.saved && step.ends)
+    run.commands.push({ type: 'endEffect', id: run.target.id, effectId: step.ends });
   if (evades) save.reasons.push('Evasion');
   const [onFailure, onSuccess] = evades ? [0.5, 0] : [1, step.half ? 0.5 : 0];
   gather(run, step.fail, { place, share: save.saved ? onSuccess : onFailure, isSpared: save.saved });
@@ -79,6 +84,13 @@ function gatherSave(run, step, { place }) {
 function gatherGain(run, step, { place }) {
   const amount = step.dice ? rollAmount(run, step, place, { heals: true }).amount : LIMITS.hitPoints;
   run.later.push({ ...step, amount });
+}
+
+function gatherSlaying(run) {
+  if (!run.target) return;
+  run.commands.push({ type: 'slay', id: run.target.id });
+  run.line.notes.push('dies');
+  run.isSlain = true;
 }
 
 const keep = (run, step) => run.later.push(step);
@@ -93,13 +105,15 @@ const STEPS = {
   effect: keep,
   drain: keep,
   siphon: keep,
+  slay: gatherSlaying,
   rise: settleRising,
 };
 
 /** `share` is how much of the damage is dealt. One who `isSpared` by a save or a miss suffers nothing else. */
 function gather(run, steps, { place, ...result }) {
   steps.forEach((step, at) => {
-    if ((result.isSpared && step.kind !== 'damage') || (step.when && !holds(run, step.when))) return;
+    if (run.isSlain || (result.isSpared && step.kind !== 'damage') || (step.when && !holds(run, step.when)))
+      return;
     STEPS[step.kind](run, step, { ...result, place: `${place}.${at}` });
   });
 }

@@ -1,6 +1,7 @@
 // The commands that exist only as parts of a resolved action, and that action's line of the log.
 import { effectName } from '../combat/effects/words';
 import { changeOne, findIn } from '../combat/fight';
+import { reverted } from '../combat/forms';
 import { damage, withHp, workOutDamage } from '../combat/hitPoints';
 import { namesOf } from '../combat/logWords';
 import { rowName } from '../combat/mobs';
@@ -24,6 +25,12 @@ export const drainMaxHp = (fight, { id, amount }) =>
       ? withHp(combatant, combatant.hp, maxHp)
       : { ...withHp(combatant, 0, 1), defeated: true };
   });
+
+/** Death with no damage, and so with no save to stay up. */
+export const slay = (fight, { id }) =>
+  changeOne(fight, id, (combatant) =>
+    combatant.noHp ? null : { ...reverted(combatant), hp: 0, defeated: true },
+  );
 
 /** Takes a reminder off the row for the rest of the round. */
 export function markHandled(fight, { id, key }) {

@@ -9,9 +9,15 @@ const hasAttack = ({ steps }) => steps.some(({ kind }) => kind === 'attack');
 const canRun = ({ steps }) => steps.length > 0;
 const refName = ({ action, spell }) => spell ?? action;
 
-/** The action itself, if it does anything, and its choices that do. */
-const variantsOf = (action) =>
-  action.choices.some(canRun) ? [action, ...action.choices].filter(canRun) : [action];
+/** The action itself, if it does anything or its choices come later, and those of its choices that do something. */
+function variantsOf(action) {
+  const choices = action.choices.filter(canRun);
+  return canRun(action) || action.waits || choices.length === 0 ? [action, ...choices] : choices;
+}
+
+/** Casting Bane or Dominate Person again is a new casting. A beam, a weapon or a cloud goes on by itself. */
+const goesOn = ({ steps, choices, targets }) =>
+  choices.length > 0 || Boolean(targets.area) || allSteps(steps).some(({ kind }) => kind === 'damage');
 
 /** What using an entry spends, as `{ name, count }`. */
 function spendsOf({ counter, cost, slotLevel, oncePerRound, name }, actor) {
@@ -93,7 +99,8 @@ function swingsOf(parts, actorIds) {
         canRun(action) && allSteps(action.steps).every(({ self, kind }) => self || kind === 'check');
       const isSingle =
         (hasAttack(action) && !splashes) || action.times > 1 || (isVolley && action.targets.count === 1);
-      const aim = isOwn ? 'self' : isSingle ? 'one' : 'all';
+      const follows = action.routines.length > 0;
+      const aim = isOwn ? 'self' : follows ? 'struck' : isSingle ? 'one' : 'all';
       const swing = { actorId, action, aim, splashes, slot, pick, picks, spellName, concentrates };
       return canRun(action)
         ? Array.from({ length: action.times }, (_, at) => ({ ...swing, key: `${actorId} ${slot} ${at}` }))
@@ -110,7 +117,8 @@ export function planUse(use, context) {
   const { actor, decisions, isOn } = context;
   const { whole, spends, levels = [], level, spellName } = open(use.action, use.cast, actor, decisions.level);
   const isKeptUp = whole.concentration && concentrationOf(actor)?.name === spellName;
-  const isAgain = Boolean(spellName && whole.repeatable) && isOn('Already cast', Boolean(isKeptUp));
+  const isAgain =
+    Boolean(spellName && whole.repeatable) && isOn('Already cast', Boolean(isKeptUp) && goesOn(whole));
   const variants = variantsOf(whole);
   const variant = variants[decisions.variant] ? decisions.variant : 0;
   const action = { ...whole, ...variants[variant] };
@@ -133,7 +141,11 @@ export function planUse(use, context) {
       use.actorIds,
     ),
     spends: parts.flatMap((part) => part.spends),
-    concentration: keptUp && { name: keptUp.spellName, duration: keptUp.whole.duration },
+    concentration: keptUp && {
+      name: keptUp.spellName,
+      duration: keptUp.whole.duration,
+      goesOn: goesOn(keptUp.whole),
+    },
     unread: [...new Set(parts.flatMap((part) => [...part.whole.unread, ...part.action.unread]))],
     variants: variants.map(({ name }) => name),
     variant,

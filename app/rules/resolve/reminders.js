@@ -5,7 +5,7 @@ import { idsOf, standingIn } from '../combat/mobs';
 import { formatDice } from '../dice';
 import { dotted } from '../text';
 import { survivalOf } from './consequences';
-import { actionSummary, partsText } from './summaries';
+import { actionSummary } from './summaries';
 import { actionOf, damageStep, sortActions } from './uses';
 
 const MOMENTS = {
@@ -16,25 +16,34 @@ const MOMENTS = {
 };
 
 /** A trait as an action: its own steps if it has any, and otherwise its text. */
-function traitAction(creature, { name, text, regeneration }) {
-  if (regeneration) return actionOf(name, [{ kind: 'heal', dice: regeneration.dice, self: true }], [text]);
-  return creature.actions.find((action) => action.text === text) ?? actionOf(name, [], [text]);
+const traitAction = (creature, { name, text }) =>
+  creature.actions.find((action) => action.text === text) ?? actionOf(name, [], [text]);
+
+/** Damage that came with no type may have stopped it too, so the types are always named. */
+function regenerating(member, round, { name, text, regeneration: { dice, stoppedBy } }) {
+  const wound = member.wounds.find((each) => each.round === round && stoppedBy.includes(each.type));
+  const when = wound && { text: 'Regenerate anyway', assumed: false };
+  return {
+    detail: wound
+      ? `Stopped by ${wound.type}`
+      : dotted(`${formatDice(dice)} HP`, stoppedBy.length > 0 && `not after ${stoppedBy.join(' or ')}`),
+    action: actionOf(name, [{ kind: 'heal', dice, self: true, when }], [text]),
+  };
 }
 
-function ownTraits(member, creature) {
+function ownTraits(member, creature, round) {
   const isDue = ({ at, regeneration }) =>
     (at === 'start' || at === 'end') && !(regeneration && member.hp >= member.maxHp);
   return creature.reminders.filter(isDue).map((trait) => {
-    const { dice, stoppedBy = [] } = trait.regeneration ?? {};
-    const detail = dice
-      ? dotted(`${formatDice(dice)} HP`, stoppedBy.length > 0 && `not after ${stoppedBy.join(' or ')}`)
-      : MOMENTS[trait.at];
+    const { detail, action } = trait.regeneration
+      ? regenerating(member, round, trait)
+      : { detail: MOMENTS[trait.at], action: traitAction(creature, trait) };
     return {
       key: trait.name,
       owner: member,
       title: trait.name,
       detail,
-      use: { actorIds: [member.id], action: traitAction(creature, trait) },
+      use: { actorIds: [member.id], action },
     };
   });
 }
@@ -60,6 +69,14 @@ function auras(fight, members, creatureOf) {
   return [...found.values()];
 }
 
+function ongoingAction(name, effectId, { parts, save }) {
+  const harm = damageStep(parts);
+  const step = save
+    ? { kind: 'save', abilities: [save.ability], dc: save.dc, fail: [harm], ends: effectId }
+    : harm;
+  return { ...actionOf(name, [step]), isMagical: true };
+}
+
 /** It falls on its bearer's turn, or on the turn of the one who caused it. */
 function ongoingDamage(fight, ids) {
   return fight.combatants.flatMap((bearer) =>
@@ -72,10 +89,10 @@ function ongoingDamage(fight, ids) {
         key: `${name} ${effectId}`,
         owner: bearer,
         title: name,
-        detail: dotted(MOMENTS[ongoing.edge], partsText(ongoing.parts)),
+        detail: dotted(MOMENTS[ongoing.edge], actionSummary(ongoingAction(name, effectId, ongoing))),
         use: {
           actorIds: [bearer.id],
-          action: actionOf(name, [damageStep(ongoing.parts)]),
+          action: ongoingAction(name, effectId, ongoing),
           targets: [bearer.id],
           then: ongoing.once ? [{ type: 'endEffect', id: bearer.id, effectId }] : [],
         },
@@ -101,7 +118,7 @@ function lairActions(fight, [row], creatureOf) {
 export function turnReminders(fight, members, creatureOf) {
   const { round } = fight.encounter;
   const all = [
-    ...members.flatMap((member) => (creatureOf(member) ? ownTraits(member, creatureOf(member)) : [])),
+    ...members.flatMap((member) => (creatureOf(member) ? ownTraits(member, creatureOf(member), round) : [])),
     ...ongoingDamage(fight, idsOf(members)),
     ...(members[0].noHp ? lairActions(fight, members, creatureOf) : auras(fight, members, creatureOf)),
   ];
@@ -138,8 +155,8 @@ export function fallReminder(before, after, creatureOf, blows = {}) {
     );
   const [first, ...others] = fallen.filter(traitOf);
   if (!first) return null;
-  const { name, text } = traitOf(first);
-  const use = { actorIds: [first.id], action: traitAction(creatureOf(first), { name, text }) };
+  const { name } = traitOf(first);
+  const use = { actorIds: [first.id], action: traitAction(creatureOf(first), traitOf(first)) };
   return {
     text: `${namesOf([first, ...others.filter((each) => traitOf(each).name === name)])}: ${name}.`,
     label: 'Open',

@@ -2,8 +2,10 @@
 // whom it is aimed at to begin with, and any commands that follow it. Nothing here changes a fight.
 import { allSteps } from '../actions/action';
 import { applyCommand } from '../combat/commands';
-import { usesLeft } from '../combat/counters';
-import { findIn } from '../combat/fight';
+import { CONCENTRATING } from '../combat/conditions';
+import { missingCounters, usesLeft, withEveryCounter } from '../combat/counters';
+import { findIn, isCharacter } from '../combat/fight';
+import { sortBy } from '../text';
 import { runLine } from './line';
 import { planUse } from './plan';
 import { damageStep } from './uses';
@@ -19,13 +21,15 @@ export const noDecisions = (targets = []) => ({
   amounts: {},
 });
 
-/** The decisions that still stand when the dice are thrown again. */
-export function withoutRolls(decisions) {
+/** The decisions that still stand when the dice are thrown again. Players' saves are not the app's dice. */
+export function withoutRolls(decisions, { lines }) {
+  const answered = lines.filter(({ key, target }) => decisions.saves[key] && isCharacter(target));
+  const saves = Object.fromEntries(answered.map(({ key }) => [key, decisions.saves[key]]));
   const swings = Object.entries(decisions.swings).map(([key, { targetId, skipped, mode }]) => [
     key,
     { targetId, skipped, mode },
   ]);
-  return { ...decisions, swings: Object.fromEntries(swings), saves: {}, survivals: {}, amounts: {} };
+  return { ...decisions, swings: Object.fromEntries(swings), saves, survivals: {}, amounts: {} };
 }
 
 const isFallen = (combatant) => combatant.hp === 0 && !combatant.noHp;
@@ -44,7 +48,14 @@ function aimOne(swing, { plan, targets, before, now, decisions, isOn }) {
   return standing ? { ids: [standing] } : { held: `${findIn(now, id).name} is down` };
 }
 
+/** What follows from a routine's hits falls on the one whom it hit most. */
+function aimAtStruck({ action }, { targets, hitsOn }) {
+  const hits = (id) => hitsOn(id, action.steps[0].when?.hits?.of);
+  return { ids: [sortBy(targets, (id) => -hits(id))[0]] };
+}
+
 function aimOf(swing, state) {
+  if (swing.aim === 'struck') return aimAtStruck(swing, state);
   if (swing.aim === 'self') return { ids: [swing.actorId] };
   return swing.aim === 'one'
     ? aimOne(swing, state)
@@ -70,6 +81,23 @@ function openingCommands({ spends, concentration }, actorIds) {
   ]);
 }
 
+/** Counts the hits so far on a target, by the actions named `of`, or by any if that is empty. */
+const hitsBy =
+  (actorId, lines) =>
+  (targetId, of = []) =>
+    lines.filter(
+      ({ swing, target, attack }) =>
+        swing.actorId === actorId &&
+        target?.id === targetId &&
+        attack &&
+        attack.outcome !== 'miss' &&
+        (of.length === 0 || of.includes(swing.action.name)),
+    ).length;
+
+/** Nobody concentrates on a Hold Person that every target has resisted. */
+const cameToNothing = ({ concentration }, lines) =>
+  concentration?.goesOn === false && lines.length > 0 && lines.every(({ save }) => save?.saved);
+
 /** The counters that have too little left for what the use spends. The game master may go ahead all the same. */
 const lacking = ({ spends }, actor) =>
   spends
@@ -87,7 +115,8 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
     switches.set(text, on || Boolean(switches.get(text)));
     return on;
   }
-  const actor = findIn(fight, use.actorIds[0]);
+  const stored = findIn(fight, use.actorIds[0]);
+  const actor = withEveryCounter(stored, creatureOf(stored));
   const plan = planUse(use, { actor, creature: creatureOf(actor), decisions, isOn });
   const targets = decisions.targets.filter((id) => findIn(fight, id));
   const shared = { decisions, isOn, dieFor, edition: fight.encounter.edition };
@@ -101,9 +130,12 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
     now = more.reduce((soFar, command) => applyCommand(soFar, command), now);
   }
 
+  const counters = plan.spends.length > 0 ? missingCounters(stored, creatureOf(stored)) : [];
+  if (counters.length > 0) carryOut([{ type: 'addCounters', id: actor.id, counters }]);
   carryOut(openingCommands(plan, use.actorIds));
   for (const swing of plan.swings) {
-    const { ids = [], held } = aimOf(swing, { plan, targets, before: fight, now, decisions, isOn });
+    const hitsOn = hitsBy(swing.actorId, lines);
+    const { ids = [], held } = aimOf(swing, { plan, targets, before: fight, now, decisions, isOn, hitsOn });
     const striker = findIn(now, swing.actorId);
     if (held) lines.push({ key: swing.key, swing, actor: striker, held, amounts: [], notes: [] });
     ids.forEach((id, place) => {
@@ -111,6 +143,7 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
       const context = {
         ...shared,
         fight: now,
+        hitsOn,
         actor: striker,
         target,
         targetCreature: target && creatureOf(target),
@@ -128,6 +161,8 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
       if (says) lines.push({ ...line, after: findIn(now, id) });
     });
   }
+  if (cameToNothing(plan, lines))
+    carryOut([{ type: 'removeCondition', ids: use.actorIds, condition: CONCENTRATING }]);
   carryOut(use.then ?? []);
 
   const isAimed = targets.length > 0 || plan.swings.every(({ aim }) => aim === 'self');

@@ -1,7 +1,13 @@
 // The d20s of one line: its attack, its save or its check. `run` is the line being worked out; see line.js.
 import { usesLeft } from '../combat/counters';
 import { isCharacter } from '../combat/fight';
-import { attackCircumstances, checkCircumstances, rollTest, saveCircumstances } from './circumstances';
+import {
+  attackCircumstances,
+  checkCircumstances,
+  rollTest,
+  saveCircumstances,
+  spentByAttack,
+} from './circumstances';
 
 const CRIT_TABLES = { 20: 'martialCrit', 1: 'martialFumble' };
 const MOMENTUM = 'arcaneMomentum';
@@ -32,11 +38,14 @@ export function rollAttack(run, { toHit, range, spell }) {
   };
   const roll = rollTest(actor, test, chosen);
   const hits = roll.natural === 20 || (roll.natural > 1 && roll.total >= (target?.ac ?? -Infinity));
-  const usual = hits && (roll.natural === 20 || criticalBy) ? 'critical' : hits ? 'hit' : 'miss';
+  const onAHit = roll.natural === 20 || criticalBy ? 'critical' : 'hit';
+  const outcome = chosen.outcome ?? (hits ? onAHit : 'miss');
+  run.commands.push(...spentByAttack(actor, target));
   return {
     ...roll,
-    reasons: [...roll.reasons, ...(hits && criticalBy ? [`critical: ${criticalBy}`] : [])],
-    outcome: chosen.outcome ?? usual,
+    reasons: [...roll.reasons, ...(outcome === 'critical' && criticalBy ? [`critical: ${criticalBy}`] : [])],
+    outcome,
+    onAHit,
     table: spell ? roll.natural === 20 && MOMENTUM : CRIT_TABLES[roll.natural],
   };
 }

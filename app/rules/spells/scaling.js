@@ -10,6 +10,8 @@ const GROWS =
 const MORE_HP = /\b(?:gains?|regains?) (?:an additional )?(\d+d\d+|\d+) (?:additional )?(?:temporary )?hp\b/;
 const MORE = pattern`\b(${NUMBER}|an) (?:additional|more|extra) (?:willing )?(?:(ray|dart|beam|missile)|creature|target|humanoid|beast|bolt)`;
 const MORE_BEAMS = /\btwo (?:beams|rays|darts) at\b/;
+const LASTS_LONGER = /\b(?:duration|concentration|lasts)\b/;
+const FIRST_LEVEL = /\blevel (\d)|\b(\d)(?:nd|rd|th)\b/;
 const CANTRIP_TIERS = [5, 11, 17];
 const NAMES_THE_TIERS = /\b5(?:th)?\b.*\b11(?:th)?\b.*\b17(?:th)?\b/;
 
@@ -55,6 +57,23 @@ function grow(action, plain, times) {
   return true;
 }
 
+/** From the first level that such a sentence names, the spell outlasts its usual timer, and perhaps needs no concentration. */
+function prolong(action, plain, castLevel) {
+  const from = FIRST_LEVEL.exec(plain)?.slice(1).find(Boolean);
+  if (!LASTS_LONGER.test(plain) || !from || castLevel < Number(from)) return;
+  if (
+    /\b(?:doesn't require|without) concentration|concentration isn't|(?:duration is|lasts) (?:\d|until)/.test(
+      plain,
+    )
+  )
+    action.concentration = false;
+  const steps = allSteps([action, ...action.choices].flatMap((each) => each.steps));
+  const usual = action.duration;
+  for (const each of [action, ...steps])
+    if (usual && each.duration === usual)
+      each.duration = { kind: 'text', text: 'for as long as its level says' };
+}
+
 /** Raises a spell's action, in place, to the level that it is cast at. What cannot be applied joins `unread`. */
 export function scaleSpell(action, spell, { castLevel, casterLevel }) {
   const { level, description } = spell;
@@ -72,6 +91,7 @@ export function scaleSpell(action, spell, { castLevel, casterLevel }) {
   const sentences =
     higherLevel.length > MAX_TEXT ? [{ text: higherLevel, plain: '' }] : sentencesOf(unmarked(higherLevel));
   for (const { text, plain } of sentences) {
+    if (level > 0) prolong(action, plain, castLevel);
     const [, everyTwo, above] = PER_SLOT.exec(plain) ?? [];
     const bySlot = above && Math.max(0, Math.floor((castLevel - above) / (everyTwo ? 2 : 1)));
     const times = level > 0 ? bySlot : (NAMES_THE_TIERS.test(plain) && tiers) || undefined;

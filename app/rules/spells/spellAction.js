@@ -4,35 +4,22 @@ import { readSpan } from '../actions/durations';
 import { findSave } from '../actions/saveWords';
 import { MAX_TEXT, sentencesOf, unmarked } from '../actions/sentences';
 import { readTargets } from '../actions/targets';
-import { NUMBER, TYPE, numberOf, pattern, typesIn } from '../actions/words';
+import { NUMBER, numberOf, pattern, typesIn } from '../actions/words';
 import { LIMITS } from '../limits';
 import { scaleSpell } from './scaling';
+import { MODIFIER, reworder, withFigures } from './wording';
 
-const MODIFIER = / ?(?:\+|plus) ?your spellcasting(?: ability)? modifier/;
-const EQUAL_TO = pattern`(?:a number of )?((?:${TYPE} )?damage|(?:temporary )?hp) equal to (\d+d\d+(?: ?[-+] ?\d+)?)`;
-const RESTORES = /\b(?:you restore|restoring) (?:up to )?(?=\d[\dd +]* hp)/;
 const MISSILES = pattern`\b(?:create|hurl|launch|fire|shoot) (${NUMBER}) (?:\w+ ){0,2}(?:ray|dart|beam|missile)s\b`;
 const FIRST_SENTENCE = /^[^.]*(?:\. (?:choose|until|for the duration)[^.]*)?/;
 const AIMS =
-  /\b(?:touch|choose|bless|mark|curse|up to \w+)\b[^.]{0,30}\b(?:creature|beast|humanoid)|^an? (?:willing )?creature\b|\bcreature of your choice/;
+  /\b(?:touch|choose|ward|bless|mark|curse|up to \w+)\b[^.]{0,30}\b(?:creature|beast|humanoid)|^an? (?:willing )?creature\b|\bcreature of your choice/;
 const RECURS =
   /\b(?:again|(?:later|subsequent) turns|repeat the attack|(?:starts|ends) its turn|enters|moves into|whenever|each of your turns|on any turn|next time|(?:use your|take a magic) action to)\b/;
-const TABLE_ROW = /^\| [\d–-]+ \| (\*\*.*) \|$/gm;
-
-/** "Force damage equal to 1d8 plus your modifier" as a stat block would say it. */
-function reworder(modifier, description) {
-  const bonus = modifier ? ` ${modifier < 0 ? '-' : '+'} ${Math.abs(modifier)}` : '';
-  const base = /\bbase damage is (\d+d\d+)/.exec(description)?.[1] ?? '$&';
-  return ({ text, plain }) => ({
-    text,
-    plain: plain
-      .replace(MODIFIER, bonus)
-      .replace('the total accumulated damage', base)
-      .replace(RESTORES, 'a creature regains ')
-      .replace(EQUAL_TO, '$2 $1')
-      .replace(' points of ', ' '),
-  });
-}
+/** The words before a save that comes up once the spell is cast: an attacker's, or one to throw the spell off. */
+const COMES_LATER =
+  /\bwho targets the warded\b|\bthe attacker$|^as an action, |^at the start of each of its turns\b/;
+const SUMMONS = /\buses the [^.]{1,40} stat block/;
+const HAPPENS_AFTERWARDS = /^(?:Later|Mishap)\b/;
 
 /** Damage that a lasting spell deals after it is cast, as when a creature touches a wall or a marked one is hit. */
 function readLaterDamage({ steps, unread }, description, source) {
@@ -46,7 +33,7 @@ function readLaterDamage({ steps, unread }, description, source) {
       const isResult = !findSave(sentence.plain) && /\bfail/.test(sentence.plain);
       const passage = isResult ? sentences.slice(at - 1, at + 2) : [sentence];
       const text = passage.map((each) => each.text).join(' ');
-      const read = readAction('Later', text, { ...source, isLater: true });
+      const read = readAction('Later', text, { ...source, comesLater: null, isLater: true });
       return { ...read, steps: isResult && read.steps[0]?.kind !== 'save' ? [] : read.steps, unread: [text] };
     })
     .filter((choice) => allSteps(choice.steps).some(({ parts }) => parts?.length > 0))
@@ -58,6 +45,8 @@ function trackOnTargets(action, { name, range }, plain, duration) {
   const effect = effectOf(name.slice(0, LIMITS.condition).trim(), { duration });
   const [first] = action.steps;
   if (first?.kind === 'save' && first.fail.length === 0) first.fail.push(effect);
+  if (first?.fail && /\bwhile there, the target (?:is|has the) incapacitated/.test(plain))
+    first.fail.at(-1).conditions = ['Incapacitated'];
   if (first) return;
   const [opening] = FIRST_SENTENCE.exec(plain);
   const isOwn = /^self/i.test(range);
@@ -69,16 +58,24 @@ function trackOnTargets(action, { name, range }, plain, duration) {
 /**
  * A spell as an action, read from its text. `caster` may give `dc`, `toHit`, `modifier`, `casterLevel` and the
  * `castLevel`; a DC or bonus that it lacks is null in the steps. The action also has `castLevel`, `concentration`,
- * `duration`, and `repeatable` if it can be run again while it lasts.
+ * `duration`, `repeatable` if it can be run again while it lasts, and `waits` if casting it runs none of its choices.
  */
 export function readSpell(spell, caster = {}) {
   const { dc = null, toHit = null, modifier = null, casterLevel = null } = caster;
   const castLevel = spell.level && Math.max(spell.level, caster.castLevel ?? 0);
   const duration = readSpan(spell.duration ?? '');
-  const description = spell.description.replace(TABLE_ROW, '$1');
+  const description = withFigures(spell.description, { toHit, castLevel });
   const plain = description.toLowerCase();
   const isActor = (words) => /(?:^|, |\bthen )you$|^when you cast this spell$/.test(words);
-  const source = { dc, toHit, isActor, spellDuration: duration, reword: reworder(modifier, plain) };
+  const comesLater = (words) => COMES_LATER.test(words);
+  const source = {
+    dc,
+    toHit,
+    isActor,
+    comesLater,
+    spellDuration: duration,
+    reword: reworder(modifier, plain),
+  };
   const action = readAction(spell.name, description, source);
   if (duration) action.choices.push(...readLaterDamage(action, description, source));
 
@@ -93,11 +90,23 @@ export function readSpell(spell, caster = {}) {
     Object.assign(action, { times: numberOf(missiles), targets: { count: 1, area: null } });
   if (modifier === null && MODIFIER.test(plain) && action.steps.length > 0)
     action.unread.push('Add the spellcasting ability modifier.');
+  const summons = SUMMONS.test(plain) && action.choices.length > 0;
   const repeatable =
-    Boolean(duration) && (action.choices.length > 0 || (RECURS.test(plain) && action.steps.length > 0));
+    summons ||
+    (Boolean(duration) && (action.choices.length > 0 || (RECURS.test(plain) && action.steps.length > 0)));
   if (duration) trackOnTargets(action, spell, plain, duration);
   if (action.steps.length > 0 && allSteps(action.steps).every(({ self }) => self))
     action.targets = { count: 0, area: null };
-  scaleSpell(action, spell, { castLevel, casterLevel });
-  return { ...action, castLevel, concentration: Boolean(spell.concentration), duration, repeatable };
+  const waits =
+    summons || action.choices.every(({ name, steps }) => steps.length === 0 || HAPPENS_AFTERWARDS.test(name));
+  const cast = {
+    ...action,
+    castLevel,
+    concentration: Boolean(spell.concentration),
+    duration,
+    repeatable,
+    waits,
+  };
+  scaleSpell(cast, spell, { castLevel, casterLevel });
+  return cast;
 }

@@ -1,5 +1,6 @@
 import { readAction, textOnly } from '../actions/action';
-import { createRoutineReader } from '../actions/routines';
+import { RIDES_ON_ANOTHER, readRider } from '../actions/routines/riders';
+import { createRoutineReader } from '../actions/routines/routines';
 import { NUMBER } from '../actions/words';
 import { shortName, withUniqueNames } from './entries';
 
@@ -7,7 +8,7 @@ const COST = /\b([1-9]) (?:legendary )?actions?\b|\bcosts? ([1-9])\b/i;
 const ONCE_A_ROUND =
   / ?(?:Failure or Success: )?The [\w' -]{1,40} can['’]t take this action again until the start of its next turn\./;
 const IS_MULTIATTACK = /^multi-? ?attack/i;
-const USES_ANOTHER = /\b(?:makes? (?:one|[^.]{0,60}attacks?)|uses|attacks (?:once |twice )?with)\b/;
+const USES_ANOTHER = /\b(?:makes? (?:one|[^.]{0,60}attacks?)|uses|attacks (?:once |twice )?with)\b/i;
 const HEADS = new RegExp(`\\bhas (${NUMBER}) heads`);
 const PER_HEAD = /\bas many ([\w ]{1,40} attacks) as it has heads/;
 /** One book prints a caster's spells among its actions: "Fire Bolt (Cantrip; V, S)". */
@@ -26,17 +27,12 @@ function actorOf({ name = '' }) {
 /** An entry that uses others. What else it says, such as "If both attacks hit…", may have steps of its own. */
 function withRoutines(action, text, readRoutines, actor) {
   const { rest, unread, ...read } = readRoutines(text);
-  if (read.routines.length === 0)
-    return IS_MULTIATTACK.test(action.name) ? { ...action, ...textOnly(action.name, [text]) } : action;
-  const at = rest.findIndex((sentence) => /^If [^,]*\b(?:hits?|damage)\b/.test(sentence));
-  const rider = at >= 0 && readAction(action.name, rest.slice(at).join(' '), { ...actor, isRider: true });
-  const isRead = rider && rider.steps.length > 0 && rider.steps.every(({ when }) => when);
-  return {
-    ...action,
-    ...textOnly(action.name, [...unread, ...(isRead ? [...rest.slice(0, at), ...rider.unread] : rest)]),
-    ...read,
-    steps: isRead ? rider.steps : [],
-  };
+  if (read.routines.length === 0) {
+    const needsThem = IS_MULTIATTACK.test(action.name) || RIDES_ON_ANOTHER.test(text);
+    return needsThem ? { ...action, ...textOnly(action.name, [text]) } : action;
+  }
+  const rider = readRider(action.name, rest, read.routines, actor);
+  return { ...action, ...textOnly(action.name, [...unread, ...rider.unread]), ...read, steps: rider.steps };
 }
 
 /** One entry by itself, without what it takes from the rest of its block. */
@@ -97,7 +93,8 @@ export function readActions(block, entries, castings, nameOf) {
     }));
   let readRoutines;
   return actions.map((action) => {
-    const mayRefer = !canRun(action) && !isTrait(action) && USES_ANOTHER.test(action.text);
+    const refers = canRun(action) ? RIDES_ON_ANOTHER : USES_ANOTHER;
+    const mayRefer = !isTrait(action) && !action.spellcasting && refers.test(action.text);
     if (!mayRefer && !IS_MULTIATTACK.test(action.name)) return action;
     readRoutines ??= createRoutineReader(menu, actor);
     const text = action.text.replace(ONCE_A_ROUND, '');

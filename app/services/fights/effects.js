@@ -25,6 +25,7 @@ export async function rollWaitingSave(app, save, edition) {
     magicResistance && Boolean(effect?.tiedTo),
   );
   if (failsBy) return answerTo(save, false);
+  if (effect?.save.hurts && effect.save.onDamage === 'advantage') circumstances.advantage.push('damage');
   const { total } = rollTest(combatant, {
     kind: 'save',
     bonus: saves[ability],

@@ -22,7 +22,44 @@ test.each([
     'Wisdom Saving Throw: DC 13, one creature. Failure: The target has the Stunned condition until the end of its next turn.',
     "wis 13 {Stunned to target's next end}",
   ],
+  [
+    '+5 to hit, 1d8 radiant. An undead creature hit by this must succeed on a DC 12 Cha save or be stunned.',
+    'melee +5 {1d8 radiant, [off: If it is an undead creature hit by this] cha 12 {Stunned}}',
+  ],
+  [
+    'DC 12 Wis save or be charmed. Whenever the target takes damage, it repeats the save.',
+    'wis 12 {Charmed <wis 12 when hurt (normal)>}',
+  ],
+  [
+    'One creature must succeed on a DC 12 Wis save or suffer one of these.\nDread. The target is frightened.\nGloom. It weeps.',
+    'wis 12 {} | Dread: wis 12 {Frightened} | Gloom: ',
+  ],
 ])('%s', (text, expected) => expect(read(text)).toBe(expected));
+
+test.each([
+  ['Multiattack', 'Two anchor attacks and one bite.', '2 Anchor, 1 Bite'],
+  ['Multiattack', '2 anchor attacks', '2 Anchor'],
+  ['Multiattack', 'Anchor x2, bite', '2 Anchor, 1 Bite'],
+  ['Multiattack', '2x Anchor and 1x Bite', '2 Anchor, 1 Bite'],
+  ['Multiattack', 'Makes two anchor attacks or three bites', '2 Anchor | 3 Bite'],
+  ['Multiattack', 'She attacks twice with her anchor', '2 Anchor'],
+  [
+    'Multiattack',
+    'If she is swimming, she uses her bite. She then makes two anchor attacks.',
+    '[off: If it is swimming] 1 Bite, 2 Anchor',
+  ],
+  ['Swing', 'Makes one anchor attack.', '1 Anchor'],
+  [
+    'Rush',
+    'She makes an anchor attack. On a hit, the target makes a DC 15 Dex save, falling prone on a failure.',
+    '1 Anchor | [on after 1 hits: If the attack hits] dex 15 {Prone}',
+  ],
+  ['Rush', 'She makes a shield attack. On a hit, the target takes 2d6 fire damage.', ''],
+])('%s: %s', (name, text, expected) => {
+  const attacks = ['Anchor', 'Bite'].map((attack) => ({ name: attack, text: '+8 to hit, 2d10+4' }));
+  const { actions } = readCreature({ name: 'Morgatha', sections: { actions: [{ name, text }, ...attacks] } });
+  expect(describeAction(actions[0])).toBe(expected);
+});
 
 test('what cannot be rolled stays text', () => {
   const text = '+5 to hit. Hit: 2d6 + Str slashing';

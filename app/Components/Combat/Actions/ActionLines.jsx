@@ -52,7 +52,8 @@ function Line({ line, proposal, isOpen, onToggle }) {
   const summary = lineSummary(line);
   const table = attack?.table || save?.table || check?.table;
   const [outcome, color] = OUTCOMES[attack?.outcome] ?? [];
-  const flip = () => decideOn('swings', swing.key, { outcome: attack.outcome === 'miss' ? 'hit' : 'miss' });
+  const flip = () =>
+    decideOn('swings', swing.key, { outcome: attack.outcome === 'miss' ? attack.onAHit : 'miss' });
   return (
     <WellItem testID="action-line">
       <View style={styles.row}>

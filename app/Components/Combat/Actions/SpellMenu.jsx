@@ -1,5 +1,6 @@
 import { useCombatant } from '../../../hooks/useFight';
 import { useCreatures } from '../../../hooks/useProposal';
+import { withEveryCounter } from '../../../rules/combat/counters';
 import { castsOf, readCast } from '../../../rules/resolve/casting';
 import { actionSummary } from '../../../rules/resolve/summaries';
 import { counterNamed } from '../../../rules/resolve/uses';
@@ -22,8 +23,9 @@ function spellDetail(cast, combatant) {
 
 /** The spells of some `entries` of a stat block, with the slots and uses that are left. Resolves to `{ action, cast }`. */
 export function SpellMenu({ id, entries, close }) {
-  const combatant = useCombatant(id);
+  const stored = useCombatant(id);
   const creatureOf = useCreatures();
+  const combatant = stored && withEveryCounter(stored, creatureOf(stored));
   const groups = new Map();
   for (const action of combatant ? entries : []) {
     for (const cast of castsOf(creatureOf(combatant), action)) {

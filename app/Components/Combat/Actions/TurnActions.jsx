@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useFight } from '../../../hooks/useFight';
 import { useCreatures } from '../../../hooks/useProposal';
-import { awaitsRecharge, usesLeft } from '../../../rules/combat/counters';
+import { awaitsRecharge, usesLeft, withEveryCounter } from '../../../rules/combat/counters';
 import { findIn, isCharacter } from '../../../rules/combat/fight';
 import { activeRow, idsOf, standingIn } from '../../../rules/combat/mobs';
 import { incapacityOf } from '../../../rules/resolve/circumstances';
@@ -109,7 +109,7 @@ export function TurnActions({ id, onApplied }) {
         {spellLists.length > 0 ? (
           <Button
             title="Spells"
-            detail={spellListSummary(spellLists, first)}
+            detail={spellListSummary(spellLists, withEveryCounter(first, creatureOf(first)))}
             style={styles.button}
             {...pressing(() => uses.spells(actingIds, spellLists))}
           />

@@ -1,7 +1,7 @@
 // Saves that wait for the game master's answer. None of them holds up the fight.
 import { CONCENTRATING } from '../conditions';
-import { concentrationOf, endEffect, removeCondition } from '../effects';
-import { changeOne } from '../fight';
+import { addEffect, concentrationOf, endEffect, removeCondition } from '../effects';
+import { changeOne, findIn } from '../fight';
 
 /** The combatant with what `change(save)` returns laid over each of its effects' saves. */
 const changeSaves = ({ effects }, change) => ({
@@ -11,18 +11,57 @@ const changeSaves = ({ effects }, change) => ({
   }),
 });
 
-/** At the end of a turn. A save that was failed in this round is not asked again after Previous. */
-export const askSaves = (combatant, round) =>
-  changeSaves(combatant, (save) => save.dueRound === null && save.failedRound < round && { dueRound: round });
+const comesAt = ({ at = 'end' }, edge) => at === edge;
 
-export const withdrawSaves = (combatant, round) =>
-  changeSaves(combatant, (save) => save.dueRound === round && { dueRound: null });
+/** At one `edge` of a turn. A save that was failed in this round is not asked again after Previous. */
+export const askSaves = (combatant, round, edge) =>
+  changeSaves(
+    combatant,
+    (save) =>
+      comesAt(save, edge) && save.dueRound === null && save.failedRound < round && { dueRound: round },
+  );
+
+export const withdrawSaves = (combatant, round, edge) =>
+  changeSaves(combatant, (save) => comesAt(save, edge) && save.dueRound === round && { dueRound: null });
+
+export const askSavesOnDamage = (combatant) =>
+  changeSaves(combatant, ({ onDamage, hurts = 0 }) => onDamage && { hurts: hurts + 1 });
+
+/** These are the first stage of something worse, and give way to it. */
+const EARLY_STAGES = ['Restrained', 'Incapacitated'];
+
+function worsen(fight, id, { id: effectId, name, conditions, byId, tiedTo, save }) {
+  const { conditions: worse, rounds, repeats } = save.worsens;
+  return addEffect(endEffect(fight, { id, effectId }), {
+    ids: [id],
+    name: EARLY_STAGES.includes(name) ? '' : name,
+    conditions: [...new Set([...conditions.filter((each) => !EARLY_STAGES.includes(each)), ...worse])],
+    byId,
+    concentration: tiedTo !== null,
+    duration: rounds ? { kind: 'rounds', rounds } : null,
+    save: repeats ? { ability: save.ability, dc: save.dc } : null,
+  });
+}
+
+/** One that damage brought is answered first, and does not stand for the turn's own. */
+function failed(save) {
+  if (save.hurts) return { hurts: save.hurts - 1 };
+  return (
+    save.dueRound !== null && {
+      dueRound: null,
+      failedRound: save.dueRound,
+      ...(save.once && { at: 'never' }),
+    }
+  );
+}
 
 export function answerSave(fight, { id, effectId, saved }) {
   if (saved) return endEffect(fight, { id, effectId });
-  const fail = ({ dueRound }, effect) =>
-    effect.id === effectId && dueRound !== null && { dueRound: null, failedRound: dueRound };
-  return changeOne(fight, id, (combatant) => changeSaves(combatant, fail));
+  const effect = findIn(fight, id).effects.find((each) => each.id === effectId);
+  if (effect?.save?.worsens && !effect.save.hurts) return worsen(fight, id, effect);
+  return changeOne(fight, id, (combatant) =>
+    changeSaves(combatant, (save, each) => each === effect && failed(save)),
+  );
 }
 
 export const answerConcentration = (fight, { id, kept }) =>
@@ -39,7 +78,7 @@ export function waitingSaves(fight) {
       .flatMap((combatant) => combatant.concentrationDcs.map((dc) => ({ combatant, ability: 'con', dc }))),
     ...affected.flatMap((combatant) =>
       combatant.effects
-        .filter(({ save }) => save && save.dueRound !== null)
+        .filter(({ save }) => save && (save.dueRound !== null || save.hurts))
         .map((effect) => ({ combatant, effect, ability: effect.save.ability, dc: effect.save.dc })),
     ),
   ];

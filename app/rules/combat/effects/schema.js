@@ -16,13 +16,26 @@ const timer = f.record({
   round: f.count('Round'),
 });
 
-/** Repeated at the end of each of the bearer's turns. */
+/** Repeated at the end of each of the bearer's turns, unless it says otherwise. */
 const save = f.record({
   ability: f.orNull(f.oneOf('Ability', ABILITIES)),
   dc: f.orNull(f.integer('DC', 0, 99)),
   /** The round of the save that waits for an answer, and of the last one that got one. */
   dueRound: f.orNull(f.integer('Round', 0, 999_999)),
   failedRound: f.count('Round'),
+  at: v.optional(f.oneOf('Turn', ['start', 'never'])),
+  /** How it is rolled whenever the bearer takes damage, and how many of those saves wait for an answer. */
+  onDamage: v.optional(f.oneOf('Roll', ['normal', 'advantage'])),
+  hurts: v.optional(f.count('Saves')),
+  once: v.optional(f.flag('Once')),
+  /** What a failure turns the effect into, for how long, and whether the save goes on. */
+  worsens: v.optional(
+    f.record({
+      conditions: f.listOf('Conditions', conditionName),
+      rounds: v.optional(f.count('Rounds')),
+      repeats: f.flag('Repeats'),
+    }),
+  ),
 });
 
 /** Damage on later turns: those of the bearer, or of the one who caused it. */
@@ -31,6 +44,8 @@ const ongoing = f.record({
   edge,
   of: f.oneOf('Turn', ['target', 'source']),
   once: f.flag('Once'),
+  /** A success avoids the damage and ends the effect. */
+  save: v.optional(f.record({ ability: f.oneOf('Ability', ABILITIES), dc: f.integer('DC', 0, 99) })),
 });
 
 export const effectSchema = f.record({

@@ -9,13 +9,27 @@ export const effectName = ({ name, conditions }) => name || conditions.join(' an
 export const saveName = ({ ability, dc }) =>
   [dc && `DC ${dc}`, ability && capitalised(ability), 'save'].filter(Boolean).join(' ');
 
+const whenSaved = ({ at = 'end', once, onDamage }) =>
+  [at !== 'never' && `at the ${at} of ${once ? 'its next' : 'each'} turn`, onDamage && 'on taking damage']
+    .filter(Boolean)
+    .join(' or ');
+
+/** "DC 12 Con save against Restrained, or be Petrified". */
+export function saveQuestion(effect) {
+  const { hurts, onDamage, worsens } = effect.save;
+  const asked = `${saveName(effect.save)} against ${effectName(effect)}`;
+  if (hurts) return `${asked}, for the damage${onDamage === 'advantage' ? ', with advantage' : ''}`;
+  return worsens ? `${asked}, or be ${worsens.conditions.join(' and ')}` : asked;
+}
+
 const roundsLeft = (fight, { round, anchorId }) =>
   Math.max(1, round - fight.encounter.round + (isStillToAct(fight, anchorId) ? 1 : 0));
 
 /** How long the longest of several effects lasts, in a word. */
 function longestOf(fight, effects) {
-  if (effects.some(({ timer, save }) => !timer && !save)) return null;
-  if (effects.some(({ save }) => save)) return 'save';
+  const endsOnASave = ({ save }) => save && whenSaved(save);
+  if (effects.some((effect) => !effect.timer && !endsOnASave(effect))) return null;
+  if (effects.some(endsOnASave)) return 'save';
   const counted = effects.filter(({ timer }) => timer.kind === 'rounds');
   return counted.length ? Math.max(...counted.map(({ timer }) => roundsLeft(fight, timer))) : 'turn';
 }
@@ -37,7 +51,8 @@ export function describeEffect(fight, { name, byId, tiedTo, timer, save, span })
   const endings = [
     timer && `Ends at the ${timer.edge} of the turn of ${anchor}, in round ${round}.`,
     !timer && span === 'hours' && 'Lasts some hours, and no longer than a long rest.',
-    save && `A ${saveName(save)} at the end of each turn ends it.`,
+    save && whenSaved(save) && `A ${saveName(save)} ${whenSaved(save)} ends it.`,
+    save?.worsens && `A failure leaves it ${save.worsens.conditions.join(' and ')}.`,
     tiedTo && `Ends when ${source} stops concentrating.`,
   ].filter(Boolean);
   const opening = origin && (name ? `${origin}.` : `From ${origin}.`);

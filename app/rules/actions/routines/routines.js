@@ -1,12 +1,14 @@
 import { createMentions } from './mentions';
-import { MAX_TEXT, plainOf, sentencesOf, unmarked } from './sentences';
+import { MAX_TEXT, plainOf, sentencesOf, unmarked } from '../sentences';
 import { attacksOf, readAlternatives, readItem } from './uses';
-import { readWhen } from './when';
+import { readWhen } from '../when';
+import { NUMBER, pattern } from '../words';
 
 const INSTEAD = /^(?:alternatively|alternately|or|otherwise),? /i;
 const PROVISO = /^((?:if|when|while|in) (?!place of)[^,]*), /i;
 const SUBJECT =
   /^(?:[^ ,:]+ ){1,8}?(?=(?:can|may|then|also|either|makes?|attacks|uses|moves|flies|swims|teleports) )/i;
+const IS_A_LIST = pattern`<|\b${NUMBER}`;
 /** The engine knows what is available, so these need no switch. */
 const AVAILABLE =
   /,? \(?(?:if|when) (?:(?:it is |it's )?(?:available|able)|it can)\)?(?=$|,| and| or)|^(?:if|when) .* is available$/;
@@ -71,6 +73,13 @@ function readList(marked, scope) {
   return { alternatives, replacement, whole: !qualifier && !MOVES.test(marked) };
 }
 
+/** A typed "Two anchor attacks and a bite" has none, though "attacks" looks like its verb. */
+function subjectOf(text, scope) {
+  const subject = SUBJECT.exec(text)?.[0] ?? '';
+  const isSomeone = /^(?:the|an?|it)\b/i.test(subject) || scope.isActor(plainOf(subject.trim()));
+  return isSomeone || !IS_A_LIST.test(scope.mark(subject)) ? subject : '';
+}
+
 /** Adds a sentence to `result`. Says whether all of it was read, or gives undefined if none was. */
 function addSentence(result, text, scope) {
   const instead = INSTEAD.exec(text)?.[0] ?? '';
@@ -82,8 +91,8 @@ function addSentence(result, text, scope) {
   const [, main, closing] = /^(.*?)(?:,? (if (?!.*\b(?:or|and) (?:it |makes|uses)).*))?$/.exec(body);
   const clause = plainOf(proviso ?? closing ?? '').replace(AVAILABLE, '');
   const when = clause ? { when: readWhen(clause) } : null;
-  const marked = scope.mark(/^in (?:place of)|^instead/i.test(main) ? main : main.replace(SUBJECT, ''));
-  const subject = SUBJECT.exec(main)?.[0] ?? '';
+  const subject = subjectOf(main, scope);
+  const marked = scope.mark(/^in (?:place of)|^instead/i.test(main) ? main : main.slice(subject.length));
   if (
     /\b(?:target|creatures?|mount|each|ally|allies)\b/i.test(subject) &&
     !scope.isActor(plainOf(subject.trim()))
@@ -105,9 +114,16 @@ function addSentence(result, text, scope) {
   const isAnother = instead || /\binstead\b/.test(main) || /\bform\b/.test(clause);
   if (result.routines.length > 0 && follows && !isAnother) {
     const added = (uses) => uses.map((use) => ({ ...use, ...when }));
-    result.routines = result.routines.flatMap((routine) =>
-      alternatives.map((uses) => ({ ...routine, uses: [...routine.uses, ...added(uses)] })),
-    );
+    // In "If it is grappling, it uses A. It then makes…", only A hangs on the "if".
+    const loosened = (routine) =>
+      result.routines.length === 1 && routine.when
+        ? { uses: routine.uses.map((use) => ({ ...use, when: routine.when })) }
+        : routine;
+    result.routines = result.routines
+      .map(loosened)
+      .flatMap((routine) =>
+        alternatives.map((uses) => ({ ...routine, uses: [...routine.uses, ...added(uses)] })),
+      );
   } else if (result.routines.length === 0 || isAnother) {
     const applies = (at) => proviso || at === alternatives.length - 1;
     result.routines.push(...alternatives.map((uses, at) => ({ uses, ...(applies(at) && when) })));

@@ -1,6 +1,6 @@
 // Reads a list such as "one <0> attack and two <1> attacks, or three <2> attacks", as mentions.js marks it.
 // A word that is not expected makes the whole list unread.
-import { NUMBER, numberOf, pattern } from './words';
+import { NUMBER, numberOf, pattern } from '../words';
 
 const FILLER = new Set(
   (
@@ -47,7 +47,7 @@ function readUses(text, scope) {
     if (!item.named && !item.count && !/\battacks?\b/.test(words)) continue;
     const from = item.named ?? (/\battacks?\b/.test(words) ? attacksOf(scope, item.range) : []);
     // "Two attacks with its sword and dagger" does not say how many each has.
-    const isUnclear = !item.count && uses.at(-1)?.count > 1 && !VERB.test(words);
+    const isUnclear = !item.count && uses.at(-1)?.count > 1 && /\battacks\b/.test(text) && !VERB.test(words);
     if (from.length === 0 || isUnclear) return null;
     uses.push({ count: item.count ?? 1, from });
   }

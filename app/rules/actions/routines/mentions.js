@@ -1,11 +1,13 @@
 // Finds the actions that a Multiattack or a legendary action names, and writes each as "<place in refs>".
-import { plainOf } from './sentences';
+import { plainOf } from '../sentences';
 
 const WORD = /[\p{L}\d'<>]+|[,:;()]/gu;
 const CAST =
   /\b(?:its )?[Ss]pellcasting to cast ([A-Z][\w'/]*(?:(?: of| from| with)? [A-Z][\w']*)*)(?: \(level (\d) version\))?/g;
 const ONE_OF =
   /<\d+>(?:(?:, (?:its )?<\d+>)*,? (?:and )?or (?:with )?(?:its |an? )?(?:use of )?<\d+>)+|<\d+>(?:, <\d+>)*,? and <\d+>(?= in any combination)/g;
+/** A typed "2x Claw" or "Claw ×2". */
+const TIMES = /\b(\d) ?[x×](?![a-z])|(?<![a-z])[x×] ?(\d)\b/gi;
 const LONGEST_NAME = 6;
 const NO_NAMES = ['attack', 'weapon', 'one', 'two', 'melee', 'ranged', 'form', 'spell'];
 
@@ -48,7 +50,11 @@ export function createMentions(menu) {
   }
 
   function mark(sentence) {
-    const words = plainOf(sentence.replace(CAST, markSpell).replace(/\([A-C]\) /g, '')).match(WORD) ?? [];
+    const spelled = sentence
+      .replace(CAST, markSpell)
+      .replace(/\([A-C]\) /g, '')
+      .replace(TIMES, ' $1$2 ');
+    const words = plainOf(spelled).match(WORD) ?? [];
     const stems = words.map(stem);
     const marked = [];
     for (let at = 0; at < words.length; at += 1) {
