@@ -54,8 +54,7 @@ export function copiedCr(boss) {
 export const bossCr = (boss) => boss.crOverride ?? copiedCr(boss) ?? estimateCr(boss)?.cr ?? boss.estimatedCr;
 
 /** The initiative bonus of a card that has none typed. */
-export const usualInitiative = ({ abilities, initExtra }) =>
-  abilityModifier(abilities.dex) + (initExtra ?? 0);
+const usualInitiative = ({ abilities, initExtra }) => abilityModifier(abilities.dex) + (initExtra ?? 0);
 
 export const bossXp = (boss) => xpForCr(bossCr(boss));
 

@@ -106,7 +106,7 @@ export const describeHealth = (character) =>
   );
 
 /** "level 5" or "levels 4–5". Empty if nobody has one. */
-export function describeLevels(characters) {
+function describeLevels(characters) {
   const levels = characters.map((character) => character.level).filter(Boolean);
   const [low, high] = [Math.min(...levels), Math.max(...levels)];
   if (levels.length === 0) return '';

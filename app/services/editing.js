@@ -34,7 +34,7 @@ export function valuesOfDraft(form, { values, base }, stored) {
  * As much of what was typed as can be stored, as `{ values, parsed }`: a field that is not valid keeps its stored
  * value. Undefined if even that is not valid, as for a new record with no name.
  */
-export function storablePart(app, form, typed, target) {
+function storablePart(app, form, typed, target) {
   const { value, errors } = form.validate(typed, target);
   if (value) return { values: typed, parsed: value };
   const values = holdBack(typed, form.toValues(app, target), Object.keys(errors));

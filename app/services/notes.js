@@ -37,12 +37,6 @@ export function tonightChanges(app, campaignId, text, { npc, at = app.now() } = 
   return [save('notes', { ...fields, id: app.newId(), campaignId, createdAt: app.now() })];
 }
 
-/** Resolves to the undo. */
-export async function appendToTonightsNote(app, campaignId, text) {
-  await loadTonight(app, campaignId);
-  return app.records.commit(() => tonightChanges(app, campaignId, text));
-}
-
 /** Resolves to the undo, which brings back the last keystroke too. */
 export async function deleteNote(app, { id, campaignId }) {
   await app.records.flush();

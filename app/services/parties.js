@@ -30,7 +30,7 @@ export const editionOfParty = (app, partyId, campaignId) =>
   editionFor(app, campaignOfRecord(app, 'party', partyId, campaignId));
 
 /** A campaign's parties, in the order that they were linked. */
-export function partiesOf(app, campaignId) {
+function partiesOf(app, campaignId) {
   const linked = linksOf(app, campaignId, 'party').map((link) => ({
     party: app.records.get('parties', link.entityId),
     place: link.order ?? -1,

@@ -5,7 +5,7 @@ import { compress } from '../services/backup/codec';
 import { storeDeviceValue, UNDO } from '../services/backup/deviceValues';
 import { copyToFolder } from '../services/backup/folder';
 import { unbundled } from '../services/backup/pieces';
-import { listInSnapshot, openSnapshot, recordInSnapshot } from '../services/backup/reading';
+import { listInSnapshot, openSnapshot } from '../services/backup/reading';
 import { eraseSnapshots, FRESH, listSnapshots, storeCompressed } from '../services/backup/snapshots';
 import { freeRoom, takeSnapshot, takeSnapshotIfDue } from '../services/backup/snapshotting';
 import { logAs, reportError } from '../services/errors';
@@ -88,11 +88,10 @@ export function createSnapshotStore(app) {
     /** A failure goes in the state. */
     maintain: (options) => maintain(options).catch(report),
 
-    /** A snapshot as a validated backup. This and the next two refuse if it is gone. */
+    /** A snapshot as a validated backup. This and the next refuse if it is gone. */
     open: async (name, onProgress) => openSnapshot(app, await read(name), onProgress),
     list: async (name, collection, onProgress) =>
       listInSnapshot(app, await read(name), collection, onProgress),
-    record: async (name, collection, key) => recordInSnapshot(app, await read(name), collection, key),
 
     /** Erases every snapshot, and with them the offer to undo an import. */
     eraseAll: () =>

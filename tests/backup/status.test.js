@@ -118,7 +118,7 @@ test('a safety snapshot does not wait for an earlier one to be compressed', asyn
   const compressing = snapshots.maintain();
   await held;
   const name = await snapshots.take('campaign delete');
-  expect(await snapshots.record(name, 'notes', data.notes[1].id)).toMatchObject(data.notes[1]);
+  expect(await snapshots.list(name, 'notes')).toContainEqual(expect.objectContaining(data.notes[1]));
   await snapshots.eraseAll();
   resume();
   await compressing;

@@ -1,5 +1,5 @@
-import { withoutCurse } from '../../app/rules/items/itemCard';
 import { builtItems, describeFull } from '../support/builtContent';
+import { withoutCurse } from '../support/itemCards';
 
 describeFull('item cards', () => {
   test.each([

@@ -142,6 +142,7 @@ test('an automatic snapshot stores no number that is half erased', async () => {
   editor.type('characters.0.maxHp', '5');
   const snapshots = app.singleton(createSnapshotStore);
   await snapshots.maintain();
-  const copy = await snapshots.record(snapshots.get().snapshots[0].name, 'characters', 'aria');
+  const copies = await snapshots.list(snapshots.get().snapshots[0].name, 'characters');
+  const copy = copies.find(({ id }) => id === 'aria');
   expect([copy.maxHp, app.records.get('characters', 'aria').maxHp]).toEqual([52, 52]);
 });

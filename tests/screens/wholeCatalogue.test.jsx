@@ -1,9 +1,10 @@
 import { render } from '@testing-library/react-native';
 import { StatBlock } from '../../app/Components/Bestiary/StatBlock';
 import { ItemText } from '../../app/Components/Items/ItemText';
-import { cardPages, withoutCurse } from '../../app/rules/items/itemCard';
+import { cardPages } from '../../app/rules/items/itemCard';
 import { builtItems, builtMonsters } from '../support/builtContent';
 import { drawnText } from '../support/drawnText';
+import { withoutCurse } from '../support/itemCards';
 
 // Drawing thousands of entries through the phone's mocked views is slow, and only their text matters here.
 jest.mock('../../app/Components/Kit', () => ({

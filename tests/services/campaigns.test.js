@@ -3,6 +3,7 @@ import { describeItem } from '../../app/services/items';
 import { noteForm } from '../../app/services/kinds/note';
 import { addLinks, unlink } from '../../app/services/links';
 import { add } from '../support/builders';
+import { appendToTonightsNote } from '../support/notes';
 import { openSqlDatabase } from '../support/sqlDatabase';
 import { createTestApp } from '../support/testApp';
 import { describeDelete } from '../../app/rules/campaigns';
@@ -18,7 +19,7 @@ import {
 } from '../../app/services/campaigns';
 import { campaignSummaries, summariseCampaign } from '../../app/services/campaigns/campaignSummary';
 import { hubContents, lazyIndex, loadSearchText } from '../../app/services/campaigns/hub';
-import { appendToTonightsNote, copyNotes, deleteNote, notesElsewhere } from '../../app/services/notes';
+import { copyNotes, deleteNote, notesElsewhere } from '../../app/services/notes';
 import { openSqliteRepository } from '../../app/data/repository';
 
 const BAG = 'srd-2014:bag-of-holding';

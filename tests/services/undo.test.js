@@ -2,12 +2,13 @@ import { linkKey } from '../../app/rules/kinds/link';
 import { noteForm } from '../../app/services/kinds/note';
 import { deleteRecord } from '../../app/services/records';
 import { add } from '../support/builders';
+import { appendToTonightsNote } from '../support/notes';
 import { createTestApp } from '../support/testApp';
 import { patch } from '../../app/rules/records/changes';
 import { createEditor } from '../../app/store/editorStore';
 import { deleteCampaign } from '../../app/services/campaigns';
 import { addLinks, unlink } from '../../app/services/links';
-import { appendToTonightsNote, copyNotes } from '../../app/services/notes';
+import { copyNotes } from '../../app/services/notes';
 import { takeBack } from '../../app/services/undo';
 
 let app, campaignId;

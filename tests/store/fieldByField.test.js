@@ -5,10 +5,10 @@ import { currentState } from '../../app/services/backup/state';
 import { bossForm } from '../../app/services/kinds/boss';
 import { noteForm } from '../../app/services/kinds/note';
 import { blankCharacter, partyForm } from '../../app/services/kinds/party';
-import { appendToTonightsNote } from '../../app/services/notes';
 import { openEditor } from '../../app/store/editorStore';
 import { createStrandedWork } from '../../app/store/strandedWorkStore';
 import { add } from '../support/builders';
+import { appendToTonightsNote } from '../support/notes';
 import { createTestApp } from '../support/testApp';
 
 let app;

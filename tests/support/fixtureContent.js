@@ -1,7 +1,6 @@
 // A small catalogue in the built one's shape. The text and figures are invented for the tests.
-import { byName } from '../../app/rules/text';
 import { identity, monster } from './fixtureRecords';
-import { fixtureCasters, fixtureSpells } from './fixtureSpells';
+import { fixtureSpells } from './fixtureSpells';
 
 const MONSTER_INDEX =
   'id name edition source counterpartId cr xp size type alignment habitats ac hp initBonus';
@@ -240,10 +239,4 @@ export const fixtureContent = {
   items: table(fixtureItems, ITEM_INDEX),
   spells: table(fixtureSpells, SPELL_INDEX),
   attribution: lazy([{ title: 'Test catalogue', text: 'These entries were invented for the tests.' }]),
-};
-
-/** The same catalogue with a spellcaster of each edition among its monsters. */
-export const fixtureContentWithCasters = {
-  ...fixtureContent,
-  monsters: table(byName([...fixtureMonsters, ...fixtureCasters]), MONSTER_INDEX),
 };

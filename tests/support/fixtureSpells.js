@@ -1,5 +1,5 @@
 // Invented spells, and a caster of each edition who knows them.
-import { identity, monster } from './fixtureRecords';
+import { identity } from './fixtureRecords';
 
 const spell = (id, name, fields) => ({
   ...identity(id, name),
@@ -82,60 +82,5 @@ export const fixtureSpells = [
     description:
       'A creature that you feed regains hit points equal to 1d8 + your spellcasting ability modifier.',
     higherLevel: 'The healing increases by 1d8 for each slot level above 1st.',
-  }),
-];
-
-const caster = {
-  cr: '5',
-  type: 'humanoid',
-  habitats: ['Swamp'],
-  ac: 13,
-  hp: 66,
-  hpDice: '12d8 + 12',
-  abilities: { str: 9, dex: 12, con: 12, int: 17, wis: 12, cha: 11 },
-  saves: 'Int +6, Wis +4',
-  skills: 'Arcana +6',
-};
-
-export const fixtureCasters = [
-  monster('srd-2014:hedge-witch', 'Hedge Witch', {
-    ...caster,
-    sections: {
-      traits: [
-        {
-          name: 'Spellcasting',
-          text:
-            'The witch is a 5th-level spellcaster. Her spellcasting ability is Intelligence (spell save DC 14, ' +
-            '+6 to hit with spell attacks). She knows these spells:\n• Cantrips (at will): hailstone\n' +
-            '• 1st level (4 slots): kettle call, warm broth\n• 2nd level (3 slots): root to the spot\n' +
-            '• 3rd level (2 slots): cinder burst',
-        },
-      ],
-      actions: [
-        {
-          name: 'Ladle',
-          text: 'Melee Weapon Attack: +2 to hit, reach 5 ft., one target. Hit: 2 (1d6 - 1) bludgeoning damage.',
-        },
-      ],
-    },
-  }),
-  monster('srd-2024:tallow-sage', 'Tallow Sage', {
-    ...caster,
-    sections: {
-      actions: [
-        {
-          name: 'Multiattack',
-          text: 'The sage makes two Wick attacks. It can replace one attack with a use of Spellcasting to cast Needle Volley.',
-        },
-        { name: 'Wick', text: 'Ranged Attack Roll: +6, range 60 ft. Hit: 12 (2d8 + 3) Fire damage.' },
-        {
-          name: 'Spellcasting',
-          text:
-            'The sage casts one of the following spells, using Intelligence as the spellcasting ability (spell ' +
-            'save DC 14, +6 to hit with spell attacks):\n• At Will: Needle Volley\n' +
-            '• 2/Day Each: Cinder Burst (level 5 version), Root to the Spot',
-        },
-      ],
-    },
   }),
 ];

@@ -16,7 +16,7 @@ export function BackupSection() {
   const importBackup = async () => (await previewFile()) && navigation.navigate('ImportBackup');
   return (
     <>
-      <SectionHeader icon="shield-check" title="Backup" />
+      <SectionHeader title="Backup" />
       <UndoNotice />
       <BackupStatus snapshots={snapshots} databaseBytes={databaseBytes} failure={failure} />
       <Button title="Export backup" icon="export-variant" tone="primary" large once onPress={exportBackup} />

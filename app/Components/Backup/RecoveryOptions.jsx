@@ -20,7 +20,7 @@ export function RecoveryOptions({ storage, recover, attempt, busy }) {
 
   return (
     <>
-      <SectionHeader icon="history" title={picked ? 'The file that you chose' : 'Newest good snapshot'} />
+      <SectionHeader title={picked ? 'The file that you chose' : 'Newest good snapshot'} />
       {backup ? (
         <>
           <BackupSummary backup={backup} />

@@ -10,7 +10,7 @@ import { PickSheet } from '../Records/PickSheet';
 export function LinkExisting({ type, campaignId, close }) {
   const app = useApp();
   const { offerUndo } = useFeedback();
-  const { plural, icon, tone } = RECORD_TYPES[type];
+  const { plural, icon } = RECORD_TYPES[type];
   const all = useRecordRows(type, campaignId);
   const rows = all?.map((row) => ({ ...row, taken: row.linked && 'Linked' }));
   const link = async (ids) =>
@@ -22,7 +22,6 @@ export function LinkExisting({ type, campaignId, close }) {
       title={`Link ${plural}`}
       subtitle="An edit shows in every campaign that links it."
       rows={rows}
-      tone={tone}
       empty={{ icon, title: `No ${plural} yet`, text: 'Close this and tap New to make one.' }}
       confirm="Link"
       submit={link}

@@ -7,7 +7,7 @@ import { PAGE_LOOKS } from '../Pages/pageLooks';
 
 /** A found entry, with the one of its `lines` that best matches the folded `words`. */
 export function MatchRow({ entry, lines, words, ...row }) {
-  const { icon, tone } = RECORD_TYPES[entry.type];
+  const { icon } = RECORD_TYPES[entry.type];
   const pieces = matchingLine(lines, words) ?? [];
   const detail = (
     <>
@@ -18,5 +18,5 @@ export function MatchRow({ entry, lines, words, ...row }) {
       {markedText(pieces)}
     </>
   );
-  return <Row tone={tone} icon={icon} title={entry.name} detail={detail} once {...row} />;
+  return <Row icon={icon} title={entry.name} detail={detail} once {...row} />;
 }

@@ -14,7 +14,7 @@ function statusOf({ failed, dirty, valid, record, restored, touched }) {
 }
 
 /** The Screen of a `useEditor` form: says whether it is saved, and has Done. */
-export function EditorScreen({ editor, noun, actions, pinned, children, ...screen }) {
+export function EditorScreen({ editor, noun, actions, children, ...screen }) {
   const navigation = useNavigation();
   const { open, run } = useFeedback();
 
@@ -40,17 +40,13 @@ export function EditorScreen({ editor, noun, actions, pinned, children, ...scree
     }
   }
 
-  const notices = (
-    <>
-      {editor.restored && !editor.valid ? (
-        <Notice
-          text={editor.record ? 'You left something here incomplete.' : 'This is the draft that you left.'}
-          actions={[{ title: 'Discard', onPress: discard }]}
-        />
-      ) : null}
-      {pinned}
-    </>
-  );
+  const notice =
+    editor.restored && !editor.valid ? (
+      <Notice
+        text={editor.record ? 'You left something here incomplete.' : 'This is the draft that you left.'}
+        actions={[{ title: 'Discard', onPress: discard }]}
+      />
+    ) : null;
 
   return (
     <Screen
@@ -61,7 +57,7 @@ export function EditorScreen({ editor, noun, actions, pinned, children, ...scree
           <Button title="Done" once onPress={done} />
         </>
       }
-      pinned={notices}
+      pinned={notice}
       {...screen}
     >
       {children}

@@ -1,6 +1,6 @@
 export { Button, IconButton, LinkButton } from './Button';
 export { Badge, Chip, Chips } from './Chip';
-export { Segmented, Stepper, Tick, Toggle } from './Choices';
+export { Segmented, Stepper, Toggle } from './Choices';
 export { Confirm, DialogButtons, Menu, Prompt } from './dialogs';
 export { EditorScreen } from './EditorScreen';
 export { ErrorBoundary } from './ErrorBoundary';

@@ -38,7 +38,6 @@ export function CopyNotes({ campaignId, close }) {
       title="Copy notes"
       subtitle="A note belongs to one campaign, so this one gets its own copies."
       rows={rows}
-      tone="wood"
       empty={loading ? { title: 'Loading…' } : none}
       confirm="Copy"
       submit={copy}

@@ -9,7 +9,6 @@ export function DraftRow({ type, campaignId, onPress }) {
   if (!draft) return null;
   return (
     <Row
-      tone="dim"
       icon="pencil"
       title={`Unfinished ${type}`}
       detail="Kept as a draft. Tap to finish or discard it."

@@ -7,7 +7,7 @@ import { SearchSheet } from './SearchSheet';
  * Chooses several of `rows` (`{ id, title, detail, taken }`) and resolves to what `submit(ids)` does.
  * `taken` says why a row cannot be chosen. If `submit` throws, the message shows and the choice stays.
  */
-export function PickSheet({ rows, tone, confirm, submit, close, ...sheet }) {
+export function PickSheet({ rows, confirm, submit, close, ...sheet }) {
   const [chosen, setChosen] = useState([]);
   const [failure, setFailure] = useState(null);
   const [busy, setBusy] = useState(false);
@@ -27,7 +27,6 @@ export function PickSheet({ rows, tone, confirm, submit, close, ...sheet }) {
 
   const drawRow = (item) => (
     <Row
-      tone={item.taken ? 'dim' : tone}
       title={item.title}
       detail={item.detail}
       checked={Boolean(item.taken) || chosen.includes(item.id)}

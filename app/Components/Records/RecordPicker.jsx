@@ -2,7 +2,6 @@ import { useDerived } from '../../hooks/useDerived';
 import { useRecords } from '../../hooks/useRecords';
 import { kindOfType } from '../../rules/kinds';
 import { byName, dotted, sortBy } from '../../rules/text';
-import { RECORD_TYPES } from '../../services/kinds';
 import { findLink } from '../../services/links';
 import { summariseRecord } from '../../services/records';
 import { Row } from '../Kit';
@@ -30,7 +29,6 @@ export function RecordPicker({ type, campaignId, close, onPick = close, ...sheet
   const rows = all && sortBy(all, (row) => !row.linked);
   const drawRow = ({ id, title, detail, linked }) => (
     <Row
-      tone={RECORD_TYPES[type].tone}
       title={title}
       detail={dotted(detail, linked && 'in this campaign')}
       once

@@ -29,7 +29,7 @@ export function UsedBy({ type, id }) {
 
   return (
     <View>
-      <SectionHeader icon="link-variant" title="Used by">
+      <SectionHeader title="Used by">
         <LinkButton
           title="Link to campaign"
           onPress={() => open(LinkToCampaign, { entityType: type, entityId: id })}

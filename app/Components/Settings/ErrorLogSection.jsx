@@ -22,7 +22,7 @@ export function ErrorLogSection({ version }) {
   const heading = `Dungeon Master Toolkit ${version} on ${Platform.OS} ${Platform.Version}`;
   return (
     <>
-      <SectionHeader icon="bug" title="Error log" />
+      <SectionHeader title="Error log" />
       <Frame padded>
         <Txt kind="name">{entries.length ? counted(entries.length, 'error') : 'No errors'}</Txt>
         <Txt color="muted">

@@ -5,7 +5,7 @@ import { applySplice, isWithin, spliceOf } from './splice';
 import { recordId } from './tracked';
 
 /** Versions past their 90 days stay while all of them together take less than this. */
-export const ROOM_BYTES = 1_500_000;
+const ROOM_BYTES = 1_500_000;
 
 const THINNED_AFTER_DAYS = 7;
 /** A splice has to save at least this many characters to pay for its own fields. */

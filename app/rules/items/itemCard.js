@@ -99,8 +99,6 @@ export function cardText(parts, isShown) {
   return text.trim();
 }
 
-export const withoutCurse = (description) => cardText(cardParts(description), ({ cursed }) => !cursed);
-
 /** Markdown as the pages of a card, of about `lines` lines. There is always one page. */
 export const cardPages = (markdown, lines) =>
   isBlank(markdown) ? [''] : paginate(unitsOf(markdown), lines).map(joinUnits);

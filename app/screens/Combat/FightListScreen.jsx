@@ -10,9 +10,9 @@ import { currentFightId, newestFirst } from '../../services/fights/storage';
 import { deleteFight, restoreFight } from '../../store/fightActions';
 
 const STATUSES = {
-  active: { rank: 0, badge: 'Paused', tone: 'foe', progress: (round) => `round ${round}` },
-  setup: { rank: 1, badge: 'Setup', tone: 'ally', progress: () => '' },
-  ended: { rank: 2, badge: 'Ended', tone: 'dim', progress: (round) => counted(round, 'round') },
+  active: { rank: 0, badge: 'Paused', progress: (round) => `round ${round}` },
+  setup: { rank: 1, badge: 'Setup', progress: () => '' },
+  ended: { rank: 2, badge: 'Ended', progress: (round) => counted(round, 'round') },
 };
 
 export function FightListScreen({ navigation }) {
@@ -31,12 +31,11 @@ export function FightListScreen({ navigation }) {
 
   function drawRow({ item }) {
     const { id, status, round, campaignId, createdAt } = item;
-    const { badge, tone, progress } = STATUSES[status];
+    const { badge, progress } = STATUSES[status];
     const campaign = campaigns.find((each) => each.id === campaignId);
     const name = fightName(item);
     return (
       <Row
-        tone={tone}
         title={name}
         detail={dotted(progress(round), showDateTime(createdAt), campaign?.name)}
         badge={id === currentId ? <Badge text="Current" /> : <Badge text={badge} color="muted" />}

@@ -91,7 +91,7 @@ export function PartyEditorScreen({ navigation, route: { params = {} } }) {
         onNext={() => goToRow(0)}
         {...editor.field('name')}
       />
-      <SectionHeader icon="account-group" title="Characters">
+      <SectionHeader title="Characters">
         {stored.some(isWounded) ? <LinkButton title="Short rest" once onPress={rests.short} /> : null}
       </SectionHeader>
       {drawn.map((row, at) => (

@@ -28,7 +28,7 @@ export function AboutScreen() {
         </Txt>
       </Frame>
 
-      <SectionHeader icon="shield-lock" title="Your data" />
+      <SectionHeader title="Your data" />
       <Frame padded>
         <Txt kind="name">What stays on this device</Txt>
         <Txt color="muted">
@@ -47,14 +47,14 @@ export function AboutScreen() {
 
       <ErrorLogSection version={manifest.version} />
 
-      <SectionHeader icon="bookshelf" title="Game content" />
+      <SectionHeader title="Game content" />
       <Notice
         danger
         text={content.error && 'The attributions could not be loaded. Restart the app to try again.'}
       />
       {content.value?.map(drawNotice)}
 
-      <SectionHeader icon="palette" title="Type, icons and sound" />
+      <SectionHeader title="Type, icons and sound" />
       {[...fontNotices, soundfontNotice].map(drawNotice)}
     </Screen>
   );

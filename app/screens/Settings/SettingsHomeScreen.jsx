@@ -22,7 +22,7 @@ export function SettingsHomeScreen({ navigation }) {
         detail="Bring back anything from the last 90 days"
         onPress={() => navigation.navigate('RecentlyDeleted')}
       />
-      <SectionHeader icon="book-open-variant" title="Default edition" />
+      <SectionHeader title="Default edition" />
       <EditionChoice
         label="Default edition"
         value={defaultEdition}
@@ -31,7 +31,7 @@ export function SettingsHomeScreen({ navigation }) {
       <Txt kind="small" color="muted">
         A campaign, a boss or a single Library entry can use the other edition.
       </Txt>
-      <SectionHeader icon="information" title="This app" />
+      <SectionHeader title="This app" />
       <Row title="About" detail="Version, privacy and credits" onPress={() => navigation.navigate('About')} />
       <EraseHistoryButton />
       <DeleteAllButton />

@@ -1,7 +1,6 @@
 import { explained, FileForBringIn, NotABackup, refuseIfTooLarge } from '../../rules/backup/failures';
 import { readBackup } from '../../rules/backup/validate';
 import { isForBringIn } from '../../rules/bringIn/recognise';
-import { keyOf } from '../../rules/kinds';
 import { upgradeRecord } from '../../rules/records/upgrade';
 import { logAs } from '../errors';
 import { decode } from './codec';
@@ -26,9 +25,6 @@ export async function listInSnapshot(parts, bytes, collection, onProgress) {
   const { data } = await decodeSnapshot(parts, bytes, onProgress);
   return (data[collection] ?? []).map((record) => upgradeRecord(collection, record));
 }
-
-export const recordInSnapshot = async (parts, bytes, collection, key) =>
-  (await listInSnapshot(parts, bytes, collection)).find((record) => keyOf(collection, record) === key);
 
 /** Reads what `files.pick` gave, unless it is too large, and lets go of the picker's copy. */
 export async function openPicked(app, picked, onProgress) {

@@ -73,7 +73,6 @@ export const bossType = {
   kind: bossKind,
   form: bossForm,
   icon: 'crown',
-  tone: 'foe',
   editor: 'BossEditor',
   about: 'A boss card is a stat block of your own, with an estimated challenge rating.',
   hint: 'Write a villain’s stat block and see its challenge rating.',

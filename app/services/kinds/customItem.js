@@ -35,7 +35,6 @@ export const customItemType = {
   ownNoun: 'custom item',
   ownPlural: 'custom items',
   icon: 'treasure-chest',
-  tone: 'wood',
   editor: 'ItemEditor',
   viewer: 'ItemDetail',
   about: 'A magic item of your own can be linked and shared like any other.',

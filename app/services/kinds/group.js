@@ -27,7 +27,6 @@ export const groupType = {
   kind: groupKind,
   form: groupForm,
   icon: 'paw',
-  tone: 'foe',
   editor: 'GroupEditor',
   about: 'A group is a fight that you prepare once and run with one tap.',
   hint: 'Prepare a fight now, and run it with one tap.',

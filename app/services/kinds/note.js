@@ -31,7 +31,6 @@ export const noteType = {
   kind: noteKind,
   form: noteForm,
   icon: 'notebook',
-  tone: 'wood',
   editor: 'NoteEditor',
   viewer: 'Note',
   hint: 'Log a session, or plan the next.',

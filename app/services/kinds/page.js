@@ -38,7 +38,6 @@ export const pageType = {
   kind: pageKind,
   form: pageForm,
   icon: 'account-search',
-  tone: 'wood',
   editor: 'PageEditor',
   viewer: 'Page',
   searchText: (_, { record }) => [record.about, record.secret, ...record.aliases],

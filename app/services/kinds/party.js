@@ -70,7 +70,6 @@ export const partyType = {
   kind: partyKind,
   form: partyForm,
   icon: 'account-group',
-  tone: 'ally',
   editor: 'PartyEditor',
   about: 'A party holds your players’ characters, ready for any fight.',
   hint: 'Add your players’ characters once, for every fight.',

@@ -48,7 +48,6 @@ export const spellType = {
   ownNoun: 'custom spell',
   ownPlural: 'custom spells',
   icon: 'auto-fix',
-  tone: 'ally',
   editor: 'SpellEditor',
   viewer: 'SpellDetail',
   about: 'A spell of your own is listed and searched beside the bundled ones.',

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { fileName } from '../../../app/rules/fileName';
-import { cardPages, cardParts, cardText, withoutCurse } from '../../../app/rules/items/itemCard';
+import { cardPages, cardParts, cardText } from '../../../app/rules/items/itemCard';
 import { attunementText } from '../../../app/rules/items';
+import { withoutCurse } from '../../support/itemCards';
 
 describe('the curse', () => {
   test.each([

@@ -1,7 +1,8 @@
-import { appendToTonightsNote, copyNotes } from '../../../app/services/notes';
+import { copyNotes } from '../../../app/services/notes';
 import { addQuickNote, keepQuickNote, UNSENT_QUICK_NOTE } from '../../../app/services/notes/quickNote';
 import { takeBack } from '../../../app/services/undo';
 import { add } from '../../support/builders';
+import { appendToTonightsNote } from '../../support/notes';
 import { createSqliteApp } from '../../support/testApp';
 
 let app, id;

@@ -80,7 +80,7 @@ const STORE = {
 const storeAsItIs = ({ id, find, collection }) => [save(collection, { ...recordOf(find), id })];
 
 /** The campaigns that the taken rows go into, and that do not exist yet. */
-export const newCampaigns = (taken) =>
+const newCampaigns = (taken) =>
   [...new Set([...taken].flatMap((row) => row.campaigns))].filter(({ isNew }) => isNew);
 
 /** What stores the taken rows. `names` holds, by row id, the names that the user gave to nameless monsters. */

@@ -2,7 +2,7 @@ import { LIMITS } from '../../limits';
 import { joined } from '../values';
 import { SPELL_LIST_LABEL } from './wording';
 
-export const SECTIONS = ['traits', 'actions', 'bonusActions', 'reactions', 'legendary', 'lair', 'mythic'];
+const SECTIONS = ['traits', 'actions', 'bonusActions', 'reactions', 'legendary', 'lair', 'mythic'];
 
 const SPELL_LINE = new RegExp(`\\n(?:[•*-] ?)?(?=${SPELL_LIST_LABEL})`, 'gi');
 const SECTION_MARK = / ?\((bonus|mythic) action\)|^(bonus|mythic) action ?[:–-] ?/i;

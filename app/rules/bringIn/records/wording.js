@@ -36,7 +36,7 @@ export const withoutEditionMark = (text) => text.replace(EDITION_MARK, '');
 
 export const markedEdition = (name) => (withoutEditionMark(name) === name ? null : '2024');
 
-export const withSign = (number) => (number < 0 ? String(number) : `+${number}`);
+const withSign = (number) => (number < 0 ? String(number) : `+${number}`);
 
 /** "Stealth +4", or the value as it is where that is no plain number. */
 export function bonusText(name, value) {
