@@ -2,6 +2,9 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 
+export const HOUR = 3_600_000;
+export const DAY = 24 * HOUR;
+
 /** The local calendar day of an instant, as notes store it. */
 export const dayOf = (instant) => format(parseISO(instant), 'yyyy-MM-dd');
 
@@ -19,7 +22,7 @@ export const showDate = (iso) => format(parseISO(iso), 'd MMM yyyy');
 export const showDateTime = (instant) => format(parseISO(instant), 'd MMM yyyy, HH:mm');
 
 /** Two right clocks, or one in the wrong time zone, differ by less than this. */
-const CLOCK_SLACK_MS = 24 * 3_600_000;
+const CLOCK_SLACK_MS = DAY;
 
 /** Whether a time in milliseconds is so far after `now` that one of the two came from a wrong clock. */
 export const isFarAhead = (time, now) => time - Date.parse(now) > CLOCK_SLACK_MS;

@@ -9,6 +9,8 @@ export function equal(a, b) {
   return true;
 }
 
+export const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+
 export const pick = (object, keys) => Object.fromEntries(keys.map((key) => [key, object[key]]));
 
 export const changedKeys = (before, after) =>

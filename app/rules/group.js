@@ -1,4 +1,5 @@
 import { LIMITS } from './limits';
+import { sum } from './lists';
 import { countedAs } from './plural';
 import { Refusal } from './refusal';
 import { counted, dotted } from './text';
@@ -38,7 +39,7 @@ export const headCount = (members) => members.reduce((total, member) => total + 
 export const creatureXps = (members) =>
   members.flatMap((member) => (member.missing || member.ally ? [] : Array(member.qty).fill(member.xp)));
 
-export const totalXp = (members) => creatureXps(members).reduce((total, xp) => total + xp, 0);
+export const totalXp = (members) => sum(creatureXps(members));
 
 /** What a group holds beside its first round: "a wave in round 3 · in lair · loot". */
 export function describeExtras({ entries, bosses, inLair, loot, gold }) {

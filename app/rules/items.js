@@ -1,4 +1,4 @@
-import { capitalised, fold } from './text';
+import { capitalised, fold, noted } from './text';
 
 export const ITEM_TYPES = [
   'Armor',
@@ -26,7 +26,7 @@ export const customItemEntry = (item) => ({
 
 export const rarityText = ({ rarity }) => (rarity === 'varies' ? 'Rarity varies' : capitalised(rarity));
 
-export const typeText = ({ type, typeNote }) => (typeNote ? `${type} (${typeNote})` : type);
+export const typeText = ({ type, typeNote }) => noted(type, typeNote);
 
 /** "Requires attunement by a wizard", whether the note is "by a wizard" or the whole sentence. */
 export function attunementText({ attunement, attunementNote }) {

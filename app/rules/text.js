@@ -30,6 +30,16 @@ export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1
 /** The parts that are present, as one detail line. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** "15 (natural armor)", or the value alone. */
+export const noted = (value, note) => (note ? `${value} (${note})` : String(value));
+
+/** The trimmed parts of a text that are not blank. */
+export const splitList = (text, separator) =>
+  text
+    .split(separator)
+    .map((part) => part.trim())
+    .filter(Boolean);
+
 const DIGIT = /\p{Nd}/u;
 
 /** Unicode keeps each script's digits together, from zero up. */

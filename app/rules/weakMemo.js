@@ -6,3 +6,9 @@ export function weakMemo(work) {
     return known.get(source);
   };
 }
+
+/** A function that does `work` when first called, and gives the same result after that. */
+export function lazy(work) {
+  let result;
+  return () => (result ??= work());
+}

@@ -1,5 +1,5 @@
 import { estimateCr } from '../rules/boss/challenge';
-import { dayOf } from '../rules/dates';
+import { DAY, dayOf } from '../rules/dates';
 import { LINKABLE_KINDS } from '../rules/kinds';
 import { remove, save } from '../rules/records/changes';
 import { isSample, SAMPLE_PREFIX } from '../rules/sample';
@@ -7,8 +7,6 @@ import { campaignRemoval } from './campaigns';
 import { fightsOf } from './campaigns/campaignSummary';
 import { usesOf } from './records';
 import { BOSS, CAMPAIGN, CHARACTERS, GROUPS, ITEM, NOTES, PARTY, POTIONS } from './sample/story';
-
-const DAY_MS = 86_400_000;
 
 /** Stores the sample campaign, and resolves to its id. */
 export async function addSample({ records, newId, now }) {
@@ -25,7 +23,7 @@ export async function addSample({ records, newId, now }) {
   }
 
   function note({ daysAgo, ...fields }) {
-    const written = new Date(Date.parse(createdAt) - daysAgo * DAY_MS).toISOString();
+    const written = new Date(Date.parse(createdAt) - daysAgo * DAY).toISOString();
     return save('notes', {
       ...fields,
       id: sampleId(),

@@ -3,6 +3,7 @@ import { ruleEntries } from '../rules/reference';
 import { RANK, searchKeys } from '../rules/search/match';
 import { searchLists } from '../rules/search/search';
 import { sortBy } from '../rules/text';
+import { lazy } from '../rules/weakMemo';
 import { browseEntries } from './browse';
 import { editionFor } from './editions';
 import { hubContents, lazyIndex, loadHub, loadSearchText } from './campaigns/hub';
@@ -44,11 +45,6 @@ const unlinkedEntries = (app) =>
       })),
   );
 
-function once(work) {
-  let result;
-  return () => (result ??= work());
-}
-
 /**
  * The lists that one search covers, as `{ id, type, title, entries() }`. A `type` is one of the library's, 'rule',
  * or 'record' for the user's own. Each list is built when first asked for, and is empty until it has loaded.
@@ -60,7 +56,7 @@ export function searchSections(app, campaignId, edition = editionFor(app, campai
       type: 'record',
       title: `In ${name}`,
       campaignId: id,
-      entries: once(() => lazyIndex(app, hubEntries(app, id))()),
+      entries: lazy(() => lazyIndex(app, hubEntries(app, id))()),
     })),
     ...Object.entries(CATALOGUES).map(([type, title]) => ({
       id: type,
@@ -69,7 +65,7 @@ export function searchSections(app, campaignId, edition = editionFor(app, campai
       entries: () => browseEntries(app, type, edition) ?? NONE,
     })),
     { id: 'rule', type: 'rule', title: 'Rules', entries: () => ruleEntries(edition) },
-    { id: 'unlinked', type: 'record', title: 'In no campaign', entries: once(() => unlinkedEntries(app)) },
+    { id: 'unlinked', type: 'record', title: 'In no campaign', entries: lazy(() => unlinkedEntries(app)) },
   ];
 }
 

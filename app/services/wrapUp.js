@@ -1,6 +1,6 @@
 import { isCharacter } from '../rules/combat/fight';
 import { lastDone } from '../rules/combat/history';
-import { ms, nightOf } from '../rules/dates';
+import { DAY, ms, nightOf } from '../rules/dates';
 import { pairId } from '../rules/edition';
 import { withGiven } from '../rules/items/holders';
 import { LIMITS } from '../rules/limits';
@@ -19,7 +19,7 @@ import { loadTonight, tonightChanges } from './notes';
 import { campaignParty } from './parties';
 
 /** Older fights are wrapped up one by one, from their summaries. */
-const RECENT_MS = 6 * 86_400_000;
+const RECENT_MS = 6 * DAY;
 const UNCLAIMED = 'The party';
 
 const endOf = (encounter) => encounter.endedAt ?? encounter.updatedAt ?? encounter.createdAt;

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { countsOf } from '../../app/rules/backup/format';
 import { reminderDue } from '../../app/rules/backup/reminder';
-import { DAY, HOUR, isSafety } from '../../app/rules/backup/snapshots';
+import { isSafety } from '../../app/rules/backup/snapshots';
 import { thin } from '../../app/rules/backup/thinning';
+import { DAY, HOUR } from '../../app/rules/dates';
 import { patch } from '../../app/rules/records/changes';
 import { markExported, prepareExport } from '../../app/services/backup/exporting';
 import {

@@ -1,5 +1,5 @@
 import { reminderDue } from '../../app/rules/backup/reminder';
-import { DAY, HOUR } from '../../app/rules/backup/snapshots';
+import { DAY, HOUR } from '../../app/rules/dates';
 import { patch, save } from '../../app/rules/records/changes';
 import {
   exportStatusOf,

@@ -3,7 +3,7 @@ import { toggled, toggledField } from '../../app/rules/backup/choices';
 import { fieldDetail } from '../../app/rules/backup/comparison';
 import { LISTS } from '../../app/rules/backup/format';
 import { cautions, rowDetail, sections } from '../../app/rules/backup/preview';
-import { DAY, HOUR } from '../../app/rules/backup/snapshots';
+import { DAY, HOUR } from '../../app/rules/dates';
 import { keyOf } from '../../app/rules/kinds';
 import { patch, put, remove } from '../../app/rules/records/changes';
 import { sortBy } from '../../app/rules/text';

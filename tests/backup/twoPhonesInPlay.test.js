@@ -1,5 +1,5 @@
 import { sections } from '../../app/rules/backup/preview';
-import { HOUR } from '../../app/rules/backup/snapshots';
+import { HOUR } from '../../app/rules/dates';
 import { save } from '../../app/rules/records/changes';
 import { prepareExport } from '../../app/services/backup/exporting';
 import { deleteCampaign } from '../../app/services/campaigns';

@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { errorLog } from '../../app/platform/errorLog';
 import { Root } from '../../app/Root';
-import { DAY } from '../../app/rules/backup/snapshots';
 import { NewerDatabase } from '../../app/data/repository';
+import { DAY } from '../../app/rules/dates';
 import { patch } from '../../app/rules/records/changes';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
 import { appWith, createClock, dataOf, importFile, jsonOf } from '../support/backupApp';

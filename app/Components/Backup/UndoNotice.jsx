@@ -1,6 +1,5 @@
 import { useDeviceValue, useRecordStore } from '../../hooks/useRecords';
-import { DAY } from '../../rules/backup/snapshots';
-import { showDateTime } from '../../rules/dates';
+import { DAY, showDateTime } from '../../rules/dates';
 import { UNDO } from '../../services/backup/deviceValues';
 import { Notice } from '../Kit';
 import { useBackupActions } from './useBackupActions';

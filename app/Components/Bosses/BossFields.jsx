@@ -1,6 +1,7 @@
 import { ABILITIES } from '../../rules/abilities';
 import { copiedCr } from '../../rules/boss';
 import { estimateCr } from '../../rules/boss/challenge';
+import { toggledIn } from '../../rules/lists';
 import terms from '../../rules/terms.json';
 import { signed } from '../../rules/text';
 import { ratedFigures } from '../../services/kinds/boss';
@@ -73,10 +74,7 @@ const Numbers = ({ editor, fields }) => (
 );
 
 function Habitats({ chosen, onChange }) {
-  const flip = (habitat) =>
-    onChange(
-      chosen.includes(habitat) ? chosen.filter((each) => each !== habitat) : [...chosen, habitat].sort(),
-    );
+  const flip = (habitat) => onChange(toggledIn(chosen, habitat).sort());
   return (
     <Chips>
       {[...new Set([...terms.habitats, ...chosen])].map((habitat) => (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { foldVariants, unfold } from '../../rules/browse/variants';
 import { rarityText } from '../../rules/items';
+import { toggledIn } from '../../rules/lists';
 import { counted, dotted } from '../../rules/text';
 import { Icon, Row } from '../Kit';
 import { EntryRow } from './EntryRow';
@@ -11,8 +12,7 @@ export const foldedLines = (type, found) => (type === 'item' ? foldVariants(foun
 /** Which families are open: `shown(lines)` adds their members, and `folding` goes to each ListLine. */
 export function useFolding() {
   const [openIds, setOpenIds] = useState([]);
-  const toggle = (id) =>
-    setOpenIds((ids) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]));
+  const toggle = (id) => setOpenIds((ids) => toggledIn(ids, id));
   return { shown: (lines) => unfold(lines, openIds), folding: { openIds, toggle } };
 }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { toggledIn } from '../../rules/lists';
 import { Button, Chip, Chips, LinkButton, Segmented, Sheet } from '../Kit';
 
 const DIRECTIONS = [
@@ -45,8 +46,7 @@ export function SortSheet({ orders, initial, onChange, close }) {
 
 export function FilterSheet({ facet, values, initial, onChange, close }) {
   const [chosen, choose] = useChoice(initial, onChange);
-  const flip = (value) =>
-    choose(chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value]);
+  const flip = (value) => choose(toggledIn(chosen, value));
   return (
     <Sheet
       title={facet.title}

@@ -6,7 +6,7 @@ import { linkKey } from '../../rules/kinds/link';
 import { counted } from '../../rules/text';
 import { editionFor } from '../../services/editions';
 import { RECORD_TYPES } from '../../services/kinds';
-import { addLinks, unlink } from '../../services/links';
+import { addLinks, linksOf, unlink } from '../../services/links';
 import { ItemPicker } from '../Items/ItemPicker';
 import { Confirm, Menu } from '../Kit';
 import { CopyNotes } from '../Notes/CopyNotes';
@@ -36,10 +36,7 @@ export function useEntryActions(campaignId) {
   }
 
   async function linkItems() {
-    const linkedIds = app.records
-      .children('links', campaignId)
-      .filter((link) => link.entityType === 'item')
-      .map((link) => link.entityId);
+    const linkedIds = linksOf(app, campaignId, 'item').map((link) => link.entityId);
     const ids = await open(ItemPicker, { edition: editionFor(app, campaignId), linkedIds });
     if (ids?.length)
       runUndoable(`Linked ${counted(ids.length, 'item')}`, addLinks, [campaignId], 'item', ids);

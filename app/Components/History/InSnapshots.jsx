@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useSnapshots } from '../../hooks/useSnapshots';
 import { useStoredData } from '../../hooks/useStoredData';
-import { holdsRecords, REASONS } from '../../rules/backup/snapshots';
+import { describeReason, holdsRecords } from '../../rules/backup/snapshots';
 import { showMoment } from '../../rules/history/wording';
 import { COLLECTIONS } from '../../rules/kinds';
 import { compareWithSnapshot, snapshotReader } from '../../store/historyActions';
@@ -37,7 +37,7 @@ export function InSnapshots({ collection, id, openId, onOpen }) {
   const rows = snapshots.filter(holdsRecords).map(({ name, takenAt, reason }) => ({
     id: name,
     when: showMoment(takenAt, now),
-    what: REASONS[reason] ?? `Before ${reason}`,
+    what: describeReason(reason),
   }));
   if (rows.length === 0) return null;
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRecord } from '../../hooks/useRecords';
+import { toggledIn } from '../../rules/lists';
 import { recapOf, recapPages, recapText, sharableSections, USUAL_CHOICE } from '../../rules/notes/recap';
 import { Chip, Chips, Empty, Notice, Toggle } from '../Kit';
 import { SharePreview } from '../ShareImage/SharePreview';
@@ -24,7 +25,7 @@ export function ShareNote({ note, close }) {
       place={all.length > 1 && `${at + 1} of ${all.length}`}
     />
   ));
-  const toggle = (key) => setKeys(keys.includes(key) ? keys.filter((each) => each !== key) : [...keys, key]);
+  const toggle = (key) => setKeys(toggledIn(keys, key));
 
   return (
     <SharePreview

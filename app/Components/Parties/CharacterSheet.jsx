@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
+import { toggledIn } from '../../rules/lists';
 import { characterValues, checkCharacterState } from '../../rules/party/characterForms';
 import { DEADLY_EXHAUSTION } from '../../rules/combat/conditions';
 import { CONDITIONS } from '../../rules/reference/conditionText';
@@ -35,9 +36,7 @@ function DefenceChoice({ title, word, options, value, onChange }) {
             text={capitalised(name)}
             label={`${word} to ${name}`}
             selected={value.includes(name)}
-            onPress={() =>
-              onChange(value.includes(name) ? value.filter((each) => each !== name) : [...value, name])
-            }
+            onPress={() => onChange(toggledIn(value, name))}
           />
         ))}
       </Chips>

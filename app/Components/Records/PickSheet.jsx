@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { toggledIn } from '../../rules/lists';
 import { reportError } from '../../services/errors';
 import { Badge, Button, Notice, Row } from '../Kit';
 import { SearchSheet } from './SearchSheet';
@@ -12,8 +13,7 @@ export function PickSheet({ rows, confirm, submit, close, ...sheet }) {
   const [failure, setFailure] = useState(null);
   const [busy, setBusy] = useState(false);
 
-  const toggle = (id) =>
-    setChosen((ids) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]));
+  const toggle = (id) => setChosen((ids) => toggledIn(ids, id));
 
   async function send() {
     setBusy(true);

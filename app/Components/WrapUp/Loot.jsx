@@ -1,11 +1,11 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { toggledIn } from '../../rules/lists';
 import { grouped } from '../../rules/text';
 import { Chip, Chips, LinkButton, NumberField, Row, SectionHeader, Well } from '../Kit';
 
 /** A tap adds or drops a holder. There are never more holders than things, so the first chosen makes way. */
-const toggled = ({ holderIds, qty }, id) =>
-  holderIds.includes(id) ? holderIds.filter((each) => each !== id) : [...holderIds, id].slice(-qty);
+const toggled = ({ holderIds, qty }, id) => toggledIn(holderIds, id).slice(-qty);
 
 function describe({ taken, item, holderIds }) {
   if (!taken) return 'Left behind';

@@ -1,9 +1,8 @@
 import { ownerIdsOf, rowId, withoutTargets } from '../../rules/history/deletions';
-import { recordAt, recordId, standsAlone } from '../../rules/history/tracked';
+import { idAt, recordAt, standsAlone } from '../../rules/history/tracked';
 import { keyOf } from '../../rules/kinds';
 import { readDeletions, storedAmong, writeDeletions } from './deletionStorage';
 
-const placeId = ({ collection, key }) => recordId(collection, key);
 const keyed = ({ collection, record }) => ({ collection, key: keyOf(collection, record) });
 
 /**
@@ -28,7 +27,7 @@ function file({ rows, places }, earlier, isKept, newDeletion) {
 
   const changed = new Set(rows.map((row) => homeOf(rowId(row))));
   for (const place of places) {
-    const home = homeOf(place.target) ?? homeOf(placeId(place));
+    const home = homeOf(place.target) ?? homeOf(idAt(place));
     home?.places.push(place);
     changed.add(home);
   }
@@ -84,13 +83,13 @@ export async function closeDeletions(tx, ids, context) {
     copies: rows.flatMap((row) =>
       stored.has(rowId(row)) ? { ...row, current: stored.get(rowId(row)) } : [],
     ),
-    places: places.filter((place) => stored.has(placeId(place)) && stored.has(place.target)),
+    places: places.filter((place) => stored.has(idAt(place)) && stored.has(place.target)),
   };
 }
 
 /** Hands rows and places to the deletions that they now wait for. */
 export async function refile(tx, { rows, places }, context) {
-  const awaited = [...rows.flatMap(ownerIdsOf), ...places.flatMap((place) => [place.target, placeId(place)])];
+  const awaited = [...rows.flatMap(ownerIdsOf), ...places.flatMap((place) => [place.target, idAt(place)])];
   const earlier = await readDeletions(tx, [...new Set(awaited)]);
   await writeDeletions(
     tx,

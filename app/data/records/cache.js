@@ -1,9 +1,9 @@
 import { pick } from '../../rules/equal';
 import { COLLECTIONS, indexFieldsOf, KINDS, parentOf, referencesTo } from '../../rules/kinds';
+import { fromKeys } from '../../rules/lists';
 import { createMirror } from './mirror';
 
 const namesOf = (kinds) => kinds.map((kind) => kind.collection);
-const eachOf = (names, make) => Object.fromEntries(names.map((name) => [name, make(name)]));
 
 const INDEXED = namesOf(KINDS.filter((kind) => kind.index));
 const BY_PARENT = namesOf(KINDS.filter((kind) => kind.loads === 'byParent'));
@@ -16,10 +16,10 @@ export const loadsAtStart = (collection) => AT_START.includes(collection);
  * Each `read…` only reads, and resolves to the function that puts its result in, for after the transaction.
  */
 export function createCache() {
-  const whole = eachOf(namesOf(KINDS), createMirror);
-  const indexes = eachOf(INDEXED, createMirror);
+  const whole = fromKeys(namesOf(KINDS), createMirror);
+  const indexes = fromKeys(INDEXED, createMirror);
   const fullIndexes = new Set();
-  const loadedParents = eachOf(BY_PARENT, () => new Set());
+  const loadedParents = fromKeys(BY_PARENT, () => new Set());
   const tallies = {};
 
   const hasChildren = (collection, parentId) =>

@@ -1,11 +1,10 @@
 import { isWithin } from '../history/splice';
+import { idsOf } from '../lists';
 import { rowId } from './plan';
 
 // A merge's choices are the set of ids that are ticked: of rows, and of the fields to take from the file.
 
 const isOffered = ({ status }) => ['new', 'newer', 'both'].includes(status);
-
-const idsOf = (rows) => rows.map(({ id }) => id);
 
 /** What ticking a row takes. From an older copy, that leaves out the fields that have only been added to since. */
 function usualFields(row) {

@@ -1,6 +1,5 @@
-import { isFarAhead, ms } from '../dates';
+import { DAY, isFarAhead, ms } from '../dates';
 import { equal } from '../equal';
-import { DAY } from './snapshots';
 
 const PATIENCE = 14 * DAY;
 

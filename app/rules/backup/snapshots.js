@@ -1,10 +1,7 @@
-import { dayOf, ms } from '../dates';
-
-export const HOUR = 3_600_000;
-export const DAY = 24 * HOUR;
+import { dayOf, HOUR, ms } from '../dates';
 
 /** Why a snapshot was taken. All but the first three guard a step that can destroy data. */
-export const REASONS = {
+const REASONS = {
   daily: 'Daily',
   leaving: 'On leaving the app',
   manual: 'Taken by you',
@@ -15,6 +12,8 @@ export const REASONS = {
   'campaign delete': 'Before deleting a campaign',
   migration: 'Before an app update',
 };
+
+export const describeReason = (reason) => REASONS[reason] ?? `Before ${reason}`;
 
 export const isSafety = ({ reason }) => !['daily', 'leaving', 'manual'].includes(reason);
 

@@ -1,5 +1,6 @@
+import { DAY, HOUR } from '../dates';
 import { megabytes } from './format';
-import { DAY, holdsRecords, HOUR, isSafety } from './snapshots';
+import { holdsRecords, isSafety } from './snapshots';
 
 /** Android uploads nothing once an app passes 25 MB. */
 export const BUDGET_BYTES = 20_000_000;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isObject } from '../equal';
 import { COLLECTIONS, keyOf, LINKABLE_KINDS, parentOf } from '../kinds';
 import { LIMITS } from '../limits';
 import { editsSchema } from '../records/edits';
@@ -13,8 +14,6 @@ import { checkLeniently } from './lenient';
 const REQUIRED = 'campaigns links parties characters groups bosses encounters combatants notes'.split(' ');
 const PROBLEMS_SHOWN = 3;
 const RECORDS_A_STEP = 200;
-
-const isObject = (value) => Boolean(value) && typeof value === 'object' && !Array.isArray(value);
 
 function checkEnvelope(file) {
   if (file?.format !== FORMAT) throw new NotABackup();

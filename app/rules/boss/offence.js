@@ -1,12 +1,12 @@
 // The Dungeon Master's Guide's method: the best that a creature can do over three rounds, with every attack hitting.
 import { allSteps } from '../actions/action';
 import { averageOf } from '../dice';
+import { sum } from '../lists';
 import { readCreature } from '../statblock/creature';
 
 const ROUNDS = 3;
 const TARGETS_IN_AREA = 2;
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const most = (numbers) => numbers.reduce((best, number) => Math.max(best, number), 0);
 
 /** What always follows from a hit or a failed save. A step with a proviso is left out. */

@@ -1,10 +1,11 @@
+import { isObject } from '../equal';
 import { skipped } from './findings';
 import { resolveCopy } from './fiveETools/copies';
 import { plainText } from './fiveETools/entries';
 import { readMonster } from './fiveETools/monster';
 import { readItem, readSpell } from './fiveETools/spellsAndItems';
 import { refuseIfTooMany } from './limits';
-import { asList, asObject, asText, isObject, lookUp, quoted } from './values';
+import { asList, asObject, asText, lookUp, quoted } from './values';
 
 const READERS = { monster: readMonster, spell: readSpell, item: readItem, magicvariant: readItem };
 /** Lists that hold parts of monsters. */

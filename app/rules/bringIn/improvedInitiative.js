@@ -1,9 +1,10 @@
+import { isObject } from '../equal';
 import { embedded, skipped } from './findings';
 import { readMonster, readPlayer, repeatsDexterity } from './improvedInitiative/statBlock';
 import { refuseIfTooMany } from './limits';
 import { groupFindings } from './records/group';
 import { spellFinding } from './records/spell';
-import { asInteger, asList, asObject, asText, isObject, joined, parseJson } from './values';
+import { asInteger, asList, asObject, asText, joined, parseJson } from './values';
 
 const KINDS = ['Creatures', 'Spells', 'PersistentCharacters', 'PlayerCharacters', 'SavedEncounters'];
 /** Each export and import there repeats the prefix: "Creatures.Creatures.a1". */

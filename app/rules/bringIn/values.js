@@ -1,6 +1,5 @@
 // Other tools' files put any type in any field. These read a value as the type that is wanted.
-
-export const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+import { isObject } from '../equal';
 
 export const asObject = (value) => (isObject(value) ? value : {});
 

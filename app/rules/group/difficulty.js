@@ -1,3 +1,4 @@
+import { sum } from '../lists';
 import { BUDGETS_2024, THRESHOLDS_2014 } from './difficultyTables';
 
 const MULTIPLIERS = [0.5, 1, 1.5, 2, 2.5, 3, 4, 5];
@@ -26,8 +27,6 @@ const METHODS = {
 
 /** The difficulties that an edition has, easiest first. */
 export const ratingsOf = (edition) => METHODS[edition].ratings;
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 /**
  * How hard a fight is. `xps` has one XP a creature, and `levels` one level or null a character.

@@ -1,5 +1,6 @@
 import { dayOf } from '../dates';
 import { equal } from '../equal';
+import { sum } from '../lists';
 import { isOlderThan, KEPT_DAYS } from './expiry';
 import { applySplice, isWithin, spliceOf } from './splice';
 import { recordId } from './tracked';
@@ -68,7 +69,7 @@ export function thinned(stored, use) {
   const versions = spliced(withoutRepeats(expanded(stored), use));
   // Only the oldest go, so no version loses its base.
   const sizes = versions.map((version) => JSON.stringify(version).length);
-  let size = sizes.reduce((sum, one) => sum + one, 0);
+  let size = sum(sizes);
   let first = 0;
   while (size > ROOM_BYTES && isExpired(versions[first])) size -= sizes[first++];
   return versions.slice(first);

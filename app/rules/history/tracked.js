@@ -5,6 +5,9 @@ const BOOKKEEPING = ['id', 'createdAt', 'updatedAt', 'edits'];
 
 export const recordId = (collection, key) => `${collection}:${key}`;
 
+/** The same for a `{ collection, key }`, which `recordAt` gives back. */
+export const idAt = ({ collection, key }) => recordId(collection, key);
+
 export function recordAt(id) {
   const colon = id.indexOf(':');
   return { collection: id.slice(0, colon), key: id.slice(colon + 1) };

@@ -1,5 +1,5 @@
 // Who holds a campaign's item is one line of text, as people type it: "Aria ×2, Borin".
-import { fold } from '../text';
+import { fold, splitList } from '../text';
 
 export const MOST_HELD = 9999;
 
@@ -11,12 +11,7 @@ export function readCountAfter(text) {
   return { name, qty: Number(qty) };
 }
 
-export const holdersIn = (text) =>
-  text
-    .split(',')
-    .map((piece) => piece.trim())
-    .filter(Boolean)
-    .map(readCountAfter);
+export const holdersIn = (text) => splitList(text, ',').map(readCountAfter);
 
 export const showHolders = (holders) =>
   holders.map(({ name, qty }) => (qty === 1 ? name : `${name} ×${qty}`)).join(', ');

@@ -1,5 +1,5 @@
+import { isObject } from '../equal';
 import { patch } from './changes';
-import { isObject } from './formValues';
 
 // A draft holds a form's typed `values` while its record cannot take them all, and the `base` that they were typed over.
 

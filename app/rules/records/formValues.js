@@ -1,4 +1,4 @@
-import { equal } from '../equal';
+import { equal, isObject } from '../equal';
 
 // A form's values are what was typed: text, lists of rows, and objects of those. A path is dotted: "characters.2.ac".
 
@@ -14,8 +14,6 @@ export const withValue = (values, path, value) => withValueAt(values, path.split
 
 /** A number's sign is not yet a number. */
 export const isBegun = (typed) => /[^\s+−-]/.test(typed ?? '');
-
-export const isObject = (value) => Boolean(value) && typeof value === 'object' && !Array.isArray(value);
 
 const hasIds = (rows) => Array.isArray(rows) && rows.every((row) => row?.id);
 

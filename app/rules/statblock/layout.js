@@ -1,7 +1,7 @@
 import { crValue } from '../boss/crBands';
 import { SIGN } from '../dice';
 import terms from '../terms.json';
-import { capitalised, grouped, signed } from '../text';
+import { capitalised, grouped, noted, signed } from '../text';
 import { abilityModifier } from './rollable';
 
 // What a stat block says and in what order, for each edition. A line is `[label, text]`.
@@ -12,7 +12,6 @@ const SAVE_BONUS = new RegExp(
   'gi',
 );
 
-const noted = (value, note) => (note ? `${value} (${note})` : String(value));
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
 const present = (lines) => lines.filter(([, text]) => text?.trim());
 

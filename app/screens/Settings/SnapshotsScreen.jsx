@@ -2,12 +2,12 @@ import { useBackupActions } from '../../Components/Backup/useBackupActions';
 import { Button, Empty, Notice, Row, Screen, Txt, Well } from '../../Components/Kit';
 import { useSnapshots } from '../../hooks/useSnapshots';
 import { describeCounts } from '../../rules/backup/format';
-import { isSafety, REASONS } from '../../rules/backup/snapshots';
+import { describeReason, isSafety } from '../../rules/backup/snapshots';
 import { MANUAL_KEPT } from '../../rules/backup/thinning';
 import { showDateTime } from '../../rules/dates';
 
 function SnapshotRow({ snapshot, onPress }) {
-  const reason = REASONS[snapshot.reason] ?? `Before ${snapshot.reason}`;
+  const reason = describeReason(snapshot.reason);
   const date = showDateTime(snapshot.takenAt);
   return (
     <Row

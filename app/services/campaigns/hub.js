@@ -3,7 +3,8 @@ import { HUB_KINDS, LINKABLE_KINDS, targetsOf } from '../../rules/kinds';
 import { latestPlanned } from '../../rules/notes';
 import { searchKeys } from '../../rules/search/match';
 import { byName, sortBy } from '../../rules/text';
-import { weakMemo } from '../../rules/weakMemo';
+import { lazy, weakMemo } from '../../rules/weakMemo';
+import { linksOf } from '../links';
 import { fightsOf } from './campaignSummary';
 import { editionFor, resolveEntry } from '../editions';
 import { inPlayOrder } from './groupOrder';
@@ -14,17 +15,12 @@ const plannedNote = weakMemo(latestPlanned);
 /** What a campaign links of one kind, groups in play order, and the rest most recently linked or changed first. */
 function linkedEntries(app, campaignId, { type, collection, noun }) {
   const edition = editionFor(app, campaignId);
-  const entries = app.records
-    .children('links', campaignId)
-    .filter((link) => link.entityType === type)
-    .flatMap((link) => {
-      const [{ key: id, mustExist }] = targetsOf('links', link);
-      const record = mustExist ? app.records.find(collection, id) : resolveEntry(app, type, id, edition);
-      // An entry that this phone's library lacks keeps its row, so its holder and remark stay in reach.
-      return record || !mustExist
-        ? [{ type, id, name: record?.name ?? `Unknown ${noun}`, record, link }]
-        : [];
-    });
+  const entries = linksOf(app, campaignId, type).flatMap((link) => {
+    const [{ key: id, mustExist }] = targetsOf('links', link);
+    const record = mustExist ? app.records.find(collection, id) : resolveEntry(app, type, id, edition);
+    // An entry that this phone's library lacks keeps its row, so its holder and remark stay in reach.
+    return record || !mustExist ? [{ type, id, name: record?.name ?? `Unknown ${noun}`, record, link }] : [];
+  });
   if (type === 'group') return inPlayOrder(entries);
   const now = app.now();
   return sortBy(
@@ -89,6 +85,5 @@ export const loadSearchText = ({ records }, entries) =>
 /** A function that gives these entries' search index, which it builds when first called. */
 export function lazyIndex(app, entries) {
   const indexed = (entry) => (entry.link ? searchable(app, entry) : searchableOwned(entry));
-  let index;
-  return () => (index ??= entries.map(indexed));
+  return lazy(() => entries.map(indexed));
 }

@@ -1,4 +1,5 @@
 import { idInEdition } from '../../rules/edition';
+import { withRecent } from '../../rules/lists';
 import { patch, setDeviceValue } from '../../rules/records/changes';
 import { logAs } from '../errors';
 
@@ -36,7 +37,7 @@ export function rememberCasting(app, combatant, { spellId, dc }) {
   const changes = () => {
     const known = memoryOf(app, combatant);
     const memory = {
-      ids: [...new Set([spellId ?? [], known.ids].flat())].slice(0, RECENT_KEPT),
+      ids: withRecent(known.ids, spellId ? [spellId] : [], RECENT_KEPT),
       dc: dc ?? known.dc,
     };
     const character = records.get('characters', combatant.sourceId);

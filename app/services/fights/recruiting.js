@@ -3,6 +3,7 @@ import { lairFields } from '../../rules/combat/counters';
 import { fromBlock, fromCharacter, hpOfBlock, lairAction } from '../../rules/combat/recruits';
 import { takesLairTurn } from '../../rules/edition';
 import { arrivesLater, givenName } from '../../rules/group';
+import { withRecent } from '../../rules/lists';
 import { inSeatOrder } from '../../rules/party';
 import { setDeviceValue } from '../../rules/records/changes';
 import { resolveEntry } from '../editions';
@@ -73,7 +74,7 @@ export function recentMonsterChanges({ records }, recruits) {
   const used = recruits
     .filter((each) => ['monster', 'boss'].includes(each.sourceType))
     .map((each) => each.sourceId);
-  const ids = [...new Set([...used, ...(records.device(RECENT_MONSTERS) ?? [])])].slice(0, RECENT_KEPT);
+  const ids = withRecent(records.device(RECENT_MONSTERS), used, RECENT_KEPT);
   return used.length ? [setDeviceValue(RECENT_MONSTERS, ids)] : [];
 }
 

@@ -5,7 +5,7 @@ import { upgradeToEffects } from '../../rules/combat/effects/upgrade';
 import { fightFromRecords, isCharacter, renumber, withEncounter } from '../../rules/combat/fight';
 import { readBlock } from '../../rules/combat/recruits';
 import { upgradeFight } from '../../rules/combat/upgradeFight';
-import { ifPast, ms, stampAfter } from '../../rules/dates';
+import { DAY, ifPast, ms, stampAfter } from '../../rules/dates';
 import { combatantKind } from '../../rules/kinds/combatant';
 import { encounterKind } from '../../rules/kinds/encounter';
 import { put, remove, setDeviceValue } from '../../rules/records/changes';
@@ -15,7 +15,7 @@ import { editionFor } from '../editions';
 import { blockOf, cardOf } from './recruiting';
 
 const CURRENT = 'currentFight';
-const HISTORY_KEPT_MS = 7 * 24 * 60 * 60 * 1000;
+const HISTORY_KEPT_MS = 7 * DAY;
 
 /** What the disk holds of a fight that has never been saved. */
 export const NOTHING_STORED = { fight: { combatants: [] }, steps: [] };

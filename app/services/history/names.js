@@ -1,10 +1,10 @@
 import { fightName, nameOf } from '../../rules/backup/labels';
+import { ENTRY_TYPES } from '../../rules/books';
 import { isIdField } from '../../rules/history/wording';
 import { COLLECTIONS, KINDS } from '../../rules/kinds';
 import { capitalised } from '../../rules/text';
 
 const NAMED_KINDS = KINDS.filter((kind) => kind.type || kind.collection === 'campaigns');
-const LIBRARY_TYPES = ['monster', 'item', 'spell'];
 
 function idsIn(value, field = '') {
   if (typeof value === 'string') return isIdField(field) ? [value] : [];
@@ -20,7 +20,7 @@ export async function namesIn({ library }, tx, values) {
   for (const { collection } of NAMED_KINDS) {
     for (const record of await tx.getMany(collection, ids)) names.set(record.id, nameOf(record));
   }
-  const bundled = (id) => LIBRARY_TYPES.reduce((row, type) => row ?? library.find(type, id), undefined);
+  const bundled = (id) => ENTRY_TYPES.reduce((row, type) => row ?? library.find(type, id), undefined);
   return (id) => names.get(id) ?? bundled(id)?.name ?? 'Unknown';
 }
 

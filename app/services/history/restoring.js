@@ -2,13 +2,11 @@ import { entryContextOf, placeChanges } from '../../data/history';
 import { refile } from '../../data/history/deletions';
 import { readDeletions, storedAmong } from '../../data/history/deletionStorage';
 import { needsOf, ownerIdsOf, rowId, withoutTargets } from '../../rules/history/deletions';
-import { recordAt, recordId, standsAlone } from '../../rules/history/tracked';
+import { idAt, recordAt, recordId, standsAlone } from '../../rules/history/tracked';
 import { COLLECTIONS, keyOf, parentOf } from '../../rules/kinds';
 import { discard, patch, put } from '../../rules/records/changes';
 import { isNewDraft } from '../../rules/records/drafts';
 import { Refusal } from '../../rules/refusal';
-
-const idOf = ({ collection, key }) => recordId(collection, key);
 
 /** A deletion, after those of the deleted records that it cannot exist without, such as a note's campaign. */
 async function withOwners(tx, deletion) {
@@ -25,7 +23,7 @@ async function returningRows(tx, deletions, isDeleted) {
   const own = rows.filter(({ collection }) => standsAlone(collection));
   const stored = await storedAmong(tx, [...own.map(rowId).map(recordAt), ...rows.flatMap(needsOf)]);
   const present = new Set([...stored.keys(), ...deletions.map(({ id }) => id)]);
-  const isMet = (need) => present.has(idOf(need)) || (need.mayBeElsewhere && !isDeleted(idOf(need)));
+  const isMet = (need) => present.has(idAt(need)) || (need.mayBeElsewhere && !isDeleted(idAt(need)));
   const returning = new Map();
   for (const row of rows) {
     const lacking = needsOf(row).find((need) => !isMet(need));

@@ -4,9 +4,8 @@ import { DAYS_OF_USE, daysBetween, isOlderThan, KEPT_DAYS, usageAfter } from '..
 import { thinned } from '../../rules/history/thinning';
 import { recordId } from '../../rules/history/tracked';
 import { COLLECTIONS } from '../../rules/kinds';
+import { idsOf } from '../../rules/lists';
 import { setDeviceValue } from '../../rules/records/changes';
-
-const idsOf = (rows) => rows.map(({ id }) => id);
 
 /** Deletes these deletions for good, with the history of the records in them. */
 async function forget(tx, deletions) {

@@ -3,6 +3,7 @@ import { BOSS_LINES, BOSS_SECTIONS, describeBoss, RATED_FIGURES } from '../../ru
 import { cardFromMonster } from '../../rules/boss/bossCopy';
 import { estimateCr } from '../../rules/boss/challenge';
 import { bossKind } from '../../rules/kinds/boss';
+import { fromKeys } from '../../rules/lists';
 import { save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
 import { Refusal } from '../../rules/refusal';
@@ -22,16 +23,14 @@ const NUMBERS = [
 ];
 const ZERO_IS_BLANK = ['hp', 'dpr'];
 
-const keyed = (keys, valueOf) => Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
-
 function typedValues(boss) {
   const shown = (key) => (ZERO_IS_BLANK.includes(key) ? boss[key] || null : (boss[key] ?? null));
   return {
-    ...keyed(['name', 'description', ...BOSS_LINES], (key) => boss[key] ?? ''),
-    ...keyed(NUMBERS, (key) => typedInteger(shown(key))),
-    ...keyed(['habitats', ...BOSS_SECTIONS], (key) => boss[key] ?? []),
-    ...keyed(['crOverride', 'editionOverride', 'basedOn', 'initExtra'], (key) => boss[key] ?? null),
-    abilities: keyed(ABILITIES, (key) => typedInteger(boss.abilities?.[key] ?? 10)),
+    ...fromKeys(['name', 'description', ...BOSS_LINES], (key) => boss[key] ?? ''),
+    ...fromKeys(NUMBERS, (key) => typedInteger(shown(key))),
+    ...fromKeys(['habitats', ...BOSS_SECTIONS], (key) => boss[key] ?? []),
+    ...fromKeys(['crOverride', 'editionOverride', 'basedOn', 'initExtra'], (key) => boss[key] ?? null),
+    abilities: fromKeys(ABILITIES, (key) => typedInteger(boss.abilities?.[key] ?? 10)),
   };
 }
 
@@ -44,13 +43,13 @@ export const bossForm = {
   validate: (values) =>
     checkForm(
       bossKind.schema,
-      { ...values, abilities: keyed(ABILITIES, (key) => readInteger(values.abilities[key])) },
+      { ...values, abilities: fromKeys(ABILITIES, (key) => readInteger(values.abilities[key])) },
       NUMBERS,
     ),
   toChanges: (app, boss, target) => [
     save('bosses', {
       ...boss,
-      ...keyed(BOSS_SECTIONS, (key) => boss[key].filter((entry) => !isBlankEntry(entry))),
+      ...fromKeys(BOSS_SECTIONS, (key) => boss[key].filter((entry) => !isBlankEntry(entry))),
       id: target.id,
       estimatedCr: estimateCr(boss)?.cr ?? '',
     }),
@@ -60,7 +59,7 @@ export const bossForm = {
 
 /** What the estimate needs, from a form that may be unfinished. A figure with an error counts as not given. */
 export const ratedFigures = (values, errors) =>
-  keyed(RATED_FIGURES, (key) => (errors[key] ? null : readInteger(values[key])));
+  fromKeys(RATED_FIGURES, (key) => (errors[key] ? null : readInteger(values[key])));
 
 /** A monster as the form's values. A copy of another card keeps that card's figures as they were typed. */
 export async function valuesFromMonster({ library, records }, monsterId) {

@@ -1,15 +1,9 @@
 import { pageKind } from '../../rules/kinds/page';
 import { save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
+import { splitList } from '../../rules/text';
 
 const BLANK = { name: '', aliases: [], about: '', secret: '' };
-
-/** One a line, since a name may hold a comma. */
-const namesIn = (typed) =>
-  typed
-    .split('\n')
-    .map((name) => name.trim())
-    .filter(Boolean);
 
 /** The campaign's pages must be loaded before this opens. */
 export const pageForm = {
@@ -22,7 +16,11 @@ export const pageForm = {
   },
 
   validate(values) {
-    const { value, errors } = checkForm(pageKind.schema, { ...values, aliases: namesIn(values.aliases) });
+    // One name a line, since a name may hold a comma.
+    const { value, errors } = checkForm(pageKind.schema, {
+      ...values,
+      aliases: splitList(values.aliases, '\n'),
+    });
     if (value) return { value };
     return {
       errors: Object.fromEntries(Object.entries(errors).map(([path, text]) => [path.split('.')[0], text])),

@@ -2,7 +2,7 @@ import { pick } from '../../rules/equal';
 import { spellKind } from '../../rules/kinds/spell';
 import { save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
-import { dotted, typedInteger } from '../../rules/text';
+import { dotted, splitList, typedInteger } from '../../rules/text';
 
 const TEXTS = [
   'name',
@@ -22,12 +22,6 @@ const BLANK = {
   classes: [],
 };
 
-const namesIn = (typed) =>
-  typed
-    .split(',')
-    .map((name) => name.trim())
-    .filter(Boolean);
-
 export const spellForm = {
   collection: 'spells',
 
@@ -37,7 +31,7 @@ export const spellForm = {
   },
 
   validate: (values) =>
-    checkForm(spellKind.schema, { ...values, classes: namesIn(values.classes) }, ['level']),
+    checkForm(spellKind.schema, { ...values, classes: splitList(values.classes, ',') }, ['level']),
 
   toChanges: (_, fields, { id }) => [save('spells', { ...fields, id })],
 };

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { ABILITIES } from '../../../rules/abilities';
 import { withDc } from '../../../rules/resolve/casting';
 import { routineText } from '../../../rules/resolve/summaries';
 import { keypadSave } from '../../../rules/resolve/uses';
-import terms from '../../../rules/terms.json';
 import { capitalised, sortBy } from '../../../rules/text';
 import { Chip, Chips, Toggle } from '../../Kit';
 import { pips } from '../Rows/Trackers';
@@ -38,7 +38,7 @@ export function KeypadSaveOptions({ use, setUse }) {
     setUse({ ...use, keypad: { ...keypad, ...fields }, action: keypadSave({ ...keypad, ...fields }) });
   return (
     <Chips>
-      {Object.keys(terms.abilities).map((ability) => (
+      {ABILITIES.map((ability) => (
         <Chip
           key={ability}
           text={capitalised(ability)}

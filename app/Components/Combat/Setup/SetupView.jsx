@@ -6,6 +6,7 @@ import { useEndedBefore, useFightActions, useFightCampaign, useFightState } from
 import { foesOf, isCharacter } from '../../../rules/combat/fight';
 import { rateEncounter } from '../../../rules/group/difficulty';
 import { creatureXps } from '../../../rules/group';
+import { sum } from '../../../rules/lists';
 import { capitalised, dotted, grouped } from '../../../rules/text';
 import { Button, Empty, Inline, Menu, Notice, Screen, Scroll } from '../../Kit';
 import { SearchButton } from '../../Records/SearchButton';
@@ -31,7 +32,7 @@ function describeDifficulty(fight) {
   if (!xps.length) return `${edition} rules`;
   const rated = rateEncounter({ xps, levels, edition });
   const needed = levels.length ? 'give the party levels for a difficulty' : 'add a party for a difficulty';
-  const xp = `${grouped(xps.reduce((sum, each) => sum + each, 0))} XP`;
+  const xp = `${grouped(sum(xps))} XP`;
   return rated ? dotted(capitalised(rated.rating), xp, `${edition} rules`) : dotted(xp, needed);
 }
 

@@ -9,6 +9,7 @@ import { check } from '../../../rules/records/fields';
 import { readInteger } from '../../../rules/text';
 import { monsterChoice, resolveEntry } from '../../../services/editions';
 import { RECENT_MONSTERS } from '../../../services/fights/recruiting';
+import { linksOf } from '../../../services/links';
 import { MonsterBrowser } from '../../Bestiary/MonsterBrowser';
 import { Button, Chip, Chips, FieldError, Inline, NumberField, Sheet, Stepper, Txt } from '../../Kit';
 
@@ -31,12 +32,10 @@ function shortcutsOf(app, edition, campaignId) {
   const recent = (records.device(RECENT_MONSTERS) ?? []).map((id) =>
     resolveEntry(app, 'monster', id, edition),
   );
-  const links = campaignId ? records.children('links', campaignId) : [];
+  const links = campaignId ? linksOf(app, campaignId, 'group') : [];
   return {
     recent: [...new Set(recent.filter(Boolean))],
-    groups: links
-      .filter((link) => link.entityType === 'group')
-      .map((link) => records.get('groups', link.entityId)),
+    groups: links.map((link) => records.get('groups', link.entityId)),
   };
 }
 

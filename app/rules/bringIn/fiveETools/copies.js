@@ -1,5 +1,6 @@
+import { isObject } from '../../equal';
 import { refuseIfRecordTooLong } from '../limits';
-import { asInteger, asList, asObject, asText, isObject, lookUp, quoted } from '../values';
+import { asInteger, asList, asObject, asText, lookUp, quoted } from '../values';
 
 const TEXT_FIELDS = [
   'trait',

@@ -1,6 +1,7 @@
+import { isObject } from '../../equal';
 import { leadIn } from '../../statblock/layout';
 import { plainToMarkdown } from '../records/wording';
-import { asList, asObject, asText, isObject, joined } from '../values';
+import { asList, asObject, asText, joined } from '../values';
 import { withoutTags } from './tags';
 
 export const plainText = (value) => withoutTags(asText(value));

@@ -1,10 +1,11 @@
+import { isObject } from '../../equal';
 import { proficiencyBonus } from '../../statblock/layout';
 import { abilityModifier } from '../../statblock/rollable';
 import { capitalised } from '../../text';
 import { readRating } from '../records/figures';
 import { monsterFinding } from '../records/monster';
 import { bonusText, sizeName } from '../records/wording';
-import { asInteger, asList, asObject, asText, isObject, joined, lookUp, paragraphs } from '../values';
+import { asInteger, asList, asObject, asText, joined, lookUp, paragraphs } from '../values';
 import { entriesMarkdown, entriesText, plainText } from './entries';
 import { readSpellcasting } from './spellcasting';
 

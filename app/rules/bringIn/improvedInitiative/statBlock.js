@@ -1,5 +1,5 @@
+import { ABILITIES } from '../../abilities';
 import { abilityModifier } from '../../statblock/rollable';
-import terms from '../../terms.json';
 import { capitalised, signed } from '../../text';
 import { characterFinding } from '../records/character';
 import { monsterFinding } from '../records/monster';
@@ -73,7 +73,7 @@ export function readMonster(block, { notes, fromConverter }) {
     ac: noted(block.AC),
     hp: noted(block.HP),
     speed: commaList(block.Speed),
-    abilities: Object.fromEntries(Object.keys(terms.abilities).map((key) => [key, scores[capitalised(key)]])),
+    abilities: Object.fromEntries(ABILITIES.map((key) => [key, scores[capitalised(key)]])),
     ...initiativeOf(block, fromConverter),
     saves: bonuses(block.Saves),
     skills: bonuses(block.Skills),

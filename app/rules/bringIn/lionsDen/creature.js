@@ -1,12 +1,11 @@
-import terms from '../../terms.json';
-import { capitalised } from '../../text';
+import { ABILITIES } from '../../abilities';
+import { capitalised, noted } from '../../text';
 import { rechargeText, withLimit } from '../records/sections';
 import { bonusText, plainToMarkdown, SIZES } from '../records/wording';
 import { asInteger, lookUp, paragraphs } from '../values';
 import { addSpellcasting } from './spellcasting';
 import { childrenOf, fieldsOf } from './xml';
 
-const ABILITIES = Object.keys(terms.abilities);
 const SKILLS = (
   'Acrobatics,Animal Handling,Arcana,Athletics,Deception,History,Insight,Intimidation,Investigation,' +
   'Medicine,Nature,Perception,Performance,Persuasion,Religion,Sleight of Hand,Stealth,Survival'
@@ -55,8 +54,6 @@ function readSections(element) {
   }
   return sections;
 }
-
-const noted = (figure, note) => (note ? `${figure} (${note})` : figure);
 
 /** A compendium writes a creature as it is printed. */
 const printedFigures = (fields) => ({

@@ -1,7 +1,7 @@
+import { ABILITIES } from '../../abilities';
 import { averageOf, formatDice, parseDice } from '../../dice';
 import { LIMITS } from '../../limits';
 import { abilityModifier } from '../../statblock/rollable';
-import terms from '../../terms.json';
 import { found } from '../findings';
 import { asInteger, asText, joined, paragraphs, quoted } from '../values';
 import { noteAfterFigure, readFigure, readRating } from './figures';
@@ -23,7 +23,6 @@ const AC = { min: 1, max: 40, fallback: 10 };
 const HP = { min: 1, max: LIMITS.hitPoints, fallback: 0 };
 const SCORE = { min: 1, max: 30, fallback: 10 };
 const INITIATIVE = { min: -10, max: 20, fallback: null };
-const ABILITIES = Object.keys(terms.abilities);
 
 function line(value) {
   const text = asText(value);

@@ -1,9 +1,9 @@
+import { ABILITIES } from '../../abilities';
 import { abilityModifier } from '../../statblock/rollable';
 import terms from '../../terms.json';
 import { bonusText } from '../records/wording';
 import { asInteger } from '../values';
 
-const ABILITIES = Object.keys(terms.abilities);
 /** A scan can space the letters out: "C O N". */
 const LABEL = [...Object.values(terms.abilities), ...ABILITIES.map((key) => [...key].join(' ?'))].join('|');
 const FILLER = 'mod(?:ifier)?|save|score|stat|ability(?: scores?)?';
