@@ -1,5 +1,5 @@
 import { equal, pick } from '../rules/equal';
-import { COLLECTIONS, keyOf, kindOfType } from '../rules/kinds';
+import { COLLECTIONS, keyOf, targetsOf } from '../rules/kinds';
 import { draftIdOf } from '../rules/records/drafts';
 
 /** Whether a record is still as the undone change `left` it: with those fields, or for null, gone. */
@@ -9,10 +9,6 @@ async function isAsLeft(tx, { op, collection, record, left, key = keyOf(collecti
   const stored = await tx.get(collection, key);
   return !stored || (left !== null && equal(pick(stored, Object.keys(left)), left));
 }
-
-/** An item that is not stored may be in a catalogue. */
-const targetOf = ({ entityType, entityId }) =>
-  entityType !== 'item' && [kindOfType(entityType).collection, entityId];
 
 /**
  * Commits the changes that undo an earlier commit, except where that would overwrite later work or leave
@@ -25,8 +21,10 @@ export async function takeBack({ records }, undo) {
 
   async function isSafe(tx, change) {
     const { op, collection, record } = change;
-    const target = op === 'put' && collection === 'links' && targetOf(record);
-    if (target && !returning.has(target.join(' ')) && !(await tx.get(...target))) return false;
+    const needed = op === 'put' ? targetsOf(collection, record).filter(({ mustExist }) => mustExist) : [];
+    for (const { collection: to, key } of needed) {
+      if (!returning.has(`${to} ${key}`) && !(await tx.get(to, key))) return false;
+    }
     // A child cannot have changed while its parent was gone.
     const { parent } = COLLECTIONS[collection];
     if (op === 'put' && parent && returning.has(`${parent.collection} ${record[parent.field]}`)) return true;

@@ -14,7 +14,7 @@ import { RecordRow } from '../Records/RecordRow';
 
 const NAMES_SHOWN = 3;
 
-function NoteRow({ note, ...row }) {
+function NoteRow({ entry: { record: note }, ...row }) {
   const draft = useRecord('drafts', draftIdOf('notes', note.id));
   const npcs = entriesOf(note.npcs).slice(0, NAMES_SHOWN);
   const gist = npcs.map(({ name }) => name).join(', ') || gistOf(note.summary || note.keyEvents);
@@ -28,9 +28,20 @@ function NoteRow({ note, ...row }) {
   );
 }
 
+const ItemRow = ({ entry, ...row }) => (
+  <Row
+    {...row}
+    detail={[describeItem(entry), opening(entry.link.remark)].filter(Boolean).join('\n')}
+    detailLines={3}
+  />
+);
+
+/** The kinds with a row of their own. Any other has a RecordRow. */
+const ROWS = { note: NoteRow, item: ItemRow };
+
 /** One of a hub's entries. `actions` are `useEntryActions`'. `remark` and children are a RecordRow's. */
 export const EntryRow = memo(function EntryRow({ entry, actions, remark, children }) {
-  const { type, id, name, record, link } = entry;
+  const { type, id, name, link } = entry;
   const onMenu = () => actions.showMenu(entry);
   const row = {
     icon: RECORD_TYPES[type].icon,
@@ -39,11 +50,8 @@ export const EntryRow = memo(function EntryRow({ entry, actions, remark, childre
     onPress: () => actions.show(entry),
     onMenu,
   };
-  if (type === 'note') return <NoteRow note={record} {...row} />;
-  if (type === 'item') {
-    const detail = [describeItem(entry), opening(link.remark)].filter(Boolean).join('\n');
-    return <Row {...row} detail={detail} detailLines={3} />;
-  }
+  const OwnRow = ROWS[type];
+  if (OwnRow) return <OwnRow entry={entry} {...row} />;
   return (
     <RecordRow
       type={type}

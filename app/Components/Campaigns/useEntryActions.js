@@ -30,8 +30,7 @@ export function useEntryActions(campaignId) {
 
   /** A search passes the folded `words` that it matched, for the screen to show. */
   function show({ type, id, name, record, link }, words) {
-    const { editor, viewer = editor } = RECORD_TYPES[type];
-    if (record) navigation.navigate(viewer, { id, campaignId, words });
+    if (record) navigation.navigate(RECORD_TYPES[type].viewer, { id, campaignId, words });
     else editHolder({ link, name });
   }
 
@@ -42,10 +41,8 @@ export function useEntryActions(campaignId) {
       runUndoable(`Linked ${counted(ids.length, 'item')}`, addLinks, [campaignId], 'item', ids);
   }
 
-  function linkExisting(type) {
-    if (type === 'item') linkItems();
-    else open(type === 'note' ? CopyNotes : LinkExisting, { type, campaignId });
-  }
+  const linkers = { item: linkItems, note: () => open(CopyNotes, { campaignId }) };
+  const linkExisting = (type) => (linkers[type] ? linkers[type]() : open(LinkExisting, { type, campaignId }));
 
   async function confirmUnlink(name, link) {
     const text = `Your private remark on “${name}” will be deleted with the link.`;
@@ -57,13 +54,13 @@ export function useEntryActions(campaignId) {
     runUndoable(`Unlinked ${name}`, unlink, link);
   }
 
+  const ownOptions = {
+    group: groupOptions,
+    item: (entry) => [{ title: 'Holder and remark', icon: 'hand-coin', onPress: () => editHolder(entry) }],
+  };
+
   const linkedOptions = ({ type, id, name, link }) => [
-    ...(type === 'group' ? groupOptions({ id, name, link }) : []),
-    type === 'item' && {
-      title: 'Holder and remark',
-      icon: 'hand-coin',
-      onPress: () => editHolder({ link, name }),
-    },
+    ...(ownOptions[type]?.({ id, name, link }) ?? []),
     {
       title: 'Unlink',
       icon: 'link-variant-off',
@@ -80,7 +77,7 @@ export function useEntryActions(campaignId) {
   const showMenu = (entry) =>
     open(Menu, {
       title: entry.name,
-      options: (entry.type === 'note' ? noteOptions : linkedOptions)(entry),
+      options: (entry.link ? linkedOptions : noteOptions)(entry),
     });
 
   return { create, show, linkExisting, showMenu };

@@ -36,8 +36,7 @@ export function useNoteLinks(campaignId, ownId) {
   const entries = useHub(campaignId).contents?.entries;
 
   function show({ type = 'page', id }) {
-    const { editor, viewer = editor } = RECORD_TYPES[type];
-    navigation.navigate(viewer, { id, campaignId });
+    navigation.navigate(RECORD_TYPES[type].viewer, { id, campaignId });
   }
 
   /** A [[link]] may also name a note or a party, or something that has no page yet. */

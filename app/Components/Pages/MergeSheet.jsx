@@ -3,7 +3,7 @@ import { gistOf } from '../../rules/notes/reading';
 import { byName } from '../../rules/text';
 import { Row } from '../Kit';
 import { SearchSheet } from '../Records/SearchSheet';
-import { PAGE_LOOKS } from './pageLooks';
+import { PAGE_LOOKS } from '../../services/kinds/pageLooks';
 
 /** Resolves to another page of the same sort. */
 export function MergeSheet({ page, directory, close }) {

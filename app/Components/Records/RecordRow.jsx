@@ -34,7 +34,7 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, remark,
   const run = runnable && (
     <Button once title="Run" label={`Run ${name}`} onPress={() => startFight(type, id, { campaignId })} />
   );
-  const { icon, editor, viewer = editor } = RECORD_TYPES[type];
+  const { icon, viewer } = RECORD_TYPES[type];
 
   return (
     <Row

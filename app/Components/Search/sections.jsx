@@ -16,7 +16,7 @@ import { RuleRow } from './RuleRow';
 // Each draws the first `most` matches of one section of a search. Rows are keyed by place, so a keystroke reuses them.
 
 const CATALOGUES = {
-  monster: { lookOf: monsterRowLook, list: 'MonsterList', viewer: 'StatBlock' },
+  monster: { lookOf: monsterRowLook, list: 'MonsterList', viewer: 'StatBlock', Action: AddMonsterAction },
   spell: { lookOf: spellRowLook, list: 'SpellList', viewer: 'SpellDetail' },
   item: { lookOf: itemRowLook, list: 'ItemList', viewer: 'ItemDetail' },
 };
@@ -47,14 +47,11 @@ export function CatalogueSection({
 }) {
   const navigation = useNavigation();
   const { shown, folding } = useFolding();
-  const { lookOf, list, viewer } = CATALOGUES[type];
+  const { lookOf, list, viewer, Action } = CATALOGUES[type];
   const lines = foldedLines(type, found);
   const describe = (row) => ({
     ...lookOf(row),
-    action:
-      type === 'monster' ? (
-        <AddMonsterAction monster={row} campaignId={campaignId} inFight={inFight} />
-      ) : null,
+    action: Action ? <Action monster={row} campaignId={campaignId} inFight={inFight} /> : null,
     once: true,
     onPress: () => navigation.navigate(viewer, { id: row.id, edition: row.edition, campaignId }),
   });

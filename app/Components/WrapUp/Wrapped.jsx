@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecordStore } from '../../hooks/useRecords';
-import { RECORD_TYPES } from '../../services/kinds';
 import { tonightsNote } from '../../services/notes';
 import { Button, Frame, Inline, LiveText, Screen, Txt } from '../Kit';
 import { useNoteActions } from '../Notes/useNoteActions';
@@ -28,7 +27,6 @@ export function ShareRecap({ note, ...button }) {
 export function Wrapped({ night, text, onUndo, ...screen }) {
   const navigation = useNavigation();
   const note = useNoteOf(night);
-  const { editor, viewer = editor } = RECORD_TYPES.note;
   const footer = note && (
     <Inline>
       <Button
@@ -36,7 +34,7 @@ export function Wrapped({ night, text, onUndo, ...screen }) {
         once
         title="Note"
         label="Open the note"
-        onPress={() => navigation.navigate(viewer, { id: note.id, campaignId: note.campaignId })}
+        onPress={() => navigation.navigate('Note', { id: note.id, campaignId: note.campaignId })}
       />
       <ShareRecap note={note} tone="primary" />
     </Inline>

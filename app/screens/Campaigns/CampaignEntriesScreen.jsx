@@ -25,7 +25,7 @@ function Matches({ index, query, type, actions }) {
   const { found, words } = search(index(), query);
   // Within one linked section a match keeps its usual row, and so its Run and its menu.
   const drawMatch = ({ item, item: { entry, text } }) =>
-    type && type !== 'note' ? (
+    type && entry.link ? (
       <EntryRow entry={entry} actions={actions} />
     ) : (
       <MatchRow

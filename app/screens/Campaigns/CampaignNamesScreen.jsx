@@ -11,7 +11,7 @@ import {
   Segmented,
   WellList,
 } from '../../Components/Kit';
-import { PAGE_LOOKS } from '../../Components/Pages/pageLooks';
+import { PAGE_LOOKS } from '../../services/kinds/pageLooks';
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';

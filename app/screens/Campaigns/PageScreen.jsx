@@ -3,7 +3,7 @@ import { Button, Frame, IconButton, Inline, Screen, Secret } from '../../Compone
 import { NoteText } from '../../Components/Notes/NoteText';
 import { FightsAs } from '../../Components/Pages/FightsAs';
 import { Mentions } from '../../Components/Pages/Mentions';
-import { PAGE_LOOKS } from '../../Components/Pages/pageLooks';
+import { PAGE_LOOKS } from '../../services/kinds/pageLooks';
 import { usePageActions } from '../../Components/Pages/usePageActions';
 import { useLeaveIfGone } from '../../hooks/useLeave';
 import { useNames } from '../../hooks/useNames';

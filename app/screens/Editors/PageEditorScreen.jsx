@@ -1,5 +1,5 @@
 import { EditorScreen, Field, Screen } from '../../Components/Kit';
-import { PAGE_LOOKS } from '../../Components/Pages/pageLooks';
+import { PAGE_LOOKS } from '../../services/kinds/pageLooks';
 import { HistoryButton } from '../../Components/Records/HistoryButton';
 import { useEditor } from '../../hooks/useEditor';
 import { useChildren } from '../../hooks/useRecords';

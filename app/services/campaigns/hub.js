@@ -7,13 +7,12 @@ import { lazy, weakMemo } from '../../rules/weakMemo';
 import { linksOf } from '../links';
 import { fightsOf } from './campaignSummary';
 import { editionFor, resolveEntry } from '../editions';
-import { inPlayOrder } from './groupOrder';
 import { HUB_SECTIONS, RECORD_TYPES } from '../kinds';
 
 const plannedNote = weakMemo(latestPlanned);
 
-/** What a campaign links of one kind, groups in play order, and the rest most recently linked or changed first. */
-function linkedEntries(app, campaignId, { type, collection, noun }) {
+/** What a campaign links of one kind, in the kind's own order, or else most recently linked or changed first. */
+function linkedEntries(app, campaignId, { type, collection, noun, sortLinked }) {
   const edition = editionFor(app, campaignId);
   const entries = linksOf(app, campaignId, type).flatMap((link) => {
     const [{ key: id, mustExist }] = targetsOf('links', link);
@@ -21,7 +20,7 @@ function linkedEntries(app, campaignId, { type, collection, noun }) {
     // An entry that this phone's library lacks keeps its row, so its holder and remark stay in reach.
     return record || !mustExist ? [{ type, id, name: record?.name ?? `Unknown ${noun}`, record, link }] : [];
   });
-  if (type === 'group') return inPlayOrder(entries);
+  if (sortLinked) return sortLinked(entries);
   const now = app.now();
   return sortBy(
     byName(entries),

@@ -4,6 +4,7 @@ import { groupKind } from '../../rules/kinds/group';
 import { save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
 import { dotted, grouped, typedInteger } from '../../rules/text';
+import { inPlayOrder } from '../campaigns/groupOrder';
 import { assessGroup } from '../groups';
 import { campaignOfRecord, linkOnCreate } from '../links';
 import { campaignParty } from '../parties';
@@ -31,6 +32,7 @@ export const groupType = {
   about: 'A group is a fight that you prepare once and run with one tap.',
   hint: 'Prepare a fight now, and run it with one tap.',
   joinsFights: true,
+  sortLinked: inPlayOrder,
 
   summary(app, group, shownIn) {
     const campaignId = campaignOfRecord(app, 'group', group.id, shownIn);

@@ -12,12 +12,21 @@ const LISTED = [partyType, groupType, bossType, noteType, pageType, customItemTy
 
 /**
  * Each kind that users open and edit, by its `type`: the fields of its kind, and those that screens need.
- * `ownNoun` tells the user's own from bundled ones, where both exist.
+ * `ownNoun` tells the user's own from bundled ones, where both exist. `editor` and `viewer` are routes, and
+ * `caption(record)` is what a search says that a match is.
  */
 export const RECORD_TYPES = Object.fromEntries(
   LISTED.map(({ kind, ...rest }) => [
     kind.type,
-    { ...kind, title: capitalised(kind.plural), ownNoun: kind.noun, ownPlural: kind.plural, ...rest },
+    {
+      ...kind,
+      title: capitalised(kind.plural),
+      ownNoun: kind.noun,
+      ownPlural: kind.plural,
+      viewer: rest.editor,
+      caption: () => capitalised(kind.type),
+      ...rest,
+    },
   ]),
 );
 

@@ -34,7 +34,8 @@ export const noteType = {
   editor: 'NoteEditor',
   viewer: 'Note',
   hint: 'Log a session, or plan the next.',
-  sort: (notes) => newestFirst(notes),
+  caption: (note) => showDate(note.sessionDate),
+  sort: newestFirst,
   searchText: (_, { record }) => [
     ...NOTE_SECTIONS.map(({ key }) => record[key]),
     showDate(record.sessionDate),

@@ -1,7 +1,8 @@
 import { pageKind } from '../../rules/kinds/page';
 import { save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
-import { splitList } from '../../rules/text';
+import { capitalised, splitList } from '../../rules/text';
+import { PAGE_LOOKS } from './pageLooks';
 
 const BLANK = { name: '', aliases: [], about: '', secret: '' };
 
@@ -38,5 +39,6 @@ export const pageType = {
   icon: 'account-search',
   editor: 'PageEditor',
   viewer: 'Page',
+  caption: (page) => capitalised(PAGE_LOOKS[page.field].noun),
   searchText: (_, { record }) => [record.about, record.secret, ...record.aliases],
 };
