@@ -12,6 +12,7 @@ export function createFeedback(app) {
   const toasts = app.singleton(createToastStore);
   const running = new Set();
   const toast = (text, action) => toasts.set({ text, action });
+  const showFailure = (error, doing) => toasts.set({ text: reportError(error, doing), tone: 'danger' });
 
   /** Runs `service(app, ...args)`. A failure is shown and resolves to undefined; a repeat while it runs is ignored. */
   async function run(service, ...args) {
@@ -22,7 +23,7 @@ export function createFeedback(app) {
     try {
       return (await service(app, ...args)) ?? true;
     } catch (error) {
-      toasts.set({ text: reportError(error, service.name || 'an action'), tone: 'danger' });
+      showFailure(error, service.name || 'an action');
       return undefined;
     } finally {
       running.delete(call);
@@ -73,6 +74,7 @@ export function createFeedback(app) {
     undoChanges,
     offerRestore,
     toast,
+    showFailure,
     open: app.singleton(createOverlayStore).open,
   };
 }

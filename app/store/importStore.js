@@ -1,12 +1,6 @@
 import { draftsOver } from '../rules/backup/choices';
-import {
-  applyImport,
-  compareAgain,
-  compareBackup,
-  deleteAllData,
-  planFor,
-  restoreWhole,
-} from '../services/backup/importing';
+import { compareAgain, compareBackup, planFor } from '../services/backup/comparing';
+import { applyImport, deleteAllData, restoreWhole } from '../services/backup/importing';
 import { createStore } from './createStore';
 import { createStrandedWork } from './strandedWorkStore';
 import { createProgressStore } from './progressStore';

@@ -1,5 +1,6 @@
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFightActions, useFightState } from '../../hooks/useFight';
+import { useFightState } from '../../hooks/useFight';
+import { useFightActions } from '../../hooks/useFightActions';
 import { asCharacter } from '../../rules/combat/characters/state';
 import { describeHealth } from '../../rules/party';
 import { settleDispute } from '../../store/fightActions';

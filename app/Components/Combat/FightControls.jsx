@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from '../../hooks/useApp';
-import { useFight, useFightActions } from '../../hooks/useFight';
+import { useFight } from '../../hooks/useFight';
+import { useFightActions } from '../../hooks/useFightActions';
 import { everyEnemyIsDown } from '../../rules/combat/fight';
 import { rowName } from '../../rules/combat/mobs';
 import { canGoBack, canGoOn, upNext } from '../../rules/combat/turns';

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFight, useFightActions } from '../../hooks/useFight';
+import { useFight } from '../../hooks/useFight';
+import { useFightActions } from '../../hooks/useFightActions';
 import { answerTo, waitingSaves } from '../../rules/combat/effects/saves';
 import { saveQuestion } from '../../rules/combat/effects/words';
 import { hasStatBlock } from '../../rules/combat/fight';

@@ -1,4 +1,5 @@
-import { useEndedBefore, useFight, useFightActions } from '../../hooks/useFight';
+import { useEndedBefore, useFight } from '../../hooks/useFight';
+import { useFightActions } from '../../hooks/useFightActions';
 import { lastDone } from '../../rules/combat/history';
 import { Button } from '../Kit';
 

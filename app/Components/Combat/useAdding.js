@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFightActions } from '../../hooks/useFight';
+import { useFightActions } from '../../hooks/useFightActions';
 import { whyNoRoom } from '../../rules/combat/roster';
 import { editionFor } from '../../services/editions';
 import { describeMissing } from '../../services/fights/recruiting';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFightActions } from '../../hooks/useFight';
+import { useFightActions } from '../../hooks/useFightActions';
 import { fightName } from '../../rules/combat/summary';
 import { Menu } from '../Kit';
 import { LogSheet } from './Sheets/LogSheet';

@@ -1,5 +1,5 @@
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFightActions } from '../../hooks/useFight';
+import { useFightActions } from '../../hooks/useFightActions';
 import { likelyCasters } from '../../rules/combat/effects/casters';
 import { isCharacter } from '../../rules/combat/fight';
 import { rowOf } from '../../rules/combat/mobs';

@@ -1,6 +1,6 @@
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFightActions } from '../../hooks/useFight';
+import { useFightActions } from '../../hooks/useFightActions';
 import { announce } from '../../platform/announce';
 import { Confirm } from '../Kit';
 

@@ -2,7 +2,8 @@ import { useCallback } from 'react';
 import { Empty, LinkButton, Screen } from '../../Components/Kit';
 import { WrapUp } from '../../Components/WrapUp/WrapUp';
 import { useApp } from '../../hooks/useApp';
-import { useFightActions, useFightCampaign } from '../../hooks/useFight';
+import { useFightCampaign } from '../../hooks/useFight';
+import { useFightActions } from '../../hooks/useFightActions';
 import { useLoaded } from '../../hooks/useLoaded';
 import { nightOfFight } from '../../services/wrapUp';
 

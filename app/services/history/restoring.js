@@ -2,7 +2,7 @@ import { entryContextOf, placeChanges } from '../../data/history';
 import { refile } from '../../data/history/deletions';
 import { readDeletions, storedAmong } from '../../data/history/deletionStorage';
 import { needsOf, ownerIdsOf, rowId, withoutTargets } from '../../rules/history/deletions';
-import { idAt, recordAt, recordId, standsAlone } from '../../rules/history/tracked';
+import { idAt, recordAt, standsAlone } from '../../rules/history/tracked';
 import { COLLECTIONS, keyOf, parentOf } from '../../rules/kinds';
 import { discard, patch, put } from '../../rules/records/changes';
 import { isNewDraft } from '../../rules/records/drafts';

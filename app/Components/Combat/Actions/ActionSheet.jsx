@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useApp } from '../../../hooks/useApp';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { useProposal } from '../../../hooks/useProposal';
 import { findIn, isCharacter } from '../../../rules/combat/fight';
 import { rowName } from '../../../rules/combat/mobs';

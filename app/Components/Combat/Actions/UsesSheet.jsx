@@ -1,4 +1,5 @@
-import { useCombatant, useFightActions, useFightState } from '../../../hooks/useFight';
+import { useCombatant, useFightState } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { usesLeft } from '../../../rules/combat/counters';
 import { Notice, Row, Sheet, Stepper, Well } from '../../Kit';
 

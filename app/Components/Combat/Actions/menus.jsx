@@ -1,5 +1,6 @@
 // Sheets that choose what to use. Each resolves to `{ action }`.
-import { useCombatant, useFight, useFightActions, useFightState } from '../../../hooks/useFight';
+import { useCombatant, useFight, useFightState } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { useCreatures } from '../../../hooks/useProposal';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { legendaryOf, usesLeft } from '../../../rules/combat/counters';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useApp } from '../../../hooks/useApp';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { useDeviceValue } from '../../../hooks/useRecords';
 import { namesOf } from '../../../rules/combat/logWords';
 import {

@@ -1,5 +1,5 @@
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { findIn } from '../../../rules/combat/fight';
 import { conditionalDefences, isDead, isDown } from '../../../rules/combat/hitPoints';
 import { namesOf } from '../../../rules/combat/logWords';

@@ -1,4 +1,5 @@
-import { useFight, useFightActions } from '../../../hooks/useFight';
+import { useFight } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { describeOffer, wavesOnOffer } from '../../../rules/combat/waves';
 import { Notice } from '../../Kit';
 import { useWaves } from './useWaves';

@@ -1,5 +1,5 @@
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { idsOf } from '../../../rules/combat/mobs';
 import { describeMissing } from '../../../services/fights/recruiting';
 import { bringInWaves } from '../../../store/fightActions';

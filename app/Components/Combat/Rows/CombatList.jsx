@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSingleton, useStore } from '../../../hooks/useApp';
-import { createHitsStore, useFight } from '../../../hooks/useFight';
+import { useFight } from '../../../hooks/useFight';
+import { createHitsStore } from '../../../hooks/useFightActions';
 import { useCreatures } from '../../../hooks/useProposal';
 import { chipText } from '../../../rules/combat/effects/words';
 import { workOutDamage } from '../../../rules/combat/hitPoints';

@@ -1,5 +1,5 @@
 import { useApp } from '../../../hooks/useApp';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { usesLeft } from '../../../rules/combat/counters';
 import { Chip } from '../../Kit';
 

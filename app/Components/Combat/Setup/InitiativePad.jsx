@@ -1,4 +1,4 @@
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { findIn } from '../../../rules/combat/fight';
 import { rowName, rowOf } from '../../../rules/combat/mobs';
 import { dotted, signed } from '../../../rules/text';

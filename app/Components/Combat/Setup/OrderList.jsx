@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { dragListStyle } from '../../../platform/ui/dragList';
 import { dragsByTouch } from '../../../platform/ui/browserStyles';
 import { describeCombatant } from '../../../rules/combat/describeCombatant';

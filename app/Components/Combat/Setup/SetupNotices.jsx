@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { useDeviceValue } from '../../../hooks/useRecords';
 import { asCharacter } from '../../../rules/combat/characters/state';
 import { foesOf, isCharacter } from '../../../rules/combat/fight';

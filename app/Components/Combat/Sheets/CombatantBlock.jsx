@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useApp } from '../../../hooks/useApp';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { useLoaded } from '../../../hooks/useLoaded';
 import { findIn } from '../../../rules/combat/fight';
 import { blockOf } from '../../../services/fights/recruiting';

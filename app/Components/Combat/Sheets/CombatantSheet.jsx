@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions, useFightState } from '../../../hooks/useFight';
+import { useFightState } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { describeCombatant } from '../../../rules/combat/describeCombatant';
 import { findIn, hasStatBlock, isCharacter } from '../../../rules/combat/fight';
 import { isDown, isStable } from '../../../rules/combat/hitPoints';

@@ -1,4 +1,5 @@
-import { useFightActions, useFightState } from '../../../hooks/useFight';
+import { useFightState } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import {
   CONCENTRATING,
   DEADLY_EXHAUSTION,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { checkEdit, checkManualEntry } from '../../../rules/combat/entryForms';
 import { isCharacter, isEnemy } from '../../../rules/combat/fight';
 import { addManualEntry } from '../../../store/fightActions';

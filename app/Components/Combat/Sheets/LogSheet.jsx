@@ -1,4 +1,5 @@
-import { useFightActions, useFightState } from '../../../hooks/useFight';
+import { useFightState } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { firstUndone, lastDone } from '../../../rules/combat/history';
 import { Button, Empty, Inline, List, Notice, Sheet, Txt } from '../../Kit';
 

@@ -1,5 +1,5 @@
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFightActions } from '../../../hooks/useFight';
+import { useFightActions } from '../../../hooks/useFightActions';
 import { canTakeForm } from '../../../rules/combat/forms';
 import { holds, rowOf, rowsOf } from '../../../rules/combat/mobs';
 import { Chip, Chips, Menu } from '../../Kit';
