@@ -15,7 +15,7 @@ import { reportError } from './services/errors';
 import { startAutomaticBackup } from './store/automaticBackup';
 import { startBookSweep } from './store/bookSweep';
 import { createDatabaseCorruptionStore } from './store/databaseCorruptionStore';
-import { createStrandedWork } from './store/strandedWorkStore';
+import { createUnsavedWorkStore } from './store/unsavedWorkStore';
 import { ScaleContext, scaleFor } from './theme/metrics';
 // Run at launch, so that the system's answer is in before the first animation asks for it.
 import './theme/motion';
@@ -47,7 +47,7 @@ function RunningApp({ app, setOutcome }) {
     const stops = [
       backup.stop,
       startBookSweep(app),
-      app.singleton(createStrandedWork).startRetrying(),
+      app.singleton(createUnsavedWorkStore).startRetrying(),
       onLeave(backup.leave),
       onReturn(backup.open),
       corruption.subscribe(() => setOutcome({ error: corruption.get() })),

@@ -33,7 +33,7 @@ export async function placeChanges(tx, places, returning = new Map()) {
  * `source` is 'edit', 'import', 'restore' or 'undo'.
  */
 export function createHistory(newId) {
-  const spells = new Map();
+  const bursts = new Map();
 
   const contextOf = (cache, now, source) =>
     entryContext({ newId, now, source, use: cache.get('device', DAYS_OF_USE)?.value });
@@ -43,16 +43,16 @@ export function createHistory(newId) {
       ({ collection, before, after }) => after && !before && standsAlone(collection),
     );
     const ids = added.map(({ collection, key }) => recordId(collection, key));
-    const nextSpells = await keepReplaced(tx, changed, spells, context);
+    const nextBursts = await keepReplaced(tx, changed, bursts, context);
     const closed = ids.length > 0 ? await closeDeletions(tx, ids, context) : { copies: [], places: [] };
     await keepUnused(tx, closed.copies, context);
     await keepRemoved(tx, changed, keeps, context);
-    return { nextSpells, ...closed };
+    return { nextBursts, ...closed };
   }
 
   return {
     /** The next save of each record starts a version of its own. */
-    endSpells: () => spells.clear(),
+    endBursts: () => bursts.clear(),
 
     /** Runs `store`, which writes a commit's plan. Resolves to the function to call once the disk has taken it. */
     async aroundCommit(tx, { cache, changes, writes, undo, now, source }, store) {
@@ -63,17 +63,17 @@ export function createHistory(newId) {
           .filter(({ op }) => op === 'remove')
           .map((one) => [recordId(one.collection, one.key), one.keep]),
       );
-      const { nextSpells, copies } = await keep(tx, changed, keeps, contextOf(cache, now, source));
+      const { nextBursts, copies } = await keep(tx, changed, keeps, contextOf(cache, now, source));
       return () => {
-        for (const [id, spell] of nextSpells) spells.set(id, spell);
+        for (const [id, burst] of nextBursts) bursts.set(id, burst);
         // A record that is back is not new: its next edit replaces something.
-        for (const copy of copies) spells.delete(rowId(copy));
+        for (const copy of copies) bursts.delete(rowId(copy));
       };
     },
 
     /** Runs a rewrite's `work(tx, { keepUnused, keepDeleted })`. Resolves to the places that the records now back once had. */
     async aroundRewrite(tx, { cache, now, source }, work) {
-      spells.clear();
+      bursts.clear();
       const losers = [];
       const displaced = [];
       const history = {

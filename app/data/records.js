@@ -78,11 +78,11 @@ export async function openRecords(repository, now, newId) {
       return cached();
     });
 
-  const endSpells = () => void enqueue(history.endSpells);
+  const endBursts = () => void enqueue(history.endBursts);
 
   async function flush() {
     const results = await Promise.all([...unsaved].map((save) => save()));
-    endSpells();
+    endBursts();
     return results;
   }
 
@@ -162,7 +162,7 @@ export async function openRecords(repository, now, newId) {
       unsaved.add(save);
       return () => {
         unsaved.delete(save);
-        endSpells();
+        endBursts();
       };
     },
     flush,

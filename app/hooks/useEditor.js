@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { isBegun, valueAt, withValue } from '../rules/records/formValues';
 import { openEditor } from '../store/editorStore';
-import { createStrandedWork } from '../store/strandedWorkStore';
+import { createUnsavedWorkStore } from '../store/unsavedWorkStore';
 import { useApp, useSingleton, useStore } from './useApp';
 import { useFeedback } from './useFeedback';
 import { useRecord } from './useRecords';
@@ -54,7 +54,7 @@ export function useEditor(form, { savedId, ...given }) {
   const [editor] = useState(() => openEditor(app, form, target));
   const [edits] = useState(() => editsOf(editor));
   const state = useStore(editor);
-  const failure = useStore(useSingleton(createStrandedWork));
+  const failure = useStore(useSingleton(createUnsavedWorkStore));
   const record = useRecord(form.collection, editor.id);
   const [existed, setExisted] = useState(Boolean(target.id));
   const [showAll, setShowAll] = useState(false);

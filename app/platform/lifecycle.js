@@ -26,7 +26,7 @@ let rested = 0;
 /** Long work awaits this between its steps, so that taps and drawing get their turn. */
 export async function yieldToUi() {
   if (performance.now() - rested < SLICE_MS) return;
-  // Behind another app Android stops timers, but it still answers a question.
+  // Android pauses JavaScript timers in the background, but a call to a native module still resolves.
   await (AppState.currentState === 'active' ? nextTimer() : AccessibilityInfo.isReduceMotionEnabled());
   rested = performance.now();
 }

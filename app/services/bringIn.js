@@ -11,15 +11,15 @@ import { logAs } from './errors';
 
 export { planBringIn };
 
-async function withMatches(app, haul, step) {
-  if (haul.finds.length + haul.skipped.length === 0)
+async function withMatches(app, parsed, step) {
+  if (parsed.finds.length + parsed.skipped.length === 0)
     throw new Refusal('It holds no monsters, spells, items or notes.');
-  return { ...haul, matches: await matchLibrary(app, haul.finds, step) };
+  return { ...parsed, matches: await matchLibrary(app, parsed.finds, step) };
 }
 
 export const pickFiles = ({ files }) => explained('Couldn’t open the files.', files.pickMany);
 
-/** Reads what `pickFiles` gave, and lets go of the picker's copies. Resolves to a haul for `planBringIn`. */
+/** Reads what `pickFiles` gave, and lets go of the picker's copies. Resolves to what was `parsed`, for `planBringIn`. */
 export async function readPicked(app, picked, step) {
   const files = picked.map(({ name, size, readAt }) => ({
     name,
@@ -40,8 +40,8 @@ export const readClipboardText = async (app, text, step) =>
  * Stores what is ticked, all or none, and resolves to `{ added, undo }`. It plans again first, since records can
  * change while the preview waits. A book's files show only once the one transaction has stored its record.
  */
-export async function addHaul(app, { haul, campaignId, ticks, names }, step) {
-  const plan = await planBringIn(app, haul, campaignId);
+export async function addTicked(app, { parsed, campaignId, ticks, names }, step) {
+  const plan = await planBringIn(app, parsed, campaignId);
   const taken = takenRows(plan, ticks);
   if (taken.size === 0) throw new Refusal('You have all of this already.');
   for (const { collection, id, find } of taken) {

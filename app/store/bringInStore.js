@@ -1,7 +1,7 @@
 import { BackupChosen } from '../rules/bringIn/recognise';
 import { name as nameSchema } from '../rules/records/fields';
 import { parseOrThrow } from '../rules/records/forms';
-import { addHaul, pickFiles, planBringIn, readClipboardText, readPicked } from '../services/bringIn';
+import { addTicked, pickFiles, planBringIn, readClipboardText, readPicked } from '../services/bringIn';
 import { explained } from '../rules/backup/failures';
 import { reportError } from '../services/errors';
 import { createStore } from './createStore';
@@ -9,10 +9,10 @@ import { createProgressStore } from './progressStore';
 
 class Cancelled extends Error {}
 
-const NOTHING_READ = { haul: null, plan: null, ticks: new Map(), names: new Map() };
+const NOTHING_READ = { parsed: null, plan: null, ticks: new Map(), names: new Map() };
 
 /**
- * One Bring in screen: `{ campaignId, haul, plan, ticks, names, failure }`. `ticks` and `names` hold the user's
+ * One Bring in screen: `{ campaignId, parsed, plan, ticks, names, failure }`. `ticks` and `names` hold the user's
  * changes to the plan's rows, by id. `failure` is `{ text, isBackup }`.
  */
 export function createBringInStore(app, campaignId = null) {
@@ -53,11 +53,11 @@ export function createBringInStore(app, campaignId = null) {
 
   const preview = (read) =>
     withProgress('Reading', async (step) => {
-      const haul = await read(step);
+      const parsed = await read(step);
       const { campaignId: wanted } = store.get();
-      const plan = await planBringIn(app, haul, app.records.get('campaigns', wanted) ? wanted : null);
+      const plan = await planBringIn(app, parsed, app.records.get('campaigns', wanted) ? wanted : null);
       await step();
-      store.update({ ...NOTHING_READ, haul, plan, campaignId: plan.campaignId });
+      store.update({ ...NOTHING_READ, parsed, plan, campaignId: plan.campaignId });
     });
 
   const withEntries = (field, entries) =>
@@ -81,7 +81,7 @@ export function createBringInStore(app, campaignId = null) {
 
     chooseCampaign: (id) =>
       attempt('Couldn’t use that campaign.', async () =>
-        store.update({ plan: await planBringIn(app, store.get().haul, id), campaignId: id }),
+        store.update({ plan: await planBringIn(app, store.get().parsed, id), campaignId: id }),
       ),
 
     tick: (rows, ticked) =>
@@ -95,6 +95,8 @@ export function createBringInStore(app, campaignId = null) {
 
     /** Resolves to `{ added, undo }`, or to undefined if it failed or was cancelled. */
     add: () =>
-      attempt('Nothing was added.', () => withProgress('Adding', (step) => addHaul(app, store.get(), step))),
+      attempt('Nothing was added.', () =>
+        withProgress('Adding', (step) => addTicked(app, store.get(), step)),
+      ),
   };
 }

@@ -13,7 +13,7 @@ import { discardDraft, draftOf, loadForForm, planForm, valuesOfDraft } from '../
 import { logAs, reportError } from '../services/errors';
 import { keepDeletedDraft } from '../services/history/deleted';
 import { createStore } from './createStore';
-import { createStrandedWork } from './strandedWorkStore';
+import { createUnsavedWorkStore } from './unsavedWorkStore';
 
 const SAVE_WITHIN_MS = 400;
 
@@ -31,10 +31,10 @@ export function openEditor(app, form, target) {
  */
 export function createEditor(app, form, given) {
   const { records } = app;
-  const stranded = app.singleton(createStrandedWork);
+  const unsavedWork = app.singleton(createUnsavedWorkStore);
   const epoch = records.epoch();
   const newDraftId = newDraftIdOf(form.collection, given.campaignId);
-  const keptUnder = (draftId) => stranded.draft(draftId) ?? records.get('drafts', draftId);
+  const keptUnder = (draftId) => unsavedWork.draft(draftId) ?? records.get('drafts', draftId);
   const target = { ...given, id: given.id ?? keptUnder(newDraftId)?.recordId ?? app.newId() };
   const exists = () => Boolean(records.get(form.collection, target.id));
   const draftId = () => (exists() ? draftIdOf(form.collection, target.id) : newDraftId);
@@ -106,12 +106,12 @@ export function createEditor(app, form, given) {
 
   const asDraft = (id) => draftOf(id, target.id, store.get().values, existed && accepted);
 
-  function strand(id, error) {
+  function keepUnsaved(id, error) {
     const save = async () => {
       const latest = await reopen();
-      return latest ? latest.flush() : stranded.delete(id);
+      return latest ? latest.flush() : unsavedWork.delete(id);
     };
-    stranded.keep(asDraft(id), reportError(error, 'saving a form'), () =>
+    unsavedWork.keep(asDraft(id), reportError(error, 'saving a form'), () =>
       save().catch(logAs('saving a form again')),
     );
   }
@@ -133,14 +133,14 @@ export function createEditor(app, form, given) {
         return plan.changes;
       });
     } catch (error) {
-      strand(id, error);
+      keepUnsaved(id, error);
       return false;
     } finally {
       ownWrite = false;
     }
     if (plan?.accepted && exists())
       [existed, accepted, stored] = [true, plan.accepted, form.toValues(app, target)];
-    if (plan) stranded.delete(id);
+    if (plan) unsavedWork.delete(id);
     store.update({ dirty: store.get().values !== values });
     return true;
   }
@@ -217,7 +217,7 @@ export function createEditor(app, form, given) {
     async discardDraft() {
       await editor.finishField();
       await discardDraft(app, draftId());
-      stranded.delete(draftId());
+      unsavedWork.delete(draftId());
       store.set(opened());
     },
 

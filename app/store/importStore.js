@@ -2,7 +2,7 @@ import { draftsOver } from '../rules/backup/choices';
 import { compareAgain, compareBackup, planFor } from '../services/backup/comparing';
 import { applyImport, deleteAllData, restoreWhole } from '../services/backup/importing';
 import { createStore } from './createStore';
-import { createStrandedWork } from './strandedWorkStore';
+import { createUnsavedWorkStore } from './unsavedWorkStore';
 import { createProgressStore } from './progressStore';
 
 /**
@@ -12,8 +12,8 @@ import { createProgressStore } from './progressStore';
 export function createImportStore(app) {
   const { records } = app;
   const store = createStore(null);
-  const stranded = app.singleton(createStrandedWork);
-  const drafts = () => [...records.all('drafts'), ...stranded.values()];
+  const unsavedWork = app.singleton(createUnsavedWorkStore);
+  const drafts = () => [...records.all('drafts'), ...unsavedWork.values()];
 
   /** Compares again if the data has changed since. Resolves to whether it had. */
   async function refresh() {
@@ -25,7 +25,7 @@ export function createImportStore(app) {
 
   async function rewrite(title, work, cleared = drafts()) {
     await app.singleton(createProgressStore).during(title, work);
-    for (const { id } of cleared) stranded.delete(id);
+    for (const { id } of cleared) unsavedWork.delete(id);
     store.set(null);
   }
 

@@ -10,7 +10,7 @@ import { eraseSnapshots, FRESH, listSnapshots, storeCompressed } from '../servic
 import { freeRoom, takeSnapshot, takeSnapshotIfDue } from '../services/backup/snapshotting';
 import { logAs, reportError } from '../services/errors';
 import { createStore } from './createStore';
-import { createStrandedWork } from './strandedWorkStore';
+import { createUnsavedWorkStore } from './unsavedWorkStore';
 
 /**
  * The snapshots on this phone (undefined until listed), and what last went wrong. One job at a time touches
@@ -27,7 +27,7 @@ export function createSnapshotStore(app) {
     store.update({ snapshots: await listSnapshots(app), databaseBytes: await files.databaseBytes() });
   }
 
-  const unsaved = () => app.singleton(createStrandedWork).values();
+  const unsaved = () => app.singleton(createUnsavedWorkStore).values();
 
   function taken(name) {
     if (!name) return;

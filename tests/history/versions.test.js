@@ -57,7 +57,7 @@ test('a held backspace keeps the whole text, once', async () => {
   expect(await earlierValues(app, 'notes', id, 'summary')).toEqual([STORY]);
 });
 
-test('a spell of typing is one version, and leaving the editor ends it', async () => {
+test('a burst of typing is one version, and leaving the editor ends it', async () => {
   await app.records.load('notes', campaignId);
   for (const summary of ['Ana came', 'Ana left']) {
     const editor = createEditor(app, noteForm, { id, campaignId });
@@ -139,7 +139,7 @@ test('a save that fails keeps no version, and the next one does', async () => {
   expect(await earlierValues(app, 'notes', id, 'summary')).toEqual([STORY]);
 });
 
-test('erasing history leaves nothing for a spell under way to bring back', async () => {
+test('erasing history leaves nothing for a burst under way to bring back', async () => {
   await write({ summary: STORY });
   await write({ summary: '' });
   await eraseVersions(app);
@@ -157,14 +157,14 @@ test('every kind that users open has a history', () => {
 
 test('a weekly player’s history stays within 2 MB, and thinning loses no word of the last 90 days', async () => {
   const written = [];
-  const page = (week, spell) => `Week ${week}, part ${spell}. ${STORY.repeat(8)}\n`;
+  const page = (week, burst) => `Week ${week}, part ${burst}. ${STORY.repeat(8)}\n`;
   for (let week = 0; week < 40; week += 1) {
     ({ id } = await add(app, 'notes', { campaignId }));
     let summary = '';
-    for (let spell = 0; spell < 16; spell += 1) {
+    for (let burst = 0; burst < 16; burst += 1) {
       later();
-      // Every fourth spell rewrites the opening, which leaves nothing for a splice to share.
-      summary = (spell % 4 ? summary : summary.replace(/^\S+/, `Take${spell}`)) + page(week, spell);
+      // Every fourth burst rewrites the opening, which leaves nothing for a splice to share.
+      summary = (burst % 4 ? summary : summary.replace(/^\S+/, `Take${burst}`)) + page(week, burst);
       await write({ summary });
       written.push({ id, summary, time: clock.time });
     }

@@ -8,7 +8,7 @@ import { summariseCampaign } from '../../app/services/campaigns/campaignSummary'
 import { addToGroup } from '../../app/services/groups';
 import { takeBack } from '../../app/services/undo';
 import { createEditor, openEditor } from '../../app/store/editorStore';
-import { createStrandedWork } from '../../app/store/strandedWorkStore';
+import { createUnsavedWorkStore } from '../../app/store/unsavedWorkStore';
 
 const type = (editor, fields) => editor.set({ ...editor.get().values, ...fields });
 const aria = { id: 'aria', name: 'Aria', ac: ' 15', maxHp: '+38', initBonus: '−1', level: '' };
@@ -41,7 +41,7 @@ test('after a failed write the text is kept, also across Back, and a retry saves
   app.disk.full = true;
   type(editor, { name: 'Renamed' });
   expect(await editor.flush()).toBe(false);
-  expect(app.singleton(createStrandedWork).get()).toMatch(/out of space/);
+  expect(app.singleton(createUnsavedWorkStore).get()).toMatch(/out of space/);
   expect(app.records.get('parties', party.id)).toEqual(party);
 
   app.disk.full = false;

@@ -6,7 +6,7 @@ import { bossForm } from '../../app/services/kinds/boss';
 import { noteForm } from '../../app/services/kinds/note';
 import { blankCharacter, partyForm } from '../../app/services/kinds/party';
 import { openEditor } from '../../app/store/editorStore';
-import { createStrandedWork } from '../../app/store/strandedWorkStore';
+import { createUnsavedWorkStore } from '../../app/store/unsavedWorkStore';
 import { add } from '../support/builders';
 import { appendToTonightsNote } from '../support/notes';
 import { createTestApp } from '../support/testApp';
@@ -134,7 +134,7 @@ describe('typing that a full disk refused', () => {
     editor.put('keyEvents', 'First, and more');
     await editor.close();
     app.disk.full = false;
-    return { note, warning: app.singleton(createStrandedWork).get };
+    return { note, warning: app.singleton(createUnsavedWorkStore).get };
   }
 
   test('is in the next export', async () => {
@@ -145,7 +145,7 @@ describe('typing that a full disk refused', () => {
   });
 
   test('is retried until it lands, around text that was added meanwhile', async () => {
-    const stop = app.singleton(createStrandedWork).startRetrying();
+    const stop = app.singleton(createUnsavedWorkStore).startRetrying();
     const { note, warning } = await stranded();
     await app.records.commit([patch('notes', note.id, { keyEvents: 'First\n\nA fight', plans: 'Sail' })]);
     app.disk.full = true;

@@ -3,7 +3,7 @@ import { hasStatBlock } from '../../rules/combat/fight';
 import { activeRow, rowName, rowOf, standingIn } from '../../rules/combat/mobs';
 import { turnOf, turnsOf } from '../../rules/combat/order/playOrder';
 import { Empty, Scroll, SectionHeader } from '../Kit';
-import { useUses } from './Actions/useUses';
+import { useActionSheet } from './Actions/useActionSheet';
 import { blockKeyOf, CombatantBlock } from './Sheets/CombatantBlock';
 
 /** The creature whose turn it is or, on a character's turn, the next one that has a stat block. */
@@ -26,7 +26,7 @@ const useFeatured = (read) =>
 
 /** The stat block beside the order, on a screen that is wide enough for both. */
 export function ActiveBlock() {
-  const uses = useUses();
+  const actionSheet = useActionSheet();
   const id = useFeatured((combatant) => combatant.id);
   const blockKey = useFeatured(blockKeyOf);
   const title = useFeatured((combatant, fight) => titleOf(fight, combatant));
@@ -34,7 +34,7 @@ export function ActiveBlock() {
   return (
     <Scroll key={blockKey}>
       <SectionHeader title={title} />
-      <CombatantBlock id={id} blockKey={blockKey} onRoll={(tapped) => uses.tapped(id, tapped)} />
+      <CombatantBlock id={id} blockKey={blockKey} onRoll={(tapped) => actionSheet.tapped(id, tapped)} />
     </Scroll>
   );
 }

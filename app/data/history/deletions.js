@@ -9,7 +9,7 @@ const keyed = ({ collection, record }) => ({ collection, key: keyOf(collection, 
  * Puts each row with the deleted record that it depends on, or else in a deletion of its own if `isKept(row)`.
  * A place waits with whichever of its two records is deleted. `earlier` are the deletions that may be added to.
  */
-function file({ rows, places }, earlier, isKept, newDeletion) {
+function assignToDeletions({ rows, places }, earlier, isKept, newDeletion) {
   const rowsById = new Map(rows.map((row) => [rowId(row), row]));
   const open = new Map(earlier.map((deletion) => [deletion.id, deletion]));
   const homes = new Map();
@@ -39,7 +39,7 @@ const deletionMaker =
   ({ newId, stamp }) =>
   (row) => ({ id: row.collection === 'drafts' ? newId() : rowId(row), ...stamp, rows: [], places: [] });
 
-/** Files what a transaction removed. `keeps` has the id of each record whose change said whether to keep it. */
+/** Stores what a transaction removed in Recently deleted. `keeps` has the id of each record whose change said whether to keep it. */
 export async function keepRemoved(tx, changed, keeps, context) {
   const rows = changed
     .filter(({ before, after }) => before && !after)
@@ -53,7 +53,7 @@ export async function keepRemoved(tx, changed, keeps, context) {
       ({ collection, before }) =>
         withoutTargets({ collection, record: before }, (id) => removed.has(id)).places,
     );
-  await writeDeletions(tx, file({ rows, places }, [], isKept, deletionMaker(context)));
+  await writeDeletions(tx, assignToDeletions({ rows, places }, [], isKept, deletionMaker(context)));
 }
 
 /**
@@ -93,6 +93,6 @@ export async function refile(tx, { rows, places }, context) {
   const earlier = await readDeletions(tx, [...new Set(awaited)]);
   await writeDeletions(
     tx,
-    file({ rows, places }, earlier, () => true, deletionMaker(context)),
+    assignToDeletions({ rows, places }, earlier, () => true, deletionMaker(context)),
   );
 }

@@ -1,5 +1,5 @@
 import { equal } from '../../rules/equal';
-import { firstSpell, spellAfter } from '../../rules/history/spells';
+import { firstBurst, burstAfter } from '../../rules/history/bursts';
 import { isWithin } from '../../rules/history/splice';
 import { expanded } from '../../rules/history/thinning';
 import { recordId, subjectOf, versionedFields } from '../../rules/history/tracked';
@@ -18,27 +18,27 @@ const newVersion = ({ newId, stamp }, collection, record, values) => ({
 });
 
 /**
- * Stores the values that these changes replace. Only an edit joins a spell, or begins one.
- * Resolves to the spells as they now stand, as [record id, spell or undefined].
+ * Stores the values that these changes replace. Only an edit joins a burst, or begins one.
+ * Resolves to the bursts as they now stand, as [record id, burst or undefined].
  */
-export async function keepReplaced(tx, changed, spells, context) {
+export async function keepReplaced(tx, changed, bursts, context) {
   const { at, source } = context.stamp;
   const versions = [];
   const next = [];
   for (const { collection, key, before, after } of changed) {
     if (versionedFields(collection).length === 0) continue;
     const id = recordId(collection, key);
-    const earlier = source === 'edit' ? spells.get(id) : undefined;
-    let spell = after && !before ? firstSpell(at) : undefined;
+    const earlier = source === 'edit' ? bursts.get(id) : undefined;
+    let burst = after && !before ? firstBurst(at) : undefined;
     if (before && after) {
       const fields = versionedFields(collection).filter((field) => !equal(before[field], after[field]));
       if (fields.length === 0) continue;
-      spell = spellAfter(earlier, { before, after, fields }, at, (values) =>
+      burst = burstAfter(earlier, { before, after, fields }, at, (values) =>
         newVersion(context, collection, after, values),
       );
-      if (spell.version && spell.version !== earlier?.version) versions.push(spell.version);
+      if (burst.version && burst.version !== earlier?.version) versions.push(burst.version);
     }
-    next.push([id, source === 'edit' ? spell : undefined]);
+    next.push([id, source === 'edit' ? burst : undefined]);
   }
   if (versions.length > 0) await tx.upsert('versions', versions);
   return next;

@@ -13,7 +13,7 @@ export const listed = (parts) => [parts.slice(0, -1).join(', '), parts.at(-1)].f
 export const nameOf = (record) =>
   [record?.name, record?.title].find((name) => typeof name === 'string' && name.trim());
 
-export const fightName = (fight) => nameOf(fight) ?? `Fight of ${showDateTime(fight.createdAt)}`;
+export const datedFightName = (fight) => nameOf(fight) ?? `Fight of ${showDateTime(fight.createdAt)}`;
 
 /** Points to one entry of a file's list, such as: character “Aria”. */
 export function pointTo(collection, record, at) {

@@ -2,7 +2,7 @@ import { COLLECTIONS } from '../kinds';
 import { capitalised, counted, dotted, grouped } from '../text';
 import { describeDifference } from './comparison';
 import { countOf, LISTS } from './format';
-import { fightName, listed, nameOf, quoted } from './labels';
+import { datedFightName, listed, nameOf, quoted } from './labels';
 import { rowId, targetIdOf } from './plan';
 
 // The words of the confirmation screen.
@@ -12,7 +12,7 @@ const recordOf = (row) => row && (row.theirs ?? row.mine).record;
 /** `entryName(id)` names a bundled monster or item, if this app has it. */
 export function rowTitle(row, { rows }, entryName) {
   const record = recordOf(row);
-  if (row.collection === 'encounters') return fightName(record);
+  if (row.collection === 'encounters') return datedFightName(record);
   if (row.collection === 'links') {
     return nameOf(recordOf(rows.get(targetIdOf(record)))) ?? entryName(record.entityId) ?? record.entityId;
   }

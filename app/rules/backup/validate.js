@@ -7,7 +7,7 @@ import { check, instant } from '../records/fields';
 import { capitalised, grouped } from '../text';
 import { InvalidBackup, NotABackup } from './failures';
 import { FORMAT, LISTS, VERSION } from './format';
-import { fightName, pointTo, quoted } from './labels';
+import { datedFightName, pointTo, quoted } from './labels';
 import { checkLeniently } from './lenient';
 
 /** The lists that every version 1 file has. Any other is optional. */
@@ -74,7 +74,7 @@ function checkRelations(data, problems) {
   for (const { encounterId } of data.combatants) sizes.set(encounterId, (sizes.get(encounterId) ?? 0) + 1);
   for (const fight of data.encounters.filter(({ id }) => sizes.get(id) > LIMITS.combatants)) {
     problems.add(
-      quoted(fightName(fight)),
+      quoted(datedFightName(fight)),
       `a fight can have at most ${grouped(LIMITS.combatants)} combatants`,
     );
   }

@@ -35,12 +35,12 @@ export async function prepareExport(app) {
 }
 
 /** The changes that record that a file with this state is somewhere safe. */
-export const heldElsewhere = (holds) => [setDeviceValue(EXPORTED, holds), setDeviceValue(UNEXPORTED, null)];
+export const exportedChanges = (holds) => [setDeviceValue(EXPORTED, holds), setDeviceValue(UNEXPORTED, null)];
 
 export const markExported = ({ records }, holds) =>
   records.commit([
     save('settings', { lastExportAt: holds.exportedAt }),
-    ...heldElsewhere(holds),
+    ...exportedChanges(holds),
     setDeviceValue(SHARED, null),
   ]);
 

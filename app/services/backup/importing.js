@@ -13,7 +13,7 @@ import { Refusal } from '../../rules/refusal';
 import { logAs } from '../errors';
 import { dataVersion } from './comparing';
 import { COPIED, FOLDER, UNDO } from './deviceValues';
-import { heldElsewhere } from './exporting';
+import { exportedChanges } from './exporting';
 
 const RECORDS_A_STEP = 250;
 
@@ -116,7 +116,7 @@ function noteFileAsExport({ records }, { backup, reason, plan, local }) {
     changedAt: records.device(LAST_CHANGE),
     settings: records.settings(),
   };
-  return records.commit(heldElsewhere(holds)).catch(logAs('recording an export'));
+  return records.commit(exportedChanges(holds)).catch(logAs('recording an export'));
 }
 
 /** Carries out what `compareBackup` gave. `snapshot` is the safety one, taken just before. */

@@ -40,7 +40,7 @@ function editionOfEncounters({ finds, matches }, name) {
  * Resolves to `campaignsOf(find)`: the campaigns that a find goes into. That is the chosen one or, with none
  * chosen, those that its files name. Notes cannot be without one.
  */
-export async function placeFinds(app, haul, campaignId) {
+export async function placeFinds(app, parsed, campaignId) {
   if (campaignId) {
     const chosen = app.records.get('campaigns', campaignId);
     if (!chosen) throw new Refusal('That campaign has been deleted. Choose another under “Add to”.');
@@ -49,11 +49,11 @@ export async function placeFinds(app, haul, campaignId) {
   const isLoose = (find) => find.collection === 'notes' && find.campaigns.length === 0;
   const made = new Map();
   function named(name) {
-    if (!made.has(name)) made.set(name, campaignNamed(app, name, editionOfEncounters(haul, name)));
+    if (!made.has(name)) made.set(name, campaignNamed(app, name, editionOfEncounters(parsed, name)));
     return made.get(name);
   }
   const forLoose =
-    (await campaignHolding(app, haul.finds.filter(isLoose))) ??
-    named(shortened(haul.title?.trim() || LOOSE_NOTES, LIMITS.campaignName));
+    (await campaignHolding(app, parsed.finds.filter(isLoose))) ??
+    named(shortened(parsed.title?.trim() || LOOSE_NOTES, LIMITS.campaignName));
   return (find) => (isLoose(find) ? [forLoose] : find.campaigns.map(named));
 }

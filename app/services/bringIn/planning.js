@@ -90,7 +90,7 @@ function bookRow({ records, library }, find) {
 }
 
 /** Says which record each member of a group is: a boss card from the files, or an entry of the library. */
-function seatMembers(app, group, { finds, matches }, rowOf) {
+function resolveMembers(app, group, { finds, matches }, rowOf) {
   const edition = group.campaigns[0]?.editionOverride ?? editionFor(app, null);
   const inFiles = (name) => finds.find((find) => find.type === 'monster' && fold(find.name) === fold(name));
   group.members = group.find.members.map(({ qty, ...given }) => {
@@ -137,25 +137,25 @@ async function loadWhatIsCompared({ records, library }, finds, campaignsOf) {
   for (const type of ENTRY_TYPES) await library.books.loadList(type);
 }
 
-/** Sets what was read, `haul`, beside what the phone has. Resolves to `{ campaignId, campaigns, rows, skipped }`. */
-export async function planBringIn(app, haul, campaignId) {
+/** Sets what was `parsed` beside what the phone has. Resolves to `{ campaignId, campaigns, rows, skipped }`. */
+export async function planBringIn(app, parsed, campaignId) {
   await app.records.flush();
-  const campaignsOf = await placeFinds(app, haul, campaignId);
-  await loadWhatIsCompared(app, haul.finds, campaignsOf);
+  const campaignsOf = await placeFinds(app, parsed, campaignId);
+  await loadWhatIsCompared(app, parsed.finds, campaignsOf);
   const neighbours = createNeighbours(app);
   const rowOf = new Map();
-  for (const find of haul.finds) {
-    const match = haul.matches.get(find);
+  for (const find of parsed.finds) {
+    const match = parsed.matches.get(find);
     if (find.collection === 'books') rowOf.set(find, bookRow(app, find));
     else if (!find.book)
       rowOf.set(find, recordRow(app, find, { campaigns: campaignsOf(find), match, neighbours }));
   }
   // Several copies can equal one entry of the library.
   const rows = [...rowOf.values()].filter(createFirstOfEach());
-  for (const row of rows) if (row.collection === 'groups') seatMembers(app, row, haul, rowOf);
+  for (const row of rows) if (row.collection === 'groups') resolveMembers(app, row, parsed, rowOf);
   dateNotes(app, rows);
-  const campaigns = [...new Set(haul.finds.filter(goesInCampaign).flatMap(campaignsOf))];
-  return { campaignId, campaigns, rows, skipped: haul.skipped };
+  const campaigns = [...new Set(parsed.finds.filter(goesInCampaign).flatMap(campaignsOf))];
+  return { campaignId, campaigns, rows, skipped: parsed.skipped };
 }
 
 function createFirstOfEach() {

@@ -1,4 +1,4 @@
-import { fightName, nameOf } from '../../rules/backup/labels';
+import { datedFightName, nameOf } from '../../rules/backup/labels';
 import { ENTRY_TYPES } from '../../rules/books';
 import { isIdField } from '../../rules/history/wording';
 import { COLLECTIONS, KINDS } from '../../rules/kinds';
@@ -26,7 +26,7 @@ export async function namesIn({ library }, tx, values) {
 
 /** What the user calls a record. A link, or an edition choice, goes by the entry that it is about. */
 export function titleOf(collection, record, nameOfId) {
-  if (collection === 'encounters') return fightName(record);
+  if (collection === 'encounters') return datedFightName(record);
   if (collection === 'drafts') return nameOf(record) ?? 'Untitled';
   const about = record.entityId ?? (collection === 'overrides' && record.id);
   return nameOf(record) ?? (about ? nameOfId(about) : capitalised(COLLECTIONS[collection].noun));

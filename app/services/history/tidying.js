@@ -47,7 +47,7 @@ export const emptyDeleted = ({ records }) =>
   });
 
 export async function eraseVersions({ records }) {
-  // This ends each spell of editing, which would otherwise store its version again.
+  // This ends each burst of editing, which would otherwise store its version again.
   await records.flush();
   await records.commit(async (tx) => {
     await tx.clear('versions');

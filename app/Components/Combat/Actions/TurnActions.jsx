@@ -10,17 +10,17 @@ import { actionSummary } from '../../../rules/resolve/summaries';
 import { actorsFor, counterNamed, sortActions, spellListSummary } from '../../../rules/resolve/uses';
 import { Button, Chip, Chips } from '../../Kit';
 import { CounterChip, counterPips, RechargeChip } from '../Rows/Trackers';
-import { useUses } from './useUses';
+import { useActionSheet } from './useActionSheet';
 
 const MOST_BUTTONS = 6;
 
 export function LegendaryChip(props) {
-  const { legendary } = useUses();
+  const { legendary } = useActionSheet();
   return <CounterChip {...props} onPress={() => legendary(props.combatant.id)} />;
 }
 
 function Reminders({ fight, members, creatureOf }) {
-  const { propose } = useUses();
+  const { propose } = useActionSheet();
   const reminders = turnReminders(fight, members, creatureOf);
   const spent = members.flatMap((combatant) =>
     combatant.counters
@@ -62,7 +62,7 @@ export function TurnActions({ id, onApplied }) {
   const offTurn = Boolean(id);
   const fight = useFight();
   const creatureOf = useCreatures();
-  const uses = useUses();
+  const actionSheet = useActionSheet();
   if (!fight) return null;
   const members = offTurn ? [findIn(fight, id)].filter(Boolean) : standingIn(activeRow(fight));
   if (members.length === 0) return null;
@@ -96,7 +96,7 @@ export function TurnActions({ id, onApplied }) {
         mark={mark}
         detail={detail}
         style={[styles.button, isSpent && styles.dim]}
-        {...pressing(() => uses.start(actingIds, { action }))}
+        {...pressing(() => actionSheet.start(actingIds, { action }))}
       />
     );
   }
@@ -111,7 +111,7 @@ export function TurnActions({ id, onApplied }) {
             title="Spells"
             detail={spellListSummary(spellLists, withEveryCounter(first, creatureOf(first)))}
             style={styles.button}
-            {...pressing(() => uses.spells(actingIds, spellLists))}
+            {...pressing(() => actionSheet.spells(actingIds, spellLists))}
           />
         ) : null}
         {rest.length > (offTurn ? 0 : others.length) ? (
@@ -121,7 +121,7 @@ export function TurnActions({ id, onApplied }) {
             spoken={['More', ...rest.map(({ title }) => title)]}
             detail={rest.map(({ title }) => title).join(', ')}
             style={styles.button}
-            {...pressing(() => uses.more(actingIds, rest))}
+            {...pressing(() => actionSheet.more(actingIds, rest))}
           />
         ) : null}
         {isCharacter(first) && able.length > 0 ? (
@@ -129,7 +129,7 @@ export function TurnActions({ id, onApplied }) {
             icon="auto-fix"
             text="Cast"
             label={`Cast with ${first.name}`}
-            {...pressing(() => uses.cast(first.id))}
+            {...pressing(() => actionSheet.cast(first.id))}
           />
         ) : null}
       </View>

@@ -6,7 +6,7 @@ import { namesOf } from '../../../rules/combat/logWords';
 import { idsOf } from '../../../rules/combat/mobs';
 import { capitalised, counted } from '../../../rules/text';
 import { Button, Confirm, LinkButton, Toggle } from '../../Kit';
-import { useUses } from '../Actions/useUses';
+import { useActionSheet } from '../Actions/useActionSheet';
 import { DiceButton, wasRolled } from './DiceButton';
 import { Keypad } from './Keypad';
 import { Panel } from './Panel';
@@ -22,7 +22,7 @@ const totalOf = (parts) => parts.reduce((sum, part) => sum + part.amount, 0);
 function ApplyButtons({ controls, canApply, canGrant }) {
   const { act, dealDamage, heal, fight } = useFightActions();
   const { open } = useFeedback();
-  const { remindOfFallen } = useUses();
+  const { remindOfFallen } = useActionSheet();
   const applying = (apply) => () => {
     const pad = controls.get();
     if (!pad) return;
@@ -73,7 +73,7 @@ function ApplyButtons({ controls, canApply, canGrant }) {
 
 /** Puts the damage behind a saving throw. The pad stays under the sheet, so a change of mind loses nothing. */
 function SaveButton({ controls, disabled }) {
-  const { saveAgainst } = useUses();
+  const { saveAgainst } = useActionSheet();
   async function save() {
     const pad = controls.get();
     if (pad && (await saveAgainst(partsOf(pad), idsOf(pad.targets)))) controls.close();

@@ -13,7 +13,7 @@ import { MobOptions, MoveChips, placeOfRow, ShapeChips, useLeaving } from './row
 import { EditCombatantDialog } from './EntryDialogs';
 import { TurnActions } from '../Actions/TurnActions';
 import { UsesSheet } from '../Actions/UsesSheet';
-import { useUses } from '../Actions/useUses';
+import { useActionSheet } from '../Actions/useActionSheet';
 import { CompanionChips } from '../Prepared/CompanionChips';
 import { DeathSaveChips } from '../Rows/Trackers';
 
@@ -86,7 +86,7 @@ export function CombatantSheet({ id: openedId, wholeMob, close }) {
   const [memberId, setMemberId] = useState(null);
   const id = memberId ?? openedId;
   const asMob = wholeMob && !memberId;
-  const uses = useUses();
+  const actionSheet = useActionSheet();
   const { openFight, failure } = useFightState();
   const fight = openFight?.fight;
   const [opened] = useState(fight);
@@ -94,7 +94,7 @@ export function CombatantSheet({ id: openedId, wholeMob, close }) {
   const shown = combatant ?? findIn(opened, id);
   const begun = opened.encounter.status === 'active';
 
-  const roll = async (tapped) => (await uses.tapped(id, tapped)) && close();
+  const roll = async (tapped) => (await actionSheet.tapped(id, tapped)) && close();
 
   return (
     <Sheet

@@ -6,7 +6,7 @@ const RETRY_MS = 5000;
  * Typed work that the disk refused, by draft id. The state is why, or null once everything has been stored.
  * It is tried again every few seconds, and before anything that needs editors saved, such as an export.
  */
-export function createStrandedWork({ records }) {
+export function createUnsavedWorkStore({ records }) {
   const store = createStore(null);
   const waiting = new Map();
 

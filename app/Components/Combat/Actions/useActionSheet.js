@@ -17,7 +17,7 @@ import { NumberGrid, SAVE_DCS } from './numberSheets';
 
 const loadSpell = (app, id) => app.library.load('spell', id);
 
-function createUses(app) {
+function createActionSheetOpeners(app) {
   const { fight } = app.singleton(createFightStore);
   const creatures = app.singleton(createCreatureStore);
   const { open, run, toast } = app.singleton(createFeedback);
@@ -100,4 +100,4 @@ function createUses(app) {
 }
 
 /** The ways into the action sheet. Each resolves to whether anything was applied. */
-export const useUses = () => useSingleton(createUses);
+export const useActionSheet = () => useSingleton(createActionSheetOpeners);
