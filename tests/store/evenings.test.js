@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { activeRow, idsOf } from '../../app/rules/combat/mobs';
+import { activeRow } from '../../app/rules/combat/mobs';
+import { idsOf } from '../../app/rules/lists';
 import { longRested, shortRested, stateOf } from '../../app/rules/party';
 import { patch } from '../../app/rules/records/changes';
 import { changeCharacter, restParty } from '../../app/services/parties';

@@ -1,7 +1,8 @@
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightActions } from '../../hooks/useFightActions';
 import { findIn } from '../../rules/combat/fight';
-import { idsOf, rowOf, standingIn } from '../../rules/combat/mobs';
+import { rowOf, standingIn } from '../../rules/combat/mobs';
+import { idsOf } from '../../rules/lists';
 import { CombatantSheet } from './Sheets/CombatantSheet';
 import { ConditionSheet } from './Sheets/ConditionSheet';
 

@@ -27,8 +27,6 @@ export const rowOf = (fight, id) => rowsOf(fight.combatants).find(holds(id)) ?? 
 
 export const activeRow = (fight) => rowOf(fight, fight.encounter.activeId);
 
-export const idsOf = (combatants) => combatants.map(({ id }) => id);
-
 export const standingIn = (row) => row.filter((member) => !member.defeated);
 
 const NUMBERED = /^(.+) (\d{1,6})$/;

@@ -1,9 +1,10 @@
 // The turn moves one row at a time, past the defeated too, so a timer that hangs on them still ends.
 // Whatever a move does to a combatant is kept as a mark with the move's tick, and Previous takes it back.
+import { idsOf } from '../lists';
 import { concentrationOf, isConcentration, isOrphaned, withEffects } from './effects';
 import { askSaves, withdrawSaves } from './effects/saves';
 import { changeEach, withEncounter } from './fight';
-import { activeRow, idsOf, standingIn } from './mobs';
+import { activeRow, standingIn } from './mobs';
 import { turnOf, turnsOf } from './order/playOrder';
 
 const MARKS_KEPT = 50;

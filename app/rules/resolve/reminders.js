@@ -1,8 +1,9 @@
 // What a turn should not forget. A reminder is `{ key, title, detail, use }`.
 import { findIn, isEnemy } from '../combat/fight';
 import { namesOf } from '../combat/logWords';
-import { idsOf, standingIn } from '../combat/mobs';
+import { standingIn } from '../combat/mobs';
 import { formatDice } from '../dice';
+import { idsOf } from '../lists';
 import { dotted } from '../text';
 import { survivalOf } from './consequences';
 import { actionSummary } from './summaries';

@@ -1,6 +1,6 @@
 // Commands for a fight that need the records or the library first. `fight` is undefined while none is open.
-import { idsOf } from '../../rules/combat/mobs';
 import { hpOfBlock, lairAction, manualEntry } from '../../rules/combat/recruits';
+import { idsOf } from '../../rules/lists';
 import { Refusal } from '../../rules/refusal';
 import { editionFor, monsterChoice } from '../editions';
 import { recruit } from './recruiting';

@@ -1,4 +1,5 @@
 import { answerTo } from '../../rules/combat/effects/saves';
+import { withRecent } from '../../rules/lists';
 import { setDeviceValue } from '../../rules/records/changes';
 import { Refusal } from '../../rules/refusal';
 import { rollTest, saveCircumstances } from '../../rules/resolve/circumstances';
@@ -10,7 +11,7 @@ const RECENT_KEPT = 6;
 
 /** Only a convenience: if the disk refuses this, the fight's own save says so. */
 export function rememberEffect({ records }, name) {
-  const recent = () => [...new Set([name, ...(records.device(RECENT_EFFECTS) ?? [])])].slice(0, RECENT_KEPT);
+  const recent = () => withRecent(records.device(RECENT_EFFECTS), [name], RECENT_KEPT);
   records.commit(() => [setDeviceValue(RECENT_EFFECTS, recent())]).catch(logAs('remembering an effect'));
 }
 

@@ -9,9 +9,9 @@ import {
 } from '../../rules/combat/characters/following';
 import { applyCommand } from '../../rules/combat/commands';
 import { isCharacter, renumber, withEncounter } from '../../rules/combat/fight';
-import { idsOf } from '../../rules/combat/mobs';
 import { fromCharacter } from '../../rules/combat/recruits';
 import { whyNoRoom } from '../../rules/combat/roster';
+import { idsOf } from '../../rules/lists';
 import { inSeatOrder } from '../../rules/party';
 import { statePatch } from '../parties';
 

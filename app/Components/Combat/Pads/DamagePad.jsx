@@ -3,7 +3,7 @@ import { useFightActions } from '../../../hooks/useFightActions';
 import { findIn } from '../../../rules/combat/fight';
 import { conditionalDefences, isDead, isDown } from '../../../rules/combat/hitPoints';
 import { namesOf } from '../../../rules/combat/logWords';
-import { idsOf } from '../../../rules/combat/mobs';
+import { idsOf } from '../../../rules/lists';
 import { capitalised, counted } from '../../../rules/text';
 import { Button, Confirm, LinkButton, Toggle } from '../../Kit';
 import { useActionSheet } from '../Actions/useActionSheet';

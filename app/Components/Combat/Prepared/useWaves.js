@@ -1,6 +1,6 @@
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightActions } from '../../../hooks/useFightActions';
-import { idsOf } from '../../../rules/combat/mobs';
+import { idsOf } from '../../../rules/lists';
 import { describeMissing } from '../../../services/fights/recruiting';
 import { bringInWaves } from '../../../store/fightActions';
 

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { chipText } from '../../../rules/combat/effects/words';
 import { workOutDamage } from '../../../rules/combat/hitPoints';
-import { idsOf, rowName, standingIn } from '../../../rules/combat/mobs';
+import { rowName, standingIn } from '../../../rules/combat/mobs';
+import { idsOf } from '../../../rules/lists';
 import { Frame, IconButton, Tap, Txt } from '../../Kit';
 import { partsOf } from '../Pads/usePad';
 import { Armour, rowLayout } from './rowLayout';

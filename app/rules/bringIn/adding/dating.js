@@ -1,6 +1,4 @@
-import { ms } from '../../dates';
-
-const DAY = 86_400_000;
+import { DAY, ms } from '../../dates';
 
 /** The day before a campaign's first note, or before today: old notes must not pass for the latest session's. */
 export function dayBeforeNotes(notes, today) {

@@ -1,10 +1,9 @@
+import { sum } from '../../lists';
 import { abilityModifier } from '../../statblock/rollable';
 import { characterFinding } from '../records/character';
 import { asInteger, joined } from '../values';
 import { readCreature } from './creature';
 import { childrenOf, fieldsOf } from './xml';
-
-const sum = (numbers) => numbers.reduce((total, number) => total + Number(number), 0);
 
 const dexterityBonus = (score) => (asInteger(score) === null ? '' : abilityModifier(asInteger(score)));
 
@@ -19,7 +18,8 @@ export function readPlayer(element) {
     maxHp: fields.hp ? block.hp : fields.hpmax,
     currentHp: fields.hpcurrent ?? fields.hp,
     initBonus: fields.init ?? dexterityBonus(block.abilities.dex),
-    level: fields.level ?? sum((fields.label && fields.name?.match(/\b\d{1,2}(?=\/|$)/g)) ?? []),
+    level:
+      fields.level ?? sum(((fields.label && fields.name?.match(/\b\d{1,2}(?=\/|$)/g)) ?? []).map(Number)),
     perception: fields.passive,
     notes: joined([fields.label && fields.name, fields.description, fields.text], '\n'),
   });

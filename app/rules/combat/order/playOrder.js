@@ -1,8 +1,9 @@
 // Turns go down the list. If the list changes in mid-round, so that this would cost someone a turn or give them two,
 // the encounter's `roundOrders` keeps the order in which that round is really played.
 import { equal } from '../../equal';
+import { idsOf } from '../../lists';
 import { withEncounter } from '../fight';
-import { activeRow, holds, idsOf, rowsOf } from '../mobs';
+import { activeRow, holds, rowsOf } from '../mobs';
 
 /** The rows in the order of their turns in a round. Anyone who joined after it comes first. */
 export function turnsOf({ combatants, encounter }, round = encounter.round) {
