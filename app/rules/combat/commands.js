@@ -1,7 +1,7 @@
 import { describeAction, drainMaxHp, endureDamage, markHandled, slay } from '../resolve/parts';
 import { sortBy } from '../text';
 import { setStates } from './characters/state';
-import { addCounters, rollRecharge, setInLair, spendCounter } from './counters';
+import { addCounters, counterNamed, rollRecharge, setInLair, spendCounter } from './counters';
 import {
   addCondition,
   addEffect,
@@ -51,8 +51,6 @@ const end = (fight, { followedBy, endedAt = null }) =>
     : fight;
 
 const nameOfRow = ({ id }, fight) => rowName(rowOf(fight, id));
-
-const counterOf = (combatant, name) => combatant.counters.find((counter) => counter.name === name);
 
 /**
  * Every action in a fight, as `[apply(fight, command, die), describe(command, context)]`.
@@ -145,7 +143,7 @@ const COMMANDS = {
   rollRecharge: [
     rollRecharge,
     ({ name, face }, { now }) =>
-      `${name} rolled ${face}: ${counterOf(now, name)?.used ? 'still spent' : 'recharged'}`,
+      `${name} rolled ${face}: ${counterNamed(now, name)?.used ? 'still spent' : 'recharged'}`,
   ],
 };
 

@@ -58,3 +58,5 @@ export function lairFields(combatant, inLair) {
 
 export const setInLair = (fight, { id, inLair }) =>
   changeOne(fight, id, (combatant) => lairFields(combatant, inLair));
+
+export const counterNamed = (combatant, name) => combatant.counters.find((counter) => counter.name === name);

@@ -1,6 +1,6 @@
 // What a creature can do, sorted for its row and its menus, and the uses that come from no stat block entry.
 import { textOnly } from '../actions/action';
-import { usesLeft } from '../combat/counters';
+import { counterNamed, usesLeft } from '../combat/counters';
 import { counted, dotted } from '../text';
 
 const isLegendary = ({ section }) => section === 'legendary' || section === 'mythic';
@@ -27,8 +27,6 @@ export function sortActions(creature) {
   }
   return sorted;
 }
-
-export const counterNamed = (combatant, name) => combatant.counters.find((counter) => counter.name === name);
 
 /** A mob attacks together. What is limited, or no attack, is left to the first member who still has it. */
 export function actorsFor(members, action, counter = action.counter) {

@@ -1,9 +1,8 @@
 import { useCombatant } from '../../../hooks/useFight';
 import { useCreatures } from '../../../hooks/useProposal';
-import { withEveryCounter } from '../../../rules/combat/counters';
+import { counterNamed, withEveryCounter } from '../../../rules/combat/counters';
 import { castsOf, readCast } from '../../../rules/resolve/casting';
 import { actionSummary } from '../../../rules/resolve/summaries';
-import { counterNamed } from '../../../rules/resolve/uses';
 import { counted, dotted } from '../../../rules/text';
 import { Chip, Chips, Sheet, Stack, Txt } from '../../Kit';
 import { counterPips } from '../Rows/Trackers';

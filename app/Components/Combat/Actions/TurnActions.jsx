@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useFight } from '../../../hooks/useFight';
 import { useCreatures } from '../../../hooks/useProposal';
-import { awaitsRecharge, usesLeft, withEveryCounter } from '../../../rules/combat/counters';
+import { awaitsRecharge, counterNamed, usesLeft, withEveryCounter } from '../../../rules/combat/counters';
 import { findIn, isCharacter } from '../../../rules/combat/fight';
 import { activeRow, standingIn } from '../../../rules/combat/mobs';
 import { idsOf } from '../../../rules/lists';
 import { incapacityOf } from '../../../rules/resolve/circumstances';
 import { turnReminders } from '../../../rules/resolve/reminders';
 import { actionSummary } from '../../../rules/resolve/summaries';
-import { actorsFor, counterNamed, sortActions, spellListSummary } from '../../../rules/resolve/uses';
+import { actorsFor, sortActions, spellListSummary } from '../../../rules/resolve/uses';
 import { Button, Chip, Chips } from '../../Kit';
 import { CounterChip, counterPips, RechargeChip } from '../Rows/Trackers';
 import { useActionSheet } from './useActionSheet';
