@@ -112,7 +112,8 @@ export function* readNotes(document, path, fileTitle = titleOfPath(path)) {
     for (const [field, folder] of Object.entries(FOLDERS)) {
       if (folder.test(path) && parts.length === 1) sections[field] = joined([title, sections[field]], '\n');
     }
-    const summary = paragraphs(sections.summary, extra);
+    // A page's properties are its writer's own, so they come as a comment, which no recap shows.
+    const summary = paragraphs(sections.summary, extra && `%%\n${extra}\n%%`);
     yield* noteFindings({ ...sections, summary, title, day, doubts: doubt ? [doubt] : [] });
   }
 }

@@ -5,7 +5,7 @@ import { readSecrets } from './secrets';
 import { withoutWikiLinks } from './wikiLinks';
 
 /** A hyphen inside a word, as in "Jean-Luc", is part of the name. */
-const DIVIDER = /[:：—=]|--|\s[-–]|[-–]\s/;
+const DIVIDER = /[:：—=→]|--|->|\s[-–|~/]|[-–]\s/;
 const BRACKETS = /[([（][^)\]）]*[)\]）]?/g;
 const PARTICLE = /^(?:of|the|a|an|de|du|la|le|van|von|der|al|el|bin|ibn|and|&|in|on|at)$/i;
 const ARTICLE = /^(?:the|a|an|we|they|he|she|it)$/i;
@@ -68,7 +68,7 @@ function readLine(line, field) {
   };
   const rest = parts.find((part, at) => at > 0 && !isName(part));
   const named = rest ? parts.slice(0, parts.indexOf(rest)) : parts;
-  const shared = divider ? line.slice(divider.index).replace(/^[\s:：—–=-]+/, '') : '';
+  const shared = divider ? line.slice(divider.index).replace(/^[\s:：—–=→>|~/-]+/, '') : '';
   return named
     .map(({ text }, at) => {
       const { name, description } = readPart(text, field, Boolean(divider));

@@ -7,22 +7,42 @@ import {
   linesOf,
   LIST_MARK,
   withoutBlankEnds,
+  withoutMarkup,
 } from '../markdown/lines';
+import { splitComments, withoutCommentMarks } from './comments';
 
-const WORD = "(?:secrets?|[gd]m(?:['’]s)?(?:[ -](?:only|notes?|secrets?))?)";
-const MAY_HOLD_ONE = /secret|[gd]m/i;
+const GM =
+  "(?:for (?:the )?)?(?:[gd]m|[gd]\\.m\\.)(?:['’]s)?(?:[ -](?:(?:eyes )?only|notes?|secrets?|info))?";
+const SECRET = '(?:secrets?(?: (?:and|&) clues| notes?| info)?|spoilers?)';
+/** It may be numbered, or say whom it is about: "Secret 2", "Secret (Ysolde)". */
+const WORD = `(?:${SECRET}|${GM})(?: ?#?\\d{1,3}| \\([^()]{1,40}\\))?`;
+const MAY_HOLD_ONE = /secret|spoiler|[gd]\.?m|%%|<!--/i;
 
 /** The label at the start of a line, after any bullet, emphasis or emoji: "Secret:", "**GM only** –", "[!secret]". */
 const LABEL = new RegExp(
   `^(?:[^a-z\\u00c0-\\u1fff\\u3040-\\ud7ff]|\\[x\\]){0,40}${WORD}` +
-    '(?:[*_)\\s]{0,6}(?:[:：–—\\]]|-\\s|$)|\\.[*_]|[*_]{1,3}\\.)(?:[*_]+(?=\\s|$))?[:+-]?\\s*',
+    '(?:[*_=)\\s]{0,6}(?:[:：–—\\]]|--?\\s|$)|\\)|\\.[*_]|[*_]{1,3}\\.)(?:[*_=]+(?=\\s|$))?[:+-]?\\s*',
   'i',
 );
-/** The same after a sentence, or in brackets. */
-const INNER_LABEL = new RegExp(
-  `(?:(?<=[.!?;:,|—–-][\\s*_”"’)\\]]{0,6})|[([]|(?<=\\s)(?=[*_]{0,3}[gd]m))[*_]{0,3}${WORD}[*_]{0,3} ?[:：][*_]{0,3}\\s*`,
-  'i',
+const AFTER_A_STOP = '(?<=[.!?;:,|—–-][\\s*_”"’)\\]]{0,6})';
+const LABEL_END = '[*_]{0,3} ?[:：][*_]{0,3}';
+/** The same later in a line: after a sentence, in brackets, or after any word. */
+const INNER_LABELS = new RegExp(
+  `(?:(?:${AFTER_A_STOP}|[([])[*_]{0,3}${WORD}(?:${LABEL_END}|[*_]{0,3}(?: [-–] | ?—))|\\[${WORD}\\]:?|` +
+    `(?<=\\s)(?<midSentence>[*_]{0,3}${WORD}${LABEL_END}))\\s*`,
+  'gi',
 );
+const DETERMINED = /\b(?:the|an?|his|her|its|their|our|my|your|this|that|no|one) $/i;
+const AFTER_A_NAME = /(?:^|\s)[*_[]{0,3}[^\s\p{Ll}]\S{0,40} $/u;
+
+/** "They learned the secret: it floats" is a sentence. "Ysolde secret: a spy" and "We left Secret: a trap" are not. */
+function isLabel({ groups: { midSentence }, index, input }) {
+  if (!midSentence || !/^(?:secret|spoiler)/i.test(midSentence)) return true;
+  const before = input.slice(Math.max(0, index - 50), index);
+  return !DETERMINED.test(before) && (midSentence[0] === 'S' || AFTER_A_NAME.test(before));
+}
+
+const innerLabel = (line) => [...line.matchAll(INNER_LABELS)].find(isLabel);
 
 const leadsOn = (words) => /(?:^|[:：])[\s*_]*$/.test(words);
 
@@ -43,13 +63,7 @@ function reaches({ level, kind, indent, last }, line, before) {
   return kind === 'paragraph' || !isListItem(line);
 }
 
-/**
- * Each line as `{ open, secret }`: the part that anyone may read, and the rest without its label.
- * Either is undefined if the line has no such part.
- */
-export function readSecrets(text) {
-  const lines = linesOf(text);
-  if (!MAY_HOLD_ONE.test(text)) return lines.map((open) => ({ open }));
+function readLabels(lines) {
   let extent = null;
   return lines.map((line, at) => {
     const before = lines[at - 1] ?? '';
@@ -64,7 +78,7 @@ export function readSecrets(text) {
       extent = isWider && !(own.indent > extent?.indent) ? own : { ...extent, last: secret };
       return { secret };
     }
-    const inner = INNER_LABEL.exec(line);
+    const inner = innerLabel(line);
     if (!inner) return { open: line };
     const secret = line.slice(inner.index + inner[0].length);
     extent = { kind: leadsOn(secret) ? 'paragraph' : 'line', indent: indentOf(line), last: secret };
@@ -72,6 +86,24 @@ export function readSecrets(text) {
       open: line.slice(0, inner.index).replace(/[\s:;,—–-]{1,20}$/, ''),
       secret: /^[([]/.test(inner[0]) ? secret.replace(/[)\]](\.?)\s*$/, '$1') : secret,
     };
+  });
+}
+
+/**
+ * Each line as `{ open, secret }`: the part that anyone may read, and the rest without its label.
+ * Either is undefined if the line has no such part.
+ */
+export function readSecrets(text) {
+  if (!MAY_HOLD_ONE.test(text)) return linesOf(text).map((open) => ({ open }));
+  const lines = splitComments(linesOf(text));
+  // A line of nothing but a comment neither ends a paragraph nor starts one.
+  const isAllComment = ({ line, comment }) => comment !== undefined && isBlank(withoutMarkup(`${line} `));
+  const labelled = readLabels(lines.filter((each) => !isAllComment(each)).map(({ line }) => line));
+  let next = 0;
+  return lines.map((each) => {
+    const read = isAllComment(each) ? {} : labelled[next++];
+    if (each.comment === undefined) return read;
+    return { ...read, secret: [read.secret, each.comment].filter(Boolean).join(' ') };
   });
 }
 
@@ -118,7 +150,7 @@ export function toggleSecret(text, cursor) {
 
 /** Every paragraph of the text as a secret. */
 export const asSecret = (text) =>
-  text
+  withoutCommentMarks(text)
     .trim()
     .split(/\n\s*\n|\n(?=\s*#)/)
     .map((paragraph) => (/^secret:/i.test(paragraph) ? paragraph : TYPED_LABEL + paragraph))

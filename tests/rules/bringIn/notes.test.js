@@ -11,7 +11,7 @@ test('known headings fill their sections, and all else stays in the summary', ()
       title: 'Session 7',
       sessionDate: '2026-03-14',
       summary:
-        'We reached [[Hollow Ford|the ford]] and met [[Tam]]. ![[map.png]]\n\n## Loot Gained\nA brass key.\n\nplace: [[Mill]]',
+        'We reached [[Hollow Ford|the ford]] and met [[Tam]]. ![[map.png]]\n\n## Loot Gained\nA brass key.\n\n%%\nplace: [[Mill]]\n%%',
       keyEvents: '- The bridge fell.',
       npcs: 'Mother Sedge: keeps the ferry; hates eels',
       locations: 'Hollow Ford',

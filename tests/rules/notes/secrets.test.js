@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { readNotes } from '../../../app/rules/bringIn/notes';
 import { PAGE_LINES } from '../../../app/rules/markdown/pages';
 import { recapOf, recapPages, recapText } from '../../../app/rules/notes/recap';
 import { asSecret, splitSecrets, toggleSecret, withoutSecrets } from '../../../app/rules/notes/secrets';
@@ -29,6 +30,24 @@ describe('a secret', () => {
     ['We crossed. Secret: x. X.\nMore.', 'We crossed.\nMore.'],
     ['We crossed (GM: x)', 'We crossed'],
     ['Ysolde: secret: x', 'Ysolde'],
+    ['> secret: x', ''],
+    ['- GM: x', ''],
+    ['Ysolde secret: x', 'Ysolde'],
+    ['We met the ferryman Secret: x', 'We met the ferryman'],
+    ['We met him **secret:** x', 'We met him'],
+    ['Ysolde - secret - x', 'Ysolde'],
+    ['Ysolde [GM only] x', 'Ysolde'],
+    ['(Secret) x', ''],
+    ['Secret #2: x', ''],
+    ['Secret (Ysolde): x', ''],
+    ['For the DM: x', ''],
+    ['DM’s eyes only -- x', ''],
+    ['==Spoiler:== x', ''],
+    ['Open.\n## Secrets and Clues\n- X\n\n- X', 'Open.'],
+    ['We met %%x%% Ysolde <!-- x --> there.', 'We met Ysolde there.'],
+    ['Open.\n%%\nX\n\n## X\n%%\nMore.', 'Open.\nMore.'],
+    ['- Open\n- <!-- x\nX -->\n- More', '- Open\n- More'],
+    ['Secret: x\n%% x %%\nX\n\nMore. %% x\n\nX', 'More.'],
   ])('is left out of %j', (text, open) => expect(withoutSecrets(text)).toBe(open));
 
   test.each([
@@ -36,6 +55,9 @@ describe('a secret', () => {
     'They learned the secret: it floats.',
     'Secretly, we left.',
     'Dogma: none',
+    'The Secret: part two',
+    'We kept it secret: nobody knew.',
+    'She is 100%% sure.',
   ])('is not %j', (text) => expect(withoutSecrets(text)).toBe(text));
 
   test('is read in its place, without its label', () => {
@@ -68,6 +90,7 @@ describe('a secret', () => {
       ':',
       '1. ',
       '> ',
+      '%%',
     );
     fc.assert(
       fc.property(fc.array(piece, { maxLength: 12 }), (pieces) => {
@@ -92,6 +115,28 @@ describe('a recap', () => {
     );
     const [npcs, plans] = recapOf(note, { keys: ['npcs', 'plans'], described: true }).sections;
     expect([npcs.text, plans.text]).toEqual([note.npcs.replace('\nSecret: x', ''), 'Ambush']);
+  });
+
+  test.each(['Ysolde → x', 'Ysolde->x', 'Ysolde | x', 'Ysolde / X', 'Ysolde Secret: x', 'Ysolde %%X%%'])(
+    'has only the name of %j, in its title too',
+    (npcs) => {
+      const recap = recapOf({ ...EMPTY, title: 'The Ford Secret: x', npcs });
+      expect([recap.title, recap.sections[0].text]).toEqual(['The Ford', 'Ysolde']);
+    },
+  );
+
+  test.each([
+    '## GM only\nXx\n### NPCs\n- Xx\n### Key events\nXx\n## Recap\nOpen',
+    'Open\n%%\n## NPCs\n- Xx\n%%',
+    '## NPCs\n- Open\n\n**Secret.** Xx\nXx\n\n- %% Xx %%',
+    '**Summary:** Open\nSecret: the spies are:\n\nXx',
+    '---\nvillain: Xx\n---\nOpen',
+  ])('of the file %j, brought in, keeps its secrets', (file) => {
+    const [{ record }] = readNotes(file, 'Session 1.md');
+    const shared = recapText(recapOf({ ...record, sessionDate: EMPTY.sessionDate }), 'Frost Crown');
+    expect(shared).toContain('Open');
+    expect(shared).not.toContain('Xx');
+    expect(JSON.stringify(record).match(/Xx/g)).toEqual(file.match(/Xx/g));
   });
 
   test('draws the callouts, tasks and highlights of other note apps', () => {

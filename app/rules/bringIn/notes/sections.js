@@ -1,3 +1,6 @@
+import { linesOf } from '../../markdown/lines';
+import { readSecrets } from '../../notes/secrets';
+
 const TITLES = {
   summary: '(?:session )?(?:summary|recap)',
   keyEvents: 'key events|detailed notes',
@@ -49,11 +52,16 @@ const plainName = (line) =>
       alias ? `${name} (${alias})` : name,
     );
 
+/** Each secret under a label of its own, since the blank lines and emphasis that marked it out are about to go. */
+const withPlainSecrets = (lines) =>
+  readSecrets(lines.join('\n')).flatMap(({ open = '', secret }) => [open, secret ? `Secret: ${secret}` : '']);
+
 /** A list as one "Name: who they are" a line, or null if the lines are prose and so name nobody. */
 function asNameLines({ body, rest }) {
   const lines = [];
   const inline = body.length === 1 && rest && !/[:—(]| [-–] /.test(rest);
-  for (const line of inline ? rest.split(/[,;] ?| \| /) : body) {
+  const typed = inline ? rest.split(/[,;] ?| \| /) : body;
+  for (const line of withPlainSecrets(typed)) {
     const text = plainName(line.trim().replace(/^(?:[-*+•]|\d+[.)]) /, ''));
     if (!/[^\s*_-]/.test(text)) continue;
     const last = lines.length - 1;
@@ -71,10 +79,15 @@ export function readNoteSections(markdown) {
   const parts = [];
   let part = null;
   let inCode = false;
-  for (const line of markdown.split('\n')) {
+  const lines = linesOf(markdown);
+  const secrets = readSecrets(markdown);
+  const isSecret = (at) => secrets[at]?.secret !== undefined && !secrets[at].open;
+  for (const [at, line] of lines.entries()) {
     if (line.startsWith('```')) inCode = !inCode;
-    const label = inCode ? null : labelOf(line);
-    if (part?.field && ends(part, line, label)) part = null;
+    // A secret stays in one piece, with the label or the comment marks that hide it.
+    const isWithinSecret = isSecret(at - 1) && isSecret(at) && (line.trim() !== '' || isSecret(at + 1));
+    const label = inCode || isWithinSecret ? null : labelOf(line);
+    if (part?.field && !isWithinSecret && ends(part, line, label)) part = null;
     if (label?.field && !(part?.field && part.field !== 'summary' && label.level === BELOW_HEADINGS)) {
       parts.push((part = { ...label, lines: [line], body: label.rest ? [label.rest] : [] }));
     } else {
