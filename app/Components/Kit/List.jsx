@@ -1,17 +1,33 @@
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GAP, GUTTER } from '../../theme/metrics';
 
 const Gap = () => <View style={styles.gap} />;
 const byId = (row) => row.id;
 const STAY_AT_TOP = { disabled: true };
+/** How far past the screen rows are kept ready. It is FlashList's default on a phone, and half that in a browser. */
+const DRAW_DISTANCE = 250;
+/** The least room that a row takes, and that a screen's header, search field and tabs take. */
+const [LEAST_ROW, LEAST_AROUND] = [56, 200];
+
+/** The `overrideProps` of a List of short rows, which then fills its first screen in fewer layouts. */
+export const SHORT_ROWS = { initialDrawBatchSize: 10 };
+
+/** Goes on showing its last children while it is `held`. */
+const Holdable = memo(
+  function Holdable({ children }) {
+    return children;
+  },
+  (_, { held }) => held,
+);
 
 /**
  * A long list, drawn only where it shows. It goes in a Screen with `scroll={false}`.
- * It returns to its top whenever `topKey`, such as a search's text, changes.
+ * It returns to its top whenever `topKey`, such as a search's text, changes. The rows below the screen then follow
+ * the first frame, in a render that the next keystroke can interrupt.
  */
-export function List({ ref, topKey, ...props }) {
+export function List({ ref, topKey, renderItem, ...props }) {
   const list = useRef(null);
   const shownKey = useRef(topKey);
   useImperativeHandle(ref, () => list.current, []);
@@ -19,10 +35,17 @@ export function List({ ref, topKey, ...props }) {
     if (shownKey.current !== topKey) list.current.scrollToTop({ animated: false });
     shownKey.current = topKey;
   }, [topKey]);
+  const isNew = useDeferredValue(topKey) !== topKey;
+  const screenful = (useWindowDimensions().height - LEAST_AROUND) / LEAST_ROW;
+  const renderHoldable = (info) => (
+    <Holdable held={isNew && info.index > screenful}>{renderItem(info)}</Holdable>
+  );
   return (
     <FlashList
       ref={list}
       keyExtractor={byId}
+      renderItem={topKey === undefined ? renderItem : renderHoldable}
+      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAY_AT_TOP}

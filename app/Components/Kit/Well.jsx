@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
-import { List } from './List';
+import { List, SHORT_ROWS } from './List';
 
 /** The space between a well's side and its rows. */
 export const WELL_INSET = 11;
@@ -57,6 +57,7 @@ export function WellList({ renderItem, ...list }) {
       <List
         CellRendererComponent={Cell}
         ItemSeparatorComponent={Line}
+        overrideProps={SHORT_ROWS}
         renderItem={(info) => <ItemStyle value={null}>{renderItem(info)}</ItemStyle>}
         {...list}
       />

@@ -8,7 +8,7 @@ import { workOutDamage } from '../../../rules/combat/hitPoints';
 import { leadersOf, rowOf, rowsOf } from '../../../rules/combat/mobs';
 import { dotted } from '../../../rules/text';
 import { GUTTER } from '../../../theme/metrics';
-import { List } from '../../Kit';
+import { List, SHORT_ROWS } from '../../Kit';
 import { CombatantRow } from './CombatantRow';
 import { mobChips, MobRow } from './MobRow';
 import { partsOf, usePad } from '../Pads/usePad';
@@ -76,6 +76,7 @@ export function CombatList({ controls, handlers }) {
       data={leadersOf(combatants)}
       getItemType={({ id }) => (mobs.has(id) ? 'mob' : 'one')}
       renderItem={drawRow}
+      overrideProps={SHORT_ROWS}
       ItemSeparatorComponent={null}
       contentContainerStyle={styles.rows}
     />
