@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -9,9 +9,23 @@ const BEGINS = 14;
 const DELETES = 80;
 const FURTHEST = 128;
 
+/** What a swipe uncovers. */
+function Underside({ offset }) {
+  const reveal = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.get() / DELETES) }));
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, reveal]}>
+      <Frame tone="foe" style={styles.behind}>
+        <Icon name="delete" color="danger" />
+        <Txt kind="name">Delete</Txt>
+      </Frame>
+    </Animated.View>
+  );
+}
+
 /** Dragging its child far enough to the left calls `onDelete`, which is to ask first. The child slides back. */
 export function SwipeToDelete({ onSwiping, onDelete, children }) {
   const offset = useSharedValue(0);
+  const [swiped, setSwiped] = useState(false);
   const pan = useMemo(
     () =>
       Gesture.Pan()
@@ -19,6 +33,7 @@ export function SwipeToDelete({ onSwiping, onDelete, children }) {
         .failOffsetY([-BEGINS, BEGINS])
         .onStart(() => {
           'worklet';
+          scheduleOnRN(setSwiped, true);
           scheduleOnRN(onSwiping, true);
         })
         .onUpdate(({ translationX }) => {
@@ -34,17 +49,11 @@ export function SwipeToDelete({ onSwiping, onDelete, children }) {
     [offset, onSwiping, onDelete],
   );
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const reveal = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.get() / DELETES) }));
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false}>
-        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, reveal]}>
-          <Frame tone="foe" style={styles.behind}>
-            <Icon name="delete" color="danger" />
-            <Txt kind="name">Delete</Txt>
-          </Frame>
-        </Animated.View>
+        {swiped ? <Underside offset={offset} /> : null}
         <Animated.View style={slide}>{children}</Animated.View>
       </View>
     </GestureDetector>

@@ -38,18 +38,22 @@ export function createCache() {
 
   /** What must be in memory beside these records: their parents' tallies, and the index rows that they refer to. */
   async function readRelated(tx, recordsOf) {
-    const steps = [];
-    for (const collection of BY_PARENT.filter(recordsOf)) {
+    async function readTally(collection) {
       const rows = await tx.tally(collection);
-      steps.push(() => (tallies[collection] = new Map(rows.map((row) => [row.parentId, row]))));
+      return () => (tallies[collection] = new Map(rows.map((row) => [row.parentId, row])));
     }
-    for (const target of INDEXED.filter((name) => !fullIndexes.has(name))) {
+    async function readReferred(target) {
       const keys = referencesTo(target)
         .flatMap(({ collection, idsIn }) => recordsOf(collection)?.flatMap(idsIn) ?? [])
         .filter((key) => !indexes[target].get(key));
       const rows = await tx.index(target, [...new Set(keys)]);
-      steps.push(() => rows.forEach(indexes[target].set));
+      return () => rows.forEach(indexes[target].set);
     }
+    // Together, because each statement is several trips to SQLite's thread.
+    const steps = await Promise.all([
+      ...BY_PARENT.filter(recordsOf).map(readTally),
+      ...INDEXED.filter((name) => !fullIndexes.has(name)).map(readReferred),
+    ]);
     return () => steps.forEach((step) => step());
   }
 
