@@ -99,7 +99,7 @@ export const Field = memo(function Field({
           {hint}
         </Txt>
       ) : null}
-      <FieldError error={!quiet && error} />
+      {error && !quiet ? <FieldError error={error} /> : null}
     </View>
   );
 });

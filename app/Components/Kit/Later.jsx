@@ -1,4 +1,4 @@
 import { useDeferredValue } from 'react';
 
-/** What lies below the first screenful. It follows the first frame, in a render that a tap can interrupt. */
-export const Later = ({ children }) => (useDeferredValue(true, false) ? children : null);
+/** What lies below the first screenful. Unless needed `now`, it follows the first frame, in a render that a tap can interrupt. */
+export const Later = ({ now = false, children }) => (useDeferredValue(true, now) ? children : null);

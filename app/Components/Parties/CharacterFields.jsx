@@ -36,6 +36,10 @@ export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, on
     ref: inputs[place],
     onNext: () => (place < NUMBERS.length ? inputs[place + 1].current.focus() : onNext()),
   });
+  const errors = NUMBERS.map(({ key }) => ({
+    key,
+    error: editor.field(`characters.${at}.${key}`).error,
+  })).filter(({ error }) => error);
 
   return (
     <Frame padded>
@@ -68,8 +72,8 @@ export function CharacterFields({ ref, editor, at, stored, autoFocus, onNext, on
           <NumberField key={key} grow quiet name={`${who} ${name}`} {...look} {...field(key, place + 1)} />
         ))}
       </Inline>
-      {NUMBERS.map(({ key }) => (
-        <FieldError key={key} error={editor.field(`characters.${at}.${key}`).error} />
+      {errors.map(({ key, error }) => (
+        <FieldError key={key} error={error} />
       ))}
       {stored && (isWounded(stored) || describeState(stored)) ? (
         <Txt kind="small" color="danger">

@@ -18,13 +18,12 @@ import { UsedBy } from '../../Components/Records/UsedBy';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useChildren } from '../../hooks/useRecords';
 import { isWounded, needsRest } from '../../rules/party';
 import { blankCharacter, isBlankCharacter, partyForm } from '../../services/kinds/party';
 import { restoreCharacter } from '../../services/parties';
 
-const FIRST_SCREENFUL = 4;
+const FIRST_SCREENFUL = 3;
 
 export function PartyEditorScreen({ navigation, route: { params = {} } }) {
   const app = useApp();
@@ -35,7 +34,6 @@ export function PartyEditorScreen({ navigation, route: { params = {} } }) {
   const rows = useRef([]);
   const [addedId, setAddedId] = useState(null);
   const { characters } = editor.values;
-  const drawn = useFirstScreenful(characters, FIRST_SCREENFUL);
   const storedAs = (id) => stored.find((character) => character.id === id);
 
   function goToRow(at) {
@@ -94,19 +92,24 @@ export function PartyEditorScreen({ navigation, route: { params = {} } }) {
       <SectionHeader title="Characters">
         {stored.some(isWounded) ? <LinkButton title="Short rest" once onPress={rests.short} /> : null}
       </SectionHeader>
-      {drawn.map((row, at) => (
-        <CharacterFields
-          key={row.id}
-          ref={(fields) => void (rows.current[at] = fields)}
-          editor={editor}
-          at={at}
-          stored={storedAs(row.id)}
-          autoFocus={row.id === addedId}
-          onNext={() => goToRow(at + 1)}
-          onRemove={() => removeRow(row, at)}
-          onSetHp={() => open(CharacterSheet, { character: storedAs(row.id), campaignId: params.campaignId })}
-          onOpen={() => navigation.navigate('CharacterEditor', { id: row.id, campaignId: params.campaignId })}
-        />
+      {characters.map((row, at) => (
+        <Later key={row.id} now={at < FIRST_SCREENFUL || row.id === addedId}>
+          <CharacterFields
+            ref={(fields) => void (rows.current[at] = fields)}
+            editor={editor}
+            at={at}
+            stored={storedAs(row.id)}
+            autoFocus={row.id === addedId}
+            onNext={() => goToRow(at + 1)}
+            onRemove={() => removeRow(row, at)}
+            onSetHp={() =>
+              open(CharacterSheet, { character: storedAs(row.id), campaignId: params.campaignId })
+            }
+            onOpen={() =>
+              navigation.navigate('CharacterEditor', { id: row.id, campaignId: params.campaignId })
+            }
+          />
+        </Later>
       ))}
       <Button icon="plus" title="Add character" onPress={() => goToRow(firstFree)} />
       <Later>
