@@ -27,6 +27,8 @@ async function fightWith(app, monsters, first) {
 async function makeRecent(app, spell, target) {
   await app.tap(/^Cast with/);
   await app.fill({ Search: spell });
+  // A spell that is resisted changes nothing, and would leave nothing to undo.
+  await f.loadDice(app, 1);
   await app.tap(spell, target, 'Apply', 'Undo');
 }
 

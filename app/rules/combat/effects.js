@@ -111,7 +111,7 @@ export function addEffect(fight, { ids, name = '', conditions = [], byId = null,
     byId,
     tiedTo: tied ? concentrationOf(findIn(cast, byId)).id : null,
     save: save
-      ? { ...save.rules, ability: save.ability ?? null, dc: save.dc ?? null, dueRound: null, failedRound: 0 }
+      ? { ability: save.ability ?? null, dc: save.dc ?? null, dueRound: null, failedRound: 0, ...save.rules }
       : null,
     ...(ongoing && { ongoing }),
     ...spanOf(duration?.rounds),

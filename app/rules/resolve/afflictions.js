@@ -1,5 +1,6 @@
 // Turns an effect that was read from a text into the command that puts it on a combatant.
 import { isImmuneTo } from '../combat/conditions';
+import { activeRow } from '../combat/mobs';
 
 function durationOf({ fight, actor }, duration, owner) {
   if (duration?.kind === 'rounds') return { kind: 'rounds', rounds: duration.rounds };
@@ -13,10 +14,15 @@ function durationOf({ fight, actor }, duration, owner) {
   };
 }
 
+const isActive = (fight, id) => activeRow(fight).some((member) => member.id === id);
+
+/** The same harm from the same source does not stack, unless it comes only once. */
+export const ongoingKey = ({ id, name, byId, ongoing }) => `${name} ${ongoing.once ? id : byId}`;
+
 const stored = (parts) => parts.map(({ dice, type }) => ({ dice, type }));
 
 /** A repeated save as the effect's `save`. One whose failure deals damage has dice to propose, and so is its `ongoing`. */
-function endingsOf({ repeatSave, ongoing }, owner) {
+function endingsOf(fight, { repeatSave, ongoing }, owner) {
   const endings = { save: null, ongoing: ongoing && { ...ongoing, parts: stored(ongoing.parts) } };
   if (!repeatSave?.dc) return endings;
   const { abilities, dc, edge, once, onDamage, fail } = repeatSave;
@@ -32,6 +38,8 @@ function endingsOf({ repeatSave, ongoing }, owner) {
     ...(edge !== 'end' && { at: edge ?? 'never' }),
     ...(onDamage && { onDamage }),
     ...(once && { once }),
+    // Its "next turn" is not the one under way.
+    ...(once && isActive(fight, owner.id) && { failedRound: fight.encounter.round }),
     ...(conditions.length > 0 && {
       worsens: { conditions, ...(rounds && { rounds }), repeats: worse.repeatSave?.edge === 'end' },
     }),
@@ -56,12 +64,12 @@ export function settleEffect(run, read, owner) {
   if (immune.includes(name) || (immune.length > 0 && conditions.length === 0)) return;
 
   const outlastsSpell = ['Prone', 'Exhaustion'].includes(name);
-  const endings = endingsOf(step, owner);
+  const endings = endingsOf(run.fight, step, owner);
   // Its second save settles it either way, and a timer would end it before that was asked.
   const awaitsSave = endings.save?.rules.worsens && duration?.kind === 'turn';
   const shown = conditions.length > 0 ? conditions.join(', ') : name;
   line.notes.push([shown, duration?.text, escapeDc && `(escape DC ${escapeDc})`].filter(Boolean).join(' '));
-  run.commands.push({
+  const command = {
     type: 'addEffect',
     ids: [owner.id],
     name:
@@ -72,5 +80,10 @@ export function settleEffect(run, read, owner) {
     concentration: Boolean(swing.concentrates) && !outlastsSpell,
     duration: awaitsSave ? null : durationOf(run, duration, owner),
     ...endings,
-  });
+  };
+  run.commands.push(command);
+  const { edge, of, once } = endings.ongoing ?? {};
+  // The start of this turn has passed, so the damage waits for the next.
+  if (edge === 'start' && !once && isActive(run.fight, of === 'source' ? actor.id : owner.id))
+    run.commands.push({ type: 'markHandled', id: owner.id, key: ongoingKey(command) });
 }

@@ -5,6 +5,7 @@ import { standingIn } from '../combat/mobs';
 import { formatDice } from '../dice';
 import { idsOf } from '../lists';
 import { dotted } from '../text';
+import { ongoingKey } from './afflictions';
 import { survivalOf } from './consequences';
 import { actionSummary } from './summaries';
 import { actionOf, damageStep, sortActions } from './uses';
@@ -86,8 +87,9 @@ function ongoingDamage(fight, ids) {
         ({ ongoing, byId }) =>
           ongoing && !bearer.defeated && ids.includes(ongoing.of === 'source' ? byId : bearer.id),
       )
-      .map(({ id: effectId, name, ongoing }) => ({
-        key: `${name} ${effectId}`,
+      .filter((effect, at, due) => due.findIndex((each) => ongoingKey(each) === ongoingKey(effect)) === at)
+      .map(({ id: effectId, name, byId, ongoing }) => ({
+        key: ongoingKey({ id: effectId, name, byId, ongoing }),
         owner: bearer,
         title: name,
         detail: dotted(MOMENTS[ongoing.edge], actionSummary(ongoingAction(name, effectId, ongoing))),

@@ -5,6 +5,7 @@ import { applyCommand } from '../combat/commands';
 import { CONCENTRATING } from '../combat/conditions';
 import { missingCounters, usesLeft, withEveryCounter } from '../combat/counters';
 import { findIn, isCharacter } from '../combat/fight';
+import { diffFights } from '../combat/history';
 import { sortBy } from '../text';
 import { runLine } from './line';
 import { planUse } from './plan';
@@ -173,6 +174,11 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
     lacks: lacking(plan, actor),
     isAimed,
     after: now,
-    command: { type: 'resolveAction', ids: use.actorIds, name: plan.action.name, commands },
+    command: {
+      type: 'resolveAction',
+      ids: use.actorIds,
+      name: plan.action.name,
+      commands: diffFights(fight, now) ? commands : [],
+    },
   };
 }

@@ -17,6 +17,13 @@ const isKind = (plan) =>
 export const saveAbilitiesOf = (plan) =>
   stepsOf(plan).find(({ kind }) => kind === 'attack' || kind === 'save')?.abilities;
 
+const isVolley = (plan) => plan.swings.every(({ aim }) => aim !== 'all');
+
+const mostTargets = (plan) =>
+  isVolley(plan)
+    ? plan.swings.filter(({ aim }) => aim === 'one').length
+    : (plan.action.targets.count ?? Infinity);
+
 const alone = (combatant) => ({ key: combatant.id, name: combatant.name, members: [combatant] });
 
 /** `first` has the side that the use is meant for, a mob or the party to a chip. `rest` has everyone else, singly too. */
@@ -32,8 +39,8 @@ export function targetGroups(fight, actor, plan) {
   );
   const sparesTheDown = plan.swings.some(({ aim }) => aim === 'one');
   const party = rows.flat().filter((each) => isCharacter(each) && !(sparesTheDown && isDown(each)));
-  const isOneAttack = sparesTheDown && plan.swings.length === 1;
-  if (party.length > 1 && !isOneAttack) groups.unshift({ key: 'party', name: 'Party', members: party });
+  if (party.length > 1 && mostTargets(plan) > 1)
+    groups.unshift({ key: 'party', name: 'Party', members: party });
 
   const isMeant = ({ members }) => (isEnemy(members[0]) === isEnemy(actor)) === helps;
   const first = groups.filter(isMeant).slice(0, FIRST_CHIPS);
@@ -44,12 +51,9 @@ export function targetGroups(fight, actor, plan) {
 /** The targets after a tap on a group. With too few attacks to go round, the earliest choices give way. */
 export function toggleGroup(targets, { members }, plan) {
   const ids = members.map(({ id }) => id);
-  const isVolley = plan.swings.every(({ aim }) => aim !== 'all');
-  const most = isVolley
-    ? plan.swings.filter(({ aim }) => aim === 'one').length
-    : (plan.action.targets.count ?? Infinity);
+  const most = mostTargets(plan);
   const wanted = ids.slice(0, Math.max(1, most));
   if (wanted.every((id) => targets.includes(id))) return targets.filter((id) => !ids.includes(id));
   const joined = [...new Set([...targets, ...wanted])];
-  return isVolley ? joined.slice(-most) : joined;
+  return isVolley(plan) ? joined.slice(-most) : joined;
 }

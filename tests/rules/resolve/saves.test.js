@@ -132,7 +132,6 @@ test('healing adds the modifier that follows from a character’s DC, and is aim
   const { of, plan } = propose(fight, spellUse('Cael', 'Cure Wounds'), ['Aria'], loaded(1, 5));
   expect(of('Aria').hp).toBe(59);
   expect(targetGroups(fight, findIn(fight, 'Cael'), plan).first.map(({ name }) => name)).toEqual([
-    'Party',
     'Cael',
     'Aria',
   ]);
