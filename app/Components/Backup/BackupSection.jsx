@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useApp } from '../../hooks/useApp';
 import { useSnapshots } from '../../hooks/useSnapshots';
-import { Button, Icon, Inline, Row, SectionHeader } from '../Kit';
+import { Button, Inline, Row, SectionHeader, Well } from '../Kit';
 import { BackupStatus } from './BackupStatus';
 import { FolderRow } from './FolderRow';
 import { UndoNotice } from './UndoNotice';
@@ -26,13 +26,22 @@ export function BackupSection() {
         ) : null}
         <Button title="Import backup" icon="tray-arrow-down" grow once onPress={importBackup} />
       </Inline>
-      <Row
-        icon="history"
-        title="Snapshots"
-        detail="Bring back something deleted or changed"
-        badge={<Icon name="chevron-right" color="muted" />}
-        onPress={() => navigation.navigate('Snapshots')}
-      />
+      <Well>
+        <Row
+          chevron
+          icon="history"
+          title="Snapshots"
+          detail="All of your data, as it was on earlier days"
+          onPress={() => navigation.navigate('Snapshots')}
+        />
+        <Row
+          chevron
+          icon="delete-restore"
+          title="Recently deleted"
+          detail="Bring back anything from the last 90 days"
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+      </Well>
       {files.hasFolders ? <FolderRow failure={folderFailure} /> : null}
     </>
   );

@@ -10,9 +10,10 @@ import { Skills } from './Skills';
 
 /**
  * A whole monster or boss, in its edition's order. With `onRoll`, saves, skills, dice and to-hit bonuses are tappable
- * and call it with `{ label, dice, type }` or `{ label, bonus, attack, save }`.
+ * and call it with `{ label, dice, type }` or `{ label, bonus, attack, save }`. `unnamed` is for a block
+ * under a heading that names it.
  */
-export function StatBlock({ block, onRoll }) {
+export function StatBlock({ block, unnamed, onRoll }) {
   const { top, details, sections } = layOutBlock(block);
   const kind = kindLine(block);
   const linksIn = useSpellLinks(block.edition);
@@ -20,7 +21,7 @@ export function StatBlock({ block, onRoll }) {
     <Stack testID="stat-block">
       <Frame padded>
         <View>
-          <Txt kind="heading">{block.name}</Txt>
+          {unnamed ? null : <Txt kind="heading">{block.name}</Txt>}
           {kind ? (
             <Txt kind="small" color="muted">
               {kind}
@@ -28,7 +29,7 @@ export function StatBlock({ block, onRoll }) {
           ) : null}
         </View>
         <View style={styles.rule} />
-        <Facts lines={top} />
+        <Facts inline lines={top} />
         <Abilities block={block} onRoll={onRoll} />
         {onRoll ? <Skills block={block} onRoll={onRoll} /> : null}
         <Facts lines={details} />

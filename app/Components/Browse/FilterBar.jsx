@@ -24,7 +24,7 @@ export function FilterBar({ entries, facets, sort, onSort, chosen, onChoose }) {
       {orders.length > 1 ? (
         <Chip
           icon={sort.descending ? 'sort-descending' : 'sort-ascending'}
-          color="gold"
+          iconColor="gold"
           text={`Sort: ${order}`}
           label={`Sort: ${order}, ${sort.descending ? 'descending' : 'ascending'}`}
           onPress={() => open(SortSheet, { orders, initial: sort, onChange: onSort })}

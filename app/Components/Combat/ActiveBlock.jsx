@@ -34,7 +34,12 @@ export function ActiveBlock() {
   return (
     <Scroll key={blockKey}>
       <SectionHeader title={title} />
-      <CombatantBlock id={id} blockKey={blockKey} onRoll={(tapped) => actionSheet.tapped(id, tapped)} />
+      <CombatantBlock
+        id={id}
+        blockKey={blockKey}
+        heading={title}
+        onRoll={(tapped) => actionSheet.tapped(id, tapped)}
+      />
     </Scroll>
   );
 }

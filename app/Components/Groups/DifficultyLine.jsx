@@ -1,4 +1,5 @@
 import { grouped } from '../../rules/text';
+import { DISPLAY_GROWTH } from '../../theme/metrics';
 import { Inline, LiveView, Stack, Txt } from '../Kit';
 import { DifficultyLabel } from '../Records/DifficultyLabel';
 
@@ -9,7 +10,9 @@ export function DifficultyLine({ assessment: { xp, difficulty } }) {
     <LiveView quietAtFirst says={[total, difficulty?.rating].filter(Boolean).join(', ')}>
       <Inline>
         <Stack grow>
-          <Txt kind="heading">{total}</Txt>
+          <Txt kind="heading" maxFontSizeMultiplier={DISPLAY_GROWTH}>
+            {total}
+          </Txt>
         </Stack>
         <DifficultyLabel kind="heading" rating={difficulty?.rating} />
       </Inline>

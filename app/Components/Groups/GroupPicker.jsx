@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
 import { withOneFewer } from '../../rules/group';
 import { reportError } from '../../services/errors';
 import { assessGroup, withCreature } from '../../services/groups';
 import { MonsterBrowser } from '../Bestiary/MonsterBrowser';
-import { Badge, Button, Chip, Chips, Notice, Sheet } from '../Kit';
+import { Badge, Button, Chip, Chips, Inline, Notice, Sheet, Stack } from '../Kit';
 import { DifficultyLine } from './DifficultyLine';
 
 /**
@@ -56,25 +57,27 @@ export function GroupPicker({ lines: atFirst, against, onChange, close }) {
     <>
       <Notice danger text={failure} />
       {members.length ? (
-        <Chips scroll>
-          {chips('bosses', assessment.bosses)}
-          {chips('entries', assessment.monsters)}
-        </Chips>
+        <ScrollView style={styles.chosen} keyboardShouldPersistTaps="handled">
+          <Chips>
+            {chips('bosses', assessment.bosses)}
+            {chips('entries', assessment.monsters)}
+          </Chips>
+        </ScrollView>
       ) : null}
-      <DifficultyLine assessment={assessment} />
+      <Inline>
+        <Stack grow>
+          <DifficultyLine assessment={assessment} />
+        </Stack>
+        <Button large once tone="primary" title="Done" onPress={close} />
+      </Inline>
     </>
   );
 
   return (
-    <Sheet
-      tall
-      scroll={false}
-      title="Add monsters"
-      actions={<Button once tone="primary" title="Done" onPress={close} />}
-      close={close}
-      footer={footer}
-    >
+    <Sheet tall scroll={false} title="Add monsters" close={close} footer={footer}>
       <MonsterBrowser edition={edition} once={false} onPick={add} renderAction={countOf} autoFocus />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ chosen: { maxHeight: 110 } });

@@ -6,7 +6,7 @@ import { dotted, grouped } from '../../rules/text';
 import { Field, Inline, LinkButton, Row, Segmented, Stack, Stepper, Txt } from '../Kit';
 
 const SIDES = [
-  { value: false, title: 'Foe' },
+  { value: false, title: 'Enemy' },
   { value: true, title: 'Ally' },
 ];
 

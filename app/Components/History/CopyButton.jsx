@@ -7,7 +7,7 @@ import { Button } from '../Kit';
 const copy = (_, text) => copyText(text);
 
 /** It answers on its own face, as a sheet would hide a toast. */
-export function CopyButton({ text, label }) {
+export function CopyButton({ text, ...button }) {
   const { run } = useFeedback();
   const [copied, setCopied] = useState(null);
   async function onPress() {
@@ -15,5 +15,5 @@ export function CopyButton({ text, label }) {
     setCopied(text);
     announce('Copied');
   }
-  return <Button title={copied === text ? 'Copied' : 'Copy'} label={label} onPress={onPress} />;
+  return <Button title={copied === text ? 'Copied' : 'Copy'} {...button} onPress={onPress} />;
 }

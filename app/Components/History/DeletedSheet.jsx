@@ -9,8 +9,8 @@ export function DeletedSheet({ row, close }) {
   const text = fields.map((field) => `${field.label}\n${field.text}`).join('\n\n');
   const footer = (
     <Inline>
-      {text ? <CopyButton text={text} /> : null}
-      <Button grow once tone="primary" title="Restore" onPress={() => close(true)} />
+      {text ? <CopyButton large text={text} /> : null}
+      <Button large grow once tone="primary" title="Restore" onPress={() => close(true)} />
     </Inline>
   );
   return (

@@ -29,7 +29,9 @@ export function Button({
   style,
   ...rest
 }) {
-  const { face, text } = buttons[tone];
+  // Dimmed gold is muddy, and would still draw the eye.
+  const shownTone = rest.disabled ? 'plain' : tone;
+  const { face, text } = buttons[shownTone];
   const kind = large ? 'heading' : 'label';
   const print = { color: text, center: true, lines: 2, maxFontSizeMultiplier: DISPLAY_GROWTH };
   const heading = title ? (
@@ -48,7 +50,7 @@ export function Button({
     >
       <Gradient
         colors={face}
-        style={[styles.face, bevelOf(tone), large && styles.large, tight && styles.tight]}
+        style={[styles.face, bevelOf(shownTone), large && styles.large, tight && styles.tight]}
       >
         {icon ? <Icon name={icon} size={title ? 18 : 22} color={text} /> : null}
         {detail ? (

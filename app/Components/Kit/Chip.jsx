@@ -69,12 +69,13 @@ export function Chip({
   );
 }
 
-/** Chips that wrap, or with `scroll`, stay on one line. `large` is for chips that fill their touch target. */
+/** Chips that wrap, or with `scroll`, stay on one line, which is only for a list's filters. `large` is for chips that fill their touch target. */
 export function Chips({ scroll, large, children }) {
   if (!scroll) return <View style={[styles.wrap, large && styles.spaced]}>{children}</View>;
   return (
     <ScrollView
       horizontal
+      testID="chip-strip"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Txt } from './Txt';
 
-/** The `[label, text]` lines at the head of a card, such as a stat block's speed or a spell's range. */
-export const Facts = ({ lines }) => (
-  <View style={styles.lines}>
+/** The `[label, text]` lines at the head of a card, such as a stat block's speed or a spell's range. `inline` ones share a line. */
+export const Facts = ({ lines, inline }) => (
+  <View style={[styles.lines, inline && styles.inline]}>
     {lines.map(([label, text]) => (
-      <Txt key={label}>
+      <Txt key={label} style={styles.line}>
         <Txt kind="strong" color="gold">
           {label}
         </Txt>{' '}
@@ -15,4 +15,8 @@ export const Facts = ({ lines }) => (
   </View>
 );
 
-const styles = StyleSheet.create({ lines: { gap: 2 } });
+const styles = StyleSheet.create({
+  lines: { rowGap: 2 },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
+  line: { maxWidth: '100%' },
+});

@@ -16,11 +16,14 @@ export const Stack = ({ grow, style, ...rest }) => (
   <View {...rest} style={[styles.stack, grow && styles.grow, style]} />
 );
 
+/** A title longer than this wraps beside its links. A shorter one stays whole, and the links go under it if need be. */
+const LONG_TITLE = 24;
+
 /** A section's title and count, with its LinkButtons as children. */
 export function SectionHeader({ title, color, count, children }) {
   return (
     <View style={styles.section}>
-      <Txt kind="section" color={color} role="heading" style={styles.shrink}>
+      <Txt kind="section" color={color} role="heading" style={title.length > LONG_TITLE && styles.longTitle}>
         {title}
       </Txt>
       <Txt kind="small" color="muted" style={styles.count}>
@@ -49,13 +52,20 @@ export function Empty({ icon, title, text, action }) {
   );
 }
 
+/** A message longer than this takes the whole width, with its actions under it. */
+const LONG_MESSAGE = 48;
+
 /** An inline message, which is also spoken. `danger` is a failure. `actions` are `{ title, onPress }`. */
 export function Notice({ text, danger, actions = [], onDismiss }) {
   if (!text) return null;
   return (
     <Frame tone={danger ? 'foe' : 'wood'} style={styles.notice}>
       <Icon name={danger ? 'alert-circle' : 'information'} size={20} color={danger ? 'danger' : 'gold'} />
-      <LiveText kind="small" alert={danger} style={styles.words}>
+      <LiveText
+        kind="small"
+        alert={danger}
+        style={[styles.words, text.length > LONG_MESSAGE && styles.longWords]}
+      >
         {text}
       </LiveText>
       {actions.length ? (
@@ -85,7 +95,7 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   stack: { gap: GAP },
   grow: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1 },
+  longTitle: { flexGrow: 1000, flexBasis: '55%', paddingVertical: 4 },
   section: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -110,5 +120,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
   },
   dismiss: { marginLeft: -GAP, marginRight: -6 },
-  words: { flex: 1, minWidth: '42%', paddingVertical: 8 },
+  words: { flex: 1, minWidth: '36%', paddingVertical: 8 },
+  longWords: { minWidth: '48%' },
 });

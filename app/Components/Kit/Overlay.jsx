@@ -7,9 +7,9 @@ import { useBack } from '../../hooks/useBack';
 import { covered, rememberFocus } from '../../platform/ui/covered';
 import { AboveKeyboard, useKeyboardShown } from '../../platform/ui/keyboard';
 import { createOverlayStore } from '../../store/overlayStore';
-import { COLUMN, GAP, GUTTER, RADIUS } from '../../theme/metrics';
+import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER, RADIUS } from '../../theme/metrics';
 import { motionIsReduced } from '../../theme/motion';
-import { buttons, colors, frames } from '../../theme/palette';
+import { colors, frames } from '../../theme/palette';
 import { IconButton } from './Button';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Scroll } from './Screen';
@@ -51,7 +51,8 @@ export function OverlayHost({ children }) {
 
 const SETTLE_MS = 300;
 
-function Scrim({ title, close, style, children }) {
+/** `margin` is the least room between the status bar and the children. */
+function Scrim({ title, close, margin = GAP, style, children }) {
   const [dismiss] = useState(() => () => close());
   const [openedAt] = useState(() => {
     Keyboard.dismiss();
@@ -69,7 +70,7 @@ function Scrim({ title, close, style, children }) {
         style={StyleSheet.absoluteFill}
         onPress={() => performance.now() - openedAt > SETTLE_MS && dismiss()}
       />
-      <View style={[styles.place, { paddingTop: top + 24 }, style]}>{children}</View>
+      <View style={[styles.place, { paddingTop: top + margin }, style]}>{children}</View>
     </View>
   );
 }
@@ -81,10 +82,10 @@ const GROW_IN = { animationName: { from: { transform: [{ scale: 0.92 }] } }, ani
 export function Dialog({ title, close, footer, children }) {
   const [footerHeight, measureFooter] = useHeight();
   return (
-    <Scrim title={title} close={close} style={styles.middle}>
+    <Scrim title={title} close={close} margin={DIALOG_MARGIN + GAP} style={styles.middle}>
       <Animated.View style={[styles.dialog, !motionIsReduced() && GROW_IN]}>
         <View style={styles.plaque}>
-          <Txt kind="heading" color="ink" role="heading" center lines={3}>
+          <Txt kind="heading" role="heading" center lines={3} maxFontSizeMultiplier={DISPLAY_GROWTH}>
             {title}
           </Txt>
         </View>
@@ -119,12 +120,12 @@ export function Sheet({
     <Scrim title={title} close={close}>
       <View style={[styles.sheet, tall && styles.fill, !typing && { paddingBottom: bottom }]}>
         <View style={styles.header}>
-          <View style={styles.fill}>
-            <Txt kind="heading" role="heading" lines={2}>
+          <View style={styles.titles}>
+            <Txt kind="heading" role="heading" lines={3} maxFontSizeMultiplier={DISPLAY_GROWTH}>
               {title}
             </Txt>
             {subtitle ? (
-              <Txt kind="small" color="muted" lines={2}>
+              <Txt kind="small" color="muted" lines={3} maxFontSizeMultiplier={DISPLAY_GROWTH}>
                 {subtitle}
               </Txt>
             ) : null}
@@ -182,8 +183,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 18,
     paddingVertical: 6,
     borderRadius: RADIUS.button,
-    backgroundColor: colors.gold,
-    boxShadow: `0 3px 0 ${buttons.primary.ledge}`,
+    borderWidth: 2,
+    borderColor: frames.ally.lit,
+    backgroundColor: colors.night,
   },
   sheet: { ...raisedPanel, width: '100%', maxWidth: COLUMN, flexShrink: 1 },
   header: {
@@ -194,6 +196,7 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     paddingVertical: 6,
   },
+  titles: { flex: 1, paddingTop: 4 },
   pinned: { paddingHorizontal: GUTTER, paddingBottom: 4, gap: 4 },
   footer: { padding: GUTTER, paddingTop: 4, gap: GAP },
 });

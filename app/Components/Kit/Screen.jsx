@@ -117,8 +117,8 @@ const styles = StyleSheet.create({
   wide: { maxWidth: 2 * COLUMN },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 60, paddingHorizontal: GUTTER },
   pushed: { paddingLeft: 2 },
-  titles: { flex: 1 },
-  pinned: { paddingHorizontal: GUTTER, paddingBottom: 4, gap: 4 },
+  titles: { flex: 1, paddingVertical: 5 },
+  pinned: { paddingHorizontal: GUTTER, paddingBottom: 4, gap: 6 },
   content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 20, gap: GAP },
   footer: { paddingHorizontal: GUTTER, paddingVertical: GAP, gap: GAP },
 });

@@ -7,14 +7,14 @@ import { CATEGORIES } from './categories';
 
 /** The whole card plays its track, or pauses it. */
 export function TrackCard({ track, chosen, playing, onPress }) {
-  const { name, icon, tone, sounds } = CATEGORIES[track.category];
+  const { name, icon, sounds } = CATEGORIES[track.category];
   const knob = playing ? buttons.primary : buttons.plain;
   const state = playing ? 'Playing on a loop' : 'Paused';
   const label = `${playing ? 'Pause' : 'Play'} ${name}: ${track.title}`;
   const note = chosen ? state : sounds;
   return (
     <Tap label={label} spoken={[label, note]} once onPress={onPress}>
-      <Frame tone={tone} style={[styles.card, chosen && styles.chosen]}>
+      <Frame style={[styles.card, chosen && styles.chosen]}>
         <Icon name={icon} size={34} color="gold" />
         <View style={styles.words}>
           <Txt kind="heading">{name}</Txt>

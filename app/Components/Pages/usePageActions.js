@@ -90,5 +90,5 @@ export function usePageActions(campaignId, directory, page) {
       ],
     });
 
-  return { edit, showMenu, chooseStatBlock: field === 'npcs' && !fights ? chooseStatBlock : undefined };
+  return { edit, showMenu };
 }

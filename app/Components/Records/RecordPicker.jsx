@@ -14,12 +14,11 @@ export function useRecordRows(type, campaignId) {
   return useDerived(
     (app) =>
       records &&
-      byName(records).map(({ id, name }) => ({
-        id,
-        title: name,
-        detail: summariseRecord(app, type, id, campaignId).facts,
-        linked: Boolean(findLink(app, campaignId, type, id)),
-      })),
+      byName(records).map(({ id, name }) => {
+        const { rating, facts } = summariseRecord(app, type, id, campaignId);
+        const linked = Boolean(findLink(app, campaignId, type, id));
+        return { id, title: name, detail: dotted(rating, facts), linked };
+      }),
   );
 }
 

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useSearch } from '../../hooks/useSearch';
-import { Empty, List, SearchField, Sheet } from '../Kit';
+import { Empty, SearchField, Sheet, Well, WellList } from '../Kit';
 
 export const NO_MATCH = { icon: 'magnify', title: 'Nothing matches', text: 'Try fewer or shorter words.' };
 
@@ -18,7 +18,15 @@ export function SearchSheet({ rows, drawRow, empty, compact, ...sheet }) {
   if (compact && rows.length <= FEW) {
     return (
       <Sheet {...sheet}>
-        {rows.length ? rows.map((row) => <Fragment key={row.id}>{drawRow(row)}</Fragment>) : nothing}
+        {rows.length ? (
+          <Well>
+            {rows.map((row) => (
+              <Fragment key={row.id}>{drawRow(row)}</Fragment>
+            ))}
+          </Well>
+        ) : (
+          nothing
+        )}
       </Sheet>
     );
   }
@@ -29,7 +37,7 @@ export function SearchSheet({ rows, drawRow, empty, compact, ...sheet }) {
       pinned={rows.length ? <SearchField label="Search" {...search} /> : null}
       {...sheet}
     >
-      <List
+      <WellList
         data={found}
         topKey={search.value}
         renderItem={({ item }) => drawRow(item)}

@@ -5,10 +5,10 @@ import { Frame, Icon, Tap, Txt } from '../Kit';
 
 const MEDAL = 64;
 
-export function ToolCard({ tone, icon, title, detail, onPress }) {
+export function ToolCard({ icon, title, detail, onPress }) {
   return (
     <Tap label={title} spoken={[title, detail]} onPress={onPress}>
-      <Frame tone={tone} style={styles.card}>
+      <Frame style={styles.card}>
         <View style={styles.medal}>
           <Icon name={icon} size={34} color="gold" />
         </View>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Button, Frame, IconButton, Inline, Screen, Secret } from '../../Components/Kit';
+import { Button, Frame, IconButton, Screen, Secret } from '../../Components/Kit';
 import { NoteText } from '../../Components/Notes/NoteText';
 import { FightsAs } from '../../Components/Pages/FightsAs';
 import { Mentions } from '../../Components/Pages/Mentions';
@@ -11,20 +11,13 @@ import { aboutOf, handleOf, otherNamesOf } from '../../rules/notes/names/directo
 import { capitalised, dotted } from '../../rules/text';
 
 function Page({ campaignId, directory, page, words }) {
-  const { edit, showMenu, chooseStatBlock } = usePageActions(campaignId, directory, page);
+  const { edit, showMenu } = usePageActions(campaignId, directory, page);
   const { name, record } = page;
   const about = aboutOf(directory, page);
   const others = otherNamesOf(page).join(', ');
   const text = { campaignId, ownId: page.id, words };
 
-  const footer = (
-    <Inline>
-      {chooseStatBlock ? (
-        <Button large once icon="sword" title="Stat block" onPress={chooseStatBlock} />
-      ) : null}
-      <Button large grow once tone="primary" icon="pencil" title="Edit" onPress={edit} />
-    </Inline>
-  );
+  const footer = <Button large once tone="primary" icon="pencil" title="Edit" onPress={edit} />;
 
   return (
     <Screen

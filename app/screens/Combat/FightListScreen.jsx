@@ -1,5 +1,5 @@
 import { useNow } from '../../hooks/useNow';
-import { Badge, Button, Empty, IconButton, List, Row, Screen } from '../../Components/Kit';
+import { Badge, Button, Empty, IconButton, Row, Screen, WellList } from '../../Components/Kit';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFightLauncher } from '../../hooks/useFightLauncher';
 import { useRecords, useRecordStore } from '../../hooks/useRecords';
@@ -59,7 +59,7 @@ export function FightListScreen({ navigation }) {
       scroll={false}
       footer={<Button large once tone="primary" icon="plus" title="New fight" onPress={() => start({})} />}
     >
-      <List
+      <WellList
         data={fights}
         extraData={currentId}
         renderItem={drawRow}

@@ -39,12 +39,14 @@ export function ItemDetailScreen({ navigation, route: { params } }) {
   const footer = (
     <Inline>
       <Button
+        large
         grow
         once
         title="Link to campaign"
         onPress={() => open(LinkToCampaign, { entityType: 'item', entityId: pairId(row) })}
       />
       <Button
+        large
         grow
         once
         tone="primary"

@@ -15,13 +15,6 @@ export function SettingsHomeScreen({ navigation }) {
     <Screen title="Settings">
       <MissingBooks />
       <BackupSection />
-      <Row
-        chevron
-        icon="delete-restore"
-        title="Recently deleted"
-        detail="Bring back anything from the last 90 days"
-        onPress={() => navigation.navigate('RecentlyDeleted')}
-      />
       <SectionHeader title="Default edition" />
       <EditionChoice
         label="Default edition"
@@ -32,7 +25,13 @@ export function SettingsHomeScreen({ navigation }) {
         A campaign, a boss or a single Library entry can use the other edition.
       </Txt>
       <SectionHeader title="This app" />
-      <Row title="About" detail="Version, privacy and credits" onPress={() => navigation.navigate('About')} />
+      <Row
+        chevron
+        icon="information"
+        title="About"
+        detail="Version, privacy and credits"
+        onPress={() => navigation.navigate('About')}
+      />
       <EraseHistoryButton />
       <DeleteAllButton />
     </Screen>

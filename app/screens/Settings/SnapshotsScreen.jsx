@@ -30,7 +30,7 @@ export function SnapshotsScreen({ navigation }) {
   return (
     <Screen
       title="Snapshots"
-      footer={<Button title="Take a snapshot now" icon="plus" once onPress={takeSnapshot} />}
+      footer={<Button large title="Take a snapshot now" icon="plus" once onPress={takeSnapshot} />}
     >
       <Notice danger text={failure} />
       {snapshots?.length === 0 ? (

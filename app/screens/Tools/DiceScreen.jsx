@@ -9,7 +9,7 @@ export function DiceScreen() {
   const [[last, ...earlier], setRolls] = useState([]);
   const add = (roll) => setRolls((rolls) => [roll, ...rolls.slice(0, EARLIER_SHOWN)]);
   return (
-    <Screen title="Dice">
+    <Screen title="Dice" footer={<DiceKeys onRoll={add} />}>
       <Frame tone="dim" padded>
         <LiveView says={last && `${last.total}, from ${last.working}`} style={styles.result}>
           <Txt kind="dice" color="gold" testID="dice-total">
@@ -20,7 +20,6 @@ export function DiceScreen() {
           </Txt>
         </LiveView>
       </Frame>
-      <DiceKeys onRoll={add} />
       <View>
         {earlier.map(({ total, working }, at) => (
           <Txt key={at} kind="small" color="muted" lines={1}>{`${total} · ${working}`}</Txt>

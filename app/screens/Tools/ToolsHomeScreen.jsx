@@ -7,28 +7,24 @@ export function ToolsHomeScreen({ navigation }) {
   return (
     <Screen title="Tools">
       <ToolCard
-        tone="ally"
         icon="dice-multiple"
         title="Crit tables"
         detail="Roll a d100 for a critical hit, a fumble or a surge of magic."
         onPress={() => navigation.navigate('CritTables')}
       />
       <ToolCard
-        tone="ally"
         icon="dice-d20"
         title="Dice"
         detail="Roll any sum, such as 8d6 or 1d20 + 1d4 + 5."
         onPress={() => navigation.navigate('Dice')}
       />
       <ToolCard
-        tone="wood"
         icon="book-open-page-variant"
         title="Reference"
         detail={`Conditions, actions, cover, resting and more, by the ${edition} rules.`}
         onPress={() => navigation.navigate('Reference')}
       />
       <ToolCard
-        tone="ally"
         icon="music"
         title="Music"
         detail="Loops for the tavern, the road, the dungeon and the fight."

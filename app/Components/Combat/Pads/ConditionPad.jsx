@@ -70,7 +70,7 @@ export function ConditionPad({ fight, pad, controls }) {
     });
 
   return (
-    <Panel title={targetsTitle(chosen)} hint="Tap rows to choose targets" close={controls.close}>
+    <Panel title={targetsTitle(chosen)} hint="Tap rows to target" close={controls.close}>
       <DurationChoice fight={fight} ownerId={pad.openerId} value={ending} onChange={setEnding} />
       <ScrollView>
         <Chips>

@@ -104,7 +104,7 @@ export function DamagePad({ fight, pad, controls }) {
   return (
     <Panel
       title={aimed ? targetsTitle(chosen) : 'Who is hit?'}
-      hint={wasRolled(pad) ? pad.rolled.working : 'Tap rows to choose targets'}
+      hint={wasRolled(pad) ? pad.rolled.working : 'Tap rows to target'}
       value={amount}
       action={
         <>

@@ -5,7 +5,7 @@ import { useSingleton } from '../../../hooks/useApp';
 import { useBack } from '../../../hooks/useBack';
 import { createTabsHiddenStore } from '../../../store/overlayStore';
 import { createToastStore } from '../../../store/toastStore';
-import { GUTTER } from '../../../theme/metrics';
+import { DISPLAY_GROWTH, GUTTER } from '../../../theme/metrics';
 import { IconButton, LiveText, raisedPanel, Txt } from '../../Kit';
 
 /** A pad that takes the place of the footer and the tabs, and leaves the rows above it tappable. */
@@ -26,10 +26,10 @@ export function Panel({ title, hint, value, action, close, children }) {
     <View style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.words}>
-          <Txt kind="name" role="heading" lines={1}>
+          <Txt kind="name" role="heading" lines={1} maxFontSizeMultiplier={DISPLAY_GROWTH}>
             {title}
           </Txt>
-          <Txt kind="tiny" color="muted" lines={1}>
+          <Txt kind="tiny" color="muted" lines={2} maxFontSizeMultiplier={DISPLAY_GROWTH}>
             {hint}
           </Txt>
         </View>

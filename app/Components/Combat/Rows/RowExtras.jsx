@@ -39,5 +39,5 @@ export function RowExtras({ combatant, tick, inert }) {
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none', opacity: 0.5 },
-  extras: { paddingHorizontal: 8, marginTop: -3 },
+  extras: { paddingHorizontal: 8 },
 });

@@ -16,7 +16,7 @@ export function Armour({ ac }) {
 export const rowLayout = StyleSheet.create({
   main: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingLeft: 2 },
   middle: { flex: 1, alignSelf: 'stretch' },
-  name: { flexGrow: 1, minHeight: 28, justifyContent: 'center', paddingLeft: 2, paddingVertical: 2 },
+  name: { flexGrow: 1, minHeight: 28, justifyContent: 'center', paddingLeft: 2, paddingVertical: 4 },
   struck: { textDecorationLine: 'line-through' },
   armour: { flexDirection: 'row', alignItems: 'center', gap: 1, minWidth: 36 },
   figures: { flexDirection: 'row', alignItems: 'center' },

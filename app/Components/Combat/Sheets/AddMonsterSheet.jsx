@@ -7,16 +7,19 @@ import { initiative as initiativeSchema } from '../../../rules/kinds/combatant';
 import { LIMITS } from '../../../rules/limits';
 import { check } from '../../../rules/records/fields';
 import { readInteger } from '../../../rules/text';
+import { groupsOf } from '../../../services/campaigns/groupOrder';
 import { monsterChoice, resolveEntry } from '../../../services/editions';
 import { RECENT_MONSTERS } from '../../../services/fights/recruiting';
-import { linksOf } from '../../../services/links';
 import { MonsterBrowser } from '../../Bestiary/MonsterBrowser';
 import { Button, Chip, Chips, FieldError, Inline, NumberField, Sheet, Stepper, Txt } from '../../Kit';
+
+/** The rest of a campaign's groups are behind "Add a group". */
+const NEXT_GROUPS = 3;
 
 function Shortcuts({ title, chips }) {
   if (!chips.length) return null;
   return (
-    <Chips scroll>
+    <Chips>
       <Txt kind="small" color="muted">
         {title}
       </Txt>
@@ -32,10 +35,10 @@ function shortcutsOf(app, edition, campaignId) {
   const recent = (records.device(RECENT_MONSTERS) ?? []).map((id) =>
     resolveEntry(app, 'monster', id, edition),
   );
-  const links = campaignId ? linksOf(app, campaignId, 'group') : [];
+  const groups = campaignId ? groupsOf(app, campaignId) : [];
   return {
     recent: [...new Set(recent.filter(Boolean))],
-    groups: links.map((link) => records.get('groups', link.entityId)),
+    groups: groups.filter(({ link }) => !link.played).slice(0, NEXT_GROUPS),
   };
 }
 
@@ -71,7 +74,7 @@ export function AddMonsterSheet({ edition, campaignId, begun, present, close }) 
         }))}
       />
       <Shortcuts
-        title="Groups"
+        title="Up next"
         chips={groups.map(({ id, name }) => ({
           id,
           text: name,

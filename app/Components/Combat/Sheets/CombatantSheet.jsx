@@ -92,13 +92,14 @@ export function CombatantSheet({ id: openedId, wholeMob, close }) {
   const [opened] = useState(fight);
   const combatant = fight && findIn(fight, id);
   const shown = combatant ?? findIn(opened, id);
+  const title = asMob ? rowName(rowOf(opened, id)) : shown.name;
   const begun = opened.encounter.status === 'active';
 
   const roll = async (tapped) => (await actionSheet.tapped(id, tapped)) && close();
 
   return (
     <Sheet
-      title={asMob ? rowName(rowOf(opened, id)) : shown.name}
+      title={title}
       subtitle={combatant && dotted(describeCombatant(combatant), `place ${placeOfRow(fight, id) + 1}`)}
       tall={hasStatBlock(shown)}
       close={close}
@@ -109,7 +110,12 @@ export function CombatantSheet({ id: openedId, wholeMob, close }) {
       {combatant && asMob ? <MobOptions fight={fight} id={id} onMember={setMemberId} close={close} /> : null}
       {combatant && !asMob ? <PlayChips fight={fight} combatant={combatant} close={close} /> : null}
       {hasStatBlock(shown) ? (
-        <CombatantBlock id={id} blockKey={blockKeyOf(shown)} onRoll={begun ? roll : undefined} />
+        <CombatantBlock
+          id={id}
+          blockKey={blockKeyOf(shown)}
+          heading={title}
+          onRoll={begun ? roll : undefined}
+        />
       ) : null}
     </Sheet>
   );
