@@ -22,18 +22,14 @@ function NoteRow({ entry: { record: note }, ...row }) {
     <Row
       {...row}
       detail={dotted(showDate(note.sessionDate), gist)}
-      detailLines={1}
+      detailLines={2}
       badge={draft ? <Badge text="Draft" /> : null}
     />
   );
 }
 
 const ItemRow = ({ entry, ...row }) => (
-  <Row
-    {...row}
-    detail={[describeItem(entry), opening(entry.link.remark)].filter(Boolean).join('\n')}
-    detailLines={3}
-  />
+  <Row {...row} detail={[describeItem(entry), opening(entry.link.remark)].filter(Boolean).join('\n')} />
 );
 
 /** The kinds with a row of their own. Any other has a RecordRow. */

@@ -69,7 +69,6 @@ export function MemberRow({ editor, path, member, groupEdition, onOpen, onQuanti
       <Row
         title={name}
         detail={describe(member, groupEdition)}
-        detailLines={3}
         icon={missing ? 'help' : unfolded ? 'chevron-up' : 'chevron-down'}
         iconColor={missing ? 'muted' : 'link'}
         aria-expanded={unfolded}

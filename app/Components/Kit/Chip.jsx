@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { RADIUS, TOUCH } from '../../theme/metrics';
+import { DISPLAY_GROWTH, RADIUS, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -36,7 +36,8 @@ export function Chip({
 }) {
   const toggle = selected === undefined ? null : { role: 'checkbox', 'aria-checked': selected };
   const tall = Boolean(large || detail);
-  const kind = tall ? 'smallStrong' : 'small';
+  // Tall chips share a row, as buttons do, so they grow no more than buttons.
+  const print = tall ? { kind: 'smallStrong', maxFontSizeMultiplier: DISPLAY_GROWTH } : { kind: 'small' };
   return (
     <Tap
       label={label ?? text}
@@ -49,18 +50,18 @@ export function Chip({
         <View style={styles.firstLine}>
           {icon ? <Icon name={icon} size={16} color={iconColor ?? color} /> : null}
           {text ? (
-            <Txt kind={kind} color={color} center lines={large ? 2 : 1} style={styles.text}>
+            <Txt {...print} color={color} center lines={large ? 2 : 1} style={styles.text}>
               {text}
             </Txt>
           ) : null}
           {mark ? (
-            <Txt kind={kind} color="gold">
+            <Txt {...print} color="gold">
               {mark}
             </Txt>
           ) : null}
         </View>
         {detail ? (
-          <Txt kind="small" color="muted" center lines={1}>
+          <Txt {...print} kind="small" color="muted" center lines={2}>
             {detail}
           </Txt>
         ) : null}

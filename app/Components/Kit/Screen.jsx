@@ -1,10 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../platform/ui/Gradient';
 import { FieldScroll } from '../../platform/ui/keyboard';
-import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER } from '../../theme/metrics';
+import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER, ScaleContext } from '../../theme/metrics';
 import { backdrop } from '../../theme/palette';
 import { IconButton } from './Button';
 import { Toast } from './Toast';
@@ -12,8 +12,8 @@ import { Txt } from './Txt';
 import { UnsavedWarning } from './UnsavedWarning';
 import { useHeight } from './useHeight';
 
-/** A title longer than this is set smaller, on two lines. */
-const LONG_TITLE = 16;
+/** A title longer than this is set smaller, on two lines. A small phone has less room between Back and the actions. */
+const LONG_TITLE = { usual: 16, squeezed: 13 };
 
 /** The night sky behind everything, with a column that is clear of the notch. */
 export function Backdrop({ wide, children }) {
@@ -64,7 +64,8 @@ export function Screen({
   const { key } = useRoute();
   const [pushed] = useState(() => navigation.getState().routes[0].key !== key);
   const [footerHeight, measureFooter] = useHeight();
-  const long = title?.length > LONG_TITLE;
+  const squeezed = useContext(ScaleContext) < 1 && pushed && Boolean(actions);
+  const long = title?.length > LONG_TITLE[squeezed ? 'squeezed' : 'usual'];
   return (
     <Backdrop wide={wide}>
       <View style={[styles.header, pushed && styles.pushed]}>

@@ -1,11 +1,11 @@
-import { StyleSheet, Text } from 'react-native';
+import { InlineButton } from '../../platform/ui/InlineButton';
 import { colors } from '../../theme/palette';
+
+const LOOK = { color: colors.link, textDecorationLine: 'underline' };
 
 /** Tappable words inside a Txt, whose type they keep. */
 export const TextLink = ({ label, onPress, children }) => (
-  <Text role="button" aria-label={label} onPress={onPress} style={styles.link}>
+  <InlineButton label={label} onPress={onPress} style={LOOK}>
     {children}
-  </Text>
+  </InlineButton>
 );
-
-const styles = StyleSheet.create({ link: { color: colors.link, textDecorationLine: 'underline' } });

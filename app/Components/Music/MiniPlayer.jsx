@@ -21,7 +21,7 @@ export function MiniPlayer({ onOpen }) {
         <IconButton
           icon={playing ? 'pause-circle' : 'play-circle'}
           size={32}
-          color="gold"
+          color="link"
           label={playing ? 'Pause music' : 'Play music'}
           onPress={() => toggle(track)}
         />

@@ -1,7 +1,7 @@
 import { useDerived } from '../../hooks/useDerived';
 import { useRecords } from '../../hooks/useRecords';
 import { kindOfType } from '../../rules/kinds';
-import { byName, dotted, sortBy } from '../../rules/text';
+import { byName, capitalised, dotted, sortBy } from '../../rules/text';
 import { findLink } from '../../services/links';
 import { summariseRecord } from '../../services/records';
 import { Row } from '../Kit';
@@ -17,7 +17,7 @@ export function useRecordRows(type, campaignId) {
       byName(records).map(({ id, name }) => {
         const { rating, facts } = summariseRecord(app, type, id, campaignId);
         const linked = Boolean(findLink(app, campaignId, type, id));
-        return { id, title: name, detail: dotted(rating, facts), linked };
+        return { id, title: name, detail: dotted(rating && capitalised(rating), facts), linked };
       }),
   );
 }

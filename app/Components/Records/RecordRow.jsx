@@ -42,7 +42,6 @@ export const RecordRow = memo(function RecordRow({ type, id, campaignId, remark,
       title={name}
       detail={detail}
       spoken={[name, rating, words]}
-      detailLines={3}
       onPress={() => navigation.navigate(viewer, { id, campaignId })}
       onMenu={onMenu && (() => onMenu({ type, id, name }))}
     >

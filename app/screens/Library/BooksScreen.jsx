@@ -26,7 +26,7 @@ function BookRow({ book, hidden, missing }) {
         onPress: () => run(setBookHidden, key, !hidden),
       };
   return (
-    <Row title={title} detailLines={3} {...shape}>
+    <Row title={title} {...shape}>
       {broughtIn ? (
         <RowAction icon="delete-outline" color="muted" label={`Remove ${title}`} onPress={remove} />
       ) : null}

@@ -55,6 +55,7 @@ export function SpellMenu({ id, entries, close }) {
                 <Chip
                   key={at}
                   large
+                  grow
                   text={cast.name}
                   detail={spellDetail(cast, combatant)}
                   mark={counter && counterPips(counter)}

@@ -91,8 +91,9 @@ export function TurnActions({ id, onApplied }) {
         label={`Use ${action.name}`}
         spoken={[
           `Use ${action.title}`,
-          counter ? `${usesLeft(counter)} of ${counter.max} left` : mark,
+          !counter && mark,
           detail,
+          counter && `${usesLeft(counter)} of ${counter.max} left`,
         ]}
         mark={mark}
         detail={detail}
