@@ -5,19 +5,23 @@ import { enlargeText } from './tour/largeText';
 import { ROUTES, SHUT } from './tour/routes';
 import { LONG, worldOf } from './tour/world';
 
+const TABLET = { title: 'tablet', width: 820, height: 1180 };
+const PHONE = { title: 'phone', width: 390, height: 844, withAxe: true };
+const SMALL = { title: 'small', width: 320, height: 568 };
+const LARGE_TEXT = { title: 'large', width: 390, height: 844 };
+
+/** Only a fight has a layout of its own on a tablet. The rest have more room there, and are seen only for pictures. */
+const onTablet = (part) => part === 'combat' || Boolean(process.env.TOUR_SHOTS);
+
 /** The taps are made at the last size. */
-const SIZES = {
-  'three sizes': [
-    { title: 'tablet', width: 820, height: 1180 },
-    { title: 'phone', width: 390, height: 844, withAxe: true },
-    { title: 'small', width: 320, height: 568 },
-  ],
-  'large text': [{ title: 'large', width: 390, height: 844 }],
-};
+const sizesOf = (part) => ({
+  'each size': onTablet(part) ? [TABLET, PHONE, SMALL] : [PHONE, SMALL],
+  'large text': [LARGE_TEXT],
+});
 
 for (const [part, walk] of Object.entries(ROUTES)) {
-  for (const [how, sizes] of Object.entries(SIZES)) {
-    test(`${part}, at ${how}: nothing is clipped, too small or closed to a screen reader`, async ({
+  for (const [how, sizes] of Object.entries(sizesOf(part))) {
+    test(`${part}, at ${how}: nothing is clipped, too small, off the look or closed to a screen reader`, async ({
       app,
       page,
     }) => {

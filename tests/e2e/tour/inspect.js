@@ -1,4 +1,11 @@
 import axe from 'axe-core';
+import { buttons } from '../../../app/theme/palette';
+import { LONG } from './world';
+
+const channels = buttons.primary.face[1].match(/\w\w/g).map((pair) => parseInt(pair, 16));
+const GOLD = `rgb(${channels.join(', ')})`;
+/** Very long names, and previews that open on the whole text. */
+const MAY_BE_CUT = [...Object.values(LONG), 'Next session · from', 'Flammable objects'];
 
 /** Runs in the page. A fading damage number has too little contrast for axe. */
 const isStill = () => document.getAnimations().length === 0;
@@ -48,6 +55,32 @@ function layoutFaults() {
   return faults;
 }
 
+/**
+ * Runs in the page: what breaks the rules of LOOK.md. `gold` is the colour under a gold button's face.
+ * Text may end in an ellipsis only if it has one of `mayBeCut` in it.
+ */
+function lookFaults({ gold, mayBeCut }) {
+  const faults = [];
+  const golden = [];
+  for (const element of document.querySelectorAll('#root :is(div, h1):not([aria-hidden=true] *)')) {
+    if (!element.checkVisibility()) continue;
+    const { backgroundColor, overflowX, textOverflow } = getComputedStyle(element);
+    const tooWide = element.scrollWidth > element.clientWidth + 1;
+    const tooTall = element.scrollHeight > element.clientHeight + 4;
+    if (backgroundColor === gold) golden.push(element.textContent);
+    if (tooWide && /auto|scroll/.test(overflowX) && element.dataset.testid !== 'chip-strip')
+      faults.push(`“${element.textContent}” scrolls sideways`);
+    if (
+      textOverflow === 'ellipsis' &&
+      (tooWide || tooTall) &&
+      !mayBeCut.some((words) => element.textContent.includes(words))
+    )
+      faults.push(`“${element.textContent}” is cut short`);
+  }
+  if (golden.length > 1) faults.push(`${golden.join(' and ')} are all gold`);
+  return faults;
+}
+
 async function accessFaults(page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(async () => {
@@ -85,7 +118,11 @@ export function inspector(app, sizes, faults) {
     for (const { title, width, height, withAxe } of sizes) {
       await page.setViewportSize({ width, height });
       await settle(page);
-      const found = [...(await page.evaluate(layoutFaults)), ...(withAxe ? await accessFaults(page) : [])];
+      const found = [
+        ...(await page.evaluate(layoutFaults)),
+        ...(await page.evaluate(lookFaults, { gold: GOLD, mayBeCut: MAY_BE_CUT })),
+        ...(withAxe ? await accessFaults(page) : []),
+      ];
       faults.push(...found.map((fault) => `${name}, ${title}: ${fault}`));
       if (process.env.TOUR_SHOTS)
         await page.screenshot({ path: `${process.env.TOUR_SHOTS}/${title}/${name}.png` });

@@ -21,6 +21,10 @@ export const ROUTES = {
     await visit('search', SHUT, 'Search');
     await app.fill({ 'Search everything': 'fro' });
     await visit('search results');
+    await visit('all notes', 'Back', 'See all notes');
+    await visit('quick note', 'Back', 'Quick note', 'Suggest a name');
+    await visit('message', 'Add');
+    await visit('wrap up', 'Wrap up');
     await visit('link existing', 'Back', 'Link existing bosses');
     await visit('copy notes', SHUT, 'Link existing notes');
     await visit('item picker', SHUT, 'Link existing items');
@@ -35,7 +39,7 @@ export const ROUTES = {
     await visit('calendar', 'Pick from a calendar');
     await visit('share note', SHUT, 'Share as image');
     await visit('party', SHUT, 'Back', 'Back', party);
-    await visit('character', `Details of ${hero}`);
+    await visit('character editor', `Details of ${hero}`);
     await visit('group', 'Back', 'Back', group);
     await visit('group line', boss);
     await visit('suggest', 'Suggest');
@@ -71,7 +75,7 @@ export const ROUTES = {
     await visit('legendary actions', SHUT, SHUT, /^Legendary of/);
     await visit('cast', SHUT, f.rowOf(hero), /^Cast with/);
     await visit('save DC', 'Acid Splash');
-    await visit('spell', '15', `Target ${boss}`);
+    await visit('cantrip', '15', `Target ${boss}`);
     await visit('typed damage', /^Change \d+ acid/);
     // A short screen keeps the durations in a menu.
     const durations = app.page.viewportSize().height > 700 ? [] : ['Lasts'];
@@ -106,6 +110,21 @@ export const ROUTES = {
     await visit('damage types', 'More damage types');
     await visit('keypad dice', 'Radiant', 'Roll dice');
     await visit('mob sheet', SHUT, 'Damage', f.rowOf('Zombie ×8'));
+  },
+
+  async spellcasters(app, visit) {
+    await app.tap(campaign, party, 'Start encounter');
+    const [lich] = await f.addMonsters(app, { Lich: 1 });
+    await f.setInitiatives(app, { [lich]: 99 });
+    await visit('spellcaster', 'Begin combat');
+    await visit('spell menu', 'Spells');
+    await visit('area spell', 'Fireball', 'Target Party');
+    await visit('spell card', /^Read/);
+    await visit('after a spell', SHUT, /^Apply/);
+    await app.tap(f.rowOf(lich));
+    await app.text(/^(At [Ww]ill|Cantrips)/).scrollIntoViewIfNeeded();
+    await visit('spell list');
+    await visit('uses left', 'Uses left');
   },
 
   async library(app, visit) {
@@ -151,16 +170,21 @@ export const ROUTES = {
     await visit('dice', 'Back', 'Dice', '8', 'd6', 'Roll');
     await visit('reference', 'Back', 'Reference', 'Conditions');
     await visit('music', 'Back', 'Music', /^Play Tavern/);
-    await app.tap('Close music');
     await openSettings(app);
     await visit('settings');
     await visit('snapshots', 'Snapshots');
-    await visit('about', 'Back', 'About');
+    await visit('snapshot', /^Before an import/);
+    await visit('about', 'Back', 'Back', 'About');
     await visit('delete all', 'Back', 'Delete all data');
     await app.tap('Cancel');
     await pickBackup(app, backupOf(laterWorldOf(LONG)));
     await app.heading('Import backup').waitFor();
     await visit('import merge');
+    await visit('import comparison', `Contents of ${note}`);
     await visit('import replace', 'Replace all');
+    await app.tap('Back', 'Delete all data', 'Delete everything');
+    await app.tab('Campaigns');
+    await visit('no campaigns');
+    await visit('sample', 'Try a sample');
   },
 };

@@ -9,6 +9,10 @@ const strike = (name, toHit, damage) => ({
   text: `Melee Weapon Attack: +${toHit} to hit, reach 5 ft., one target. Hit: ${damage} damage.`,
 });
 
+const RIME =
+  'Each creature within 15 feet must make a DC 15 Constitution saving throw, taking 21 (6d6) cold damage on a ' +
+  'failed save, or half as much damage on a successful one.';
+
 const boss = (id, name, ac, hp, dpr, estimatedCr, rest) => ({
   ...{ id, name, ac, hp, dpr, estimatedCr, abilities, attackBonus: 6, size: 'Large', type: 'Elemental' },
   ...{ speed: '30 ft.', actions: [strike('Claw', 4, '5 (1d6 + 2) slashing')], ...stamps, ...rest },
@@ -66,7 +70,7 @@ export function worldOf(names) {
         actions: [
           strike('Glaive', 6, '15 (2d10 + 4) slashing'),
           strike('Hail', 6, '10 (3d6) cold'),
-          { name: 'Rime (Recharge 5-6)', text: 'Frost bursts out for 21 (6d6) cold damage.' },
+          { name: 'Rime (Recharge 5-6)', text: RIME },
         ],
         legendary: [{ name: 'Drift', text: 'It slides across the ice.' }],
       }),
@@ -92,7 +96,7 @@ export function worldOf(names) {
       {
         ...{ id: 'note', campaignId: 'campaign', title: names.note, sessionDate: '2026-12-01', ...stamps },
         summary: 'The company crossed at night, and the bridge went down behind them.',
-        keyEvents: 'Borin found the first shard.',
+        keyEvents: 'Borin found the first shard.\n\nSecret: Ysolde cut the ropes herself.',
         npcs: `${names.npc}: keeps the ferry\nCaptain Brann`,
         locations: 'The ford - frozen over',
         plans: 'Ambush at the ford. Ysolde reveals the second shard.',
