@@ -1,8 +1,9 @@
-// The combatants of an ended fight are kept as one deflated row, a sixth of their size, because Android
+// The combatants of an ended fight are kept as one deflated row, about a tenth of their size, because Android
 // stops backing an app up at 25 MB. Callers never see this: a write unpacks them, and the end of its transaction
 // packs them again.
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 import { inBatches, parseBodies, placeholders } from './batches';
+import { deflateCombatants, inflateCombatants } from './deflating';
 
 export const PACKED_FIGHTS = 'packedFights';
 
@@ -11,7 +12,7 @@ const ID_TAIL = 6;
 /** Few enough that taps and drawing get their turn between two statements. */
 const FIGHTS_A_STEP = 25;
 
-const combatantsIn = (packs) => packs.flatMap(({ body }) => parseBodies(strFromU8(inflateSync(body))));
+const combatantsIn = (packs) => packs.flatMap(({ body }) => parseBodies(strFromU8(inflateCombatants(body))));
 
 /**
  * Each matching pack as `{ fight, count, body }`. The bodies come as one value: in a browser, expo-sqlite lets each
@@ -45,7 +46,7 @@ export const packFights = (db, fightIds) =>
       await db.runAsync(`DELETE FROM combatants ${where}`, batch);
       await db.runAsync(
         `INSERT INTO packedFights (fight, tails, body) VALUES ${fights.map(() => '(?,?,?)')}`,
-        fights.flatMap(({ parent, tails, bodies }) => [parent, tails, deflateSync(strToU8(bodies))]),
+        fights.flatMap(({ parent, tails, bodies }) => [parent, tails, deflateCombatants(bodies)]),
       );
     },
     FIGHTS_A_STEP,

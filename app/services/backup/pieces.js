@@ -1,5 +1,6 @@
 // A backup's JSON as pieces, `{ bytes, deflated }`, which come from the database as they are stored.
-import { inflateSync, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
+import { inflateCombatants } from '../../data/repository/deflating';
 import { BETWEEN_RECORDS } from '../../data/repository/dump';
 import { damagedFile } from '../../rules/backup/failures';
 import { FORMAT, VERSION } from '../../rules/backup/format';
@@ -20,7 +21,7 @@ export function piecesOf({ lists, settings }, head) {
   ];
 }
 
-export const plainBytes = ({ bytes, deflated }) => (deflated ? inflateSync(bytes) : bytes);
+export const plainBytes = ({ bytes, deflated }) => (deflated ? inflateCombatants(bytes) : bytes);
 
 export function joined(chunks) {
   const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
