@@ -56,8 +56,6 @@ export const bossCr = (boss) => boss.crOverride ?? copiedCr(boss) ?? estimateCr(
 /** The initiative bonus of a card that has none typed. */
 const usualInitiative = ({ abilities, initExtra }) => abilityModifier(abilities.dex) + (initExtra ?? 0);
 
-export const bossXp = (boss) => xpForCr(bossCr(boss));
-
 /** A boss card's index fields in the shape of a monster's row, where `edition` is in force. Its own override wins. */
 export function bossRow(boss, edition) {
   const cr = bossCr(boss);
@@ -76,6 +74,7 @@ export function bossRow(boss, edition) {
     counterpartId: null,
     cr,
     xp: xpForCr(cr),
+    strongerInLair: boss.legendaryUsesInLair > 0,
   };
 }
 

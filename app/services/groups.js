@@ -1,4 +1,5 @@
-import { bossCr, bossXp } from '../rules/boss';
+import { bossRow } from '../rules/boss';
+import { xpWhere } from '../rules/boss/crBands';
 import { rateEncounter } from '../rules/group/difficulty';
 import { pick } from '../rules/equal';
 import { creatureXps, givenName, totalXp, withBoss, withMonster } from '../rules/group';
@@ -12,31 +13,33 @@ import { editionFor, monsterChoice, resolveEntry } from './editions';
 import { linkOnCreate } from './links';
 
 /** A line's creature under the name that the line gives it. Its usual one is `kind`. */
-const playing = (creature, line) => ({
+const playing = (creature, line, inLair) => ({
   ...creature,
+  xp: xpWhere(creature, { inLair }),
   ...pick(line, ['qty', 'ally', 'round']),
   kind: creature.name,
   name: givenName(line) || creature.name,
 });
 
+const MEMBER_FIELDS = ['id', 'name', 'cr', 'xp', 'strongerInLair', 'edition'];
+
 function monsterMember(app, { monsterId, edition: pinned }, edition) {
   const row = resolveEntry(app, 'monster', monsterId, edition, pinned);
   if (!row) return { id: monsterId, name: 'Unknown monster', xp: 0, missing: true };
-  return pick(row, ['id', 'name', 'cr', 'xp', 'edition']);
+  return pick(row, MEMBER_FIELDS);
 }
 
 function bossMember(app, { bossId }, campaignId) {
   const boss = app.records.find('bosses', bossId);
   if (!boss) return { id: bossId, name: 'Deleted boss', xp: 0, missing: true, deleted: true };
-  const edition = editionFor(app, campaignId, boss.editionOverride);
-  return { id: bossId, name: boss.name, cr: bossCr(boss), xp: bossXp(boss), edition };
+  return pick(bossRow(boss, editionFor(app, campaignId)), MEMBER_FIELDS);
 }
 
 /** A group as a campaign sees it: each monster's counterpart in that edition, the XP, and the difficulty for a party. */
-export function assessGroup(app, group, { campaignId, partyId }) {
+export function assessGroup(app, group, { campaignId, partyId, inLair = group.inLair }) {
   const edition = editionFor(app, campaignId);
-  const monsters = group.entries.map((entry) => playing(monsterMember(app, entry, edition), entry));
-  const bosses = group.bosses.map((entry) => playing(bossMember(app, entry, campaignId), entry));
+  const monsters = group.entries.map((entry) => playing(monsterMember(app, entry, edition), entry, inLair));
+  const bosses = group.bosses.map((entry) => playing(bossMember(app, entry, campaignId), entry, inLair));
   const members = [...bosses, ...monsters];
   const xps = creatureXps(members);
   const levels = partyId ? living(app.records.children('characters', partyId)).map((row) => row.level) : [];
@@ -69,7 +72,7 @@ export function suggestFor(app, { members, levels, edition }, wanted) {
   const rows = browseEntries(app, 'monster', edition).map(({ row }) => row);
   const present = members
     .filter((member) => !member.ally && !member.missing)
-    .map(({ id, qty }) => ({ row: app.library.find('monster', id), qty }));
+    .map(({ id, qty, xp }) => ({ row: { ...app.library.find('monster', id), xp }, qty }));
   const candidates = candidatesIn(rows, wanted);
   return suggestFoes({ candidates, present, levels, edition, rating: wanted.rating }, app.die);
 }

@@ -9,7 +9,7 @@ export const OUTPUT_DIR = 'assets/content';
 const TABLES = {
   monsters: {
     plain: ['id', 'name', 'counterpartId', 'ac', 'hp', 'initBonus'],
-    worded: ['edition', 'source', 'cr', 'xp', 'size', 'type', 'alignment', 'habitats'],
+    worded: ['edition', 'source', 'cr', 'xp', 'strongerInLair', 'size', 'type', 'alignment', 'habitats'],
     shardSize: 48,
   },
   items: {

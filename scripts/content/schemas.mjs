@@ -35,6 +35,7 @@ export const MonsterSchema = v.strictObject({
   ...identity,
   cr: v.picklist(CR_BANDS.map(({ cr }) => cr)),
   xp: v.number(),
+  strongerInLair: v.boolean(),
   size: v.picklist(SIZES),
   type: v.picklist(MONSTER_TYPES),
   alignment,

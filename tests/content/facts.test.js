@@ -134,6 +134,7 @@ describeFull('the facts of every source', () => {
     const lists = revised.flatMap(entriesOf).flatMap(({ text }) => text.match(/^•.*/gm) ?? []);
     expect(lists.join().match(/\(level \d version\)/g)).toHaveLength(35);
     expect(revised.filter(({ legendaryIntro }) => legendaryIntro.includes('3 (4 in Lair)'))).toHaveLength(27);
+    expect(revised.filter(({ strongerInLair }) => strongerInLair)).toHaveLength(27);
     expect(idsWith(revised, ({ name }) => name === 'Coven Magic')).toHaveLength(3);
   });
 

@@ -66,18 +66,22 @@ describe('a group’s lines', () => {
     ]);
   });
 
-  test('in their lair, foes have its extra uses, and by the 2014 rules it gets a turn', async () => {
+  test('in their lair, foes have its extra uses and XP, and by the 2014 rules it gets a turn', async () => {
     const { app, campaignId, groupId } = await preparedApp({ inLair: true });
     const boss = await add(app, 'bosses', {
       legendary: [{ name: 'Glare', text: '' }],
       legendaryUsesInLair: 4,
+      crOverride: '10',
     });
     await app.records.commit([patch('groups', groupId, { bosses: [{ bossId: boss.id, qty: 1 }] })]);
     const store = await opened(app);
     await startFight(app, { campaignId, groupId });
     const warden = store.fight().combatants.find(({ sourceId }) => sourceId === boss.id);
-    expect(warden).toMatchObject({ inLair: true, counters: [{ max: 4 }] });
+    expect(warden).toMatchObject({ inLair: true, counters: [{ max: 4 }], xp: 7200 });
+    expect(assessGroup(app, app.records.get('groups', groupId), { campaignId }).xp).toBe(7200 + 4 * 50);
     expect(namesIn(store.fight())).toContain('Lair action');
+    store.dispatch({ type: 'setInLair', id: warden.id, inLair: false });
+    expect(store.fight().combatants.find(({ id }) => id === warden.id).xp).toBe(5900);
   });
 });
 

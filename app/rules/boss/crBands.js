@@ -13,3 +13,11 @@ export function crValue(cr) {
 }
 
 export const xpForCr = (cr) => CR_BANDS[RATINGS.indexOf(cr)]?.xp ?? 0;
+
+/** A creature that is `strongerInLair` is worth the XP of the next rating there. This is what that adds. */
+export function extraXpInLair({ strongerInLair, cr }) {
+  const at = strongerInLair ? RATINGS.indexOf(cr) : -1;
+  return at >= 0 && CR_BANDS[at + 1] ? CR_BANDS[at + 1].xp - CR_BANDS[at].xp : 0;
+}
+
+export const xpWhere = (row, { inLair }) => row.xp + (inLair ? extraXpInLair(row) : 0);

@@ -46,14 +46,15 @@ export const awaitsRecharge = (counter, tick) =>
 export const rollRecharge = (fight, command) =>
   changeCounter(fight, command, ({ used, rechargeOn }) => ({ used: command.face >= rechargeOn ? 0 : used }));
 
-/** In its lair a creature has each counter's `lairMax`. What it has spent stays spent. */
+/** In its lair a creature has each counter's `lairMax`, and its `lairXp`. What it has spent stays spent. */
 export function lairFields(combatant, inLair) {
   const moved = (counter) =>
     inLair
       ? { ...counter, max: counter.lairMax, usualMax: counter.max }
       : { ...counter, max: counter.usualMax ?? counter.max };
   const counters = combatant.counters.map((counter) => (counter.lairMax ? moved(counter) : counter));
-  return combatant.inLair === inLair ? null : { inLair, counters };
+  const xp = Math.max(0, combatant.xp + (inLair ? 1 : -1) * (combatant.lairXp ?? 0));
+  return combatant.inLair === inLair ? null : { inLair, counters, xp };
 }
 
 export const setInLair = (fight, { id, inLair }) =>

@@ -1,4 +1,5 @@
 // A recruit is a combatant that has not yet joined a fight: a copy of everything the fight needs from its source.
+import { extraXpInLair } from '../boss/crBands';
 import { averageOf, parseDice, rollDice } from '../dice';
 import { combatantKind } from '../kinds/combatant';
 import { LIMITS } from '../limits';
@@ -37,6 +38,7 @@ export function fromCharacter(id, character) {
 /** What the tracker reads from a stat block. */
 export const readBlock = (block) => ({
   xp: block.xp,
+  ...(block.strongerInLair && { lairXp: extraXpInLair(block) }),
   attacks: readAttacks(block).map(({ text, ...attack }) => ({
     ...attack,
     spell: /spell attack/i.test(text),

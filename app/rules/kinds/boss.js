@@ -84,6 +84,7 @@ export const bossKind = {
     'estimatedCr',
     'crOverride',
     'basedOn',
+    'legendaryUsesInLair',
     'editionOverride',
   ],
   library: {

@@ -163,6 +163,8 @@ const schema = f.record({
   /** The types of damage that it has taken before its turn in a round. */
   wounds: f.listOf('Wounds', f.record({ type: f.line('Damage type'), round: f.count('Round') })),
   inLair: f.flag('In lair'),
+  /** What its `xp` gains while it is there. */
+  lairXp: v.optional(f.count('XP')),
   /** The boss card as it was on joining. */
   card: f.orNull(bossKind.schema),
   updatedAt: f.updatedAt,

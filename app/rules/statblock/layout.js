@@ -1,8 +1,11 @@
-import { crValue } from '../boss/crBands';
+import { xpWhere, crValue } from '../boss/crBands';
 import { SIGN } from '../dice';
 import terms from '../terms.json';
 import { capitalised, grouped, noted, signed } from '../text';
 import { abilityModifier } from './rollable';
+
+const inLair = (block) =>
+  block.strongerInLair ? `, or ${grouped(xpWhere(block, { inLair: true }))} in lair` : '';
 
 // What a stat block says and in what order, for each edition. A line is `[label, text]`.
 
@@ -60,7 +63,9 @@ const LAYOUTS = {
       ['Languages', block.languages || 'None'],
       [
         'CR',
-        block.cr ? `${block.cr} (XP ${grouped(block.xp)}; PB ${signed(proficiencyBonus(block.cr))})` : NONE,
+        block.cr
+          ? `${block.cr} (XP ${grouped(block.xp)}${inLair(block)}; PB ${signed(proficiencyBonus(block.cr))})`
+          : NONE,
       ],
     ],
   }),

@@ -43,7 +43,7 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
   );
   const { entries, bosses, inLair } = editor.values;
   const lines = { entries, bosses };
-  const against = { campaignId, partyId: party?.id };
+  const against = { campaignId, partyId: party?.id, inLair };
   const assessment = useDerived(() => assessGroup(app, lines, against));
 
   async function addBoss() {

@@ -1,4 +1,5 @@
 import { bossBlock } from '../../rules/boss';
+import { xpWhere } from '../../rules/boss/crBands';
 import { lairFields } from '../../rules/combat/counters';
 import { fromBlock, fromCharacter, hpOfBlock, lairAction } from '../../rules/combat/recruits';
 import { takesLairTurn } from '../../rules/edition';
@@ -40,7 +41,7 @@ const lineOfNpc = ({ name, monsterId, bossId, edition }) => ({ name, qty: 1, mon
 
 function waveOf({ newId }, line, { block }) {
   const { bossId, monsterId = bossId, ...rest } = line;
-  return { ...rest, id: newId(), monsterId, name: givenName(line) || block.name, xp: block.xp };
+  return { ...rest, id: newId(), monsterId, name: givenName(line) || block.name, xp: xpWhere(block, line) };
 }
 
 /**

@@ -89,6 +89,7 @@ export function finishMonster(source, draft) {
   const sections = Object.fromEntries(SECTIONS.map((key) => [key, (draft.sections[key] ?? []).map(entry)]));
   const intro = plainText(draft.legendaryIntro);
   const uses = sections.legendary.length && legendaryUses(intro);
+  const legendaryIntro = uses ? intro || standardIntro(uses, sections) : '';
   const swarm = /^Swarm of | Swarm$/.test(draft.name) ? 'swarm' : '';
   return {
     ...identity(source, draft.name),
@@ -118,7 +119,8 @@ export function finishMonster(source, draft) {
     conditionImmunities: defenceList(draft.conditionImmunities),
     gear: oneLine(draft.gear),
     legendaryUses: uses,
-    legendaryIntro: uses ? intro || standardIntro(uses, sections) : '',
+    legendaryIntro,
+    strongerInLair: legendaryIntro.includes(' in Lair)'),
     sections,
   };
 }
