@@ -9,7 +9,7 @@ import { shapeOf } from '../../services/fights/commands';
 import { MonsterPicker } from '../Bestiary/MonsterPicker';
 import { Menu } from '../Kit';
 
-/** `choose(combatant)` asks whose form it takes, and `become(combatant, shape)` by what means, unless that is given. */
+/** `choose(combatant, casterId)` asks whose form it takes, and `become(combatant, shape)` by what means, unless that is given. */
 export function useFormChange() {
   const { open, run } = useFeedback();
   const { actAloud, fight } = useFightActions();
@@ -41,11 +41,12 @@ export function useFormChange() {
     });
   }
 
-  async function choose(combatant) {
+  async function choose(combatant, byId) {
     const { edition } = fight().encounter;
     const row = await open(MonsterPicker, { edition, title: `A form for ${combatant.name}` });
     const shape = row && (await run(shapeOf, row, edition));
-    if (shape) await become(combatant, shape);
+    if (shape && byId) actAloud({ type: 'takeForm', id: combatant.id, shape, byId });
+    else if (shape) await become(combatant, shape);
   }
 
   return { choose, become };

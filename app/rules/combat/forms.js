@@ -41,6 +41,14 @@ export const canTakeForm = ({ noHp, defeated, hp }) => !noHp && !defeated && hp 
 
 const SPELL = 'Polymorph';
 
+/** Those whom a worked-out use turns into something else: the targets of a Polymorph who did not resist it. */
+export const polymorphedBy = ({ plan, lines }) =>
+  plan.concentration?.name.includes(SPELL)
+    ? lines
+        .filter(({ target, save }) => target && !save?.saved && canTakeForm(target))
+        .map(({ target }) => target)
+    : [];
+
 /** The caster may have cast it already, for the slot or the save. A second form takes a second casting. */
 function concentratingOnForm(fight, casterId) {
   const { id, name = '' } = concentrationOf(findIn(fight, casterId)) ?? {};

@@ -4,6 +4,7 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useFightActions } from '../../../hooks/useFightActions';
 import { useProposal } from '../../../hooks/useProposal';
 import { findIn, isCharacter } from '../../../rules/combat/fight';
+import { polymorphedBy } from '../../../rules/combat/forms';
 import { rowName } from '../../../rules/combat/mobs';
 import { incapacityOf } from '../../../rules/resolve/circumstances';
 import { hpSummary, planSummary } from '../../../rules/resolve/summaries';
@@ -12,6 +13,7 @@ import { rememberCasting } from '../../../services/fights/casting';
 import { Button, Inline, LinkButton, LiveText, Notice, Sheet, Txt } from '../../Kit';
 import { SpellSheet } from '../../Spells/SpellSheet';
 import { SpellText } from '../../Spells/SpellText';
+import { useFormChange } from '../useFormChange';
 import { ActionLines } from './ActionLines';
 import { ActionChoices, ActionSwitches, KeypadSaveOptions } from './ActionOptions';
 import { AmountChip } from './numberSheets';
@@ -86,6 +88,7 @@ export function ActionSheet({ use: first, close }) {
   const app = useApp();
   const { open } = useFeedback();
   const { resolve } = useFightActions();
+  const forms = useFormChange();
   const [use, setUse] = useState(first);
   const proposal = useProposal(use);
   const { fight, result } = proposal;
@@ -107,6 +110,8 @@ export function ActionSheet({ use: first, close }) {
   function apply() {
     close(result.command.commands.length > 0);
     resolve(result);
+    const [changing] = polymorphedBy(result);
+    if (changing) forms.choose(changing, actors[0].id);
     const dc = use.keypad?.dc ?? use.cast?.caster?.dc;
     if (isCharacter(actors[0]) && (use.cast?.anyLevel || use.keypad?.asked))
       rememberCasting(app, actors[0], { spellId: spell?.id, dc });
