@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDerived } from '../../hooks/useDerived';
 import { opening } from '../../rules/search/excerpt';
-import { cardPages, cardParts, cardText, mentionsCurse } from '../../rules/items/itemCard';
+import { cardPages, cardParts, cardText, mentionsCurse, withOpenHeading } from '../../rules/items/itemCard';
 import { linesOf, withoutMarkup } from '../../rules/markdown/lines';
 import { PAGE_LINES } from '../../rules/markdown/pages';
 import { dotted } from '../../rules/text';
@@ -22,7 +22,8 @@ const PartRow = ({ part, shown, onPress }) => (
 );
 
 /** Previews an item's card and shares it. Each paragraph can be switched, and the curse starts off every time. */
-export function ShareItem({ item, close }) {
+export function ShareItem({ item: whole, close }) {
+  const item = withOpenHeading(whole);
   const { short, licence } = useDerived((app) => sourceOf(app, item));
   const parts = cardParts(item.description);
   const [shown, setShown] = useState(() => parts.map(({ cursed }) => !cursed));

@@ -102,3 +102,11 @@ export function cardText(parts, isShown) {
 /** Markdown as the pages of a card, of about `lines` lines. There is always one page. */
 export const cardPages = (markdown, lines) =>
   isBlank(markdown) ? [''] : paginate(unitsOf(markdown), lines).map(joinUnits);
+
+/** An item with no secret in the lines at the head of its card. */
+export const withOpenHeading = (item) => ({
+  ...item,
+  name: withoutSecrets(item.name) || 'Magic item',
+  type: withoutSecrets(item.type),
+  attunementNote: withoutSecrets(item.attunementNote ?? ''),
+});

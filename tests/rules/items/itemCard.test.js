@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { fileName } from '../../../app/rules/fileName';
-import { cardPages, cardParts, cardText } from '../../../app/rules/items/itemCard';
+import { cardPages, cardParts, cardText, withOpenHeading } from '../../../app/rules/items/itemCard';
 import { attunementText } from '../../../app/rules/items';
 import { withoutCurse } from '../../support/itemCards';
 
@@ -143,4 +143,13 @@ test('a file name keeps a title’s words, and is never a path or too long', () 
       expect(Buffer.byteLength(name)).toBeLessThan(255);
     }),
   );
+});
+
+test('the head of a card holds no secret', () => {
+  const item = {
+    name: 'Plain Ring (GM: a phylactery)',
+    type: 'Ring',
+    attunementNote: 'by an elf. Secret: or a lich',
+  };
+  expect(withOpenHeading(item)).toEqual({ name: 'Plain Ring', type: 'Ring', attunementNote: 'by an elf.' });
 });
