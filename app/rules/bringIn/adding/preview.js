@@ -33,6 +33,7 @@ function remarkOn(row) {
   if (row.status === 'stored') return row.canTake && 'You have this already, so it is only linked.';
   if (row.replaces) return 'It takes the place of your earlier book of this name.';
   if (row.collection === 'books') return 'A book is read-only, and stays out of backups.';
+  if (row.collection === 'parties') return 'Characters’ spells, attacks, features and gear are left out.';
   return !row.find.standsAlone && 'It comes with its group.';
 }
 
