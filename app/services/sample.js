@@ -1,6 +1,6 @@
 import { estimateCr } from '../rules/boss/challenge';
 import { DAY, dayOf } from '../rules/dates';
-import { LINKABLE_KINDS } from '../rules/kinds';
+import { kindOfType, LINKABLE_KINDS } from '../rules/kinds';
 import { remove, save } from '../rules/records/changes';
 import { isSample, SAMPLE_PREFIX } from '../rules/sample';
 import { campaignRemoval } from './campaigns';
@@ -75,4 +75,19 @@ export async function planSampleRemoval(app, campaignId) {
         .map(({ id }) => remove(collection, id)),
     ),
   ];
+}
+
+/** Whether anything in a sample campaign has changed since the one commit that stored it. Its notes must be loaded. */
+export function isSampleChanged({ records }, campaignId) {
+  const linked = records
+    .children('links', campaignId)
+    .filter(({ entityId }) => isSample(entityId))
+    .flatMap(({ entityType, entityId }) => records.find(kindOfType(entityType).collection, entityId) ?? []);
+  const parts = [
+    records.get('campaigns', campaignId),
+    ...linked,
+    ...linked.flatMap(({ id }) => records.children('characters', id)),
+    ...['links', 'notes', 'pages'].flatMap((collection) => records.children(collection, campaignId) ?? []),
+  ];
+  return new Set(parts.map(({ updatedAt }) => updatedAt)).size > 1;
 }

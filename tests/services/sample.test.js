@@ -1,6 +1,7 @@
 import { KINDS } from '../../app/rules/kinds';
 import { addLinks } from '../../app/services/links';
-import { addSample } from '../../app/services/sample';
+import { addQuickNote } from '../../app/services/notes/quickNote';
+import { addSample, isSampleChanged } from '../../app/services/sample';
 import { CHARACTERS, GROUPS, POTIONS } from '../../app/services/sample/story';
 import { endFight, removeSample, restoreFight, startFight } from '../../app/store/fightActions';
 import { add } from '../support/builders';
@@ -60,4 +61,13 @@ test('what the user made in it, or took for their own, stays', async () => {
     'The belfry',
     'group',
   ]);
+});
+
+test('it is known to have changed once the user writes in it', async () => {
+  const app = await createTestApp();
+  const campaignId = await addSample(app);
+  await app.records.load('notes', campaignId);
+  expect(isSampleChanged(app, campaignId)).toBe(false);
+  await addQuickNote(app, campaignId, { text: 'Mine' });
+  expect(isSampleChanged(app, campaignId)).toBe(true);
 });

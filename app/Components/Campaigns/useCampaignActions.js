@@ -5,6 +5,7 @@ import { RESTORABLE } from '../../rules/history/wording';
 import { isSample } from '../../rules/sample';
 import { deleteCampaign, renameCampaign, unfinishedIn } from '../../services/campaigns';
 import { summariseCampaign } from '../../services/campaigns/campaignSummary';
+import { isSampleChanged } from '../../services/sample';
 import { removeSample as removeWholeSample, restoreFight } from '../../store/fightActions';
 import { createProgressStore } from '../../store/progressStore';
 import { useCampaignExport } from '../Backup/useCampaignExport';
@@ -33,21 +34,22 @@ export function useCampaignActions() {
       submit: (name) => renameCampaign(app, id, name),
     });
 
-  async function removeSample(id) {
+  /** It asks first once the user has put anything into it. */
+  async function removeSample(id, asks = isSampleChanged(app, id)) {
+    const text = `Its party, groups, boss, notes and fights go with it, and so do your changes to them. ${RESTORABLE}`;
+    if (
+      asks &&
+      !(await open(Confirm, { title: 'Remove the sample?', text, confirm: 'Remove', danger: true }))
+    )
+      return;
     const undo = await app
       .singleton(createProgressStore)
       .during('Deleting', () => run(removeWholeSample, id));
     if (undo) offerRestore('Removed', 'the sample', () => run(restoreFight, undo));
   }
 
-  async function confirmRemoval(id) {
-    const text = `Its party, groups, boss, notes and fights go with it. ${RESTORABLE}`;
-    if (await open(Confirm, { title: 'Remove the sample?', text, confirm: 'Remove', danger: true }))
-      await removeSample(id);
-  }
-
   async function confirmDelete(id) {
-    if (isSample(id)) return confirmRemoval(id);
+    if (isSample(id)) return removeSample(id, true);
     const summary = summariseCampaign(app, campaignOf(id));
     const text = describeDelete({ ...summary, drafts: unfinishedIn(app, id).length });
     const question = { title: 'Delete this campaign?', text };
