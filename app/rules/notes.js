@@ -42,3 +42,11 @@ export const newestOn = (notes, days) =>
 
 export const withParagraph = (text, addition) =>
   isBlank(text) ? addition : `${text.trimEnd()}\n\n${addition}`;
+
+/** Takes out the last place where a paragraph was added. */
+export function withoutParagraph(text, paragraph) {
+  const at = text.lastIndexOf(paragraph);
+  if (at < 0) return text;
+  const [before, after] = [text.slice(0, at).trimEnd(), text.slice(at + paragraph.length).trimStart()];
+  return after ? withParagraph(before, after) : before;
+}

@@ -1,5 +1,12 @@
 import { dayOf, nightOf } from '../rules/dates';
-import { newestFirst, newestOn, nextTitle, NOTE_SECTIONS, withParagraph } from '../rules/notes';
+import {
+  newestFirst,
+  newestOn,
+  nextTitle,
+  NOTE_SECTIONS,
+  withoutParagraph,
+  withParagraph,
+} from '../rules/notes';
 import { patch, remove, save } from '../rules/records/changes';
 import { patchWithDraft } from '../rules/records/drafts';
 import { stampRemoval } from './links';
@@ -24,11 +31,11 @@ export async function loadTonight({ records }, campaignId) {
 
 /**
  * For a commit's plan: the changes that add a paragraph to the key events of tonight's note, making one if need be.
- * `npc` is a name to list in it too, and `at` picks an earlier night.
+ * `npc` is a name to list in it too, `at` picks an earlier night, and `outdated` lines make way for it.
  */
-export function tonightChanges(app, campaignId, text, { npc, at = app.now() } = {}) {
+export function tonightChanges(app, campaignId, text, { npc, at = app.now(), outdated = [] } = {}) {
   const added = ({ keyEvents, npcs }) => ({
-    keyEvents: withParagraph(keyEvents, text),
+    keyEvents: withParagraph(outdated.reduce(withoutParagraph, keyEvents), text),
     ...(npc && { npcs: withParagraph(npcs, npc) }),
   });
   const note = tonightsNote(app, campaignId, at);

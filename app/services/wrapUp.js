@@ -1,9 +1,12 @@
 import { isCharacter } from '../rules/combat/fight';
 import { lastDone } from '../rules/combat/history';
+import { summaryText } from '../rules/combat/summary';
 import { DAY, ms, nightOf } from '../rules/dates';
 import { pairId } from '../rules/edition';
+import { equal, pick } from '../rules/equal';
 import { withGiven } from '../rules/items/holders';
 import { LIMITS } from '../rules/limits';
+import { withoutParagraph } from '../rules/notes';
 import { inSeatOrder } from '../rules/party';
 import { patch, save } from '../rules/records/changes';
 import { Refusal } from '../rules/refusal';
@@ -15,14 +18,22 @@ import { fightsOf } from './campaigns/campaignSummary';
 import { editionFor } from './editions';
 import { readFight } from './fights/storage';
 import { campaignOfRecord, findLink } from './links';
-import { loadTonight, tonightChanges } from './notes';
+import { loadTonight, tonightChanges, tonightsNote } from './notes';
 import { campaignParty } from './parties';
 
 /** Older fights are wrapped up one by one, from their summaries. */
-const RECENT_MS = 6 * DAY;
+const RECENT_MS = 30 * DAY;
 const UNCLAIMED = 'The party';
 
 const endOf = (encounter) => encounter.endedAt ?? encounter.updatedAt ?? encounter.createdAt;
+
+/** Changes whenever one of a campaign's fights ends or is reopened. */
+export function endingsOf(app, campaignId) {
+  const ends = fightsOf(app, campaignId).flatMap((fight) =>
+    fight.status === 'ended' ? ms(endOf(fight)) : [],
+  );
+  return `${ends.length} ${Math.max(...ends)}`;
+}
 
 /** The fights of a campaign's last game night that have yet to be wrapped up, in the order that they ended. */
 function unwrappedFights(app, campaignId) {
@@ -96,12 +107,18 @@ export async function nightOfFight(app, id) {
   return readNight(app, campaignOfRecord(app, 'party', encounter.partyId, encounter.campaignId), [encounter]);
 }
 
-function fightChange({ records }, { encounter: { id }, name, xp }) {
+function fightChange({ records }, summary) {
+  const {
+    encounter: { id },
+    name,
+    xp,
+  } = summary;
   const stored = records.get('encounters', id);
   if (stored?.status !== 'ended' || stored.wrappedUp)
     throw new Refusal(`${name} has since been wrapped up, reopened or deleted. Nothing was handed out.`);
   return patch('encounters', id, {
     wrappedUp: true,
+    noted: summaryText(summary),
     awardedXp: Math.max(xp, stored.awardedXp ?? 0),
     endedAt: endOf(stored),
   });
@@ -124,6 +141,7 @@ export async function wrapUp(app, { campaignId, at, party }, rewards) {
   const { records } = app;
   await (campaignId ? loadTonight(app, campaignId) : records.flush());
   return records.commit(() => {
+    const outdated = rewards.summaries.flatMap(({ encounter }) => encounter.noted || []);
     const purse = records.get('parties', party?.id);
     const gold = rewards.gold > 0 && { gold: Math.min(LIMITS.gold, (purse?.gold ?? 0) + rewards.gold) };
     return [
@@ -135,9 +153,21 @@ export async function wrapUp(app, { campaignId, at, party }, rewards) {
       ...(campaignId
         ? [
             ...holderChanges(app, campaignId, rewards.things),
-            ...tonightChanges(app, campaignId, rewards.text, { at }),
+            ...tonightChanges(app, campaignId, rewards.text, { at, outdated }),
           ]
         : []),
     ];
   });
+}
+
+/** The changes that undo a wrap-up now. If its note has been written in since, only its own `text` is taken out. */
+export function unwrapping(app, { campaignId, at }, { undo, text }) {
+  const note = campaignId && tonightsNote(app, campaignId, at);
+  const isOvertaken = ({ collection, key, left }) =>
+    collection === 'notes' && key === note?.id && !equal(pick(note, Object.keys(left)), left);
+  return undo.map((change) =>
+    isOvertaken(change) && note.keyEvents.includes(text)
+      ? patch('notes', note.id, { keyEvents: withoutParagraph(note.keyEvents, text) })
+      : change,
+  );
 }

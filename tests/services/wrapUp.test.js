@@ -1,7 +1,9 @@
 import { foeLines } from '../../app/rules/combat/summary';
 import { firstChoices, workOutRewards } from '../../app/rules/wrapUp/rewards';
+import { partyForm } from '../../app/services/kinds/party';
+import { addQuickNote } from '../../app/services/notes/quickNote';
 import { takeBack } from '../../app/services/undo';
-import { nightOfCampaign, nightOfFight, wrapUp } from '../../app/services/wrapUp';
+import { nightOfCampaign, nightOfFight, unwrapping, wrapUp } from '../../app/services/wrapUp';
 import { endFight, startFight, undoEnd } from '../../app/store/fightActions';
 import { add } from '../support/builders';
 import { hit, opened } from '../support/fights';
@@ -128,12 +130,36 @@ test('nothing is given twice, by a second sheet or by a fight that was reopened'
     gold: 120,
     holders: ['The party ×3'],
   });
+  expect(held(app, world).notes[0].match(/Defeated: .*/g)).toEqual(['Defeated: 3 Goblins.']);
 });
 
-test('a fight that is wrapped up the next day goes in the note of its own night', async () => {
+test('a fight that is wrapped up the next week goes in the note of its own night', async () => {
   const { app, campaignId } = await fought();
-  const later = { ...app, now: () => '2027-01-07T12:00:00.000Z' };
+  const later = { ...app, now: () => '2027-01-13T12:00:00.000Z' };
   const night = await nightOfCampaign(later, campaignId);
   await wrapUp(later, night, rewardsOf(night));
   expect(app.records.children('notes', campaignId)).toMatchObject([{ sessionDate: '2027-01-05' }]);
+});
+
+test('Undo takes out its own lines, and leaves a quick note that came after them', async () => {
+  const { app, ...world } = await fought();
+  const night = await nightOfCampaign(app, world.campaignId);
+  const [before, rewards] = [held(app, world), rewardsOf(night)];
+  const undo = await wrapUp(app, night, rewards);
+  await addQuickNote(app, world.campaignId, { text: 'One got away' });
+  expect(await takeBack(app, unwrapping(app, night, { undo, text: rewards.text }))).toBe(true);
+  expect(held(app, world)).toEqual({ ...before, notes: ['One got away'] });
+});
+
+test('characters keep what they hold when they are renamed, even to each other’s names', async () => {
+  const { app, ...world } = await fought();
+  const night = await nightOfCampaign(app, world.campaignId);
+  await wrapUp(app, night, rewardsOf(night, { holders: { 0: ['aria', 'borin'] } }));
+  const target = { id: world.partyId };
+  const values = partyForm.toValues(app, target);
+  const characters = values.characters.map((row, at) => ({ ...row, name: ['Borin', 'Cael, Jr.'][at] }));
+  await app.records.commit(
+    partyForm.toChanges(app, partyForm.validate({ ...values, characters }).value, target),
+  );
+  expect(held(app, world).holders).toEqual(['Borin ×2, Cael Jr.']);
 });

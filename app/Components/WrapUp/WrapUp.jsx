@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
-import { summaryText } from '../../rules/combat/summary';
+import { useRecordStore } from '../../hooks/useRecords';
 import { Refusal } from '../../rules/refusal';
 import { readInteger } from '../../rules/text';
 import { firstChoices, workOutRewards } from '../../rules/wrapUp/rewards';
-import { lootIn, wrapUp } from '../../services/wrapUp';
+import { lootIn, unwrapping, wrapUp } from '../../services/wrapUp';
 import { Button, Frame, Prompt, Screen, Txt } from '../Kit';
 import { Advancement } from './Advancement';
 import { Foes } from './Foes';
@@ -32,14 +32,18 @@ export function WrapUp({ night, children, ...screen }) {
   const note = useNoteOf(night);
   const rewards = workOutRewards(night, choices);
   const { campaignId, fights, characters } = night;
+  // Another tab may wrap a fight up while this one waits.
+  const wrappedElsewhere = useRecordStore((records) =>
+    fights.map(({ encounter }) => records.get('encounters', encounter.id)).find((each) => each?.wrappedUp),
+  );
 
   if (awarded) {
-    const takeItBack = async () => (await undoChanges(awarded.undo)) && setAwarded(null);
+    const takeItBack = async () => (await undoChanges(unwrapping(app, night, awarded))) && setAwarded(null);
     return <Wrapped {...screen} night={night} text={awarded.text} onUndo={takeItBack} />;
   }
-  if (fights.some(({ encounter }) => encounter.wrappedUp)) {
-    return <Wrapped {...screen} night={night} text={rewards.summaries.map(summaryText).join('\n')} />;
-  }
+  const wrapped =
+    fights.find(({ encounter }) => encounter.wrappedUp)?.encounter ?? (!busy && wrappedElsewhere);
+  if (wrapped) return <Wrapped {...screen} night={night} text={wrapped.noted} />;
 
   const change = (fields) => setChoices((now) => ({ ...now, ...fields }));
   const setIn = (list) => (key, value) =>

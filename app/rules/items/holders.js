@@ -35,3 +35,14 @@ export function withHeld(text, name, qty) {
 /** The line after each of `shares`, which are `{ name, qty }`, has been handed over. */
 export const withGiven = (text, shares) =>
   shares.reduce((line, { name, qty }) => withHeld(line, name, heldBy(line, name) + qty), text);
+
+/** The line with each holder of `renames`, which are `{ from, to }`, under their new name. */
+export function withRenamed(text, renames) {
+  const holders = holdersIn(text);
+  const renameOf = (holder) => renames.find(({ from }) => isHolder(from)(holder));
+  if (!holders.some(renameOf)) return text;
+  return withGiven(
+    '',
+    holders.map((holder) => ({ ...holder, name: renameOf(holder)?.to ?? holder.name })),
+  );
+}

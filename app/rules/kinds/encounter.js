@@ -54,6 +54,8 @@ const schema = f.record({
   /** Its rewards have been handed out. Reopening clears this, and keeps `awardedXp`, so none is given twice. */
   wrappedUp: f.flag('Wrapped up'),
   awardedXp: f.orNull(f.integer('Awarded XP', 0, Number.MAX_SAFE_INTEGER)),
+  /** The line that wrapping it up put in the note. */
+  noted: f.text('Summary'),
   /** A setup as Run or End made it. Until someone changes it, the next Run may replace it. */
   disposable: f.flag('Disposable'),
   /** The fight that End opened after this one. */

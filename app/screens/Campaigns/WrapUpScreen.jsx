@@ -1,11 +1,14 @@
 import { useCallback } from 'react';
 import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
-import { Empty, Notice, Screen } from '../../Components/Kit';
+import { Empty, Notice, Screen, Txt } from '../../Components/Kit';
 import { WrapUp } from '../../Components/WrapUp/WrapUp';
 import { useApp } from '../../hooks/useApp';
 import { useLoaded } from '../../hooks/useLoaded';
+import { useRecordStore } from '../../hooks/useRecords';
 import { fightName } from '../../rules/combat/summary';
-import { nightOfCampaign } from '../../services/wrapUp';
+import { nightOf, showDate } from '../../rules/dates';
+import { dotted } from '../../rules/text';
+import { endingsOf, nightOfCampaign } from '../../services/wrapUp';
 
 function Night({ campaign, contents: { fights: underWay } }) {
   const app = useApp();
@@ -13,7 +16,7 @@ function Night({ campaign, contents: { fights: underWay } }) {
     useCallback((id) => nightOfCampaign(app, id), [app]),
     campaign.id,
   );
-  const screen = { title: 'Wrap up', subtitle: campaign.name };
+  const screen = { title: 'Wrap up', subtitle: dotted(night && showDate(nightOf(night.at)), campaign.name) };
   if (!night)
     return <Screen {...screen}>{error ? <Empty title="The fights could not be read" /> : null}</Screen>;
   return (
@@ -21,11 +24,20 @@ function Night({ campaign, contents: { fights: underWay } }) {
       <Notice
         text={underWay.length > 0 && `Not counted until it ends: ${underWay.map(fightName).join(', ')}.`}
       />
+      {night.fights.length + underWay.length === 0 ? (
+        <Txt color="muted">No fight is waiting to be wrapped up. Anything that you award here is extra.</Txt>
+      ) : null}
     </WrapUp>
   );
 }
 
+/** The sheet starts again when a fight ends or is reopened, as one may in another tab. */
+function LatestNight(props) {
+  const endings = useRecordStore((_, app) => endingsOf(app, props.campaign.id));
+  return <Night key={endings} {...props} />;
+}
+
 /** The wrap-up of a campaign's last game night. */
 export const WrapUpScreen = ({ route }) => (
-  <CampaignScope campaignId={route.params.campaignId} Body={Night} />
+  <CampaignScope campaignId={route.params.campaignId} Body={LatestNight} />
 );
