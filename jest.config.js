@@ -17,6 +17,8 @@ const screens = (platform) => ({
 /** `*.test.js` is plain logic and runs in Node. `*.test.jsx` draws screens and runs as each phone. */
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves a core free, which on two cores doubles the run.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',

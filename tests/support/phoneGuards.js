@@ -7,8 +7,8 @@ import { errorLog } from '../../app/platform/errorLog';
 const THIRD_PARTY = [
   // react-native-draggable-flatlist
   /^InteractionManager has been deprecated/,
-  // React, when a timer happens to fire between two steps of a test, as the tab navigator's does.
-  /^An update to \w+ inside a test was not wrapped in act/,
+  // React, when a timer happens to fire between two steps of a test, as those of the tab navigator and lists do.
+  /^An update to \S+ inside a test was not wrapped in act/,
 ];
 
 /** Fails a test in which anything else was logged as an error or a warning. */
