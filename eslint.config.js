@@ -74,7 +74,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...hermesSyntax, liveRegions],
     },
   },
-  { files: ['app/Components/Kit/Live.jsx'], rules: { 'no-restricted-syntax': ['error', ...hermesSyntax] } },
+  {
+    files: ['app/Components/Kit/Text/Live.jsx'],
+    rules: { 'no-restricted-syntax': ['error', ...hermesSyntax] },
+  },
   { files: ['app/platform/**'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['app/rules/**'],

@@ -2,8 +2,8 @@
 import { allSteps } from '../../app/rules/actions/action';
 import { readSpell } from '../../app/rules/spells/spellAction';
 import { readCreature } from '../../app/rules/statblock/creature';
-import { builtKind, builtMonsters, builtSpells, describeFull } from '../support/builtContent';
-import { describeAction } from '../support/describeAction';
+import { builtKind, builtMonsters, builtSpells, describeFull } from '../support/content/builtContent';
+import { describeAction } from '../support/content/describeAction';
 
 const CASTER = { dc: 15, toHit: 7, modifier: 4, casterLevel: 11 };
 const actions = builtMonsters().flatMap((block) =>

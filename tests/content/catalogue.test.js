@@ -1,7 +1,7 @@
 import { createCatalogue } from '../../app/data/catalogue';
 import content from '../../assets/content';
-import { builtItems, builtKind, builtMonsters } from '../support/builtContent';
-import { fixtureContent, fixtureItems, fixtureMonsters } from '../support/fixtureContent';
+import { builtItems, builtKind, builtMonsters } from '../support/content/builtContent';
+import { fixtureContent, fixtureItems, fixtureMonsters } from '../support/content/fixtureContent';
 
 describe('the catalogue', () => {
   test('reads no index until a list is asked for, and no details until a record is', async () => {

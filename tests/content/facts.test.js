@@ -8,7 +8,7 @@ import { modifier } from '../../scripts/content/importers/monster.mjs';
 import { obtainStarter } from '../../scripts/content/inputs/starter.mjs';
 import lock from '../../scripts/content/sources.lock.json';
 import { starterCatalogue } from '../../scripts/content/starterCatalogue.mjs';
-import { builtItems, builtMonsters, builtSpells, describeFull } from '../support/builtContent';
+import { builtItems, builtMonsters, builtSpells, describeFull } from '../support/content/builtContent';
 
 const monsters = builtMonsters();
 const items = builtItems();

@@ -1,5 +1,5 @@
-import { builtItems, describeFull } from '../support/builtContent';
-import { withoutCurse } from '../support/itemCards';
+import { builtItems, describeFull } from '../support/content/builtContent';
+import { withoutCurse } from '../support/content/itemCards';
 
 describeFull('item cards', () => {
   test.each([

@@ -2,7 +2,7 @@ import { readAttacks } from '../../app/rules/statblock/attacks';
 import { readCounters } from '../../app/rules/statblock/counters';
 import { DAMAGE_TYPES, readDefences } from '../../app/rules/statblock/defences';
 import { readSaves, splitRollable } from '../../app/rules/statblock/rollable';
-import { builtMonsters, describeFull } from '../support/builtContent';
+import { builtMonsters, describeFull } from '../support/content/builtContent';
 
 const monsters = builtMonsters();
 const entries = monsters.flatMap(({ id, source, sections }) =>

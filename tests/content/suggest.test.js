@@ -3,7 +3,7 @@ import { rateEncounter, ratingsOf } from '../../app/rules/group/difficulty';
 import { belongTogether } from '../../app/rules/group/kinship';
 import { candidatesIn, CREATURE_TYPES, suggestFoes } from '../../app/rules/group/suggest';
 import terms from '../../app/rules/terms.json';
-import { builtMonsters } from '../support/builtContent';
+import { builtMonsters } from '../support/content/builtContent';
 import { seededDie } from '../support/testApp';
 
 const rows = builtMonsters().filter((row) => row.edition === '2014');

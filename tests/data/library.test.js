@@ -6,7 +6,7 @@ import { search } from '../../app/rules/search/search';
 import { addLinks } from '../../app/services/links';
 import { deleteRecord } from '../../app/services/records';
 import { add } from '../support/builders';
-import { fixtureMonsters } from '../support/fixtureContent';
+import { fixtureMonsters } from '../support/content/fixtureContent';
 import { createSqliteApp } from '../support/testApp';
 
 let app, db, boss, item;

@@ -1,5 +1,5 @@
 import { colors } from '../../app/theme/palette';
-import { builtKind, builtMonsters } from '../support/builtContent';
+import { builtKind, builtMonsters } from '../support/content/builtContent';
 import { expect, test } from './support/app';
 import { sharedPng } from './support/png';
 

@@ -9,11 +9,11 @@ import { captureRef } from 'react-native-view-shot';
 import { capturePng } from '../../app/platform/capture';
 import { files } from '../../app/platform/files';
 import { dependencies } from '../../package.json';
-import { device } from '../support/fakeAudio';
+import { device } from '../support/phone/fakeAudio';
 import { press, renderApp } from '../support/renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => true }));
-jest.mock('expo-audio', () => require('../support/fakeAudio'));
+jest.mock('expo-audio', () => require('../support/phone/fakeAudio'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));

@@ -1,4 +1,4 @@
-import { releaseConfig } from '../support/nativeConfig';
+import { releaseConfig } from '../support/phone/nativeConfig';
 
 const { manifest, infoPlist, extra } = releaseConfig();
 

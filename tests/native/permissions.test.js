@@ -1,5 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { releaseConfig } from '../support/nativeConfig';
+import { releaseConfig } from '../support/phone/nativeConfig';
 
 const { permissions, blocked, infoPlist } = releaseConfig();
 

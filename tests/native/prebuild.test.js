@@ -1,7 +1,7 @@
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { prebuild } from '../support/nativeConfig';
+import { prebuild } from '../support/phone/nativeConfig';
 
 const folder = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const read = (path) => readFileSync(join(folder, path), 'utf8');

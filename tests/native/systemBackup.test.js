@@ -1,4 +1,4 @@
-import { releaseConfig } from '../support/nativeConfig';
+import { releaseConfig } from '../support/phone/nativeConfig';
 
 test('nothing in a release build keeps the database or the snapshots out of the system backup', () => {
   const { manifest, infoPlist } = releaseConfig();

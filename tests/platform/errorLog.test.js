@@ -4,7 +4,7 @@ import { reportError } from '../../app/services/errors';
 import { importFile } from '../support/backupApp';
 import { sample } from '../support/backups';
 import { add } from '../support/builders';
-import { createMemoryFiles } from '../support/memoryFiles';
+import { createMemoryFiles } from '../support/phone/memoryFiles';
 import { createTestApp } from '../support/testApp';
 
 const SECRET = 'Ysolde serves lich Vorrak';

@@ -3,7 +3,7 @@ import { capturePng } from '../../app/platform/capture';
 import { shareFile } from '../../app/platform/share';
 import { recruit } from '../../app/services/fights/recruiting';
 import { add } from '../support/builders';
-import { fixtureContent } from '../support/fixtureContent';
+import { fixtureContent } from '../support/content/fixtureContent';
 import { fill, press, renderApp, settle } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
 

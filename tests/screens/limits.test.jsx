@@ -5,7 +5,7 @@ import { createFightStore } from '../../app/store/fightStore';
 import { add } from '../support/builders';
 import { switchToFight } from '../support/fightScreen';
 import { foe } from '../support/fights';
-import { fixtureMonsters } from '../support/fixtureContent';
+import { fixtureMonsters } from '../support/content/fixtureContent';
 import { everythingStored } from '../support/fullDisk';
 import { fill, perform, press, renderApp } from '../support/renderApp';
 import { stockedApp } from '../support/stockedApp';

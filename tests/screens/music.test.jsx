@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import tracks from '../../assets/audio/tracks';
-import { device } from '../support/fakeAudio';
+import { device } from '../support/phone/fakeAudio';
 import { press, renderApp, settle } from '../support/renderApp';
 
-jest.mock('expo-audio', () => require('../support/fakeAudio'));
+jest.mock('expo-audio', () => require('../support/phone/fakeAudio'));
 
 const TAVERN = 'Play Tavern: The Crooked Flagon';
 

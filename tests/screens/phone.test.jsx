@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { BackHandler, StyleSheet, Text, View } from 'react-native';
 import { Frame } from '../../app/Components/Kit';
-import { hideKeyboard, showKeyboard } from '../support/fakeKeyboard';
+import { hideKeyboard, showKeyboard } from '../support/phone/fakeKeyboard';
 import { switchToFight } from '../support/fightScreen';
-import { webOnlyParts } from '../support/phoneGuards';
+import { webOnlyParts } from '../support/phone/phoneGuards';
 import { press, renderApp, settle } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { AppContext } from '../../app/hooks/useApp';
 import { toolRoutes } from '../../app/screens/Tools/routes';
 import { version } from '../../package.json';
-import { fixtureContent } from '../support/fixtureContent';
+import { fixtureContent } from '../support/content/fixtureContent';
 import { fill, press, renderApp } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
 

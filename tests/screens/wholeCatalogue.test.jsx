@@ -2,9 +2,9 @@ import { render } from '@testing-library/react-native';
 import { StatBlock } from '../../app/Components/Bestiary/StatBlock';
 import { ItemText } from '../../app/Components/Items/ItemText';
 import { cardPages } from '../../app/rules/items/itemCard';
-import { builtItems, builtMonsters } from '../support/builtContent';
+import { builtItems, builtMonsters } from '../support/content/builtContent';
 import { drawnText } from '../support/drawnText';
-import { withoutCurse } from '../support/itemCards';
+import { withoutCurse } from '../support/content/itemCards';
 
 // Drawing thousands of entries through the phone's mocked views is slow, and only their text matters here.
 jest.mock('../../app/Components/Kit', () => ({
@@ -17,7 +17,7 @@ jest.mock('../../app/Components/Kit', () => ({
 jest.mock('../../app/hooks/useRecords', () => ({ useEdition: (_, edition) => edition }));
 jest.mock('../../app/Components/Spells/useSpellLinks', () => {
   const { findSpellNames, indexSpells } = jest.requireActual('../../app/rules/spells/spellNames');
-  const spells = indexSpells(jest.requireActual('../support/builtContent').builtSpells());
+  const spells = indexSpells(jest.requireActual('../support/content/builtContent').builtSpells());
   return { useSpellLinks: (edition) => (text) => findSpellNames(text, spells, edition) };
 });
 

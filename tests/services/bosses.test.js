@@ -2,7 +2,7 @@ import { bossBlock, bossCr, BOSS_LINES } from '../../app/rules/boss';
 import { hpOfBlock } from '../../app/rules/combat/recruits';
 import { equal, pick } from '../../app/rules/equal';
 import { bossForm, valuesFromMonster } from '../../app/services/kinds/boss';
-import { builtMonsters } from '../support/builtContent';
+import { builtMonsters } from '../support/content/builtContent';
 
 const KEPT = ['name', 'cr', 'ac', 'hp', 'initBonus', 'abilities', 'habitats', 'sections', ...BOSS_LINES];
 

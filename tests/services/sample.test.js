@@ -5,7 +5,7 @@ import { addSample, isSampleChanged } from '../../app/services/sample';
 import { CHARACTERS, GROUPS, POTIONS } from '../../app/services/sample/story';
 import { endFight, removeSample, restoreFight, startFight } from '../../app/store/fightActions';
 import { add } from '../support/builders';
-import { builtItems, builtMonsters } from '../support/builtContent';
+import { builtItems, builtMonsters } from '../support/content/builtContent';
 import { opened } from '../support/fights';
 import { createTestApp } from '../support/testApp';
 

@@ -3,7 +3,7 @@ import { foldVariants } from '../../app/rules/browse/variants';
 import { search } from '../../app/rules/search/search';
 import { loadEverything, searchEverything, searchSections } from '../../app/services/search';
 import { add } from '../support/builders';
-import { builtItems, describeFull } from '../support/builtContent';
+import { builtItems, describeFull } from '../support/content/builtContent';
 import { createTestApp } from '../support/testApp';
 
 async function world() {

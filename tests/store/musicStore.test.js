@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { Platform } from 'react-native';
-import { device } from '../support/fakeAudio';
+import { device } from '../support/phone/fakeAudio';
 import { createTestApp } from '../support/testApp';
 import { errorLog } from '../../app/platform/errorLog';
 import { save } from '../../app/rules/records/changes';
 import { createMusicStore } from '../../app/store/musicStore';
 
-jest.mock('expo-audio', () => require('../support/fakeAudio'));
+jest.mock('expo-audio', () => require('../support/phone/fakeAudio'));
 jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('react-native', () => ({ Platform: {} }));
 

@@ -1,7 +1,7 @@
 import { openApp } from '../../app/openApp';
 import { importFile } from './backupApp';
 import { sample } from './backups';
-import { createMemoryFiles } from './memoryFiles';
+import { createMemoryFiles } from './phone/memoryFiles';
 import { openSqlDatabase } from './sqlDatabase';
 import { createTestApp } from './testApp';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppContext } from '../../app/hooks/useApp';
 import { Root } from '../../app/Root';
-import { webOnlyParts } from './phoneGuards';
+import { webOnlyParts } from './phone/phoneGuards';
 import { createTestApp } from './testApp';
 
 /** Lets promises and the writes behind them finish. */

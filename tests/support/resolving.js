@@ -6,7 +6,7 @@ import { castsOf, characterCast, withDc } from '../../app/rules/resolve/casting'
 import { noDecisions, resolveUse } from '../../app/rules/resolve/resolve';
 import { createThrows } from '../../app/rules/resolve/throws';
 import { readCreature } from '../../app/rules/statblock/creature';
-import { builtMonsters, builtSpells } from './builtContent';
+import { builtMonsters, builtSpells } from './content/builtContent';
 import { fightOf, hero, play } from './fights';
 
 export const blocks = new Map(builtMonsters().map((block) => [block.id, block]));

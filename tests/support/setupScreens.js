@@ -1,4 +1,4 @@
-import { failOnConsole, failOnLoggedBugs } from './phoneGuards';
+import { failOnConsole, failOnLoggedBugs } from './phone/phoneGuards';
 
 failOnConsole();
 failOnLoggedBugs();
@@ -11,7 +11,7 @@ jest.mock(
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('react-native-keyboard-controller', () => ({
   ...require('react-native-keyboard-controller/jest'),
-  useKeyboardState: require('./fakeKeyboard').useKeyboardState,
+  useKeyboardState: require('./phone/fakeKeyboard').useKeyboardState,
 }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 

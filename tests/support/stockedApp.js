@@ -1,5 +1,5 @@
 import { add } from './builders';
-import { fixtureMonsters } from './fixtureContent';
+import { fixtureMonsters } from './content/fixtureContent';
 import { createTestApp } from './testApp';
 
 /** An app with the campaign Frost Crown, which holds one of everything, and a campaign and a party beside it. */

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createDie } from '../../app/rules/dice/die';
 import { createMemoryRepository, openSqliteRepository } from '../../app/data/repository';
 import { createApp } from '../../app/createApp';
-import { fixtureContent } from './fixtureContent';
-import { createMemoryFiles } from './memoryFiles';
+import { fixtureContent } from './content/fixtureContent';
+import { createMemoryFiles } from './phone/memoryFiles';
 import { openSqlDatabase } from './sqlDatabase';
 
 /** A repeatable die. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { kindLine, layOutBlock } from '../../rules/statblock/layout';
 import { colors } from '../../theme/palette';
 import { Facts, Frame, Stack, Txt } from '../Kit';
-import { Markdown } from '../Kit/Markdown';
+import { Markdown } from '../Kit/Text/Markdown';
 import { useSpellLinks } from '../Spells/useSpellLinks';
 import { Abilities } from './Abilities';
 import { BlockEntry } from './BlockEntry';

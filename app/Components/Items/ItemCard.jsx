@@ -4,7 +4,7 @@ import { attunementText, rarityText, typeText } from '../../rules/items';
 import { dotted } from '../../rules/text';
 import { frames } from '../../theme/palette';
 import { Txt } from '../Kit';
-import { Markdown } from '../Kit/Markdown';
+import { Markdown } from '../Kit/Text/Markdown';
 import { useCardRoom } from '../ShareImage/useCardRoom';
 import { Corners, Crest, Flourish } from './cardShapes';
 import { iconOf, inkOf } from './itemLook';

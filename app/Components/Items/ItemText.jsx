@@ -4,7 +4,7 @@ import { attunementText, rarityText, typeText } from '../../rules/items';
 import { dotted } from '../../rules/text';
 import { colors } from '../../theme/palette';
 import { Frame, Icon, Inline, Txt } from '../Kit';
-import { Markdown } from '../Kit/Markdown';
+import { Markdown } from '../Kit/Text/Markdown';
 import { useSpellLinks } from '../Spells/useSpellLinks';
 import { iconOf, inkOf } from './itemLook';
 

@@ -7,7 +7,7 @@ import { GAP, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { IconButton } from './Button';
 import { Chip } from './Chip';
-import { Prompt } from './dialogs';
+import { Prompt } from './Screens/dialogs';
 import { NumberField } from './Field';
 import { Icon } from './Icon';
 import { Tap } from './Tap';

@@ -6,7 +6,7 @@ import { colors } from '../../theme/palette';
 import { type } from '../../theme/type';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { LiveText } from './Live';
+import { LiveText } from './Text/Live';
 import { Txt } from './Txt';
 
 /** Text this long needs the field's full height, so it is not measured again on each keystroke. */

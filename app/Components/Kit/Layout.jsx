@@ -3,7 +3,7 @@ import { GAP, TOUCH } from '../../theme/metrics';
 import { Button, IconButton, LinkButton } from './Button';
 import { Frame } from './Frame';
 import { Icon } from './Icon';
-import { LiveText } from './Live';
+import { LiveText } from './Text/Live';
 import { Txt } from './Txt';
 
 /** Children side by side. `top` aligns fields whose errors may differ in height. */

@@ -4,7 +4,7 @@ import { IconButton } from './Button';
 import { Tick } from './Choices';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
-import { textOf } from './textOf';
+import { textOf } from './Text/textOf';
 import { Txt } from './Txt';
 import { WELL_INSET, WellItem } from './Well';
 

@@ -1,7 +1,7 @@
 import { inCommonMarkdown } from '../../rules/markdown/lines';
 import { blocksOf } from '../../rules/notes/reading';
 import { Secret, Stack } from '../Kit';
-import { Markdown } from '../Kit/Markdown';
+import { Markdown } from '../Kit/Text/Markdown';
 import { useNoteLinks } from './useNoteLinks';
 
 /** One of `blocksOf`. `linksOf` is `useNoteLinks`', and the folded `words` are highlighted. */

@@ -5,7 +5,7 @@ import { dotted } from '../../rules/text';
 import { ScaleContext } from '../../theme/metrics';
 import { frames } from '../../theme/palette';
 import { Txt } from '../Kit';
-import { Markdown } from '../Kit/Markdown';
+import { Markdown } from '../Kit/Text/Markdown';
 import { useCardRoom } from '../ShareImage/useCardRoom';
 
 /** An image reads the same whatever size of text its maker's phone uses. */

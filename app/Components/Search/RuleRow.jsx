@@ -2,7 +2,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { matchingLine, opening } from '../../rules/search/excerpt';
 import { linesOf } from '../../rules/notes';
 import { markedText, Row, Sheet } from '../Kit';
-import { Markdown } from '../Kit/Markdown';
+import { Markdown } from '../Kit/Text/Markdown';
 
 const RuleSheet = ({ rule: { name, panel, body }, close }) => (
   <Sheet title={name} subtitle={panel === name ? undefined : panel} close={close}>

@@ -1,6 +1,6 @@
 import { spellBody, spellFacts } from '../../rules/spells/spellCard';
 import { Facts, Stack } from '../Kit';
-import { Markdown } from '../Kit/Markdown';
+import { Markdown } from '../Kit/Text/Markdown';
 
 /** A whole spell, below its name and level. */
 export const SpellText = ({ spell }) => (

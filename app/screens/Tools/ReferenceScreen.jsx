@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Screen } from '../../Components/Kit';
-import { Markdown } from '../../Components/Kit/Markdown';
+import { Markdown } from '../../Components/Kit/Text/Markdown';
 import { EditionChoice } from '../../Components/Settings/EditionChoice';
 import { Accordion } from '../../Components/Tools/Accordion';
 import { useEdition } from '../../hooks/useRecords';

@@ -1,6 +1,6 @@
 import { fireEvent, render as renderAlone, screen } from '@testing-library/react-native';
 import { drawnText } from '../../support/drawnText';
-import { fixtureMonsters } from '../../support/fixtureContent';
+import { fixtureMonsters } from '../../support/content/fixtureContent';
 import { appWrapper } from '../../support/renderApp';
 import { proficiencyBonus } from '../../../app/rules/statblock/layout';
 import { StatBlock } from '../../../app/Components/Bestiary/StatBlock';

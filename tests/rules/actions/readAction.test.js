@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { readAction } from '../../../app/rules/actions/action';
 import { readCreature } from '../../../app/rules/statblock/creature';
-import { describeAction } from '../../support/describeAction';
+import { describeAction } from '../../support/content/describeAction';
 
 const read = (text) => describeAction(readAction('Move', text));
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { bossKind } from '../../../app/rules/kinds/boss';
 import { combatantKind } from '../../../app/rules/kinds/combatant';
-import { builtMonsters } from '../../support/builtContent';
+import { builtMonsters } from '../../support/content/builtContent';
 import { sample } from '../../support/backups';
 import { fightOf } from '../../support/fights';
 import { seededDie } from '../../support/testApp';

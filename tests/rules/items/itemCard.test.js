@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { fileName } from '../../../app/rules/fileName';
 import { cardPages, cardParts, cardText, withOpenHeading } from '../../../app/rules/items/itemCard';
 import { attunementText } from '../../../app/rules/items';
-import { withoutCurse } from '../../support/itemCards';
+import { withoutCurse } from '../../support/content/itemCards';
 
 describe('the curse', () => {
   test.each([

@@ -7,7 +7,7 @@ import { actionSummary, lineSummary, planSummary } from '../../../app/rules/reso
 import { dataOf, importFile } from '../../support/backupApp';
 import { begun, fightOf, hero, opened } from '../../support/fights';
 import { blocks, creatureOf, monster, propose, spellUse } from '../../support/resolving';
-import { builtSpells } from '../../support/builtContent';
+import { builtSpells } from '../../support/content/builtContent';
 import { createTestApp, seededDie } from '../../support/testApp';
 
 const party = () => [

@@ -2,7 +2,7 @@ import { findIn } from '../../../app/rules/combat/fight';
 import { lineSummary } from '../../../app/rules/resolve/summaries';
 import { targetGroups, toggleGroup } from '../../../app/rules/resolve/targeting';
 import { keypadSave } from '../../../app/rules/resolve/uses';
-import { describeFull } from '../../support/builtContent';
+import { describeFull } from '../../support/content/builtContent';
 import { hit, play } from '../../support/fights';
 import { against, entryUse, loaded, monster, propose, spellUse } from '../../support/resolving';
 

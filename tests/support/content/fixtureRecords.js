@@ -1,4 +1,4 @@
-import { xpForCr } from '../../app/rules/boss/crBands';
+import { xpForCr } from '../../../app/rules/boss/crBands';
 
 export function identity(id, name) {
   const [source] = id.split(':');

@@ -1,8 +1,8 @@
 // The parser's own links are off, so the app's are marked in the source with characters from the private use area.
 import { createContext, Fragment, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { withHits } from '../../rules/search/excerpt';
-import { colors } from '../../theme/palette';
+import { withHits } from '../../../rules/search/excerpt';
+import { colors } from '../../../theme/palette';
 import { markedText } from './markedText';
 import { TextLink } from './TextLink';
 

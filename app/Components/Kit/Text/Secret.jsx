@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../theme/metrics';
-import { colors } from '../../theme/palette';
-import { Icon } from './Icon';
-import { Inline } from './Layout';
-import { Txt } from './Txt';
+import { RADIUS } from '../../../theme/metrics';
+import { colors } from '../../../theme/palette';
+import { Icon } from '../Icon';
+import { Inline } from '../Layout';
+import { Txt } from '../Txt';
 
 /** A card round what only the game master may read. */
 export const Secret = ({ children }) => (

@@ -1,7 +1,7 @@
 import { Component } from 'react';
-import { logError } from '../../platform/errorLog';
-import { Button } from './Button';
-import { Empty } from './Layout';
+import { logError } from '../../../platform/errorLog';
+import { Button } from '../Button';
+import { Empty } from '../Layout';
 import { Backdrop, Scroll } from './Screen';
 
 /** A crash shows a way back, never a blank page. `onLeave` goes back, where there is somewhere to go. */

@@ -1,9 +1,9 @@
 import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
-import { COLUMN, GAP, GUTTER, SMALLEST_TEXT, ScaleContext } from '../../theme/metrics';
-import { colors } from '../../theme/palette';
-import { fonts, type } from '../../theme/type';
+import { COLUMN, GAP, GUTTER, SMALLEST_TEXT, ScaleContext } from '../../../theme/metrics';
+import { colors } from '../../../theme/palette';
+import { fonts, type } from '../../../theme/type';
 import { MarkdownLinks, markLinks } from './markdownLinks';
 import { forHeadings, rulesFor } from './markdownRules';
 

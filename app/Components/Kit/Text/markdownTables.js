@@ -1,4 +1,4 @@
-import { widthOf } from '../../rules/markdown/width';
+import { widthOf } from '../../../rules/markdown/width';
 import { withoutMarks } from './markdownLinks';
 
 /** The width of an "o" in a table's heading, as a share of its size. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useFeedback } from '../../hooks/useFeedback';
-import { Button } from './Button';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { Button } from '../Button';
 import { Confirm } from './dialogs';
-import { Empty, Notice } from './Layout';
+import { Empty, Notice } from '../Layout';
 import { Screen } from './Screen';
 
 function statusOf({ failed, dirty, valid, record, restored, touched }) {

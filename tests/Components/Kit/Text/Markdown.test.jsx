@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
-import { fonts } from '../../../app/theme/type';
-import { Markdown } from '../../../app/Components/Kit/Markdown';
+import { fonts } from '../../../../app/theme/type';
+import { Markdown } from '../../../../app/Components/Kit/Text/Markdown';
 
 const show = (...lines) => render(<Markdown>{lines.join('\n')}</Markdown>);
 

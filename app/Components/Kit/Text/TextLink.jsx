@@ -1,5 +1,5 @@
-import { InlineButton } from '../../platform/ui/InlineButton';
-import { colors } from '../../theme/palette';
+import { InlineButton } from '../../../platform/ui/InlineButton';
+import { colors } from '../../../theme/palette';
 
 const LOOK = { color: colors.link, textDecorationLine: 'underline' };
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { createStore } from '../../app/store/createStore';
+import { createStore } from '../../../app/store/createStore';
 
 const HIDDEN = { isVisible: false, height: 0 };
 

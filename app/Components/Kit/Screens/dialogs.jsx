@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { reportError } from '../../services/errors';
-import { Button } from './Button';
-import { Field } from './Field';
-import { Icon } from './Icon';
-import { Inline } from './Layout';
+import { reportError } from '../../../services/errors';
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { Icon } from '../Icon';
+import { Inline } from '../Layout';
 import { Dialog, Sheet } from './Overlay';
-import { Tap } from './Tap';
-import { Txt } from './Txt';
+import { Tap } from '../Tap';
+import { Txt } from '../Txt';
 
 // Open these with `useFeedback().open(Confirm, props)`.
 

@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { announceLiveRegion } from '../../platform/announce';
+import { announceLiveRegion } from '../../../platform/announce';
 import { textOf } from './textOf';
-import { Txt } from './Txt';
+import { Txt } from '../Txt';
 
 /** Text that changes again within this time, as a count does while typing, is not spoken. */
 const STEADY_MS = 250;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Txt } from './Txt';
+import { Txt } from '../Txt';
 
 /** The `[label, text]` lines at the head of a card, such as a stat block's speed or a spell's range. `inline` ones share a line. */
 export const Facts = ({ lines, inline }) => (

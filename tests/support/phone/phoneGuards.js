@@ -1,7 +1,7 @@
 import { format } from 'node:util';
 import phoneStyles from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
 import { StyleSheet } from 'react-native';
-import { errorLog } from '../../app/platform/errorLog';
+import { errorLog } from '../../../app/platform/errorLog';
 
 /** Warnings that libraries print whatever the app does. */
 const THIRD_PARTY = [

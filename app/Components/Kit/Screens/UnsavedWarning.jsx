@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { useSingleton, useStore } from '../../hooks/useApp';
-import { createUnsavedWorkStore } from '../../store/unsavedWorkStore';
-import { Notice } from './Layout';
+import { useSingleton, useStore } from '../../../hooks/useApp';
+import { createUnsavedWorkStore } from '../../../store/unsavedWorkStore';
+import { Notice } from '../Layout';
 
 /** Stays on every screen while typed work has not reached the disk. */
 export function UnsavedWarning({ style }) {

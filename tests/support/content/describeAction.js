@@ -1,5 +1,5 @@
 // An action's data on one line, so that a test can set it beside the text that it came from.
-import { formatDice } from '../../app/rules/dice';
+import { formatDice } from '../../../app/rules/dice';
 
 const words = (...parts) => parts.filter(Boolean).join(' ');
 const amounts = (parts) =>

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { GAP } from '../../theme/metrics';
-import { colors } from '../../theme/palette';
+import { GAP } from '../../../theme/metrics';
+import { colors } from '../../../theme/palette';
 import { LinkedText, withoutMarks } from './markdownLinks';
 import { tableLayout } from './markdownTables';
 

@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSingleton, useStore } from '../../hooks/useApp';
-import { createOverlayStore } from '../../store/overlayStore';
-import { createToastStore } from '../../store/toastStore';
-import { GUTTER } from '../../theme/metrics';
-import { Notice } from './Layout';
+import { useSingleton, useStore } from '../../../hooks/useApp';
+import { createOverlayStore } from '../../../store/overlayStore';
+import { createToastStore } from '../../../store/toastStore';
+import { GUTTER } from '../../../theme/metrics';
+import { Notice } from '../Layout';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
