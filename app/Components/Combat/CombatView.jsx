@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFight, useFightCampaign, useFightState } from '../../hooks/useFight';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { turnOf, turnsOf } from '../../rules/combat/order/playOrder';
 import { Button, Empty, IconButton, Notice, Screen } from '../Kit';
 import { useQuickNote } from '../Notes/useQuickNote';
@@ -25,8 +26,8 @@ function HeaderButtons() {
   const end = useEnding();
   const quickNote = useQuickNote();
   const adding = useAdding();
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= 390;
+  const width = useTextWidth();
+  const roomy = width >= 390;
   return (
     <>
       <SearchButton inFight campaignId={campaignId} edition={edition} />
@@ -44,8 +45,8 @@ export function CombatView({ reorder }) {
   const failure = useFightState((state) => state.failure);
   const controls = usePadControls();
   const handlers = useCombatHandlers(controls, reorder);
-  const { width, fontScale } = useWindowDimensions();
-  const tablet = width / fontScale >= TABLET;
+  const width = useTextWidth();
+  const tablet = width >= TABLET;
 
   return (
     <Screen

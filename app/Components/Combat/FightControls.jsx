@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../hooks/useApp';
 import { useFight } from '../../hooks/useFight';
 import { useFightActions } from '../../hooks/useFightActions';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { everyEnemyIsDown } from '../../rules/combat/fight';
 import { rowName } from '../../rules/combat/mobs';
 import { canGoBack, canGoOn, upNext } from '../../rules/combat/turns';
@@ -51,8 +52,8 @@ function OpenPad({ controls }) {
 /** What is under the thumb: Next, or a pad. */
 export function FightControls({ controls, reorder }) {
   const padOpen = useStore(controls, () => Boolean(controls.get()));
-  const { width, fontScale } = useWindowDimensions();
-  const narrow = width / fontScale < 350;
+  const width = useTextWidth();
+  const narrow = width < 350;
   if (padOpen) return <OpenPad controls={controls} />;
   return (
     <View style={styles.footer}>

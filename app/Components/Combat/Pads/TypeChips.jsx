@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import { DAMAGE_TYPES } from '../../../rules/statblock/defences';
 import { capitalised } from '../../../rules/text';
 import { Chip, Chips, Sheet } from '../../Kit';
@@ -39,8 +40,8 @@ function TypeSheet({ chosen, close }) {
 /** The keypad's damage type: the common ones on one line, and all of them behind its last chip. */
 export function TypeChips({ chosen, controls }) {
   const { open } = useFeedback();
-  const { width, fontScale } = useWindowDimensions();
-  const shown = COMMON.slice(0, width / fontScale >= 380 ? 4 : width / fontScale >= 300 ? 3 : 1);
+  const width = useTextWidth();
+  const shown = COMMON.slice(0, width >= 380 ? 4 : width >= 300 ? 3 : 1);
   const other = shown.includes(chosen) ? null : chosen;
   async function chooseOther() {
     const choice = await open(TypeSheet, { chosen });

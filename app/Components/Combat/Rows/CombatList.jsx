@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSingleton, useStore } from '../../../hooks/useApp';
 import { useFight } from '../../../hooks/useFight';
 import { createHitsStore } from '../../../hooks/useFightActions';
 import { useCreatures } from '../../../hooks/useProposal';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import { chipText } from '../../../rules/combat/effects/words';
 import { workOutDamage } from '../../../rules/combat/hitPoints';
 import { leadersOf, rowOf, rowsOf } from '../../../rules/combat/mobs';
@@ -31,14 +32,14 @@ export function CombatList({ controls, handlers }) {
   const activeId = rowOf(fight, encounter.activeId)[0]?.id;
   const mobs = new Map(rowsOf(combatants).flatMap((row) => (row.length > 1 ? [[row[0].id, row]] : [])));
   const hits = useStore(useSingleton(createHitsStore));
-  const { width, fontScale } = useWindowDimensions();
+  const width = useTextWidth();
   const creatureOf = useCreatures();
   const isRead = rowOf(fight, activeId).some(creatureOf);
   const listProps = useReveal({ activeId, tick: encounter.tick, isRead }, rowOf(fight, pad?.openerId)[0]?.id);
 
   function drawRow({ item: combatant }) {
     const tick = combatant.id === activeId ? encounter.tick : undefined;
-    const narrow = width / fontScale < 350;
+    const narrow = width < 350;
     const members = mobs.get(combatant.id);
     if (members)
       return (

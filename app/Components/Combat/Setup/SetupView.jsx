@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useScreenBack } from '../../../hooks/useBack';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useEndedBefore, useFightCampaign, useFightState } from '../../../hooks/useFight';
 import { useFightActions } from '../../../hooks/useFightActions';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import { foesOf, isCharacter } from '../../../rules/combat/fight';
 import { rateEncounter } from '../../../rules/group/difficulty';
 import { creatureXps } from '../../../rules/group';
@@ -58,8 +59,8 @@ export function SetupView({ onDone }) {
   const pad = usePad(controls, fight);
   const campaign = useFightCampaign(fight?.encounter.id);
   const ended = useEndedBefore(fight?.encounter.id);
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= 380;
+  const width = useTextWidth();
+  const roomy = width >= 380;
   const empty = !fight?.combatants.length;
   useScreenBack(onDone);
 
