@@ -1,12 +1,10 @@
 import { checkCharacterState, characterValues } from '../../app/rules/party/characterForms';
-import { asCharacter } from '../../app/rules/combat/characters/state';
 import { checkManualEntry } from '../../app/rules/combat/entryForms';
 import { isStable } from '../../app/rules/combat/hitPoints';
 import { summarise } from '../../app/rules/combat/summary';
-import { describeHealth, longRested, needsRest, shortRested } from '../../app/rules/party';
+import { longRested, shortRested } from '../../app/rules/party';
 import { patch, put, remove } from '../../app/rules/records/changes';
 import { changeCharacter, restParty } from '../../app/services/parties';
-import { changeSettings } from '../../app/services/settings';
 import {
   addManualEntry,
   endFight,
@@ -15,40 +13,27 @@ import {
   switchToFight,
   undoEnd,
 } from '../../app/store/fightActions';
+import {
+  act,
+  app,
+  ariaId,
+  BEGIN,
+  fightWith,
+  health,
+  hurt,
+  inBoth,
+  onAria,
+  partyId,
+  record,
+  restart,
+  row,
+  startWithAria,
+  store,
+} from '../support/ariaFight';
 import { add } from '../support/builders';
-import { foe, hit, namesIn, opened } from '../support/fights';
-import { createTestApp } from '../support/testApp';
+import { foe, hit, namesIn } from '../support/fights';
 
-let app, store, partyId, ariaId;
-const row = (name = 'Aria') => store.fight().combatants.find((each) => each.name === name);
-const record = () => app.records.get('characters', ariaId);
-const health = () => [describeHealth(asCharacter(row())), describeHealth(record())];
-const inBoth = (text) => [text, text];
-const hurt = (amount, options) => hit(row().id, amount, options);
-const onAria = (type, rest) => ({ type, id: row().id, ids: [row().id], ...rest });
-const BEGIN = { type: 'beginCombat' };
-
-async function act(...commands) {
-  for (const command of commands) store.dispatch(command);
-  await store.idle();
-}
-
-/** Plays the open fight to its end, and resolves to its id. */
-async function fightWith(...commands) {
-  const { id } = store.fight().encounter;
-  await act(BEGIN, ...commands);
-  await endFight(app);
-  return id;
-}
-
-beforeEach(async () => {
-  app = await createTestApp();
-  store = await opened(app);
-  partyId = (await add(app, 'parties')).id;
-  ariaId = (await add(app, 'characters', { partyId })).id;
-  await startFight(app, { partyId });
-  await store.idle();
-});
+beforeEach(startWithAria);
 
 describe('a waiting setup follows the party', () => {
   test('in HP, which the next fight then takes from', async () => {
@@ -115,83 +100,6 @@ test('neither healing nor a rest raises the dead, unless the healing is said to'
   expect(health()).toEqual(inBoth('5 of 38 HP'));
 });
 
-test('exhaustion and a lowered maximum are kept, and each rest treats them by its rules', async () => {
-  const level = onAria('addCondition', { condition: 'Exhaustion' });
-  const passing = { ...level, duration: { kind: 'rounds', rounds: 2 } };
-  await fightWith(level, level, passing, onAria('editCombatant', { fields: { maxHp: 26 } }), hurt(10));
-  expect(health()).toEqual(inBoth('16 of 26 HP · Exhaustion 2 · Maximum lowered from 38'));
-  await restParty(app, partyId, (character) => shortRested(character, 99));
-  expect(health()).toEqual(inBoth('26 of 26 HP · Exhaustion 2 · Maximum lowered from 38'));
-  await restParty(app, partyId, (character) => longRested(character, { keepsLoweredMaximum: true }));
-  expect(health()).toEqual(inBoth('26 of 26 HP · Exhaustion 1 · Maximum lowered from 38'));
-  await restParty(app, partyId, longRested);
-  expect(health()).toEqual(inBoth('38 of 38 HP'));
-});
-
-describe('conditions', () => {
-  const give = (condition, duration) => onAria('addCondition', { condition, duration });
-  const rounds = (count) => ({ kind: 'rounds', rounds: count });
-
-  test('with no end carry on, and those of the moment end with the fight', async () => {
-    const passing = [
-      give('Prone'),
-      give('Bless'),
-      give('Blinded', rounds(10)),
-      give('Charmed', { kind: 'save' }),
-    ];
-    await fightWith(give('Poisoned'), give('Mummy rot'), ...passing);
-    await restParty(app, partyId, longRested);
-    expect(health()).toEqual(inBoth('38 of 38 HP · Mummy rot · Poisoned'));
-    expect(needsRest(record())).toBe(false);
-    await fightWith(onAria('removeCondition', { condition: 'Poisoned' }));
-    expect([row().conditions, record().lasting]).toEqual([
-      ['Mummy rot'],
-      [{ name: 'Mummy rot', untilRest: false }],
-    ]);
-  });
-
-  test('of an hour carry on until a long rest, and those of a day beyond it', async () => {
-    await fightWith(give('Poisoned', rounds(600)), give('Charmed', rounds(14_400)));
-    await fightWith();
-    expect(health()).toEqual(inBoth('38 of 38 HP · Charmed · Poisoned'));
-    await restParty(app, partyId, longRested);
-    expect(health()).toEqual(inBoth('38 of 38 HP · Charmed'));
-  });
-});
-
-describe('by the 2014 rules, Exhaustion 4', () => {
-  const level = (to) => onAria('setExhaustion', { level: to });
-  const rest = () => restParty(app, partyId, (character) => longRested(character, { edition: '2014' }));
-  beforeEach(() => changeSettings(app, { defaultEdition: '2014' }));
-
-  test('halves the maximum until rests bring it below 4', async () => {
-    await fightWith(level(5), hurt(4), onAria('healDamage', { amount: 30 }));
-    expect(health()).toEqual(inBoth('19 of 19 HP · Exhaustion 5 · Maximum halved'));
-    await rest();
-    expect(health()).toEqual(inBoth('19 of 19 HP · Exhaustion 4 · Maximum halved'));
-    await rest();
-    expect(health()).toEqual(inBoth('38 of 38 HP · Exhaustion 3'));
-  });
-
-  test('gives back the maximum and no HP when a passing level ends with the fight', async () => {
-    await fightWith(
-      level(3),
-      onAria('addCondition', { condition: 'Exhaustion', duration: { kind: 'save' } }),
-    );
-    expect(health()).toEqual(inBoth('19 of 38 HP · Exhaustion 3'));
-  });
-
-  test('does the same when it is set in the party, but not by the 2024 rules', async () => {
-    const set = (exhaustion, edition) =>
-      checkCharacterState(record(), { ...characterValues(record()), exhaustion }, edition).value;
-    expect(set(4, '2024')).toEqual({ exhaustion: 4 });
-    await changeCharacter(app, ariaId, set(4, '2014'));
-    expect(health()).toEqual(inBoth('19 of 19 HP · Exhaustion 4 · Maximum halved'));
-    await changeCharacter(app, ariaId, set(3, '2014'));
-    expect(health()).toEqual(inBoth('19 of 38 HP · Exhaustion 3'));
-  });
-});
-
 test('Polymorph’s temporary HP never reaches the party, even if its bearer is removed', async () => {
   await fightWith(onAria('takeForm', { shape: foe('Ape') }), hurt(3), onAria('removeCombatant'));
   expect(health()).toEqual(inBoth('38 of 38 HP'));
@@ -227,9 +135,9 @@ test('a setup from the first release keeps out whoever it left out, and takes in
     patch('encounters', encounter.id, { leftOut: [] }),
     put('combatants', { ...combatants[0], baseline: null }),
   ]);
-  app = await app.restart();
-  await add(app, 'characters', { partyId, name: 'Cael' });
-  store = await opened(app);
+  await restart(async () => {
+    await add(app, 'characters', { partyId, name: 'Cael' });
+  });
   await fightWith();
   expect(namesIn(store.fight()).sort()).toEqual(['Aria', 'Cael']);
 });
@@ -253,7 +161,7 @@ test.each([
   async (kept, expected) => {
     await act(BEGIN, hurt(29));
     await changeCharacter(app, ariaId, { currentHp: 30 });
-    store = await opened((app = await app.restart()));
+    await restart();
     await expect(endFight(app)).rejects.toThrow('Choose what to keep');
     await settleDispute(app, store.get().disputes[0], kept);
     await endFight(app);
