@@ -20,10 +20,10 @@ export const Stack = ({ grow, style, ...rest }) => (
 const LONG_TITLE = 24;
 
 /** A section's title and count, with its LinkButtons as children. */
-export function SectionHeader({ title, color, count, children }) {
+export function SectionHeader({ title, count, children }) {
   return (
     <View style={styles.section}>
-      <Txt kind="section" color={color} role="heading" style={title.length > LONG_TITLE && styles.longTitle}>
+      <Txt kind="section" role="heading" style={title.length > LONG_TITLE && styles.longTitle}>
         {title}
       </Txt>
       <Txt kind="small" color="muted" style={styles.count}>

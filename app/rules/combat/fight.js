@@ -4,7 +4,7 @@ import { changedKeys } from '../equal';
 
 export const findIn = (fight, id) => fight.combatants.find((combatant) => combatant.id === id);
 
-export const placeOf = (fight, id) => fight.combatants.findIndex((combatant) => combatant.id === id);
+const placeOf = (fight, id) => fight.combatants.findIndex((combatant) => combatant.id === id);
 
 export const activeOf = (fight) => findIn(fight, fight.encounter.activeId);
 

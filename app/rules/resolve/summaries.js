@@ -6,10 +6,9 @@ import { capitalised, dotted, signed } from '../text';
 
 export const withMinus = (number) => String(number).replace('-', '−');
 
-export const saveName = ({ abilities, dc }) =>
-  `${dc ? `DC ${dc} ` : ''}${abilities.map(capitalised).join(' or ')}`;
+const saveName = ({ abilities, dc }) => `${dc ? `DC ${dc} ` : ''}${abilities.map(capitalised).join(' or ')}`;
 
-export const partsText = (parts) =>
+const partsText = (parts) =>
   parts.map(({ dice, type }) => [formatDice(dice), type].filter(Boolean).join(' ')).join(' + ');
 
 export const routineText = ({ uses, when }) =>

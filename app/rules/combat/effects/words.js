@@ -6,7 +6,7 @@ import { isStillToAct } from '../order/playOrder';
 export const effectName = ({ name, conditions }) => name || conditions.join(' and ');
 
 /** "DC 14 Wis save", with whichever of the two is known. */
-export const saveName = ({ ability, dc }) =>
+const saveName = ({ ability, dc }) =>
   [dc && `DC ${dc}`, ability && capitalised(ability), 'save'].filter(Boolean).join(' ');
 
 const whenSaved = ({ at = 'end', once, onDamage }) =>
