@@ -2,7 +2,7 @@
 import { formHasOwnHp } from '../edition';
 import { pick } from '../equal';
 import { isIncapacitated } from './conditions';
-import { canConcentrate, concentrationOf, isOrphaned, startConcentration } from './effects';
+import { canConcentrate, concentrationOf, isOrphaned, startConcentration, withEffects } from './effects';
 import { changeEach, changeOne, findIn } from './fight';
 import { leaveMob } from './mobs';
 
@@ -65,7 +65,11 @@ export function takeForm(fight, { id, shape, wildShape, byId = null }) {
   const cast = byId ? concentratingOnForm(fight, byId) : fight;
   const tie = { byId, tiedTo: byId && concentrationOf(findIn(cast, byId)).id };
   return changeOne(leaveMob(cast, { id }), id, (combatant) => {
-    const own = reverted(combatant);
+    // The form stands for the spell, whose own tag would outlast it.
+    const others = combatant.effects.filter(
+      (effect) => !byId || effect.byId !== byId || effect.tiedTo !== tie.tiedTo,
+    );
+    const own = withEffects(reverted(combatant), others);
     const kind = formHasOwnHp(fight.encounter.edition) ? 'pool' : wildShape ? 'wild shape' : 'polymorph';
     const form = {
       ...pick(shape, ['name', 'sourceType', 'sourceId', 'card']),
