@@ -1,7 +1,6 @@
 import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { describeDelete } from '../../rules/campaigns';
-import { RESTORABLE } from '../../rules/history/wording';
 import { isSample } from '../../rules/sample';
 import { deleteCampaign, renameCampaign, unfinishedIn } from '../../services/campaigns';
 import { summariseCampaign } from '../../services/campaigns/campaignSummary';
@@ -36,7 +35,8 @@ export function useCampaignActions() {
 
   /** It asks first once the user has put anything into it. */
   async function removeSample(id, asks = isSampleChanged(app, id)) {
-    const text = `Its party, groups, boss, notes and fights go with it, and so do your changes to them. ${RESTORABLE}`;
+    const text =
+      'Its party, groups, boss, notes and fights go with it, and so do your changes to them. Each stays in Recently deleted, in Settings.';
     if (
       asks &&
       !(await open(Confirm, { title: 'Remove the sample?', text, confirm: 'Remove', danger: true }))

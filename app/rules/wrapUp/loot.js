@@ -6,6 +6,7 @@ import { countedAs, pluralOf } from '../plural';
 import { fold, readInteger } from '../text';
 
 const GOLD = /^(\d[\d,]{0,10})\s*(?:gp|gold(?: pieces?| coins?)?)$/i;
+const HOLDS = /^(.+?) (?:with|of|holding|containing) (\d.*)$/i;
 const COUNT_BEFORE = /^(?:(\d{1,4})\s*[×x]?\s+|(?:an?|the)\s+)(.+)$/i;
 /** What follows a colon or a dash, or stands in brackets, is the game master's remark. */
 const REMARK = /\s*(?::|\s[-–—]\s|—).*$|\s*\([^)]*\)/g;
@@ -41,6 +42,9 @@ function readLine(line, findItem) {
     undefined,
   );
   if (known) return [known];
+  const [, container, contents] = HOLDS.exec(open) ?? [];
+  if (container && GOLD.test(contents))
+    return [...readLine(container, findItem), ...readLine(contents, findItem)];
   const pieces = open.split(/[,;]\s+(?:and\s+)?/);
   const isList = pieces.some((piece) => recognise(piece, findItem));
   return (isList ? pieces : [open])

@@ -76,7 +76,7 @@ export const GROUPS = [
     entries: [{ monsterId: srd('zombie'), qty: 4, round: 3 }],
     inLair: true,
     tactics:
-      'He opens with Toll. On the lair’s turn the water rises a step: the lowest floor is difficult ground.',
+      'He opens with Toll. After each round the water rises a step: the lowest floor is difficult ground.',
     gold: 150,
   },
   { name: 'Rats in the net loft', entries: [{ monsterId: srd('giant-rat'), qty: 6 }], played: true },

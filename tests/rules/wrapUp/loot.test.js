@@ -15,6 +15,7 @@ test.each([
   ['2x Potion of Healing (Greater): in the well', [0, 'item: 2 Potions of Healing (Greater)']],
   ['1,200 gp\n30 gold pieces\n50 sp', [1230, '50 sp']],
   ['50 gp, a Potion of Healing, and a map', [50, 'item: Potion of Healing', 'a map']],
+  ['A chest with 200 gp\nA ruby worth 50 gp', [200, 'A chest', 'A ruby worth 50 gp']],
   ['A comb, bent and rusty', [0, 'A comb, bent and rusty']],
   ['A ring (cursed)\nA map: it is forged\nA key - opens the vault', [0, 'A ring', 'A map', 'A key']],
   ['A mask\n\nSecret: the mask is alive', [0, 'A mask']],
