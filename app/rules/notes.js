@@ -50,3 +50,13 @@ export function withoutParagraph(text, paragraph) {
   const [before, after] = [text.slice(0, at).trimEnd(), text.slice(at + paragraph.length).trimStart()];
   return after ? withParagraph(before, after) : before;
 }
+
+/** Adds a paragraph. Its lines that revise one in the text, as `{ from, to }`, go where that stood. */
+export function withRevised(text, addition, revised) {
+  let [result, rest] = [text, addition];
+  for (const { from, to } of revised.filter((line) => text.includes(line.from))) {
+    result = result.replace(from, () => to);
+    rest = rest.replace(rest.includes(`${to}\n`) ? `${to}\n` : to, '');
+  }
+  return isBlank(rest) ? result : withParagraph(result, rest);
+}

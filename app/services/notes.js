@@ -1,12 +1,5 @@
 import { dayOf, nightOf } from '../rules/dates';
-import {
-  newestFirst,
-  newestOn,
-  nextTitle,
-  NOTE_SECTIONS,
-  withoutParagraph,
-  withParagraph,
-} from '../rules/notes';
+import { newestFirst, newestOn, nextTitle, NOTE_SECTIONS, withParagraph, withRevised } from '../rules/notes';
 import { patch, remove, save } from '../rules/records/changes';
 import { patchWithDraft } from '../rules/records/drafts';
 import { stampRemoval } from './links';
@@ -31,11 +24,11 @@ export async function loadTonight({ records }, campaignId) {
 
 /**
  * For a commit's plan: the changes that add a paragraph to the key events of tonight's note, making one if need be.
- * `npc` is a name to list in it too, `at` picks an earlier night, and `outdated` lines make way for it.
+ * `npc` is a name to list in it too, `at` picks an earlier night, and `revised` is as for `withRevised`.
  */
-export function tonightChanges(app, campaignId, text, { npc, at = app.now(), outdated = [] } = {}) {
+export function tonightChanges(app, campaignId, text, { npc, at = app.now(), revised = [] } = {}) {
   const added = ({ keyEvents, npcs }) => ({
-    keyEvents: withParagraph(outdated.reduce(withoutParagraph, keyEvents), text),
+    keyEvents: withRevised(keyEvents, text, revised),
     ...(npc && { npcs: withParagraph(npcs, npc) }),
   });
   const note = tonightsNote(app, campaignId, at);

@@ -141,7 +141,9 @@ export async function wrapUp(app, { campaignId, at, party }, rewards) {
   const { records } = app;
   await (campaignId ? loadTonight(app, campaignId) : records.flush());
   return records.commit(() => {
-    const outdated = rewards.summaries.flatMap(({ encounter }) => encounter.noted || []);
+    const revised = rewards.summaries
+      .filter(({ encounter }) => encounter.noted)
+      .map((summary) => ({ from: summary.encounter.noted, to: summaryText(summary) }));
     const purse = records.get('parties', party?.id);
     const gold = rewards.gold > 0 && { gold: Math.min(LIMITS.gold, (purse?.gold ?? 0) + rewards.gold) };
     return [
@@ -153,7 +155,7 @@ export async function wrapUp(app, { campaignId, at, party }, rewards) {
       ...(campaignId
         ? [
             ...holderChanges(app, campaignId, rewards.things),
-            ...tonightChanges(app, campaignId, rewards.text, { at, outdated }),
+            ...tonightChanges(app, campaignId, rewards.text, { at, revised }),
           ]
         : []),
     ];

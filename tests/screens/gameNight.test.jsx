@@ -134,3 +134,11 @@ test('loot that is added while wrapping up is handed out, and Undo returns to th
   expect(holders()).toEqual([]);
   expect(control('Borin gets Bag of Holding')).toBeChecked();
 });
+
+test('a wrap-up that was opened too soon takes in the fight once it ends', async () => {
+  await shown();
+  await press('Frost Crown', `Run ${AMBUSH}`, 'Begin combat', 'Campaigns', 'Wrap up');
+  shows(/^Not counted until it ends/);
+  await press('Combat', 'End', 'Campaigns');
+  expect(await screen.findByText('4 Goblins')).toBeOnTheScreen();
+});

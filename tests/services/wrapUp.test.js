@@ -130,7 +130,9 @@ test('nothing is given twice, by a second sheet or by a fight that was reopened'
     gold: 120,
     holders: ['The party ×3'],
   });
-  expect(held(app, world).notes[0].match(/Defeated: .*/g)).toEqual(['Defeated: 3 Goblins.']);
+  expect(held(app, world).notes[0]).toMatch(
+    /^.*Defeated: 3 Goblins\.\n50 XP each\. Loot: .*\n\n25 XP each\.$/,
+  );
 });
 
 test('a fight that is wrapped up the next week goes in the note of its own night', async () => {
