@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useDeferredValue, useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '../../theme/metrics';
 
 const Gap = () => <View style={styles.gap} />;
@@ -8,8 +8,7 @@ const byId = (row) => row.id;
 const STAY_AT_TOP = { disabled: true };
 /** How far past the screen rows are kept ready. It is FlashList's default on a phone, and half that in a browser. */
 const DRAW_DISTANCE = 250;
-/** The least room that a row takes, and that a screen's header, search field and tabs take. */
-const [LEAST_ROW, LEAST_AROUND] = [56, 200];
+const LEAST_ROW_HEIGHT = 56;
 
 /** The `overrideProps` of a List of short rows, which then fills its first screen in fewer layouts. */
 export const SHORT_ROWS = { initialDrawBatchSize: 10 };
@@ -36,10 +35,8 @@ export function List({ ref, topKey, renderItem, ...props }) {
     shownKey.current = topKey;
   }, [topKey]);
   const isNew = useDeferredValue(topKey) !== topKey;
-  const screenful = (useWindowDimensions().height - LEAST_AROUND) / LEAST_ROW;
-  const renderHoldable = (info) => (
-    <Holdable held={isNew && info.index > screenful}>{renderItem(info)}</Holdable>
-  );
+  const isBelow = ({ index }) => index * LEAST_ROW_HEIGHT >= list.current.getWindowSize().height;
+  const renderHoldable = (info) => <Holdable held={isNew && isBelow(info)}>{renderItem(info)}</Holdable>;
   return (
     <FlashList
       ref={list}
