@@ -1,8 +1,5 @@
-import { WellList } from '../Kit';
+import { byPlace, WellList } from '../Kit';
 import { ListLine, useFolding } from './ListLine';
-
-/** A search then puts new words in the same views, which stay in reading order. */
-const byPlace = (_, index) => String(index);
 
 /** The list of found `lines`. `describe` is that of each EntryRow, and `topKey` that of a List. */
 export function Results({ lines, topKey, header, empty, describe }) {

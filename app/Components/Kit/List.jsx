@@ -10,6 +10,9 @@ const STAY_AT_TOP = { disabled: true };
 const DRAW_DISTANCE = 250;
 const LEAST_ROW_HEIGHT = 56;
 
+/** The `keyExtractor` of search results. A search then puts new words in the same views, which stay in reading order. */
+export const byPlace = (_, index) => String(index);
+
 /** The `overrideProps` of a List of short rows, which then fills its first screen in fewer layouts. */
 export const SHORT_ROWS = { initialDrawBatchSize: 10 };
 

@@ -10,7 +10,7 @@ export { Frame } from './Frame';
 export { Icon } from './Icon';
 export { Later } from './Later';
 export { Empty, Inline, Notice, SectionHeader, Stack } from './Layout';
-export { List, SHORT_ROWS } from './List';
+export { byPlace, List, SHORT_ROWS } from './List';
 export { LiveText, LiveView } from './Text/Live';
 export { Medallion } from './Medallion';
 export { markedText } from './Text/markedText';

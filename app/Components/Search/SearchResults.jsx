@@ -1,6 +1,6 @@
-import { useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { useDeferredValue } from 'react';
 import { useSearchEverything } from '../../hooks/library/useSearchEverything';
-import { Empty, LiveText, Scroll } from '../Kit';
+import { byPlace, Empty, List, LiveText, Scroll } from '../Kit';
 import { NO_MATCH } from '../Records/SearchSheet';
 import { CatalogueSection, RecordSection, RuleSection } from './sections';
 
@@ -22,27 +22,33 @@ function summaryOf(sections, loading) {
 export function SearchResults({ text, campaignId, edition, inFight, children }) {
   const query = useDeferredValue(text).trim();
   const { sections, loading } = useSearchEverything(query, campaignId, edition);
-  const scroll = useRef(null);
-  useLayoutEffect(() => {
-    scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [query]);
+  if (!query) return <Scroll keyboardDismissMode="on-drag">{children}</Scroll>;
 
   const most = Math.max(LEAST_ROWS, Math.floor(ROWS / sections.length));
-  const summary = query ? summaryOf(sections, loading) : null;
+  const summary = summaryOf(sections, loading);
   const shared = { most, query, campaignId, edition, inFight };
+
+  function drawSection({ item: section }) {
+    const Section = SECTIONS[section.type] ?? CatalogueSection;
+    return <Section key={section.id} section={section} {...shared} />;
+  }
+
+  // A List, because each campaign has a section.
   return (
-    <Scroll ref={scroll} keyboardDismissMode="on-drag">
-      {query ? null : children}
-      {summary ? (
-        <LiveText kind="small" color="muted">
-          {summary}
-        </LiveText>
-      ) : null}
-      {query && !loading && sections.length === 0 ? <Empty {...NO_MATCH} /> : null}
-      {sections.map((section) => {
-        const Section = SECTIONS[section.type] ?? CatalogueSection;
-        return <Section key={section.id} section={section} {...shared} />;
-      })}
-    </Scroll>
+    <List
+      data={sections}
+      topKey={query}
+      keyExtractor={byPlace}
+      renderItem={drawSection}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        summary ? (
+          <LiveText kind="small" color="muted">
+            {summary}
+          </LiveText>
+        ) : null
+      }
+      ListEmptyComponent={loading ? null : <Empty {...NO_MATCH} />}
+    />
   );
 }

@@ -8,7 +8,7 @@ import { foldedLines, ListLine, useFolding } from '../Browse/ListLine';
 import { MatchRow } from '../Campaigns/MatchRow';
 import { useEntryActions } from '../Campaigns/useEntryActions';
 import { itemRowLook } from '../Items/itemLook';
-import { LinkButton, SectionHeader, Well } from '../Kit';
+import { LinkButton, SectionHeader, Stack, Well } from '../Kit';
 import { spellRowLook } from '../Spells/spellLook';
 import { AddMonsterAction } from './AddMonsterAction';
 import { RuleRow } from './RuleRow';
@@ -22,7 +22,7 @@ const CATALOGUES = {
 };
 
 const Section = ({ title, count, most, onAll, children }) => (
-  <>
+  <Stack>
     <SectionHeader title={title}>
       {count > most ? (
         <LinkButton
@@ -34,7 +34,7 @@ const Section = ({ title, count, most, onAll, children }) => (
       ) : null}
     </SectionHeader>
     <Well>{children}</Well>
-  </>
+  </Stack>
 );
 
 export function CatalogueSection({
