@@ -1,3 +1,4 @@
+import { LIST_MARK } from '../markdown/lines';
 import { fold } from '../text';
 
 const LEAD = 24;
@@ -33,12 +34,13 @@ const placesOf = (folded, words) =>
     .sort((a, b) => a[0] - b[0]);
 
 /**
- * The line that holds the most of these folded words, shortened to the part that matters,
+ * The line that holds the most of these folded words, without its bullet and shortened to the part that matters,
  * as `{ text, hit }` pieces. Undefined if no line holds any.
  */
 export function matchingLine(lines, words) {
   let best = { places: [] };
-  for (const line of lines) {
+  for (const whole of lines) {
+    const line = whole.replace(LIST_MARK, '');
     const places = placesOf(fold(line), words);
     if (places.length > best.places.length) best = { line, places };
     if (places.length === words.length) break;

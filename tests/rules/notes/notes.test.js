@@ -119,6 +119,10 @@ describe('the matching line', () => {
     expect(shown(['nothing'], 'shard')).toBeUndefined();
   });
 
+  test('is shown without its bullet', () => {
+    expect(shown(['- The shard'], 'shard')).toBe('The [shard]');
+  });
+
   test('holds the match, however deep in a line of any characters', () => {
     const filler = fc.string({
       unit: fc.constantFrom('a', ' ', 'é', 'e\u0301', '’', '😀', '한'),

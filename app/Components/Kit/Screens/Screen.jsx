@@ -12,8 +12,12 @@ import { Txt } from '../Txt';
 import { UnsavedWarning } from './UnsavedWarning';
 import { useHeight } from './useHeight';
 
-/** A title longer than this is set smaller, on two lines. A small phone has less room between Back and the actions. */
-const LONG_TITLE = { usual: 16, squeezed: 13 };
+/** A longer title is set smaller. `squeezed` is for a small phone's header with both Back and actions. */
+function titleKind({ length }, squeezed) {
+  const room = squeezed ? 13 : 16;
+  if (length <= room) return 'title';
+  return length <= room * 1.3 ? 'heading' : 'name';
+}
 
 /** The night sky behind everything, with a column that is clear of the notch. */
 export function Backdrop({ wide, children }) {
@@ -65,7 +69,7 @@ export function Screen({
   const [pushed] = useState(() => navigation.getState().routes[0].key !== key);
   const [footerHeight, measureFooter] = useHeight();
   const squeezed = useContext(ScaleContext) < 1 && pushed && Boolean(actions);
-  const long = title?.length > LONG_TITLE[squeezed ? 'squeezed' : 'usual'];
+  const kind = titleKind(title ?? '', squeezed);
   return (
     <Backdrop wide={wide}>
       <View style={[styles.header, pushed && styles.pushed]}>
@@ -74,9 +78,9 @@ export function Screen({
         ) : null}
         <View style={styles.titles}>
           <Txt
-            kind={long ? 'name' : 'title'}
+            kind={kind}
             role="heading"
-            lines={long || !subtitle ? 2 : 1}
+            lines={kind !== 'title' || !subtitle ? 2 : 1}
             maxFontSizeMultiplier={DISPLAY_GROWTH}
           >
             {title}
