@@ -11,14 +11,14 @@ test.beforeEach(({ app }) => seed(app, worldOf(SHORT)));
 test('a blanked summary comes back from History, or from a snapshot, until both are erased', async ({
   app,
 }) => {
-  await app.tap(campaign, note);
+  await app.tap(campaign, note, 'Edit');
   await app.fill({ Summary: STORY });
   await openSettings(app);
   await app.tap('Snapshots', 'Take a snapshot now');
   await app.button(/^Taken by you/).waitFor();
   await app.restart();
 
-  await app.tap(campaign, note);
+  await app.tap(campaign, note, 'Edit');
   await app.fill({ Summary: 'The company crossed at night' });
   await app.tap('History', 'Restore the summary', 'Back');
   await expect(app.field('Summary')).toHaveValue(STORY);
@@ -59,6 +59,7 @@ test('two taps on a bin lose nobody, and a deleted boss returns to its group aft
   await app.tap('Recently deleted', `Restore ${boss}`);
   await expect(app.text('Nothing here')).toBeVisible();
   await app.tab('Campaigns');
-  await app.tap(campaign, group);
+  // The plans link to the group too, by the same name.
+  await app.tap(campaign, page.getByTestId(group));
   await expect(app.button(`Fewer ${boss}`)).toBeVisible();
 });
