@@ -61,7 +61,7 @@ export function SuggestSheet({ lines, against, close }) {
 
   const footer = (
     <>
-      <LiveText kind={name ? 'name' : 'body'} color={name ? 'gold' : 'muted'} lines={3}>
+      <LiveText kind={name ? 'name' : 'body'} color={name ? 'gold' : 'muted'}>
         {name ?? `Nothing fits. ${hint}`}
       </LiveText>
       <DifficultyLine assessment={assessment} />

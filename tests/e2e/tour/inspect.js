@@ -5,7 +5,12 @@ import { LONG } from './world';
 const channels = buttons.primary.face[1].match(/\w\w/g).map((pair) => parseInt(pair, 16));
 const GOLD = `rgb(${channels.join(', ')})`;
 /** Very long names, and previews that open on the whole text. */
-const MAY_BE_CUT = [...Object.values(LONG), 'Next session · from', 'Flammable objects', 'Gannet carries it'];
+const MAY_BE_CUT = [
+  ...Object.values(LONG),
+  'Next session · from',
+  'objects in the area',
+  'Gannet carries it',
+];
 
 /** Runs in the page. A fading damage number has too little contrast for axe. */
 const isStill = () => document.getAnimations().length === 0;

@@ -166,6 +166,7 @@ export const ROUTES = {
   async 'tools and settings'(app, visit) {
     await app.tab('Tools');
     await visit('tools');
+    await f.loadDice(app, 100);
     await visit('crit tables', 'Crit tables', 'Roll for me');
     await visit('dice', 'Back', 'Dice', '8', 'd6', 'Roll');
     await visit('reference', 'Back', 'Reference', 'Conditions');
