@@ -66,6 +66,8 @@ const tasks = {
     tool('playwright', 'test', '--config', 'scripts/bench/config.mjs', ...args);
   },
   screenshots() {
+    // The picture is committed, so it shows only content that is in the repository.
+    process.env.CONTENT = 'starter';
     buildWeb();
     tool('playwright', 'test', '--config', 'scripts/screenshots/config.mjs');
   },
