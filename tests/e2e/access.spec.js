@@ -33,7 +33,9 @@ test('each change of turn is announced, by Undo too', async ({ app, page }) => {
 test('buttons do what a drag and a swipe do', async ({ app }) => {
   await app.tap('More for Salt Road', 'Delete', 'Delete');
   await expect(app.button('Salt Road')).toHaveCount(0);
-  await app.tap(campaign, `Run ${boss}`, boss, 'Move up', 'Move up', 'Close');
+  await app.tap(campaign, `Run ${boss}`);
+  await app.button('Begin combat').waitFor();
+  await app.tap(boss, 'Move up', 'Move up', 'Close');
   await f.expectOrder(app, ['Aria', 'Borin', boss, 'Cael', 'Dara']);
 });
 

@@ -84,6 +84,7 @@ test('in a fight of fifty the active row is always in view, also after a restart
   await app.tap('Begin combat');
   const expectInView = () => expect(app.button(/^Use /).last()).toBeInViewport({ ratio: 1 });
   const expectFewDrawn = async () => expect(await app.button(/^HP of /).count()).toBeLessThan(35);
+  await app.unhurried(app.button('Next'));
   for (let turn = 1; turn <= 50; turn += 1) {
     await app.button('Next').tap();
     if (turn % 7 === 0) await expectInView();

@@ -19,7 +19,7 @@ test('four characters, a dragon and 20 zombies are six rows, and the answer is r
   }
   await app.tap('End');
   await app.tab('Campaigns');
-  await app.tap('Run Ambush');
+  await app.tap(/^1 played/, 'Run Ambush');
   await expect(app.button(f.initiativeOf('Zombie ×20'))).toBeAttached();
 });
 
