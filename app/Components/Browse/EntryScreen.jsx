@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useRecordStore } from '../../hooks/useRecords';
 import { sourceOf } from '../../services/browse';
-import { Badge, Empty, Screen, Toggle } from '../Kit';
+import { Badge, Empty, Inline, Screen, Toggle } from '../Kit';
 import { EditionChoice } from '../Settings/EditionChoice';
 import { soleEdition } from './EntryRow';
 
@@ -38,20 +38,14 @@ export function EntryScreen({ entry, title, missing, actions, footer, children }
       </Screen>
     );
   }
-  const badge = soleEdition(row) ? <Badge text={`${row.edition} only`} /> : null;
   return (
-    <Screen
-      title={title}
-      subtitle={book}
-      actions={
-        <>
-          {badge}
-          {actions}
-        </>
-      }
-      footer={footer}
-    >
+    <Screen title={title} subtitle={book} actions={actions} footer={footer}>
       {row.counterpartId ? <EditionSwitch entry={entry} /> : null}
+      {soleEdition(row) ? (
+        <Inline>
+          <Badge text={`${row.edition} only`} />
+        </Inline>
+      ) : null}
       {children}
     </Screen>
   );

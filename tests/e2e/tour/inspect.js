@@ -89,11 +89,20 @@ function lookFaults({ gold, mayBeCut }) {
 async function accessFaults(page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(async () => {
-    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    const { violations } = await window.axe.run({ resultTypes: ['violations'], elementRef: true });
+    // axe reads only the words that show, so a row that is half scrolled away seems to have the wrong name.
+    function isWhole(element) {
+      const { x, width, top, bottom } = element.getBoundingClientRect();
+      return [top + 2, bottom - 2].every((y) =>
+        element.contains(document.elementFromPoint(x + width / 2, y)),
+      );
+    }
     return violations
       .filter(({ impact }) => ['serious', 'critical'].includes(impact))
       .flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html.replace(/ class=".*?"/g, '').slice(0, 200)}`),
+        nodes
+          .filter(({ element }) => id !== 'label-content-name-mismatch' || isWhole(element))
+          .map(({ html }) => `${id}: ${html.replace(/ class=".*?"/g, '').slice(0, 200)}`),
       );
   });
 }
