@@ -22,6 +22,16 @@ const BOLD_THEN_PLAIN = /\*\*(.+?)\*\* ([^*]+)/g;
 const reaction = (trigger) => ({ castingTime: `1 reaction, ${trigger}` });
 const SPLIT_OF = [/\bo f\b/g, 'of'];
 
+/** Both sources have this spell as if translated twice. */
+const HOLD_MONSTER = [
+  [/make a saving throw of Wisdom/i, 'succeed on a Wisdom saving throw'],
+  ['each round', 'each of its turns'],
+  [/a new saving throw of Wisdom\. If successful/i, 'another Wisdom saving throw. On a success'],
+  ['a level 6 or higher location', 'a spell slot of 6th level or higher'],
+  ['level of location beyond the fifth', 'slot level above 5th'],
+  SPLIT_OF,
+];
+
 /** Class lists that Open5e and the starter both have wrong. */
 const SRD_2014 = {
   'srd-2014:arcane-eye': { classes: ['Wizard'] },
@@ -52,14 +62,7 @@ export const SPELL_CORRECTIONS = {
   'srd-2014:disguise-self': words(['apperance', 'appearance']),
   'srd-2014:divine-word': words([/(\d) ?hp\b/g, '$1 hit points']),
   'srd-2014:fire-shield': words([/a (bright light )\1/, '$1']),
-  'srd-2014:hold-monster': words(
-    [/make a saving throw of Wisdom/i, 'succeed on a Wisdom saving throw'],
-    ['each round', 'each of its turns'],
-    [/a new saving throw of Wisdom\. If successful/i, 'another Wisdom saving throw. On a success'],
-    ['a level 6 or higher location', 'a spell slot of 6th level or higher'],
-    ['level of location beyond the fifth', 'slot level above 5th'],
-    SPLIT_OF,
-  ),
+  'srd-2014:hold-monster': words(...HOLD_MONSTER),
   'srd-2014:mirror-image': words([/(roll a d20 to determine )\1/, '$1']),
   'srd-2014:plane-shift': { classes: ['Cleric', 'Druid', 'Sorcerer', 'Warlock', 'Wizard'] },
   'srd-2014:reincarnate': words(['d 100', 'd100'], [/\*\*01-04.*/, inRows('d100; Race', BOLD_THEN_PLAIN)]),
@@ -110,7 +113,7 @@ export const STARTER_SPELL_CORRECTIONS = {
   'srd-2014:find-familiar': words(['action modifier', 'attack modifier']),
   'srd-2014:glyph-of-warding': { duration: 'Until dispelled or triggered' },
   'srd-2014:hellish-rebuke': reaction('on being damaged by a creature that you can see within 60 feet'),
-  'srd-2014:hold-monster': words(['and reach', 'within range']),
+  'srd-2014:hold-monster': words(['and reach', 'within range'], ...HOLD_MONSTER),
   'srd-2014:meld-into-stone': { classes: ['Cleric', 'Druid'] },
   'srd-2014:moonbeam': words(['1dl0', '1d10']),
   'srd-2014:shield': reaction('on being hit by an attack or targeted by magic missile'),
