@@ -28,7 +28,9 @@ test('a finger that slides away presses nothing', async ({ app, page }) => {
 });
 
 test('holding an initiative reorders the fight, and opens no pad', async ({ app }) => {
-  await f.slide(app, await f.centreOf(app.button(f.initiativeOf('Aria'))), {});
+  const initiative = app.button(f.initiativeOf('Aria'));
+  await initiative.scrollIntoViewIfNeeded();
+  await f.slide(app, await f.centreOf(initiative), {});
   await expect(app.heading('Turn order')).toBeVisible();
   await expect(app.button('Close the pad')).toBeHidden();
 });

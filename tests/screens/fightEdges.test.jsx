@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { deleteFight, startFight } from '../../app/store/fightActions';
+import { createFightStore } from '../../app/store/fightStore';
 import { add } from '../support/builders';
 import { begun, foe, hero, opened } from '../support/fights';
 import { fill, press, renderApp, settle } from '../support/renderApp';
@@ -170,4 +171,15 @@ describe('with a campaign’s party', () => {
     expect(app.records.get('characters', aria.id).currentHp).toBe(12);
     expect(stored().find(({ name }) => name === 'Borin').ac).toBe(19);
   });
+});
+
+test('a sheet offers no roll once its combatant has left the fight', async () => {
+  const app = await showFight();
+  const store = app.singleton(createFightStore);
+  await press('Add monster', /^Goblin Warrior, /, 'Add 1', 'Goblin Warrior');
+  const rolls = () => screen.queryAllByLabelText(/^Roll .* for /);
+  await waitFor(() => expect(rolls()).not.toEqual([]));
+  const { id } = store.fight().combatants.find(({ name }) => name === 'Goblin Warrior');
+  await act(async () => void store.dispatch({ type: 'removeCombatant', id }));
+  expect(rolls()).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { foe, namesIn, opened } from '../support/fights';
-import { switchToFight } from '../support/fightScreen';
+import { showFight } from '../support/fightScreen';
 import { control, press } from '../support/renderApp';
 
 const scrollerOf = (list) => screen.UNSAFE_getByType(list).findByType(ScrollView);
@@ -12,7 +12,7 @@ test.each([
   ['scrolling takes the touch', () => fireEvent(scrollerOf(DraggableFlatList), 'scrollBeginDrag', {})],
   ['the finger is already up', () => fireEvent.press(control('Drag Goblin'))],
 ])('a lifted row settles where it was when %s', async (_, interrupt) => {
-  const store = await opened(await switchToFight([]));
+  const store = await opened(await showFight([]));
   const order = namesIn(store.fight());
   const scrolls = () => scrollerOf(DraggableFlatList).props.scrollEnabled;
   for (let attempt = 0; attempt < 2; attempt += 1) {
@@ -30,7 +30,7 @@ test.each([
 test('a fight of 100 draws only the rows near the screen, and follows the turn to the far end', async () => {
   const horde = Array.from({ length: 100 }, (_, at) => foe(`Rat ${at + 1}`, 99 - at));
   const wholeRound = horde.map(() => ({ type: 'nextTurn' }));
-  await switchToFight([{ type: 'beginCombat' }, ...wholeRound], horde);
+  await showFight([{ type: 'beginCombat' }, ...wholeRound], horde);
   expect(screen.getAllByLabelText(/^HP of /).length).toBeLessThan(50);
   expect(screen.queryByLabelText(/^HP of Rat 100:/)).toBeNull();
 

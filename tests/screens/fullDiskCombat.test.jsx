@@ -1,5 +1,5 @@
 import { createFightStore } from '../../app/store/fightStore';
-import { switchToFight } from '../support/fightScreen';
+import { showFight } from '../support/fightScreen';
 import { hit } from '../support/fights';
 import { expectRefused } from '../support/fullDisk';
 import { perform, press } from '../support/renderApp';
@@ -57,7 +57,7 @@ const ACTIONS = {
 test.each(Object.entries(ACTIONS))(
   'on a full disk, %s says so, and the fight is as it was saved',
   async (_, [commands, ...steps]) => {
-    const app = await switchToFight(commands);
+    const app = await showFight(commands);
     const { fight } = app.singleton(createFightStore);
     await perform(steps.slice(0, -1));
     const saved = fight();

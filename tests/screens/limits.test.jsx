@@ -3,7 +3,7 @@ import { LIMITS } from '../../app/rules/limits';
 import { grouped } from '../../app/rules/text';
 import { createFightStore } from '../../app/store/fightStore';
 import { add } from '../support/builders';
-import { switchToFight } from '../support/fightScreen';
+import { showFight } from '../support/fightScreen';
 import { foe } from '../support/fights';
 import { fixtureMonsters } from '../support/content/fixtureContent';
 import { everythingStored } from '../support/fullDisk';
@@ -55,14 +55,14 @@ describe('a dialog refuses one character too many, keeps the text, and takes it 
   });
 
   test('a custom condition', async () => {
-    const app = await switchToFight();
+    const app = await showFight();
     await press('Conditions of Aria', 'Custom…');
     await tryBoth(app, 'Condition', LIMITS.condition, 'Add');
   });
 });
 
 test('hit points stop at their limit', async () => {
-  await switchToFight([]);
+  await showFight([]);
   await perform(['Add manual entry', { Name: 'Titan', HP: LIMITS.hitPoints + 1 }, 'Add']);
   expect(screen.getByText('Max HP must be a whole number from 1 to 9999')).toBeOnTheScreen();
   await perform([{ HP: LIMITS.hitPoints }, 'Add']);
@@ -71,7 +71,7 @@ test('hit points stop at their limit', async () => {
 
 test('a full fight refuses more before anything typed or picked is lost', async () => {
   const horde = Array.from({ length: LIMITS.combatants - 1 }, (_, n) => foe(`Rat#${n}`, 1));
-  const app = await switchToFight([], horde);
+  const app = await showFight([], horde);
   const count = () => app.singleton(createFightStore).fight().combatants.length;
   const refusal = 'A fight can hold at most 300 combatants, and this would make 301.';
   await press('Add monster', /^Goblin Warrior, /, 'More Goblin Warrior');

@@ -4,7 +4,7 @@ import { changeCharacter } from '../../app/services/parties';
 import { startFight } from '../../app/store/fightActions';
 import { add } from '../support/builders';
 import { copies, foe, hero, hit, opened } from '../support/fights';
-import { switchToFight } from '../support/fightScreen';
+import { showFight } from '../support/fightScreen';
 import { fill, press, renderApp } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
 
@@ -13,7 +13,7 @@ const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScr
 
 test('healing the dead is a question, and Exhaustion 6 offers death', async () => {
   const tire = Array(5).fill({ type: 'addCondition', ids: ['Borin'], condition: 'Exhaustion' });
-  const app = await switchToFight([
+  const app = await showFight([
     BEGIN,
     hit('Aria', 20),
     { type: 'setDefeated', id: 'Aria', defeated: true },
@@ -29,7 +29,7 @@ test('healing the dead is a question, and Exhaustion 6 offers death', async () =
 });
 
 test('a save that comes due has its ability and DC, and Roll for a monster', async () => {
-  await switchToFight([BEGIN], [hero('Aria', 5), foe('Goblin', 20, { sourceId: 'srd-2014:goblin' })]);
+  await showFight([BEGIN], [hero('Aria', 5), foe('Goblin', 20, { sourceId: 'srd-2014:goblin' })]);
   await press(
     'Conditions of Goblin',
     'Until saved',
@@ -45,7 +45,7 @@ test('a save that comes due has its ability and DC, and Roll for a monster', asy
 
 test('a mob’s pips choose who is hit, who saved and who gets a condition', async () => {
   const mob = { type: 'addCombatants', recruits: copies('Rat', 5), shareRolls: true };
-  const app = await switchToFight([mob, BEGIN], [hero('Aria', 30)]);
+  const app = await showFight([mob, BEGIN], [hero('Aria', 30)]);
   const rats = async (key) =>
     (await opened(app))
       .fight()
@@ -91,7 +91,7 @@ test('End asks what to keep of a character who changed on both sides, and a rest
 });
 
 test('a curse that a fight leaves is shown in the next setup, and can be ended there', async () => {
-  await switchToFight([BEGIN, { type: 'addCondition', ids: ['Aria'], condition: 'Mummy rot' }]);
+  await showFight([BEGIN, { type: 'addCondition', ids: ['Aria'], condition: 'Mummy rot' }]);
   await press('End');
   await shows(/init\. · Mummy rot$/);
   await press(/^Aria/, 'End Mummy rot');

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { BackHandler, StyleSheet, Text, View } from 'react-native';
 import { Frame } from '../../app/Components/Kit';
 import { hideKeyboard, showKeyboard } from '../support/phone/fakeKeyboard';
-import { switchToFight } from '../support/fightScreen';
+import { showFight } from '../support/fightScreen';
 import { webOnlyParts } from '../support/phone/phoneGuards';
 import { press, renderApp, settle } from '../support/renderApp';
 
@@ -63,7 +63,7 @@ test('Back closes a dialog, then the pad under it, then leaves the tab, then the
     await settle();
     return handled;
   }
-  await switchToFight();
+  await showFight();
   await press('Conditions of Aria', 'Custom…');
   await back();
   expect(screen.queryByText('Custom condition')).toBeNull();

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createFeedback } from '../../app/hooks/useFeedback';
 import { add } from '../support/builders';
-import { switchToFight } from '../support/fightScreen';
+import { showFight } from '../support/fightScreen';
 import { foe, hit } from '../support/fights';
 import { OUT_OF_SPACE } from '../support/fullDisk';
 import { fill, press, renderApp, settle } from '../support/renderApp';
@@ -42,7 +42,7 @@ test('a failed save is spoken once, however many screens lie under the editor', 
 
 test('a save prompt is spoken, and so is an action that could not be stored', async () => {
   const concentrating = { type: 'addCondition', ids: ['Aria'], condition: 'Concentrating' };
-  const app = await switchToFight([{ type: 'beginCombat' }, concentrating, hit('Aria', 4)]);
+  const app = await showFight([{ type: 'beginCombat' }, concentrating, hit('Aria', 4)]);
   await expectHeard(/Aria.*concentration.*DC 10/i);
   app.disk.full = true;
   await press('Next');
@@ -50,7 +50,7 @@ test('a save prompt is spoken, and so is an action that could not be stored', as
 });
 
 test('an attack roll is spoken, and so is each one after it', async () => {
-  await switchToFight(undefined, [foe('Wolf', 9, { attacks: [{ name: 'Bite', toHit: 4 }] })]);
+  await showFight(undefined, [foe('Wolf', 9, { attacks: [{ name: 'Bite', toHit: 4 }] })]);
   await press('Use Bite');
   await expectHeard(/^Bite: (\d+ to hit|Natural)/);
   await press('Roll again');
@@ -58,7 +58,7 @@ test('an attack roll is spoken, and so is each one after it', async () => {
 });
 
 test('a roll of initiative and one on a crit table are spoken', async () => {
-  await switchToFight([]);
+  await showFight([]);
   await press('Roll for Goblin');
   await expectHeard(/Goblin rolled -?\d+/);
   await press('Tools', /^Crit/, /^Roll/);

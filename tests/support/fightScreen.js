@@ -4,7 +4,7 @@ import { press, renderApp } from './renderApp';
 import { createTestApp } from './testApp';
 
 /** The Combat tab, on a fight of `recruits` that has been through `commands`. Resolves to the app. */
-export async function switchToFight(commands = [{ type: 'beginCombat' }], recruits = mixedRoster()) {
+export async function showFight(commands = [{ type: 'beginCombat' }], recruits = mixedRoster()) {
   const app = await createTestApp();
   const store = app.singleton(createFightStore);
   await store.idle();

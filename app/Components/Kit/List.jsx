@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, useFlashListContext } from '@shopify/flash-list';
 import { memo, useDeferredValue, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '../../theme/metrics';
@@ -15,6 +15,19 @@ export const byPlace = (_, index) => String(index);
 
 /** The `overrideProps` of a List of short rows, which then fills its first screen in fewer layouts. */
 export const SHORT_ROWS = { initialDrawBatchSize: 10 };
+
+/**
+ * FlashList drops the layouts of a shorter list as it renders, and throws if one of those rows reports its size
+ * before that render is committed.
+ */
+function Cell({ ref, index, style, onLayout, children }) {
+  const { getRef } = useFlashListContext();
+  return (
+    <View ref={ref} style={style} onLayout={(event) => getRef()?.getLayout(index) && onLayout(event)}>
+      {children}
+    </View>
+  );
+}
 
 /** Goes on showing its last children while it is `held`. */
 const Holdable = memo(
@@ -46,6 +59,7 @@ export function List({ ref, topKey, renderItem, ...props }) {
       keyExtractor={byId}
       renderItem={topKey === undefined ? renderItem : renderHoldable}
       drawDistance={DRAW_DISTANCE}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAY_AT_TOP}

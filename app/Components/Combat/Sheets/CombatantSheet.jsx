@@ -93,7 +93,8 @@ export function CombatantSheet({ id: openedId, wholeMob, close }) {
   const combatant = fight && findIn(fight, id);
   const shown = combatant ?? findIn(opened, id);
   const title = asMob ? rowName(rowOf(opened, id)) : shown.name;
-  const begun = opened.encounter.status === 'active';
+  // A failed save can take back the combatant, or the whole fight, while this is open.
+  const inPlay = Boolean(combatant) && fight.encounter.status === 'active';
 
   const roll = async (tapped) => (await actionSheet.tapped(id, tapped)) && close();
 
@@ -106,7 +107,7 @@ export function CombatantSheet({ id: openedId, wholeMob, close }) {
       footer={combatant && <RowChips fight={fight} combatant={combatant} asMob={asMob} close={close} />}
     >
       <Notice danger text={failure} />
-      {begun ? <TurnActions id={id} onApplied={close} /> : null}
+      {inPlay ? <TurnActions id={id} onApplied={close} /> : null}
       {combatant && asMob ? <MobOptions fight={fight} id={id} onMember={setMemberId} close={close} /> : null}
       {combatant && !asMob ? <PlayChips fight={fight} combatant={combatant} close={close} /> : null}
       {hasStatBlock(shown) ? (
@@ -114,7 +115,7 @@ export function CombatantSheet({ id: openedId, wholeMob, close }) {
           id={id}
           blockKey={blockKeyOf(shown)}
           heading={title}
-          onRoll={begun ? roll : undefined}
+          onRoll={inPlay ? roll : undefined}
         />
       ) : null}
     </Sheet>
