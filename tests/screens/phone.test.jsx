@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { BackHandler, StyleSheet, Text, View } from 'react-native';
-import { Frame } from '../../app/Components/Kit';
+import { BackHandler, processColor, StyleSheet, Text, View } from 'react-native';
+import phoneStyles from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
+import { Button, Frame } from '../../app/Components/Kit';
+import { buttons } from '../../app/theme/palette';
 import { hideKeyboard, showKeyboard } from '../support/phone/fakeKeyboard';
 import { showFight } from '../support/fightScreen';
 import { webOnlyParts } from '../support/phone/phoneGuards';
@@ -26,6 +28,21 @@ test('a frame is a plain view, so that its gradient neither clips its ledge nor 
   const { type, props, children } = screen.toJSON();
   expect([type, StyleSheet.flatten(props.style).boxShadow]).toEqual(['View', expect.any(String)]);
   expect(children[0].type).toMatch(/LinearGradient/);
+});
+
+test('a button is one view, whose gradient and bevel React Native can read', () => {
+  render(<Button tone="primary" title="Next" />);
+  const { props, children } = screen.toJSON();
+  const read = (key) => phoneStyles[key].process(StyleSheet.flatten(props.style)[key]);
+  const { face, lit, ledge } = buttons.primary;
+  expect(children.map(({ type }) => type)).toEqual(['Text']);
+  expect(read('experimental_backgroundImage')).toMatchObject([
+    { type: 'linear-gradient', colorStops: face.map((color) => ({ color: processColor(color) })) },
+  ]);
+  expect(read('boxShadow')).toMatchObject([
+    { inset: true, offsetY: 2, color: processColor(lit) },
+    { inset: true, offsetY: -3, color: processColor(ledge) },
+  ]);
 });
 
 test('a sheet is inside the view that avoids the keyboard, and the tabs step aside', async () => {

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { Gradient } from '../../platform/ui/Gradient';
+import { StyleSheet } from 'react-native';
+import { gradientStyle } from '../../platform/ui/gradientStyle';
 import { DISPLAY_GROWTH, RADIUS, TOUCH } from '../../theme/metrics';
 import { buttons } from '../../theme/palette';
 import { styleCache } from '../../theme/styleCache';
@@ -12,7 +12,7 @@ const LEDGE = 3;
 
 /**
  * Tones: `plain`, `primary` (one a screen), `danger`, `heal`. `large` is a screen's main action; `grow` shares a row;
- * `tight` fits several in one. Small print goes after the title as `caption`, or under it as `detail`.
+ * `tight` fits several in one. Small print goes after the title as `caption`, or, with no icon, under it as `detail`.
  * `mark` is a gold sign after the title, such as the uses left.
  */
 export function Button({
@@ -31,44 +31,36 @@ export function Button({
 }) {
   // Dimmed gold is muddy, and would still draw the eye.
   const shownTone = rest.disabled ? 'plain' : tone;
-  const { face, text } = buttons[shownTone];
+  const { text } = buttons[shownTone];
   const kind = large ? 'heading' : 'label';
   const print = { color: text, center: true, lines: 2, maxFontSizeMultiplier: DISPLAY_GROWTH };
-  const heading = title ? (
-    <Txt kind={kind} {...print} style={styles.shrink}>
-      {title}
-      {mark ? <Txt kind={kind} color="gold" maxFontSizeMultiplier={DISPLAY_GROWTH}>{` ${mark}`}</Txt> : null}
-    </Txt>
-  ) : null;
   return (
     <Tap
       label={label ?? title}
       spoken={caption || detail ? [label ?? title, caption, detail] : undefined}
       {...rest}
-      style={[styles.button, grow && { flex: Number(grow) }, style]}
+      style={[faceOf(shownTone, large, tight, Boolean(detail), grow), style]}
       pressedStyle={styles.sunk}
     >
-      <Gradient
-        colors={face}
-        style={[styles.face, bevelOf(shownTone), large && styles.large, tight && styles.tight]}
-      >
-        {icon ? <Icon name={icon} size={title ? 18 : 22} color={text} /> : null}
-        {detail ? (
-          <View style={styles.lines}>
-            {heading}
-            <Txt kind="tiny" {...print}>
-              {detail}
-            </Txt>
-          </View>
-        ) : (
-          heading
-        )}
-        {caption ? (
-          <Txt kind="tiny" {...print} center={false} style={styles.caption}>
-            {caption}
-          </Txt>
-        ) : null}
-      </Gradient>
+      {icon ? <Icon name={icon} size={title ? 18 : 22} color={text} /> : null}
+      {title ? (
+        <Txt kind={kind} {...print} style={styles.shrink}>
+          {title}
+          {mark ? (
+            <Txt kind={kind} color="gold" maxFontSizeMultiplier={DISPLAY_GROWTH}>{` ${mark}`}</Txt>
+          ) : null}
+        </Txt>
+      ) : null}
+      {detail ? (
+        <Txt kind="tiny" {...print}>
+          {detail}
+        </Txt>
+      ) : null}
+      {caption ? (
+        <Txt kind="tiny" {...print} center={false} style={styles.caption}>
+          {caption}
+        </Txt>
+      ) : null}
     </Tap>
   );
 }
@@ -91,27 +83,29 @@ export function LinkButton({ title, label, color = 'link', style, ...rest }) {
   );
 }
 
-// Both are shadows, which taper round the corners. Borders of two colours would meet there in a stub.
-const bevelOf = styleCache((tone) => ({
-  backgroundColor: buttons[tone].face[1],
-  boxShadow: `0 -${HIGHLIGHT}px 0 ${buttons[tone].lit}, 0 ${LEDGE}px 0 ${buttons[tone].ledge}`,
-}));
-const styles = StyleSheet.create({
-  button: { minWidth: TOUCH, minHeight: TOUCH, paddingTop: HIGHLIGHT, paddingBottom: LEDGE },
-  sunk: { transform: [{ translateY: 2 }, { scale: 0.96 }] },
-  face: {
-    flexGrow: 1,
-    flexDirection: 'row',
+const faceOf = styleCache((tone, large, tight, stacked, grow) => {
+  const { face, lit, ledge } = buttons[tone];
+  const margin = stacked ? 5 : 0;
+  return {
+    ...gradientStyle(face),
+    backgroundColor: face[1],
+    // Shadows taper round the corners. Borders of two colours would meet there in a stub.
+    boxShadow: `inset 0 ${HIGHLIGHT}px 0 ${lit}, inset 0 -${LEDGE}px 0 ${ledge}`,
+    borderRadius: RADIUS.button,
+    minWidth: TOUCH,
+    minHeight: large ? 54 : TOUCH,
+    paddingTop: HIGHLIGHT + margin,
+    paddingBottom: LEDGE + margin,
+    paddingHorizontal: tight ? 4 : 11,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 5,
-    paddingHorizontal: 11,
-    borderRadius: RADIUS.button,
-  },
-  large: { minHeight: 49 },
-  tight: { paddingHorizontal: 4 },
+    ...(!stacked && { flexDirection: 'row', gap: 5 }),
+    ...(grow && { flex: Number(grow) }),
+  };
+});
+const styles = StyleSheet.create({
+  sunk: { transform: [{ translateY: 2 }, { scale: 0.96 }] },
   shrink: { flexShrink: 1 },
-  lines: { flexShrink: 1, paddingVertical: 5 },
   caption: { flexShrink: 1000, minWidth: 0, paddingLeft: 3 },
   bare: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
   link: { paddingHorizontal: 8 },

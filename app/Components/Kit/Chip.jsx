@@ -8,11 +8,9 @@ import { Txt } from './Txt';
 /** A small pill of text that is not tappable. */
 export function Badge({ text, color = 'gold', label }) {
   return (
-    <View style={styles.badge}>
-      <Txt kind="tiny" color={color} lines={1} aria-label={label}>
-        {text}
-      </Txt>
-    </View>
+    <Txt kind="tiny" color={color} lines={1} aria-label={label} style={styles.badge}>
+      {text}
+    </Txt>
   );
 }
 
@@ -38,34 +36,36 @@ export function Chip({
   const tall = Boolean(large || detail);
   // Tall chips share a row, as buttons do, so they grow no more than buttons.
   const print = tall ? { kind: 'smallStrong', maxFontSizeMultiplier: DISPLAY_GROWTH } : { kind: 'small' };
+  const firstLine = (
+    <>
+      {icon ? <Icon name={icon} size={16} color={iconColor ?? color} /> : null}
+      {text ? (
+        <Txt {...print} color={color} center lines={large ? 2 : 1} style={styles.text}>
+          {text}
+        </Txt>
+      ) : null}
+      {mark ? (
+        <Txt {...print} color="gold">
+          {mark}
+        </Txt>
+      ) : null}
+    </>
+  );
+  const pill = [styles.chip, !detail && styles.firstLine, selected && styles.selected];
   return (
     <Tap
       label={label ?? text}
       spoken={mark || detail ? [label ?? text, mark, detail] : undefined}
       {...toggle}
       {...rest}
-      style={[styles.target, grow && styles.grow]}
+      style={[tall && pill, styles.target, grow && styles.grow]}
     >
-      <View style={[styles.chip, tall && styles.tall, selected && styles.selected]}>
-        <View style={styles.firstLine}>
-          {icon ? <Icon name={icon} size={16} color={iconColor ?? color} /> : null}
-          {text ? (
-            <Txt {...print} color={color} center lines={large ? 2 : 1} style={styles.text}>
-              {text}
-            </Txt>
-          ) : null}
-          {mark ? (
-            <Txt {...print} color="gold">
-              {mark}
-            </Txt>
-          ) : null}
-        </View>
-        {detail ? (
-          <Txt {...print} kind="small" color="muted" center lines={2}>
-            {detail}
-          </Txt>
-        ) : null}
-      </View>
+      {tall && !detail ? firstLine : <View style={tall ? styles.firstLine : pill}>{firstLine}</View>}
+      {detail ? (
+        <Txt {...print} kind="small" color="muted" center lines={2}>
+          {detail}
+        </Txt>
+      ) : null}
     </Tap>
   );
 }
@@ -87,20 +87,25 @@ export function Chips({ scroll, large, children }) {
   );
 }
 
-const pill = { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.well };
+const rim = { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.well };
 const styles = StyleSheet.create({
-  badge: { ...pill, borderRadius: 12, paddingHorizontal: 8, paddingVertical: 2, maxWidth: '100%' },
+  badge: {
+    flexShrink: 0,
+    ...rim,
+    borderRadius: 12,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    maxWidth: '100%',
+  },
   target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
   grow: { flexGrow: 1, flexShrink: 1 },
   chip: {
-    ...pill,
-    justifyContent: 'center',
+    ...rim,
     minHeight: 34,
     borderRadius: RADIUS.frame,
     paddingHorizontal: 9,
     paddingVertical: 2,
   },
-  tall: { minHeight: TOUCH },
   // The padding gives up what the rim takes, so choosing a chip moves nothing.
   selected: { borderWidth: 2, borderColor: colors.gold, paddingHorizontal: 8, paddingVertical: 1 },
   firstLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },

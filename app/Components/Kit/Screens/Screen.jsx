@@ -2,10 +2,10 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Gradient } from '../../../platform/ui/Gradient';
+import { gradientStyle } from '../../../platform/ui/gradientStyle';
 import { FieldScroll } from '../../../platform/ui/keyboard';
 import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER, ScaleContext } from '../../../theme/metrics';
-import { backdrop } from '../../../theme/palette';
+import { backdrop, colors } from '../../../theme/palette';
 import { IconButton } from '../Button';
 import { Toast } from './Toast';
 import { Txt } from '../Txt';
@@ -23,7 +23,7 @@ function titleKind({ length }, squeezed) {
 export function Backdrop({ wide, children }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <Gradient colors={backdrop} style={styles.sky}>
+    <View style={styles.sky}>
       <View
         style={[
           styles.column,
@@ -33,7 +33,7 @@ export function Backdrop({ wide, children }) {
       >
         {children}
       </View>
-    </Gradient>
+    </View>
   );
 }
 
@@ -95,15 +95,13 @@ export function Screen({
       </View>
       <UnsavedWarning style={styles.pinned} />
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
-      <View style={styles.fill}>
-        {scroll ? (
-          <Scroll ref={scrollRef} clearance={footer ? footerHeight : 0}>
-            {children}
-          </Scroll>
-        ) : (
-          children
-        )}
-      </View>
+      {scroll ? (
+        <Scroll ref={scrollRef} style={styles.fill} clearance={footer ? footerHeight : 0}>
+          {children}
+        </Scroll>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
       <Toast />
       {footer ? (
         <View style={styles.footer} onLayout={scroll ? measureFooter : undefined}>
@@ -116,7 +114,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  sky: { position: 'absolute', inset: 0 },
+  sky: { position: 'absolute', inset: 0, backgroundColor: colors.night, ...gradientStyle(backdrop) },
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   wide: { maxWidth: 2 * COLUMN },

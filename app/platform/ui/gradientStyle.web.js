@@ -1,0 +1,1 @@
+export const gradientStyle = (colors) => ({ backgroundImage: `linear-gradient(${colors.join(', ')})` });
