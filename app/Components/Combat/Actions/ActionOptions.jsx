@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { ABILITIES } from '../../../rules/abilities';
 import { withDc } from '../../../rules/resolve/casting';
 import { routineText } from '../../../rules/resolve/summaries';
 import { keypadSave } from '../../../rules/resolve/uses';
-import { capitalised, sortBy } from '../../../rules/text';
+import { sortBy } from '../../../rules/text';
 import { Chip, Chips, Toggle } from '../../Kit';
+import { AbilityChips } from '../AbilityChips';
 import { pips } from '../Rows/Trackers';
 import { NumberGrid, SAVE_DCS } from './numberSheets';
 
 const LONGEST_CHIP = 28;
 /** These come first, so that they are always in the same place. */
 const ALWAYS_OFFERED = ['Advantage', 'Disadvantage'];
+
+const withoutModes = (swings) =>
+  Object.fromEntries(Object.entries(swings).map(([key, { mode: _, ...rest }]) => [key, rest]));
 
 function DcChip({ dc, onChange }) {
   const { open } = useFeedback();
@@ -38,14 +41,7 @@ export function KeypadSaveOptions({ use, setUse }) {
     setUse({ ...use, keypad: { ...keypad, ...fields }, action: keypadSave({ ...keypad, ...fields }) });
   return (
     <Chips>
-      {ABILITIES.map((ability) => (
-        <Chip
-          key={ability}
-          text={capitalised(ability)}
-          selected={ability === keypad.ability}
-          onPress={() => change({ ability })}
-        />
-      ))}
+      <AbilityChips value={keypad.ability} onChoose={(ability) => change({ ability })} />
       <DcChip dc={keypad.dc} onChange={(dc) => change({ dc })} />
       <Chip
         text="No damage on a save"
@@ -100,7 +96,12 @@ export function ActionChoices({ use, setUse, proposal: { result, decide } }) {
 }
 
 /** What the app cannot see, such as distance. A short one is a chip, and a sentence has a line of its own. */
-export function ActionSwitches({ proposal: { result, decideOn } }) {
+export function ActionSwitches({ proposal: { result, decisions, decide, decideOn } }) {
+  function flip(text, on) {
+    // It is for every roll, so one that had its own mode follows it again.
+    if (ALWAYS_OFFERED.includes(text)) decide({ swings: withoutModes(decisions.swings) });
+    decideOn('switches', text, !on);
+  }
   const short = sortBy(
     result.switches.filter(({ text }) => text.length <= LONGEST_CHIP),
     ({ text }) => (ALWAYS_OFFERED.includes(text) ? 0 : 1),
@@ -111,7 +112,7 @@ export function ActionSwitches({ proposal: { result, decideOn } }) {
       {short.length > 0 ? (
         <Chips>
           {short.map(({ text, on }) => (
-            <Chip key={text} text={text} selected={on} onPress={() => decideOn('switches', text, !on)} />
+            <Chip key={text} text={text} selected={on} onPress={() => flip(text, on)} />
           ))}
         </Chips>
       ) : null}

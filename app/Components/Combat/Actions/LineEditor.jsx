@@ -1,41 +1,24 @@
-import { View } from 'react-native';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { findIn } from '../../../rules/combat/fight';
 import { Chip, Chips } from '../../Kit';
-import { AmountChip, D20_FACES, NumberGrid } from './numberSheets';
+import { AmountChip, D20Sheet } from './numberSheets';
 
-const MODES = { advantage: 'Advantage', normal: 'Normal', disadvantage: 'Disadvantage' };
-
-/** A d20's face and mode. `decide` takes what was chosen. A new face or mode takes back a result that was flipped. */
-function RollChips({ name, roll, flipped, decide }) {
+/** Opens a d20's face and mode. `decide` takes what was chosen, which takes back a result that was flipped. */
+function RollChip({ name, roll, flipped, decide }) {
   const { open } = useFeedback();
-  const afresh = (fields) => decide({ [flipped]: undefined, ...fields });
-  async function type() {
-    const face = await open(NumberGrid, D20_FACES);
-    if (face) afresh({ face });
+  async function change() {
+    const chosen = await open(D20Sheet, { name, mode: roll.mode });
+    if (chosen) decide({ [flipped]: undefined, face: undefined, ...chosen });
   }
   return (
-    <Chips>
-      <Chip
-        icon="dice-d20"
-        text={`${name} ${roll.natural}`}
-        label={`Change the d20 of the ${name.toLowerCase()}`}
-        spoken={[`${name} ${roll.natural}`, 'change the d20']}
-        once
-        onPress={type}
-      />
-      {Object.entries(MODES).map(([mode, text]) =>
-        mode === 'normal' ? null : (
-          <Chip
-            key={mode}
-            text={text}
-            label={`${text} on this ${name.toLowerCase()}`}
-            selected={roll.mode === mode}
-            onPress={() => afresh({ mode: roll.mode === mode ? 'normal' : mode, face: undefined })}
-          />
-        ),
-      )}
-    </Chips>
+    <Chip
+      icon="dice-d20"
+      text={`${name} ${roll.natural}`}
+      label={`Change the d20 of the ${name.toLowerCase()}`}
+      spoken={[`${name} ${roll.natural}`, 'change the d20']}
+      once
+      onPress={change}
+    />
   );
 }
 
@@ -52,9 +35,9 @@ export function LineEditor({ line, proposal }) {
   const skipped = Boolean(decisions.swings[swing.key]?.skipped);
   const isCritical = attack?.outcome === 'critical';
   return (
-    <View>
+    <Chips>
       {attack || check ? (
-        <RollChips
+        <RollChip
           name={attack ? 'Attack' : 'Roll'}
           roll={attack ?? check}
           flipped="outcome"
@@ -62,7 +45,7 @@ export function LineEditor({ line, proposal }) {
         />
       ) : null}
       {save?.natural ? (
-        <RollChips
+        <RollChip
           name="Save"
           roll={save}
           flipped="saved"
@@ -70,48 +53,46 @@ export function LineEditor({ line, proposal }) {
         />
       ) : null}
       {survival?.roll ? (
-        <RollChips name="Fortitude" roll={survival.roll} flipped="survives" decide={onSurvival} />
+        <RollChip name="Fortitude" roll={survival.roll} flipped="survives" decide={onSurvival} />
       ) : null}
-      <Chips>
-        {amounts.map((amount) => (
-          <AmountChip key={amount.key} amount={amount} decideOn={decideOn} />
-        ))}
-        {attack ? (
-          <Chip
-            text="Critical hit"
-            selected={isCritical}
-            onPress={() => onSwing({ outcome: isCritical ? 'hit' : 'critical' })}
-          />
-        ) : null}
-        {survival ? (
-          <Chip
-            text="Stays at 1"
-            selected={survival.survives}
-            onPress={() => onSurvival({ survives: !survival.survives })}
-          />
-        ) : null}
-        {targets.map(({ id, name }) => (
-          <Chip
-            key={id}
-            text={`On ${name}`}
-            selected={id === target?.id}
-            onPress={() => onSwing({ targetId: id, outcome: undefined })}
-          />
-        ))}
-        {swing.picks.length > 1
-          ? swing.picks.map((pick) => (
-              <Chip
-                key={pick}
-                text={`Use ${pick}`}
-                selected={pick === swing.pick}
-                onPress={() => decideOn('picks', swing.slot, pick)}
-              />
-            ))
-          : null}
-        {swing.aim === 'one' && proposal.result.plan.swings.length > 1 ? (
-          <Chip text="Skip" selected={skipped} onPress={() => onSwing({ skipped: !skipped })} />
-        ) : null}
-      </Chips>
-    </View>
+      {amounts.map((amount) => (
+        <AmountChip key={amount.key} amount={amount} decideOn={decideOn} />
+      ))}
+      {attack ? (
+        <Chip
+          text="Critical hit"
+          selected={isCritical}
+          onPress={() => onSwing({ outcome: isCritical ? 'hit' : 'critical' })}
+        />
+      ) : null}
+      {survival ? (
+        <Chip
+          text="Stays at 1"
+          selected={survival.survives}
+          onPress={() => onSurvival({ survives: !survival.survives })}
+        />
+      ) : null}
+      {targets.map(({ id, name }) => (
+        <Chip
+          key={id}
+          text={`On ${name}`}
+          selected={id === target?.id}
+          onPress={() => onSwing({ targetId: id, outcome: undefined })}
+        />
+      ))}
+      {swing.picks.length > 1
+        ? swing.picks.map((pick) => (
+            <Chip
+              key={pick}
+              text={`Use ${pick}`}
+              selected={pick === swing.pick}
+              onPress={() => decideOn('picks', swing.slot, pick)}
+            />
+          ))
+        : null}
+      {swing.aim === 'one' && proposal.result.plan.swings.length > 1 ? (
+        <Chip text="Skip" selected={skipped} onPress={() => onSwing({ skipped: !skipped })} />
+      ) : null}
+    </Chips>
   );
 }

@@ -6,28 +6,57 @@ import { formatDice } from '../../../rules/dice';
 import { DAMAGE_TYPES } from '../../../rules/statblock/defences';
 import { capitalised, dotted } from '../../../rules/text';
 import { createStore } from '../../../store/createStore';
-import { Button, Chip, Chips, LiveText, Sheet } from '../../Kit';
+import { Button, Chip, Chips, LiveText, Segmented, Sheet, Txt } from '../../Kit';
 import { Keypad } from '../Pads/Keypad';
 
-export const D20_FACES = { title: 'The d20 shows', least: 1, most: 20 };
 export const SAVE_DCS = { title: 'Save DC', least: 6, most: 30 };
+
+const MODES = [
+  { value: 'advantage', title: 'Advantage' },
+  { value: 'normal', title: 'Normal' },
+  { value: 'disadvantage', title: 'Disadvantage' },
+];
+
+function Numbers({ least, most, onChoose }) {
+  const numbers = Array.from({ length: most - least + 1 }, (_, at) => least + at);
+  return (
+    <Chips>
+      {numbers.map((number) => (
+        <Button
+          key={number}
+          title={String(number)}
+          once
+          style={styles.number}
+          onPress={() => onChoose(number)}
+        />
+      ))}
+    </Chips>
+  );
+}
 
 /** One tap on a small number, to which it resolves. */
 export function NumberGrid({ title, least, most, close }) {
-  const numbers = Array.from({ length: most - least + 1 }, (_, at) => least + at);
   return (
     <Sheet title={title} close={close}>
-      <Chips>
-        {numbers.map((number) => (
-          <Button
-            key={number}
-            title={String(number)}
-            once
-            style={styles.number}
-            onPress={() => close(number)}
-          />
-        ))}
-      </Chips>
+      <Numbers least={least} most={most} onChoose={close} />
+    </Sheet>
+  );
+}
+
+/** One d20 of an action. Resolves to the `face` of a real die, or to a `mode` for that roll alone. */
+export function D20Sheet({ name, mode, close }) {
+  return (
+    <Sheet title={`This ${name.toLowerCase()} only`} close={close}>
+      <Segmented
+        label="How it is rolled"
+        options={MODES}
+        value={mode}
+        onChange={(chosen) => close({ mode: chosen })}
+      />
+      <Txt kind="small" color="muted">
+        Or tap what your own d20 shows
+      </Txt>
+      <Numbers least={1} most={20} onChoose={(face) => close({ face })} />
     </Sheet>
   );
 }

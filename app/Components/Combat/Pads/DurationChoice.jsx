@@ -1,11 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { ABILITIES } from '../../../rules/abilities';
 import { likelyCasters } from '../../../rules/combat/effects/casters';
 import { holds, rowName, rowsOf } from '../../../rules/combat/mobs';
-import { capitalised } from '../../../rules/text';
 import { colors } from '../../../theme/palette';
 import { Chip, Chips, Menu, Stepper, Txt } from '../../Kit';
+import { AbilityChips } from '../AbilityChips';
 
 const USUAL_DC = 13;
 
@@ -38,15 +37,7 @@ function SaveChoice({ value, onChange }) {
     onChange(ability === value.ability ? { kind: 'save' } : { dc: USUAL_DC, ...value, ability });
   return (
     <Chips>
-      {ABILITIES.map((ability) => (
-        <Chip
-          key={ability}
-          text={capitalised(ability)}
-          label={`${capitalised(ability)} save`}
-          selected={ability === value.ability}
-          onPress={() => choose(ability)}
-        />
-      ))}
+      <AbilityChips value={value.ability} onChoose={choose} />
       {value.ability ? (
         <View style={styles.dc}>
           <Txt kind="small" color="muted">
