@@ -30,6 +30,7 @@ const DRAINS = pattern`^(?:ha(?:ve|s) )?(?:its|the \w+'s) hp maximum (?:is )?(?:
 const SIPHONS = pattern`^(?:re)?gains? (?:a number of )?(temporary )?hp ${EQUAL_TO_DAMAGE}`;
 const HEALS =
   /^(?:regains?|gains?|recovers?|heals?) (?:\d+ ?\(([^)]+)\)|(\d[\dd +-]*)|(all(?: of)? its)) (temporary )?hp\b/;
+const DIVIDED = /^,? (?:divided|distributed|split|among(?:st)?)\b/;
 
 export const effectOf = (name, fields) => ({
   kind: 'effect',
@@ -113,8 +114,9 @@ export function readHealing(text) {
   if (!dice && !all) return null;
   const tail = clauseOf(text.slice(words.length));
   if (/\b(?:per|each|every|at the|if|when|plus)\b/.test(tail)) return null;
+  const divided = DIVIDED.test(text.slice(words.length));
   return {
-    steps: [{ kind: temporary ? 'tempHp' : 'heal', dice }],
+    steps: [{ kind: temporary ? 'tempHp' : 'heal', dice, ...(divided && { divided }) }],
     length: words.length + tail.length,
     whole: !tail,
   };

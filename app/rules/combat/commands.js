@@ -7,6 +7,7 @@ import {
   addEffect,
   startConcentration,
   endEffect,
+  releaseCasters,
   removeCondition,
   setExhaustion,
   settleConcentration,
@@ -15,7 +16,7 @@ import { answerConcentration, answerSave } from './effects/saves';
 import { settleExhaustion } from './exhaustion';
 import { findIn, foesOf, renumber, withEncounter } from './fight';
 import { dropEveryForm, dropForm, settleForms, takeForm } from './forms';
-import { damage, deathSave, grantTempHp, heal, setDefeated, stabilise } from './hitPoints';
+import { damage, deathSave, finishOff, grantTempHp, heal, setDefeated, stabilise } from './hitPoints';
 import { move, rollAll, rollBlanks, rollOne, setInitiative } from './initiative';
 import {
   describeDamage,
@@ -47,7 +48,7 @@ function begin(fight, _, die) {
 
 const end = (fight, { followedBy, endedAt = null }) =>
   fight.encounter.status === 'active'
-    ? withEncounter(dropEveryForm(fight), { status: 'ended', followedBy, endedAt })
+    ? withEncounter(finishOff(dropEveryForm(fight)), { status: 'ended', followedBy, endedAt })
     : fight;
 
 const nameOfRow = ({ id }, fight) => rowName(rowOf(fight, id));
@@ -156,7 +157,12 @@ export function applyCommand(fight, command, die) {
   const applied = COMMANDS[command.type][0](fight, command, die);
   // A caster whose form has fallen still stands, and a form can fall with a caster's concentration.
   const settled = settleForms(settleConcentration(settleForms(applied)));
-  return renumber(keepTurns(fight, settleExhaustion(settled)));
+  // Previous brings back what ran out in a turn, and could not bring back a concentration that it took along.
+  const isSameTurn = settled.encounter.tick === fight.encounter.tick;
+  const released = isSameTurn ? releaseCasters(fight, settled) : settled;
+  // Other effects may have hung on the concentration that held a form.
+  const done = released === settled ? settled : settleConcentration(released);
+  return renumber(keepTurns(fight, settleExhaustion(done)));
 }
 
 const ENDING_COMMANDS = ['removeCondition', 'endEffect', 'answerSave', 'answerConcentration'];

@@ -90,8 +90,8 @@ function withAdded(combatant, effect) {
 }
 
 /** Whatever hung on the caster's last concentration ends. */
-export const startConcentration = (fight, { id, name, duration }) =>
-  addEffect(fight, { ids: [id], name, conditions: [CONCENTRATING], duration });
+export const startConcentration = (fight, { id, name, duration, endsWithTargets }) =>
+  addEffect(fight, { ids: [id], name, conditions: [CONCENTRATING], duration, endsWithTargets });
 
 /**
  * Gives each of `ids` an effect, beside any that give the same conditions. With no `conditions`, its name is its chip.
@@ -99,7 +99,7 @@ export const startConcentration = (fight, { id, name, duration }) =>
  * with any further fields of the schema as its `rules`.
  */
 export function addEffect(fight, { ids, name = '', conditions = [], byId = null, concentration, ...ending }) {
-  const { duration, save, ongoing } = ending;
+  const { duration, save, ongoing, endsWithTargets } = ending;
   const tied = concentration && !conditions.includes(CONCENTRATING);
   const needsStart = tied && !concentrationOf(findIn(fight, byId));
   const cast = needsStart ? startConcentration(fight, { id: byId, name }) : fight;
@@ -114,6 +114,7 @@ export function addEffect(fight, { ids, name = '', conditions = [], byId = null,
       ? { ability: save.ability ?? null, dc: save.dc ?? null, dueRound: null, failedRound: 0, ...save.rules }
       : null,
     ...(ongoing && { ongoing }),
+    ...(endsWithTargets && { endsWithTargets }),
     ...spanOf(duration?.rounds),
   };
   const timed = (bearer) => ({ ...effect, timer: duration ? timerFor(fight, bearer, duration) : null });
@@ -173,4 +174,20 @@ export function settleConcentration(fight) {
   );
   const ends = (effect) => isOrphaned(broken, effect);
   return changeEach(broken, (each) => (each.effects.some(ends) ? withoutEffects(each, ends) : null));
+}
+
+/**
+ * Ends the concentration on a spell whose last target has just got free of it. One who left the fight may still be
+ * under it, as the banished are.
+ */
+export function releaseCasters(before, after) {
+  return changeEach(after, (caster) => {
+    const spell = concentrationOf(caster);
+    if (!spell) return null;
+    const isTied = (held) => held?.byId === caster.id && held.tiedTo === spell.id;
+    const isHeld = ({ form, effects }) => isTied(form) || (spell.endsWithTargets && effects.some(isTied));
+    const isFreed = (target) => isHeld(target) && findIn(after, target.id);
+    const isOver = before.combatants.some(isFreed) && !after.combatants.some(isHeld);
+    return isOver ? withoutEffects(caster, isConcentration) : null;
+  });
 }

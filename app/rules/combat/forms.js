@@ -1,24 +1,30 @@
 // A combatant in another creature's form has that one's AC, actions and defences. Its own wait in `form.own`.
 import { formHasOwnHp } from '../edition';
 import { pick } from '../equal';
-import { isIncapacitated } from './conditions';
+import { has, isIncapacitated } from './conditions';
 import { canConcentrate, concentrationOf, isOrphaned, startConcentration, withEffects } from './effects';
 import { changeEach, changeOne, findIn } from './fight';
 import { leaveMob } from './mobs';
 
-const BORROWED = ['ac', 'attacks', 'counters', 'defences', 'conditionImmunities'];
+const BORROWED = ['ac', 'attacks', 'counters', 'defences', 'conditionImmunities', 'regeneratesAtZero'];
 const HIT_POINTS = ['hp', 'maxHp', 'maxHpChange'];
 
-/** A 'pool' form has HP of its own. The others give temporary HP, and Polymorph ends with them. */
-export const hasFormHp = ({ form }) => form?.kind === 'pool';
-
-const BORROWED_BY = {
-  pool: [...BORROWED, ...HIT_POINTS],
-  polymorph: [...BORROWED, 'tempHp'],
-  'wild shape': BORROWED,
+/** A pool is HP of the form's own, as in 2014. The others give temporary HP. Every form also ends at 0 HP. */
+const KINDS = {
+  pool: { borrows: HIT_POINTS },
+  'wild shape pool': { borrows: HIT_POINTS, ends: (combatant) => has(combatant, 'Unconscious') },
+  polymorph: { borrows: ['tempHp'], grants: ({ maxHp }) => maxHp, ends: ({ tempHp }) => tempHp === 0 },
+  'wild shape': { borrows: [], grants: (_, { level }) => level ?? 1, ends: isIncapacitated },
 };
 
-const borrowedBy = ({ form }) => BORROWED_BY[form.kind];
+function kindOf(edition, wildShape) {
+  if (formHasOwnHp(edition)) return wildShape ? 'wild shape pool' : 'pool';
+  return wildShape ? 'wild shape' : 'polymorph';
+}
+
+export const hasFormHp = ({ form }) => KINDS[form?.kind]?.borrows === HIT_POINTS;
+
+const borrowedBy = ({ form }) => [...BORROWED, ...KINDS[form.kind].borrows];
 
 /** The combatant as it is under its form. */
 export const ownForm = (combatant) =>
@@ -70,14 +76,15 @@ export function takeForm(fight, { id, shape, wildShape, byId = null }) {
       (effect) => !byId || effect.byId !== byId || effect.tiedTo !== tie.tiedTo,
     );
     const own = withEffects(reverted(combatant), others);
-    const kind = formHasOwnHp(fight.encounter.edition) ? 'pool' : wildShape ? 'wild shape' : 'polymorph';
+    const kind = kindOf(fight.encounter.edition, wildShape);
     const form = {
       ...pick(shape, ['name', 'sourceType', 'sourceId', 'card']),
       kind,
       ...tie,
+      halvedBy: 0,
       own: keptOf(own),
     };
-    const granted = { pool: 0, polymorph: shape.maxHp, 'wild shape': own.level ?? 1 }[kind];
+    const granted = KINDS[kind].grants?.(shape, own) ?? 0;
     return { ...own, ...pick(shape, borrowedBy({ form })), form, tempHp: Math.max(own.tempHp, granted) };
   });
 }
@@ -86,11 +93,8 @@ export const dropForm = (fight, { id }) => changeOne(fight, id, reverted);
 
 export const dropEveryForm = (fight) => changeEach(fight, reverted);
 
-const isOver = ({ form: { kind }, ...combatant }) =>
-  combatant.defeated ||
-  combatant.hp === 0 ||
-  (kind === 'polymorph' && combatant.tempHp === 0) ||
-  (kind === 'wild shape' && isIncapacitated(combatant));
+const isOver = (combatant) =>
+  combatant.defeated || combatant.hp === 0 || KINDS[combatant.form.kind].ends?.(combatant);
 
 export const settleForms = (fight) =>
   changeEach(fight, (each) => each.form && (isOver(each) || isOrphaned(fight, each.form)) && reverted(each));

@@ -3,10 +3,13 @@ import { CONCENTRATING, has } from './conditions';
 import { askSavesOnDamage } from './effects/saves';
 import { changeEach, changeOne, isCharacter } from './fight';
 import { hasFormHp, reverted } from './forms';
-import { isStillToAct } from './order/playOrder';
+import { outlastsZeroHp, withWounds } from './regeneration';
 
 const NO_DEATH_SAVES = { successes: 0, failures: 0 };
 const DCS_KEPT = 20;
+
+/** At 0 HP and not dead, and so unconscious: a character, or a monster that may yet regenerate. */
+export const isKnockedOut = ({ hp, defeated, noHp }) => hp === 0 && !defeated && !noHp;
 
 /** A character at 0 HP who is not dead. */
 export const isDown = (combatant) => isCharacter(combatant) && combatant.hp === 0 && !combatant.defeated;
@@ -63,18 +66,6 @@ function failDeathSaves(combatant, count) {
   return { failures, successes: isStable(combatant) ? 0 : combatant.successes, defeated: failures === 3 };
 }
 
-/** A monster keeps the types of damage that it took, with the round of its next turn, for its Regeneration. */
-function withWounds(fight, combatant, parts) {
-  const types = parts.filter(({ type, amount }) => type && amount).map(({ type }) => type);
-  const { status, round: now } = fight.encounter;
-  if (types.length === 0 || isCharacter(combatant) || status !== 'active') return null;
-  const round = isStillToAct(fight, combatant.id) ? now : now + 1;
-  const earlier = combatant.wounds.filter(
-    (wound) => wound.round >= now && !(wound.round === round && types.includes(wound.type)),
-  );
-  return { wounds: [...earlier, ...[...new Set(types)].map((type) => ({ type, round }))] };
-}
-
 /** `targets` are `{ id, saved }`. */
 export function damage(fight, { targets, parts, met, critical }) {
   const { edition } = fight.encounter;
@@ -91,7 +82,7 @@ export function damage(fight, { targets, parts, met, critical }) {
     const hurt = { ...(reverts ? reverted(combatant) : combatant), hp, tempHp };
     Object.assign(hurt, askSavesOnDamage(hurt), withWounds(fight, combatant, parts));
     if (isDown(combatant)) Object.assign(hurt, failDeathSaves(combatant, critical ? 2 : 1));
-    if (hp === 0 && !isCharacter(combatant)) hurt.defeated = true;
+    if (hp === 0 && !isCharacter(combatant)) hurt.defeated ||= !outlastsZeroHp(fight, hurt);
     if (has(combatant, CONCENTRATING)) {
       const dc = concentrationDc(total, edition);
       hurt.concentrationDcs = [...combatant.concentrationDcs, dc].slice(-DCS_KEPT);
@@ -126,6 +117,10 @@ export const setDefeated = (fight, { id, defeated }) =>
     if (combatant.noHp) return null;
     return defeated ? { defeated } : healed(combatant, combatant.hp ? 0 : 1);
   });
+
+/** When a fight ends, a monster that is still at 0 HP has been finished off. */
+export const finishOff = (fight) =>
+  changeEach(fight, (each) => isKnockedOut(each) && !isCharacter(each) && { defeated: true });
 
 /** Sets HP and its maximum outright, as an edit or a drain does. It neither kills a character nor revives one. */
 export function withHp(combatant, hp, maxHp = combatant.maxHp) {

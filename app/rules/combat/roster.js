@@ -147,7 +147,7 @@ export function removeCombatant(fight, { id }) {
   let left = changeOne(rehangTimers(retireNumber(fight, leaver), id, fellow), id, () => ({ defeated: true }));
   if (foesOf(fight).includes(leaver) && (leaver.defeated || fight.encounter.status === 'active')) {
     const { name, xp } = leaver;
-    const list = leaver.defeated ? 'cleared' : 'fled';
+    const list = leaver.defeated || leaver.hp === 0 ? 'cleared' : 'fled';
     left = withEncounter(left, { [list]: [...fight.encounter[list], { name, xp }] });
   }
   if (fight.encounter.status === 'setup' && isCharacter(leaver) && leaver.sourceId)

@@ -77,6 +77,10 @@ const fromStatBlock = {
   counters: f.listOf('Counters', counter),
   defences: f.listOf('Defences', defence),
   conditionImmunities: f.listOf('Condition immunities', conditionName),
+  /** For a monster that 0 HP does not kill: the types of damage that stop its regeneration, or only all together. */
+  regeneratesAtZero: f.orNull(
+    f.record({ stoppedBy: f.listOf('Damage types', f.line('Damage type')), needsAll: f.flag('Needs all') }),
+  ),
 };
 
 const ac = f.integer('AC', 0, 99);
@@ -98,7 +102,7 @@ const baseline = f.record({
 
 /** Another creature's form. See `rules/combat/forms.js`. */
 const form = f.record({
-  kind: f.oneOf('Form', ['pool', 'polymorph', 'wild shape']),
+  kind: f.oneOf('Form', ['pool', 'wild shape pool', 'polymorph', 'wild shape']),
   name: combatantName,
   sourceType: f.oneOf('Source', ['monster', 'boss']),
   sourceId: f.id('Source'),
@@ -106,6 +110,8 @@ const form = f.record({
   /** As for an effect: the caster, and the concentration that it ends with. */
   byId: effectSchema.entries.byId,
   tiedTo: effectSchema.entries.tiedTo,
+  /** What exhaustion has taken off the form's own maximum. */
+  halvedBy,
   own: f.record({
     ac,
     hp: hitPoints('HP'),

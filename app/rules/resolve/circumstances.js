@@ -1,6 +1,6 @@
 // What conditions do to a d20. Each rule gives `{ advantage, disadvantage }` as lists of reasons.
 import { INCAPACITATING, exhaustionOf, has } from '../combat/conditions';
-import { isDown } from '../combat/hitPoints';
+import { isKnockedOut } from '../combat/hitPoints';
 import { rollD20 } from '../dice';
 import { exhaustionOnD20, grappleHindersAttacks } from '../edition';
 import { signed } from '../text';
@@ -12,7 +12,7 @@ const D4_SIGNS = { Bless: 1, Bane: -1 };
 
 const among = (combatant, names) =>
   names.filter(
-    (name) => combatant && (has(combatant, name) || (name === 'Unconscious' && isDown(combatant))),
+    (name) => combatant && (has(combatant, name) || (name === 'Unconscious' && isKnockedOut(combatant))),
   );
 
 /** The condition that stops a creature from acting, if any. */
@@ -96,7 +96,7 @@ export function rollTest(
 ) {
   const tired = exhaustionOnD20(exhaustionOf(roller), kind, edition);
   const usual = modeOf(advantage, [...disadvantage, ...(tired.disadvantage ? ['Exhaustion'] : [])]);
-  const { mode, reason } = chosen ? { mode: chosen, reason: chosen !== 'normal' && chosen } : usual;
+  const { mode, reason } = chosen ? { mode: chosen, reason: `${chosen}: this roll only` } : usual;
   const d4s = kind === 'check' ? [] : among(roller, Object.keys(D4_SIGNS));
   const penalty = tired.penalty ? [['Exhaustion', -tired.penalty]] : [];
   const said = (extras) => extras.map(([name, amount]) => `${name} ${signed(amount)}`);

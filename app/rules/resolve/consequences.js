@@ -58,7 +58,7 @@ function settleDamage(run) {
       ? { type: 'endureDamage', id: target.id, ...blow }
       : { type: 'dealDamage', targets: [{ id: target.id }], ...blow },
   );
-  run.isSlain = hp === 0 && !line.survival?.survives && !isCharacter(target);
+  run.isSlain = hp === 0 && !line.survival?.survives && !isCharacter(target) && !target.regeneratesAtZero;
   return (type) =>
     workOutDamage(target, { parts: parts.filter((part) => !type || part.type === type), met, edition }).total;
 }

@@ -4,6 +4,7 @@ import { rollDice } from '../dice';
 import { LIMITS } from '../limits';
 import terms from '../terms.json';
 import { settle, settleRising } from './consequences';
+import { shareKey } from './pools';
 import { rollAttack, rollCheck, rollSave } from './rolls';
 
 const isBloodied = ({ hp, maxHp }) => hp <= maxHp / 2;
@@ -81,7 +82,16 @@ function gatherSave(run, step, { place }) {
   gather(run, step.fail, { place, share: save.saved ? onSuccess : onFailure, isSpared: save.saved });
 }
 
+function gatherShare(run, step, place) {
+  const { dice } = step;
+  const amount = run.shareOf(rollDice(dice, run.dieFor(`${run.swing.key} ${place}`)).total);
+  const key = shareKey(run.swing, run.target.id);
+  run.line.amounts.push({ key, dice, rolls: [], heals: true, isShare: true, amount, type: null });
+  run.later.push({ ...step, amount });
+}
+
 function gatherGain(run, step, { place }) {
+  if (step.divided && run.target) return gatherShare(run, step, place);
   const amount = step.dice ? rollAmount(run, step, place, { heals: true }).amount : LIMITS.hitPoints;
   run.later.push({ ...step, amount });
 }

@@ -2,6 +2,7 @@
 import { findIn, isEnemy } from '../combat/fight';
 import { namesOf } from '../combat/logWords';
 import { standingIn } from '../combat/mobs';
+import { stoppingWounds } from '../combat/regeneration';
 import { formatDice } from '../dice';
 import { idsOf } from '../lists';
 import { dotted } from '../text';
@@ -22,31 +23,37 @@ const traitAction = (creature, { name, text }) =>
   creature.actions.find((action) => action.text === text) ?? actionOf(name, [], [text]);
 
 /** Damage that came with no type may have stopped it too, so the types are always named. */
-function regenerating(member, round, { name, text, regeneration: { dice, stoppedBy } }) {
-  const wound = member.wounds.find((each) => each.round === round && stoppedBy.includes(each.type));
-  const when = wound && { text: 'Regenerate anyway', assumed: false };
-  return {
-    detail: wound
-      ? `Stopped by ${wound.type}`
-      : dotted(`${formatDice(dice)} HP`, stoppedBy.length > 0 && `not after ${stoppedBy.join(' or ')}`),
+function regenerating(member, round, { name, text, regeneration }) {
+  const { dice, stoppedBy, needsAll } = regeneration;
+  const wounds = stoppingWounds(member, regeneration, round);
+  const when = wounds.length > 0 && { text: 'Regenerate anyway', assumed: false };
+  const stoppers = stoppedBy.length > 0 && `not after ${stoppedBy.join(needsAll ? ' and ' : ' or ')}`;
+  const healing = {
+    title: name,
+    detail: when ? `Stopped by ${wounds.join(' and ')}` : dotted(`${formatDice(dice)} HP`, stoppers),
     action: actionOf(name, [{ kind: 'heal', dice, self: true, when }], [text]),
   };
+  const dying = {
+    title: 'Dies',
+    detail: 'If it cannot regenerate',
+    action: actionOf(`No ${name}`, [{ kind: 'slay', self: true }], [text]),
+  };
+  return member.hp === 0 ? [healing, dying] : [healing];
 }
 
 function ownTraits(member, creature, round) {
   const isDue = ({ at, regeneration }) =>
     (at === 'start' || at === 'end') && !(regeneration && member.hp >= member.maxHp);
-  return creature.reminders.filter(isDue).map((trait) => {
-    const { detail, action } = trait.regeneration
+  return creature.reminders.filter(isDue).flatMap((trait) => {
+    const offers = trait.regeneration
       ? regenerating(member, round, trait)
-      : { detail: MOMENTS[trait.at], action: traitAction(creature, trait) };
-    return {
+      : [{ title: trait.name, detail: MOMENTS[trait.at], action: traitAction(creature, trait) }];
+    return offers.map(({ action, ...words }) => ({
+      ...words,
       key: trait.name,
       owner: member,
-      title: trait.name,
-      detail,
       use: { actorIds: [member.id], action },
-    };
+    }));
   });
 }
 
@@ -153,9 +160,7 @@ export function fallReminder(before, after, creatureOf, blows = {}) {
     return { text: `${namesOf(rising)}: ${name}.`, label: 'Roll', use };
   }
   const traitOf = (each) =>
-    creatureOf(each)?.reminders.find(
-      ({ at, survival, regeneration }) => (at === 'zeroHp' && !survival) || regeneration?.worksAtZero,
-    );
+    creatureOf(each)?.reminders.find(({ at, survival }) => at === 'zeroHp' && !survival);
   const [first, ...others] = fallen.filter(traitOf);
   if (!first) return null;
   const { name } = traitOf(first);

@@ -9,6 +9,7 @@ import { diffFights } from '../combat/history';
 import { sortBy } from '../text';
 import { runLine } from './line';
 import { planUse } from './plan';
+import { dividePool, shareKey } from './pools';
 import { damageStep } from './uses';
 
 /** What the game master has said so far. The maps are by a switch's text, a swing's key, a line's key and so on. */
@@ -76,9 +77,14 @@ function openingCommands({ spends, concentration }, actorIds) {
     concentration?.duration?.kind === 'rounds'
       ? { kind: 'rounds', rounds: concentration.duration.rounds }
       : null;
+  const spell = concentration && {
+    name: concentration.name,
+    duration,
+    endsWithTargets: !concentration.goesOn,
+  };
   return actorIds.flatMap((id) => [
     ...spends.map((spend) => ({ type: 'spendCounter', id, ...spend })),
-    ...(concentration ? [{ type: 'startConcentration', id, name: concentration.name, duration }] : []),
+    ...(spell ? [{ type: 'startConcentration', id, ...spell }] : []),
   ]);
 }
 
@@ -122,6 +128,8 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
   const targets = decisions.targets.filter((id) => findIn(fight, id));
   const shared = { decisions, isOn, dieFor, edition: fight.encounter.edition };
 
+  const typedFor = (swing) => (id) => decisions.amounts[shareKey(swing, id)]?.amount;
+
   const lines = [];
   const commands = [];
   let now = fight;
@@ -145,6 +153,12 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
         ...shared,
         fight: now,
         hitsOn,
+        shareOf: (pool) =>
+          dividePool(
+            pool,
+            ids.map((each) => findIn(fight, each)),
+            typedFor(swing),
+          ).get(id),
         actor: striker,
         target,
         targetCreature: target && creatureOf(target),

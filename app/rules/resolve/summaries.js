@@ -26,7 +26,7 @@ const STEP_WORDS = {
   attack: ({ toHit }) => toHit !== null && signed(toHit),
   save: saveName,
   damage: ({ parts }) => partsText(parts),
-  heal: ({ dice }) => `heals ${dice ? formatDice(dice) : 'fully'}`,
+  heal: ({ dice, divided }) => `heals ${dice ? formatDice(dice) : 'fully'}${divided ? ' in all' : ''}`,
   tempHp: ({ dice }) => `${formatDice(dice)} temp HP`,
   effect: ({ conditions, ongoing }) => conditions[0] ?? (ongoing && partsText(ongoing.parts)),
 };
@@ -51,12 +51,14 @@ export function actionSummary({ routines, choices, steps, times, spellcasting })
 
 /** Under the sheet's title: the level, the save and the area. */
 export function planSummary({ action, swings }) {
+  const pool = action.steps.find(({ divided }) => divided);
   const save = allSteps(swings.flatMap((swing) => swing.action.steps)).find(({ kind }) => kind === 'save');
   const { count, area } = action.targets;
   const isAtAll = swings.some(({ aim }) => aim === 'all');
   return dotted(
     action.castLevel > 0 && `level ${action.castLevel}`,
     save && `${saveName(save)}${save.half ? ', half on a save' : ''}`,
+    pool && `${formatDice(pool.dice)} HP to divide`,
     isAtAll && (area ?? (count > 1 && `up to ${count} targets`)),
   );
 }

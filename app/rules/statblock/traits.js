@@ -2,13 +2,16 @@
 import { MAX_TEXT, plainOf, unmarked } from '../actions/sentences';
 import { ABILITY, pattern, typesIn } from '../actions/words';
 import { parseDice } from '../dice';
-import { shortName } from './entries';
+import { pick } from '../equal';
+import { entriesOf, shortName } from './entries';
 
 const MAY_MATTER = /\bturns?\b|\b0 h|\bdies\b|\bround\b|sav|regenerat|fortitude|evasion|magic resistance/i;
 const REGAINS = /\b(?:regains|heals|regenerates) (?:\d+ \(([^)]+)\)|(\d[\dd +]*)) ?hp\b|^(\d+) ?hp\b/;
-const AT_OWN_START = /\bat the start of (?:each of )?its turns?\b|\bit starts its turn\b/;
+const AT_OWN_START =
+  /\bat the start of (?:each of )?(?:its|the [\w' -]{1,30}'s) turns?\b|\bit starts its turn\b/;
 const STOPPED_BY = /\b(?:takes|took|has taken|hasn't taken) ([^.]{0,80}?damage)/;
 const ONLY_WITH_HP = /(?:if|as long as|while|provided|and) (?:that )?it has at least (?:1|one) hp/;
+const DIES_WITHOUT = /\b(?:dies|destroyed) only if|\bif it starts its turn (?:with|at) 0 hp and\b/;
 const FORTITUDE = pattern`(${ABILITY}) save (?:with a dc (?:of|equal to) |\(dc )(\d+) ?(?:\+|plus) ?the damage`;
 const AT_ZERO =
   /^(?:[^.]*\. )?(?:if|when|the first time)\b[^.]*?\b(?:(?:reduces?|reduced|drops?|falls?|brought)\b(?! an? )[^.,]{0,40}\bto 0 hp|dies\b|is (?:killed|destroyed|slain))/;
@@ -27,10 +30,12 @@ function readRegeneration(name, plain) {
   const stopped = plain
     .split('. ')
     .find((sentence) => /doesn't function|hasn't taken|unless/.test(sentence) && STOPPED_BY.test(sentence));
+  const stoppers = STOPPED_BY.exec(stopped ?? '')?.[1] ?? '';
   return {
     dice,
-    stoppedBy: typesIn(STOPPED_BY.exec(stopped ?? '')?.[1] ?? ''),
-    worksAtZero: /\b(?:dies|destroyed) only if/.test(plain),
+    stoppedBy: typesIn(stoppers),
+    needsAll: stoppers.startsWith('both '),
+    worksAtZero: DIES_WITHOUT.test(plain) && !ONLY_WITH_HP.test(first),
     conditional: /\b(?:if|while|when|as long as|provided|unless|and isn't|and is)\b/.test(
       first.replace(ONLY_WITH_HP, ''),
     ),
@@ -79,6 +84,16 @@ function readReminder(entry, plain, nameOf) {
   const falling = AT_ZERO.exec(plain)?.[0];
   const at = falling && !ABOUT_OTHERS.test(falling.split('. ').at(-1)) ? 'zeroHp' : momentOf(plain);
   return at && { ...reminder, at };
+}
+
+/** For a creature that can regenerate from 0 HP, what stops that, as `{ stoppedBy, needsAll }`. Otherwise null. */
+export function readRegenerationAtZero(block) {
+  const candidates = entriesOf(block, ['traits']).filter(({ text }) =>
+    /\b(?:starts its turn|only if)/i.test(text),
+  );
+  const { reminders } = readTraits(candidates, () => null);
+  const found = reminders.find(({ regeneration }) => regeneration?.worksAtZero);
+  return found ? pick(found.regeneration, ['stoppedBy', 'needsAll']) : null;
 }
 
 /** `{ reminders, magicResistance, evasion }`. See docs/stat-blocks.md. */

@@ -64,3 +64,39 @@ test('one of a mob that changes form gets its own row', () => {
   );
   expect(rowsOf(play(mob, change('a1')).combatants).map(rowName)).toEqual(['Rat ×2', 'Rat 2']);
 });
+
+test.each([
+  ['Wild Shape', 'Unconscious', false],
+  ['Wild Shape', 'Stunned', true],
+  ['Polymorph', 'Unconscious', true],
+])('2014 %s, on being %s, lasts: %s', (means, condition, lasts) => {
+  const struck = { type: 'addCondition', ids: ['A'], condition };
+  const { form, hp } = after('2014', change('A', means === 'Wild Shape'), hit('A', 5), struck);
+  expect([Boolean(form), hp]).toEqual([lasts, lasts ? 45 : 20]);
+});
+
+test('Exhaustion 4 halves a 2014 form’s maximum too, whichever came first', () => {
+  const tire = (level) => ({ type: 'setExhaustion', ids: ['A'], level });
+  for (const both of [
+    [tire(4), change('A')],
+    [change('A'), tire(4)],
+  ]) {
+    expect(after('2014', ...both, 'nextTurn')).toMatchObject({ hp: 25, maxHp: 25 });
+    expect(after('2014', ...both, tire(3))).toMatchObject({ hp: 25, maxHp: 50 });
+    expect(after('2014', ...both, hit('A', 27))).toMatchObject({ form: null, hp: 8, maxHp: 10 });
+    expect(after('2014', ...both, tire(3), hit('A', 25))).toMatchObject({ form: null, hp: 10, maxHp: 20 });
+  }
+});
+
+describe.each(['2014', '2024'])('the caster of a %s Polymorph', (edition) => {
+  const cast = { ...change('A'), byId: 'Mage' };
+  const conditionsAfter = (...commands) =>
+    findIn(play(fightOf([hero('A', 10), hero('Mage', 8)], edition), cast, ...commands), 'Mage').conditions;
+
+  test('stops concentrating when the form ends, and not before', () => {
+    expect(conditionsAfter(hit('A', 49), 'nextTurn')).toEqual(['Concentrating']);
+    expect(conditionsAfter(cast)).toEqual(['Concentrating']);
+    for (const ending of [hit('A', 50), { type: 'dropForm', id: 'A' }, change('A', true)])
+      expect(conditionsAfter(ending)).toEqual([]);
+  });
+});

@@ -39,7 +39,8 @@ function applyTitle({ lines, plan, command, isAimed }) {
 function Footer({ use, proposal, onApply }) {
   const { fight, result, decideOn, rollAgain } = proposal;
   const { plan, lines, isAimed } = result;
-  const shared = plan.swings.length === 1 && plan.swings[0].aim !== 'one' ? (lines[0]?.amounts ?? []) : [];
+  const isOneRoll = plan.swings.length === 1 && plan.swings[0].aim !== 'one';
+  const shared = isOneRoll ? (lines[0]?.amounts ?? []).filter(({ isShare }) => !isShare) : [];
   const isRolled = lines.some(
     ({ attack, check, save, survival, amounts }) =>
       attack || check || save?.natural || survival?.roll || amounts.some(({ rolls }) => rolls.length),

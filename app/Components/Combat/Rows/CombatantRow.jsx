@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isCharacter } from '../../../rules/combat/fight';
-import { isDown, isStable } from '../../../rules/combat/hitPoints';
+import { isDown, isKnockedOut, isStable } from '../../../rules/combat/hitPoints';
 import { Chip, Frame, IconButton, Tap, Txt } from '../../Kit';
 import { ConditionChip } from './ConditionChip';
 import { HpGauge } from './HpGauge';
@@ -13,7 +13,7 @@ import { rowRing } from './rowRing';
 function stateOf(combatant) {
   if (combatant.defeated) return isCharacter(combatant) ? 'dead' : 'defeated';
   if (isDown(combatant)) return isStable(combatant) ? 'unconscious, stable' : 'unconscious';
-  return null;
+  return isKnockedOut(combatant) ? 'may regenerate' : null;
 }
 
 /**
@@ -47,7 +47,9 @@ export const CombatantRow = memo(function CombatantRow({
     />
   ));
   const armour = ac > 0 && <Armour ac={ac} />;
-  const detail = hurting ? preview : (isCharacter(combatant) && state) || (form && `as ${form.name}`);
+  const detail = hurting
+    ? preview
+    : ((isCharacter(combatant) || !defeated) && state) || (form && `as ${form.name}`);
   const chipUnderName = conditions.length === 1 && !state && !form && !narrow && chips.length <= 14;
 
   return (

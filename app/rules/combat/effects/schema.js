@@ -63,6 +63,8 @@ export const effectSchema = f.record({
   timer: f.orNull(timer),
   save: f.orNull(save),
   ongoing: v.optional(ongoing),
+  /** For concentration on a spell that is nothing but what it does to its targets, as Hold Person is. */
+  endsWithTargets: v.optional(f.flag('Ends with its targets')),
   /** For a duration that outlasts any fight. A long rest outlasts 'hours'. */
   span: v.optional(f.oneOf('Span', ['hours', 'days'])),
 });
