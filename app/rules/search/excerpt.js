@@ -1,12 +1,16 @@
 import { LIST_MARK } from '../markdown/lines';
 import { fold } from '../text';
+import { elidedWords, indexOfWord } from './wordStarts';
 
 const LEAD = 24;
 const LENGTH = 140;
 const MOST_HITS = 20;
+/** Any sign that may not fold to exactly one. */
+const CHANGES_LENGTH = /[^ -~]|['`]/;
 
 /** The longest start of `text` that folds to at most `length` characters. Folding drops some and splits others. */
 function unfoldedLength(text, length) {
+  if (!CHANGES_LENGTH.test(text.slice(0, length + 1))) return Math.min(length, text.length);
   let [low, high] = [0, text.length];
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
@@ -27,11 +31,18 @@ function around(line, at) {
   return `${start > 0 ? '…' : ''}${line.slice(start, end)}${end < line.length ? '…' : ''}`;
 }
 
-const placesOf = (folded, words) =>
-  words
-    .map((word) => [folded.indexOf(word), word.length])
-    .filter(([at]) => at >= 0)
-    .sort((a, b) => a[0] - b[0]);
+/** Where a search finds a word in `text`, as the `[start, length]` of each place in its `folded` form. */
+function placesOf(text, folded, word) {
+  const isElided = indexOfWord(elidedWords(text), word) >= 0;
+  const next = (from) => (isElided ? folded.indexOf(word, from) : indexOfWord(folded, word, false, from));
+  const places = [];
+  for (let at = next(0); at >= 0 && word && places.length < MOST_HITS; at = next(at + word.length)) {
+    places.push([at, word.length]);
+  }
+  return places;
+}
+
+const inOrder = (places) => places.sort((a, b) => a[0] - b[0]);
 
 /**
  * The line that holds the most of these folded words, without its bullet and shortened to the part that matters,
@@ -41,7 +52,8 @@ export function matchingLine(lines, words) {
   let best = { places: [] };
   for (const whole of lines) {
     const line = whole.replace(LIST_MARK, '');
-    const places = placesOf(fold(line), words);
+    const folded = fold(line);
+    const places = inOrder(words.flatMap((word) => placesOf(line, folded, word).slice(0, 1)));
     if (places.length > best.places.length) best = { line, places };
     if (places.length === words.length) break;
   }
@@ -50,19 +62,10 @@ export function matchingLine(lines, words) {
   return withHits(around(best.line, unfoldedLength(best.line, best.places[0][0])).trim(), words);
 }
 
-function everyPlaceOf(folded, word) {
-  const places = [];
-  for (let at = folded.indexOf(word); at >= 0 && word; at = folded.indexOf(word, at + word.length)) {
-    // As in a search, one or two letters count only at the start of a word.
-    if (word.length > 2 || !/[a-z\d]/.test(folded[at - 1] ?? '')) places.push([at, word.length]);
-  }
-  return places;
-}
-
 /** Text as `{ text, hit }` pieces, with a hit wherever one of these folded words stands. */
 export function withHits(text, words) {
   const folded = fold(text);
-  const places = words.flatMap((word) => everyPlaceOf(folded, word)).sort((a, b) => a[0] - b[0]);
+  const places = inOrder(words.flatMap((word) => placesOf(text, folded, word)));
   const pieces = [];
   let done = 0;
   for (const [at, length] of places.slice(0, MOST_HITS)) {

@@ -1,6 +1,7 @@
 // Runs for every name on every keystroke, on an engine with no JIT: hence plain loops over String.includes.
 import { fold } from '../text';
 import { plainWords } from './query';
+import { elidedWords, indexOfWord } from './wordStarts';
 
 /** How well something matches, best first. LEADS means that the name starts with the query. */
 export const RANK = {
@@ -20,7 +21,8 @@ const squeeze = (text) => text.replaceAll(' ', '');
 /** What a search reads of a name: " hell hound " and "hellhound". With `text`, that is searched too. */
 export function searchKeys(name, text) {
   const words = plainWords(name);
-  return { key: ` ${words} `, squeezed: squeeze(words), folded: text ? fold(`${name}\n${text}`) : '' };
+  const folded = text ? fold(`${name}\n${text}\n${elidedWords(text)}`) : '';
+  return { key: ` ${words} `, squeezed: squeeze(words), folded };
 }
 
 function hasAny(text, parts) {
@@ -50,21 +52,20 @@ function matchInName({ key, squeezed }, word) {
   return hasAny(key, word.spellings) ? INSIDE : matchAcrossWords(key, word);
 }
 
-const isWordCharacter = (text, at) => /[\p{L}\p{N}]/u.test(text[at] ?? '');
-
-function hasAtWordStart(text, part, whole) {
-  for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1)) {
-    if (!isWordCharacter(text, at - 1) && !(whole && isWordCharacter(text, at + part.length))) return true;
+/** The form of a word that starts a word of the folded text, or undefined. */
+export function formIn(folded, { spellings, forms }) {
+  for (let at = 0; at < forms.length; at += 1) {
+    if (indexOfWord(folded, forms[at], at >= spellings.length) >= 0) return forms[at];
   }
-  return false;
+  return undefined;
 }
 
-/** The form of a word that folded text has, or undefined. */
-export function formIn(folded, { spellings, forms, anywhere }) {
-  return forms.find((form, at) => {
-    const isSingular = at >= spellings.length;
-    return anywhere && !isSingular ? folded.includes(form) : hasAtWordStart(folded, form, isSingular);
-  });
+function rankText(keys, words) {
+  for (let at = 0; at < words.length; at += 1) {
+    if (formIn(keys.folded, words[at])) continue;
+    if (words.length === 1 || matchInName(keys, words[at]) === NONE) return NONE;
+  }
+  return IN_TEXT;
 }
 
 function rankName(name, words, joined) {
@@ -94,9 +95,6 @@ export function createRanker(words) {
   return function rankOf(keys) {
     const own = keys[field].includes(needle) ? rankName(keys, words, joined) : NONE;
     if (keys.alias) return Math.min(own, rankOf(keys.alias));
-    if (own < NONE || !keys.folded) return own;
-    return words.every((word) => formIn(keys.folded, word) || matchInName(keys, word) < NONE)
-      ? IN_TEXT
-      : NONE;
+    return own < NONE || !keys.folded ? own : rankText(keys, words);
   };
 }

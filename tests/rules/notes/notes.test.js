@@ -131,7 +131,7 @@ describe('the matching line', () => {
     });
     fc.assert(
       fc.property(filler, filler, (before, after) => {
-        const line = shown([`${before}Ford${after}`], 'ford');
+        const line = shown([`${before} Ford${after}`], 'ford');
         expect(line).toContain('[Ford');
         expect(line.length).toBeLessThan(150);
         expect(line.isWellFormed() && opening(before).isWellFormed()).toBe(true);

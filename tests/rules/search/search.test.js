@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { matchingLine } from '../../../app/rules/search/excerpt';
 import { searchKeys } from '../../../app/rules/search/match';
 import { matchedWords, search, searchLists } from '../../../app/rules/search/search';
 
@@ -82,6 +83,27 @@ test('names come before text, and a match says which words its text has', () => 
     ['goblin', 'armour'],
   ]);
   expect(namesFor('bats', notes)).toEqual([]);
+});
+
+test.each([
+  ['mage', 'It takes 3d6 damage.', undefined],
+  ['ford', 'They can’t afford it.', undefined],
+  ['маг', 'Лист бумаги', undefined],
+  ['mage', 'The damage was a half-mage.', ['mage']],
+  ['dam', 'Madam takes (damage).', ['dam']],
+  ['brien', 'They met O’Brien.', ['Brien']],
+  ['obrien', 'They met O’Brien.', ['O’Brien']],
+  ['鳥', '彼らは火の鳥を見た', ['鳥']],
+  ['🐉', 'Ferry🐉', ['🐉']],
+])('in text, “%s” matches and is marked only where a word starts: %s', (query, text, hits) => {
+  const { found, words } = search(listOf(['Notes', text]), query);
+  expect(found).toHaveLength(hits ? 1 : 0);
+  const pieces = matchingLine([text], [words[0].typed]);
+  expect(pieces?.filter(({ hit }) => hit).map((piece) => piece.text)).toEqual(hits);
+});
+
+test('a word inside a name still finds it, beside a word of its text', () => {
+  expect(namesFor('mage tower', listOf(['Archmage', 'In a tower.'], ['Trap', 'Tower damage.']))).toEqual(['Archmage']);
 });
 
 test('spelling is corrected only where no name in any list matches', () => {
