@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { foldedLines } from '../../rules/browse/variants';
 import { counted, dotted } from '../../rules/text';
 import { GUTTER } from '../../theme/metrics';
-import { Empty, LiveText, SearchField } from '../Kit';
-import { FilterBar } from './FilterBar';
-import { foldedLines } from './ListLine';
+import { Chips, Empty, LiveText, SearchField } from '../Kit';
+import { FilterChips } from './FilterChips';
 import { Results } from './Results';
 
 function NoResults({ browse, noun }) {
@@ -36,17 +36,21 @@ export function Browser({ browse, noun, describe, idleHeader, autoFocus }) {
           onChangeText={browse.setQuery}
           autoFocus={autoFocus}
         />
-        <FilterBar
-          entries={all}
-          facets={facets}
-          sort={sort}
-          onSort={browse.setSort}
-          chosen={chosen}
-          onChoose={browse.setChosen}
-        />
-        <LiveText quietAtFirst kind="tiny" color="muted">
-          {browse.loading ? 'Loading…' : dotted(counted(found.length, noun), corrected && 'nearest spelling')}
-        </LiveText>
+        <Chips>
+          <FilterChips
+            entries={all}
+            facets={facets}
+            sort={sort}
+            onSort={browse.setSort}
+            chosen={chosen}
+            onChoose={browse.setChosen}
+          />
+          <LiveText quietAtFirst kind="tiny" color="muted" style={styles.count}>
+            {browse.loading
+              ? 'Loading…'
+              : dotted(counted(found.length, noun), corrected && 'nearest spelling')}
+          </LiveText>
+        </Chips>
       </View>
       <Results
         lines={foldedLines(type, found)}
@@ -61,5 +65,7 @@ export function Browser({ browse, noun, describe, idleHeader, autoFocus }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  controls: { paddingHorizontal: GUTTER, paddingBottom: 2 },
+  controls: { paddingHorizontal: GUTTER },
+  // A fixed basis, so that a new count never moves to another line and shifts the list.
+  count: { flexGrow: 1, flexBasis: 100, textAlign: 'right' },
 });

@@ -1,15 +1,16 @@
+import { unfold } from '../../rules/browse/variants';
 import { byPlace, WellList } from '../Kit';
-import { ListLine, useFolding } from './ListLine';
+import { drawLine, useFolding } from './lines';
 
 /** The list of found `lines`. `describe` is that of each EntryRow, and `topKey` that of a List. */
 export function Results({ lines, topKey, header, empty, describe }) {
-  const { shown, folding } = useFolding();
+  const folding = useFolding();
   return (
     <WellList
-      data={shown(lines)}
+      data={unfold(lines, folding.openIds)}
       topKey={topKey}
       keyExtractor={byPlace}
-      renderItem={({ item }) => <ListLine line={item} describe={describe} folding={folding} />}
+      renderItem={({ item }) => drawLine(item, describe, folding)}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DISPLAY_GROWTH, RADIUS, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { Icon } from './Icon';
@@ -70,22 +70,10 @@ export function Chip({
   );
 }
 
-/** Chips that wrap, or with `scroll`, stay on one line, which is only for a list's filters. `large` is for chips that fill their touch target. */
-export function Chips({ scroll, large, children }) {
-  if (!scroll) return <View style={[styles.wrap, large && styles.spaced]}>{children}</View>;
-  return (
-    <ScrollView
-      horizontal
-      testID="chip-strip"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.line}
-    >
-      {children}
-    </ScrollView>
-  );
-}
+/** Chips that wrap. `large` is for chips that fill their touch target. */
+export const Chips = ({ large, children }) => (
+  <View style={[styles.wrap, large && styles.spaced]}>{children}</View>
+);
 
 const rim = { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.well };
 const styles = StyleSheet.create({
@@ -112,6 +100,4 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   spaced: { rowGap: 6 },
-  strip: { flexGrow: 0, flexShrink: 0 },
-  line: { gap: 6, alignItems: 'center' },
 });

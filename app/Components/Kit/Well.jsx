@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../theme/metrics';
+import { GAP, RADIUS } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
-import { List, SHORT_ROWS } from './List';
+import { Cell, List, SHORT_ROWS } from './List';
 
 /** The space between a well's side and its rows. */
 export const WELL_INSET = 11;
@@ -15,6 +15,7 @@ const styles = StyleSheet.create({
   rows: { marginTop: -1 },
   line: { borderTopWidth: 1, borderTopColor: colors.raised },
   first: { borderTopLeftRadius: RADIUS.frame, borderTopRightRadius: RADIUS.frame },
+  heading: { paddingTop: GAP },
   last: { borderBottomLeftRadius: RADIUS.frame, borderBottomRightRadius: RADIUS.frame },
 });
 
@@ -36,31 +37,32 @@ export function Well({ style, children, ...rest }) {
   );
 }
 
-const LastIndex = createContext(0);
+const ListRows = createContext([]);
 
-function Cell({ index, style, ...rest }) {
-  const last = useContext(LastIndex);
-  return (
-    <View
-      {...rest}
-      style={[style, styles.ground, index === 0 && styles.first, index === last && styles.last]}
-    />
-  );
+const isInWell = (row) => row !== undefined && !row.isHeading;
+
+function WellCell({ index, style, ...rest }) {
+  const rows = useContext(ListRows);
+  const look = isInWell(rows[index])
+    ? [styles.ground, !isInWell(rows[index - 1]) && styles.first, !isInWell(rows[index + 1]) && styles.last]
+    : index > 0 && styles.heading;
+  return <Cell {...rest} index={index} style={[style, look]} />;
 }
 
-const Line = () => <View style={styles.line} />;
+const Line = ({ leadingItem, trailingItem }) =>
+  isInWell(leadingItem) && isInWell(trailingItem) ? <View style={styles.line} /> : null;
 
-/** A `List` whose rows are in one dark well. Its header and footer are outside the well. */
+/** A `List` whose rows are in a dark well. Its header and footer are outside the well, as is a row that `isHeading`. */
 export function WellList({ renderItem, ...list }) {
   return (
-    <LastIndex value={list.data.length - 1}>
+    <ListRows value={list.data}>
       <List
-        CellRendererComponent={Cell}
+        CellRendererComponent={WellCell}
         ItemSeparatorComponent={Line}
         overrideProps={SHORT_ROWS}
         renderItem={(info) => <ItemStyle value={null}>{renderItem(info)}</ItemStyle>}
         {...list}
       />
-    </LastIndex>
+    </ListRows>
   );
 }

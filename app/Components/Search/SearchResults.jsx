@@ -1,45 +1,90 @@
-import { useDeferredValue } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useSearchEverything } from '../../hooks/library/useSearchEverything';
-import { byPlace, Empty, List, LiveText, Scroll } from '../Kit';
+import { sectionLines } from '../../rules/browse/sectionLines';
+import { matchedWords } from '../../rules/search/search';
+import { grouped } from '../../rules/text';
+import { monsterRowLook } from '../Bestiary/monsterLook';
+import { drawLine, useFolding } from '../Browse/lines';
+import { itemRowLook } from '../Items/itemLook';
+import { byPlace, Empty, LinkButton, LiveText, SectionHeader, Stack, WellList } from '../Kit';
 import { NO_MATCH } from '../Records/SearchSheet';
-import { CatalogueSection, RecordSection, RuleSection } from './sections';
+import { spellRowLook } from '../Spells/spellLook';
+import { RecordRow } from './RecordRow';
+import { RuleRow } from './RuleRow';
+import { useAddMonsterButton } from './useAddMonsterButton';
 
-export const SEARCH_LABEL = 'Search everything';
-
-const SECTIONS = { record: RecordSection, rule: RuleSection };
-/** The sections share about one screenful of rows. */
-const [ROWS, LEAST_ROWS] = [9, 3];
+const CATALOGUES = {
+  monster: { lookOf: monsterRowLook, list: 'MonsterList', viewer: 'StatBlock' },
+  spell: { lookOf: spellRowLook, list: 'SpellList', viewer: 'SpellDetail' },
+  item: { lookOf: itemRowLook, list: 'ItemList', viewer: 'ItemDetail' },
+};
+const NONE = [];
 
 function summaryOf(sections, loading) {
   if (sections.length === 0) return loading ? 'Searching…' : null;
   return sections[0].corrected ? 'Nothing is spelt that way. These are close.' : null;
 }
 
-/**
- * What `text` finds in the Library, the rules and the campaign, or every campaign if none is given. It fills a Screen
- * that does not scroll. While nothing is typed it shows its children. `inFight` makes a monster's button add it there.
- */
-export function SearchResults({ text, campaignId, edition, inFight, children }) {
-  const query = useDeferredValue(text).trim();
+const Heading = ({ title, count, onAll }) => (
+  <SectionHeader title={title}>
+    {count ? (
+      <LinkButton
+        once
+        title={`All ${grouped(count)}`}
+        label={`All ${grouped(count)}: ${title}`}
+        onPress={onAll}
+      />
+    ) : null}
+  </SectionHeader>
+);
+
+/** The `describe` of an EntryRow, for each catalogue by its type. */
+function useDescribers(campaignId, inFight) {
+  const navigation = useNavigation();
+  const addButton = useAddMonsterButton(campaignId, inFight);
+  const describer = (type) => (row) => ({
+    ...CATALOGUES[type].lookOf(row),
+    action: type === 'monster' ? addButton(row) : null,
+    once: true,
+    onPress: () =>
+      navigation.navigate(CATALOGUES[type].viewer, { id: row.id, edition: row.edition, campaignId }),
+  });
+  return { monster: describer('monster'), spell: describer('spell'), item: describer('item') };
+}
+
+/** What `query` finds, in sections, or with no query its children. The other props are those of SearchEverything. */
+export function SearchResults({ query, campaignId, edition, inFight, children }) {
+  const navigation = useNavigation();
   const { sections, loading } = useSearchEverything(query, campaignId, edition);
-  if (!query) return <Scroll keyboardDismissMode="on-drag">{children}</Scroll>;
+  const describers = useDescribers(campaignId, inFight);
+  const folding = useFolding();
+  const [whole, setWhole] = useState(null);
+  const wholeIds = whole?.query === query ? whole.ids : NONE;
 
-  const most = Math.max(LEAST_ROWS, Math.floor(ROWS / sections.length));
-  const summary = summaryOf(sections, loading);
-  const shared = { most, query, campaignId, edition, inFight };
-
-  function drawSection({ item: section }) {
-    const Section = SECTIONS[section.type] ?? CatalogueSection;
-    return <Section key={section.id} section={section} {...shared} />;
+  // A section with no screen of its own shows the rest in place, until the query changes.
+  function showAll({ id, type, campaignId: ownerId }) {
+    if (CATALOGUES[type]) navigation.navigate(CATALOGUES[type].list, { query, campaignId, edition, inFight });
+    else if (ownerId) navigation.navigate('CampaignEntries', { id: ownerId, query });
+    else setWhole({ query, ids: [...wholeIds, id] });
   }
 
-  // A List, because each campaign has a section.
+  function draw({ item: { section, isHeading, count, match } }) {
+    const { type, title, words } = section;
+    if (isHeading) return <Heading title={title} count={count} onAll={() => showAll(section)} />;
+    if (type === 'record') return <RecordRow match={match} words={words} campaignId={section.campaignId} />;
+    if (type === 'rule') return <RuleRow rule={match} words={matchedWords(match, words)} />;
+    return drawLine(match, describers[type], folding);
+  }
+
+  const summary = query && summaryOf(sections, loading);
+  const nothing = loading ? null : <Empty {...NO_MATCH} />;
   return (
-    <List
-      data={sections}
+    <WellList
+      data={sectionLines(sections, wholeIds, folding.openIds)}
       topKey={query}
       keyExtractor={byPlace}
-      renderItem={drawSection}
+      renderItem={draw}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         summary ? (
@@ -48,7 +93,7 @@ export function SearchResults({ text, campaignId, edition, inFight, children }) 
           </LiveText>
         ) : null
       }
-      ListEmptyComponent={loading ? null : <Empty {...NO_MATCH} />}
+      ListEmptyComponent={query ? nothing : <Stack>{children}</Stack>}
     />
   );
 }

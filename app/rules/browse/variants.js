@@ -63,6 +63,9 @@ export function foldVariants(entries) {
   });
 }
 
+/** The lines that show the `found` entries of a library type, where an item's variants are one until it is opened. */
+export const foldedLines = (type, found) => (type === 'item' ? foldVariants(found) : found);
+
 /** The lines of a list, with the members of each family in `openIds` after it. */
 export const unfold = (lines, openIds) =>
   openIds.length

@@ -1,16 +1,6 @@
-import { useState } from 'react';
 import { MissingBooks } from '../../Components/Books/MissingBooks';
-import {
-  LinkButton,
-  Notice,
-  Row,
-  Screen,
-  Scroll,
-  SearchField,
-  SectionHeader,
-  Well,
-} from '../../Components/Kit';
-import { SEARCH_LABEL, SearchResults } from '../../Components/Search/SearchResults';
+import { LinkButton, Notice, Row, Screen, SectionHeader, Well } from '../../Components/Kit';
+import { SearchEverything } from '../../Components/Search/SearchEverything';
 import { useRecords, useRecordStore, useSettings } from '../../hooks/useRecords';
 import { capitalised, counted, dotted } from '../../rules/text';
 import { LIBRARY_TYPES, RECORD_TYPES } from '../../services/kinds';
@@ -81,21 +71,12 @@ function Shelves({ navigation }) {
 }
 
 export function LibraryHomeScreen({ navigation }) {
-  // Null until the field is first used, so that a visit on the way to a list reads no campaign's notes.
-  const [text, setText] = useState(null);
-  const shelves = <Shelves navigation={navigation} />;
-  const field = (
-    <SearchField
-      label={SEARCH_LABEL}
-      value={text ?? ''}
-      onChangeText={setText}
-      onFocus={() => setText((typed) => typed ?? '')}
-    />
-  );
   const bringIn = <LinkButton once title="Bring in" onPress={() => navigation.navigate('BringIn')} />;
   return (
-    <Screen title="Library" actions={bringIn} scroll={false} pinned={field}>
-      {text === null ? <Scroll>{shelves}</Scroll> : <SearchResults text={text}>{shelves}</SearchResults>}
+    <Screen title="Library" actions={bringIn} scroll={false}>
+      <SearchEverything>
+        <Shelves navigation={navigation} />
+      </SearchEverything>
     </Screen>
   );
 }

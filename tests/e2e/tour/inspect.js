@@ -73,8 +73,7 @@ function lookFaults({ gold, mayBeCut }) {
     const tooWide = element.scrollWidth > element.clientWidth + 1;
     const tooTall = element.scrollHeight > element.clientHeight + 4;
     if (backgroundColor === gold) golden.push(element.textContent);
-    if (tooWide && /auto|scroll/.test(overflowX) && element.dataset.testid !== 'chip-strip')
-      faults.push(`“${element.textContent}” scrolls sideways`);
+    if (tooWide && /auto|scroll/.test(overflowX)) faults.push(`“${element.textContent}” scrolls sideways`);
     if (
       textOverflow === 'ellipsis' &&
       (tooWide || tooTall) &&

@@ -103,7 +103,9 @@ test.each([
 });
 
 test('a word inside a name still finds it, beside a word of its text', () => {
-  expect(namesFor('mage tower', listOf(['Archmage', 'In a tower.'], ['Trap', 'Tower damage.']))).toEqual(['Archmage']);
+  expect(namesFor('mage tower', listOf(['Archmage', 'In a tower.'], ['Trap', 'Tower damage.']))).toEqual([
+    'Archmage',
+  ]);
 });
 
 test('spelling is corrected only where no name in any list matches', () => {

@@ -1,12 +1,12 @@
 import { useFeedback } from '../../hooks/useFeedback';
 import { facetValues } from '../../rules/browse/entries';
-import { Chip, Chips } from '../Kit';
+import { Chip } from '../Kit';
 import { FilterSheet, SortSheet } from './sheets';
 
 const NAME = { key: 'name', title: 'Name' };
 
 /** One chip for the order, if any facet sorts, and one for each filter. */
-export function FilterBar({ entries, facets, sort, onSort, chosen, onChoose }) {
+export function FilterChips({ entries, facets, sort, onSort, chosen, onChoose }) {
   const { open } = useFeedback();
   const orders = [NAME, ...facets.filter((facet) => facet.sortKey)];
   const order = orders.find(({ key }) => key === sort.key).title;
@@ -20,7 +20,7 @@ export function FilterBar({ entries, facets, sort, onSort, chosen, onChoose }) {
     });
 
   return (
-    <Chips scroll>
+    <>
       {orders.length > 1 ? (
         <Chip
           icon={sort.descending ? 'sort-descending' : 'sort-ascending'}
@@ -44,6 +44,6 @@ export function FilterBar({ entries, facets, sort, onSort, chosen, onChoose }) {
           />
         );
       })}
-    </Chips>
+    </>
   );
 }

@@ -1,19 +1,14 @@
 import { useState } from 'react';
-import { foldVariants, unfold } from '../../rules/browse/variants';
 import { rarityText } from '../../rules/items';
 import { toggledIn } from '../../rules/lists';
 import { counted, dotted } from '../../rules/text';
 import { Icon, Row } from '../Kit';
 import { EntryRow } from './EntryRow';
 
-/** The lines that show the `found` entries of a library type, where an item's variants are one until it is opened. */
-export const foldedLines = (type, found) => (type === 'item' ? foldVariants(found) : found);
-
-/** Which families are open: `shown(lines)` adds their members, and `folding` goes to each ListLine. */
+/** The `openIds` of the families that show their members, and a `toggle` for one. */
 export function useFolding() {
   const [openIds, setOpenIds] = useState([]);
-  const toggle = (id) => setOpenIds((ids) => toggledIn(ids, id));
-  return { shown: (lines) => unfold(lines, openIds), folding: { openIds, toggle } };
+  return { openIds, toggle: (id) => setOpenIds((ids) => toggledIn(ids, id)) };
 }
 
 function FamilyRow({ family: { id, title, members }, describe, folding }) {
@@ -37,8 +32,8 @@ function FamilyRow({ family: { id, title, members }, describe, folding }) {
   );
 }
 
-/** One entry, or one family of them. `describe` is that of EntryRow. */
-export const ListLine = ({ line, describe, folding }) =>
+/** One entry, or one family of them. `describe` is that of EntryRow, and `folding` is from `useFolding`. */
+export const drawLine = (line, describe, folding) =>
   line.members ? (
     <FamilyRow family={line} describe={describe} folding={folding} />
   ) : (
