@@ -17,7 +17,7 @@ const spells = Object.fromEntries(
 );
 const creatures = new Map();
 
-const creatureOfBlock = (block) => ({ ...readCreature(block), size: block.size, spells });
+const creatureOfBlock = (block) => ({ ...readCreature(block), size: block.size, type: block.type, spells });
 
 export function creatureOf({ sourceId }) {
   if (blocks.has(sourceId) && !creatures.has(sourceId))

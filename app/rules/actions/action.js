@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits';
 import { readAttackLine } from './attackLine';
+import { readEffectRules } from './effectRules';
 import { findResult, findSave, splitAtFailure } from './saveWords';
 import { MAX_TEXT, sentencesOf, unmarked } from './sentences';
 import { readSteps } from './steps';
@@ -31,7 +32,7 @@ function opensWithResult(text) {
   return Boolean(findResult(plain) ?? (!findSave(plain) && splitAtFailure(plain)));
 }
 
-function readBody(name, text, source, save) {
+function readText(name, text, source, save) {
   const context = { isActor: () => false, ...source, name: name.slice(0, LIMITS.condition).trim() };
   const sentences = (words) => sentencesOf(words).map(source.reword ?? ((sentence) => sentence));
   const line = readAttackLine(text);
@@ -43,6 +44,19 @@ function readBody(name, text, source, save) {
   const targeting = PLAIN_TARGETING.test(line.targeting) ? '' : line.targeting.replace(/^[, ]+/, '').trim();
   return { ...textOnly(name), ...read, unread: [line.before, targeting, ...read.unread].filter(Boolean) };
 }
+
+/** The action, with what its text says of its effects beyond their conditions. */
+export function withEffectRules(action, text) {
+  const steps = allSteps(action.steps);
+  if (steps.some(({ kind }) => kind === 'effect'))
+    readEffectRules(
+      steps,
+      sentencesOf(text).map(({ plain }) => plain),
+    );
+  return action;
+}
+
+const readBody = (name, text, source, save) => withEffectRules(readText(name, text, source, save), text);
 
 /**
  * The text of an attack, a breath or a spell as an action. See docs/stat-blocks.md for its shape. `source` may give

@@ -21,7 +21,7 @@ const JOINS_A_REPEAT =
   /(?:,? and|, at which point|, when|;) (?:it |the target )?(?:can |must )?(?=repeats? )/;
 const TYPED_REPEAT = /[,;]? \(?save ends\)?$/;
 const ON_DAMAGE = pattern`\b(?:each time|whenever|when|if) (?:it|(?:the|an?) (?:\w+ )?${VICTIM})
-  \s(?:takes (?:any )?damage|suffers any harm)(?:$|,| or )`;
+  \s(?:takes (?:any )?damage|is damaged|suffers any harm)(?:$|,| or | and before )`;
 const WORSENS = /(?:, |\b(?:and|or) )(becoming (?:(?! on a )[\w ])+) on a failure\b/;
 const REPEATER = pattern`\b(?:an?|the) ${NAMED} ${VICTIM}`;
 const ENDS_ON_SUCCESS = /\bending\b|\bto end\b|\bsucce[^.]*\bends\b/;

@@ -7,7 +7,7 @@ import { CONDITION, VICTIM, pattern } from './words';
 
 const HEALS = /\b(?:regains?|gains?|heals?) (?=\d|all )/;
 const HARMS = /\b(?:takes?|deals?|dealing|suffers?) (?:an (?:extra|additional) )?(?=\d)|^(?=\d+(?:d\d| \())/;
-const AFFLICTS = pattern`^(?:(?:an?|the|one) (?:willing )?${VICTIM}(?: you touch)?|(if [^,]*), it) (?=(?:becomes|is|has the) ${CONDITION})`;
+const AFFLICTS = pattern`^(?:(?:you or )?(?:an?|the|one) (?:willing )?${VICTIM}(?: you touch)?|(if [^,]*), it) (?=(?:becomes|is|has the) ${CONDITION})`;
 const TRIGGER =
   /\b(?:if|when|whenever|while|until|the (?:first|next) time|each time|for (?:every|each)|that (?:enters|starts|ends|touches|hits)|otherwise)\b/;
 const ON_A_HIT = /\b(?:hits?|attacks?|attacker|strikes?)\b/;

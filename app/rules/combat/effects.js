@@ -99,7 +99,7 @@ export const startConcentration = (fight, { id, name, duration, endsWithTargets 
  * with any further fields of the schema as its `rules`.
  */
 export function addEffect(fight, { ids, name = '', conditions = [], byId = null, concentration, ...ending }) {
-  const { duration, save, ongoing, endsWithTargets } = ending;
+  const { duration, save, ongoing, rules, endsWithTargets } = ending;
   const tied = concentration && !conditions.includes(CONCENTRATING);
   const needsStart = tied && !concentrationOf(findIn(fight, byId));
   const cast = needsStart ? startConcentration(fight, { id: byId, name }) : fight;
@@ -114,6 +114,7 @@ export function addEffect(fight, { ids, name = '', conditions = [], byId = null,
       ? { ability: save.ability ?? null, dc: save.dc ?? null, dueRound: null, failedRound: 0, ...save.rules }
       : null,
     ...(ongoing && { ongoing }),
+    ...(rules && { rules }),
     ...(endsWithTargets && { endsWithTargets }),
     ...spanOf(duration?.rounds),
   };
@@ -129,10 +130,16 @@ export const addCondition = (fight, { condition, duration, ...rest }) =>
     ...(duration?.kind === 'save' ? { save: duration } : { duration: duration ?? MARKERS.get(condition) }),
   });
 
+/** An effect's further conditions hang on one of these: "until this grapple ends, the target is restrained". */
+const LEADING = ['Grappled', 'Charmed', 'Poisoned'];
+
 /** Takes a condition out of every effect that gives it. */
 function without(combatant, condition) {
   if (!effectsGiving(combatant, condition).length) return combatant;
-  const effects = combatant.effects.map((effect) => ({
+  const staying = combatant.effects.filter(
+    ({ conditions: [first] }) => first !== condition || !LEADING.includes(first),
+  );
+  const effects = staying.map((effect) => ({
     ...effect,
     conditions: effect.conditions.filter((name) => name !== condition),
     level: condition === EXHAUSTION ? 0 : effect.level,
@@ -167,12 +174,21 @@ export const canConcentrate = (combatant) =>
 export const isOrphaned = (fight, { byId, tiedTo }) =>
   tiedTo !== null && concentrationOf(findIn(fight, byId))?.id !== tiedTo;
 
-/** Ends the concentration of those who cannot keep it, and every effect that hung on one that has ended. */
+/** A grapple by someone who is known, which ends when they can no longer hold on. */
+export const isGrapple = ({ conditions, byId, tiedTo }) =>
+  conditions[0] === 'Grappled' && byId !== null && !tiedTo;
+
+function isLetGo(fight, effect) {
+  const grappler = isGrapple(effect) && findIn(fight, effect.byId);
+  return isGrapple(effect) && !(grappler && canConcentrate(grappler));
+}
+
+/** Ends the concentration of those who cannot keep it, every effect that hung on one that has ended, and their grapples. */
 export function settleConcentration(fight) {
   const broken = changeEach(fight, (each) =>
     concentrationOf(each) && !canConcentrate(each) ? withoutEffects(each, isConcentration) : null,
   );
-  const ends = (effect) => isOrphaned(broken, effect);
+  const ends = (effect) => isOrphaned(broken, effect) || isLetGo(broken, effect);
   return changeEach(broken, (each) => (each.effects.some(ends) ? withoutEffects(each, ends) : null));
 }
 

@@ -1,5 +1,7 @@
 import { concentrationDc, petrifiedIgnoresPoison } from '../edition';
 import { CONCENTRATING, has } from './conditions';
+import { withEffects } from './effects';
+import { effectsAfterDamage } from './effects/rules';
 import { askSavesOnDamage } from './effects/saves';
 import { changeEach, changeOne, isCharacter } from './fight';
 import { hasFormHp, reverted } from './forms';
@@ -80,6 +82,8 @@ export function damage(fight, { targets, parts, met, critical }) {
     });
     if (total === 0) return null;
     const hurt = { ...(reverts ? reverted(combatant) : combatant), hp, tempHp };
+    if (hurt.effects.some(({ rules }) => rules?.onDamage))
+      Object.assign(hurt, withEffects(hurt, effectsAfterDamage(hurt)));
     Object.assign(hurt, askSavesOnDamage(hurt), withWounds(fight, combatant, parts));
     if (isDown(combatant)) Object.assign(hurt, failDeathSaves(combatant, critical ? 2 : 1));
     if (hp === 0 && !isCharacter(combatant)) hurt.defeated ||= !outlastsZeroHp(fight, hurt);

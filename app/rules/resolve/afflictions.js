@@ -41,7 +41,12 @@ function endingsOf(fight, { repeatSave, ongoing }, owner) {
     // Its "next turn" is not the one under way.
     ...(once && isActive(fight, owner.id) && { failedRound: fight.encounter.round }),
     ...(conditions.length > 0 && {
-      worsens: { conditions, ...(rounds && { rounds }), repeats: worse.repeatSave?.edge === 'end' },
+      worsens: {
+        conditions,
+        ...(rounds && { rounds }),
+        repeats: worse.repeatSave?.edge === 'end',
+        ...(worse.rules && { rules: worse.rules }),
+      },
     }),
   };
   return { ...endings, save: { ...save, rules } };
@@ -79,6 +84,7 @@ export function settleEffect(run, read, owner) {
     byId: actor.id,
     concentration: Boolean(swing.concentrates) && !outlastsSpell,
     duration: awaitsSave ? null : durationOf(run, duration, owner),
+    rules: step.rules,
     ...endings,
   };
   run.commands.push(command);

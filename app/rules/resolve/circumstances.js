@@ -44,6 +44,7 @@ export function attackCircumstances(actor, target, isClose, edition) {
     disadvantage: [
       ...own.map((name) => (name === MOCKED ? name : `is ${name}`)),
       ...(among(target, ['Faerie Fire']).length ? [] : among(target, ['Invisible'])),
+      ...among(target, ['Blur']),
       ...dodging(target),
       ...(close ? [] : prone),
     ],
@@ -52,13 +53,17 @@ export function attackCircumstances(actor, target, isClose, edition) {
 }
 
 /** The commands that end what lasts for one attack roll. */
-export const spentByAttack = (actor, target) =>
-  [
+export const spentByAttack = (actor, target) => [
+  ...actor.effects
+    .filter(({ rules }) => rules?.endsOnAttack)
+    .map(({ id }) => ({ type: 'endEffect', id: actor.id, effectId: id })),
+  ...[
     [actor, MOCKED],
     [target, MARKED],
   ].flatMap(([bearer, name]) =>
     among(bearer, [name]).map((condition) => ({ type: 'removeCondition', ids: [bearer.id], condition })),
-  );
+  ),
+];
 
 export function saveCircumstances(combatant, ability, resistsMagic) {
   const isDex = ability === 'dex';

@@ -1,5 +1,7 @@
 // Turns what a line gathered into commands: first its damage, as one blow, and then what follows from that.
 import { usesLeft } from '../combat/counters';
+import { healingStopper } from '../combat/effects/rules';
+import { effectName } from '../combat/effects/words';
 import { isCharacter } from '../combat/fight';
 import { conditionalDefences, workOutDamage } from '../combat/hitPoints';
 import { capitalised } from '../text';
@@ -65,6 +67,11 @@ function settleDamage(run) {
 
 function gain(run, owner, amount, temporary) {
   if (amount === 0) return;
+  const stopper = !temporary && healingStopper(owner);
+  if (stopper && !run.isOn('Heal anyway', false)) {
+    run.line.notes.push(`${owner.name} can’t regain HP: ${effectName(stopper)}`);
+    return;
+  }
   run.commands.push({ type: temporary ? 'grantTempHp' : 'healDamage', ids: [owner.id], amount });
   const gained = temporary ? amount : Math.min(amount, owner.maxHp - owner.hp);
   if (owner === run.target) run.line.gained = gained;

@@ -4,7 +4,7 @@ import { rollDice } from '../dice';
 import { LIMITS } from '../limits';
 import terms from '../terms.json';
 import { settle, settleRising } from './consequences';
-import { shareKey } from './pools';
+import { dividePool, missedByPool, shareKey } from './pools';
 import { rollAttack, rollCheck, rollSave } from './rolls';
 
 const isBloodied = ({ hp, maxHp }) => hp <= maxHp / 2;
@@ -30,10 +30,20 @@ function holds(run, { text, assumed, maxSize, failBy, maxHp, bloodied, hits }) {
 }
 
 /** One amount, as rolled or as typed. All who are caught in one swing share it. */
-function rollAmount(run, { dice, type = null, types }, place, { critical, heals } = {}) {
+function rollAmount(run, { dice, type = null, types }, place, { critical, heals, isPool } = {}) {
   const key = `${run.swing.key} ${run.swing.action.name} ${place}`;
   const { total, rolls } = rollDice(dice, run.dieFor(key), { critical });
-  const amount = { key, dice, rolls, types, heals, amount: total, type, ...run.decisions.amounts[key] };
+  const amount = {
+    key,
+    dice,
+    rolls,
+    types,
+    heals,
+    isPool,
+    amount: total,
+    type,
+    ...run.decisions.amounts[key],
+  };
   run.line.amounts.push(amount);
   return amount;
 }
@@ -84,7 +94,9 @@ function gatherSave(run, step, { place }) {
 
 function gatherShare(run, step, place) {
   const { dice } = step;
-  const amount = run.shareOf(rollDice(dice, run.dieFor(`${run.swing.key} ${place}`)).total);
+  const { total } = rollDice(dice, run.dieFor(`${run.swing.key} ${place}`));
+  const typedOf = (id) => run.decisions.amounts[shareKey(run.swing, id)]?.amount;
+  const amount = dividePool(total, run.caught, typedOf).get(run.target.id);
   const key = shareKey(run.swing, run.target.id);
   run.line.amounts.push({ key, dice, rolls: [], heals: true, isShare: true, amount, type: null });
   run.later.push({ ...step, amount });
@@ -94,6 +106,14 @@ function gatherGain(run, step, { place }) {
   if (step.divided && run.target) return gatherShare(run, step, place);
   const amount = step.dice ? rollAmount(run, step, place, { heals: true }).amount : LIMITS.hitPoints;
   run.later.push({ ...step, amount });
+}
+
+function gatherHpPool(run, step, { place }) {
+  const { amount } = rollAmount(run, step, place, { isPool: true });
+  const reason =
+    run.target && missedByPool(amount, step.spares, run.caught, run.creatureOf).get(run.target.id);
+  if (reason) run.line.notes.push(`unaffected: ${reason}`);
+  else gather(run, step.fail, { place, share: 1 });
 }
 
 function gatherSlaying(run) {
@@ -112,6 +132,7 @@ const STEPS = {
   damage: gatherDamage,
   heal: gatherGain,
   tempHp: gatherGain,
+  hpPool: gatherHpPool,
   effect: keep,
   drain: keep,
   siphon: keep,
@@ -129,7 +150,7 @@ function gather(run, steps, { place, ...result }) {
 }
 
 /**
- * `context` has the `fight` as it now stands, the `actor` and `target`, and what resolve.js shares between lines.
+ * `context` has the `fight` as it now stands, the `actor`, the `target` and all who are `caught` with it, and what resolve.js shares between lines.
  * Gives the `line` to show and the `commands` that carry it out.
  */
 export function runLine(context, swing, steps) {

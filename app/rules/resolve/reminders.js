@@ -1,4 +1,6 @@
 // What a turn should not forget. A reminder is `{ key, title, detail, use }`.
+import { healingStopper } from '../combat/effects/rules';
+import { effectName } from '../combat/effects/words';
 import { findIn, isEnemy } from '../combat/fight';
 import { namesOf } from '../combat/logWords';
 import { standingIn } from '../combat/mobs';
@@ -28,9 +30,11 @@ function regenerating(member, round, { name, text, regeneration }) {
   const wounds = stoppingWounds(member, regeneration, round);
   const when = wounds.length > 0 && { text: 'Regenerate anyway', assumed: false };
   const stoppers = stoppedBy.length > 0 && `not after ${stoppedBy.join(needsAll ? ' and ' : ' or ')}`;
+  const stopper = healingStopper(member);
+  const cause = stopper ? effectName(stopper) : wounds.join(' and ');
   const healing = {
     title: name,
-    detail: when ? `Stopped by ${wounds.join(' and ')}` : dotted(`${formatDice(dice)} HP`, stoppers),
+    detail: cause ? `Stopped by ${cause}` : dotted(`${formatDice(dice)} HP`, stoppers),
     action: actionOf(name, [{ kind: 'heal', dice, self: true, when }], [text]),
   };
   const dying = {

@@ -9,7 +9,6 @@ import { diffFights } from '../combat/history';
 import { sortBy } from '../text';
 import { runLine } from './line';
 import { planUse } from './plan';
-import { dividePool, shareKey } from './pools';
 import { damageStep } from './uses';
 
 /** What the game master has said so far. The maps are by a switch's text, a swing's key, a line's key and so on. */
@@ -126,9 +125,7 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
   const actor = withEveryCounter(stored, creatureOf(stored));
   const plan = planUse(use, { actor, creature: creatureOf(actor), decisions, isOn });
   const targets = decisions.targets.filter((id) => findIn(fight, id));
-  const shared = { decisions, isOn, dieFor, edition: fight.encounter.edition };
-
-  const typedFor = (swing) => (id) => decisions.amounts[shareKey(swing, id)]?.amount;
+  const shared = { decisions, isOn, dieFor, creatureOf, edition: fight.encounter.edition };
 
   const lines = [];
   const commands = [];
@@ -146,6 +143,7 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
     const hitsOn = hitsBy(swing.actorId, lines);
     const { ids = [], held } = aimOf(swing, { plan, targets, before: fight, now, decisions, isOn, hitsOn });
     const striker = findIn(now, swing.actorId);
+    const caught = ids.map((id) => findIn(now, id));
     if (held) lines.push({ key: swing.key, swing, actor: striker, held, amounts: [], notes: [] });
     ids.forEach((id, place) => {
       const target = findIn(now, id);
@@ -153,12 +151,7 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
         ...shared,
         fight: now,
         hitsOn,
-        shareOf: (pool) =>
-          dividePool(
-            pool,
-            ids.map((each) => findIn(fight, each)),
-            typedFor(swing),
-          ).get(id),
+        caught,
         actor: striker,
         target,
         targetCreature: target && creatureOf(target),

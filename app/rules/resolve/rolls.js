@@ -1,5 +1,6 @@
 // The d20s of one line: its attack, its save or its check. `run` is the line being worked out; see line.js.
 import { usesLeft } from '../combat/counters';
+import { armourClass } from '../combat/effects/rules';
 import { isCharacter } from '../combat/fight';
 import {
   attackCircumstances,
@@ -37,7 +38,8 @@ export function rollAttack(run, { toHit, range, spell }) {
     ...diceOf(run, swing.key),
   };
   const roll = rollTest(actor, test, chosen);
-  const hits = roll.natural === 20 || (roll.natural > 1 && roll.total >= (target?.ac ?? -Infinity));
+  const hits =
+    roll.natural === 20 || (roll.natural > 1 && roll.total >= (target ? armourClass(target) : -Infinity));
   const onAHit = roll.natural === 20 || criticalBy ? 'critical' : 'hit';
   const outcome = chosen.outcome ?? (hits ? onAHit : 'miss');
   run.commands.push(...spentByAttack(actor, target));

@@ -1,5 +1,6 @@
 // Actions and their results in a few words.
 import { allSteps } from '../actions/action';
+import { armourClass } from '../combat/effects/rules';
 import { isCharacter } from '../combat/fight';
 import { formatDice } from '../dice';
 import { capitalised, dotted, signed } from '../text';
@@ -27,6 +28,7 @@ const STEP_WORDS = {
   save: saveName,
   damage: ({ parts }) => partsText(parts),
   heal: ({ dice, divided }) => `heals ${dice ? formatDice(dice) : 'fully'}${divided ? ' in all' : ''}`,
+  hpPool: ({ dice }) => `${formatDice(dice)} HP of creatures`,
   tempHp: ({ dice }) => `${formatDice(dice)} temp HP`,
   effect: ({ conditions, ongoing }) => conditions[0] ?? (ongoing && partsText(ongoing.parts)),
 };
@@ -70,7 +72,7 @@ function rollText({ attack, save, check, target }) {
     ([1, 20].includes(attack.natural)
       ? `Natural ${attack.natural}`
       : target?.ac
-        ? `${attack.total} against AC ${target.ac}`
+        ? `${attack.total} against AC ${armourClass(target)}`
         : `${attack.total} to hit`);
   const saving =
     save &&

@@ -7,7 +7,8 @@ const PER_SLOT =
   /\b(?:for (?:each|every)|per) (two )?(?:(?:spell )?slot levels?|levels?|slots?) (?:above|beyond) (?:the )?(\d)/;
 const GROWS =
   /^(?:when [^,]*, )?(.*?) (?:increases?|is increased) by (\d+d\d+|\d+)(?= (?:for|per|when|at)\b|,|$)/;
-const MORE_HP = /\b(?:gains?|regains?) (?:an additional )?(\d+d\d+|\d+) (?:additional )?(?:temporary )?hp\b/;
+const MORE_HP =
+  /\b(?:gains?|regains?) (?:an additional )?(\d+d\d+|\d+) (?:additional )?(?:temporary )?hp\b|\broll an additional (\d+d\d+) for/;
 const MORE = pattern`\b(${NUMBER}|an) (?:additional|more|extra) (?:willing )?(?:(ray|dart|beam|missile)|creature|target|humanoid|beast|bolt)`;
 const MORE_BEAMS = /\btwo (?:beams|rays|darts) at\b/;
 const LASTS_LONGER = /\b(?:duration|concentration|lasts)\b/;
@@ -41,7 +42,7 @@ const clausesOf = (plain) => plain.split(/(?<=by \d+d\d+),? and (?=the damage)/)
 
 /** Applies one clause `times` times, and says whether all of it was read. */
 function grow(action, plain, times) {
-  const [, subject, amount] = GROWS.exec(plain) ?? ['', 'hp', MORE_HP.exec(plain)?.[1]];
+  const [, subject, amount] = GROWS.exec(plain) ?? ['', 'hp', MORE_HP.exec(plain)?.slice(1).find(Boolean)];
   const extra = amount && parseDice(amount);
   if (extra) {
     const amounts = amountsMeant(action, subject);

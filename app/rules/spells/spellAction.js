@@ -1,11 +1,12 @@
-import { allSteps, readAction } from '../actions/action';
+import { allSteps, readAction, withEffectRules } from '../actions/action';
 import { effectOf } from '../actions/clauses';
-import { readSpan } from '../actions/durations';
+import { findDuration, readSpan } from '../actions/durations';
 import { findSave } from '../actions/saveWords';
-import { MAX_TEXT, sentencesOf, unmarked } from '../actions/sentences';
+import { MAX_TEXT, plainOf, sentencesOf, unmarked } from '../actions/sentences';
 import { readTargets } from '../actions/targets';
 import { NUMBER, numberOf, pattern, typesIn } from '../actions/words';
 import { LIMITS } from '../limits';
+import { readHpPool } from './hpPool';
 import { scaleSpell } from './scaling';
 import { MODIFIER, reworder, withFigures } from './wording';
 
@@ -51,6 +52,9 @@ function trackOnTargets(action, { name, range }, plain, duration) {
   const [opening] = FIRST_SENTENCE.exec(plain);
   const isOwn = /^self/i.test(range);
   if (!isOwn && !AIMS.test(opening)) return;
+  // Shield is cast on another's turn, and its one round ends with its caster's next.
+  const toOwnTurn = duration.rounds === 1 && /\buntil the start of your next turn/.exec(plain)?.[0];
+  if (toOwnTurn) effect.duration = findDuration(toOwnTurn).duration;
   action.steps.push(isOwn ? { ...effect, self: true } : effect);
   action.targets = isOwn ? { count: 0, area: null } : readTargets(opening);
 }
@@ -77,6 +81,9 @@ export function readSpell(spell, caster = {}) {
     reword: reworder(modifier, plain),
   };
   const action = readAction(spell.name, description, source);
+  const text = description.length > MAX_TEXT ? '' : unmarked(description);
+  const pool = plain.includes('the total is how many') && readHpPool(sentencesOf(text), duration);
+  if (pool) Object.assign(action, pool, { targets: readTargets(plainOf(text)) });
   if (duration) action.choices.push(...readLaterDamage(action, description, source));
 
   const offered = typesIn(/\bchoose [^.]*/.exec(plain)?.[0] ?? '');
@@ -95,6 +102,8 @@ export function readSpell(spell, caster = {}) {
     summons ||
     (Boolean(duration) && (action.choices.length > 0 || (RECURS.test(plain) && action.steps.length > 0)));
   if (duration) trackOnTargets(action, spell, plain, duration);
+  // Its effect may have been made only now. What a choice does stays with that choice.
+  if (action.choices.every(({ name }) => HAPPENS_AFTERWARDS.test(name))) withEffectRules(action, text);
   if (action.steps.length > 0 && allSteps(action.steps).every(({ self }) => self))
     action.targets = { count: 0, area: null };
   const waits =

@@ -10,11 +10,17 @@ export function creatureKey(combatant) {
   return hasStatBlock(combatant) ? `${sourceId} ${card?.updatedAt ?? ''}` : null;
 }
 
-/** What a combatant's stat block says, as readCreature gives it, with its `size` and `edition` and no `spells` yet. */
+/** What a combatant's stat block says, as readCreature gives it, with its `size`, `type` and `edition` and no `spells` yet. */
 export async function loadCreature(app, combatant, edition) {
   const block = await blockOf(app, combatant, edition);
   if (!block) return creatureFromAttacks(combatant.attacks);
-  return { ...readCreature(block), size: block.size, edition: block.edition ?? edition, spells: {} };
+  return {
+    ...readCreature(block),
+    size: block.size,
+    type: block.type,
+    edition: block.edition ?? edition,
+    spells: {},
+  };
 }
 
 /** The whole text of each spell that a creature casts, by name. Null if it casts none. */

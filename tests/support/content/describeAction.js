@@ -29,6 +29,7 @@ const STEPS = {
     ),
   heal: ({ dice }) => `heal ${dice ? formatDice(dice) : 'all'}`,
   tempHp: ({ dice }) => `temp ${formatDice(dice)}`,
+  hpPool: ({ dice, fail }) => `${formatDice(dice)} HP of ${within(fail)}`,
   slay: () => 'dies',
   drain: ({ type, half }) => words('drain', half && 'half', type),
   siphon: ({ type, temporary, half }) => words('siphon', half && 'half', type, temporary && 'temp'),

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { armourClass } from '../../../rules/combat/effects/rules';
 import { findIn } from '../../../rules/combat/fight';
 import { bestSave } from '../../../rules/resolve/rolls';
 import { saveAbilitiesOf, targetGroups, toggleGroup } from '../../../rules/resolve/targeting';
@@ -16,7 +17,7 @@ function detailOf({ members }, plan, creatureOf) {
   if (!plan.swings.some(({ action }) => action.steps[0].kind === 'attack')) {
     return `${members.reduce((sum, { hp }) => sum + hp, 0)} HP`;
   }
-  const acs = members.map(({ ac }) => ac);
+  const acs = members.map(armourClass);
   if (acs.includes(0)) return 'no AC';
   return `AC ${[...new Set([Math.min(...acs), Math.max(...acs)])].join('–')}`;
 }

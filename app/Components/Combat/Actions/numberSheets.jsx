@@ -61,13 +61,15 @@ export function D20Sheet({ name, mode, close }) {
   );
 }
 
+const isInHp = ({ heals, isPool }) => heals || isPool;
+
 /** One part of the damage or healing, typed from real dice. Resolves to what changed of its `amount` and `type`. */
 function AmountSheet({ amount, close }) {
   const [controls] = useState(() => createStore({ digits: '' }));
   const { digits } = useStore(controls);
   const [type, setType] = useState(amount.type);
   const [typesShown, setTypesShown] = useState(!amount.type);
-  const types = amount.heals ? [] : (amount.types ?? (typesShown ? DAMAGE_TYPES : [amount.type]));
+  const types = isInHp(amount) ? [] : (amount.types ?? (typesShown ? DAMAGE_TYPES : [amount.type]));
   const footer = (
     <Keypad controls={controls} length={4}>
       <Button
@@ -83,7 +85,7 @@ function AmountSheet({ amount, close }) {
   const rolled = amount.rolls.length > 0 && `${formatDice(amount.dice)} rolled ${amount.rolls.join(', ')}`;
   return (
     <Sheet
-      title={amount.heals ? 'Healing' : 'Damage'}
+      title={amount.isPool ? 'HP of creatures' : amount.heals ? 'Healing' : 'Damage'}
       subtitle={dotted(rolled, 'type your own')}
       close={close}
       footer={footer}
@@ -111,7 +113,7 @@ function AmountSheet({ amount, close }) {
 /** An amount that opens the keypad. The others of its roll, and its own type, stay as they are. */
 export function AmountChip({ amount, large, decideOn }) {
   const { open } = useFeedback();
-  const text = `${amount.amount} ${amount.type ?? (amount.heals ? 'HP' : amount.types ? 'of which type?' : 'damage')}`;
+  const text = `${amount.amount} ${amount.type ?? (isInHp(amount) ? 'HP' : amount.types ? 'of which type?' : 'damage')}`;
   async function edit() {
     const typed = await open(AmountSheet, { amount });
     if (typed) decideOn('amounts', amount.key, typed);

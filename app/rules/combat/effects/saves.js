@@ -31,12 +31,13 @@ export const askSavesOnDamage = (combatant) =>
 const EARLY_STAGES = ['Restrained', 'Incapacitated'];
 
 function worsen(fight, id, { id: effectId, name, conditions, byId, tiedTo, save }) {
-  const { conditions: worse, rounds, repeats } = save.worsens;
+  const { conditions: worse, rounds, repeats, rules } = save.worsens;
   return addEffect(endEffect(fight, { id, effectId }), {
     ids: [id],
     name: EARLY_STAGES.includes(name) ? '' : name,
     conditions: [...new Set([...conditions.filter((each) => !EARLY_STAGES.includes(each)), ...worse])],
     byId,
+    rules,
     concentration: tiedTo !== null,
     duration: rounds ? { kind: 'rounds', rounds } : null,
     save: repeats ? { ability: save.ability, dc: save.dc } : null,

@@ -16,6 +16,16 @@ const timer = f.record({
   round: f.count('Round'),
 });
 
+/** What an effect does beyond giving its conditions. */
+const rules = f.record({
+  /** Damage ends it, or only the sleep that came with it. */
+  onDamage: v.optional(f.oneOf('On damage', ['ends', 'wakes'])),
+  endsOnAttack: v.optional(f.flag('Ends on an attack')),
+  stopsHealing: v.optional(f.flag('Stops healing')),
+  acChange: v.optional(f.integer('AC change', -99, 99)),
+  leastAc: v.optional(f.integer('Least AC', 0, 99)),
+});
+
 /** Repeated at the end of each of the bearer's turns, unless it says otherwise. */
 const save = f.record({
   ability: f.orNull(f.oneOf('Ability', ABILITIES)),
@@ -34,6 +44,7 @@ const save = f.record({
       conditions: f.listOf('Conditions', conditionName),
       rounds: v.optional(f.count('Rounds')),
       repeats: f.flag('Repeats'),
+      rules: v.optional(rules),
     }),
   ),
 });
@@ -63,6 +74,7 @@ export const effectSchema = f.record({
   timer: f.orNull(timer),
   save: f.orNull(save),
   ongoing: v.optional(ongoing),
+  rules: v.optional(rules),
   /** For concentration on a spell that is nothing but what it does to its targets, as Hold Person is. */
   endsWithTargets: v.optional(f.flag('Ends with its targets')),
   /** For a duration that outlasts any fight. A long rest outlasts 'hours'. */

@@ -1,5 +1,6 @@
-import { capitalised, dotted } from '../../text';
+import { capitalised, dotted, signed } from '../../text';
 import { CONCENTRATING, effectsGiving, EXHAUSTION, exhaustionOf } from '../conditions';
+import { isGrapple } from '../effects';
 import { findIn } from '../fight';
 import { isStillToAct } from '../order/playOrder';
 
@@ -43,7 +44,8 @@ export function chipText(fight, combatant, condition) {
 }
 
 /** Where an effect came from and what ends it. */
-export function describeEffect(fight, { name, byId, tiedTo, timer, save, span }) {
+export function describeEffect(fight, effect) {
+  const { name, byId, tiedTo, timer, save, span, rules = {} } = effect;
   const source = findIn(fight, byId)?.name;
   const origin = [name, source].filter(Boolean).join(', from ');
   const anchor = findIn(fight, timer?.anchorId)?.name ?? 'a combatant';
@@ -54,7 +56,17 @@ export function describeEffect(fight, { name, byId, tiedTo, timer, save, span })
     save && whenSaved(save) && `A ${saveName(save)} ${whenSaved(save)} ends it.`,
     save?.worsens && `A failure leaves it ${save.worsens.conditions.join(' and ')}.`,
     tiedTo && `Ends when ${source} stops concentrating.`,
+    isGrapple(effect) && `Ends on an escape, or when ${source} is incapacitated.`,
+    rules.onDamage && (rules.onDamage === 'ends' ? 'Damage ends it.' : 'Damage wakes its bearer.'),
+    rules.endsOnAttack && 'Attacking ends it.',
   ].filter(Boolean);
   const opening = origin && (name ? `${origin}.` : `From ${origin}.`);
-  return [opening, ...(endings.length ? endings : ['Lasts until removed.'])].filter(Boolean).join(' ');
+  const does = [
+    rules.acChange && `${signed(rules.acChange)} AC.`,
+    rules.leastAc && `AC is at least ${rules.leastAc}.`,
+    rules.stopsHealing && 'Its bearer can’t regain HP.',
+  ];
+  return [opening, ...does, ...(endings.length ? endings : ['Lasts until removed.'])]
+    .filter(Boolean)
+    .join(' ');
 }
