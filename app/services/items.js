@@ -1,9 +1,10 @@
 import { withRenamed } from '../rules/items/holders';
+import { disguiseOf, unidentified } from '../rules/items/itemCard';
 import { COLLECTIONS } from '../rules/kinds';
 import { linkKey } from '../rules/kinds/link';
 import { patch } from '../rules/records/changes';
 import { checkForm } from '../rules/records/forms';
-import { capitalised, dotted } from '../rules/text';
+import { capitalised, dotted, fold, sortBy } from '../rules/text';
 import { campaignsUsing, linksOf } from './links';
 
 /** One of a hub's items, as a line of detail. */
@@ -12,6 +13,18 @@ export const describeItem = ({ record, link }) =>
     record ? capitalised(record.rarity) : `${link.entityId} is not in this app’s catalogue`,
     link.holder && `held by ${link.holder}`,
   );
+
+/** The whole item that a disguised one passes for, from its own book or edition if it can be. */
+export async function guiseOf({ library }, item) {
+  const name = fold(disguiseOf(item).posesAs ?? '');
+  await library.loadList('item');
+  const namesakes = library.list('item').filter((row) => row.id !== item.id && fold(row.name) === name);
+  const [row] = sortBy(
+    namesakes,
+    (each) => Number(each.source !== item.source) + Number(each.edition !== item.edition),
+  );
+  return row ? library.load('item', row.id) : unidentified(item);
+}
 
 /** Who holds a linked item, and the private remark. Its target's `id` is the link's key. */
 export const holdingForm = {

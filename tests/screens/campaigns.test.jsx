@@ -156,7 +156,7 @@ test('a new item is linked on save, and unlinking asks before its remark goes', 
   await press('Done', 'Ferry Token');
   await fill({ 'Private remark': 'Stolen' });
   await press('Share card');
-  shows(/This card mentions a curse/);
+  expect(screen.getByTestId('share-page')).not.toHaveTextContent(/curse|Stolen/);
   await press('Close', 'Back', 'More for Ferry Token', 'Unlink');
   shows(/private remark on “Ferry Token” will be deleted/);
   await press('Unlink');

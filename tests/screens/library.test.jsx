@@ -74,6 +74,21 @@ test('a card leaves the curse off each time, unless it is switched on', async ()
   expect(card().queryByText(/apology/)).toBeNull();
 });
 
+test('a disguised item’s card, and its file, are those of the item that it passes for', async () => {
+  const app = await createTestApp();
+  await add(app, 'customItems', {
+    name: 'Hungry Sack',
+    description: 'It resembles a *bag of holding*, but eats what you put in it.',
+  });
+  await renderApp(app);
+  await press('Library', 'Magic items', 'Hungry Sack, Yours', 'Share card', 'Share image');
+  expect(card().getByText('Bag of Holding')).toBeOnTheScreen();
+  expect(card().queryByText(/Hungry|eats/)).toBeNull();
+  await press('Show what it really is', 'Share image');
+  expect(card().getByText(/eats what you put/)).toBeOnTheScreen();
+  expect(shareFile.mock.calls.map(([{ name }]) => name)).toEqual(['Bag-of-Holding.png', 'Hungry-Sack.png']);
+});
+
 test('a card that cannot be drawn or shared says so, and can be tried again', async () => {
   await renderApp();
   capturePng.mockRejectedValueOnce(new Error('no memory'));

@@ -1,13 +1,26 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useApp } from '../../hooks/useApp';
 import { useDerived } from '../../hooks/useDerived';
+import { useLoaded } from '../../hooks/useLoaded';
 import { opening } from '../../rules/search/excerpt';
-import { cardPages, cardParts, cardText, mentionsCurse, withOpenHeading } from '../../rules/items/itemCard';
+import {
+  cardPages,
+  cardParts,
+  cardText,
+  disguiseOf,
+  hasCurse,
+  unidentified,
+  withInnocentName,
+  withOpenHeading,
+} from '../../rules/items/itemCard';
+import { toggledIn } from '../../rules/lists';
 import { linesOf, withoutMarkup } from '../../rules/markdown/lines';
 import { PAGE_LINES } from '../../rules/markdown/pages';
 import { dotted } from '../../rules/text';
 import { sourceOf } from '../../services/browse';
-import { Badge, Notice, Row, Toggle, Well } from '../Kit';
+import { guiseOf } from '../../services/items';
+import { Badge, Row, Toggle, Well } from '../Kit';
 import { SharePreview } from '../ShareImage/SharePreview';
 import { ItemCard } from './ItemCard';
 
@@ -21,18 +34,30 @@ const PartRow = ({ part, shown, onPress }) => (
   />
 );
 
-/** Previews an item's card and shares it. Each paragraph can be switched, and the curse starts off every time. */
-export function ShareItem({ item: whole, close }) {
-  const item = withOpenHeading(whole);
+/** What is on the card of one item, as it starts: no curse, and every other paragraph. */
+const usualChoice = (item) => ({ item, curse: false, switched: [] });
+
+/** Previews an item's card and shares it. Each share starts with the curse off, and with any disguise on. */
+export function ShareItem({ item: real, close }) {
+  const app = useApp();
+  const isDisguised = Boolean(disguiseOf(real));
+  const [revealed, setRevealed] = useState(false);
+  const loadGuise = useCallback(async (of) => disguiseOf(of) && guiseOf(app, of), [app]);
+  const { value: guise } = useLoaded(loadGuise, real);
+  const whole = isDisguised && !revealed ? (guise ?? unidentified(real)) : real;
+  const [chosen, setChosen] = useState(usualChoice(null));
+  const choice = chosen.item === whole ? chosen : usualChoice(whole);
+
+  const open = withOpenHeading(whole);
+  const item = hasCurse(open) && !choice.curse ? withInnocentName(open) : open;
   const { short, licence } = useDerived((app) => sourceOf(app, item));
   const parts = cardParts(item.description);
-  const [shown, setShown] = useState(() => parts.map(({ cursed }) => !cursed));
+  const shown = parts.map(({ cursed }, at) => (!cursed || choice.curse) !== choice.switched.includes(at));
   const [choosing, setChoosing] = useState(false);
   // Larger text is both wider and taller. No text grows past 1.6 times.
   const growth = Math.min(1.6, Math.max(1, useWindowDimensions().fontScale)) ** 2;
   const description = cardText(parts, (_, at) => shown[at]);
   const texts = cardPages(description, PAGE_LINES / growth);
-  const showsCurse = parts.some(({ cursed }, at) => cursed && shown[at]);
 
   const pages = texts.map((text, at) => (
     <ItemCard
@@ -47,12 +72,22 @@ export function ShareItem({ item: whole, close }) {
   return (
     <SharePreview title="Share card" name={item.name} pages={pages} close={close}>
       <View>
-        {parts.some(({ cursed }) => cursed) ? (
+        {isDisguised ? (
+          <Toggle
+            label="Show what it really is"
+            detail="It passes for something else"
+            value={revealed}
+            onChange={setRevealed}
+          />
+        ) : null}
+        {hasCurse(open) ? (
           <Toggle
             label="Show the curse"
             detail="Left off unless you switch it on"
-            value={showsCurse}
-            onChange={(on) => setShown(parts.map(({ cursed }, at) => (cursed ? on : shown[at])))}
+            value={choice.curse}
+            onChange={(on) =>
+              setChosen({ ...choice, curse: on, switched: choice.switched.filter((at) => !parts[at].cursed) })
+            }
           />
         ) : null}
         {parts.length > 1 ? (
@@ -71,13 +106,10 @@ export function ShareItem({ item: whole, close }) {
               key={at}
               part={part}
               shown={shown[at]}
-              onPress={() => setShown(shown.map((on, place) => (place === at ? !on : on)))}
+              onPress={() => setChosen({ ...choice, switched: toggledIn(choice.switched, at) })}
             />
           ))}
         </Well>
-      ) : null}
-      {!showsCurse && mentionsCurse(`${item.name} ${description}`) ? (
-        <Notice text="This card mentions a curse. Read it before you share it." />
       ) : null}
     </SharePreview>
   );

@@ -2,12 +2,17 @@ import { headingLevel, isBlank, linesOf } from '../markdown/lines';
 import { paginate } from '../markdown/pages';
 import { joinUnits, unitsOf } from '../markdown/units';
 import { withoutSecrets } from '../notes/secrets';
+import {
+  curseStart,
+  disguiseIn,
+  hasCurseLabel,
+  innocentName,
+  isTaggedCursed,
+  mentionsCurse,
+} from './giveaways';
 
 // What goes on an item's card, which players see.
 
-/** "Curse." or "Cursed:" as a label, with any emphasis, at the start of a line or of a sentence. */
-const CURSE_LABEL =
-  /^[\s>#*_•-]*(?:the )?curse[ds]?(?: of [^.:*_]{1,40})?(?:[*_]{2}|[*_\s]*(?:[.:!(–—]|- |$))|(?<=[.!?)] )[*_]*Cursed?[*_]*[.:]/i;
 /** A property begins. A table's caption or a note still belongs to what came before. */
 const LABEL = /^(?:#+ .*|[*_]{2,3}(?![*_]|Table|Note)[^*_]+(?:[.:][*_]+|[*_]+[.:]))/;
 /** A label that names a step in a curse's course, or its end. */
@@ -15,30 +20,9 @@ const STEP =
   /\d|\b(?:stage|phase|step|level|degree|tier|day|night|week|first|second|third|fourth|final|last|onset|symptom|effect|progress|trigger|drawback|cure|curing|remov|break|lift|ending|escalat)/i;
 const HAS_STEPS = /\b(?:stages|phases|steps|following|follows)\b|:[\s*_]*$/i;
 
-/** Words that give away a curse on the item or its bearer, not one that it lays on others. */
-const TELLTALE =
-  /\b(?:(?:it|this(?: \w+){1,2}) is|it['’]s)(?: also| \w+ly)? [*_]*cursed\b|\byou remain [*_]*cursed\b|\b(?:result of|frees you from) the curse\b/i;
-/** An unlabelled curse usually opens with the bearer's saving throw. */
-const BEARERS_SAVE = /\byou must (?:succeed|make)\b/i;
 /** How often the item's own power can be used, which may follow an unlabelled curse. */
 const USAGE_LIMIT =
   /(?<=^|[.!?] )(?:Once you(?: have|['’]ve)? use|[^.!?]{1,60} regains [^.!?]{1,40} charges)[^.!?]*[.!?]$/;
-
-export const mentionsCurse = (text) => /curse/i.test(text);
-
-/** Where a curse begins in a line, or -1: at its label, or else at the first sentence that belongs to it. */
-function curseStart(line) {
-  const starts = [line.search(CURSE_LABEL)];
-  if (starts[0] !== 0 && TELLTALE.test(line)) {
-    const first = Math.min(
-      ...[TELLTALE, BEARERS_SAVE].map((words) => line.search(words)).filter((at) => at >= 0),
-    );
-    const stop = Math.max(...['. ', '! ', '? '].map((end) => line.lastIndexOf(end, first)));
-    starts.push(stop < 0 ? 0 : stop + 2);
-  }
-  const found = starts.filter((at) => at >= 0);
-  return found.length ? Math.min(...found) : -1;
-}
 
 /** A heading outranks bold italic, and that outranks bold. */
 const rankOf = (line) => (headingLevel(line) ? 10 - headingLevel(line) : /^[*_]*/.exec(line)[0].length);
@@ -52,7 +36,7 @@ function endsCurse(line, opening) {
 
 /** A line as `[text, cursed]` pieces, given where a curse starts in it. */
 function cutAtCurse(line, start) {
-  const limit = CURSE_LABEL.test(line) ? null : USAGE_LIMIT.exec(line);
+  const limit = hasCurseLabel(line) ? null : USAGE_LIMIT.exec(line);
   const end = limit?.index > start && !mentionsCurse(limit[0]) ? limit.index : line.length;
   return [
     [line.slice(0, start), false],
@@ -109,4 +93,24 @@ export const withOpenHeading = (item) => ({
   name: withoutSecrets(item.name) || 'Magic item',
   type: withoutSecrets(item.type),
   attunementNote: withoutSecrets(item.attunementNote ?? ''),
+});
+
+/** For an item that passes for something else, `{ posesAs }`. See `disguiseIn`. */
+export function disguiseOf({ description }) {
+  return disguiseIn(cardText(cardParts(description), ({ cursed }) => !cursed));
+}
+
+/** Whether its name or its text tells of a curse or a trap. */
+export const hasCurse = (item) =>
+  isTaggedCursed(item.name) || cardParts(item.description).some(({ cursed }) => cursed);
+
+/** An item under a name that does not give its curse away. */
+export const withInnocentName = (item) => ({ ...item, name: innocentName(item.name) || item.type });
+
+/** What a disguised item seems to be, where the library lacks the item that it poses as. */
+export const unidentified = (item) => ({
+  ...item,
+  name: item.type,
+  attunement: false,
+  description: '',
 });

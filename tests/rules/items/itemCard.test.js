@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { fileName } from '../../../app/rules/fileName';
-import { cardPages, cardParts, cardText, withOpenHeading } from '../../../app/rules/items/itemCard';
+import {
+  cardPages,
+  cardParts,
+  cardText,
+  disguiseOf,
+  hasCurse,
+  withInnocentName,
+  withOpenHeading,
+} from '../../../app/rules/items/itemCard';
 import { attunementText } from '../../../app/rules/items';
 import { withoutCurse } from '../../support/content/itemCards';
 
@@ -15,6 +23,9 @@ describe('the curse', () => {
     '## Curse\nIt bites.',
     '**Curse of the Deep.** It bites.',
     '**Curse** It bites.',
+    '**Trap.** It bites.',
+    'Drawback: it bites',
+    '## Hidden property\nIt bites.',
   ])('is left off when written as %j', (curse) => {
     expect(withoutCurse(`A fine ring.\n\n${curse}`)).toBe('A fine ring.');
     expect(withoutCurse(`A fine ring.\r\n${curse}`)).toBe('A fine ring.');
@@ -36,6 +47,16 @@ describe('the curse', () => {
     'Sadly, it is also cursed. It bites.',
     'This ring is *cursed*: it bites.',
     'It’s cursed!',
+    'A hag laid a curse on it.',
+    'The curse makes you bark.',
+    'This cursed band shrinks.',
+    'A creature that attunes to it suffers the curse of the wolf.',
+    'Only a remove curse spell gets it off.',
+    'Once worn, it can’t be removed.',
+    'You are unwilling to part with it.',
+    'Unknown to the wearer, the hag hears all.',
+    'It secretly reports to the lich.',
+    'It is a mimic.',
     'As long as you remain cursed, it bites.',
     'Each dawn you must succeed on a save. It bites. A wish frees you from the curse.',
   ])('is left off with no label, from its first sentence: %j', (curse) => {
@@ -79,6 +100,33 @@ describe('the curse', () => {
     'Cursed foes flee.',
     'Curse-breakers love it.',
   ])('is not a mere mention: %j', (text) => expect(withoutCurse(text)).toBe(text));
+});
+
+test.each([
+  ['It looks, smells, and tastes like a *potion of healing* or another.', { posesAs: 'potion of healing' }],
+  ['It appears to be a Ring of Feather Falling until you fall.', { posesAs: 'Ring of Feather Falling' }],
+  ['It looks like fine wine, but is actually lamp oil.', { posesAs: undefined }],
+  ['It appears to be made of golden links.', undefined],
+  ['It looks like a ring of the old kings.', undefined],
+  ['It glows. Secret: it appears to be a ring of warmth.', undefined],
+])('the disguise in %j is %j', (description, disguise) => {
+  expect(disguiseOf({ description })).toEqual(disguise);
+});
+
+test.each([
+  ['Cursed Ring of Warmth', 'Ring of Warmth'],
+  ['Ring of Warmth (cursed)', 'Ring of Warmth'],
+  ['Ring of Clumsiness', 'Ring'],
+  ['Berserker Axe', 'Axe'],
+  ['Curse', 'Ring'],
+  ['Ring of Warmth', 'Ring of Warmth'],
+])('with its curse off, %j is called %j', (name, innocent) => {
+  expect(withInnocentName({ name, type: 'Ring' }).name).toBe(innocent);
+});
+
+test('a name alone can tell of a curse', () => {
+  expect(hasCurse({ name: 'Cursed Ring', description: 'It glows.' })).toBe(true);
+  expect(hasCurse({ name: 'Staff of Minor Curses', description: 'It glows.' })).toBe(false);
 });
 
 describe('pages', () => {
