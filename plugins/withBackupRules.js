@@ -2,16 +2,16 @@ const { mkdirSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
-// Only an exclusion: one <include> would drop everything that it does not name.
-const BOOKS = '<exclude domain="file" path="books" />';
+// Only exclusions: one <include> would drop everything that it does not name.
+const LEFT_OUT = ['books', 'overflow'].map((path) => `<exclude domain="file" path="${path}" />`).join('');
 
-/** By the manifest's attribute: the first is for Android 12 and later, where a phone-to-phone transfer keeps books. */
+/** By the manifest's attribute: the first is for Android 12 and later, where a phone-to-phone transfer keeps both. */
 const RULES = {
   'android:dataExtractionRules': [
     'data_extraction_rules',
-    `<data-extraction-rules><cloud-backup>${BOOKS}</cloud-backup></data-extraction-rules>`,
+    `<data-extraction-rules><cloud-backup>${LEFT_OUT}</cloud-backup></data-extraction-rules>`,
   ],
-  'android:fullBackupContent': ['backup_rules', `<full-backup-content>${BOOKS}</full-backup-content>`],
+  'android:fullBackupContent': ['backup_rules', `<full-backup-content>${LEFT_OUT}</full-backup-content>`],
 };
 
 function writeRules(mod) {
@@ -23,7 +23,7 @@ function writeRules(mod) {
   return mod;
 }
 
-/** Keeps books out of Android's backup, which uploads nothing at all once an app passes 25 MB. */
+/** Android's backup uploads nothing once an app passes 25 MB, so it skips books and the snapshots that do not fit. */
 module.exports = (config) =>
   withAndroidManifest(withDangerousMod(config, ['android', writeRules]), (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);

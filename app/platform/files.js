@@ -6,9 +6,9 @@ import { clearSharedFiles, shareFile } from './share';
 
 const isAndroid = () => Platform.OS === 'android';
 
-/** Android's backup has a size limit and skips the cache. iCloud has none, and iOS may empty its cache. */
+/** Earlier releases kept Android's overflow in the cache. Every other place is among the documents. */
 const folderOf = (place) =>
-  new Directory(place === 'overflow' && isAndroid() ? Paths.cache : Paths.document, place);
+  place === 'cachedOverflow' ? new Directory(Paths.cache, 'overflow') : new Directory(Paths.document, place);
 
 function made(place) {
   const folder = folderOf(place);

@@ -32,13 +32,32 @@ test('a snapshot goes in the document folder and reads back', async () => {
   expect((await store.open(name)).data).toMatchObject(sample().data);
 });
 
-test('one that does not fit goes where Android’s backup does not look', async () => {
+test('one that does not fit stays among the documents, in the folder that Android’s backup skips', async () => {
   new Directory(Paths.document, 'SQLite').create();
   new File(Paths.document, 'SQLite', 'toolkit.db').write(new Uint8Array(20_000_000));
   const name = await app.singleton(createSnapshotStore).take('import');
   await app.singleton(createSnapshotStore).maintain();
   expect(namesIn(Paths.document, 'snapshots')).toEqual([]);
-  expect(namesIn(Platform.OS === 'android' ? Paths.cache : Paths.document, 'overflow')).toContain(name);
+  expect(namesIn(Paths.document, 'overflow')).toContain(name);
+  expect(Paths.cache.list()).toEqual([]);
+});
+
+test('what an earlier release left in the cache is listed, opens, and moves to safety', async () => {
+  const store = app.singleton(createSnapshotStore);
+  const name = await store.take('manual');
+  await store.maintain();
+  const cached = new Directory(Paths.cache, 'overflow');
+  cached.create();
+  await new File(Paths.document, 'snapshots', name).move(new File(cached, name));
+  new File(cached, 'toolkit.db').write(new Uint8Array([1, 2]));
+
+  await store.refresh();
+  expect(store.get().snapshots).toContainEqual(expect.objectContaining({ name, place: 'cachedOverflow' }));
+  expect((await store.open(name)).data).toMatchObject(sample().data);
+  await store.maintain();
+  expect(cached.list()).toEqual([]);
+  expect(namesIn(Paths.document, 'snapshots')).toContain(name);
+  expect(namesIn(Paths.document, 'overflow')).toEqual(['toolkit.db']);
 });
 
 test('an export is shared from the cache, does not count by itself, and is cleared', async () => {

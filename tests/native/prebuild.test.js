@@ -36,12 +36,15 @@ test('on iOS the scene starts React Native, so the app delegate makes no window 
 });
 
 test.each(['fullBackupContent', 'dataExtractionRules'])(
-  'Android’s %s leave out books and nothing else',
+  'Android’s %s leave out books, the overflow and nothing else',
   (attribute) => {
     const [, name] = read('android/app/src/main/AndroidManifest.xml').match(
       `android:${attribute}="@xml/(\\w+)"`,
     );
     const rules = read(`android/app/src/main/res/xml/${name}.xml`).match(/<(?:in|ex)clude [^>]*>/g);
-    expect(rules).toEqual(['<exclude domain="file" path="books" />']);
+    expect(rules).toEqual([
+      '<exclude domain="file" path="books" />',
+      '<exclude domain="file" path="overflow" />',
+    ]);
   },
 );

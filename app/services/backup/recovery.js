@@ -7,6 +7,8 @@ import { dumpState } from './state';
 
 const PLACE = 'databases';
 const FIRST_DATABASE = 'toolkit.db';
+/** A database, or its journal. */
+const DATABASE_FILE = /^toolkit(-\d+)?\.db/;
 
 /** An update that would change the database could not take its snapshot first. */
 export class UnprotectedUpdate extends Error {}
@@ -26,10 +28,13 @@ export const switchTo = ({ files }, name) => files.write(PLACE, name, new Uint8A
 
 /** Old database files move, unchanged, out of the system backup's sight once they threaten its size limit. */
 export async function stowOldDatabases({ files }) {
+  for (const { name } of await files.list('cachedOverflow')) {
+    if (DATABASE_FILE.test(name)) await files.move('cachedOverflow', name, 'overflow', name);
+  }
   if ((await files.databaseBytes()) < NEAR_BUDGET_BYTES) return;
   const current = numberOf(await currentDatabase({ files }));
   for (const { name } of await files.list('SQLite')) {
-    const database = /^toolkit(-\d+)?\.db/.exec(name)?.[0];
+    const database = DATABASE_FILE.exec(name)?.[0];
     if (database && numberOf(database) < current) await files.move('SQLite', name, 'overflow', name);
   }
 }

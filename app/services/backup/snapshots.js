@@ -8,7 +8,8 @@ import { bundled, piecesOf } from './pieces';
 
 /** Where a new snapshot waits, as a bundle under its final name, until there is time to compress it. */
 export const FRESH = 'fresh';
-const PLACES = [FRESH, 'snapshots', 'overflow'];
+/** Android's backup leaves out 'overflow'. Pruning moves whatever an earlier release left in 'cachedOverflow'. */
+const PLACES = [FRESH, 'snapshots', 'overflow', 'cachedOverflow'];
 const UNFINISHED = 'unfinished';
 /** About how many times smaller compressing makes a bundle. */
 const SHRINKAGE = 2.5;
