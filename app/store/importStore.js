@@ -1,6 +1,6 @@
 import { draftsOver } from '../rules/backup/choices';
 import { compareAgain, compareBackup, planFor } from '../services/backup/comparing';
-import { applyImport, deleteAllData, restoreWhole } from '../services/backup/importing';
+import { applyImport, deleteAllData, undoRewrite } from '../services/backup/importing';
 import { createStore } from './createStore';
 import { createUnsavedWorkStore } from './unsavedWorkStore';
 import { createProgressStore } from './progressStore';
@@ -50,7 +50,7 @@ export function createImportStore(app) {
     },
 
     /** Puts back the state in a safety snapshot. */
-    undo: (backup) => rewrite('Undoing', (report) => restoreWhole(app, backup, report)),
+    undo: (backup) => rewrite('Undoing', (report) => undoRewrite(app, backup, report)),
 
     deleteAll: (snapshot) => rewrite('Deleting', () => deleteAllData(app, snapshot)),
   };

@@ -39,6 +39,40 @@ test.each(['replace', 'merge'])('a first export, restored by %s, is the last exp
   expect(status(other)).toEqual({ exportedAt: clock.now(), dataChanged: false, settingsChanged: false });
 });
 
+describe('Undo brings back what was known of exports', () => {
+  const imports = () => app.singleton(createImportStore);
+  const undo = async () => imports().undo(await snapshots.open(app.records.device(UNDO).snapshot));
+  const rewrites = {
+    'Delete all': async () => imports().deleteAll(await snapshots.take('delete all')),
+    'an import': () => importFile(app, { ...data, notes: [] }, 'replace'),
+  };
+  const pasts = {
+    'no export': () => edit(HOUR),
+    'an export': exportNow,
+    'an imported file': () => importFile(app, data, 'replace'),
+    'changes since an export': async () => {
+      await exportNow();
+      await edit(HOUR);
+      await noteUnexported(app);
+    },
+  };
+
+  describe.each(Object.keys(rewrites))('after %s', (rewrite) => {
+    test.each(Object.keys(pasts))('with %s', async (past) => {
+      await pasts[past]();
+      await noteUnexported(app);
+      const known = () => [status(), unexportedSince(app.records, clock.now())];
+      const before = known();
+      clock.time += DAY;
+      await rewrites[rewrite]();
+      await undo();
+      expect(known()).toEqual(before);
+      await edit(HOUR);
+      expect(status().dataChanged).toBe(true);
+    });
+  });
+});
+
 test('a change of edition is a change since the export', async () => {
   await exportNow();
   expect(status()).toMatchObject({ dataChanged: false, settingsChanged: false });

@@ -7,7 +7,7 @@ const choicesIn = ({ lastExportAt: _, updatedAt: __, ...choices }) => choices;
 
 /**
  * When the last export was, and what has changed since. `exported` is the state that it held, so no clock is trusted.
- * Without that, as after an undo, there is only the time in the settings.
+ * Without that, as after a recovery, there is only the time in the settings.
  */
 export function exportStatus({ exported, changedAt, settings, now }) {
   const exportedAt = exported?.exportedAt ?? settings.lastExportAt;

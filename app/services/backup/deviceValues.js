@@ -4,7 +4,7 @@ import { setDeviceValue } from '../../rules/records/changes';
 
 // What this phone remembers about its backups, as device values.
 
-/** `{ snapshot, reason, at }`: the last import or delete, and the snapshot from just before it. */
+/** `{ snapshot, reason, at, exports }`: the last import or delete, and the snapshot and `exportMemory` from before it. */
 export const UNDO = 'backup.undo';
 /** `{ uri, name }`: the folder that gets a copy of each daily snapshot. */
 export const FOLDER = 'backup.folder';
@@ -31,6 +31,22 @@ export const exportStatusOf = (records, now) =>
     settings: records.settings(),
     now,
   });
+
+/** What is known of the data's exports, which no snapshot holds. */
+export function exportMemory({ records, now }) {
+  const { exportedAt, dataChanged } = exportStatusOf(records, now());
+  const settings = records.device(EXPORTED)?.settings ?? records.settings();
+  return { exportedAt, dataChanged, settings, unexported: records.device(UNEXPORTED) ?? null };
+}
+
+/** The changes that bring back an `exportMemory`, once its data is back. With none, only the settings can tell. */
+export function recallingExport(records, { exportedAt, dataChanged, settings, unexported = null } = {}) {
+  const changedAt = dataChanged ? null : records.device(LAST_CHANGE);
+  return [
+    setDeviceValue(EXPORTED, exportedAt ? { exportedAt, changedAt, settings } : null),
+    setDeviceValue(UNEXPORTED, unexported),
+  ];
+}
 
 export const unexportedSince = (records, now) =>
   exportStatusOf(records, now).dataChanged

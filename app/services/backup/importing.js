@@ -12,7 +12,7 @@ import { LIMITS } from '../../rules/limits';
 import { Refusal } from '../../rules/refusal';
 import { logAs } from '../errors';
 import { dataVersion } from './comparing';
-import { COPIED, FOLDER, UNDO } from './deviceValues';
+import { COPIED, exportMemory, FOLDER, recallingExport, UNDO } from './deviceValues';
 import { exportedChanges } from './exporting';
 
 const RECORDS_A_STEP = 250;
@@ -97,7 +97,8 @@ async function clearAll(tx) {
   );
 }
 
-const offerToUndo = (app, snapshot, reason) => (snapshot ? { snapshot, reason, at: app.now() } : null);
+const offerToUndo = (app, snapshot, reason) =>
+  snapshot ? { snapshot, reason, at: app.now(), exports: exportMemory(app) } : null;
 
 /** One transaction. `work` resolves to the offer to undo it, which is stored with it, so neither exists without the other. */
 const rewrite = (app, work, keeping) =>
@@ -145,6 +146,14 @@ export function restoreWhole(app, { data, drafts }, onProgress) {
   return rewrite(app, (tx) => replace(tx, { data: replacement(plan), drafts }, onProgress), {
     source: 'undo',
   });
+}
+
+/** Goes back to the safety snapshot `backup`, and to what was known of its exports. */
+export async function undoRewrite(app, backup, onProgress) {
+  const { records } = app;
+  const exports = records.device(UNDO)?.exports;
+  await restoreWhole(app, backup, onProgress);
+  await records.commit(recallingExport(records, exports)).catch(logAs('recording an export'));
 }
 
 async function isEmpty(tx) {
