@@ -1,11 +1,8 @@
-import { withRenamed } from '../rules/items/holders';
 import { disguiseOf, unidentified } from '../rules/items/itemCard';
 import { COLLECTIONS } from '../rules/kinds';
-import { linkKey } from '../rules/kinds/link';
 import { patch } from '../rules/records/changes';
 import { checkForm } from '../rules/records/forms';
 import { capitalised, dotted, fold, sortBy } from '../rules/text';
-import { campaignsUsing, linksOf } from './links';
 
 /** One of a hub's items, as a line of detail. */
 export const describeItem = ({ record, link }) =>
@@ -43,14 +40,3 @@ export const holdingForm = {
 
   toChanges: (_, fields, { id }) => [patch('links', id, fields)],
 };
-
-/** The changes that keep a party's items with them once its `characters` are stored under these names. */
-export function renamingHolders(app, partyId, characters) {
-  const renames = characters
-    .map(({ id, name }) => ({ from: app.records.get('characters', id)?.name ?? name, to: name }))
-    .filter(({ from, to }) => from !== to);
-  if (renames.length === 0) return [];
-  return campaignsUsing(app, 'party', partyId)
-    .flatMap(({ id }) => linksOf(app, id, 'item'))
-    .map((link) => patch('links', linkKey(link), { holder: withRenamed(link.holder, renames) }));
-}

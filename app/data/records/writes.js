@@ -1,4 +1,5 @@
 import { changedKeys, pick } from '../../rules/equal';
+import { relabelledLinks, renamesBetween } from '../../rules/items/holders';
 import { childKindsOf, COLLECTIONS, keyOf, parentOf, referencesTo } from '../../rules/kinds';
 import { patch, put, remove } from '../../rules/records/changes';
 import { draftIdOf } from '../../rules/records/drafts';
@@ -92,6 +93,19 @@ export async function planWrites(changes, { read, list, now, phone }) {
     }
   }
 
+  /** Renamed characters keep what they hold. Holders that these changes set, as an undo does, are right already. */
+  async function carryRenames() {
+    const written = [...(writes.get('characters')?.values() ?? [])].filter(Boolean);
+    const stored = await Promise.all(written.map(({ id }) => read('characters', id)));
+    const renames = renamesBetween(stored.filter(Boolean), written);
+    if (renames.length === 0) return;
+    for (const link of relabelledLinks(await currentList('links'), () => renames)) {
+      const key = keyOf('links', link);
+      const old = await current('links', key);
+      if (old.holder === (await read('links', key))?.holder) await mergeRecord('links', key, link, old);
+    }
+  }
+
   for (const { op, collection, record, fields, key = keyOf(collection, record) } of changes) {
     if (op === 'put') {
       const replaced = COLLECTIONS[collection].mergesWhole && (await current(collection, key));
@@ -108,6 +122,7 @@ export async function planWrites(changes, { read, list, now, phone }) {
       await mergeRecord(collection, key, record ?? fields, old);
     }
   }
+  await carryRenames();
 
   for (const [collection, rows] of writes) {
     const { parent } = COLLECTIONS[collection];

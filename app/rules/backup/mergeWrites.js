@@ -1,5 +1,6 @@
 import { equal } from '../equal';
 import { recordId } from '../history/tracked';
+import { relabelledLinks, renamesBetween } from '../items/holders';
 import { keyOf, targetsOf } from '../kinds';
 import { stampEdit } from '../records/edits';
 import { isTaken, takenRows, takesFromFile } from './choices';
@@ -43,6 +44,23 @@ export function hasPlace({ rows }, { collection, key, target }) {
 const holdsOwnPlay = ({ mine, fields }) =>
   !mine.record.disposable && fields.some(({ fromFile, conflict }) => conflict || !fromFile);
 
+/** `lists.links`, with each holder under the name that the merge leaves their character. */
+function withHoldersRenamed({ rows }, lists, editor) {
+  const keyed = (name, records) => new Map(records.map((record) => [keyOf(name, record), record]));
+  const side = (name, which) =>
+    [...rows.values()].flatMap((row) => (row.collection === name && row[which]?.record) || []);
+  const merged = (name) => [...keyed(name, [...side(name, 'mine'), ...lists[name]]).values()];
+  const [mine, theirs] = ['mine', 'theirs'].map((which) =>
+    renamesBetween(side('characters', which), merged('characters')),
+  );
+  // A line of holders uses the names of the side that it comes from.
+  const isMine = (link) =>
+    link.holder === rows.get(recordId('links', keyOf('links', link))).mine?.record.holder;
+  const relabelled = relabelledLinks(merged('links'), (link) => (isMine(link) ? mine : theirs));
+  const stamped = relabelled.map((link) => ({ ...link, ...stampEdit(link, ['holder'], editor) }));
+  return [...keyed('links', [...lists.links, ...stamped]).values()];
+}
+
 /**
  * What a merge writes: `lists` of records, the fights whose combatants and history make way, and for History,
  * the file's `losers` and this phone's `lostFights`. `editor` is `{ phone, now }`.
@@ -60,5 +78,6 @@ export function mergeWrites(plan, choices, editor) {
   }
   for (const row of plan.rows.values())
     if (onlyLearns(row, choices)) writes.lists[row.collection].push(row.merged);
+  writes.lists.links = withHoldersRenamed(plan, writes.lists, editor);
   return writes;
 }

@@ -1,4 +1,5 @@
 // Who holds a campaign's item is one line of text, as people type it: "Aria ×2, Borin".
+import { partyKind } from '../kinds/party';
 import { fold, splitList } from '../text';
 
 export const MOST_HELD = 9999;
@@ -45,4 +46,26 @@ export function withRenamed(text, renames) {
     '',
     holders.map((holder) => ({ ...holder, name: renameOf(holder)?.to ?? holder.name })),
   );
+}
+
+/**
+ * Those of `links` whose holders change when characters are renamed, with their new `holder`. `renamesFor(link)` gives
+ * `{ partyId, from, to }`, and one counts in the campaigns that link that party.
+ */
+export function relabelledLinks(links, renamesFor) {
+  const parties = links.filter(({ entityType }) => entityType === partyKind.type);
+  const playsIn = (campaignId) => (rename) =>
+    parties.some((link) => link.campaignId === campaignId && link.entityId === rename.partyId);
+  return links.flatMap((link) => {
+    const holder = link.holder && withRenamed(link.holder, renamesFor(link).filter(playsIn(link.campaignId)));
+    return holder === link.holder ? [] : { ...link, holder };
+  });
+}
+
+/** The renames that turn the characters of `before` into those of `after`. */
+export function renamesBetween(before, after) {
+  const names = new Map(before.map(({ id, name }) => [id, name]));
+  return after
+    .map(({ id, partyId, name }) => ({ partyId, from: names.get(id) ?? name, to: name }))
+    .filter(({ from, to }) => from !== to);
 }

@@ -4,7 +4,6 @@ import { describeParty, inSeatOrder, needsRest } from '../../rules/party';
 import { remove, save } from '../../rules/records/changes';
 import { checkForm } from '../../rules/records/forms';
 import { dotted, grouped, typedInteger } from '../../rules/text';
-import { renamingHolders } from '../items';
 import { campaignsUsing, linkOnCreate, stampRemoval } from '../links';
 
 const NUMBERS = ['ac', 'maxHp', 'initBonus', 'level'];
@@ -62,7 +61,6 @@ export const partyForm = {
   toChanges: (app, { name, gold, characters, removed }, target) => [
     save('parties', { id: target.id, name, gold, ...(target.isNew && { createdAt: app.now() }) }),
     ...removingCharacters(app, target.id, removed),
-    ...renamingHolders(app, target.id, characters),
     ...characters.map((row, order) => save('characters', { ...row, partyId: target.id, order })),
     ...linkOnCreate(app, target, 'party'),
   ],
