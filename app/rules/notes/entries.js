@@ -73,14 +73,16 @@ function readLine(line, field) {
     .map(({ text }, at) => {
       const { name, description } = readPart(text, field, Boolean(divider));
       const own = rest && at === named.length - 1 ? head.slice(rest.start).trim() : '';
-      return { name, description: [description, own, shared].filter(Boolean).join('; ') };
+      const isDivided = Boolean(divider) && !description;
+      return { name, description: [description, own, shared].filter(Boolean).join('; '), isDivided };
     })
     .filter(({ name }) => name.length <= LIMITS.name && /[^\s*•·–—_-]/.test(name));
 }
 
 /**
- * The entries of the field 'npcs' or 'locations', as `{ name, description, secret, lines }`. An indented line or a
- * secret is about the entry above it. `lines` are the numbers of the lines that an entry was read from.
+ * The entries of the field 'npcs' or 'locations', as `{ name, description, secret, lines, isDivided }`. An indented
+ * line or a secret is about the entry above it. `lines` are the numbers of the lines that an entry was read from, and
+ * `isDivided` says that a colon or the like marks where its name ends.
  */
 export function entriesOf(text, field = 'npcs') {
   const entries = [];

@@ -6,12 +6,14 @@ import { joinUnits, unitsOf } from '../markdown/units';
 import { NOTE_SECTIONS } from '../notes';
 import { dotted } from '../text';
 import { entriesOf } from './entries';
+import { sharedName } from './names/sharedName';
 import { withoutSecrets } from './secrets';
 import { withoutWikiLinks } from './wikiLinks';
 
 const forPlayers = (text) => inCommonMarkdown(withoutWikiLinks(withoutSecrets(text)));
 
-const namesAlone = (text, field) => [...new Set(entriesOf(text, field).map(({ name }) => name))].join('\n');
+const namesAlone = (text, field) =>
+  [...new Set(entriesOf(text, field).map((entry) => sharedName(entry, field)))].filter(Boolean).join('\n');
 
 /** The sections that hold anything that could be shared. */
 export const sharableSections = (note) => NOTE_SECTIONS.filter(({ key }) => !isBlank(forPlayers(note[key])));

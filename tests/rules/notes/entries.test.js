@@ -1,4 +1,5 @@
 import { entriesOf } from '../../../app/rules/notes/entries';
+import { recapOf } from '../../../app/rules/notes/recap';
 
 const read = (text, field) =>
   entriesOf(text, field).map(({ name, description }) => (description ? `${name} = ${description}` : name));
@@ -39,7 +40,57 @@ test.each([
 
 test('a secret is about the entry above it', () => {
   expect(entriesOf('Ros: a thief. GM: a spy\nSecret: and a prince\nWill')).toEqual([
-    { name: 'Ros', description: 'a thief.', secret: 'a spy; and a prince', lines: [0, 0, 1] },
-    { name: 'Will', description: '', secret: '', lines: [2] },
+    {
+      name: 'Ros',
+      description: 'a thief.',
+      secret: 'a spy; and a prince',
+      lines: [0, 0, 1],
+      isDivided: true,
+    },
+    { name: 'Will', description: '', secret: '', lines: [2], isDivided: false },
   ]);
+});
+
+describe('a recap', () => {
+  const shared = (field, line) => recapOf({ title: '', [field]: line }, { keys: [field] }).sections[0]?.text;
+
+  test.each([
+    ['npcs', "Ysolde the lich's spy", 'Ysolde'],
+    ['npcs', 'Ysolde the Lich’s Spy', 'Ysolde'],
+    ['npcs', "Ysolde the lich's spy: keeps the ferry", 'Ysolde'],
+    ['npcs', "Ysolde lich's daughter: keeps the ferry", 'Ysolde'],
+    ['npcs', "ysolde the lich's spy", 'ysolde'],
+    ['npcs', 'Captain Ysolde in league with them', 'Captain Ysolde'],
+    ['npcs', 'Ysolde stole it', 'Ysolde'],
+    ['npcs', 'Ysolde dragon in disguise', 'Ysolde'],
+    ['npcs', 'Ysolde heir to Greyfen', 'Ysolde'],
+    ['npcs', 'Ysolde DEAD', 'Ysolde'],
+    ['npcs', 'Ysolde Traitor', 'Ysolde'],
+    ['npcs', 'Ysolde, Traitor', 'Ysolde'],
+    ['npcs', 'Mordred dies', 'Mordred'],
+    ['npcs', 'Will betrays', 'Will'],
+    ['npcs', 'the ferryman working for them', 'the ferryman'],
+    ['locations', "Greyfen the lich's lair", 'Greyfen'],
+    ['locations', 'Old Mill cult hideout', 'Old Mill'],
+    ['locations', 'Old mill above the tomb', 'Old mill'],
+  ])('cuts the line of %s %j to %j', (field, line, name) => expect(shared(field, line)).toBe(name));
+
+  test.each([
+    ['npcs', 'Hob of the Marsh'],
+    ['npcs', 'Ludwig van Beet III'],
+    ['npcs', 'Town guards'],
+    ['npcs', 'Goblin chief'],
+    ['npcs', 'A hooded stranger'],
+    ['npcs', "Hob's wife"],
+    ['npcs', 'The Vampire'],
+    ['npcs', 'OLD HOB'],
+    ['locations', 'Abandoned tannery'],
+    ['locations', 'Greyfen docks'],
+    ['locations', 'The Eel and Anchor'],
+    ['locations', "Dragon's Lair"],
+  ])('keeps the name in %s %j whole', (field, line) => expect(shared(field, line)).toBe(line));
+
+  test('keeps a name in lower case whole, up to its colon', () => {
+    expect(shared('locations', 'Greyfen salt pans: the cult meets here')).toBe('Greyfen salt pans');
+  });
 });

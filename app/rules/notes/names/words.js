@@ -19,4 +19,24 @@ export const EVERYDAY = setOf(
     'victor violet walker whisper white willow winter north south fight ambush horde',
 );
 
+/** What anyone can see a person or a place to be. In lower case, these may still be part of a name: "Greyfen docks". */
+export const PLAIN_NOUNS = setOf(
+  'guard watch captain chief elder innkeeper barkeep merchant trader smith blacksmith priest priestess acolyte farmer ' +
+    'fisherman ferryman ferrywoman sailor soldier knight scout hunter miner noble beggar stranger traveller traveler ' +
+    'man woman men women boy girl child children family clan tribe gang crew guild council ' +
+    'shaman ' +
+    'inn tavern mill road path trail pass bridge ford ferry river lake sea coast bay harbour harbor dock pier island ' +
+    'isle marsh swamp fen moor forest wood grove hill mountain peak valley cliff cave cavern mine quarry farm field ' +
+    'camp village town city market square street alley quarter district gate wall tower keep castle fort manor house ' +
+    'hall temple chapel shrine abbey church graveyard cemetery ruin sewer cellar library shop forge stable warehouse ' +
+    'lighthouse well garden palace prison barracks crossing crossroad',
+);
+
+/** After a name, these tell a secret about it, in any case. */
+export const GIVEAWAYS = setOf(
+  'spy spie traitor agent informant assassin murderer killer villain bbeg liar lying evil cultist impostor imposter ' +
+    'doppelganger shapechanger changeling vampire werewolf disguised possessed charmed cursed fake secretly actually ' +
+    'hideout lair trap trapped mimic',
+);
+
 export const MONTH = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|march|april|june|july|august)$/;
