@@ -53,10 +53,14 @@ export function withoutParagraph(text, paragraph) {
 
 /** Adds a paragraph. Its lines that revise one in the text, as `{ from, to }`, go where that stood. */
 export function withRevised(text, addition, revised) {
-  let [result, rest] = [text, addition];
-  for (const { from, to } of revised.filter((line) => text.includes(line.from))) {
-    result = result.replace(from, () => to);
-    rest = rest.replace(rest.includes(`${to}\n`) ? `${to}\n` : to, '');
+  const [lines, rest] = [text.split('\n'), addition.split('\n')];
+  for (const { from, to } of revised) {
+    // One fight's line can be the start of another's, so a whole line comes first.
+    const whole = lines.lastIndexOf(from);
+    const at = whole >= 0 ? whole : lines.findLastIndex((line) => line.includes(from));
+    if (at < 0) continue;
+    lines[at] = lines[at].replace(from, () => to);
+    if (rest.includes(to)) rest.splice(rest.indexOf(to), 1);
   }
-  return isBlank(rest) ? result : withParagraph(result, rest);
+  return isBlank(rest.join('')) ? lines.join('\n') : withParagraph(lines.join('\n'), rest.join('\n'));
 }

@@ -11,7 +11,7 @@ import { inSeatOrder } from '../rules/party';
 import { patch, save } from '../rules/records/changes';
 import { Refusal } from '../rules/refusal';
 import { sortBy } from '../rules/text';
-import { itemFinder, readLoot } from '../rules/wrapUp/loot';
+import { itemFinder, readLoot, unawarded } from '../rules/wrapUp/loot';
 import { advanced } from '../rules/wrapUp/rewards';
 import { browseEntries } from './browse';
 import { fightsOf } from './campaigns/campaignSummary';
@@ -60,14 +60,16 @@ export async function lootIn(app, campaignId, text) {
   return readLoot(text, itemFinder(items));
 }
 
-/** What a fight's groups hold. One that was wrapped up, reopened and ended again has given it already. */
-async function lootOf(app, campaignId, { groupIds, awardedXp }) {
-  const groups = awardedXp === null ? groupIds.flatMap((id) => app.records.get('groups', id) ?? []) : [];
+/** What a fight's groups hold, less what it gave before it was reopened. If that is `uncertain`, it is all there. */
+async function lootOf(app, campaignId, { groupIds, awardedXp, awardedLoot }) {
+  const groups = groupIds.flatMap((id) => app.records.get('groups', id) ?? []);
   const read = await Promise.all(groups.map((group) => lootIn(app, campaignId, group.loot)));
-  return {
+  const whole = {
     gold: groups.reduce((sum, group, at) => sum + (group.gold ?? 0) + read[at].gold, 0),
     things: read.flatMap(({ things }) => things),
   };
+  // An earlier release kept no record of the loot that it handed out.
+  return { ...unawarded(whole, awardedLoot), uncertain: awardedXp !== null && !awardedLoot };
 }
 
 async function readNight(app, campaignId, encounters) {
@@ -107,7 +109,7 @@ export async function nightOfFight(app, id) {
   return readNight(app, campaignOfRecord(app, 'party', encounter.partyId, encounter.campaignId), [encounter]);
 }
 
-function fightChange({ records }, summary) {
+function fightChange({ records }, summary, loot) {
   const {
     encounter: { id },
     name,
@@ -120,6 +122,10 @@ function fightChange({ records }, summary) {
     wrappedUp: true,
     noted: summaryText(summary),
     awardedXp: Math.max(xp, stored.awardedXp ?? 0),
+    awardedLoot: {
+      gold: (stored.awardedLoot?.gold ?? 0) + loot.gold,
+      things: [...(stored.awardedLoot?.things ?? []), ...loot.things],
+    },
     endedAt: endOf(stored),
   });
 }
@@ -147,7 +153,7 @@ export async function wrapUp(app, { campaignId, at, party }, rewards) {
     const purse = records.get('parties', party?.id);
     const gold = rewards.gold > 0 && { gold: Math.min(LIMITS.gold, (purse?.gold ?? 0) + rewards.gold) };
     return [
-      ...rewards.summaries.map((summary) => fightChange(app, summary)),
+      ...rewards.summaries.map((summary, place) => fightChange(app, summary, rewards.lootByFight[place])),
       ...rewards.sharers
         .flatMap(({ id }) => records.get('characters', id) ?? [])
         .map((character) => patch('characters', character.id, advanced(character, rewards))),

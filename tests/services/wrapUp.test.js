@@ -1,5 +1,6 @@
 import { foeLines } from '../../app/rules/combat/summary';
 import { firstChoices, workOutRewards } from '../../app/rules/wrapUp/rewards';
+import { patch } from '../../app/rules/records/changes';
 import { partyForm } from '../../app/services/kinds/party';
 import { addQuickNote } from '../../app/services/notes/quickNote';
 import { takeBack } from '../../app/services/undo';
@@ -63,7 +64,7 @@ test('XP, gold, loot and the note are stored together, and undone together', asy
     gold: 120,
     holders: ['Borin, Aria ×3'],
     notes: [
-      'Ambush at the ford: 1 round. Defeated: 2 Goblins. Overcome: Goblin.\n' +
+      'A fight of 1 round. Defeated: 2 Goblins. Overcome: Goblin.\n' +
         '75 XP each. Loot: 120 gp; 3 Bags of Holding (Aria ×3); A map.',
     ],
   });
@@ -92,7 +93,7 @@ test('a party that overcame nobody is offered no loot', async () => {
   const { app, campaignId } = await fought();
   const night = await nightOfCampaign(app, campaignId);
   const foes = Object.fromEntries(foeLines(night.fights[0]).map(({ key }) => [key, false]));
-  expect(rewardsOf(night, { foes })).toMatchObject({ gold: 0, text: 'Ambush at the ford: 1 round.' });
+  expect(rewardsOf(night, { foes })).toMatchObject({ gold: 0, text: 'A fight of 1 round.' });
 });
 
 test('a milestone levels everyone with no XP, and the party remembers that it plays so', async () => {
@@ -133,6 +134,40 @@ test('nothing is given twice, by a second sheet or by a fight that was reopened'
   expect(held(app, world).notes[0]).toMatch(
     /^.*Defeated: 3 Goblins\.\n50 XP each\. Loot: .*\n\n25 XP each\.$/,
   );
+});
+
+describe('a fight that is reopened', () => {
+  async function reopened(choicesFor, between = () => []) {
+    const { app, fightId, ...world } = await fought();
+    const night = await nightOfFight(app, fightId);
+    await wrapUp(app, night, rewardsOf(night, choicesFor(night)));
+    await app.records.commit(between(fightId));
+    await undoEnd(app, fightId);
+    await endFight(app);
+    const again = await nightOfFight(app, fightId);
+    return { app, world, again, rewards: rewardsOf(again) };
+  }
+  const offered = ({ gold, things }) => [gold, ...things.map(({ text, taken }) => [text, taken])];
+
+  test('offers all its loot, if the party had lost', async () => {
+    const lost = (night) => ({
+      foes: Object.fromEntries(foeLines(night.fights[0]).map(({ key }) => [key, false])),
+    });
+    const { app, world, again, rewards } = await reopened(lost);
+    await wrapUp(app, again, rewards);
+    expect(held(app, world)).toMatchObject({ gold: 120, holders: ['The party ×3'] });
+  });
+
+  test('offers what was left behind, and no more', async () => {
+    const { rewards } = await reopened(() => ({ typedGold: '50', taken: { 1: false } }));
+    expect(offered(rewards)).toEqual([70, ['A map', true]]);
+  });
+
+  test('offers it unticked, if an earlier release wrapped it up', async () => {
+    const forget = (id) => [patch('encounters', id, { awardedLoot: null })];
+    const { rewards } = await reopened(() => ({}), forget);
+    expect(offered(rewards)).toEqual([0, ['3 Bags of Holding', false], ['A map', false]]);
+  });
 });
 
 test('a fight that is wrapped up the next week goes in the note of its own night', async () => {

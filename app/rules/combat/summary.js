@@ -54,10 +54,10 @@ export function summarise(fight, isOvercome = isDefeated) {
   };
 }
 
-/** A summary as a line for the session's note. */
-export const summaryText = ({ name, rounds, defeated, routed, fallen }) =>
+/** A summary as a line for the session's note. Players read that, so it leaves out the name that the fight was prepared under. */
+export const summaryText = ({ rounds, defeated, routed, fallen }) =>
   [
-    `${name}: ${counted(rounds, 'round')}.`,
+    `A fight of ${counted(rounds, 'round')}.`,
     defeated.length > 0 && `Defeated: ${defeated.join(', ')}.`,
     routed.length > 0 && `Overcome: ${routed.join(', ')}.`,
     fallen.length > 0 && `Fallen: ${fallen.join(', ')}.`,

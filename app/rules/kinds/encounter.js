@@ -51,9 +51,13 @@ const schema = f.record({
   groupIds: f.listOf('Groups', f.id('Group')),
   waves: f.listOf('Later arrivals', wave),
   endedAt: f.orNull(f.instant('The end time')),
-  /** Its rewards have been handed out. Reopening clears this, and keeps `awardedXp`, so none is given twice. */
+  /** Its rewards have been handed out. Reopening clears this, and keeps what was awarded, so none is given twice. */
   wrappedUp: f.flag('Wrapped up'),
   awardedXp: f.orNull(f.integer('Awarded XP', 0, Number.MAX_SAFE_INTEGER)),
+  /** Its groups' gold, and their things by `text`, that have been handed out. */
+  awardedLoot: f.orNull(
+    f.record({ gold: f.count('Awarded gold'), things: f.listOf('Awarded loot', f.text('Loot')) }),
+  ),
   /** The line that wrapping it up put in the note. */
   noted: f.text('Summary'),
   /** A setup as Run or End made it. Until someone changes it, the next Run may replace it. */

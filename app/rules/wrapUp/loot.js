@@ -70,3 +70,13 @@ export const dealtOut = (qty, names) =>
     name,
     qty: Math.floor(qty / names.length) + (at < qty % names.length ? 1 : 0),
   }));
+
+/** What is left of a hoard, `{ gold, things }`, once an encounter's `awardedLoot` is taken out. */
+export function unawarded({ gold, things }, awarded) {
+  const left = [...things];
+  for (const text of awarded?.things ?? []) {
+    const at = left.findIndex((thing) => thing.text === text);
+    if (at >= 0) left.splice(at, 1);
+  }
+  return { gold: Math.max(0, gold - (awarded?.gold ?? 0)), things: left };
+}

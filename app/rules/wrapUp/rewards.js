@@ -4,7 +4,7 @@ import { isDefeated, summarise, summaryText } from '../combat/summary';
 import { showHolders } from '../items/holders';
 import { living } from '../party';
 import * as f from '../records/fields';
-import { grouped, readInteger } from '../text';
+import { grouped, readInteger, sortBy } from '../text';
 import { afterMilestone, afterXp } from './levels';
 import { dealtOut } from './loot';
 
@@ -61,6 +61,20 @@ function describeRewards(rewards) {
     .join(' ');
 }
 
+/** What each hoard gives, as an encounter's `awardedLoot`. The gold comes first from those that were won. */
+function awardedFrom(hoards, { gold, things }) {
+  const given = new Map();
+  let left = gold;
+  for (const hoard of sortBy(hoards, ({ won }) => !won)) {
+    given.set(hoard, Math.min(hoard.gold, left));
+    left -= given.get(hoard);
+  }
+  return hoards.map((hoard, at) => ({
+    gold: given.get(hoard),
+    things: things.filter((thing) => thing.hoard === at && thing.taken).map(({ text }) => text),
+  }));
+}
+
 /** Everything that a night and the choices come to. The sheet shows this, and the same is then stored. */
 export function workOutRewards(night, choices) {
   const { milestones, levelUp, found } = choices;
@@ -86,7 +100,7 @@ export function workOutRewards(night, choices) {
   const hoards = [
     ...summaries.map(({ defeated, routed }, at) => ({
       ...night.loot[at],
-      won: defeated.length + routed.length > 0,
+      won: defeated.length + routed.length > 0 && !night.loot[at].uncertain,
     })),
     { ...found, won: true },
   ];
@@ -95,7 +109,7 @@ export function workOutRewards(night, choices) {
 
   const nameOf = (id) => night.characters.find((character) => character.id === id).name;
   const things = hoards
-    .flatMap(({ things: held, won }) => held.map((thing) => ({ ...thing, won })))
+    .flatMap(({ things: held, won }, hoard) => held.map((thing) => ({ ...thing, won, hoard })))
     .map(({ won, ...thing }, at) => ({
       ...thing,
       taken: choices.taken[at] ?? won,
@@ -115,6 +129,7 @@ export function workOutRewards(night, choices) {
   };
   return {
     ...rewards,
+    lootByFight: awardedFrom(hoards, rewards),
     errors: { xp: each.error, gold: gold.error },
     text: [...summaries.map(summaryText), describeRewards(rewards)].filter(Boolean).join('\n'),
   };
