@@ -109,13 +109,17 @@ test('no switch lets a secret on to an item’s card', () => {
   );
 });
 
-test('no tactic, private remark or page reaches the recap of a night that is played and wrapped up', async () => {
+test('no group’s name, tactic, private remark or page reaches the recap of a night that is played and wrapped up', async () => {
   const loot = fc.oneof(
     joined(of('Shown', 'Bag of Holding', '2 Shown'), of(': HIDDEN', ' (HIDDEN)', ' - HIDDEN')),
     secret,
   );
   const night = fc.asyncProperty(words, fc.array(loot, { maxLength: 4 }), async (hidden, lines) => {
-    const { app, campaignId, groupId } = await preparedApp({ tactics: hidden, loot: lines.join('\n\n') });
+    const { app, campaignId, groupId } = await preparedApp({
+      name: 'Hidden lich',
+      tactics: hidden,
+      loot: lines.join('\n\n'),
+    });
     await app.records.commit([patch('characters', 'aria', { notes: hidden })]);
     await add(app, 'pages', { campaignId, name: 'Goblin', about: hidden, secret: hidden });
     await add(app, 'links', {
@@ -135,7 +139,7 @@ test('no tactic, private remark or page reaches the recap of a night that is pla
     const shared = allShared(
       recapOf(tonightsNote(app, campaignId), { keys: ['keyEvents', 'npcs'], described: true }),
     );
-    expect(shared).toMatch('Ambush at the ford');
+    expect(shared).toMatch('A fight of 1 round');
     expect(shared).not.toMatch(/hidden/i);
   });
   await fc.assert(night, { numRuns: 40 });
