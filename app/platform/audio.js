@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { inAndroidExpoGo } from './expoGo';
+import { transportOf } from './transport';
 
 /** All three are given because iOS's defaults differ from the documented ones. */
 const MODE = { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' };
@@ -32,13 +33,14 @@ export async function openPlayer(onStatus) {
   const { createAudioPlayer, setAudioModeAsync } = await import('expo-audio');
   await setAudioModeAsync(MODE);
   let player = null;
+  let transport = null;
   let lockScreen = null;
   let title = null;
   let wasPlaying = false;
 
   function play() {
     lockScreen.show(title);
-    player.play();
+    transport.play();
   }
 
   function report(status) {
@@ -53,9 +55,10 @@ export async function openPlayer(onStatus) {
   return {
     load(track, volume) {
       if (player) {
-        player.replace(track.file);
+        transport.replace(track.file);
       } else {
         player = createAudioPlayer(track.file);
+        transport = transportOf(player);
         player.addListener('playbackStatusUpdate', report);
         lockScreen = createLockScreen(player);
       }
@@ -65,7 +68,7 @@ export async function openPlayer(onStatus) {
       player.volume = volume;
     },
     play,
-    pause: () => player?.pause(),
+    pause: () => transport?.pause(),
     hideControls: () => lockScreen?.hide(),
     setVolume(volume) {
       if (player) player.volume = volume;

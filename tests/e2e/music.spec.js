@@ -88,6 +88,22 @@ test('each track plays alone, looping, at a volume that survives a restart', asy
   await expectSound(app, [{ volume: 1 }]);
 });
 
+test('changing or closing a track that is still loading is no error, and only the last choice plays', async ({
+  app,
+}) => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await app.page.route(/\.m4a/, (route) => held.then(() => route.continue()));
+  const tapAndWait = (name) => Promise.all([app.page.waitForRequest(/\.m4a/), app.tap(name)]);
+  await openMusic(app);
+  await tapAndWait(TAVERN);
+  await tapAndWait(/^Play Boss/);
+  await app.tap('Close music');
+  await tapAndWait(/^Play Travel/);
+  release();
+  await expectSound(app, [{ title: 'The Long Road North', loop: true }]);
+});
+
 test('on a small phone the mini-player covers neither Next nor the keypad', async ({ app }) => {
   await app.page.setViewportSize({ width: 360, height: 640 });
   await seed(app, campaignWith({ ogre: 4 }));

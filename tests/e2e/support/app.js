@@ -79,18 +79,12 @@ export function drive(page) {
   return app;
 }
 
-/** A browser rejects `play()` if the track is paused or replaced before it starts, and expo-audio lets that go uncaught. */
-const CUT_SHORT = /^The play\(\) request was interrupted/;
-
 /** Each test gets a fresh install, and fails on any console error or any request that leaves this machine. */
 export const test = base.extend({
   app: async ({ page, context }, runTest) => {
     const faults = [];
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
-    page.on(
-      'pageerror',
-      (error) => CUT_SHORT.test(error.message) || faults.push(error.stack || error.message),
-    );
+    page.on('pageerror', (error) => faults.push(error.stack || error.message));
     await context.route(
       (url) => url.hostname !== 'localhost',
       (route) => {

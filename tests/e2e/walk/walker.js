@@ -14,11 +14,10 @@ export async function walkLeg({ seed, length, plan, record }) {
   crypto.getRandomValues = (words) =>
     words instanceof Uint32Array ? words.fill(word()) : fair.call(crypto, words);
   addEventListener('error', (event) => (record.fault ??= event.error?.stack ?? event.message));
-  addEventListener('unhandledrejection', (event) => {
-    // In a browser, expo-audio drops the promise of a play() that a quick second tap then interrupts.
-    if (/play\(\) request was interrupted/.test(event.reason)) event.preventDefault();
-    else record.fault ??= event.reason?.stack ?? `${event.reason}`;
-  });
+  addEventListener(
+    'unhandledrejection',
+    (event) => (record.fault ??= event.reason?.stack ?? `${event.reason}`),
+  );
 
   let restocking = false;
   // Stamped now, the stock wins a merge over whatever the walk has done to it.
