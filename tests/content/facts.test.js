@@ -111,7 +111,7 @@ describeFull('the facts of every source', () => {
     ['srd-2024:cat', { size: 'Tiny' }],
     ['srd-2024:holy-avenger-longsword', { attunementNote: 'by a Paladin' }],
     ['srd-2024:ring-of-telekinesis', { rarity: 'very rare' }],
-    ['tob:adult-flame-dragon', { speed: '40 ft., climb 40 ft., fly 80 ft.' }],
+    ['tob:adult-flame-dragon', { speed: '40 ft., climb 40 ft., fly 80 ft. (first printing)' }],
     ['menagerie:yeti', { habitats: ['Arctic', 'Mountain'] }],
     ['menagerie:ankheg-queen', { legendaryUses: 1, alignment: '' }],
   ])('%s has %j', (id, facts) => {

@@ -25,12 +25,21 @@ const MODES = ['burrow', 'climb', 'fly', 'swim'];
  * The export filed the last figure of the speed line under `walk`, and the walking speed under `fly` or `burrow`.
  * Where both figures survive they go back to their places. The rest comes from the first printing.
  */
-export function tobSpeeds(exported, older) {
+function likeliestSpeeds(exported, older) {
   const walk = exported.fly ?? exported.burrow;
   if (walk === undefined || exported.walk === undefined) return older.name ? older : exported;
   const modes = MODES.filter((mode) => exported[mode] || older[mode]);
   const figures = Object.fromEntries(modes.map((mode) => [mode, older[mode] || exported[mode]]));
   return { ...figures, walk, [modes.at(-1)]: exported.walk, hover: older.hover };
+}
+
+/** The same, with a note unless both printings give every figure. */
+export function tobSpeeds(exported, older) {
+  const speeds = likeliestSpeeds(exported, older);
+  if (!older.name || speedLine(speeds) !== speedLine(older)) return { ...speeds, notes: 'unconfirmed' };
+  const figures = ['walk', ...MODES].map((mode) => speeds[mode]).filter(Boolean);
+  const survivors = [exported.fly ?? exported.burrow, exported.walk].filter(Boolean);
+  return figures.join() === survivors.join() ? speeds : { ...speeds, notes: 'first printing' };
 }
 
 export function tobMonsters(rows, olderRows) {
