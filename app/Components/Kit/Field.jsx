@@ -12,52 +12,6 @@ import { Txt } from './Txt';
 /** Text this long needs the field's full height, so it is not measured again on each keystroke. */
 const FILLS_THE_FIELD = 800;
 
-/** Given `onTyping`, a one-line field sends it each keystroke, and calls `onFinish` when the cursor leaves. */
-function Input({
-  before,
-  after,
-  error,
-  multiline,
-  onChangeText,
-  onTyping,
-  onFinish,
-  onFocus,
-  onBlur,
-  ...rest
-}) {
-  const [focused, setFocused] = useState(false);
-  return (
-    <View style={[styles.well, focused && styles.focused, Boolean(error) && styles.wrong]}>
-      {before}
-      <TextInput
-        placeholderTextColor={colors.muted}
-        selectionColor={colors.gold}
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={1.6}
-        aria-invalid={Boolean(error)}
-        multiline={multiline}
-        {...rest}
-        onChangeText={focused && !multiline && onTyping ? onTyping : onChangeText}
-        onFocus={() => {
-          setFocused(true);
-          onFocus?.();
-        }}
-        onBlur={() => {
-          setFocused(false);
-          onBlur?.();
-          onFinish?.();
-        }}
-        style={[
-          styles.input,
-          multiline && styles.multiline,
-          multiline && (rest.value.length > FILLS_THE_FIELD ? styles.full : styles.growing),
-        ]}
-      />
-      {after}
-    </View>
-  );
-}
-
 export const FieldError = ({ error }) =>
   error ? (
     <LiveText alert kind="small" color="danger">
@@ -65,27 +19,65 @@ export const FieldError = ({ error }) =>
     </LiveText>
   ) : null;
 
-/**
- * A labelled text field with its error. `name` replaces `label` as the accessible name where that must say more.
- * `onNext` makes Return move on without closing the keyboard. `quiet` leaves the error's text to the caller.
- */
-export const Field = memo(function Field({
+/** What `Field`, `NumberField` and `SearchField` draw. It is a hook so that each of them is one component. */
+function useField({
   label,
   name = label,
   hint,
   error,
   quiet,
-  onNext,
   grow,
   style,
+  before,
+  after,
+  multiline,
+  onChangeText,
+  onTyping,
+  onFinish,
+  onNext,
+  onFocus,
+  onBlur,
   ...rest
 }) {
+  const [focused, setFocused] = useState(false);
+  const well = [styles.well, focused && styles.focused, Boolean(error) && styles.wrong];
+  // A null `after` keeps its place, so that the input is not made again, and the cursor lost, when one appears.
+  const isAlone = before === undefined && after === undefined;
   const next = onNext && {
     returnKeyType: 'next',
     submitBehavior: 'submit',
     blurOnSubmit: false,
     onSubmitEditing: () => onNext(),
   };
+  const input = (
+    <TextInput
+      placeholderTextColor={colors.muted}
+      selectionColor={colors.gold}
+      keyboardAppearance="dark"
+      maxFontSizeMultiplier={1.6}
+      aria-label={name}
+      aria-invalid={Boolean(error)}
+      multiline={multiline}
+      {...next}
+      {...rest}
+      onChangeText={focused && !multiline && onTyping ? onTyping : onChangeText}
+      onFocus={() => {
+        setFocused(true);
+        onFocus?.();
+      }}
+      onBlur={() => {
+        setFocused(false);
+        onBlur?.();
+        onFinish?.();
+      }}
+      style={[
+        styles.input,
+        isAlone ? well : styles.beside,
+        multiline && styles.multiline,
+        multiline && (rest.value.length > FILLS_THE_FIELD ? styles.full : styles.growing),
+      ]}
+    />
+  );
   return (
     <View style={[styles.field, grow && { flex: Number(grow) }, style]}>
       {label ? (
@@ -93,7 +85,15 @@ export const Field = memo(function Field({
           {label}
         </Txt>
       ) : null}
-      <Input aria-label={name} error={error} {...next} {...rest} />
+      {isAlone ? (
+        input
+      ) : (
+        <View style={[well, styles.shared]}>
+          {before}
+          {input}
+          {after}
+        </View>
+      )}
       {hint && !error ? (
         <Txt kind="tiny" color="muted">
           {hint}
@@ -102,6 +102,15 @@ export const Field = memo(function Field({
       {error && !quiet ? <FieldError error={error} /> : null}
     </View>
   );
+}
+
+/**
+ * A labelled text field with its error. `name` replaces `label` as the accessible name where that must say more.
+ * `onNext` makes Return move on without closing the keyboard. `quiet` leaves the error's text to the caller.
+ * Given `onTyping`, a one-line field sends it each keystroke, and calls `onFinish` when the cursor leaves.
+ */
+export const Field = memo(function Field(props) {
+  return useField(props);
 });
 
 const flipSign = (text) =>
@@ -118,51 +127,44 @@ export const NumberField = memo(function NumberField({ signed, ...rest }) {
       onPress={() => rest.onChangeText(flipSign(rest.value))}
     />
   );
-  return <Field keyboardType="number-pad" returnKeyType="done" after={flip || null} {...rest} />;
+  return useField({ keyboardType: 'number-pad', returnKeyType: 'done', after: flip || undefined, ...rest });
 });
 
-export function SearchField({ label, value, onChangeText, ...rest }) {
-  return (
-    <Input
-      aria-label={label}
-      placeholder={label}
-      role="searchbox"
-      returnKeyType="search"
-      autoCorrect={false}
-      autoCapitalize="none"
-      value={value}
-      onChangeText={onChangeText}
-      before={
-        <View style={styles.lens}>
-          <Icon name="magnify" color="muted" />
-        </View>
-      }
-      after={
-        value ? (
-          <IconButton icon="close" size={20} label="Clear search" onPress={() => onChangeText('')} />
-        ) : null
-      }
-      {...rest}
-    />
-  );
+export function SearchField({ label, ...rest }) {
+  return useField({
+    name: label,
+    placeholder: label,
+    role: 'searchbox',
+    returnKeyType: 'search',
+    autoCorrect: false,
+    autoCapitalize: 'none',
+    before: (
+      <View style={styles.lens}>
+        <Icon name="magnify" color="muted" />
+      </View>
+    ),
+    after: rest.value ? (
+      <IconButton icon="close" size={20} label="Clear search" onPress={() => rest.onChangeText('')} />
+    ) : null,
+    ...rest,
+  });
 }
 
 const styles = StyleSheet.create({
   field: { gap: 2, minWidth: 0 },
   well: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    minHeight: TOUCH + 2,
     borderWidth: 1,
     borderRadius: RADIUS.frame,
     borderColor: colors.line,
     backgroundColor: colors.well,
   },
+  shared: { flexDirection: 'row', alignItems: 'center' },
+  beside: { flex: 1, minHeight: TOUCH },
   focused: { borderColor: colors.gold, boxShadow: `0 0 0 1px ${colors.gold}` },
   wrong: { borderColor: colors.danger },
   input: {
-    flex: 1,
     minWidth: 0,
-    minHeight: TOUCH,
     paddingHorizontal: 10,
     paddingVertical: 0,
     color: colors.text,
@@ -172,7 +174,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 88,
+    minHeight: 90,
     maxHeight: 320,
     paddingVertical: 9,
     lineHeight: 23,

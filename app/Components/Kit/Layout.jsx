@@ -23,13 +23,15 @@ const LONG_TITLE = 24;
 export function SectionHeader({ title, count, children }) {
   return (
     <View style={styles.section}>
-      <Txt kind="section" role="heading" style={title.length > LONG_TITLE && styles.longTitle}>
+      <Txt kind="section" role="heading" style={title.length > LONG_TITLE ? styles.longTitle : !count && styles.fill}>
         {title}
       </Txt>
-      <Txt kind="small" color="muted" style={styles.count}>
-        {count}
-      </Txt>
-      <View style={styles.links}>{children}</View>
+      {count ? (
+        <Txt kind="small" color="muted" style={styles.fill}>
+          {count}
+        </Txt>
+      ) : null}
+      {children ? <View style={styles.links}>{children}</View> : null}
     </View>
   );
 }
@@ -104,7 +106,7 @@ const styles = StyleSheet.create({
     columnGap: GAP,
     minHeight: TOUCH,
   },
-  count: { flexGrow: 1 },
+  fill: { flexGrow: 1 },
   links: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -GAP },
   empty: { alignItems: 'center', gap: 12, paddingVertical: 40, paddingHorizontal: 20 },
   choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { textOf } from './Text/textOf';
 import { Txt } from './Txt';
-import { WELL_INSET, WellItem } from './Well';
+import { useItemStyle, WELL_INSET } from './Well';
 
 /** An icon button at the end of a Row. Its touch target reaches the well's side. */
 export const RowAction = (button) => <IconButton color="link" {...button} style={styles.action} />;
@@ -43,13 +43,14 @@ export function Row({
     ...toggle,
     ...tap,
   };
-  return (
-    <WellItem style={styles.row}>
-      <Body {...bodyProps} style={styles.body}>
+  const itemStyle = useItemStyle();
+  const isWhole = !children && !onMenu;
+  const body = (
+      <Body {...bodyProps} style={[styles.body, isWhole ? itemStyle : styles.fill]}>
         {toggle ? <Tick checked={checked} /> : null}
         {lead}
         {icon ? <Icon name={icon} size={20} color={iconColor} /> : null}
-        <View style={styles.words}>
+        <View style={styles.fill}>
           {overline ? (
             <Txt kind="small" color="muted" lines={1}>
               {overline}
@@ -67,17 +68,22 @@ export function Row({
         {badge}
         {chevron ? <Icon name="chevron-right" color="muted" /> : null}
       </Body>
+  );
+  if (isWhole) return body;
+  return (
+    <View style={[itemStyle, styles.row]}>
+      {body}
       {children}
       {onMenu ? (
-        <RowAction icon="dots-vertical" color="muted" label={`More for ${name}`} onPress={onMenu} />
+        <IconButton icon="dots-vertical" color="muted" label={`More for ${name}`} onPress={onMenu} style={styles.action} />
       ) : null}
-    </WellItem>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 9, minHeight: 56, paddingVertical: 7 },
-  words: { flex: 1 },
+  body: { flexDirection: 'row', alignItems: 'center', gap: 9, minHeight: 56, paddingVertical: 7 },
+  fill: { flex: 1 },
   action: { marginLeft: -GAP, marginRight: -WELL_INSET },
 });

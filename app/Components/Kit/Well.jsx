@@ -8,12 +8,13 @@ import { Cell, List, SHORT_ROWS } from './List';
 export const WELL_INSET = 11;
 
 const ground = { backgroundColor: colors.well, paddingHorizontal: WELL_INSET };
+const line = { borderTopWidth: 1, borderTopColor: colors.raised };
 const styles = StyleSheet.create({
   ground,
   well: { ...ground, borderRadius: RADIUS.frame, overflow: 'hidden' },
-  // This hides the line above the first row, whichever child turns out to draw one.
-  rows: { marginTop: -1 },
-  line: { borderTopWidth: 1, borderTopColor: colors.raised },
+  // Each row's line lies over the foot of the row above, so the well clips the first, whichever child draws it.
+  item: { ...line, marginTop: -1 },
+  line,
   first: { borderTopLeftRadius: RADIUS.frame, borderTopRightRadius: RADIUS.frame },
   heading: { paddingTop: GAP },
   last: { borderBottomLeftRadius: RADIUS.frame, borderBottomRightRadius: RADIUS.frame },
@@ -21,18 +22,19 @@ const styles = StyleSheet.create({
 
 const ItemStyle = createContext(styles.well);
 
+/** The style of a row, for where it stands: in a `Well`, in a `WellList`, or alone. */
+export const useItemStyle = () => useContext(ItemStyle);
+
 /** One row of a well, laid out by the caller; `Row` is the usual one. Outside a well it is a well of its own. */
 export function WellItem({ style, ...rest }) {
-  return <View {...rest} style={[useContext(ItemStyle), style]} />;
+  return <View {...rest} style={[useItemStyle(), style]} />;
 }
 
 /** A few `Row`s or `WellItem`s in one dark well, with a line between them. */
 export function Well({ style, children, ...rest }) {
   return (
     <View {...rest} style={[styles.well, style]}>
-      <View style={styles.rows}>
-        <ItemStyle value={styles.line}>{children}</ItemStyle>
-      </View>
+      <ItemStyle value={styles.item}>{children}</ItemStyle>
     </View>
   );
 }
