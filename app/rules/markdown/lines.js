@@ -43,3 +43,6 @@ export const inCommonMarkdown = (text) =>
 
 /** Without the blank lines round it. The first line keeps its indent. */
 export const withoutBlankEnds = (text) => text.trimEnd().replace(/^\s*\n/, '');
+
+/** Whether this is one line that Markdown would show just as it is typed. */
+export const isPlainLine = (text) => !/^$|^[\s\d#>+-]|[\0\n\r*_`~&\\]|\s$/.test(text);

@@ -1,28 +1,27 @@
 import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
+import { isPlainLine } from '../../../rules/markdown/lines';
 import { COLUMN, GAP, GUTTER, SMALLEST_TEXT, ScaleContext } from '../../../theme/metrics';
 import { colors } from '../../../theme/palette';
 import { fonts, type } from '../../../theme/type';
-import { MarkdownLinks, markLinks } from './markdownLinks';
+import { lazy } from '../../../rules/weakMemo';
+import { Txt } from '../Txt';
+import { LinkedText, MarkdownLinks, markLinks } from './markdownLinks';
 import { forHeadings, rulesFor } from './markdownRules';
 
 /** With these rules off, HTML, links and images stay as they were typed, and an indented line is not code. */
-const parser = MarkdownIt({ html: false, linkify: false }).disable([
-  'link',
-  'image',
-  'autolink',
-  'reference',
-  'code',
-]);
+const parser = lazy(() =>
+  MarkdownIt({ html: false, linkify: false }).disable(['link', 'image', 'autolink', 'reference', 'code']),
+);
 
 /** Bold and italic are a typeface and a colour: Android drops a bundled font that is asked for a style. */
 function lookAt(scale) {
   const sized = ({ fontFamily, fontSize, lineHeight }, color = colors.text) => ({
     color,
     fontFamily,
-    fontSize: Math.max(SMALLEST_TEXT, fontSize * scale),
-    lineHeight: lineHeight * scale,
+    fontSize: Math.max(SMALLEST_TEXT, Math.round(fontSize * scale)),
+    lineHeight: Math.round(lineHeight * scale),
   });
   const code = { ...sized(type.small), backgroundColor: colors.well, borderWidth: 0, padding: 0 };
   return {
@@ -47,24 +46,38 @@ const FIXED = { allowFontScaling: false, maxFontSizeMultiplier: 1 };
 /** A screen's gutters and a frame's padding. */
 const USUAL_EDGES = 4 * GUTTER + 2;
 
+function Formatted({ source, words, room, growth }) {
+  const look = lookAt(useContext(ScaleContext));
+  const { width, fontScale } = useWindowDimensions();
+  const space = {
+    room: room ?? Math.min(width, COLUMN) - USUAL_EDGES,
+    fontSize: look.td.fontSize * Math.min(fontScale, growth.maxFontSizeMultiplier),
+  };
+  return (
+    <MarkdownDisplay markdownit={parser()} rules={rulesFor(growth, space, words)} style={look}>
+      {source}
+    </MarkdownDisplay>
+  );
+}
+
 /**
  * `links` are the app's own, as `{ start, end, label, onPress }` in order, by their place in the source. One with a
  * `text` shows that instead. The folded `words` are highlighted. `room` is the width for tables, if not a frame's.
  * `fixedSize` ignores the phone's text size.
  */
 export function Markdown({ links = NONE, words = NONE, room, fixedSize, children }) {
-  const look = lookAt(useContext(ScaleContext));
-  const { width, fontScale } = useWindowDimensions();
   const growth = fixedSize ? FIXED : GROWING;
-  const space = {
-    room: room ?? Math.min(width, COLUMN) - USUAL_EDGES,
-    fontSize: look.td.fontSize * Math.min(fontScale, growth.maxFontSizeMultiplier),
-  };
+  const source = markLinks(children, links);
+  // Most of a note's paragraphs are plain, and the library makes all of its styles again for each text.
   return (
     <MarkdownLinks value={links}>
-      <MarkdownDisplay markdownit={parser} rules={rulesFor(growth, space, words)} style={look}>
-        {markLinks(children, links)}
-      </MarkdownDisplay>
+      {isPlainLine(source) ? (
+        <Txt {...growth}>
+          <LinkedText text={source} words={words} />
+        </Txt>
+      ) : (
+        <Formatted source={source} words={words} room={room} growth={growth} />
+      )}
     </MarkdownLinks>
   );
 }

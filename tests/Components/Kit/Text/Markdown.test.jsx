@@ -1,5 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
+import fc from 'fast-check';
 import { Image } from 'react-native';
+import { MarkdownIt } from 'react-native-markdown-display';
+import { isPlainLine } from '../../../../app/rules/markdown/lines';
 import { fonts } from '../../../../app/theme/type';
 import { Markdown } from '../../../../app/Components/Kit/Text/Markdown';
 
@@ -55,4 +58,17 @@ test('a table too wide for a phone repeats its headings beside each row', () => 
   show(row('Heading'), '|---|---|---|---|---|---|', row('first'), row('second'));
   expect(screen.getAllByText('ZHeading')).toHaveLength(2);
   expect(screen.getByText('Zsecond')).toBeOnTheScreen();
+});
+
+test('a line that is drawn without the parser is one that the parser would leave as it is', () => {
+  const parser = MarkdownIt().disable(['link', 'image', 'autolink', 'reference']);
+  const unit = fc.constantFrom(...'aaaaé   1.)#>+-=*_`~&;\\[]<!|:"\n\r\t\0\u00a0\u2028\ue000');
+  fc.assert(
+    fc.property(fc.string({ unit, maxLength: 6 }).filter(isPlainLine), (text) => {
+      const [open, inline, ...rest] = parser.parse(text, {});
+      expect([open.type, rest.length]).toEqual(['paragraph_open', 1]);
+      expect(inline.children).toMatchObject([{ type: 'text', content: text }]);
+    }),
+    { numRuns: 2000 },
+  );
 });
