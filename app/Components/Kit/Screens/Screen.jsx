@@ -12,6 +12,9 @@ import { Txt } from '../Txt';
 import { UnsavedWarning } from './UnsavedWarning';
 import { useHeight } from './useHeight';
 
+/** The height of a footer with a row of large buttons. */
+const USUAL_FOOTER = 54 + 2 * GAP;
+
 /** A longer title is set smaller. `squeezed` is for a small phone's header with both Back and actions. */
 function titleKind({ length }, squeezed) {
   const room = squeezed ? 13 : 16;
@@ -67,7 +70,7 @@ export function Screen({
   const navigation = useNavigation();
   const { key } = useRoute();
   const [pushed] = useState(() => navigation.getState().routes[0].key !== key);
-  const [footerHeight, measureFooter] = useHeight();
+  const [footerHeight, measureFooter] = useHeight(USUAL_FOOTER);
   const squeezed = useContext(ScaleContext) < 1 && pushed && Boolean(actions);
   const kind = titleKind(title ?? '', squeezed);
   return (
