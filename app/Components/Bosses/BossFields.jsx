@@ -60,6 +60,10 @@ const SECTIONS = [
   { section: 'lair', noun: 'lair action' },
 ];
 
+/** The least heights, which tell what is in the first screenful. */
+const HEIGHTS = { aboveAbilities: 350, estimate: 135, abilities: 270 };
+const LINES_ON_A_TABLET = 8;
+
 const Numbers = ({ editor, fields }) => (
   <>
     <Inline top>
@@ -67,9 +71,10 @@ const Numbers = ({ editor, fields }) => (
         <NumberField key={path} grow quiet {...look} {...editor.field(path)} />
       ))}
     </Inline>
-    {fields.map(({ path }) => (
-      <FieldError key={path} error={editor.field(path).error} />
-    ))}
+    {fields.map(({ path }) => {
+      const { error } = editor.field(path);
+      return error ? <FieldError key={path} error={error} /> : null;
+    })}
   </>
 );
 
@@ -93,27 +98,35 @@ function Habitats({ chosen, onChange }) {
 export function BossFields({ editor }) {
   const { values, errors, setField } = editor;
   const figures = ratedFigures(values, errors);
+  const estimate = estimateCr(figures);
+  const abilitiesTop = HEIGHTS.aboveAbilities + (estimate ? HEIGHTS.estimate : 0);
+  const drawLine = ([path, label, placeholder]) => (
+    <Field key={path} label={label} placeholder={placeholder} {...editor.field(path)} />
+  );
   return (
     <>
       <Numbers editor={editor} fields={DEFENCE} />
       <Numbers editor={editor} fields={OFFENCE} />
       <OffenceProposal values={values} figures={figures} onUse={editor.set} />
       <CrPanel
-        estimate={estimateCr(figures)}
+        estimate={estimate}
         copied={copiedCr({ ...figures, basedOn: values.basedOn })}
         basedOn={values.basedOn}
         override={values.crOverride}
         onChange={editor.set}
       />
-      <Later>
+      <Later top={abilitiesTop}>
         <SectionHeader title="Abilities" />
         <Numbers editor={editor} fields={SCORES.slice(0, 3)} />
         <Numbers editor={editor} fields={SCORES.slice(3)} />
         <Numbers editor={editor} fields={initiative(values.initExtra)} />
+      </Later>
+      <Later top={abilitiesTop + HEIGHTS.abilities}>
         <SectionHeader title="Details" />
-        {LINES.map(([path, label, placeholder]) => (
-          <Field key={path} label={label} placeholder={placeholder} {...editor.field(path)} />
-        ))}
+        {LINES.slice(0, LINES_ON_A_TABLET).map(drawLine)}
+      </Later>
+      <Later>
+        {LINES.slice(LINES_ON_A_TABLET).map(drawLine)}
         {SECTIONS.map((list) => (
           <EntryFields
             key={list.section}

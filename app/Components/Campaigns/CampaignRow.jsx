@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { showDate } from '../../rules/dates';
 import { capitalised, grouped } from '../../rules/text';
+import { prepareHub } from '../../services/campaigns/hub';
 import { HUB_SECTIONS, RECORD_TYPES } from '../../services/kinds';
 import { Badge, Frame, Icon, IconButton, Inline, Tap, Txt } from '../Kit';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -34,7 +35,7 @@ const Counts = ({ counts }) => (
 /** A campaign in the list. */
 export const CampaignRow = memo(function CampaignRow({ summary }) {
   const { id, name, edition, counts, changedAt, fighting } = summary;
-  const { records } = useApp();
+  const app = useApp();
   const navigation = useNavigation();
   const { showMenu, confirmDelete } = useCampaignActions();
   // A swipe with a mouse ends in a press, which must not open the campaign.
@@ -45,7 +46,7 @@ export const CampaignRow = memo(function CampaignRow({ summary }) {
   const openHub = () => performance.now() > deafUntil.current && navigation.navigate('CampaignHub', { id });
   const onDelete = () => void confirmDelete(id);
   // The notes load while the finger is still down. If that fails, the hub tries again and says so.
-  const loadEarly = () => records.load('notes', id).catch(() => {});
+  const loadEarly = () => prepareHub(app, id).catch(() => {});
   const updated = `Updated ${showDate(new Date(changedAt).toISOString())}`;
   const tallies = HUB_SECTIONS.map(({ type }) => `${grouped(counts[type])} ${captionOf(type, counts)}`);
 

@@ -20,7 +20,6 @@ export function GroupSection({ entries, ...section }) {
   return (
     <HubSection
       {...section}
-      type="group"
       count={waiting.length > 0 && 'up next'}
       shown={shown}
       left={waiting.length + played.length - shown.length}

@@ -4,10 +4,11 @@ import { campaignParty, chooseParty } from '../../services/parties';
 import { PartyTable } from '../Characters/PartyTable';
 import { Button } from '../Kit';
 import { EntryRow } from './EntryRow';
+import { ABOVE_CHARACTERS } from './hubHeights';
 import { firstFew, HubSection } from './HubSection';
 
 /** The party that Run takes, as a table, and the others, each one tap from taking its place. */
-export function PartySection({ entries, campaignId, actions }) {
+export function PartySection({ entries, campaignId, actions, top }) {
   const { runUndoable } = useFeedback();
   const partyId = useRecordStore((_, app) => campaignParty(app, campaignId)?.id);
   const inPlay = entries.find(({ id }) => id === partyId);
@@ -27,7 +28,7 @@ export function PartySection({ entries, campaignId, actions }) {
       {inPlay ? (
         <>
           <EntryRow entry={inPlay} actions={actions} remark={others.length > 0 && 'Run takes this party'} />
-          <PartyTable partyId={partyId} campaignId={campaignId} />
+          <PartyTable top={top + ABOVE_CHARACTERS} partyId={partyId} campaignId={campaignId} />
         </>
       ) : null}
       {others.map((entry) => (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useChildren } from '../../hooks/useRecords';
 import { currentHp, currentMaxHp, describeState, inSeatOrder, isWounded } from '../../rules/party';
 import { DISPLAY_GROWTH, TOUCH } from '../../theme/metrics';
-import { Tap, Txt, WellItem } from '../Kit';
+import { Later, Tap, Txt, WellItem } from '../Kit';
 
 const hpOf = (character) =>
   isWounded(character) ? `${currentHp(character)}/${currentMaxHp(character)}` : currentMaxHp(character);
@@ -17,8 +17,11 @@ const COLUMNS = [
 
 const cell = (flex) => ({ maxFontSizeMultiplier: DISPLAY_GROWTH, style: { flex, textAlign: 'right' } });
 
-/** A party's numbers, for a Well. A column shows once anyone has a value in it, and a tap opens the character. */
-export function PartyTable({ partyId, campaignId }) {
+/**
+ * A party's numbers, for a Well. A column shows once anyone has a value in it, and a tap opens the character.
+ * `top` is `Later`'s, for the first of them.
+ */
+export function PartyTable({ partyId, campaignId, top }) {
   const navigation = useNavigation();
   const characters = inSeatOrder(useChildren('characters', partyId));
   const columns = COLUMNS.filter(({ valueOf }) =>
@@ -26,7 +29,7 @@ export function PartyTable({ partyId, campaignId }) {
   );
   if (characters.length === 0) return null;
 
-  function drawRow(character) {
+  function drawRow(character, at) {
     const { id, name } = character;
     const state = describeState(character);
     const given = columns.filter(({ valueOf }) => valueOf(character) !== null);
@@ -36,24 +39,25 @@ export function PartyTable({ partyId, campaignId }) {
       `for ${given.map(({ title, says = title }) => says).join(', ')}`,
     ];
     return (
-      <Tap
-        key={id}
-        label={`${name} in the party`}
-        spoken={[name, state, ...spoken]}
-        once
-        onPress={() => navigation.navigate('CharacterEditor', { id, campaignId })}
-        style={styles.row}
-      >
-        <Txt kind="strong" lines={3} style={styles.name}>
-          {name}
-          {state ? <Txt kind="small" color="arcane">{`\n${state}`}</Txt> : null}
-        </Txt>
-        {columns.map(({ title, valueOf, isAlarming, flex }) => (
-          <Txt key={title} color={isAlarming?.(character) ? 'danger' : 'text'} {...cell(flex)}>
-            {valueOf(character) ?? '–'}
+      <Later key={id} top={top + at * TOUCH}>
+        <Tap
+          label={`${name} in the party`}
+          spoken={[name, state, ...spoken]}
+          once
+          onPress={() => navigation.navigate('CharacterEditor', { id, campaignId })}
+          style={styles.row}
+        >
+          <Txt kind="strong" lines={3} style={styles.name}>
+            {name}
+            {state ? <Txt kind="small" color="arcane">{`\n${state}`}</Txt> : null}
           </Txt>
-        ))}
-      </Tap>
+          {columns.map(({ title, valueOf, isAlarming, flex }) => (
+            <Txt key={title} color={isAlarming?.(character) ? 'danger' : 'text'} {...cell(flex)}>
+              {valueOf(character) ?? '–'}
+            </Txt>
+          ))}
+        </Tap>
+      </Later>
     );
   }
 

@@ -23,7 +23,11 @@ const LONG_TITLE = 24;
 export function SectionHeader({ title, count, children }) {
   return (
     <View style={styles.section}>
-      <Txt kind="section" role="heading" style={title.length > LONG_TITLE ? styles.longTitle : !count && styles.fill}>
+      <Txt
+        kind="section"
+        role="heading"
+        style={title.length > LONG_TITLE ? styles.longTitle : !count && styles.fill}
+      >
         {title}
       </Txt>
       {count ? (

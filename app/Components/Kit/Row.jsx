@@ -46,28 +46,28 @@ export function Row({
   const itemStyle = useItemStyle();
   const isWhole = !children && !onMenu;
   const body = (
-      <Body {...bodyProps} style={[styles.body, isWhole ? itemStyle : styles.fill]}>
-        {toggle ? <Tick checked={checked} /> : null}
-        {lead}
-        {icon ? <Icon name={icon} size={20} color={iconColor} /> : null}
-        <View style={styles.fill}>
-          {overline ? (
-            <Txt kind="small" color="muted" lines={1}>
-              {overline}
-            </Txt>
-          ) : null}
-          <Txt kind={titleKind ?? (overline ? 'body' : 'name')} lines={titleLines}>
-            {title}
+    <Body {...bodyProps} style={[styles.body, isWhole ? itemStyle : styles.fill]}>
+      {toggle ? <Tick checked={checked} /> : null}
+      {lead}
+      {icon ? <Icon name={icon} size={20} color={iconColor} /> : null}
+      <View style={styles.fill}>
+        {overline ? (
+          <Txt kind="small" color="muted" lines={1}>
+            {overline}
           </Txt>
-          {detail ? (
-            <Txt kind="small" color="muted" lines={detailLines}>
-              {detail}
-            </Txt>
-          ) : null}
-        </View>
-        {badge}
-        {chevron ? <Icon name="chevron-right" color="muted" /> : null}
-      </Body>
+        ) : null}
+        <Txt kind={titleKind ?? (overline ? 'body' : 'name')} lines={titleLines}>
+          {title}
+        </Txt>
+        {detail ? (
+          <Txt kind="small" color="muted" lines={detailLines}>
+            {detail}
+          </Txt>
+        ) : null}
+      </View>
+      {badge}
+      {chevron ? <Icon name="chevron-right" color="muted" /> : null}
+    </Body>
   );
   if (isWhole) return body;
   return (
@@ -75,7 +75,13 @@ export function Row({
       {body}
       {children}
       {onMenu ? (
-        <IconButton icon="dots-vertical" color="muted" label={`More for ${name}`} onPress={onMenu} style={styles.action} />
+        <IconButton
+          icon="dots-vertical"
+          color="muted"
+          label={`More for ${name}`}
+          onPress={onMenu}
+          style={styles.action}
+        />
       ) : null}
     </View>
   );

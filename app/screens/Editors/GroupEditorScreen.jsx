@@ -29,6 +29,9 @@ import { groupForm } from '../../services/kinds/group';
 import { campaignOfRecord } from '../../services/links';
 import { campaignParty, chooseParty } from '../../services/parties';
 
+/** The least heights, which tell what is in the first screenful. */
+const HEIGHTS = { aboveTactics: 360, member: 56, longField: 135 };
+
 const loadBestiary = ({ library }) => library.loadList('monster');
 
 export function GroupEditorScreen({ navigation, route: { params = {} } }) {
@@ -71,6 +74,7 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
     else if (chosen) setChosenId(chosen.id);
   }
 
+  const tacticsTop = HEIGHTS.aboveTactics + assessment.members.length * HEIGHTS.member;
   const rows = (list, members, route) =>
     members.map((member, at) => (
       <MemberRow
@@ -122,7 +126,7 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
         <Button grow once icon="plus" title="Add boss" onPress={addBoss} />
       </Inline>
       <Toggle label="In their lair" value={inLair} onChange={(to) => editor.setField('inLair', to)} />
-      <Later>
+      <Later top={tacticsTop}>
         <Field
           label="Tactics"
           hint="Shown in the fight, and never shared."
@@ -136,6 +140,8 @@ export function GroupEditorScreen({ navigation, route: { params = {} } }) {
           multiline
           {...editor.field('loot')}
         />
+      </Later>
+      <Later top={tacticsTop + 2 * HEIGHTS.longField}>
         <NumberField label="Gold" placeholder="0" {...editor.field('gold')} />
         <UsedBy type="group" id={editor.id} />
       </Later>

@@ -23,7 +23,8 @@ import { isWounded, needsRest } from '../../rules/party';
 import { blankCharacter, isBlankCharacter, partyForm } from '../../services/kinds/party';
 import { restoreCharacter } from '../../services/parties';
 
-const FIRST_SCREENFUL = 3;
+/** The least distance from the top at which the character `at` this place can start. */
+const topOf = (at) => 128 + at * 182;
 
 export function PartyEditorScreen({ navigation, route: { params = {} } }) {
   const app = useApp();
@@ -93,7 +94,7 @@ export function PartyEditorScreen({ navigation, route: { params = {} } }) {
         {stored.some(isWounded) ? <LinkButton title="Short rest" once onPress={rests.short} /> : null}
       </SectionHeader>
       {characters.map((row, at) => (
-        <Later key={row.id} now={at < FIRST_SCREENFUL || row.id === addedId}>
+        <Later key={row.id} top={topOf(at)} now={row.id === addedId}>
           <CharacterFields
             ref={(fields) => void (rows.current[at] = fields)}
             editor={editor}
@@ -111,8 +112,8 @@ export function PartyEditorScreen({ navigation, route: { params = {} } }) {
           />
         </Later>
       ))}
-      <Button icon="plus" title="Add character" onPress={() => goToRow(firstFree)} />
-      <Later>
+      <Later top={topOf(characters.length)}>
+        <Button icon="plus" title="Add character" onPress={() => goToRow(firstFree)} />
         <NumberField label="Gold" placeholder="0" {...editor.field('gold')} />
         <UsedBy type="party" id={editor.id} />
       </Later>

@@ -5,6 +5,8 @@ import { searchKeys } from '../../rules/search/match';
 import { byName, sortBy } from '../../rules/text';
 import { lazy, weakMemo } from '../../rules/weakMemo';
 import { linksOf } from '../links';
+import { directoryOf } from '../notes/names';
+import { summariseRecord } from '../records';
 import { fightsOf } from './campaignSummary';
 import { editionFor, resolveEntry } from '../editions';
 import { HUB_SECTIONS, RECORD_TYPES } from '../kinds';
@@ -34,13 +36,22 @@ const ownedEntries = weakMemo(({ type, sort }) => {
   return weakMemo((records) => sort(records).map(entryOf));
 });
 
-const OWNED_KINDS = HUB_KINDS.filter((kind) => kind.parent);
+/** A hub lists what the campaign owns, and counts and links the names in its pages. */
+const OWNED = [...HUB_KINDS.filter((kind) => kind.parent).map((kind) => kind.collection), 'pages'];
 
 export const isHubLoaded = ({ records }, campaignId) =>
-  OWNED_KINDS.every(({ collection }) => records.children(collection, campaignId));
+  OWNED.every((collection) => records.children(collection, campaignId));
 
 export const loadHub = ({ records }, campaignId) =>
-  Promise.all(OWNED_KINDS.map(({ collection }) => records.load(collection, campaignId)));
+  Promise.all(OWNED.map((collection) => records.load(collection, campaignId)));
+
+/** Does ahead of time the slow part of opening a hub: reading the notes, the names in them, and the library's index. */
+export async function prepareHub(app, campaignId) {
+  await loadHub(app, campaignId);
+  directoryOf(app, campaignId);
+  const [next] = hubContents(app, campaignId).entries.group;
+  if (next) summariseRecord(app, 'group', next.id, campaignId);
+}
 
 /**
  * Everything that a hub shows, or undefined until `loadHub` is done.
