@@ -1,20 +1,22 @@
 import { sortEntries, toEntry } from '../rules/browse/entries';
-import { sourceIn } from '../rules/browse/facets';
-import { pairId } from '../rules/edition';
+import { sourceOfRow } from '../rules/browse/facets';
+import { pairId, resolveEdition } from '../rules/edition';
 import { remove, save } from '../rules/records/changes';
 import { weakMemo } from '../rules/weakMemo';
-import { resolveEntry } from './editions';
 
-function toEntries(app, type, rows, edition) {
+function toEntries({ records }, rows, edition) {
   // With one edition's book hidden, the other's rows stand alone.
-  const paired = new Set(rows.filter((row) => row.counterpartId).map((row) => row.id));
-  return rows
-    .filter((row) => pairId(row) === row.id || !paired.has(row.counterpartId))
-    .map((first) => {
-      if (!paired.has(first.counterpartId)) return toEntry(first, null, edition);
-      const row = resolveEntry(app, type, first.id, edition);
-      return toEntry(row, app.library.find(type, row.counterpartId));
-    });
+  const paired = new Map(rows.filter((row) => row.counterpartId).map((row) => [row.id, row]));
+  const entries = [];
+  for (const row of rows) {
+    const twin = row.counterpartId && paired.get(row.counterpartId);
+    if (!twin) entries.push(toEntry(row, null, edition));
+    else {
+      const entry = records.get('overrides', pairId(row))?.edition;
+      if (row.edition === resolveEdition({ entry, fallback: edition })) entries.push(toEntry(row, twin));
+    }
+  }
+  return entries;
 }
 
 const keptFor = weakMemo(() => ({}));
@@ -29,14 +31,13 @@ export function browseEntries(app, type, edition) {
   const overrides = app.records.all('overrides');
   const kept = keptFor(rows);
   if (kept[edition]?.overrides !== overrides) {
-    kept[edition] = { overrides, entries: sortEntries(toEntries(app, type, rows, edition)) };
+    kept[edition] = { overrides, entries: sortEntries(toEntries(app, rows, edition)) };
   }
   return kept[edition].entries;
 }
 
-/** The book that a row is from, as `{ title, short }`. One that was brought in may have been removed since. */
-export const sourceOf = ({ library }, row) =>
-  row.bookName ? { title: row.bookName, short: row.bookName } : sourceIn(library.sources, row.source);
+/** The book that a row is from, as `{ title, short }`. */
+export const sourceOf = ({ library }, row) => sourceOfRow(library.sources, row);
 
 /** Stores "Always use this edition" for a bundled entry, or with null clears it. */
 export const setEditionOverride = ({ records }, row, edition) =>

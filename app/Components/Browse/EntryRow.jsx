@@ -1,18 +1,15 @@
 import { memo } from 'react';
-import { useRecordStore } from '../../hooks/useRecords';
 import { dotted } from '../../rules/text';
-import { sourceOf } from '../../services/browse';
 import { Badge, Row } from '../Kit';
 
 /** The badge of a bundled entry that exists in one edition only. */
 export const soleEdition = (row) => (row.edition && !row.counterpartId && !row.custom ? row.edition : '');
 
 /**
- * A catalogue row. `describe(row)` gives its `detail`, an `action` beside the words, `leadSays` for what its lead shows,
+ * A catalogue row, from the book called `source`. `describe(row)` gives its `detail`, an `action` beside the words, `leadSays` for what its lead shows,
  * and any other props of a Row.
  */
-export const EntryRow = memo(function EntryRow({ row, describe }) {
-  const source = useRecordStore((_, app) => sourceOf(app, row).short);
+export const EntryRow = memo(function EntryRow({ row, source, describe }) {
   const { detail, leadSays, action, ...rest } = describe(row);
   const only = soleEdition(row);
   return (

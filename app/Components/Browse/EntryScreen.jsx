@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useRecordStore } from '../../hooks/useRecords';
 import { sourceOf } from '../../services/browse';
-import { Badge, Empty, Inline, Screen, Toggle } from '../Kit';
+import { RECORD_TYPES } from '../../services/kinds';
+import { Badge, Button, Empty, IconButton, Inline, Screen, Toggle } from '../Kit';
+import { RecordMenuButton } from '../Records/RecordMenuButton';
 import { EditionChoice } from '../Settings/EditionChoice';
 import { soleEdition } from './EntryRow';
 
@@ -21,8 +23,23 @@ function EditionSwitch({ entry: { row, override, view, setAlways } }) {
   );
 }
 
-/** The Screen of a `useEntry`: its book, and its edition as a toggle or a badge. `missing` says why it may be gone. */
-export function EntryScreen({ entry, title, missing, actions, footer, children }) {
+/** The header's actions for an entry of the user's own. */
+export function OwnEntryActions({ type, id, campaignId }) {
+  const navigation = useNavigation();
+  const edit = () => navigation.navigate(RECORD_TYPES[type].editor, { id, campaignId });
+  return (
+    <>
+      <IconButton once icon="pencil" label={`Edit ${type}`} onPress={edit} />
+      <RecordMenuButton type={type} id={id} campaignId={campaignId} />
+    </>
+  );
+}
+
+/**
+ * The Screen of a `useEntry`: its book, and its edition as a toggle or a badge. `missing` says why it may be gone.
+ * `main` and `other` are the props of its footer's two Buttons.
+ */
+export function EntryScreen({ entry, title, missing, actions, main, other, children }) {
   const navigation = useNavigation();
   const { row } = entry;
   const book = useRecordStore((_, app) => row && sourceOf(app, row).title);
@@ -38,6 +55,12 @@ export function EntryScreen({ entry, title, missing, actions, footer, children }
       </Screen>
     );
   }
+  const footer = main && (
+    <Inline>
+      <Button large grow once {...other} />
+      <Button large grow once tone="primary" {...main} />
+    </Inline>
+  );
   return (
     <Screen title={title} subtitle={book} actions={actions} footer={footer}>
       {row.counterpartId ? <EditionSwitch entry={entry} /> : null}

@@ -5,7 +5,7 @@ import { sectionLines } from '../../rules/browse/sectionLines';
 import { matchedWords } from '../../rules/search/search';
 import { grouped } from '../../rules/text';
 import { monsterRowLook } from '../Bestiary/monsterLook';
-import { drawLine, useFolding } from '../Browse/lines';
+import { useLines } from '../Browse/useLines';
 import { itemRowLook } from '../Items/itemLook';
 import { byPlace, Empty, LinkButton, LiveText, SectionHeader, Stack, WellList } from '../Kit';
 import { NO_MATCH } from '../Records/SearchSheet';
@@ -58,7 +58,7 @@ export function SearchResults({ query, campaignId, edition, inFight, children })
   const navigation = useNavigation();
   const { sections, loading } = useSearchEverything(query, campaignId, edition);
   const describers = useDescribers(campaignId, inFight);
-  const folding = useFolding();
+  const { openIds, drawLine } = useLines();
   const [whole, setWhole] = useState(null);
   const wholeIds = whole?.query === query ? whole.ids : NONE;
 
@@ -74,14 +74,14 @@ export function SearchResults({ query, campaignId, edition, inFight, children })
     if (isHeading) return <Heading title={title} count={count} onAll={() => showAll(section)} />;
     if (type === 'record') return <RecordRow match={match} words={words} campaignId={section.campaignId} />;
     if (type === 'rule') return <RuleRow rule={match} words={matchedWords(match, words)} />;
-    return drawLine(match, describers[type], folding);
+    return drawLine(match, describers[type]);
   }
 
   const summary = query && summaryOf(sections, loading);
   const nothing = loading ? null : <Empty {...NO_MATCH} />;
   return (
     <WellList
-      data={sectionLines(sections, wholeIds, folding.openIds)}
+      data={sectionLines(sections, wholeIds, openIds)}
       topKey={query}
       keyExtractor={byPlace}
       renderItem={draw}

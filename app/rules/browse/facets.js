@@ -13,7 +13,11 @@ const UNLISTED = 'Unlisted';
 const OWN = { title: 'Your own', short: 'Yours' };
 
 /** The book with this key, as `{ title, short }`. */
-export const sourceIn = (sources, key) => sources.find((source) => source.key === key) ?? OWN;
+const sourceIn = (sources, key) => sources.find((source) => source.key === key) ?? OWN;
+
+/** The book that a row is from. One that was brought in may have been removed since. */
+export const sourceOfRow = (sources, row) =>
+  row.bookName ? { title: row.bookName, short: row.bookName } : sourceIn(sources, row.source);
 
 const SIZES = terms.sizes.filter((size) => !size.includes(' or '));
 const ALIGNMENTS = [

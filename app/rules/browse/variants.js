@@ -25,15 +25,15 @@ const ANY_GEAR = /^(?:weapon|sword|armor) (?=of )| (?:weapon|sword|armor)$/;
 const VARIANT_MARK = /(?:,? \+\d)?(?: \([^()]*\))?$/;
 
 /** "Flame Tongue (Rapier)" and "Flame Tongue Club" share a `key`. `plain` says that the name had no weapon in it. */
-const familyOf = weakMemo(({ name, type }) => {
+const familyOf = weakMemo(({ key, row: { name, type } }) => {
   const base = name.replace(VARIANT_MARK, '') || name;
   const found = GEAR_PATTERNS.get(type)?.exec(base);
   const gear = found?.[0] === base ? null : found;
   const rest = gear ? base.replace(gear[0], '').trim() : base;
-  const withType = gear?.index === 0 ? `${type} ${rest}` : `${rest} ${type}`;
+  const words = rest === name ? key.trim() : plainWords(rest);
   return {
-    key: `${type}:${plainWords(rest).replace(ANY_GEAR, '')}`,
-    title: gear ? withType : base,
+    key: `${type}:${words.replace(ANY_GEAR, '')}`,
+    title: !gear ? base : gear.index === 0 ? `${type} ${rest}` : `${rest} ${type}`,
     plain: !gear,
   };
 });
@@ -42,7 +42,7 @@ const isFamily = (members) =>
   members.length >= SMALLEST_FAMILY && new Set(members.map(({ key }) => key)).size >= SMALLEST_FAMILY;
 
 function toFamily(key, members) {
-  const names = members.map(({ row }) => familyOf(row));
+  const names = members.map(familyOf);
   const { title } = names.find(({ plain }) => plain) ?? names[0];
   return { id: key, title, members: [...members].sort((a, b) => a.standing - b.standing) };
 }
@@ -52,7 +52,7 @@ function toFamily(key, members) {
  * the order of their standing, so the edition in force comes first. The user's own items are never folded.
  */
 export function foldVariants(entries) {
-  const keys = entries.map(({ id, row }) => (row.custom ? id : familyOf(row).key));
+  const keys = entries.map((entry) => (entry.row.custom ? entry.id : familyOf(entry).key));
   const families = new Map();
   keys.forEach((key, at) => (families.get(key) ?? families.set(key, []).get(key)).push(entries[at]));
   for (const [key, members] of families) if (!isFamily(members)) families.delete(key);

@@ -30,7 +30,8 @@ export function indexSpells(rows) {
   const byKey = new Map();
   const firstWords = new Set();
   for (const row of rows) {
-    byKey.set(keyOf(row.name), [...(byKey.get(keyOf(row.name)) ?? []), row]);
+    const key = keyOf(row.name);
+    byKey.set(key, [...(byKey.get(key) ?? []), row]);
     firstWords.add(row.name.toLowerCase().match(WORD)?.[0].replace(/['’]/g, ''));
   }
   return {

@@ -1,26 +1,15 @@
-import { EntryScreen } from '../../Components/Browse/EntryScreen';
-import { Frame, IconButton, Txt } from '../../Components/Kit';
-import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
+import { EntryScreen, OwnEntryActions } from '../../Components/Browse/EntryScreen';
+import { Frame, Txt } from '../../Components/Kit';
 import { SpellText } from '../../Components/Spells/SpellText';
 import { useEntry } from '../../hooks/library/useEntry';
 import { describeSpell } from '../../rules/spells/spellCard';
 
 const MISSING = { title: 'This spell isn’t here', text: 'It was deleted, or its book was removed.' };
 
-export function SpellDetailScreen({ navigation, route: { params } }) {
+export function SpellDetailScreen({ route: { params } }) {
   const entry = useEntry('spell', params);
   const { row, whole } = entry;
-  const actions = row?.custom ? (
-    <>
-      <IconButton
-        once
-        icon="pencil"
-        label="Edit spell"
-        onPress={() => navigation.navigate('SpellEditor', { id: row.id })}
-      />
-      <RecordMenuButton type="spell" id={row.id} />
-    </>
-  ) : null;
+  const actions = row?.custom ? <OwnEntryActions type="spell" id={row.id} /> : null;
   return (
     <EntryScreen entry={entry} title="Spell" missing={MISSING} actions={actions}>
       {whole ? (

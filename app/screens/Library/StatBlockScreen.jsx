@@ -2,7 +2,7 @@ import { StatBlock } from '../../Components/Bestiary/StatBlock';
 import { useAddToFight } from '../../Components/Bestiary/useAddToFight';
 import { EntryScreen } from '../../Components/Browse/EntryScreen';
 import { AddToGroup } from '../../Components/Groups/AddToGroup';
-import { Button, Inline, LinkButton } from '../../Components/Kit';
+import { LinkButton } from '../../Components/Kit';
 import { useEntry } from '../../hooks/library/useEntry';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useEdition } from '../../hooks/useRecords';
@@ -29,18 +29,6 @@ export function StatBlockScreen({ navigation, route: { params } }) {
   const look = row?.custom
     ? { title: 'Edit', label: 'Edit boss' }
     : { title: 'Copy', label: 'Copy and edit' };
-  const footer = (
-    <Inline>
-      <Button
-        large
-        grow
-        once
-        title="Add to group"
-        onPress={() => open(AddToGroup, { monster: row, campaignId })}
-      />
-      <Button large grow once tone="primary" title="Add to fight" onPress={() => addToFight(row)} />
-    </Inline>
-  );
 
   return (
     <EntryScreen
@@ -48,7 +36,8 @@ export function StatBlockScreen({ navigation, route: { params } }) {
       title="Stat block"
       missing={MISSING}
       actions={<LinkButton once {...look} onPress={edit} />}
-      footer={footer}
+      other={{ title: 'Add to group', onPress: () => open(AddToGroup, { monster: row, campaignId }) }}
+      main={{ title: 'Add to fight', onPress: () => addToFight(row) }}
     >
       {whole ? <StatBlock block={{ ...whole, edition }} /> : null}
     </EntryScreen>
