@@ -104,3 +104,28 @@ test('the keypad rolls a save for its targets, and offers Fortitude after a plai
   await app.tap('Roll', 'Apply');
   await f.expectHp(app, 'Zombie', '1 of 22');
 });
+
+test('one attack’s advantage is set with its d20, and the action’s chips are for all', async ({ app }) => {
+  await fightWith(app, { troll: 1 }, 'Troll');
+  await app.tap('Use Multiattack', 'Target Aria', 'Bite on Aria');
+  await expect(app.checkbox(/^Advantage/)).toHaveCount(1);
+  await app.tap('Change the d20 of the attack', app.radio('Advantage'));
+  await expect(app.text('advantage: this roll only')).toHaveCount(1);
+  await app.tap('Disadvantage');
+  await expect(app.button(/disadvantage: you chose it/)).toHaveCount(3);
+});
+
+test('a troll at 0 HP gets its turn to regenerate, until it is burned', async ({ app }) => {
+  await fightWith(app, { troll: 1 }, 'Troll');
+  await app.tap('Next', f.hpOf('Troll'), ...f.keys(99), 'Damage');
+  await expect(app.text('may regenerate')).toBeVisible();
+  await app.restart();
+  await app.tab('Combat');
+  await app.tap('Next', 'Next', 'Next', 'Next', /^Regeneration/, 'Apply');
+  await f.expectHp(app, 'Troll', '10 of 84');
+  await app.tap('Next', /^Cast with/);
+  await app.fill({ Search: 'Burning Hands' });
+  await f.loadDice(app, 6, 6, 6, 1);
+  await app.tap('Burning Hands', 'Target Troll', /^Change \d+ fire/, ...f.keys(40), 'Set', 'Apply');
+  await expect(app.text('Every enemy is down.')).toBeVisible();
+});

@@ -27,7 +27,7 @@ const SCENERY = /^(?: (?:by|in|with|from|as|to|into|on|inside|under|within|of)\b
 const QUALIFIES = /\b(?:when|whenever|after|once|at the (?:start|end)|instead|each|every|only|on a)\b/;
 const EQUAL_TO_DAMAGE = String.raw`equal to (?:that amount|(?:half )?the (?:amount of )?(${TYPE} )?damage(?: (?:taken|dealt|(?:it|the \w+) (?:takes|took)))?)(?=$|,| and )`;
 const DRAINS = pattern`^(?:ha(?:ve|s) )?(?:its|the \w+'s) hp maximum (?:is )?(?:also )?(?:reduced|decreases) (?:for \d+ \w+ )?by (?:an |the )?amount ${EQUAL_TO_DAMAGE}`;
-const SIPHONS = pattern`^(?:re)?gains? (?:a number of )?(temporary )?hp ${EQUAL_TO_DAMAGE}`;
+const SIPHONS = pattern`^(?:re)?gains? (?:(?:a number of )?(temporary )?hp ${EQUAL_TO_DAMAGE}|(?:this|the same) number of hp$)`;
 const HEALS =
   /^(?:regains?|gains?|recovers?|heals?) (?:\d+ ?\(([^)]+)\)|(\d[\dd +-]*)|(all(?: of)? its)) (temporary )?hp\b/;
 const DIVIDED = /^,? (?:divided|distributed|split|among(?:st)?)\b/;
@@ -159,7 +159,7 @@ export function readOwnClause(text, earlier) {
     return read && { ...read, steps: [{ ...read.steps[0], self: true }] };
   }
   const type = named?.trim() ?? (earlier?.kind === 'drain' ? earlier.type : null);
-  if (words.includes('that amount') && !earlier) return null;
+  if (/that amount|number of hp$/.test(words) && !earlier) return null;
   return {
     steps: [{ kind: 'siphon', type, temporary: Boolean(temporary), ...halved(words) }],
     length: words.length,

@@ -1,8 +1,8 @@
 import { NUMBER, VICTIM, numberOf, pattern } from './words';
 
 const ROUNDS = { round: 1, min: 10, minute: 10, hour: 600, day: 14_400 };
-const OWNER = String.raw`(its|your|(?:the|that) [^ ,]+(?: [^ ,]+){0,3}?|[^ ,]+'s)`;
-const OF_TARGET = pattern`^its$|\b${VICTIM}'?s$`;
+const OWNER = String.raw`(its?|is|your|(?:the|that) [^ ,]+(?: [^ ,]+){0,3}?|[^ ,]+'s)`;
+const OF_TARGET = pattern`^(?:its?|is)$|\b${VICTIM}'?s$`;
 
 const SPAN = pattern`\b(${NUMBER}|an?) (round|minute|min|hour|day)s?\b`;
 const FOR_A_SPAN = pattern`\bfor (?:up to |the next )?${SPAN.source}`;

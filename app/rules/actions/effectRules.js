@@ -10,8 +10,9 @@ const NO_HEALING = /\b(?:it|target|creature)\b[^.]*\bcan't regain hp(?! (?:unles
 const AC_CHANGE =
   /\b(?:it|target|you)(?: \w+)? an? ([+−-]\d\d?) (?:bonus|penalty) to (?:its )?(?:ac|armor class)\b(?! (?:against|protection))/;
 const LEAST_AC = /\bac can't be less than (\d\d?)\b|\barmor class of (\d\d?) if its ac is lower/;
+const BASE_AC = /\bbase ac becomes (\d\d) (?:\+|plus) its dexterity modifier/;
 const ENDS_ON_ATTACK =
-  /^the spell ends (?:for a target that attacks|early immediately after the target makes an attack)/;
+  /\b(?:until|ends (?:if|for|early immediately after)) (?:it|an? target that|the [\w' -]{1,30}?) (?:attacks|makes an attack)\b/;
 
 const add = (effect, rules) => effect && Object.assign(effect, { rules: { ...effect.rules, ...rules } });
 
@@ -32,9 +33,11 @@ export function readEffectRules(steps, sentences) {
     if (ENDS_WHEN_HURT.test(plain) && !/\brepeats?\b|\banother \w+ save/.test(plain))
       readWaking(plain, effects);
     if (NO_HEALING.test(plain)) add(only, { stopsHealing: true });
-    if (ENDS_ON_ATTACK.test(plain)) add(only, { endsOnAttack: true });
+    if (ENDS_ON_ATTACK.test(plain) && only.name === 'Invisible') add(only, { endsOnAttack: true });
     const change = AC_CHANGE.exec(plain)?.[1];
     if (change) add(only, { acChange: Number(change.replace('−', '-')) });
+    const base = BASE_AC.exec(plain)?.[1];
+    if (base) add(only, { baseAc: Number(base) });
     const least = LEAST_AC.exec(plain)?.slice(1).find(Boolean);
     if (least) add(only, { leastAc: Number(least) });
   }

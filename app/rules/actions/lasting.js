@@ -36,9 +36,11 @@ export function findEffect(effects, word) {
   return effects.findLast((effect) => effect.name === name || effect.conditions.includes(name));
 }
 
-/** Whether `step` only adds conditions or ongoing damage to `effect`, which then has them. */
-export function joinEffect(effect, step) {
+/** Whether `step` only adds conditions or ongoing damage to `effect`, which then has them. `isLinked`, they hang on its own. */
+export function joinEffect(effect, step, isLinked) {
   if (!isLasting(step) || (step.ongoing && effect.ongoing)) return false;
+  if (isLinked && effect.conditions.length === 1 && effect.conditions[0] === effect.name)
+    effect.rules = { ...effect.rules, hangsOn: effect.name };
   effect.conditions = [...new Set([...effect.conditions, ...step.conditions])];
   if (step.ongoing) effect.ongoing = step.ongoing;
   if (step.escapeDc) effect.escapeDc = step.escapeDc;
@@ -73,7 +75,7 @@ export function readLink(plain, effects, context) {
   const effect = findEffect(effects, link[1]);
   if (!effect) return false;
   const { steps, whole } = readOutcomes(timingLast(text.slice(link[0].length)), context);
-  const joined = steps.filter((step) => !step.when && !step.duration && joinEffect(effect, step));
+  const joined = steps.filter((step) => !step.when && !step.duration && joinEffect(effect, step, true));
   return whole && joined.length === steps.length;
 }
 

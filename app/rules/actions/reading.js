@@ -22,7 +22,8 @@ export function addOutcomes(reading, list, text, more) {
       list.includes(earlier) &&
       isLasting(earlier) &&
       (shared || (earlier.duration?.text === step.duration?.text && !step.ongoing));
-    if (isSame && earlier.when?.text === step.when?.text && joinEffect(earlier, step)) continue;
+    if (isSame && earlier.when?.text === step.when?.text && joinEffect(earlier, step, Boolean(shared)))
+      continue;
     list.push(step);
     if (step.kind === 'effect') reading.effects.push(step);
   }

@@ -2,6 +2,7 @@
 import { capitalised } from '../text';
 import { readHealing, readSwallowing } from './clauses';
 import { readOutcomes } from './outcomes';
+import { readOwnEffect } from './ownEffects';
 import { readWhen } from './when';
 import { CONDITION, VICTIM, pattern } from './words';
 
@@ -14,13 +15,14 @@ const ON_A_HIT = /\b(?:hits?|attacks?|attacker|strikes?)\b/;
 const IS_VICTIM = pattern`\b(?:${VICTIM}s?|ally|allies|host)\b`;
 const NOT_A_CREATURE = /(?<!with the )\b(?:object|structure|wall|you)s?(?: each| also)? $/;
 const SLAYS = /^(if the [\w ]+ has \d+ hp or fewer), it dies$/;
+const UNLIKELY = /^otherwise|\bthe spell fails$/;
 const EACH_TURN = /\bat the (?:start|end) of\b/;
 
 /** The whole sentence is the switch, since its trigger may stand on either side of the amount. */
 const switched = (steps, plain) =>
   steps.map((step) => ({
     ...step,
-    when: { text: capitalised(plain), assumed: !plain.startsWith('otherwise') },
+    when: { text: capitalised(plain), assumed: !UNLIKELY.test(plain) },
   }));
 
 function readUnrolledHealing(plain) {
@@ -77,6 +79,7 @@ export function readUnrolled(plain, context) {
     readSlaying(plain) ??
     readUnrolledDamage(plain, context) ??
     readUnrolledHealing(plain) ??
-    readUnrolledCondition(plain, context)
+    readUnrolledCondition(plain, context) ??
+    readOwnEffect(plain, context)
   );
 }

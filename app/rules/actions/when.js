@@ -22,6 +22,7 @@ export function readWhen(clause, assumed = false) {
   const failBy = /\bfail\w* (?:\w+ save )?by (\d+) or more$/.exec(clause)?.[1];
   const maxHp = /\bhas (\d+) hp or (?:fewer|less)$/.exec(clause)?.[1];
   const bloodied = BLOODIED.exec(clause);
+  const isHeld = /^if the target is (?:an? [\w ]+ creature )?grappled by the /.test(clause);
   const isUsual = clause
     .replace(/^if /, '')
     .split(' and ')
@@ -30,6 +31,7 @@ export function readWhen(clause, assumed = false) {
     text,
     assumed: assumed || (isUsual && size !== 'tiny' && size !== 'small'),
     ...(size && { maxSize: capitalised(size) }),
+    ...(isHeld && { isHeld }),
     ...(failBy && { failBy: Number(failBy) }),
     ...(bloodied && { bloodied: bloodied[1] ? 'target' : 'actor' }),
     ...(maxHp && { maxHp: Number(maxHp) }),

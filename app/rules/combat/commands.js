@@ -165,7 +165,7 @@ export function applyCommand(fight, command, die) {
   return renumber(keepTurns(fight, settleExhaustion(done)));
 }
 
-const ENDING_COMMANDS = ['removeCondition', 'endEffect', 'answerSave', 'answerConcentration'];
+const ENDING_COMMANDS = ['removeCondition', 'endEffect', 'answerSave', 'answerConcentration', 'takeForm'];
 
 /** What came of a command that it did not ask for, such as a timer running out. */
 export function sideEffects(command, before, after) {

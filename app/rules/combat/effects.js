@@ -130,15 +130,14 @@ export const addCondition = (fight, { condition, duration, ...rest }) =>
     ...(duration?.kind === 'save' ? { save: duration } : { duration: duration ?? MARKERS.get(condition) }),
   });
 
-/** An effect's further conditions hang on one of these: "until this grapple ends, the target is restrained". */
-const LEADING = ['Grappled', 'Charmed', 'Poisoned'];
+/** The condition without which the rest of an effect is over. Whatever comes with a grapple ends with it. */
+const leadingCondition = ({ conditions: [first], rules }) =>
+  rules?.hangsOn ?? (first === 'Grappled' ? first : null);
 
 /** Takes a condition out of every effect that gives it. */
 function without(combatant, condition) {
   if (!effectsGiving(combatant, condition).length) return combatant;
-  const staying = combatant.effects.filter(
-    ({ conditions: [first] }) => first !== condition || !LEADING.includes(first),
-  );
+  const staying = combatant.effects.filter((effect) => leadingCondition(effect) !== condition);
   const effects = staying.map((effect) => ({
     ...effect,
     conditions: effect.conditions.filter((name) => name !== condition),
@@ -178,9 +177,14 @@ export const isOrphaned = (fight, { byId, tiedTo }) =>
 export const isGrapple = ({ conditions, byId, tiedTo }) =>
   conditions[0] === 'Grappled' && byId !== null && !tiedTo;
 
+/** Being inside another creature, which ends with that one's death. */
+export const isSwallowing = ({ name, byId }) =>
+  byId !== null && /^(?:Swallow|Engulf|Envelop|Ingest|Devour)ed\b/.test(name);
+
 function isLetGo(fight, effect) {
-  const grappler = isGrapple(effect) && findIn(fight, effect.byId);
-  return isGrapple(effect) && !(grappler && canConcentrate(grappler));
+  if (!isGrapple(effect) && !isSwallowing(effect)) return false;
+  const holder = findIn(fight, effect.byId);
+  return !holder || (isSwallowing(effect) ? holder.defeated : !canConcentrate(holder));
 }
 
 /** Ends the concentration of those who cannot keep it, every effect that hung on one that has ended, and their grapples. */

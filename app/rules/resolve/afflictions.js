@@ -58,6 +58,13 @@ function chosenForm(run, step) {
   return isOther ? { ...step, name: alternative, conditions: [alternative] } : step;
 }
 
+/** A character's Dexterity is not known, and their AC is whatever the player says. */
+function rulesFor({ rules }, creature) {
+  if (!rules?.baseAc) return rules;
+  const { baseAc, ...rest } = rules;
+  return creature?.dexModifier !== undefined ? { ...rest, baseAc: baseAc + creature.dexModifier } : rest;
+}
+
 export function settleEffect(run, read, owner) {
   const step = chosenForm(run, read);
   const { name, duration, escapeDc } = step;
@@ -84,7 +91,7 @@ export function settleEffect(run, read, owner) {
     byId: actor.id,
     concentration: Boolean(swing.concentrates) && !outlastsSpell,
     duration: awaitsSave ? null : durationOf(run, duration, owner),
-    rules: step.rules,
+    rules: rulesFor(step, run.creatureOf(owner)),
     ...endings,
   };
   run.commands.push(command);

@@ -5,6 +5,7 @@ import { usesLeft } from '../combat/counters';
 import { formatDice } from '../dice';
 import { readSpell } from '../spells/spellAction';
 import { proficiencyBonus } from '../statblock/layout';
+import { fold } from '../text';
 
 const LEVELS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
@@ -17,6 +18,12 @@ export function castsOf(creature, { spellcasting }) {
     caster: { dc, toHit, modifier, casterLevel },
   }));
 }
+
+/** The entry in which a stat block prints its own text for a spell of its list, if it does. */
+export const printedEntryOf = (creature, { name, usesSlot }) =>
+  creature.actions.find(
+    (action) => usesSlot && action.slotLevel && action.steps.length > 0 && fold(action.title) === fold(name),
+  );
 
 /** A character keeps count of their own slots, so any level is on offer. */
 export const characterCast = (spell, casterLevel) => ({
@@ -35,8 +42,9 @@ export function withDc(cast, dc) {
 
 /** Whether a spell's action depends on how good its caster is. */
 export const needsDc = (action) =>
+  action.addsModifier ||
   allSteps([action, ...action.choices].flatMap(({ steps }) => steps)).some(({ kind }) =>
-    ['attack', 'save', 'heal'].includes(kind),
+    ['attack', 'save'].includes(kind),
   );
 
 /** The slots that a spell of `level` can be cast from, as `{ level, left, counter }`. */

@@ -1,5 +1,5 @@
 // One swing against one target. Its steps are gathered in a `run`, which consequences.js turns into commands.
-import { has } from '../combat/conditions';
+import { effectsGiving, has } from '../combat/conditions';
 import { rollDice } from '../dice';
 import { LIMITS } from '../limits';
 import terms from '../terms.json';
@@ -18,9 +18,10 @@ const KNOWN_OPTIONS = {
   'With advantage': ({ line }) => line.attack?.mode === 'advantage',
 };
 
-function holds(run, { text, assumed, maxSize, failBy, maxHp, bloodied, hits }) {
+function holds(run, { text, assumed, maxSize, failBy, maxHp, bloodied, hits, isHeld }) {
   const { target, targetCreature, line } = run;
   let usual = assumed;
+  if (isHeld && target) usual = effectsGiving(target, 'Grappled').some(({ byId }) => byId === run.actor.id);
   if (maxSize && terms.sizes.indexOf(targetCreature?.size) > terms.sizes.indexOf(maxSize)) usual = false;
   if (failBy && line.save?.total !== undefined) usual = line.save.dc - line.save.total >= failBy;
   if (hits) usual &&= run.hitsOn(target?.id, hits.of) >= hits.count;

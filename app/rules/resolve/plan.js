@@ -7,6 +7,7 @@ import { castsOf, lowestSlot, needsDc, readCast, slotsFor } from './casting';
 
 const hasAttack = ({ steps }) => steps.some(({ kind }) => kind === 'attack');
 const canRun = ({ steps }) => steps.length > 0;
+const chipName = ({ name }) => name.slice(0, LIMITS.condition).trim();
 const refName = ({ action, spell }) => spell ?? action;
 
 /** The action itself, if it does anything or its choices come later, and those of its choices that do something. */
@@ -33,9 +34,9 @@ function spendsOf({ counter, cost, slotLevel, oncePerRound, name }, actor) {
 /** An entry, or a spell that it casts, as `{ whole, spends, levels, level, spellName }`. */
 function open(entry, cast, actor, chosenLevel) {
   const spends = spendsOf(entry, actor);
-  if (!cast) return { whole: entry, spends };
+  if (!cast) return { whole: entry, spends, spellName: entry.concentration && chipName(entry) };
   const { action, counter, ...levels } = readCast(cast, actor, chosenLevel);
-  const spellName = action.name.slice(0, LIMITS.condition).trim();
+  const spellName = chipName(action);
   return {
     whole: action,
     spends: [...spends, ...(counter ? [{ name: counter, count: 1 }] : [])],

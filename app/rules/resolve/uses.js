@@ -6,8 +6,8 @@ import { counted, dotted } from '../text';
 const isLegendary = ({ section }) => section === 'legendary' || section === 'mythic';
 const isSpellList = ({ spellcasting, section, name }) =>
   spellcasting && (section === 'traits' || /^(?:innate )?spellcasting/i.test(name));
-const doesSomething = ({ steps, choices, routines, spellcasting, counter }) =>
-  steps.length + choices.length + routines.length > 0 || spellcasting || counter;
+const doesSomething = ({ steps, choices, routines, spellcasting, counter, isHeading }) =>
+  steps.length + choices.length + routines.length > 0 || spellcasting || (counter && !isHeading);
 
 /** `{ main, others, spellLists, legendary, lair }`. `main` are the actions that a turn is likely to need. */
 export function sortActions(creature) {

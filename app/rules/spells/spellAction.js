@@ -62,7 +62,7 @@ function trackOnTargets(action, { name, range }, plain, duration) {
 /**
  * A spell as an action, read from its text. `caster` may give `dc`, `toHit`, `modifier`, `casterLevel` and the
  * `castLevel`; a DC or bonus that it lacks is null in the steps. The action also has `castLevel`, `concentration`,
- * `duration`, `repeatable` if it can be run again while it lasts, and `waits` if casting it runs none of its choices.
+ * `duration`, `addsModifier`, `repeatable` if it can be run again while it lasts, and `waits` if casting it runs none of its choices.
  */
 export function readSpell(spell, caster = {}) {
   const { dc = null, toHit = null, modifier = null, casterLevel = null } = caster;
@@ -113,6 +113,7 @@ export function readSpell(spell, caster = {}) {
     castLevel,
     concentration: Boolean(spell.concentration),
     duration,
+    addsModifier: MODIFIER.test(plain) && action.steps.length > 0,
     repeatable,
     waits,
   };

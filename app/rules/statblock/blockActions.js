@@ -1,8 +1,9 @@
-import { readAction, textOnly } from '../actions/action';
+import { allSteps, readAction, textOnly } from '../actions/action';
+import { readSpan } from '../actions/durations';
 import { RIDES_ON_ANOTHER, readRider } from '../actions/routines/riders';
 import { createRoutineReader } from '../actions/routines/routines';
 import { NUMBER } from '../actions/words';
-import { shortName, withUniqueNames } from './entries';
+import { isHeading, shortName, withUniqueNames } from './entries';
 
 const COST = /\b([1-9]) (?:legendary )?actions?\b|\bcosts? ([1-9])\b/i;
 const ONCE_A_ROUND =
@@ -35,12 +36,23 @@ function withRoutines(action, text, readRoutines, actor) {
   return { ...action, ...textOnly(action.name, [...unread, ...rider.unread]), ...read, steps: rider.steps };
 }
 
+/** An entry that its user concentrates on has what such a spell has. Damage that is over at once needs none, whatever its label. */
+function readConcentration(name, text, { steps }) {
+  if (!/\(.*\bconcentration\b/i.test(name) && !/\bas if concentrating on a spell\b/.test(text)) return null;
+  const duration = readSpan(/\bfor (?:up to )?\d+ (?:round|minute|hour)s?\b/.exec(text)?.[0] ?? '');
+  const isInstant = !duration && allSteps(steps).some(({ kind }) => kind === 'damage');
+  const repeatable = Boolean(duration) && /\b(?:enters|starts its turn|ends its turn)\b/.test(text);
+  return isInstant ? null : { concentration: true, duration, repeatable };
+}
+
 /** One entry by itself, without what it takes from the rest of its block. */
 export function readEntryAction({ name, text, section }, actor) {
   const spellLevel = PRINTED_SPELL.exec(name)?.[1];
   const [, before, after] = COST.exec(name) ?? [];
+  const action = readAction(shortName(name), text.replace(ONCE_A_ROUND, ''), actor);
   return {
-    ...readAction(shortName(name), text.replace(ONCE_A_ROUND, ''), actor),
+    ...action,
+    ...readConcentration(name, text, action),
     title: shortName(name),
     isMagical: /\bmagic(?:al|ally)?\b/i.test(text),
     section,
@@ -66,6 +78,7 @@ export function readActions(block, entries, castings, nameOf) {
       ),
       text: entry.text,
       counter: nameOf(entry),
+      isHeading: isHeading(entry),
       spellcasting: casting && {
         ...casting,
         slots: casting.slots.map(withCounter),

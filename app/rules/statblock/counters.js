@@ -1,4 +1,4 @@
-import { SECTIONS, entriesOf, shortName, withUniqueNames } from './entries';
+import { SECTIONS, entriesOf, isHeading, shortName, withUniqueNames } from './entries';
 import { readSpellcasting } from './spellcasting';
 
 export const USUAL_LEGENDARY_USES = 3;
@@ -9,6 +9,7 @@ const PER_DAY = /\b([1-9]\d?) ?(?:x ?)?(?:\/|per |a |times (?:a|per) ) ?(?:day|(
 const AFTER_A_REST = /\brecharges? (?:after|on) [a-z ]*\brest\b/i;
 /** A limit typed at the head of the text and not in the name. */
 const LEADING_LIMIT = /^[ (]*(?:recharges?\b|\d+ ?\/ ?day\b(?! each|:))[^.):\n]*/i;
+const STANDS_APART = /^(?:change shape|shapechange|(?:innate )?spellcasting)/i;
 const IN_LAIR = /\b([1-9]\d?)(?: ?\/ ?day)? (?:while )?in (?:its )?lair/i;
 
 const inLair = (max) => max && { lairMax: Number(max) };
@@ -56,6 +57,15 @@ export function readLimits(block, entries, castings) {
   ];
   const named = withUniqueNames(KINDS.flatMap((kind) => all.filter((counter) => counter.kind === kind)));
   const names = new Map(named.map(({ owner, name }) => [owner, name]));
+  // The entries under a heading, such as a dragon's two breaths, share its limit.
+  const listed = new Set();
+  entries.forEach((entry, at) => {
+    const previous = entries[at - 1];
+    const isListed = previous?.section === entry.section && (isHeading(previous) || listed.has(previous));
+    if (!isListed || names.has(entry) || STANDS_APART.test(entry.name)) return;
+    listed.add(entry);
+    names.set(entry, names.get(previous));
+  });
   return {
     counters: named.map(({ owner: _owner, ...counter }) => counter),
     nameOf: (owner) => names.get(owner) ?? null,

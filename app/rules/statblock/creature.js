@@ -1,7 +1,7 @@
 import { readActions } from './blockActions';
 import { readLimits } from './counters';
 import { SECTIONS, entriesOf } from './entries';
-import { readSaves, readSkills } from './rollable';
+import { abilityModifier, readSaves, readSkills } from './rollable';
 import { readSpellcasting } from './spellcasting';
 import { readTraits } from './traits';
 
@@ -14,6 +14,7 @@ export function readCreature(block) {
     actions: readActions(block, entries, castings, nameOf),
     counters,
     ...readTraits(entries, nameOf),
+    dexModifier: abilityModifier(block.abilities?.dex ?? 10),
     saves: readSaves(block),
     skills: readSkills(block),
   };

@@ -7,6 +7,10 @@ export function entriesOf(block, sections) {
   );
 }
 
+/** "The dragon uses one of the following breath weapons:", with each of those as an entry of its own. */
+export const isHeading = ({ text }) =>
+  /^[^\n]{0,300}\bone of the following [\w ]{1,30}[.:]$/.test(text.trim());
+
 const BARE_LIMIT = /[\s,:–—-]+(?:recharges?\b|\d+ ?(?:\/|per |a ) ?(?:day|rest)\b).*$/i;
 
 /** "Fire Breath (Recharge 5–6)" as "Fire Breath". */

@@ -1,7 +1,7 @@
 import { useCombatant } from '../../../hooks/useFight';
 import { useCreatures } from '../../../hooks/useProposal';
 import { counterNamed, withEveryCounter } from '../../../rules/combat/counters';
-import { castsOf, readCast } from '../../../rules/resolve/casting';
+import { castsOf, printedEntryOf, readCast } from '../../../rules/resolve/casting';
 import { actionSummary } from '../../../rules/resolve/summaries';
 import { counted, dotted } from '../../../rules/text';
 import { Chip, Chips, Sheet, Stack, Txt } from '../../Kit';
@@ -51,16 +51,17 @@ export function SpellMenu({ id, entries, close }) {
           <Chips large>
             {rows.map(({ action, cast }, at) => {
               const counter = counterNamed(combatant, cast.counter ?? action.counter);
+              const printed = printedEntryOf(creatureOf(combatant), cast);
               return (
                 <Chip
                   key={at}
                   large
                   grow
                   text={cast.name}
-                  detail={spellDetail(cast, combatant)}
+                  detail={printed ? actionSummary(printed) : spellDetail(cast, combatant)}
                   mark={counter && counterPips(counter)}
                   once
-                  onPress={() => close({ action, cast })}
+                  onPress={() => close(printed ? { action: printed } : { action, cast })}
                 />
               );
             })}

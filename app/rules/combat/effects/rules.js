@@ -2,10 +2,11 @@
 
 /** Its AC with every effect that changes it. Two castings of one spell count once. */
 export function armourClass({ ac, effects }) {
-  const changing = effects.filter(({ rules }) => rules?.acChange || rules?.leastAc);
+  const changing = effects.filter(({ rules }) => rules?.acChange || rules?.baseAc || rules?.leastAc);
   if (ac === 0 || changing.length === 0) return ac;
   const changes = new Map(changing.map(({ name, rules }) => [name, rules.acChange ?? 0]));
-  const changed = [...changes.values()].reduce((sum, change) => sum + change, ac);
+  const base = Math.max(ac, ...changing.map(({ rules }) => rules.baseAc ?? 0));
+  const changed = [...changes.values()].reduce((sum, change) => sum + change, base);
   return Math.max(1, changed, ...changing.map(({ rules }) => rules.leastAc ?? 0));
 }
 

@@ -20,9 +20,13 @@ const timer = f.record({
 const rules = f.record({
   /** Damage ends it, or only the sleep that came with it. */
   onDamage: v.optional(f.oneOf('On damage', ['ends', 'wakes'])),
+  /** The condition that its others last only as long as: "while poisoned, the target is paralyzed". */
+  hangsOn: v.optional(conditionName),
   endsOnAttack: v.optional(f.flag('Ends on an attack')),
   stopsHealing: v.optional(f.flag('Stops healing')),
   acChange: v.optional(f.integer('AC change', -99, 99)),
+  /** Takes the place of a lower AC, before any change. As read from a text, it still lacks the bearer's Dexterity. */
+  baseAc: v.optional(f.integer('Base AC', 0, 199)),
   leastAc: v.optional(f.integer('Least AC', 0, 99)),
 });
 

@@ -1,6 +1,6 @@
 import { capitalised, dotted, signed } from '../../text';
 import { CONCENTRATING, effectsGiving, EXHAUSTION, exhaustionOf } from '../conditions';
-import { isGrapple } from '../effects';
+import { isGrapple, isSwallowing } from '../effects';
 import { findIn } from '../fight';
 import { isStillToAct } from '../order/playOrder';
 
@@ -57,12 +57,14 @@ export function describeEffect(fight, effect) {
     save?.worsens && `A failure leaves it ${save.worsens.conditions.join(' and ')}.`,
     tiedTo && `Ends when ${source} stops concentrating.`,
     isGrapple(effect) && `Ends on an escape, or when ${source} is incapacitated.`,
+    isSwallowing(effect) && `Ends when ${source} dies.`,
     rules.onDamage && (rules.onDamage === 'ends' ? 'Damage ends it.' : 'Damage wakes its bearer.'),
     rules.endsOnAttack && 'Attacking ends it.',
   ].filter(Boolean);
   const opening = origin && (name ? `${origin}.` : `From ${origin}.`);
   const does = [
     rules.acChange && `${signed(rules.acChange)} AC.`,
+    rules.baseAc && `Base AC ${rules.baseAc}.`,
     rules.leastAc && `AC is at least ${rules.leastAc}.`,
     rules.stopsHealing && 'Its bearer can’t regain HP.',
   ];
