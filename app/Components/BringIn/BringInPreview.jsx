@@ -8,7 +8,7 @@ import {
   previewLines,
   suppliedDates,
 } from '../../rules/bringIn/adding/preview';
-import { COLLECTIONS } from '../../rules/kinds';
+import { belongsToCampaign, COLLECTIONS } from '../../rules/kinds';
 import { byName } from '../../rules/text';
 import { GAP } from '../../theme/metrics';
 import { Button, Inline, LinkButton, Menu, Notice, Row, Screen, Stack, Txt, WellList } from '../Kit';
@@ -21,7 +21,7 @@ function Destination({ plan, store }) {
   const { open } = useFeedback();
   const option = (title, icon, id) => ({ title, icon, onPress: () => store.chooseCampaign(id) });
   const needsCampaign = plan.rows.some(
-    ({ collection, find }) => collection === 'notes' || find.campaigns.length > 0,
+    ({ collection, find }) => belongsToCampaign(collection) || find.campaigns.length > 0,
   );
   const choose = () =>
     open(Menu, {

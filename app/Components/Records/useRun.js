@@ -38,14 +38,15 @@ export function useRun() {
   }
 
   return (type, id, { campaignId, partyId }) => {
-    const runIn = (chosenId) => launch({ campaignId: chosenId, partyId, [`${type}Id`]: id });
+    const sources = { partyId, [`${type}Id`]: id };
+    const runIn = (chosenId) => launch({ campaignId: chosenId, ...sources });
     const linking = campaignId ? [] : byName(campaignsUsing(app, type, id));
     if (linking.length < 2) return runIn(campaignId ?? linking[0]?.id);
     const option = (campaign) => ({
       title: dotted(
         campaign.name,
         editionFor(app, campaign.id),
-        type !== 'party' && !partyId && campaignParty(app, campaign.id)?.name,
+        !sources.partyId && campaignParty(app, campaign.id)?.name,
       ),
       icon: 'map-legend',
       onPress: () => runIn(campaign.id),

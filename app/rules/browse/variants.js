@@ -1,4 +1,5 @@
 // The books list a magic weapon once for each weapon that it can be. A list shows those as one family.
+import { kindOfLibraryType } from '../kinds';
 import { plainWords } from '../search/query';
 import { weakMemo } from '../weakMemo';
 
@@ -64,7 +65,8 @@ export function foldVariants(entries) {
 }
 
 /** The lines that show the `found` entries of a library type, where an item's variants are one until it is opened. */
-export const foldedLines = (type, found) => (type === 'item' ? foldVariants(found) : found);
+export const foldedLines = (type, found) =>
+  kindOfLibraryType(type)?.library.hasVariants ? foldVariants(found) : found;
 
 /** The lines of a list, with the members of each family in `openIds` after it. */
 export const unfold = (lines, openIds) =>

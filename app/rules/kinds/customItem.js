@@ -23,5 +23,5 @@ export const customItemKind = {
   inHub: true,
   countPosition: 5,
   index: ['name', 'type', 'rarity', 'attunement', 'edition'],
-  library: { type: 'item', toRow: customItemEntry, toEntry: customItemEntry },
+  library: { type: 'item', toRow: customItemEntry, toEntry: customItemEntry, hasVariants: true },
 };

@@ -63,6 +63,10 @@ export const kindOfType = (type) => BY_TYPE.get(type);
 /** The kind that holds the user's own 'monster', 'item' or 'spell'. */
 export const kindOfLibraryType = (type) => LIBRARY_KINDS.find((kind) => kind.library.type === type);
 
+/** Whether a campaign owns this collection's records, and does not just link them. */
+export const belongsToCampaign = (collection) =>
+  COLLECTIONS[collection].parent?.collection === campaignKind.collection;
+
 export const keyOf = (collection, record) => COLLECTIONS[collection].key?.(record) ?? record.id;
 
 export function parentOf(collection, record) {

@@ -18,10 +18,12 @@ const schemaFor = (types) =>
     updatedAt: f.updatedAt,
   });
 
-const referenceTo = ({ collection, type, library }) => ({
-  ...requiredReference(collection, (link) => link.entityType === type && link.entityId),
-  // A linked item can be a bundled one, or come from a book that this phone lacks.
-  mayBeElsewhere: library?.type === type,
+/** A linked item can be a bundled one, or come from a book that this phone lacks. A linked monster is always a boss. */
+export const linksLibraryEntries = ({ type, library }) => library?.type === type;
+
+const referenceTo = (kind) => ({
+  ...requiredReference(kind.collection, (link) => link.entityType === kind.type && link.entityId),
+  mayBeElsewhere: linksLibraryEntries(kind),
 });
 
 /** A campaign's link to a record of one of the `linkable` kinds. */

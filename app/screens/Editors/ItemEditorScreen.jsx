@@ -9,7 +9,7 @@ import { capitalised } from '../../rules/text';
 import { customItemForm } from '../../services/kinds/customItem';
 
 const DESCRIPTION_HINT =
-  'Markdown works: **bold**, lists and tables. A paragraph that starts with “Curse.” is left off the shared card, with what follows it.';
+  'Markdown works: **bold**, lists and tables. A paragraph that starts with “Curse.” or “Trap.” is left off the shared card, with what follows it.';
 
 /** A value from a backup that is not among the options is offered too, so that it shows. */
 function OneOf({ label, options, value, onChangeText }) {

@@ -1,5 +1,6 @@
 import { fingerprintOf } from '../../rules/bringIn/adding/fingerprint';
 import { shortened } from '../../rules/bringIn/records/note';
+import { belongsToCampaign } from '../../rules/kinds';
 import { LIMITS } from '../../rules/limits';
 import { Refusal } from '../../rules/refusal';
 import { fold } from '../../rules/text';
@@ -46,7 +47,7 @@ export async function placeFinds(app, parsed, campaignId) {
     if (!chosen) throw new Refusal('That campaign has been deleted. Choose another under “Add to”.');
     return () => [chosen];
   }
-  const isLoose = (find) => find.collection === 'notes' && find.campaigns.length === 0;
+  const isLoose = (find) => belongsToCampaign(find.collection) && find.campaigns.length === 0;
   const made = new Map();
   function named(name) {
     if (!made.has(name)) made.set(name, campaignNamed(app, name, editionOfEncounters(parsed, name)));

@@ -2,7 +2,8 @@ import { ENTRY_TYPES } from '../../rules/books';
 import { dayBeforeNotes, fillDays } from '../../rules/bringIn/adding/dating';
 import { UNNAMED } from '../../rules/bringIn/records/monster';
 import { nightOf } from '../../rules/dates';
-import { COLLECTIONS } from '../../rules/kinds';
+import { belongsToCampaign, COLLECTIONS } from '../../rules/kinds';
+import { linksLibraryEntries } from '../../rules/kinds/link';
 import { fold } from '../../rules/text';
 import { editionFor, monsterChoice } from '../editions';
 import { findLink } from '../links';
@@ -18,7 +19,7 @@ import { noteId, placeFinds } from './campaigns';
 const KEPT_BY_A_NEW_PRINTING = 0.9;
 
 const idOf = (find, campaigns) =>
-  find.collection === 'notes' ? noteId(find, campaigns[0]) : `in-${find.fingerprint}`;
+  belongsToCampaign(find.collection) ? noteId(find, campaigns[0]) : `in-${find.fingerprint}`;
 
 const goesInCampaign = (find) => !find.book && COLLECTIONS[find.collection].inHub;
 
@@ -46,8 +47,8 @@ function recordRow(app, find, { campaigns, match, neighbours }) {
   const isStored = Boolean(match || app.records.find(collection, id));
   const hasNamesake = !find.embedded && name !== UNNAMED && neighbours(find, campaigns).has(fold(name));
   const status = isStored ? 'stored' : hasNamesake ? 'namesake' : 'new';
-  // A campaign links a bundled item, but of monsters only boss cards.
-  const isLinked = standsAlone && inHub && !parent && (!match || type === 'item');
+  const isLinked =
+    standsAlone && inHub && !parent && (!match || linksLibraryEntries(COLLECTIONS[collection]));
   const linkTo = isLinked ? campaigns.filter((campaign) => !findLink(app, campaign.id, type, id)) : [];
   const canTake = !isStored || linkTo.length > 0;
   const ticked = standsAlone && status !== 'namesake';
@@ -128,10 +129,13 @@ function dateNotes({ records, now }, rows) {
 
 async function loadWhatIsCompared({ records, library }, finds, campaignsOf) {
   const collections = new Set(finds.map(({ collection }) => collection));
-  for (const collection of collections)
-    if (COLLECTIONS[collection].index) await records.loadIndex(collection);
-  const campaigns = finds.filter(({ collection }) => collection === 'notes').flatMap(campaignsOf);
-  for (const { id, isNew } of new Set(campaigns)) if (!isNew) await records.load('notes', id);
+  for (const collection of collections) {
+    const { index, loads } = COLLECTIONS[collection];
+    if (index) await records.loadIndex(collection);
+    if (loads !== 'byParent') continue;
+    const campaigns = finds.filter((find) => find.collection === collection).flatMap(campaignsOf);
+    for (const { id, isNew } of new Set(campaigns)) if (!isNew) await records.load(collection, id);
+  }
   if (!collections.has('books')) return;
   await library.books.loadHere();
   for (const type of ENTRY_TYPES) await library.books.loadList(type);
@@ -152,7 +156,7 @@ export async function planBringIn(app, parsed, campaignId) {
   }
   // Several copies can equal one entry of the library.
   const rows = [...rowOf.values()].filter(createFirstOfEach());
-  for (const row of rows) if (row.collection === 'groups') resolveMembers(app, row, parsed, rowOf);
+  for (const row of rows) if (row.find.members) resolveMembers(app, row, parsed, rowOf);
   dateNotes(app, rows);
   const campaigns = [...new Set(parsed.finds.filter(goesInCampaign).flatMap(campaignsOf))];
   return { campaignId, campaigns, rows, skipped: parsed.skipped };

@@ -1,4 +1,5 @@
 import { BOOK_ABOVE, bookEntryId, ENTRY_TYPES } from '../../books';
+import { belongsToCampaign } from '../../kinds';
 import { LIMITS } from '../../limits';
 import { skipped } from '../findings';
 import { shortened } from '../records/note';
@@ -59,7 +60,7 @@ export function gather(sources) {
 
   function register(finding, campaign, standsAlone) {
     // A note belongs to its campaign, while anything else can be shared by two.
-    const key = `${finding.collection} ${finding.fingerprint} ${finding.collection === 'notes' ? campaign : ''}`;
+    const key = `${finding.collection} ${finding.fingerprint} ${belongsToCampaign(finding.collection) ? campaign : ''}`;
     if (!finds.has(key)) finds.set(key, { ...finding, campaigns: [], standsAlone });
     const find = finds.get(key);
     if (!finding.embedded) find.embedded = false;

@@ -10,8 +10,11 @@ const NAMES_SHOWN = 12;
 const SKIPPED_SHOWN = 3;
 const ORDER = ['books', 'parties', 'groups', 'bosses', 'customItems', 'spells', 'notes'];
 
-const nounsOf = (collection) =>
-  collection === 'bosses' ? ['monster'] : [COLLECTIONS[collection].noun, COLLECTIONS[collection].plural];
+/** What the library calls it, so that a boss is a monster. */
+function nounsOf(collection) {
+  const { library, noun, plural } = COLLECTIONS[collection];
+  return library ? [library.type] : [noun, plural];
+}
 
 function someOf(names) {
   const more = names.length - NAMES_SHOWN;
