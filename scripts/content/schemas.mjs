@@ -70,7 +70,7 @@ export const SpellSchema = v.strictObject({
   level: between(0, 9),
   school: v.picklist(SCHOOLS),
   castingTime: matching(/^((1 )?(action|bonus action|reaction)|\d+ (minute|hour)s?)\b/i),
-  range: matching(/^(Self|Touch|Sight|Special|Unlimited|\d+ (feet|miles?))$/),
+  range: matching(/^(Self( \(\d+-[a-z -]+\))?|Touch|Sight|Special|Unlimited|\d+ (feet|miles?))$/),
   components: matching(/^([VS](, |$))*(M \(.+\))?$/),
   duration: matching(
     /^(Instantaneous|Special|Until dispelled( or triggered)?|(Concentration, up to )?\d+ (round|minute|hour|day)s?)$/,

@@ -101,6 +101,7 @@ describeFull('the facts of every source', () => {
     ['srd-2024:skeleton', { vulnerabilities: 'bludgeoning' }],
     ['srd-2024:black-pudding', { sections: { reactions: [{ name: 'Split' }] } }],
     ['srd-2024:clay-golem', { speed: '30 ft.' }],
+    ['srd-2014:burning-hands', { range: 'Self (15-foot cone)' }],
     ['srd-2024:scrying', { castingTime: '10 minutes' }],
     ['srd-2024:thunderwave', { level: 1 }],
     ['srd-2024:greater-invisibility', { description: expect.stringContaining('Invisible') }],

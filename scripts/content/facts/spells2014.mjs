@@ -78,3 +78,23 @@ export const PARAGRAPH_ENDS = new Map(
     row.match(/\d+/g).map(Number),
   ]),
 );
+
+/** The area that follows "Self" in a range, as SRD 5.1 prints it. The starter has lost these too. */
+export const AREAS_FROM_SELF = {
+  'Antilife Shell': '10-foot radius',
+  'Antimagic Field': '10-foot-radius sphere',
+  'Burning Hands': '15-foot cone',
+  'Color Spray': '15-foot cone',
+  'Cone of Cold': '60-foot cone',
+  'Control Weather': '5-mile radius',
+  Fear: '30-foot cone',
+  'Globe of Invulnerability': '10-foot radius',
+  'Gust of Wind': '60-foot line',
+  'Lightning Bolt': '100-foot line',
+  'Prismatic Spray': '60-foot cone',
+  'Speak with Plants': '30-foot radius',
+  'Spirit Guardians': '15-foot radius',
+  Sunbeam: '60-foot line',
+  Thunderwave: '15-foot cube',
+  'Tiny Hut': '10-foot-radius hemisphere',
+};

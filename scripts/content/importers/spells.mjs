@@ -1,4 +1,4 @@
-import { PALADIN_SPELLS, PARAGRAPH_ENDS, SUBCLASS_ONLY } from '../facts/spells2014.mjs';
+import { AREAS_FROM_SELF, PALADIN_SPELLS, PARAGRAPH_ENDS, SUBCLASS_ONLY } from '../facts/spells2014.mjs';
 import { cleanMarkdown, splitAtHeadings } from '../text/markdown.mjs';
 import { oneLine, titleCase } from '../text/plain.mjs';
 import { ABILITIES } from '../vocabulary.mjs';
@@ -55,6 +55,8 @@ function withParagraphs({ name, desc }) {
     .replace(RUN_ON_FROM_LIST, '$1\n\n');
 }
 
+const withArea = (name, range) => (name in AREAS_FROM_SELF ? `${range} (${AREAS_FROM_SELF[name]})` : range);
+
 /** A draft from a row of Open5e's SRD 5.1. Its dice, save and attack fields are often wrong, and are not read. */
 export function srd2014Spell(row) {
   const listed = row.classes.map((key) => titleCase(key.replace(/.*_/, '')));
@@ -62,7 +64,7 @@ export function srd2014Spell(row) {
   return {
     ...row,
     castingTime: [time, row.reaction_condition].filter(Boolean).join(', '),
-    range: row.range_text,
+    range: withArea(row.name, row.range_text),
     components: componentLine({ ...row, materials: row.material_specified }),
     classes: [
       ...listed.filter((name) => !SUBCLASS_ONLY[name]?.includes(row.name)),
@@ -77,6 +79,7 @@ export function starterSpell(row) {
   return {
     ...row,
     castingTime: row.casting_time,
+    range: withArea(row.name, row.range),
     components: componentLine({
       verbal: row.components_v,
       somatic: row.components_s,
