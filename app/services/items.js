@@ -1,4 +1,10 @@
-import { disguiseOf, unidentified } from '../rules/items/itemCard';
+import {
+  disguiseOf,
+  hasCurse,
+  unidentified,
+  withInnocentName,
+  withOpenHeading,
+} from '../rules/items/itemCard';
 import { COLLECTIONS } from '../rules/kinds';
 import { patch } from '../rules/records/changes';
 import { checkForm } from '../rules/records/forms';
@@ -21,6 +27,12 @@ export async function guiseOf({ library }, item) {
     (each) => Number(each.source !== item.source) + Number(each.edition !== item.edition),
   );
   return row ? library.load('item', row.id) : unidentified(item);
+}
+
+/** What players are told that an item is called, which is the name on its card. */
+export async function nameForPlayers(app, item) {
+  const seen = withOpenHeading(disguiseOf(item) ? await guiseOf(app, item) : item);
+  return (hasCurse(seen) ? withInnocentName(seen) : seen).name;
 }
 
 /** Who holds a linked item, and the private remark. Its target's `id` is the link's key. */

@@ -8,15 +8,17 @@ import { withGiven } from '../rules/items/holders';
 import { LIMITS } from '../rules/limits';
 import { withoutParagraph } from '../rules/notes';
 import { inSeatOrder } from '../rules/party';
+import { countedAs } from '../rules/plural';
 import { patch, save } from '../rules/records/changes';
 import { Refusal } from '../rules/refusal';
 import { sortBy } from '../rules/text';
-import { itemFinder, readLoot, unawarded } from '../rules/wrapUp/loot';
+import { itemFinder, readLoot, unawarded, withoutGiveaway } from '../rules/wrapUp/loot';
 import { advanced } from '../rules/wrapUp/rewards';
 import { browseEntries } from './browse';
 import { fightsOf } from './campaigns/campaignSummary';
 import { editionFor } from './editions';
 import { readFight } from './fights/storage';
+import { nameForPlayers } from './items';
 import { campaignOfRecord, findLink } from './links';
 import { loadTonight, tonightChanges, tonightsNote } from './notes';
 import { campaignParty } from './parties';
@@ -48,6 +50,15 @@ function unwrappedFights(app, campaignId) {
   );
 }
 
+/** Adds what the note, which players read, is `told` of a thing. */
+async function asTold(app, thing) {
+  const whole = thing.item && (await app.library.load('item', thing.item.id));
+  const name = whole && (await nameForPlayers(app, whole));
+  if (!whole) return { ...thing, told: withoutGiveaway(thing.text) };
+  // The loot may call it by its name in the other edition.
+  return { ...thing, told: name === whole.name ? thing.text : countedAs(thing.qty, name) };
+}
+
 /** Reads lines of loot. A name is looked for among the campaign's items first, then the user's own, then the books. */
 export async function lootIn(app, campaignId, text) {
   if (!text.trim()) return { gold: 0, things: [] };
@@ -57,7 +68,8 @@ export async function lootIn(app, campaignId, text) {
   const items = sortBy(entries, standing).flatMap(({ row, twin }) =>
     [row, ...(twin ? [twin] : [])].map(({ name }) => ({ id: pairId(row), name })),
   );
-  return readLoot(text, itemFinder(items));
+  const { gold, things } = readLoot(text, itemFinder(items));
+  return { gold, things: await Promise.all(things.map((thing) => asTold(app, thing))) };
 }
 
 /** What a fight's groups hold, less what it gave before it was reopened. If that is `uncertain`, it is all there. */

@@ -96,6 +96,23 @@ test('a party that overcame nobody is offered no loot', async () => {
   expect(rewardsOf(night, { foes })).toMatchObject({ gold: 0, text: 'A fight of 1 round.' });
 });
 
+test('the note names loot as its card does, while the campaign gets the real thing', async () => {
+  const { app, campaignId } = await fought({ loot: '2 Hungry Sacks\nRing of Clumsiness\nA forged map' });
+  const sack = await add(app, 'customItems', {
+    name: 'Hungry Sack',
+    description: 'It resembles a bag of holding.',
+  });
+  await add(app, 'customItems', { name: 'Ring of Clumsiness', description: 'Curse. You drop things.' });
+  const night = await nightOfCampaign(app, campaignId);
+  await wrapUp(app, night, rewardsOf(night));
+  expect(app.records.children('notes', campaignId)[0].keyEvents).toMatch(
+    /Loot: 2 Bags of Holding; Ring; A map\.$/,
+  );
+  expect(app.records.all('links')).toContainEqual(
+    expect.objectContaining({ entityId: sack.id, holder: 'The party ×2' }),
+  );
+});
+
 test('a milestone levels everyone with no XP, and the party remembers that it plays so', async () => {
   const { app, ...world } = await preparedApp();
   const night = await nightOfCampaign(app, world.campaignId);

@@ -54,7 +54,7 @@ function readLine(line, findItem) {
 
 /**
  * The `gold` in a text, and its other `things` as `{ text, qty, item }`, where `item` is what `findItem` knows
- * the thing as, if anything. No secret or remark is in any `text`, since that goes to the note.
+ * the thing as, if anything. No secret or remark is in any `text`.
  */
 export function readLoot(text, findItem) {
   const read = linesOf(withoutSecrets(text)).flatMap((line) => readLine(line, findItem));
@@ -62,6 +62,20 @@ export function readLoot(text, findItem) {
     gold: read.reduce((sum, { gold = 0 }) => sum + gold, 0),
     things: read.filter((thing) => !thing.gold),
   };
+}
+
+const RUNS_ON = /,?\s+(?:that|which|who|but|secretly|actually|really|is|are|was|cursed (?:by|to|with))\b.*$/i;
+const TELLING = /\b(?:(an?) )?(?:cursed|trapped|poisoned|fake|forged|counterfeit)\b,?\s*(?=(\w?))/gi;
+
+/** A thing's words without what only the game master knows: "A map" for "A forged map that leads to a trap". */
+export function withoutGiveaway(text) {
+  const article = (_, typed, next) => (typed ? `${typed[0]}${/[aeiou]/i.test(next) ? 'n' : ''} ` : '');
+  return (
+    text
+      .replace(RUNS_ON, '')
+      .replace(TELLING, article)
+      .replace(/[\s,]+$/, '') || 'Something'
+  );
 }
 
 /** `qty` dealt out among `names` as evenly as it goes, as `{ name, qty }`. */

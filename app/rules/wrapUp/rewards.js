@@ -49,7 +49,7 @@ function describeRewards(rewards) {
     gold > 0 && `${grouped(gold)} gp`,
     ...things
       .filter(({ taken }) => taken)
-      .map(({ text, shares }) => (shares.length ? `${text} (${showHolders(shares)})` : text)),
+      .map(({ told, shares }) => (shares.length ? `${told} (${showHolders(shares)})` : told)),
   ].filter(Boolean);
   const award = sharers.length ? xpEach > 0 && `${grouped(xpEach)} XP each.` : xp > 0 && `${grouped(xp)} XP.`;
   return [

@@ -1,5 +1,5 @@
 import { afterMilestone, afterXp } from '../../../app/rules/wrapUp/levels';
-import { dealtOut, itemFinder, readLoot } from '../../../app/rules/wrapUp/loot';
+import { dealtOut, itemFinder, readLoot, withoutGiveaway } from '../../../app/rules/wrapUp/loot';
 
 const find = itemFinder(
   ['Potion of Healing', 'Potion of Healing (Greater)', 'Shield, +1'].map((name) => ({ name })),
@@ -21,6 +21,15 @@ test.each([
   ['A mask\n\nSecret: the mask is alive', [0, 'A mask']],
   ['\n \n', [0]],
 ])('loot typed as %j', (text, expected) => expect(read(text)).toEqual(expected));
+
+test.each([
+  ['A map that leads to a trap', 'A map'],
+  ['A forged map', 'A map'],
+  ['A cursed emerald, really a phylactery', 'An emerald'],
+  ['3 poisoned apples', '3 apples'],
+  ['A ring, cursed', 'A ring'],
+  ['A comb, bent and rusty', 'A comb, bent and rusty'],
+])('the note has %j as %j', (text, told) => expect(withoutGiveaway(text)).toBe(told));
 
 test('five potions among two go three and two', () =>
   expect(dealtOut(5, ['A', 'B']).map(({ qty }) => qty)).toEqual([3, 2]));
