@@ -15,15 +15,15 @@ const LABEL = new RegExp(
 
 /** The curse is on the item or its bearer, whoever else the paragraph speaks of. */
 const ON_BEARER =
-  /\b(?:(?:it|this(?: \w+){1,2}) is|it['’]s|(?:you|wearer|wielder|bearer|owner|user)(?: are| is| remains?| becomes?|['’]re))(?: also| \w+ly)? cursed\b|\bcurses (?:you|its|the (?:wearer|wielder|bearer|owner|user))\b|\b(?:result of|frees you from) the curse\b|\bthat (?:attunes|wears|dons|wields)\b.*curse/i;
+  /\b(?:(?:it|this(?: \w+){1,2}) is|it['’]s|(?:you|wearer|wielder|bearer|owner|user)(?: are| is| remains?| becomes?|['’]re))(?: also| \w+ly)? cursed\b|\bcurses (?:you|its|the (?:wearer|wielder|bearer|owner|user))\b|\b(?:result of|frees you from) the curse\b|\bthat (?:attunes|wears|dons|wields)\b.{0,200}curse/i;
 const HARMLESS = anyOf(
   [
     // A spell that the item casts.
-    /\bcrushing curse\b|\b(?:casts?|spells)\b.*\bcurse\b/,
+    /\bcrushing curse\b|\b(?:casts?|spells)\b.{0,400}\bcurse\b/,
     // A curse that it cures or guards against.
     /\bcurse-\w+|\b(?:ends|lifts|breaks|removes|cures|detects?|healed of|immune to|against|afflicted with)\b[^.]{0,30}\bcurses?\b/,
     // Some other thing in its story, or a rumour.
-    /(?<=\w )(?<!\bis )a cursed \w+|(?<=\w )(?<!\b(?:the|these|are) )cursed \w+s\b|\b(?:say|belief)\b.* a cursed \w+/,
+    /(?<=\w )(?<!\bis )a cursed \w+|(?<=\w )(?<!\b(?:the|these|are) )cursed \w+s\b|\b(?:say|belief)\b.{0,80} a cursed \w+/,
   ],
   'gi',
 );
@@ -55,20 +55,20 @@ export const mentionsCurse = (text) => /curse/i.test(text);
 
 export const hasCurseLabel = (line) => LABEL.test(line);
 
-/** `lead` is the paragraph up to the end of the sentence. */
-const givesAway = (sentence, lead) =>
+const givesAway = (sentence, isAboutOthers) =>
   ON_BEARER.test(sentence) ||
   UNNAMED.test(sentence) ||
-  (/\bcurse/i.test(sentence.replace(HARMLESS, '')) && !OTHERS.test(lead));
+  (!isAboutOthers && /\bcurse/i.test(sentence.replace(HARMLESS, '')));
 
 /** Where a curse or a trap begins in a line, or -1: at its label, or else at the first sentence that belongs to it. */
 export function curseStart(line) {
   const label = line.search(LABEL);
+  const others = line.search(OTHERS);
   const sentences = [...line.matchAll(/\S.*?(?:[.!?](?= |$)|$)/g)].filter(
     ({ index }) => label < 0 || index < label,
   );
   const telling = sentences.find(({ 0: text, index }) =>
-    givesAway(plain(text), plain(line.slice(0, index + text.length))),
+    givesAway(plain(text), others >= 0 && others < index + text.length),
   );
   if (!telling) return label;
   return sentences.find((sentence) => sentence === telling || BEARERS_SAVE.test(sentence[0])).index;

@@ -79,6 +79,7 @@ describe('a recap', () => {
     ['npcs', 'Hob of the Marsh'],
     ['npcs', 'Ludwig van Beet III'],
     ['npcs', 'Town guards'],
+    ['npcs', 'Captain of the guard'],
     ['npcs', 'Goblin chief'],
     ['npcs', 'A hooded stranger'],
     ['npcs', "Hob's wife"],

@@ -33,7 +33,10 @@ function stepAt(words, at, { field, isDivided }) {
   if (PARTICLE.test(word)) {
     const next = words.findIndex((each, place) => place > at && !PARTICLE.test(each));
     const joins =
-      next > 0 && !ARTICLE.test(word) && !isLowerCase(words[next]) && !isAmong(GIVEAWAYS, words[next]);
+      next > 0 &&
+      !ARTICLE.test(word) &&
+      (!isLowerCase(words[next]) || (isUnfinished && isAmong(PLAIN_NOUNS, words[next]))) &&
+      !isAmong(GIVEAWAYS, words[next]);
     return joins ? next - at + 1 : 0;
   }
   if (CONNECTIVE.test(word) || (/['’]s$/.test(word) && !isUnfinished)) return 0;
