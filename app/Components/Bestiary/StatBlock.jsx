@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { kindLine, layOutBlock } from '../../rules/statblock/layout';
+import { COLUMN } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { Facts, Frame, Later, Stack, Txt } from '../Kit';
 import { Markdown } from '../Kit/Text/Markdown';
@@ -8,18 +9,13 @@ import { Abilities } from './Abilities';
 import { BlockEntry } from './BlockEntry';
 import { Skills } from './Skills';
 
-/** The points of screen for each character of text that fits under a block's head. */
-const AREA_PER_CHARACTER = 450;
+/** The least height of a block's head, and the least area that a character of its text takes. */
+const [HEAD, CHARACTER_AREA] = [250, 150];
 
-/** How many sections may start within the first screenful. One more than there are if what follows them may too. */
-function sectionsInSight(sections, { width, height }) {
-  let room = (width * height) / AREA_PER_CHARACTER;
-  for (const [at, { entries }] of sections.entries()) {
-    room -= entries.reduce((sum, { name, text }) => sum + name.length + text.length, 0);
-    if (room < 0) return at + 1;
-  }
-  return sections.length + 1;
-}
+const lengthOf = (sections) =>
+  sections
+    .flatMap(({ entries }) => entries)
+    .reduce((sum, { name, text }) => sum + name.length + text.length, 0);
 
 /**
  * A whole monster or boss, in its edition's order. With `onRoll`, saves, skills, dice and to-hit bonuses are tappable
@@ -30,10 +26,11 @@ export function StatBlock({ block, unnamed, onRoll }) {
   const { top, details, sections } = layOutBlock(block);
   const kind = kindLine(block);
   const linksIn = useSpellLinks(block.edition);
-  const first = sectionsInSight(sections, useWindowDimensions());
+  const width = Math.min(useWindowDimensions().width, COLUMN);
+  const topAfter = (above) => HEAD + (lengthOf(above) * CHARACTER_AREA) / width;
 
   const drawSection = ({ title, intro, entries }) => (
-    <Frame key={title} tone="dim" padded style={styles.section}>
+    <Frame tone="dim" padded style={styles.section}>
       <Txt kind="heading" color="gold" role="heading">
         {title}
       </Txt>
@@ -65,9 +62,12 @@ export function StatBlock({ block, unnamed, onRoll }) {
         {onRoll ? <Skills block={block} onRoll={onRoll} /> : null}
         <Facts lines={details} />
       </Frame>
-      {sections.slice(0, first).map(drawSection)}
-      <Later now={first > sections.length}>
-        {sections.slice(first).map(drawSection)}
+      {sections.map((section, at) => (
+        <Later key={section.title} top={topAfter(sections.slice(0, at))}>
+          {drawSection(section)}
+        </Later>
+      ))}
+      <Later top={topAfter(sections)}>
         {block.description?.trim() ? (
           <Frame tone="dim" padded>
             <Markdown links={linksIn(block.description)}>{block.description}</Markdown>

@@ -1,10 +1,11 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { foldedLines } from '../../rules/browse/variants';
+import { foldedLines, unfold } from '../../rules/browse/variants';
 import { counted, dotted } from '../../rules/text';
 import { GUTTER } from '../../theme/metrics';
-import { Chips, Empty, LiveText, SearchField } from '../Kit';
+import { Chips, Empty, LiveText, ResultList, SearchField } from '../Kit';
 import { FilterChips } from './FilterChips';
-import { Results } from './Results';
+import { useLines } from './useLines';
 
 function NoResults({ browse, noun }) {
   const query = browse.query.trim();
@@ -26,9 +27,11 @@ function NoResults({ browse, noun }) {
 /** The search field, filter chips and list of a `useBrowse`. It fills its parent. */
 export function Browser({ browse, noun, describe, idleHeader, autoFocus }) {
   const { type, all, found, corrected, facets, query, sort, chosen } = browse;
+  const { openIds, drawLine } = useLines();
+  const lines = useMemo(() => foldedLines(type, found), [type, found]);
 
   return (
-    <View style={styles.fill}>
+    <>
       <View style={styles.controls}>
         <SearchField
           label={`Search ${noun}s`}
@@ -52,20 +55,19 @@ export function Browser({ browse, noun, describe, idleHeader, autoFocus }) {
           </LiveText>
         </Chips>
       </View>
-      <Results
-        lines={foldedLines(type, found)}
+      <ResultList
+        lines={unfold(lines, openIds)}
+        drawLine={(line) => drawLine(line, describe)}
         topKey={JSON.stringify([query, sort, chosen])}
-        describe={describe}
-        header={query.trim() ? null : idleHeader}
-        empty={found.length || browse.loading ? null : <NoResults browse={browse} noun={noun} />}
+        ListHeaderComponent={query.trim() ? undefined : idleHeader}
+        ListEmptyComponent={found.length || browse.loading ? null : <NoResults browse={browse} noun={noun} />}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   controls: { paddingHorizontal: GUTTER },
   // A fixed basis, so that a new count never moves to another line and shifts the list.
-  count: { flexGrow: 1, flexBasis: 100, textAlign: 'right' },
+  count: { flexGrow: 1, flexBasis: 64, textAlign: 'right' },
 });

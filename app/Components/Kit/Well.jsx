@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP, RADIUS } from '../../theme/metrics';
+import { RADIUS } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { Cell, List, SHORT_ROWS } from './List';
 
@@ -16,11 +16,10 @@ const styles = StyleSheet.create({
   item: { ...line, marginTop: -1 },
   line,
   first: { borderTopLeftRadius: RADIUS.frame, borderTopRightRadius: RADIUS.frame },
-  heading: { paddingTop: GAP },
   last: { borderBottomLeftRadius: RADIUS.frame, borderBottomRightRadius: RADIUS.frame },
 });
 
-const ItemStyle = createContext(styles.well);
+export const ItemStyle = createContext(styles.well);
 
 /** The style of a row, for where it stands: in a `Well`, in a `WellList`, or alone. */
 export const useItemStyle = () => useContext(ItemStyle);
@@ -39,25 +38,22 @@ export function Well({ style, children, ...rest }) {
   );
 }
 
-const ListRows = createContext([]);
+/** The style of one row of a well that is drawn a row at a time. */
+export const wellSlice = (isFirst, isLast) => [styles.ground, isFirst && styles.first, isLast && styles.last];
 
-const isInWell = (row) => row !== undefined && !row.isHeading;
+const LastIndex = createContext(0);
 
-function WellCell({ index, style, ...rest }) {
-  const rows = useContext(ListRows);
-  const look = isInWell(rows[index])
-    ? [styles.ground, !isInWell(rows[index - 1]) && styles.first, !isInWell(rows[index + 1]) && styles.last]
-    : index > 0 && styles.heading;
-  return <Cell {...rest} index={index} style={[style, look]} />;
+function WellCell({ style, ...cell }) {
+  const last = useContext(LastIndex);
+  return <Cell {...cell} style={[style, wellSlice(cell.index === 0, cell.index === last)]} />;
 }
 
-const Line = ({ leadingItem, trailingItem }) =>
-  isInWell(leadingItem) && isInWell(trailingItem) ? <View style={styles.line} /> : null;
+const Line = () => <View style={styles.line} />;
 
-/** A `List` whose rows are in a dark well. Its header and footer are outside the well, as is a row that `isHeading`. */
+/** A `List` whose rows are in one dark well. Its header and footer are outside the well. */
 export function WellList({ renderItem, ...list }) {
   return (
-    <ListRows value={list.data}>
+    <LastIndex value={list.data.length - 1}>
       <List
         CellRendererComponent={WellCell}
         ItemSeparatorComponent={Line}
@@ -65,6 +61,6 @@ export function WellList({ renderItem, ...list }) {
         renderItem={(info) => <ItemStyle value={null}>{renderItem(info)}</ItemStyle>}
         {...list}
       />
-    </ListRows>
+    </LastIndex>
   );
 }

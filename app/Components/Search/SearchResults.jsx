@@ -6,11 +6,12 @@ import { matchedWords } from '../../rules/search/search';
 import { grouped } from '../../rules/text';
 import { monsterRowLook } from '../Bestiary/monsterLook';
 import { useLines } from '../Browse/useLines';
+import { MatchRow } from '../Campaigns/MatchRow';
+import { useEntryActions } from '../Campaigns/useEntryActions';
 import { itemRowLook } from '../Items/itemLook';
-import { byPlace, Empty, LinkButton, LiveText, SectionHeader, Stack, WellList } from '../Kit';
+import { Empty, LinkButton, LiveText, ResultList, SectionHeader, Stack } from '../Kit';
 import { NO_MATCH } from '../Records/SearchSheet';
 import { spellRowLook } from '../Spells/spellLook';
-import { RecordRow } from './RecordRow';
 import { RuleRow } from './RuleRow';
 import { useAddMonsterButton } from './useAddMonsterButton';
 
@@ -38,6 +39,8 @@ const Heading = ({ title, count, onAll }) => (
     ) : null}
   </SectionHeader>
 );
+
+const RecordRow = ({ campaignId, ...row }) => <MatchRow {...row} actions={useEntryActions(campaignId)} />;
 
 /** The `describe` of an EntryRow, for each catalogue by its type. */
 function useDescribers(campaignId, inFight) {
@@ -69,7 +72,7 @@ export function SearchResults({ query, campaignId, edition, inFight, children })
     else setWhole({ query, ids: [...wholeIds, id] });
   }
 
-  function draw({ item: { section, isHeading, count, match } }) {
+  function draw({ section, isHeading, count, match }) {
     const { type, title, words } = section;
     if (isHeading) return <Heading title={title} count={count} onAll={() => showAll(section)} />;
     if (type === 'record') return <RecordRow match={match} words={words} campaignId={section.campaignId} />;
@@ -80,12 +83,10 @@ export function SearchResults({ query, campaignId, edition, inFight, children })
   const summary = query && summaryOf(sections, loading);
   const nothing = loading ? null : <Empty {...NO_MATCH} />;
   return (
-    <WellList
-      data={sectionLines(sections, wholeIds, openIds)}
+    <ResultList
+      lines={sectionLines(sections, wholeIds, openIds)}
       topKey={query}
-      keyExtractor={byPlace}
-      renderItem={draw}
-      keyboardDismissMode="on-drag"
+      drawLine={draw}
       ListHeaderComponent={
         summary ? (
           <LiveText kind="small" color="muted">

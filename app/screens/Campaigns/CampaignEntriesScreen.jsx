@@ -3,12 +3,11 @@ import { CampaignScope } from '../../Components/Campaigns/CampaignScope';
 import { EntryRow } from '../../Components/Campaigns/EntryRow';
 import { MatchRow } from '../../Components/Campaigns/MatchRow';
 import { useEntryActions } from '../../Components/Campaigns/useEntryActions';
-import { Button, Empty, Inline, Screen, SearchField, WellList } from '../../Components/Kit';
+import { Button, Empty, Inline, ResultList, Screen, SearchField, WellList } from '../../Components/Kit';
 import { NO_MATCH } from '../../Components/Records/SearchSheet';
 import { useSearchIndex } from '../../hooks/useHub';
 import { useRecordStore } from '../../hooks/useRecords';
-import { linesOf } from '../../rules/notes';
-import { matchedWords, search } from '../../rules/search/search';
+import { search } from '../../rules/search/search';
 import { RECORD_TYPES } from '../../services/kinds';
 import { pageEntries } from '../../services/notes/names';
 
@@ -18,30 +17,20 @@ const NOTHING_TYPED = {
   text: 'Find a word in any of its notes, parties, groups, bosses or items.',
 };
 
-/** A keystroke then changes the words in the rows that are there, and makes no new rows. */
-const byPlace = (_, at) => String(at);
-
 function Matches({ index, query, type, actions }) {
   const { found, words } = search(index(), query);
   // Within one linked section a match keeps its usual row, and so its Run and its menu.
-  const drawMatch = ({ item, item: { entry, text } }) =>
-    type && entry.link ? (
-      <EntryRow entry={entry} actions={actions} />
+  const drawMatch = (match) =>
+    type && match.entry.link ? (
+      <EntryRow entry={match.entry} actions={actions} />
     ) : (
-      <MatchRow
-        entry={entry}
-        lines={linesOf(text)}
-        words={matchedWords(item, words)}
-        onPress={() => actions.show(entry, matchedWords(item, words))}
-      />
+      <MatchRow match={match} words={words} actions={actions} />
     );
   return (
-    <WellList
-      data={found}
+    <ResultList
+      lines={found}
+      drawLine={drawMatch}
       topKey={query}
-      renderItem={drawMatch}
-      keyExtractor={byPlace}
-      drawDistance={40}
       ListEmptyComponent={<Empty {...NO_MATCH} />}
     />
   );

@@ -1,0 +1,91 @@
+import { useFlashListContext } from '@shopify/flash-list';
+import { createContext, useContext, useLayoutEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../theme/metrics';
+import { colors } from '../../theme/palette';
+import { Cell, List, SHORT_ROWS } from './List';
+import { useFromTop } from './useFromTop';
+import { ItemStyle, WELL_INSET, wellSlice } from './Well';
+
+// FlashList is given only the numbers of the places, and each place reads its own line from a context. A keystroke then
+// puts new words in the same rows, which stay in reading order, and draws none of the views round them.
+
+const [HEADING, ROW] = ['h', 'r'];
+/** A letter for each line. As a string, it is the same context value until a well starts or ends somewhere else. */
+const Shape = createContext('');
+const Contents = createContext(null);
+
+function Place({ index }) {
+  const { lines, drawLine } = useContext(Contents);
+  return <ItemStyle value={styles.item}>{lines[index] && drawLine(lines[index])}</ItemStyle>;
+}
+
+const drawPlace = ({ item }) => <Place index={item} />;
+
+function PlaceCell({ style, children, ...cell }) {
+  const shape = useContext(Shape);
+  const [isFirst, isLast] = [shape[cell.index - 1] !== ROW, shape[cell.index + 1] !== ROW];
+  const isRow = shape[cell.index] === ROW;
+  const look = isRow ? [wellSlice(isFirst, isLast), styles.row] : cell.index > 0 && styles.heading;
+  return (
+    <Cell {...cell} style={[style, look]}>
+      {children}
+      {isRow && !isLast ? <View style={styles.line} /> : null}
+    </Cell>
+  );
+}
+
+/** New words may change a row's height, so this has FlashList measure the rows before they are painted. */
+function Remeasure() {
+  const contents = useContext(Contents);
+  const { layout } = useFlashListContext();
+  useLayoutEffect(() => {
+    layout();
+  }, [contents, layout]);
+  return null;
+}
+
+/**
+ * A `List` of what a search found, in dark wells. `drawLine(line)` gives a Row, with any buttons beside it and not in
+ * it, or for a line that `isHeading`, what goes above the next well.
+ */
+export function ResultList({ lines: all, drawLine, topKey, ...props }) {
+  const list = useRef(null);
+  const { data: lines, ...fromTop } = useFromTop(list, topKey, all);
+  const shape = lines.map((line) => (line.isHeading ? HEADING : ROW)).join('');
+  const count = lines.length;
+  const places = useMemo(() => Array.from({ length: count }, (_, at) => at), [count]);
+  return (
+    <Contents value={{ lines, drawLine }}>
+      <Shape value={shape}>
+        <List
+          ref={list}
+          data={places}
+          keyExtractor={String}
+          renderItem={drawPlace}
+          CellRendererComponent={PlaceCell}
+          ItemSeparatorComponent={null}
+          ListFooterComponent={Remeasure}
+          overrideProps={SHORT_ROWS}
+          keyboardDismissMode="on-drag"
+          {...fromTop}
+          {...props}
+        />
+      </Shape>
+    </Contents>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: GAP },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  item: { flex: 1 },
+  line: {
+    position: 'absolute',
+    left: WELL_INSET,
+    right: WELL_INSET,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colors.raised,
+  },
+});
