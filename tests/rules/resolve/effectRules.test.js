@@ -1,5 +1,6 @@
 import { armourClass } from '../../../app/rules/combat/effects/rules';
 import { waitingSaves } from '../../../app/rules/combat/effects/saves';
+import { chipText } from '../../../app/rules/combat/effects/words';
 import { findIn } from '../../../app/rules/combat/fight';
 import { combatantKind } from '../../../app/rules/kinds/combatant';
 import { check } from '../../../app/rules/records/fields';
@@ -30,16 +31,6 @@ describe('damage', () => {
     const asleep = propose(fight, use, ['Aria'], loaded(19), { switches: allOn }).applied();
     expect(conditionsOf(asleep, 'Aria')).toEqual(['Poisoned', 'Unconscious']);
     expect(conditionsOf(play(asleep, hit('Aria', 1)), 'Aria')).toEqual(['Poisoned']);
-  });
-
-  test('ends a sleep that came with a second failed save', () => {
-    const sleep = builtSpells().find(({ name, edition }) => name === 'Sleep' && edition === '2024');
-    const drowsy = play(cast(against(monster('M', 'ogre')), sleep, ['M']), 'nextTurn', 'nextTurn');
-    const asleep = play(drowsy, { type: 'answerSave', id: 'M', effectId: 1, saved: false });
-    expect([asleep, play(asleep, hit('M', 1))].map((each) => conditionsOf(each, 'M'))).toEqual([
-      ['Unconscious'],
-      [],
-    ]);
   });
 });
 
@@ -119,4 +110,25 @@ describeFull('the Menagerie’s harpy', () => {
     const lured = used(against(monster('M', 'menagerie:harpy')), 'Luring Song', 1);
     expect(waitingSaves(play(lured, hit('Aria', 1)))).toMatchObject([{ ability: 'wis', dc: 12 }]);
   });
+});
+
+describeFull('damage in 2024', () => {
+  test('ends a sleep that came with a second failed save', () => {
+    const sleep = builtSpells().find(({ name, edition }) => name === 'Sleep' && edition === '2024');
+    const drowsy = play(cast(against(monster('M', 'ogre')), sleep, ['M']), 'nextTurn', 'nextTurn');
+    const asleep = play(drowsy, { type: 'answerSave', id: 'M', effectId: 1, saved: false });
+    expect([asleep, play(asleep, hit('M', 1))].map((each) => conditionsOf(each, 'M'))).toEqual([
+      ['Unconscious'],
+      [],
+    ]);
+  });
+});
+
+test.each([
+  ['Bless', 'Bless · 10'],
+  ['Longstrider', 'Longstrider · 1 h'],
+  ['Mage Armor', 'Mage Armor · 8 h'],
+])('the chip of %s reads "%s"', (spell, text) => {
+  const fight = cast(against(), spell, ['Aria']);
+  expect(chipText(fight, findIn(fight, 'Aria'), spell)).toBe(text);
 });

@@ -26,13 +26,27 @@ export function saveQuestion(effect) {
 const roundsLeft = (fight, { round, anchorId }) =>
   Math.max(1, round - fight.encounter.round + (isStillToAct(fight, anchorId) ? 1 : 0));
 
+/** More rounds than anyone counts one by one. */
+const MANY_ROUNDS = 100;
+
+/** A number of rounds, or for many, "59 min", "8 h" or "10 days". */
+function timeText(rounds) {
+  if (rounds <= MANY_ROUNDS) return rounds;
+  const minutes = Math.ceil(rounds / 10);
+  const hours = Math.round(minutes / 60);
+  if (minutes < 60) return `${minutes} min`;
+  return hours < 48 ? `${hours} h` : `${Math.round(hours / 24)} days`;
+}
+
 /** How long the longest of several effects lasts, in a word. */
 function longestOf(fight, effects) {
   const endsOnASave = ({ save }) => save && whenSaved(save);
   if (effects.some((effect) => !effect.timer && !endsOnASave(effect))) return null;
   if (effects.some(endsOnASave)) return 'save';
   const counted = effects.filter(({ timer }) => timer.kind === 'rounds');
-  return counted.length ? Math.max(...counted.map(({ timer }) => roundsLeft(fight, timer))) : 'turn';
+  return counted.length
+    ? timeText(Math.max(...counted.map(({ timer }) => roundsLeft(fight, timer))))
+    : 'turn';
 }
 
 /** A condition as its chip reads: "Poisoned · 2", "Exhaustion 3", "Concentrating: Bless". */
@@ -50,8 +64,12 @@ export function describeEffect(fight, effect) {
   const origin = [name, source].filter(Boolean).join(', from ');
   const anchor = findIn(fight, timer?.anchorId)?.name ?? 'a combatant';
   const round = Math.max(timer?.round, fight.encounter.round);
+  const left = timer && roundsLeft(fight, timer);
   const endings = [
-    timer && `Ends at the ${timer.edge} of the turn of ${anchor}, in round ${round}.`,
+    timer &&
+      (left > MANY_ROUNDS
+        ? `Ends in about ${timeText(left)}.`
+        : `Ends at the ${timer.edge} of the turn of ${anchor}, in round ${round}.`),
     !timer && span === 'hours' && 'Lasts some hours, and no longer than a long rest.',
     save && whenSaved(save) && `A ${saveName(save)} ${whenSaved(save)} ends it.`,
     save?.worsens && `A failure leaves it ${save.worsens.conditions.join(' and ')}.`,
