@@ -8,7 +8,7 @@ import { withoutCurse } from '../support/content/itemCards';
 
 // Drawing thousands of entries through the phone's mocked views is slow, and only their text matters here.
 jest.mock('../../app/Components/Kit', () => ({
-  ...Object.fromEntries(['Frame', 'Icon', 'Inline', 'Stack', 'Tap'].map((name) => [name, 'View'])),
+  ...Object.fromEntries(['Frame', 'Icon', 'Inline', 'Later', 'Stack', 'Tap'].map((name) => [name, 'View'])),
   Txt: 'Text',
   TextLink: 'Text',
   Facts: ({ lines }) => lines.map(([label, text]) => `${label} ${text}`).join('\n'),
