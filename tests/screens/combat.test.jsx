@@ -4,15 +4,15 @@ import { foe } from '../support/fights';
 import { fill, press, renderApp } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
 
-// Notes each row that gets past its memo and is drawn.
+// Notes each row that is drawn.
 const mockDrawn = [];
 jest.mock('../../app/Components/Combat/Rows/CombatantRow', () => {
   const { CombatantRow } = jest.requireActual('../../app/Components/Combat/Rows/CombatantRow');
-  const type = (props) => {
+  const Noted = (props) => {
     mockDrawn.push(props.combatant.name);
-    return CombatantRow.type(props);
+    return CombatantRow(props);
   };
-  return { CombatantRow: { ...CombatantRow, type } };
+  return { CombatantRow: Noted };
 });
 
 async function drawnBy(...names) {

@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { CombatList } from '../../app/Components/Combat/Rows/CombatList';
+import { ROW_HEIGHT } from '../../app/Components/Combat/Rows/useOrderScroll';
 import { foe, namesIn, opened } from '../support/fights';
 import { showFight } from '../support/fightScreen';
 import { control, press } from '../support/renderApp';
@@ -27,15 +28,48 @@ test.each([
   expect(namesIn(store.fight())).toEqual(order);
 });
 
-test('a fight of 100 draws only the rows near the screen, and follows the turn to the far end', async () => {
+describe('a fight of 100', () => {
+  const ROOM = 600;
   const horde = Array.from({ length: 100 }, (_, at) => foe(`Rat ${at + 1}`, 99 - at));
-  const wholeRound = horde.map(() => ({ type: 'nextTurn' }));
-  await showFight([{ type: 'beginCombat' }, ...wholeRound], horde);
-  expect(screen.getAllByLabelText(/^HP of /).length).toBeLessThan(50);
-  expect(screen.queryByLabelText(/^HP of Rat 100:/)).toBeNull();
+  const order = () => screen.UNSAFE_getByType(CombatList).findByType(ScrollView);
+  const scrolls = () => order().instance.scrollTo.mock.calls.map(([{ y }]) => y);
+  const layOut = (view, height) => fireEvent(view, 'layout', { nativeEvent: { layout: { height } } });
+  const pause = () => act(() => new Promise((resolve) => setTimeout(resolve, 120)));
 
-  await press('Previous');
-  expect(await screen.findByLabelText('Rat 100, active')).toBeOnTheScreen();
-  const [{ y }] = scrollerOf(FlashList.type).instance.scrollTo.mock.lastCall;
-  expect(y).toBeGreaterThan(3000);
+  function scrollTo(y) {
+    const [contentSize, layoutMeasurement] = [{ height: horde.length * ROW_HEIGHT }, { height: ROOM }];
+    fireEvent.scroll(order(), { nativeEvent: { contentOffset: { y }, contentSize, layoutMeasurement } });
+  }
+
+  async function showTurn(turns) {
+    await showFight([{ type: 'beginCombat' }, ...Array(turns).fill({ type: 'nextTurn' })], horde);
+    order().instance.scrollTo.mockClear();
+    layOut(order(), ROOM);
+    fireEvent(order(), 'contentSizeChange', 390, horde.length * ROW_HEIGHT);
+    await pause();
+  }
+
+  test('draws only the rows near the screen, and follows the turn to the far end', async () => {
+    await showTurn(100);
+    expect(screen.getAllByLabelText(/^HP of /).length).toBeLessThan(50);
+    expect(screen.queryByLabelText(/^HP of Rat 100:/)).toBeNull();
+
+    await press('Previous');
+    await waitFor(() => expect(scrolls()).toEqual([100 * ROW_HEIGHT + 64 - ROOM]));
+    scrollTo(scrolls()[0]);
+    expect(await screen.findByLabelText('Rat 100, active')).toBeOnTheScreen();
+  });
+
+  test('keeps the active row in sight as it grows, until the user scrolls', async () => {
+    await showTurn(7);
+    expect(scrolls()).toEqual([]);
+    layOut(control('Rat 8, active'), 200);
+    await pause();
+    expect(scrolls()).toEqual([7 * ROW_HEIGHT + 200 + 64 - ROOM]);
+
+    fireEvent(order(), 'scrollBeginDrag', {});
+    layOut(control('Rat 8, active'), 300);
+    await pause();
+    expect(scrolls()).toHaveLength(1);
+  });
 });

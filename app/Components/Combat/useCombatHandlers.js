@@ -6,7 +6,7 @@ import { idsOf } from '../../rules/lists';
 import { CombatantSheet } from './Sheets/CombatantSheet';
 import { ConditionSheet } from './Sheets/ConditionSheet';
 
-/** What the parts of a row do. While a pad is choosing targets, a tap anywhere on a row adds or removes it. */
+/** What the parts of a row do, for `one` combatant and for a `mob`. While a pad is choosing targets, a tap anywhere on a row adds or removes it. */
 export function useCombatHandlers(controls, reorder) {
   const { open } = useFeedback();
   const { fight } = useFightActions();
@@ -23,18 +23,27 @@ export function useCombatHandlers(controls, reorder) {
   };
   const forMob = (handle) => (id) => (controls.isPicking() ? controls.toggleTargets(mobOf(id)) : handle(id));
   const allOf = (id) => ({ targets: mobOf(id).map((each) => ({ id: each })) });
+  const openSheet = unlessPicking((id) => open(CombatantSheet, { id }));
+  const condition = unlessPicking((id, name, ids) => open(ConditionSheet, { id, condition: name, ids }));
   return {
-    mob: forMob((id) => open(CombatantSheet, { id, wholeMob: true })),
-    mobHp: forMob((id) => controls.open('hp', id, allOf(id))),
-    mobConditions: forMob((id) => controls.open('conditions', id, { ...allOf(id), narrows: mobOf(id) })),
-    mobInitiative: forMob((id) => controls.open('initiative', id)),
-    pip: (id) => (controls.isPicking() ? controls.tapPip(id) : controls.open('hp', id)),
-    row: unlessPicking((id) => open(CombatantSheet, { id })),
-    hp: unlessPicking((id) => controls.open('hp', id)),
-    conditions: unlessPicking((id) => controls.open('conditions', id)),
-    initiative: unlessPicking((id) => controls.open('initiative', id)),
-    condition: unlessPicking((id, condition, ids) => open(ConditionSheet, { id, condition, ids })),
-    saved: controls.toggleSaved,
-    reorder,
+    one: {
+      name: openSheet,
+      hp: unlessPicking((id) => controls.open('hp', id)),
+      conditions: unlessPicking((id) => controls.open('conditions', id)),
+      initiative: unlessPicking((id) => controls.open('initiative', id)),
+      saved: controls.toggleSaved,
+      condition,
+      reorder,
+    },
+    mob: {
+      name: forMob((id) => open(CombatantSheet, { id, wholeMob: true })),
+      hp: forMob((id) => controls.open('hp', id, allOf(id))),
+      conditions: forMob((id) => controls.open('conditions', id, { ...allOf(id), narrows: mobOf(id) })),
+      initiative: forMob((id) => controls.open('initiative', id)),
+      pip: (id) => (controls.isPicking() ? controls.tapPip(id) : controls.open('hp', id)),
+      member: openSheet,
+      condition,
+      reorder,
+    },
   };
 }

@@ -1,84 +1,74 @@
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSingleton, useStore } from '../../../hooks/useApp';
+import { useFollowed } from '../../../hooks/useFollowed';
 import { useFight } from '../../../hooks/useFight';
 import { createHitsStore } from '../../../hooks/useFightActions';
-import { useCreatures } from '../../../hooks/useProposal';
 import { useTextWidth } from '../../../hooks/useTextWidth';
-import { chipText } from '../../../rules/combat/effects/words';
-import { workOutDamage } from '../../../rules/combat/hitPoints';
-import { leadersOf, rowOf, rowsOf } from '../../../rules/combat/mobs';
-import { dotted } from '../../../rules/text';
+import { activeRow, leadersOf, rowOf } from '../../../rules/combat/mobs';
+import { idsOf } from '../../../rules/lists';
+import { createFightStore } from '../../../store/fightStore';
 import { GUTTER } from '../../../theme/metrics';
-import { List, SHORT_ROWS } from '../../Kit';
 import { CombatantRow } from './CombatantRow';
-import { mobChips, MobRow } from './MobRow';
-import { partsOf, usePad } from '../Pads/usePad';
-import { useReveal } from './useReveal';
+import { describeRow } from './describeRow';
+import { MobRow } from './MobRow';
+import { ROW_HEIGHT, useOrderScroll } from './useOrderScroll';
 
-function previewOf(combatant, pad, saved, edition) {
-  const parts = partsOf(pad);
-  const { hp, tempHp, reasons } = workOutDamage(combatant, { parts, saved, met: pad.met, edition });
-  const pool = (points, temporary) => (temporary ? `${points}+${temporary}` : points);
-  const before = pool(combatant.hp, combatant.tempHp);
-  if (!parts.some((part) => part.amount)) return dotted(`${before} of ${combatant.maxHp} HP`, ...reasons);
-  return dotted(`${before} → ${pool(hp, tempHp)}`, ...reasons);
+/** The least that the header, the footer and the tabs take from the window. */
+const AROUND_LIST = 180;
+/** Screenfuls kept drawn: the one in sight, and one on each side. */
+const WINDOW = 3;
+
+function OrderItem({ id, controls, handlers, measureRow }) {
+  const fights = useSingleton(createFightStore);
+  const hits = useSingleton(createHitsStore);
+  const width = useTextWidth();
+  const narrow = width < 350;
+  const row = useFollowed([fights, controls, hits], () =>
+    describeRow(id, fights.fight(), controls.get(), hits.get()),
+  );
+  if (!row) return null;
+  return (
+    <View onLayout={({ nativeEvent }) => measureRow(id, nativeEvent.layout.height)}>
+      {row.members ? (
+        <MobRow {...row} narrow={narrow} on={handlers.mob} />
+      ) : (
+        <CombatantRow {...row} narrow={narrow} on={handlers.one} />
+      )}
+    </View>
+  );
 }
 
-/** The order of a fight under way. It keeps the active row in view, and the row that a pad was opened for. */
+/**
+ * The order of a fight under way. It keeps the active row in view, and the row that a pad was opened for.
+ *
+ * Rows change height on every turn. A FlatList leaves them to the ordinary layout, so each row can follow the fight
+ * by itself. The Kit's List would have to measure and place them all again.
+ */
 export function CombatList({ controls, handlers }) {
-  const fight = useFight();
-  const pad = usePad(controls, fight);
-  const { combatants, encounter } = fight;
-  const activeId = rowOf(fight, encounter.activeId)[0]?.id;
-  const mobs = new Map(rowsOf(combatants).flatMap((row) => (row.length > 1 ? [[row[0].id, row]] : [])));
-  const hits = useStore(useSingleton(createHitsStore));
-  const width = useTextWidth();
-  const creatureOf = useCreatures();
-  const isRead = rowOf(fight, activeId).some(creatureOf);
-  const listProps = useReveal({ activeId, tick: encounter.tick, isRead }, rowOf(fight, pad?.openerId)[0]?.id);
-
-  function drawRow({ item: combatant }) {
-    const tick = combatant.id === activeId ? encounter.tick : undefined;
-    const narrow = width < 350;
-    const members = mobs.get(combatant.id);
-    if (members)
-      return (
-        <MobRow
-          members={members}
-          chips={mobChips(fight, members)}
-          tick={tick}
-          pad={pad}
-          edition={encounter.edition}
-          narrow={narrow}
-          on={handlers}
-        />
-      );
-    const target = pad?.targets.find(({ id }) => id === combatant.id);
-    const hurting = target && pad.kind === 'hp';
-    return (
-      <CombatantRow
-        key={combatant.id}
-        combatant={combatant}
-        tick={tick}
-        chips={combatant.conditions.map((condition) => chipText(fight, combatant, condition)).join('\n')}
-        target={target && (hurting ? (target.saved ? 'saved' : 'full') : 'chosen')}
-        preview={hurting ? previewOf(combatant, pad, target.saved, encounter.edition) : undefined}
-        hit={hits[combatant.id]}
-        narrow={narrow}
-        on={handlers}
-      />
-    );
-  }
+  const fights = useSingleton(createFightStore);
+  const ids = useFollowed([fights], () => idsOf(leadersOf(fights.fight()?.combatants ?? [])));
+  const activeId = useFight((fight) => activeRow(fight)[0]?.id);
+  const tick = useFight(({ encounter }) => encounter.tick);
+  const opener = useStore(controls, () => controls.get()?.openerId);
+  const openerId = useFight((fight) => opener && rowOf(fight, opener)[0]?.id);
+  const { listProps, measureRow } = useOrderScroll(activeId, tick, openerId);
+  const { height } = useWindowDimensions();
+  const drawRow = ({ item }) => (
+    <OrderItem id={item} controls={controls} handlers={handlers} measureRow={measureRow} />
+  );
 
   return (
-    <List
+    <FlatList
       {...listProps}
       role="list"
-      data={leadersOf(combatants)}
-      getItemType={({ id }) => (mobs.has(id) ? 'mob' : 'one')}
+      data={ids}
+      keyExtractor={String}
       renderItem={drawRow}
-      overrideProps={SHORT_ROWS}
-      ItemSeparatorComponent={null}
+      strictMode
+      initialNumToRender={Math.max(1, Math.ceil((height - AROUND_LIST) / ROW_HEIGHT))}
+      windowSize={WINDOW}
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.rows}
     />
   );

@@ -45,11 +45,18 @@ export const barColor = (share) => (share > 0.6 ? colors.hpHigh : share > 0.3 ? 
 export const hpLabel = ({ name, hp, maxHp, tempHp }) =>
   `HP of ${name}: ${hp} of ${maxHp}${tempHp ? `, and ${tempHp} temporary` : ''}`;
 
-export function HpGauge({ combatant, hit, onPress }) {
+/** While `hidden` it keeps its place in the tree, so that the hit that follows still floats up. */
+export function HpGauge({ combatant, hit, hidden, onPress }) {
   const { id, hp, maxHp, tempHp } = combatant;
   const share = Math.min(1, hp / (maxHp || 1));
   return (
-    <View style={styles.gauge}>
+    <Tap
+      label={hpLabel(combatant)}
+      once
+      onPress={() => onPress(id)}
+      style={hidden ? styles.hidden : styles.gauge}
+      pressedStyle={styles.pressed}
+    >
       <Txt aria-hidden kind="heading" lines={1} maxFontSizeMultiplier={1.3} style={styles.numbers}>
         {tempHp ? <Txt kind="label" color="link">{`+${tempHp} `}</Txt> : null}
         {hp}
@@ -58,21 +65,14 @@ export function HpGauge({ combatant, hit, onPress }) {
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: barColor(share) }]} />
       </View>
-      {/* The list reuses a row for another combatant, whose last hit is not a new one. */}
-      <Pop key={id} hit={hit} />
-      <Tap
-        label={hpLabel(combatant)}
-        once
-        onPress={() => onPress(id)}
-        style={StyleSheet.absoluteFill}
-        pressedStyle={styles.pressed}
-      />
-    </View>
+      <Pop hit={hit} />
+    </Tap>
   );
 }
 
 const styles = StyleSheet.create({
   gauge: { minWidth: 88, minHeight: 48, justifyContent: 'center', paddingLeft: 4, paddingRight: 9 },
+  hidden: { display: 'none' },
   pressed: { backgroundColor: colors.shade, borderRadius: 10 },
   numbers: { textAlign: 'right' },
   track: { height: 10, padding: 1, borderRadius: 5, backgroundColor: colors.well },

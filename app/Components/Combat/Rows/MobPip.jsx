@@ -11,7 +11,7 @@ import { barColor, hpLabel } from './HpGauge';
 export const tagOf = ({ name }) => splitName(name).number ?? [...name].slice(0, 4).join('');
 
 /**
- * One member of a mob. `target` is as for a row, and `left` is the HP that the pad's damage would leave.
+ * One member of a mob. `target` and `left` are from the pad's aim at it.
  * It can be tapped twice in quick succession, for a target that saved.
  */
 export const MobPip = memo(function MobPip({ member, target, left, on }) {
@@ -25,7 +25,7 @@ export const MobPip = memo(function MobPip({ member, target, left, on }) {
       label={hpLabel(member)}
       spoken={states.length ? [outcome, hpLabel(member), ...states] : undefined}
       onPress={() => on.pip(id)}
-      onLongPress={() => on.row(id)}
+      onLongPress={() => on.member(id)}
       style={[styles.pip, target && styles.marked]}
     >
       <View style={styles.tag}>

@@ -10,9 +10,8 @@ const OFF_TURN = ['legendary', 'resistance'];
  * A row's death saves and legendary counters, and on its turn, what it can do.
  * A target keeps them, though `inert`, so that no row moves while targets are being tapped.
  */
-export function RowExtras({ combatant, tick, inert }) {
+export function RowExtras({ combatant, active, inert }) {
   const { counters, defeated } = combatant;
-  const active = tick !== undefined;
   const shown = defeated ? [] : counters.filter((counter) => OFF_TURN.includes(counter.kind));
   const dying = isDown(combatant) && !isStable(combatant);
   const acts = active && !defeated;

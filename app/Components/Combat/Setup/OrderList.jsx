@@ -9,10 +9,10 @@ import { describeCombatant } from '../../../rules/combat/describeCombatant';
 import { isCharacter } from '../../../rules/combat/fight';
 import { leadersOf, rowName, rowsOf } from '../../../rules/combat/mobs';
 import { GUTTER } from '../../../theme/metrics';
-import { Frame, IconButton, Tap, Txt } from '../../Kit';
+import { IconButton, Tap, Txt } from '../../Kit';
 import { CombatantSheet } from '../Sheets/CombatantSheet';
 import { InitiativeDisc, toneOf } from '../Rows/InitiativeDisc';
-import { rowRing } from '../Rows/rowRing';
+import { rowLook } from '../Rows/rowStyles';
 import { useRolling } from '../useRolling';
 import { useRowDrag } from './useRowDrag';
 
@@ -22,45 +22,37 @@ const OrderRow = memo(function OrderRow({ combatant, name, isMob, active, marked
   const { id, hp, maxHp } = combatant;
   const wounded = isCharacter(combatant) && (hp < maxHp || combatant.defeated);
   return (
-    <View style={rowRing.room}>
-      <Frame tone={toneOf(combatant)} style={[styles.row, marked && rowRing.marked]}>
-        <InitiativeDisc
-          name={name}
-          initiative={combatant.initiative}
-          tone={toneOf(combatant)}
-          active={active}
-          onPress={() => controls.open('initiative', id)}
-        />
-        <Tap
-          label={wounded ? `${name}, wounded` : name}
-          once
-          spoken={[name, describeCombatant(combatant), wounded && 'wounded']}
-          onPress={() => open(CombatantSheet, { id, wholeMob: isMob })}
-          style={styles.words}
-        >
-          <Txt kind="name" lines={2}>
-            {name}
-          </Txt>
-          <Txt kind="small" color={wounded ? 'danger' : 'muted'} lines={2}>
-            {describeCombatant(combatant)}
-          </Txt>
-        </Tap>
-        <IconButton
-          icon="dice-d20"
-          color="link"
-          label={`Roll for ${name}`}
-          once
-          onPress={() => rollOne(id)}
-        />
-        <IconButton
-          icon="drag-horizontal-variant"
-          color="muted"
-          label={`Drag ${name}`}
-          style={styles.handle}
-          onPressIn={drag}
-          onPress={settle}
-        />
-      </Frame>
+    <View style={[rowLook(toneOf(combatant), false, marked), styles.row]}>
+      <InitiativeDisc
+        name={name}
+        initiative={combatant.initiative}
+        tone={toneOf(combatant)}
+        active={active}
+        onPress={() => controls.open('initiative', id)}
+      />
+      <Tap
+        label={wounded ? `${name}, wounded` : name}
+        once
+        spoken={[name, describeCombatant(combatant), wounded && 'wounded']}
+        onPress={() => open(CombatantSheet, { id, wholeMob: isMob })}
+        style={styles.words}
+      >
+        <Txt kind="name" lines={2}>
+          {name}
+        </Txt>
+        <Txt kind="small" color={wounded ? 'danger' : 'muted'} lines={2}>
+          {describeCombatant(combatant)}
+        </Txt>
+      </Tap>
+      <IconButton icon="dice-d20" color="link" label={`Roll for ${name}`} once onPress={() => rollOne(id)} />
+      <IconButton
+        icon="drag-horizontal-variant"
+        color="muted"
+        label={`Drag ${name}`}
+        style={styles.handle}
+        onPressIn={drag}
+        onPress={settle}
+      />
     </View>
   );
 });
