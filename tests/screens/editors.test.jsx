@@ -41,3 +41,20 @@ test('the warning about a failed save stays on every screen until it lands', asy
   expect(screen.queryByText(OUT_OF_SPACE)).toBeNull();
   expect(app.records.all('groups').map(({ name }) => name)).toContain('Ambush by night');
 });
+
+test('Return adds a character only from the last row, also after one is deleted', async () => {
+  await renderApp(await stockedApp());
+  await press('Frost Crown', 'The Lantern Company');
+  const names = () => screen.getAllByLabelText(/^Character \d name$/).map(({ props }) => props.value);
+  function pressReturn(row) {
+    fireEvent(screen.getByLabelText(`Character ${row} level`), 'submitEditing');
+    return settle();
+  }
+  await pressReturn(1);
+  await fill({ 'Character 2 name': 'Borin' });
+  await pressReturn(1);
+  expect(names()).toEqual(['Aria', 'Borin']);
+  await press('Delete character 1');
+  await pressReturn(1);
+  expect(names()).toEqual(['Borin', '']);
+});

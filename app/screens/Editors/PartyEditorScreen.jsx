@@ -1,4 +1,3 @@
-import { useRef, useState } from 'react';
 import {
   Button,
   EditorScreen,
@@ -9,62 +8,26 @@ import {
   NumberField,
   SectionHeader,
 } from '../../Components/Kit';
-import { CharacterFields } from '../../Components/Parties/CharacterFields';
-import { CharacterSheet } from '../../Components/Parties/CharacterSheet';
+import { CharacterFields, errorsOfRow } from '../../Components/Parties/CharacterFields';
+import { useCharacterRows } from '../../Components/Parties/useCharacterRows';
 import { useRests } from '../../Components/Parties/useRests';
 import { RunButton } from '../../Components/Records/RunButton';
 import { RecordMenuButton } from '../../Components/Records/RecordMenuButton';
 import { UsedBy } from '../../Components/Records/UsedBy';
-import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useChildren } from '../../hooks/useRecords';
 import { isWounded, needsRest } from '../../rules/party';
-import { blankCharacter, isBlankCharacter, partyForm } from '../../services/kinds/party';
-import { restoreCharacter } from '../../services/parties';
+import { isBlankCharacter, partyForm } from '../../services/kinds/party';
 
 /** The least distance from the top at which the character `at` this place can start. */
 const topOf = (at) => 128 + at * 182;
 
-export function PartyEditorScreen({ navigation, route: { params = {} } }) {
-  const app = useApp();
+export function PartyEditorScreen({ route: { params = {} } }) {
   const editor = useEditor(partyForm, params);
   const stored = useChildren('characters', editor.id);
-  const { open, run, offerRestore } = useFeedback();
   const rests = useRests(editor.id, params.campaignId);
-  const rows = useRef([]);
-  const [addedId, setAddedId] = useState(null);
+  const { addedId, actions } = useCharacterRows(editor);
   const { characters } = editor.values;
-  const storedAs = (id) => stored.find((character) => character.id === id);
-
-  function goToRow(at) {
-    if (at < characters.length) return rows.current[at].focus();
-    const row = { ...blankCharacter(app.newId()), level: characters.at(-1)?.level ?? '' };
-    setAddedId(row.id);
-    return editor.set({ characters: [...characters, row] });
-  }
-
-  function removeRow(row, at) {
-    const record = storedAs(row.id);
-    editor.set(({ removed }) => ({
-      characters: characters.filter((each) => each !== row),
-      removed: [...removed, row.id],
-    }));
-    if (isBlankCharacter(row)) return;
-    const restore = async () => {
-      await editor.flush();
-      if (record) await restoreCharacter(app, record);
-      editor.set((values) => {
-        // A form that has been read afresh since has the stored row already.
-        const others = values.characters.filter(({ id }) => id !== row.id);
-        return {
-          characters: [...others.slice(0, at), row, ...others.slice(at)],
-          removed: values.removed.filter((id) => id !== row.id),
-        };
-      });
-    };
-    offerRestore('Deleted', row.name || 'the character', () => run(restore));
-  }
 
   const footer = (
     <Inline>
@@ -87,7 +50,7 @@ export function PartyEditorScreen({ navigation, route: { params = {} } }) {
         label="Party name"
         autoFocus={!params.id}
         autoCapitalize="words"
-        onNext={() => goToRow(0)}
+        onNext={() => actions.goTo(0)}
         {...editor.field('name')}
       />
       <SectionHeader title="Characters">
@@ -96,24 +59,19 @@ export function PartyEditorScreen({ navigation, route: { params = {} } }) {
       {characters.map((row, at) => (
         <Later key={row.id} top={topOf(at)} now={row.id === addedId}>
           <CharacterFields
-            ref={(fields) => void (rows.current[at] = fields)}
-            editor={editor}
+            row={row}
             at={at}
-            stored={storedAs(row.id)}
+            stored={stored.find(({ id }) => id === row.id)}
+            errors={errorsOfRow(editor, at)}
             autoFocus={row.id === addedId}
-            onNext={() => goToRow(at + 1)}
-            onRemove={() => removeRow(row, at)}
-            onSetHp={() =>
-              open(CharacterSheet, { character: storedAs(row.id), campaignId: params.campaignId })
-            }
-            onOpen={() =>
-              navigation.navigate('CharacterEditor', { id: row.id, campaignId: params.campaignId })
-            }
+            campaignId={params.campaignId}
+            handlersOf={editor.handlersOf}
+            actions={actions}
           />
         </Later>
       ))}
       <Later top={topOf(characters.length)}>
-        <Button icon="plus" title="Add character" onPress={() => goToRow(firstFree)} />
+        <Button icon="plus" title="Add character" onPress={() => actions.goTo(firstFree)} />
         <NumberField label="Gold" placeholder="0" {...editor.field('gold')} />
         <UsedBy type="party" id={editor.id} />
       </Later>
