@@ -38,7 +38,7 @@ export function ImportRow({ row, plan, source, taken, expanded, onToggle, onExpa
       <Row
         title={title}
         detail={rowDetail(row, plan, source)}
-        detailLines={8}
+        detailLines={0}
         badge={<Badge {...(row.deleted ? DELETED : BADGES[plan.mode][row.status])} />}
         {...(tickable && { label, checked: taken, onPress: () => onToggle(row) })}
       >

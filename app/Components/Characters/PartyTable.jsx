@@ -47,9 +47,11 @@ export function PartyTable({ partyId, campaignId, top }) {
           onPress={() => navigation.navigate('CharacterEditor', { id, campaignId })}
           style={styles.row}
         >
-          <Txt kind="strong" lines={3} style={styles.name}>
+          <Txt kind="strong" lines={3} maxFontSizeMultiplier={DISPLAY_GROWTH} style={styles.name}>
             {name}
-            {state ? <Txt kind="small" color="arcane">{`\n${state}`}</Txt> : null}
+            {state ? (
+              <Txt kind="small" color="arcane" maxFontSizeMultiplier={DISPLAY_GROWTH}>{`\n${state}`}</Txt>
+            ) : null}
           </Txt>
           {columns.map(({ title, valueOf, isAlarming, flex }) => (
             <Txt key={title} color={isAlarming?.(character) ? 'danger' : 'text'} {...cell(flex)}>
@@ -79,5 +81,5 @@ export function PartyTable({ partyId, campaignId, top }) {
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', paddingTop: 6 },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH },
-  name: { flex: 2.6 },
+  name: { flex: 2.6, minWidth: 0 },
 });
