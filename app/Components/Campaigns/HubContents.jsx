@@ -23,9 +23,10 @@ export function HubContents({ campaignId }) {
   const { width } = useWindowDimensions();
   const { contents } = useHub(campaignId);
   const actions = useEntryActions(campaignId);
-  const characterCount = useRecordStore(
-    (records, app) => records.children('characters', campaignParty(app, campaignId)?.id).length,
-  );
+  const characterCount = useRecordStore((records, app) => {
+    const party = campaignParty(app, campaignId);
+    return party ? records.children('characters', party.id).length : 0;
+  });
   if (!contents) return null;
   const { entries, fights, planned } = contents;
   const tops = sectionTops(TYPES, contents, characterCount, width);
