@@ -7,9 +7,9 @@ import { useOnDemand, useRecord } from './useRecords';
 
 /** A campaign and its `contents`, which are undefined until its notes have loaded. */
 export function useHub(campaignId) {
-  useOnDemand((_, app) => isHubLoaded(app, campaignId) || undefined, loadHub, campaignId);
+  const isLoaded = useOnDemand((_, app) => isHubLoaded(app, campaignId) || undefined, loadHub, campaignId);
   const contents = useDerived((app) => hubContents(app, campaignId));
-  return { campaign: useRecord('campaigns', campaignId), contents };
+  return { campaign: useRecord('campaigns', campaignId), contents: isLoaded && contents };
 }
 
 /** Gives the search index of a hub's entries. It is built after the screen has opened and before the first key. */

@@ -18,8 +18,9 @@ import {
   setCampaignEdition,
 } from '../../app/services/campaigns';
 import { campaignSummaries, summariseCampaign } from '../../app/services/campaigns/campaignSummary';
-import { hubContents, lazyIndex, loadSearchText } from '../../app/services/campaigns/hub';
+import { hubContents, lazyIndex, loadSearchText, prepareHub } from '../../app/services/campaigns/hub';
 import { copyNotes, deleteNote, notesElsewhere } from '../../app/services/notes';
+import { directoryOf } from '../../app/services/notes/names';
 import { openSqliteRepository } from '../../app/data/repository';
 
 const BAG = 'srd-2014:bag-of-holding';
@@ -265,4 +266,18 @@ describe('notes', () => {
     expect(await stored(app, ['drafts'])).toEqual({ drafts: [] });
     expect(app.records.get('notes', target.id)).toMatchObject(expected);
   });
+});
+
+test.each([
+  [100, 1],
+  [101, undefined],
+])('a hub of %i notes waits for its names only if they are quick to find', async (count, names) => {
+  const first = await createTestApp();
+  const campaignId = await createCampaign(first, 'Frost Crown');
+  for (let at = 0; at < count; at += 1)
+    await add(first, 'notes', { campaignId, npcs: 'Ysolde', locations: '' });
+  const app = await first.restart();
+  await prepareHub(app, campaignId);
+  expect(hubContents(app, campaignId).entries.note).toHaveLength(count);
+  expect(directoryOf(app, campaignId)?.pages.length).toBe(names);
 });

@@ -36,14 +36,21 @@ const ownedEntries = weakMemo(({ type, sort }) => {
   return weakMemo((records) => sort(records).map(entryOf));
 });
 
-/** A hub lists what the campaign owns, and counts and links the names in its pages. */
-const OWNED = [...HUB_KINDS.filter((kind) => kind.parent).map((kind) => kind.collection), 'pages'];
+const OWNED = HUB_KINDS.filter((kind) => kind.parent).map((kind) => kind.collection);
+
+/** Finding the names in more notes than this takes over a frame, so such a hub opens first and links them after. */
+const FEW_NOTES = 100;
+
+function neededToOpen(records, campaignId) {
+  const notes = records.tally('notes').get(campaignId)?.count ?? 0;
+  return notes <= FEW_NOTES ? [...OWNED, 'pages'] : OWNED;
+}
 
 export const isHubLoaded = ({ records }, campaignId) =>
-  OWNED.every((collection) => records.children(collection, campaignId));
+  neededToOpen(records, campaignId).every((collection) => records.children(collection, campaignId));
 
 export const loadHub = ({ records }, campaignId) =>
-  Promise.all(OWNED.map((collection) => records.load(collection, campaignId)));
+  Promise.all(neededToOpen(records, campaignId).map((collection) => records.load(collection, campaignId)));
 
 /** Does ahead of time the slow part of opening a hub: reading the notes, the names in them, and the library's index. */
 export async function prepareHub(app, campaignId) {
@@ -54,11 +61,11 @@ export async function prepareHub(app, campaignId) {
 }
 
 /**
- * Everything that a hub shows, or undefined until `loadHub` is done.
+ * Everything that a hub shows, or undefined until its notes are loaded, as `loadHub` does.
  * `entries` has, for each section's type, a list of `{ type, id, name, record, link }`.
  */
 export function hubContents(app, campaignId) {
-  if (!isHubLoaded(app, campaignId)) return undefined;
+  if (!OWNED.every((collection) => app.records.children(collection, campaignId))) return undefined;
   const entriesOf = (section) =>
     section.parent
       ? ownedEntries(section)(app.records.children(section.collection, campaignId))
