@@ -33,7 +33,9 @@ export function Holding({ link }) {
       {holdersIn(holder).map(({ name, qty }, at) => (
         <Inline key={at}>
           <Stack grow>
-            <Txt lines={2}>{name}</Txt>
+            <Txt kind="name" lines={2}>
+              {name}
+            </Txt>
           </Stack>
           <Stepper
             label={`held by ${name}`}

@@ -1,6 +1,6 @@
 import { memo, useContext } from 'react';
 import { Text } from 'react-native';
-import { ScaleContext, SMALLEST_TEXT } from '../../theme/metrics';
+import { nameGrowth, ScaleContext, SMALLEST_TEXT, TEXT_GROWTH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { styleCache } from '../../theme/styleCache';
 import { type } from '../../theme/type';
@@ -15,8 +15,15 @@ const lookOf = styleCache((kind, color, scale, center) => ({
 
 /** All text. `kind` is a key of the theme's `type`, `color` a key of its `colors`, `lines` a limit. */
 export const Txt = memo(function Txt({ kind = 'body', color = 'text', lines, center, style, ...rest }) {
+  const { children } = rest;
   const look = lookOf(kind, color, useContext(ScaleContext), center);
+  const growth = kind === 'name' && typeof children === 'string' ? nameGrowth(children) : TEXT_GROWTH;
   return (
-    <Text numberOfLines={lines} maxFontSizeMultiplier={1.6} {...rest} style={style ? [look, style] : look} />
+    <Text
+      numberOfLines={lines}
+      maxFontSizeMultiplier={growth}
+      {...rest}
+      style={style ? [look, style] : look}
+    />
   );
 });

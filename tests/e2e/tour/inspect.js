@@ -85,6 +85,25 @@ function lookFaults({ gold, mayBeCut }) {
   return faults;
 }
 
+/** Runs in the page: the words that a line's end cuts in two. Only a very long one may be. */
+function brokenWords() {
+  const LONGEST = 15;
+  const faults = [];
+  const range = document.createRange();
+  const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const { currentNode: text } = texts;
+    if (!text.parentElement.checkVisibility() || text.parentElement.closest('[aria-hidden=true]')) continue;
+    for (const { 0: word, index } of text.data.matchAll(/[\p{L}\d]{2,}/gu)) {
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      const lines = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
+      if (lines.size > 1 && word.length <= LONGEST) faults.push(`“${word}” is broken across lines`);
+    }
+  }
+  return faults;
+}
+
 async function accessFaults(page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(async () => {
@@ -134,6 +153,7 @@ export function inspector(app, sizes, faults) {
       const found = [
         ...(await page.evaluate(layoutFaults)),
         ...(await page.evaluate(lookFaults, { gold: GOLD, mayBeCut: MAY_BE_CUT })),
+        ...(await page.evaluate(brokenWords)),
         ...(withAxe ? await accessFaults(page) : []),
       ];
       faults.push(...found.map((fault) => `${name}, ${title}: ${fault}`));

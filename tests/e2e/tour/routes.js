@@ -9,6 +9,15 @@ const { campaign, party, hero, boss, group, note, item, npc } = LONG;
 /** In place of a tap: Android's Back, which closes a dialog or a sheet. */
 export const SHUT = Symbol('Escape');
 
+/** Runs in the page: the database says that a later release wrote it. */
+function seemNewer() {
+  const send = Worker.prototype.postMessage;
+  Worker.prototype.postMessage = function (message, ...rest) {
+    if (message?.data?.source === 'PRAGMA user_version') message.data.source = 'SELECT 999 AS user_version';
+    return send.call(this, message, ...rest);
+  };
+}
+
 /** Each walks one part of the app. `visit(name, ...taps)` taps, and then checks what is on screen. */
 export const ROUTES = {
   async campaigns(app, visit) {
@@ -187,5 +196,17 @@ export const ROUTES = {
     await app.tab('Campaigns');
     await visit('no campaigns');
     await visit('sample', 'Try a sample');
+  },
+
+  async recovery(app, visit) {
+    await app.saved();
+    await app.page.addInitScript(seemNewer);
+    await app.page.reload();
+    await app.heading('Newest good snapshot').waitFor();
+    await visit('recovery');
+    await pickBackup(app, backupOf(laterWorldOf(LONG)));
+    await app.button('Restore this backup').waitFor();
+    await visit('recovery backup');
+    await visit('start empty', 'Start without my data');
   },
 };
