@@ -5,18 +5,22 @@ import { correctWords } from './spelling';
 /** Equal matches go by their `standing`, from 0 to one less than this, and then keep their order. */
 const STANDINGS = 3;
 
-function match(list, words, ranked) {
+/** Gives a function that searches a list for these words. */
+function createMatcher(words, ranked) {
   const rankOf = createRanker(words);
-  const tiers = Array.from({ length: RANK.NONE * STANDINGS }, () => []);
   const { NONE } = RANK;
-  let best = NONE;
-  for (let at = 0; at < list.length; at += 1) {
-    const rank = rankOf(list[at]);
-    if (rank === NONE) continue;
-    if (rank < best) best = rank;
-    tiers[ranked ? rank * STANDINGS + (list[at].standing ?? 0) : 0].push(list[at]);
-  }
-  return { found: [].concat(...tiers), best, words, corrected: false };
+  return (list) => {
+    const tiers = [];
+    let best = NONE;
+    for (let at = 0; at < list.length; at += 1) {
+      const keys = list[at];
+      const rank = rankOf(keys);
+      if (rank === NONE) continue;
+      if (rank < best) best = rank;
+      (tiers[ranked ? rank * STANDINGS + (keys.standing ?? 0) : 0] ??= []).push(keys);
+    }
+    return { found: [].concat(...tiers.filter(Boolean)), best, words, corrected: false };
+  };
 }
 
 /**
@@ -34,11 +38,11 @@ export function searchLists(lists, text, ranked = true) {
       corrected: false,
     }));
   }
-  const results = lists.map((list) => match(list, words, ranked));
+  const results = lists.map(createMatcher(words, ranked));
   if (results.some(({ best }) => best < RANK.IN_TEXT)) return results;
   return results.map((result, at) => {
     if (result.found.length > 0) return result;
-    const near = match(lists[at], correctWords(lists[at], words), ranked);
+    const near = createMatcher(correctWords(lists[at], words), ranked)(lists[at]);
     return near.found.length > 0 ? { ...near, corrected: true } : result;
   });
 }
