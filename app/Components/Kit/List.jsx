@@ -7,8 +7,6 @@ import { useFromTop } from './useFromTop';
 const Gap = () => <View style={styles.gap} />;
 const byId = (row) => row.id;
 const STAY_AT_TOP = { disabled: true };
-/** How far past the screen rows are kept ready. It is FlashList's default on a phone, and half that in a browser. */
-const DRAW_DISTANCE = 250;
 
 /** The `overrideProps` of a List of short rows, which then fills its first screen in fewer layouts. */
 export const SHORT_ROWS = { initialDrawBatchSize: 10 };
@@ -38,7 +36,6 @@ export function List({ ref, topKey, data, ...props }) {
     <FlashList
       ref={list}
       keyExtractor={byId}
-      drawDistance={DRAW_DISTANCE}
       {...fromTop}
       CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
