@@ -7,6 +7,9 @@ import { sharedPng } from './support/png';
 const ratings = (app) =>
   app.button(/^CR [\d/]+, /).evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(/[ ,]/)[1]));
 
+const tallestScroll = () =>
+  Math.max(...[...document.querySelectorAll('div')].map((view) => view.scrollHeight));
+
 test('check 6: sorted by CR descending, the highest is first and 1/2 is above 1/4', async ({ app }) => {
   const highest = Math.max(...builtMonsters().map(({ cr }) => Number(cr) || 0));
   await app.tab('Library');
@@ -32,6 +35,9 @@ test('details load only when an entry is opened, and a new search starts at the 
   await app.tab('Library');
   await app.tap('Monsters');
   await page.mouse.move(190, 500);
+  // The list holds only a screenful until it starts to scroll.
+  await page.mouse.wheel(0, 100);
+  await expect.poll(() => page.evaluate(tallestScroll)).toBeGreaterThan(10_000);
   await page.mouse.wheel(0, 1e6);
   await expect(app.button(/^Zombie, SRD/)).toBeAttached();
   await app.fill({ 'Search monsters': 'a' });
