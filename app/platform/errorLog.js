@@ -1,4 +1,3 @@
-import { strFromU8, strToU8 } from 'fflate';
 import { describeError } from './describeError';
 
 const PLACE = 'logs';
@@ -16,7 +15,7 @@ async function persist() {
   writing = true;
   for (let written; written !== entries;) {
     written = entries;
-    await files.write(PLACE, NAME, strToU8(written.join('\n\n'))).catch(() => {});
+    await files.write(PLACE, NAME, new TextEncoder().encode(written.join('\n\n'))).catch(() => {});
   }
   writing = false;
 }
@@ -53,7 +52,10 @@ export const errorLog = {
   /** Reads what earlier launches left in `deviceFiles`, and keeps the log there from now on. */
   async keepIn(deviceFiles) {
     // There is no file until the first error.
-    const earlier = await deviceFiles.read(PLACE, NAME).then(strFromU8, () => '');
+    const earlier = await deviceFiles.read(PLACE, NAME).then(
+      (bytes) => new TextDecoder().decode(bytes),
+      () => '',
+    );
     const unwritten = entries.length > 0;
     files = deviceFiles;
     setEntries([...entries, ...earlier.split('\n\n').filter(Boolean)]);
