@@ -6,7 +6,7 @@ import { showDate } from '../../rules/dates';
 import { capitalised, grouped } from '../../rules/text';
 import { prepareHub } from '../../services/campaigns/hub';
 import { HUB_SECTIONS, RECORD_TYPES } from '../../services/kinds';
-import { Badge, Frame, Icon, IconButton, Inline, Tap, Txt } from '../Kit';
+import { Badge, Frame, IconButton, Inline, InlineIcon, Tap, Txt } from '../Kit';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useCampaignActions } from './useCampaignActions';
 
@@ -17,17 +17,13 @@ const captionOf = (type, counts) => (counts[type] === 1 ? capitalised(type) : RE
 const Counts = ({ counts }) => (
   <View style={styles.counts}>
     {HUB_SECTIONS.map(({ type, icon }) => (
-      <View key={type} style={styles.count}>
-        <View style={styles.figure}>
-          <Icon name={icon} size={18} color={counts[type] ? 'gold' : 'muted'} />
-          <Txt kind="name" color={counts[type] ? 'text' : 'muted'}>
-            {grouped(counts[type])}
-          </Txt>
-        </View>
-        <Txt kind="tiny" color="muted">
-          {captionOf(type, counts)}
+      <Txt key={type} kind="tiny" color="muted" style={styles.count}>
+        <Txt kind="name" color={counts[type] ? 'text' : 'muted'}>
+          <InlineIcon name={icon} color={counts[type] ? 'gold' : 'muted'} />
+          {` ${grouped(counts[type])}\n`}
         </Txt>
-      </View>
+        {captionOf(type, counts)}
+      </Txt>
     ))}
   </View>
 );
@@ -91,5 +87,4 @@ const styles = StyleSheet.create({
   menu: { position: 'absolute', top: 2, right: 0 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: 4 },
   count: { flexGrow: 1 },
-  figure: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

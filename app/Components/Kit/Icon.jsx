@@ -4,8 +4,15 @@ import { Text } from 'react-native';
 import { colors } from '../../theme/palette';
 import { styleCache } from '../../theme/styleCache';
 
+const [fontFamily] = Object.keys(MaterialCommunityIcons.font);
+
+const inkOf = styleCache((color) => ({
+  fontFamily,
+  color: colors[color],
+}));
+
 const lookOf = styleCache((size, color) => ({
-  fontFamily: Object.keys(MaterialCommunityIcons.font)[0],
+  fontFamily,
   fontSize: size,
   lineHeight: size,
   width: size,
@@ -14,11 +21,20 @@ const lookOf = styleCache((size, color) => ({
   flexShrink: 0,
 }));
 
+const glyphOf = (name) => String.fromCodePoint(MaterialCommunityIcons.glyphMap[name]);
+
 /** Decoration only: the control around it carries the name. The font is loaded at launch. */
 export const Icon = memo(function Icon({ name, size = 22, color = 'text' }) {
   return (
     <Text aria-hidden allowFontScaling={false} style={lookOf(size, color)}>
-      {String.fromCodePoint(MaterialCommunityIcons.glyphMap[name])}
+      {glyphOf(name)}
     </Text>
   );
 });
+
+/** An icon within a Txt, whose size and line height it takes. */
+export const InlineIcon = ({ name, color = 'text' }) => (
+  <Text aria-hidden style={inkOf(color)}>
+    {glyphOf(name)}
+  </Text>
+);

@@ -7,7 +7,7 @@ export { ErrorBoundary } from './Screens/ErrorBoundary';
 export { Facts } from './Text/Facts';
 export { Field, FieldError, NumberField, SearchField } from './Field';
 export { Frame } from './Frame';
-export { Icon } from './Icon';
+export { Icon, InlineIcon } from './Icon';
 export { Later } from './Later';
 export { Empty, Inline, Notice, SectionHeader, Stack } from './Layout';
 export { List, SHORT_ROWS } from './List';
