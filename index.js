@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
-import App from './App';
-import { startErrorLog } from './app/boot';
+import { boot, startErrorLog, storage } from './app/boot';
+import { launch } from './app/launch';
+import { Root } from './app/Root';
 
 startErrorLog();
-registerRootComponent(App);
+const launching = launch(boot);
+registerRootComponent(() => <Root launching={launching} boot={boot} storage={storage} />);

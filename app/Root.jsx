@@ -1,17 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { BackupProgress } from './Components/Backup/BackupProgress';
 import { ErrorBoundary, OverlayHost } from './Components/Kit';
 import { AppContext } from './hooks/useApp';
-import { loadFirstScreen, Navigation } from './navigation/Navigation';
-import { finishLaunch, prepareLaunch } from './platform/launch';
+import { attempt } from './launch';
+import { Navigation } from './navigation/Navigation';
+import { finishLaunch } from './platform/launch';
 import { onLeave, onReturn } from './platform/lifecycle';
 import { KeyboardProvider } from './platform/ui/keyboard';
 import { prepareLists } from './platform/ui/lists';
 import { RecoveryScreen } from './screens/Settings/RecoveryScreen';
-import { reportError } from './services/errors';
 import { startAutomaticBackup } from './store/automaticBackup';
 import { startBookSweep } from './store/bookSweep';
 import { createDatabaseCorruptionStore } from './store/databaseCorruptionStore';
@@ -20,28 +20,12 @@ import { ScaleContext, scaleFor } from './theme/metrics';
 // Run at launch, so that the system's answer is in before the first animation asks for it.
 import './theme/motion';
 import { colors } from './theme/palette';
-import { fontFiles } from './theme/type';
 
-const attempt = (boot, options) =>
-  boot(options).then(
-    (app) => ({ app }),
-    (error) => {
-      reportError(error, 'opening the data');
-      return { error };
-    },
-  );
-
-async function launch(boot) {
-  const opening = attempt(boot);
-  await prepareLaunch(fontFiles);
-  // The database opens on another thread, so this one gets the first screen ready meanwhile.
-  loadFirstScreen();
-  prepareLists();
-  return opening;
-}
-
+/** While `app` is still opening, this draws only the empty navigators. */
 function RunningApp({ app, setOutcome }) {
   useEffect(() => {
+    if (!app) return undefined;
+    prepareLists();
     const backup = startAutomaticBackup(app);
     const corruption = app.singleton(createDatabaseCorruptionStore);
     const stops = [
@@ -59,20 +43,22 @@ function RunningApp({ app, setOutcome }) {
       <OverlayHost>
         <Navigation />
       </OverlayHost>
-      <BackupProgress />
+      {app ? <BackupProgress /> : null}
     </AppContext>
   );
 }
 
-/** Waits for the fonts and the database, then shows the app, or the way to recover its data from `storage`. */
-export function Root({ boot, storage }) {
-  const [launching] = useState(() => launch(boot));
-  const [outcome, setOutcome] = useState(null);
+/** Once `launching` has the fonts and the database, shows the app, or the way to recover its data from `storage`. */
+export function Root({ launching, boot, storage }) {
+  const [outcome, setOutcome] = useState({});
   const scale = scaleFor(useWindowDimensions());
 
+  // A deferred render pauses often, so the database and the fonts are not kept waiting for this thread.
+  const started = useDeferredValue(true, false);
+
   useEffect(() => {
-    launching.then(setOutcome).then(finishLaunch);
-  }, [launching]);
+    if (started) launching.then(setOutcome).then(finishLaunch);
+  }, [started, launching]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -81,15 +67,16 @@ export function Root({ boot, storage }) {
         <KeyboardProvider>
           <ScaleContext value={scale}>
             <ErrorBoundary>
-              {outcome?.app ? <RunningApp app={outcome.app} setOutcome={setOutcome} /> : null}
-              {outcome?.error ? (
+              {outcome.error ? (
                 <RecoveryScreen
                   error={outcome.error}
                   storage={storage}
                   retry={async () => setOutcome(await attempt(boot))}
                   recover={async (options) => setOutcome({ app: await boot(options) })}
                 />
-              ) : null}
+              ) : (
+                started && <RunningApp app={outcome.app} setOutcome={setOutcome} />
+              )}
             </ErrorBoundary>
           </ScaleContext>
         </KeyboardProvider>

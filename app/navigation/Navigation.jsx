@@ -1,11 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../Components/Kit';
+import { useApp } from '../hooks/useApp';
 import { useRecordStore } from '../hooks/useRecords';
-import { notDrawn } from '../platform/ui/browserStyles';
-import { covered } from '../platform/ui/covered';
+import { tabLayout } from '../platform/ui/tabLayout';
 import { campaignRoutes } from '../screens/Campaigns/routes';
 import { combatRoutes } from '../screens/Combat/routes';
 import { editorRoutes } from '../screens/Editors/routes';
@@ -54,7 +53,14 @@ function ScreenGuard({ navigation, route, children }) {
   );
 }
 
-const guardScreen = (props) => <ScreenGuard {...props} />;
+/** The navigators mount while the database opens, and have nothing to show until it has. */
+const WhenOpen = ({ children }) => (useApp() ? children : null);
+
+const guardScreen = (props) => (
+  <WhenOpen>
+    <ScreenGuard {...props} />
+  </WhenOpen>
+);
 
 function TabStack({ route }) {
   const { home } = TABS.find((tab) => tab.name === route.name);
@@ -72,37 +78,30 @@ function TabStack({ route }) {
   );
 }
 
-/** The tabs that are not showing keep their state, behind the one that is. */
-function TabScene({ children }) {
-  const hidden = !useIsFocused();
-  return (
-    <View collapsable={false} style={[StyleSheet.absoluteFill, hidden && styles.hidden]} {...covered(hidden)}>
-      {children}
-    </View>
-  );
-}
-
-const drawScene = ({ children }) => <TabScene>{children}</TabScene>;
-const drawTabBar = (props) => <TabBar {...props} />;
-
-/** Runs the first screen's modules, which otherwise run when it is first drawn. */
-export const loadFirstScreen = () => ROUTES[TABS[0].home]();
+const drawTabBar = ({ state, navigation, insets }) => (
+  <WhenOpen>
+    <TabBar
+      tabs={TABS}
+      current={state.routes[state.index].name}
+      navigation={navigation}
+      bottom={insets.bottom}
+    />
+  </WhenOpen>
+);
 
 export function Navigation() {
   return (
     <NavigationContainer theme={THEME} documentTitle={NO_TITLE}>
       <Tabs.Navigator
         screenOptions={NO_HEADER}
-        screenLayout={drawScene}
+        screenLayout={tabLayout}
         tabBar={drawTabBar}
         backBehavior="history"
       >
-        {TABS.map(({ name, icon }) => (
-          <Tabs.Screen key={name} name={name} component={TabStack} options={{ icon }} />
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} component={TabStack} />
         ))}
       </Tabs.Navigator>
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { ...notDrawn } });

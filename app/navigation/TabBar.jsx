@@ -7,10 +7,11 @@ import { useKeyboardShown } from '../platform/ui/keyboard';
 import { createTabsHiddenStore } from '../store/overlayStore';
 import { colors } from '../theme/palette';
 
-const Tab = memo(function Tab({ routeKey, name, icon, chosen, navigation }) {
+const Tab = memo(function Tab({ name, icon, chosen, navigation }) {
   function choose() {
+    const { key } = navigation.getState().routes.find((route) => route.name === name);
     // A stack hears this event, and returns to its first screen if its tab is already showing.
-    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     if (!chosen) navigation.navigate(name);
   }
   return (
@@ -24,7 +25,8 @@ const Tab = memo(function Tab({ routeKey, name, icon, chosen, navigation }) {
   );
 });
 
-export function TabBar({ state, descriptors, navigation, insets }) {
+/** It takes the `current` tab's name and not the navigator's state, which changes with every screen that opens. */
+export const TabBar = memo(function TabBar({ tabs, current, navigation, bottom }) {
   const hidden = useStore(useSingleton(createTabsHiddenStore));
   const typing = useKeyboardShown();
 
@@ -32,26 +34,19 @@ export function TabBar({ state, descriptors, navigation, insets }) {
     <View
       style={[
         hidden ? styles.underPad : styles.underTabs,
-        { paddingBottom: insets.bottom },
+        { paddingBottom: bottom },
         typing && styles.hidden,
       ]}
     >
-      <MiniPlayer onOpen={() => navigation.navigate(state.routes[state.index].name, { screen: 'Music' })} />
+      <MiniPlayer onOpen={() => navigation.navigate(current, { screen: 'Music' })} />
       <View role="tablist" style={[styles.bar, hidden && styles.hidden]}>
-        {state.routes.map((route, at) => (
-          <Tab
-            key={route.key}
-            routeKey={route.key}
-            name={route.name}
-            icon={descriptors[route.key].options.icon}
-            chosen={at === state.index}
-            navigation={navigation}
-          />
+        {tabs.map(({ name, icon }) => (
+          <Tab key={name} name={name} icon={icon} chosen={name === current} navigation={navigation} />
         ))}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   underTabs: { backgroundColor: colors.tabBar },

@@ -1,13 +1,12 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { errorLog } from '../../app/platform/errorLog';
-import { Root } from '../../app/Root';
 import { NewerDatabase } from '../../app/data/repository';
 import { DAY } from '../../app/rules/dates';
 import { patch } from '../../app/rules/records/changes';
 import { createSnapshotStore } from '../../app/store/snapshotStore';
 import { appWith, createClock, dataOf, importFile, jsonOf } from '../support/backupApp';
 import { sample, sampleBytes } from '../support/backups';
-import { fill, press, renderApp, settle } from '../support/renderApp';
+import { fill, launchApp, press, renderApp, settle } from '../support/renderApp';
 import { createTestApp } from '../support/testApp';
 
 const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -141,7 +140,7 @@ test('a database that has vanished is not taken for a fresh install', async () =
 test('damage that is found while running leads to recovery', async () => {
   const app = await appWith(sample().data);
   app.records.read = () => Promise.reject(new Error('database disk image is malformed'));
-  render(<Root boot={async () => app} storage={app} />);
+  launchApp(async () => app, app);
   await settle();
   await press('Settings', 'Export backup', 'Recover my data');
   await shows('Your data could not be opened');
@@ -152,7 +151,7 @@ test('recovery refuses a bad file, and starts over only when told to', async () 
   const boot = jest.fn((options) =>
     options?.startOver ? Promise.resolve(app) : Promise.reject(new NewerDatabase()),
   );
-  render(<Root boot={boot} storage={app} />);
+  launchApp(boot, app);
   await shows('Your data is from a newer version');
   expect(errorLog.get()).toEqual([expect.stringContaining('opening the data')]);
   app.files.picked = sampleBytes('random.json');

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppContext } from '../../app/hooks/useApp';
+import { launch } from '../../app/launch';
 import { Root } from '../../app/Root';
 import { webOnlyParts } from './phone/phoneGuards';
 import { createTestApp } from './testApp';
@@ -7,10 +8,14 @@ import { createTestApp } from './testApp';
 /** Lets promises and the writes behind them finish. */
 export const settle = (ms = 0) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 
+/** Starts the app as `index.js` does, without waiting for it. */
+export const launchApp = (boot, storage) =>
+  render(<Root launching={launch(boot)} boot={boot} storage={storage} />);
+
 /** Draws the whole app, as the phone would, over `app` or a fresh one. */
 export async function renderApp(given) {
   const app = given ?? (await createTestApp());
-  render(<Root boot={async () => app} />);
+  launchApp(async () => app);
   await settle();
   return app;
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSingleton, useStore } from '../../../hooks/useApp';
+import { useApp, useStore } from '../../../hooks/useApp';
 import { useBack } from '../../../hooks/useBack';
 import { covered, rememberFocus } from '../../../platform/ui/covered';
 import { AboveKeyboard, useKeyboardShown } from '../../../platform/ui/keyboard';
@@ -17,6 +17,8 @@ import { Tap } from '../Tap';
 import { Txt } from '../Txt';
 import { useHeight } from './useHeight';
 
+const WHILE_OPENING = createOverlayStore();
+
 /**
  * Draws dialogs and sheets over the app. They are plain views, not native modals,
  * so one can follow another, and a share sheet can follow one, on every platform.
@@ -24,7 +26,7 @@ import { useHeight } from './useHeight';
  * It is also the one place that makes room for the keyboard, so every footer stays above it.
  */
 export function OverlayHost({ children }) {
-  const overlays = useStore(useSingleton(createOverlayStore));
+  const overlays = useStore(useApp()?.singleton(createOverlayStore) ?? WHILE_OPENING);
   return (
     <AboveKeyboard style={styles.fill}>
       <View style={styles.fill}>
