@@ -17,21 +17,24 @@ export const describeItem = ({ record, link }) =>
     link.holder && `held by ${link.holder}`,
   );
 
-/** The whole item that a disguised one passes for, from its own book or edition if it can be. */
+/** What an item seems to be: itself, or the whole item that it passes for, from its own book or edition if it can be. */
 export async function guiseOf({ library }, item) {
-  const name = fold(disguiseOf(item).posesAs ?? '');
+  const disguise = disguiseOf(item);
+  if (!disguise) return item;
+  const name = fold(disguise.posesAs ?? '');
   await library.loadList('item');
   const namesakes = library.list('item').filter((row) => row.id !== item.id && fold(row.name) === name);
   const [row] = sortBy(
     namesakes,
     (each) => Number(each.source !== item.source) + Number(each.edition !== item.edition),
   );
-  return row ? library.load('item', row.id) : unidentified(item);
+  if (row) return library.load('item', row.id);
+  return disguise.isSure ? unidentified(item) : item;
 }
 
 /** What players are told that an item is called, which is the name on its card. */
 export async function nameForPlayers(app, item) {
-  const seen = withOpenHeading(disguiseOf(item) ? await guiseOf(app, item) : item);
+  const seen = withOpenHeading(await guiseOf(app, item));
   return (hasCurse(seen) ? withInnocentName(seen) : seen).name;
 }
 

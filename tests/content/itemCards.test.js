@@ -30,6 +30,7 @@ describeFull('item cards', () => {
       'Dust of Sneezing and Choking': 'dust of disappearance',
       'Elixir of Corruption': 'potion of heroism',
       'Potion of Poison': 'potion of healing',
+      'Skrivena Moc, Whispering Blade': '',
       'Somnambulatory Brew': '',
     });
     const names = builtItems().map(({ name }) => fold(name));

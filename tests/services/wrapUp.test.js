@@ -97,7 +97,8 @@ test('a party that overcame nobody is offered no loot', async () => {
 });
 
 test('the note names loot as its card does, while the campaign gets the real thing', async () => {
-  const { app, campaignId } = await fought({ loot: '2 Hungry Sacks\nRing of Clumsiness\nA forged map' });
+  const { app, campaignId } = await fought({ loot: '2 Hungry Sacks\nRing of Clumsiness\nBriar Crown\nA forged map' });
+  await add(app, 'customItems', { name: 'Briar Crown', description: 'It looks like a ring of brambles.' });
   const sack = await add(app, 'customItems', {
     name: 'Hungry Sack',
     description: 'It resembles a bag of holding.',
@@ -106,7 +107,7 @@ test('the note names loot as its card does, while the campaign gets the real thi
   const night = await nightOfCampaign(app, campaignId);
   await wrapUp(app, night, rewardsOf(night));
   expect(app.records.children('notes', campaignId)[0].keyEvents).toMatch(
-    /Loot: 2 Bags of Holding; Ring; A map\.$/,
+    /Loot: 2 Bags of Holding; Ring; Briar Crown; A map\.$/,
   );
   expect(app.records.all('links')).toContainEqual(
     expect.objectContaining({ entityId: sack.id, holder: 'The party ×2' }),

@@ -40,10 +40,10 @@ const usualChoice = (item) => ({ item, curse: false, switched: [] });
 /** Previews an item's card and shares it. Each share starts with the curse off, and with any disguise on. */
 export function ShareItem({ item: real, close }) {
   const app = useApp();
-  const isDisguised = Boolean(disguiseOf(real));
   const [revealed, setRevealed] = useState(false);
-  const loadGuise = useCallback(async (of) => disguiseOf(of) && guiseOf(app, of), [app]);
+  const loadGuise = useCallback((of) => guiseOf(app, of), [app]);
   const { value: guise } = useLoaded(loadGuise, real);
+  const isDisguised = Boolean(disguiseOf(real)) && guise !== real;
   const whole = isDisguised && !revealed ? (guise ?? unidentified(real)) : real;
   const [chosen, setChosen] = useState(usualChoice(null));
   const choice = chosen.item === whole ? chosen : usualChoice(whole);

@@ -22,6 +22,7 @@ const HARMLESS = anyOf(
     /\bcrushing curse\b|\b(?:casts?|spells)\b.{0,400}\bcurse\b/,
     // A curse that it cures or guards against.
     /\bcurse-\w+|\b(?:ends|lifts|breaks|removes|cures|detects?|healed of|immune to|against|afflicted with)\b[^.]{0,30}\bcurses?\b/,
+    /\b(?:against (?:being|becoming)|(?:can['’]?t|cannot) (?:be|become)) cursed\b|\bcurses (?:can['’]?t|cannot|have no) (?:affect|effect)/,
     // Some other thing in its story, or a rumour.
     /(?<=\w )(?<!\bis )a cursed \w+|(?<=\w )(?<!\b(?:the|these|are) )cursed \w+s\b|\b(?:say|belief)\b.{0,80} a cursed \w+/,
   ],
@@ -39,7 +40,7 @@ const UNNAMED = anyOf(
     /(?:^|\b(?:worn|donned|attuned|on),? )(?:it|th(?:e|is) (?!reduction|stopper)\w+) (?:can['’]?t|cannot) be (?:removed|taken off)/,
     /unbeknown|unknown to (?:you|its|the)|without (?:your|their|the \w+['’]s) knowledge/,
     /(?:you|wearer|wielder|bearer|owner|players?) (?:is|are) (?:unaware|not (?:told|aware))/,
-    /\b(?:is|are|it|also) secretly\b|^secretly\b/,
+    /\b(?:is|(?<!while you )are|it|also) secretly\b|^secretly\b/,
     /\b(?:it|this(?: \w+)?) is (?:also )?(?:a trap|booby-trapped|haunted|possessed|jinxed|a mimic)\b/,
     /identify(?: spell)? (?:fails|does not|doesn['’]t|won['’]t|will not)/,
   ],
@@ -84,19 +85,27 @@ const ITEM_NAME =
 const POSES_AS = new RegExp(`${SEEMS} (?:[^.,;]{0,60}? )??(${ITEM_NAME})`, 'iu');
 const IS_NOT_WHAT_IT_SEEMS = new RegExp(
   `${SEEMS}[^\\n]{1,160}?\\b(?:is (?:actually|really)|in (?:truth|fact|reality),? it)\\b|` +
+    '\\bin (?:truth|reality),? it is an? |' +
     "\\b(?:is|it[’']s) (?:actually|really) (?:an? )?(?:poison|mimic|trap|fake)|tastes like[^\\n]{1,80}\\bidentify\\b",
   'i',
 );
 
-/** For an item that passes for something else, `{ posesAs }`, which is that item's name if the text gives one. */
+/** "A ring of thorns" may only say how a thing looks. A potion, or a name in capitals, is another item. */
+const SURELY_AN_ITEM = /^(?:[Pp]otion|[Ee]lixir|[Ss]croll)| of \p{Lu}/u;
+
+/**
+ * For an item that may pass for something else, `{ posesAs, isSure }`. `posesAs` is that item's name, if the text
+ * gives one. Unless it `isSure`, it is a disguise only if there is such an item.
+ */
 export function disguiseIn(description) {
   const text = plain(description);
   const posesAs = POSES_AS.exec(text)?.[1];
-  return posesAs || IS_NOT_WHAT_IT_SEEMS.test(text) ? { posesAs } : undefined;
+  const isSure = IS_NOT_WHAT_IT_SEEMS.test(text) || SURELY_AN_ITEM.test(posesAs ?? '');
+  return posesAs || isSure ? { posesAs, isSure } : undefined;
 }
 
-const CURSED_TAG = /^(?:the |an? )?(?:ac)?cursed,? |\s*[([]cursed?[)\]]|\s*[,:–—-] ?cursed?$/gi;
-const HARM = /curse|vulnerab|berserk|attraction|strangl|murderous|thirsting|hunger|backbit|clumsi/i;
+const CURSED_TAG = /^(?:the |an? )?(?:ac)?cursed,? |\s*[([]cursed?\b[^)\]]*[)\]]|\s*[,:–—-] ?cursed?!*$/gi;
+const HARM = /curse|vulnerab|berserk|attraction|strangl|murderous|thirsting|hunger|backbit|clumsi|weakness|misfortune|folly|betray|treacher/i;
 
 /** A name without the words that tell of a curse: "Ring" for "Cursed Ring", "Armor" for "Armor of Vulnerability". */
 export function innocentName(name) {

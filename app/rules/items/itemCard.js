@@ -27,8 +27,15 @@ const USAGE_LIMIT =
 /** A heading outranks bold italic, and that outranks bold. */
 const rankOf = (line) => (headingLevel(line) ? 10 - headingLevel(line) : /^[*_]*/.exec(line)[0].length);
 
+/** A stat block's traits look like properties of the item. */
+const STAT_BLOCK = /^[*_]*Armou?r Class[*_]* \d/;
+
+/** A deck's card has its suit before its label. */
+const withoutSymbol = (line) => line.replace(/^\p{So}+ /u, '');
+
 /** Whether a line opens a property that is no part of the curse that began with `opening`. */
 function endsCurse(line, opening) {
+  if (STAT_BLOCK.test(opening)) return headingLevel(line) > 0;
   const [label] = LABEL.exec(line) ?? [];
   if (!label || STEP.test(label) || mentionsCurse(line)) return false;
   return rankOf(line) > rankOf(opening) || (rankOf(line) === rankOf(opening) && !HAS_STEPS.test(opening));
@@ -57,7 +64,8 @@ export function cardParts(description) {
       glue = '\n\n';
       continue;
     }
-    if (opening !== null && endsCurse(line, opening)) opening = null;
+    if (opening !== null && STAT_BLOCK.test(line)) opening = line;
+    if (opening !== null && endsCurse(withoutSymbol(line), withoutSymbol(opening))) opening = null;
     const start = opening === null ? curseStart(line) : -1;
     if (start >= 0) opening = line.slice(start);
     const pieces = start < 0 ? [[line, opening !== null]] : cutAtCurse(line, start);
@@ -95,7 +103,7 @@ export const withOpenHeading = (item) => ({
   attunementNote: withoutSecrets(item.attunementNote ?? ''),
 });
 
-/** For an item that passes for something else, `{ posesAs }`. See `disguiseIn`. */
+/** See `disguiseIn`. */
 export function disguiseOf({ description }) {
   return disguiseIn(cardText(cardParts(description), ({ cursed }) => !cursed));
 }

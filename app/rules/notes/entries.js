@@ -1,21 +1,20 @@
 // Reads the NPCs or locations field of a note.
 import { LIMITS } from '../limits';
 import { headingLevel, indentOf, isBlank, withoutMarkup } from '../markdown/lines';
+import { isCapitalised, PARTICLES } from './names/words';
 import { readSecrets } from './secrets';
 import { withoutWikiLinks } from './wikiLinks';
 
 /** A hyphen inside a word, as in "Jean-Luc", is part of the name. */
 const DIVIDER = /[:：—=→]|--|->|\s[-–|~/]|[-–]\s/;
 const BRACKETS = /[([（][^)\]）]*[)\]）]?/g;
-const PARTICLE = /^(?:of|the|a|an|de|du|la|le|van|von|der|al|el|bin|ibn|and|&|in|on|at)$/i;
 const ARTICLE = /^(?:the|a|an|we|they|he|she|it)$/i;
 const VERB =
   /^(?:is|was|are|were|isn['’]t|has|had|have|will|can|who|which|where|that|aka|knows|knew|lies|hides|wants|now|still|secretly|really)$/;
 const LONGEST_LISTED = 3;
 const LONGEST_PLAIN = 6;
 
-/** A script without case counts as capitals. */
-const isCapitalised = (word) => !/^["“‘']?\p{Ll}/u.test(word);
+const isParticle = (word) => PARTICLES.has(word.toLowerCase()) || /^an?$/i.test(word);
 
 /** Brackets blanked out, so that a comma or dash inside them divides nothing. */
 const masked = (text) => text.replace(BRACKETS, (inside) => `(${'x'.repeat(inside.length - 1)}`);
@@ -23,11 +22,11 @@ const masked = (text) => text.replace(BRACKETS, (inside) => `(${'x'.repeat(insid
 /** How many of a phrase's words are the name. The rest is a sentence about it, which players must not be shown. */
 function nameLength(words, field, isDivided) {
   const verb = words.findIndex((word, at) => at > 0 && VERB.test(word));
-  let run = words.findIndex((word) => !isCapitalised(word) && !PARTICLE.test(word));
+  let run = words.findIndex((word) => !isCapitalised(word) && !isParticle(word));
   if (run < 0) return words.length;
   const next = words.slice(run).join(' ');
   const acts = field === 'npcs' && !isDivided && /^\w+(?:ed|ly)\b|^\w+s \w/.test(next);
-  while (run > 0 && PARTICLE.test(words[run - 1])) run -= 1;
+  while (run > 0 && isParticle(words[run - 1])) run -= 1;
   const hasName = run > 1 || (run === 1 && !ARTICLE.test(words[0]));
   if (hasName && acts) return run;
   if (verb > 0 && verb <= LONGEST_PLAIN) return verb === 1 && !hasName && ARTICLE.test(words[0]) ? 0 : verb;
@@ -63,7 +62,7 @@ function readLine(line, field) {
   const isName = ({ text }) => {
     const words = text.replace(BRACKETS, '').trim().split(' ');
     if (allLowerCase && !isCapitalised(head)) return parts.length > 2 && words.length === 1;
-    const isTitle = parts.length === 2 && field === 'npcs' && words.some((word) => PARTICLE.test(word));
+    const isTitle = parts.length === 2 && field === 'npcs' && words.some(isParticle);
     return isCapitalised(words[0]) && !isTitle && words.length <= LONGEST_LISTED + (parts.length > 2 ? 2 : 0);
   };
   const rest = parts.find((part, at) => at > 0 && !isName(part));

@@ -88,6 +88,16 @@ describe('the curse', () => {
     expect(cardText(parts, (_, at) => at === 0 || at === 2)).toBe('Fine.\n\n- Hard\n- Often');
   });
 
+  test('on one card of a deck leaves the next card', () => {
+    const next = '♠ **Rogue.** A friend turns on you.';
+    expect(withoutCurse(`A deck.\n\n♠ **Euryale.** You are cursed.\n\n${next}`)).toBe(`A deck.\n\n${next}`);
+  });
+
+  test('takes the whole of a stat block that follows it', () => {
+    const block = '**Armor Class** 19\n\n***Death Throes.*** The fiend explodes.';
+    expect(withoutCurse(`Fine.\n\n**Curse.** A fiend lives in it.\n\n${block}`)).toBe('Fine.');
+  });
+
   test('takes a later property that speaks of it', () => {
     expect(withoutCurse('Fine.\n\n**Curse.** It bites.\n\n**Escape.** A wish ends the curse.')).toBe('Fine.');
   });
@@ -98,14 +108,18 @@ describe('the curse', () => {
     'It ends a curse. Nice.',
     'Cast Remove Curse. Nice.',
     'Cursed foes flee.',
+    'While you wear it, you can’t be cursed.',
+    'You have advantage on saves against being cursed.',
+    'Curses cannot affect you.',
     'Curse-breakers love it.',
   ])('is not a mere mention: %j', (text) => expect(withoutCurse(text)).toBe(text));
 });
 
 test.each([
-  ['It looks, smells, and tastes like a *potion of healing* or another.', { posesAs: 'potion of healing' }],
-  ['It appears to be a Ring of Feather Falling until you fall.', { posesAs: 'Ring of Feather Falling' }],
-  ['It looks like fine wine, but is actually lamp oil.', { posesAs: undefined }],
+  ['It looks, smells, and tastes like a *potion of healing* or another.', { posesAs: 'potion of healing', isSure: true }],
+  ['It appears to be a Ring of Feather Falling until you fall.', { posesAs: 'Ring of Feather Falling', isSure: true }],
+  ['It looks like fine wine, but is actually lamp oil.', { posesAs: undefined, isSure: true }],
+  ['It looks like a ring of thorns.', { posesAs: 'ring of thorns', isSure: false }],
   ['It appears to be made of golden links.', undefined],
   ['It looks like a ring of the old kings.', undefined],
   ['It glows. Secret: it appears to be a ring of warmth.', undefined],
@@ -116,6 +130,7 @@ test.each([
 test.each([
   ['Cursed Ring of Warmth', 'Ring of Warmth'],
   ['Ring of Warmth (cursed)', 'Ring of Warmth'],
+  ['Ring of Warmth (cursed!)', 'Ring of Warmth'],
   ['Ring of Clumsiness', 'Ring'],
   ['Berserker Axe', 'Axe'],
   ['Curse', 'Ring'],

@@ -28,6 +28,10 @@ test.each([
   ['A cursed emerald, really a phylactery', 'An emerald'],
   ['3 poisoned apples', '3 apples'],
   ['A ring, cursed', 'A ring'],
+  ['A booby-trapped chest', 'A chest'],
+  ['A star-forged blade', 'A star-forged blade'],
+  ['A ring forged in dragonfire', 'A ring forged in dragonfire'],
+  ['The Sword That Was Broken', 'The Sword That Was Broken'],
   ['A comb, bent and rusty', 'A comb, bent and rusty'],
 ])('the note has %j as %j', (text, told) => expect(withoutGiveaway(text)).toBe(told));
 
