@@ -3,6 +3,7 @@ import { whyFailed } from '../rules/backup/failures';
 import { Refusal } from '../rules/refusal';
 import { compress } from '../services/backup/codec';
 import { storeDeviceValue, UNDO } from '../services/backup/deviceValues';
+import { keepExportTime } from '../services/backup/exportTime';
 import { copyToFolder } from '../services/backup/folder';
 import { unbundled } from '../services/backup/pieces';
 import { listInSnapshot, openSnapshot } from '../services/backup/reading';
@@ -62,6 +63,7 @@ export function createSnapshotStore(app) {
   /** Takes an automatic snapshot if one is due, compresses, prunes, and feeds the chosen folder. */
   async function maintain({ leaving = false } = {}) {
     await enqueue(() => takeSnapshotIfDue(app, leaving, unsaved)).then(taken, report);
+    await enqueue(() => keepExportTime(app)).catch(logAs('recording an export'));
     await inBackground(compressFresh);
     await enqueue(async () => {
       await freeRoom(app, lastTaken);

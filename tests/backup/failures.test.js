@@ -1,5 +1,7 @@
 import { newestGoodSnapshot, UnprotectedUpdate } from '../../app/services/backup/recovery';
-import { openSnapshot } from '../../app/services/backup/reading';
+import { exportStatusOf } from '../../app/services/backup/deviceValues';
+import { markExported, prepareExport } from '../../app/services/backup/exporting';
+import { openBackup, openSnapshot } from '../../app/services/backup/reading';
 import { listSnapshots } from '../../app/services/backup/snapshots';
 import { NewerDatabase } from '../../app/data/repository';
 import { MIGRATIONS } from '../../app/data/repository/migrations';
@@ -172,4 +174,27 @@ test('a newer database stays untouched while the newest good snapshot takes over
   await phone.open({ startOver: true, backup: await newestGoodSnapshot(phone.app) });
   expect(await dataOf(await phone.open())).toEqual(old);
   expect(bytes.equals(db.raw.export())).toBe(true);
+});
+
+describe('after a recovery, the last export is', () => {
+  const exportedAt = (app) => exportStatusOf(app.records, app.now()).exportedAt;
+
+  test('one that was made after the snapshot', async () => {
+    const phone = await createPhone();
+    const store = phone.app.singleton(createSnapshotStore);
+    await store.take('manual');
+    const backup = await newestGoodSnapshot(phone.app);
+    const { holds } = await prepareExport(phone.app);
+    await markExported(phone.app, holds);
+    await store.maintain({ leaving: true });
+    expect(backup.data.settings.lastExportAt).not.toBe(holds.exportedAt);
+    expect(exportedAt(await phone.open({ startOver: true, backup }))).toBe(holds.exportedAt);
+  });
+
+  test('the file that it started from', async () => {
+    const phone = await createPhone();
+    const { bytes, holds } = await prepareExport(phone.app);
+    const backup = await openBackup(phone.app, bytes);
+    expect(exportedAt(await phone.open({ startOver: true, backup, isExport: true }))).toBe(holds.exportedAt);
+  });
 });

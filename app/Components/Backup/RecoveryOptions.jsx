@@ -28,7 +28,7 @@ export function RecoveryOptions({ storage, recover, attempt, busy }) {
             tone="primary"
             large
             title={picked ? 'Restore this backup' : 'Restore this snapshot'}
-            {...control(() => recover({ startOver: true, backup }))}
+            {...control(() => recover({ startOver: true, backup, isExport: Boolean(picked) }))}
           />
         </>
       ) : (

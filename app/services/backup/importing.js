@@ -14,6 +14,7 @@ import { logAs } from '../errors';
 import { dataVersion } from './comparing';
 import { COPIED, exportMemory, FOLDER, recallingExport, UNDO } from './deviceValues';
 import { exportedChanges } from './exporting';
+import { lastKnownExport } from './exportTime';
 
 const RECORDS_A_STEP = 250;
 
@@ -137,7 +138,7 @@ export async function applyImport(app, pending, snapshot, onProgress) {
 }
 
 /** Leaves exactly what a backup holds, with no offer to undo. */
-export function restoreWhole(app, { data, drafts }, onProgress) {
+function restoreWhole(app, { data, drafts }, onProgress) {
   const plan = planImport(
     eachList(() => []),
     data,
@@ -146,6 +147,14 @@ export function restoreWhole(app, { data, drafts }, onProgress) {
   return rewrite(app, (tx) => replace(tx, { data: replacement(plan), drafts }, onProgress), {
     source: 'undo',
   });
+}
+
+/** Fills the new database of a recovery from a snapshot, or from a file that `isExport`. */
+export async function recoverFrom(app, backup, isExport) {
+  const { data } = backup;
+  const lastExportAt = await lastKnownExport(app, backup, isExport).catch(logAs('reading the last export'));
+  const settings = { ...data.settings, ...(lastExportAt && { lastExportAt }) };
+  await restoreWhole(app, { ...backup, data: { ...data, settings } });
 }
 
 /** Goes back to the safety snapshot `backup`, and to what was known of its exports. */
