@@ -1,7 +1,9 @@
 import { HOUR } from '../../app/rules/dates';
 import { linkKey } from '../../app/rules/kinds/link';
-import { patch } from '../../app/rules/records/changes';
+import { patch, remove } from '../../app/rules/records/changes';
 import { prepareExport } from '../../app/services/backup/exporting';
+import { listDeleted } from '../../app/services/history/deleted';
+import { restoreDeleted } from '../../app/services/history/restoring';
 import { restoreFields } from '../../app/services/history/versions';
 import { takeBack } from '../../app/services/undo';
 import { appWith, createClock, importFile } from '../support/backupApp';
@@ -44,6 +46,43 @@ test('undoing a swap of names swaps the holders once', async () => {
   expect(holderOn(app)).toBe('Borin ×2, Aria');
   await takeBack(app, undo);
   expect(holderOn(app)).toBe('Aria ×2, Borin');
+});
+
+test('two characters’ things stay apart while they share a name', async () => {
+  const app = await phone();
+  await app.commit(hold('Aria ×2, Borin'));
+  await app.commit(rename(ARIA, 'Borin'));
+  await app.commit(rename(ARIA, 'Aria'));
+  expect(holderOn(app)).toBe('Aria ×2, Borin');
+});
+
+test('a line of holders from History comes back under today’s names', async () => {
+  const app = await phone();
+  await app.commit(rename(ARIA, 'Arya'));
+  await app.commit(rename(ARIA, 'Aryana'));
+  await restoreFields(app, 'links', CLOAK, { holder: 'Aria ×2, the mule' });
+  expect(holderOn(app)).toBe('Aryana ×2, the mule');
+});
+
+test('a former name that another character has taken is theirs', async () => {
+  const app = await phone();
+  await app.commit(rename(ARIA, 'Arya'));
+  await app.commit(rename(BORIN, 'Aria'));
+  await restoreFields(app, 'links', CLOAK, { holder: 'Aria ×2' });
+  expect(holderOn(app)).toBe('Aria ×2');
+});
+
+test.each([
+  ['an item', remove('links', CLOAK)],
+  ['its campaign', remove('campaigns', CLOAK.split('|')[0])],
+])('%s from Recently deleted comes back under today’s names', async (_, deletion) => {
+  const app = await phone();
+  await app.commit(hold('Aria ×2, Borin'));
+  await app.commit(deletion);
+  await app.commit(rename(ARIA, 'Arya'));
+  const [{ id }] = await listDeleted(app);
+  await restoreDeleted(app, id);
+  expect(holderOn(app)).toBe('Arya ×2, Borin');
 });
 
 describe.each([

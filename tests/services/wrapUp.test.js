@@ -97,7 +97,9 @@ test('a party that overcame nobody is offered no loot', async () => {
 });
 
 test('the note names loot as its card does, while the campaign gets the real thing', async () => {
-  const { app, campaignId } = await fought({ loot: '2 Hungry Sacks\nRing of Clumsiness\nBriar Crown\nA forged map' });
+  const { app, campaignId } = await fought({
+    loot: '2 Hungry Sacks\nRing of Clumsiness\nBriar Crown\nA forged map',
+  });
   await add(app, 'customItems', { name: 'Briar Crown', description: 'It looks like a ring of brambles.' });
   const sack = await add(app, 'customItems', {
     name: 'Hungry Sack',

@@ -99,7 +99,8 @@ export async function planWrites(changes, { read, list, now, phone }) {
     const stored = await Promise.all(written.map(({ id }) => read('characters', id)));
     const renames = renamesBetween(stored.filter(Boolean), written);
     if (renames.length === 0) return;
-    for (const link of relabelledLinks(await currentList('links'), () => renames)) {
+    const [links, characters] = [await currentList('links'), await currentList('characters')];
+    for (const link of relabelledLinks({ links, characters }, () => renames)) {
       const key = keyOf('links', link);
       const old = await current('links', key);
       if (old.holder === (await read('links', key))?.holder) await mergeRecord('links', key, link, old);

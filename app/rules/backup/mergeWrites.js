@@ -50,13 +50,14 @@ function withHoldersRenamed({ rows }, lists, editor) {
   const side = (name, which) =>
     [...rows.values()].flatMap((row) => (row.collection === name && row[which]?.record) || []);
   const merged = (name) => [...keyed(name, [...side(name, 'mine'), ...lists[name]]).values()];
+  const [links, characters] = [merged('links'), merged('characters')];
   const [mine, theirs] = ['mine', 'theirs'].map((which) =>
-    renamesBetween(side('characters', which), merged('characters')),
+    renamesBetween(side('characters', which), characters),
   );
   // A line of holders uses the names of the side that it comes from.
   const isMine = (link) =>
     link.holder === rows.get(recordId('links', keyOf('links', link))).mine?.record.holder;
-  const relabelled = relabelledLinks(merged('links'), (link) => (isMine(link) ? mine : theirs));
+  const relabelled = relabelledLinks({ links, characters }, (link) => (isMine(link) ? mine : theirs));
   const stamped = relabelled.map((link) => ({ ...link, ...stampEdit(link, ['holder'], editor) }));
   return [...keyed('links', [...lists.links, ...stamped]).values()];
 }

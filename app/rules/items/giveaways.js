@@ -105,7 +105,8 @@ export function disguiseIn(description) {
 }
 
 const CURSED_TAG = /^(?:the |an? )?(?:ac)?cursed,? |\s*[([]cursed?\b[^)\]]*[)\]]|\s*[,:–—-] ?cursed?!*$/gi;
-const HARM = /curse|vulnerab|berserk|attraction|strangl|murderous|thirsting|hunger|backbit|clumsi|weakness|misfortune|folly|betray|treacher/i;
+const HARM =
+  /curse|vulnerab|berserk|attraction|strangl|murderous|thirsting|hunger|backbit|clumsi|weakness|misfortune|folly|betray|treacher/i;
 
 /** A name without the words that tell of a curse: "Ring" for "Cursed Ring", "Armor" for "Armor of Vulnerability". */
 export function innocentName(name) {

@@ -38,7 +38,7 @@ export const withGiven = (text, shares) =>
   shares.reduce((line, { name, qty }) => withHeld(line, name, heldBy(line, name) + qty), text);
 
 /** The line with each holder of `renames`, which are `{ from, to }`, under their new name. */
-export function withRenamed(text, renames) {
+function withRenamed(text, renames) {
   const holders = holdersIn(text);
   const renameOf = (holder) => renames.find(({ from }) => isHolder(from)(holder));
   if (!holders.some(renameOf)) return text;
@@ -48,16 +48,34 @@ export function withRenamed(text, renames) {
   );
 }
 
+/** Those of `characters` whose parties the campaign links. */
+function castOf(campaignId, { links, characters }) {
+  const parties = links.filter(
+    (link) => link.campaignId === campaignId && link.entityType === partyKind.type,
+  );
+  return characters.filter(({ partyId }) => parties.some(({ entityId }) => entityId === partyId));
+}
+
+/** A name that another character goes by is left alone, since two people's things could not be parted again. */
+function unambiguous(renames, cast) {
+  const inCast = renames.filter(({ id }) => cast.some((character) => character.id === id));
+  const others = cast.filter((character) => !inCast.some(({ id }) => id === character.id));
+  const isTaken = (name) => others.some((other) => isHolder(name)({ name: asHolder(other.name) }));
+  return inCast.filter(({ from, to }) => !isTaken(from) && !isTaken(to));
+}
+
 /**
- * Those of `links` whose holders change when characters are renamed, with their new `holder`. `renamesFor(link)` gives
- * `{ partyId, from, to }`, and one counts in the campaigns that link that party.
+ * Those of `links` whose holders change when characters are renamed, with their new `holder`. `characters` have their
+ * new names. `renamesFor(link)` gives `{ id, from, to }`, which counts in the campaigns that link that character's party.
  */
-export function relabelledLinks(links, renamesFor) {
-  const parties = links.filter(({ entityType }) => entityType === partyKind.type);
-  const playsIn = (campaignId) => (rename) =>
-    parties.some((link) => link.campaignId === campaignId && link.entityId === rename.partyId);
+export function relabelledLinks({ links, characters }, renamesFor) {
   return links.flatMap((link) => {
-    const holder = link.holder && withRenamed(link.holder, renamesFor(link).filter(playsIn(link.campaignId)));
+    const renames = link.holder ? renamesFor(link) : [];
+    if (renames.length === 0) return [];
+    const holder = withRenamed(
+      link.holder,
+      unambiguous(renames, castOf(link.campaignId, { links, characters })),
+    );
     return holder === link.holder ? [] : { ...link, holder };
   });
 }
@@ -66,6 +84,15 @@ export function relabelledLinks(links, renamesFor) {
 export function renamesBetween(before, after) {
   const names = new Map(before.map(({ id, name }) => [id, name]));
   return after
-    .map(({ id, partyId, name }) => ({ partyId, from: names.get(id) ?? name, to: name }))
+    .map(({ id, name }) => ({ id, from: names.get(id) ?? name, to: name }))
     .filter(({ from, to }) => from !== to);
+}
+
+/** A link's holders under today's names. `formerNames` are `{ id, name }`, and one that is in use again is left alone. */
+export function presentHolder(link, { links, characters, formerNames }) {
+  const cast = castOf(link.campaignId, { links, characters });
+  const renames = formerNames
+    .flatMap((former) => renamesBetween([former], cast))
+    .filter((rename) => unambiguous([rename], cast).length > 0);
+  return withRenamed(link.holder, renames);
 }

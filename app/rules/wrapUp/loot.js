@@ -67,7 +67,8 @@ export function readLoot(text, findItem) {
 /** In lower case only: "The Sword That Was Broken" is a name. */
 const RUNS_ON = /,?\s+(?:that|which|who|but|secretly|actually|really|is|are|was|cursed (?:by|to|with))\b.*$/;
 /** "Star-forged" and "forged in dragonfire" say how it was made. */
-const TELLING = /\b(?:(an?) )?(?:\w+-cursed|booby-trapped|(?<!-)(?:cursed|trapped|poisoned|fake|forged(?! (?:in|by|from|of)\b)|counterfeit))\b,?\s*(?=(\w?))/gi;
+const TELLING =
+  /\b(?:(an?) )?(?:\w+-cursed|booby-trapped|(?<!-)(?:cursed|trapped|poisoned|fake|forged(?! (?:in|by|from|of)\b)|counterfeit))\b,?\s*(?=(\w?))/gi;
 
 /** A thing's words without what only the game master knows: "A map" for "A forged map that leads to a trap". */
 export function withoutGiveaway(text) {

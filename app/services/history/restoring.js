@@ -7,6 +7,7 @@ import { COLLECTIONS, keyOf, parentOf } from '../../rules/kinds';
 import { discard, patch, put } from '../../rules/records/changes';
 import { isNewDraft } from '../../rules/records/drafts';
 import { Refusal } from '../../rules/refusal';
+import { withPresentHolders } from './holders';
 
 /** A deletion, after those of the deleted records that it cannot exist without, such as a note's campaign. */
 async function withOwners(tx, deletion) {
@@ -52,6 +53,14 @@ async function makingRoom(tx, { collection, record }) {
 const asRestored = ({ newId }, { collection, record }) =>
   put(collection, collection === 'drafts' && isNewDraft(record) ? { ...record, recordId: newId() } : record);
 
+/** The changes that give these rows' holders the names that they have now. */
+async function renamingHolders(tx, rows) {
+  const links = rows.filter(({ collection }) => collection === 'links').map(({ record }) => record);
+  return (await withPresentHolders(tx, links))
+    .filter(({ holder }, at) => holder !== links[at].holder)
+    .map((link) => patch('links', keyOf('links', link), { holder: link.holder }));
+}
+
 async function plan(app, tx, id) {
   const [asked] = await readDeletions(tx, [id]);
   if (!asked) throw new Refusal('That is no longer in Recently deleted.');
@@ -72,6 +81,7 @@ async function plan(app, tx, id) {
   return [
     ...(await makingRoom(tx, asked.rows[0])),
     ...[...returning.values()].map((row) => asRestored(app, row)),
+    ...(await renamingHolders(tx, [...returning.values()])),
     ...waiting.map(({ collection, key, left }) => patch(collection, key, left)),
     ...(await placeChanges(tx, places, new Map([...cut].map(([key, { record }]) => [key, record])))),
   ];

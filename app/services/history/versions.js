@@ -7,6 +7,7 @@ import { childKindsOf, COLLECTIONS, keyOf } from '../../rules/kinds';
 import { patch } from '../../rules/records/changes';
 import { fieldLabel } from '../../rules/records/labels';
 import { Refusal } from '../../rules/refusal';
+import { withPresentHolders } from './holders';
 import { namesIn, titleOf } from './names';
 
 /** A record and the rows that share its History, such as a party's characters, as `{ collection, record }`. */
@@ -88,8 +89,11 @@ export async function restoreFields({ records }, collection, key, values) {
   await records.flush();
   return records.commit(
     async (tx) => {
-      if (await tx.get(collection, key)) return [patch(collection, key, values)];
-      throw new Refusal(`That ${COLLECTIONS[collection].noun} has been deleted.`);
+      const record = await tx.get(collection, key);
+      if (!record) throw new Refusal(`That ${COLLECTIONS[collection].noun} has been deleted.`);
+      if (!values.holder) return [patch(collection, key, values)];
+      const [{ holder }] = await withPresentHolders(tx, [{ ...record, ...values }]);
+      return [patch(collection, key, { ...values, holder })];
     },
     { source: 'restore' },
   );

@@ -116,8 +116,14 @@ describe('the curse', () => {
 });
 
 test.each([
-  ['It looks, smells, and tastes like a *potion of healing* or another.', { posesAs: 'potion of healing', isSure: true }],
-  ['It appears to be a Ring of Feather Falling until you fall.', { posesAs: 'Ring of Feather Falling', isSure: true }],
+  [
+    'It looks, smells, and tastes like a *potion of healing* or another.',
+    { posesAs: 'potion of healing', isSure: true },
+  ],
+  [
+    'It appears to be a Ring of Feather Falling until you fall.',
+    { posesAs: 'Ring of Feather Falling', isSure: true },
+  ],
   ['It looks like fine wine, but is actually lamp oil.', { posesAs: undefined, isSure: true }],
   ['It looks like a ring of thorns.', { posesAs: 'ring of thorns', isSure: false }],
   ['It appears to be made of golden links.', undefined],

@@ -1,7 +1,16 @@
 // How much of a listed name players are shown. A line may run on into a remark with nothing to mark the place, so a
 // word is kept only if there is reason to think that it belongs to the name.
 import { fold } from '../../text';
-import { ARTICLES, DECEITS, GIVEAWAYS, isCapitalised, PARTICLES, PEOPLES, PLAIN_NOUNS, TITLES } from './words';
+import {
+  ARTICLES,
+  DECEITS,
+  GIVEAWAYS,
+  isCapitalised,
+  PARTICLES,
+  PEOPLES,
+  PLAIN_NOUNS,
+  TITLES,
+} from './words';
 
 const ENGLISH_ARTICLE = /^(?:the|an?)$/i;
 /** Opens a remark. */
@@ -20,7 +29,9 @@ const isAmong = (words, word) => words.has(keyOf(word)) || words.has(keyOf(word)
 
 /** Whether a name cannot end on this word: "The", "Old", "Hooded", "Hob's". */
 const needsMore = (word) =>
-  isPossessive(word) || ADJECTIVE.test(keyOf(word)) || [ARTICLES, TITLES, PEOPLES].some((set) => set.has(keyOf(word)));
+  isPossessive(word) ||
+  ADJECTIVE.test(keyOf(word)) ||
+  [ARTICLES, TITLES, PEOPLES].some((set) => set.has(keyOf(word)));
 
 /** In capitals, such a word is part of a place's name: "Temple of Elemental Evil". */
 const givesAway = (word, field) => isAmong(GIVEAWAYS, word) && (field === 'npcs' || !isCapitalised(word));
@@ -39,13 +50,19 @@ const isProperName = (words, field) =>
 /** "wave echo cave": plain words that end on a kind of place. */
 const isPlainPlace = (words) =>
   isAmong(PLAIN_NOUNS, words.at(-1)) &&
-  !words.slice(1).some((word) => CONNECTIVE.test(word) || isPossessive(word) || /[^s]s$|ed$/.test(word) || isAmong(GIVEAWAYS, word));
+  !words
+    .slice(1)
+    .some(
+      (word) =>
+        CONNECTIVE.test(word) || isPossessive(word) || /[^s]s$|ed$/.test(word) || isAmong(GIVEAWAYS, word),
+    );
 
 /** How many words, from `at`, carry the name on. */
 function stepAt(words, at, { field, isDivided }) {
   const [before, word] = [words[at - 1], words[at]];
   const isUnfinished = words.slice(0, at).every(needsMore) || isPossessive(before);
-  if (givesAway(word, field)) return ENGLISH_ARTICLE.test(before) || (isUnfinished && isCapitalised(word)) ? 1 : 0;
+  if (givesAway(word, field))
+    return ENGLISH_ARTICLE.test(before) || (isUnfinished && isCapitalised(word)) ? 1 : 0;
   // A person's epithet can be the secret, whatever its case.
   if (field === 'npcs' && ENGLISH_ARTICLE.test(word)) return 0;
   if (isCapitalised(word)) return isShouted(word) && !isShouted(before) ? 0 : 1;
@@ -65,7 +82,8 @@ function stepAt(words, at, { field, isDivided }) {
 /** "Ysolde" for "The traitor Ysolde". */
 function withoutOpeningDeceit(words) {
   const at = ENGLISH_ARTICLE.test(words[0]) ? 1 : 0;
-  const isRemark = at < words.length - 1 && isAmong(DECEITS, words[at]) && (at === 0 || !isCapitalised(words[at]));
+  const isRemark =
+    at < words.length - 1 && isAmong(DECEITS, words[at]) && (at === 0 || !isCapitalised(words[at]));
   return isRemark ? withoutOpeningDeceit(words.slice(at + 1)) : words;
 }
 
@@ -74,7 +92,8 @@ export function sharedName({ name, isDivided }, field) {
   const typed = name.split(' ');
   const words = field === 'npcs' ? withoutOpeningDeceit(typed) : typed;
   if (words.length === 1) return isAmong(GIVEAWAYS, words[0]) && !isDivided ? '' : words[0];
-  if ((isDivided && isProperName(words, field)) || (field === 'locations' && isPlainPlace(words))) return words.join(' ');
+  if ((isDivided && isProperName(words, field)) || (field === 'locations' && isPlainPlace(words)))
+    return words.join(' ');
   let length = 1;
   for (let step = 1; step > 0 && length < words.length; length += step) {
     step = stepAt(words, length, { field, isDivided });

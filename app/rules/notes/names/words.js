@@ -47,7 +47,9 @@ export const PARTICLES = setOf(
 export const ARTICLES = setOf('the a an le la les el los las il der die das zum zur');
 
 /** Before a name, these tell a secret about it: "Fake priest". */
-export const DECEITS = setOf('spy traitor lying evil impostor imposter disguised possessed charmed cursed fake secretly');
+export const DECEITS = setOf(
+  'spy traitor lying evil impostor imposter disguised possessed charmed cursed fake secretly',
+);
 
 /** After a name, these tell a secret about it, in any case. */
 export const GIVEAWAYS = new Set([
