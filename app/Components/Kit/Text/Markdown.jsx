@@ -1,64 +1,11 @@
-import { useContext } from 'react';
-import { useWindowDimensions } from 'react-native';
-import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 import { isPlainLine } from '../../../rules/markdown/lines';
-import { COLUMN, GAP, GUTTER, SMALLEST_TEXT, ScaleContext } from '../../../theme/metrics';
-import { colors } from '../../../theme/palette';
-import { fonts, type } from '../../../theme/type';
-import { lazy } from '../../../rules/weakMemo';
 import { Txt } from '../Txt';
 import { LinkedText, MarkdownLinks, markLinks } from './markdownLinks';
-import { forHeadings, rulesFor } from './markdownRules';
-
-/** With these rules off, HTML, links and images stay as they were typed, and an indented line is not code. */
-const parser = lazy(() =>
-  MarkdownIt({ html: false, linkify: false }).disable(['link', 'image', 'autolink', 'reference', 'code']),
-);
-
-/** Bold and italic are a typeface and a colour: Android drops a bundled font that is asked for a style. */
-function lookAt(scale) {
-  const sized = ({ fontFamily, fontSize, lineHeight }, color = colors.text) => ({
-    color,
-    fontFamily,
-    fontSize: Math.max(SMALLEST_TEXT, Math.round(fontSize * scale)),
-    lineHeight: Math.round(lineHeight * scale),
-  });
-  const code = { ...sized(type.small), backgroundColor: colors.well, borderWidth: 0, padding: 0 };
-  return {
-    ...forHeadings(sized(type.name, colors.gold)),
-    body: { ...sized(type.body), gap: GAP },
-    paragraph: { marginTop: 0, marginBottom: 0, flexDirection: 'column', flexWrap: 'nowrap' },
-    strong: { fontFamily: fonts.strong, fontWeight: 'normal' },
-    em: { color: colors.gold, fontStyle: 'normal' },
-    hr: { backgroundColor: colors.line },
-    blockquote: { backgroundColor: colors.well, borderColor: colors.line, marginLeft: 0, padding: GAP },
-    code_inline: code,
-    fence: code,
-    table: { backgroundColor: colors.well, borderColor: colors.line, borderRadius: GAP, overflow: 'hidden' },
-    th: { ...sized(type.small, colors.gold), fontFamily: fonts.strong, padding: 0 },
-    td: sized(type.small),
-  };
-}
+import { ParsedMarkdown } from './ParsedMarkdown';
 
 const NONE = [];
 const GROWING = { maxFontSizeMultiplier: 1.6 };
 const FIXED = { allowFontScaling: false, maxFontSizeMultiplier: 1 };
-/** A screen's gutters and a frame's padding. */
-const USUAL_EDGES = 4 * GUTTER + 2;
-
-function Formatted({ source, words, room, growth }) {
-  const look = lookAt(useContext(ScaleContext));
-  const { width, fontScale } = useWindowDimensions();
-  const space = {
-    room: room ?? Math.min(width, COLUMN) - USUAL_EDGES,
-    fontSize: look.td.fontSize * Math.min(fontScale, growth.maxFontSizeMultiplier),
-  };
-  return (
-    <MarkdownDisplay markdownit={parser()} rules={rulesFor(growth, space, words)} style={look}>
-      {source}
-    </MarkdownDisplay>
-  );
-}
 
 /**
  * `links` are the app's own, as `{ start, end, label, onPress }` in order, by their place in the source. One with a
@@ -76,7 +23,7 @@ export function Markdown({ links = NONE, words = NONE, room, fixedSize, children
           <LinkedText text={source} words={words} />
         </Txt>
       ) : (
-        <Formatted source={source} words={words} room={room} growth={growth} />
+        <ParsedMarkdown source={source} words={words} room={room} growth={growth} />
       )}
     </MarkdownLinks>
   );
