@@ -51,13 +51,15 @@ export function withoutParagraph(text, paragraph) {
   return after ? withParagraph(before, after) : before;
 }
 
+/** Whether a line is `from` with the user's words round it. One that goes on with "Defeated:" is another fight's. */
+const isAddedTo = (line, from) => line.includes(from) && !/^ \p{Lu}\p{Ll}+: /u.test(line.split(from)[1]);
+
 /** Adds a paragraph. Its lines that revise one in the text, as `{ from, to }`, go where that stood. */
 export function withRevised(text, addition, revised) {
   const [lines, rest] = [text.split('\n'), addition.split('\n')];
   for (const { from, to } of revised) {
-    // One fight's line can be the start of another's, so a whole line comes first.
     const whole = lines.lastIndexOf(from);
-    const at = whole >= 0 ? whole : lines.findLastIndex((line) => line.includes(from));
+    const at = whole >= 0 ? whole : lines.findLastIndex((line) => isAddedTo(line, from));
     if (at < 0) continue;
     lines[at] = lines[at].replace(from, () => to);
     if (rest.includes(to)) rest.splice(rest.indexOf(to), 1);
