@@ -83,6 +83,25 @@ test('a list scrolled down and back fills the screen, and a tap opens the row un
   await expect(page.getByTestId('stat-block').getByText(rows[3].name, { exact: true })).toBeVisible();
 });
 
+test('rows whose height a keystroke changes are moved before the next frame', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 844 });
+  await app.tab('Library');
+  await app.tap('Monsters');
+  await page.evaluate(() => {
+    window.frameRows = [];
+    const boxes = () =>
+      [...document.querySelectorAll('[aria-label^="CR "]')]
+        .map((row) => row.getBoundingClientRect().toJSON())
+        .sort((one, other) => one.top - other.top);
+    addEventListener('input', () => requestAnimationFrame(() => window.frameRows.push(boxes())));
+  });
+  await app.field('Search monsters').pressSequentially('ancient dr', { delay: 100 });
+  const frames = await page.evaluate(() => window.frameRows);
+  expect(new Set(frames.flat().map(({ height }) => height)).size).toBeGreaterThan(1);
+  const gaps = frames.flatMap((rows) => rows.slice(1).map(({ top }, at) => Math.abs(top - rows[at].bottom)));
+  expect(Math.max(...gaps)).toBeLessThanOrEqual(1);
+});
+
 test('check 9: Share card gives a PNG of the whole card, without its curse', async ({ app, page }) => {
   await app.tab('Library');
   await app.tap('Magic items');

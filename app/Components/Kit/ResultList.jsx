@@ -14,10 +14,22 @@ const [HEADING, ROW] = ['h', 'r'];
 /** A letter for each line. As a string, it is the same context value until a well starts or ends somewhere else. */
 const Shape = createContext('');
 const Contents = createContext(null);
+const CellRef = createContext(null);
 
 function Place({ index }) {
-  const { lines, drawLine } = useContext(Contents);
-  return <ItemStyle value={styles.item}>{lines[index] && drawLine(lines[index])}</ItemStyle>;
+  const contents = useContext(Contents);
+  const cell = useContext(CellRef);
+  const { getRef, layout } = useFlashListContext();
+  // New words may change the row's height. FlashList must then move the rows below before they are painted.
+  const measured = useRef(contents);
+  useLayoutEffect(() => {
+    if (measured.current === contents) return;
+    measured.current = contents;
+    const isSameHeight = Math.abs(cell.current?.offsetHeight - getRef()?.getLayout(index)?.height) <= 1;
+    if (!isSameHeight) layout();
+  }, [contents, cell, index, getRef, layout]);
+  const line = contents.lines[index];
+  return <ItemStyle value={styles.item}>{line && contents.drawLine(line)}</ItemStyle>;
 }
 
 const drawPlace = ({ item }) => <Place index={item} />;
@@ -29,20 +41,10 @@ function PlaceCell({ style, children, ...cell }) {
   const look = isRow ? [wellSlice(isFirst, isLast), styles.row] : cell.index > 0 && styles.heading;
   return (
     <Cell {...cell} style={[style, look]}>
-      {children}
+      <CellRef value={cell.ref}>{children}</CellRef>
       {isRow && !isLast ? <View style={styles.line} /> : null}
     </Cell>
   );
-}
-
-/** New words may change a row's height, so this has FlashList measure the rows before they are painted. */
-function Remeasure() {
-  const contents = useContext(Contents);
-  const { layout } = useFlashListContext();
-  useLayoutEffect(() => {
-    layout();
-  }, [contents, layout]);
-  return null;
 }
 
 /**
@@ -65,7 +67,6 @@ export function ResultList({ lines: all, drawLine, topKey, ...props }) {
           renderItem={drawPlace}
           CellRendererComponent={PlaceCell}
           ItemSeparatorComponent={null}
-          ListFooterComponent={Remeasure}
           overrideProps={SHORT_ROWS}
           keyboardDismissMode="on-drag"
           {...fromTop}
