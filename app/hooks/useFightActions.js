@@ -19,7 +19,7 @@ import { endedBefore } from './useFight';
 /** Each combatant's latest hit or healing, as `{ text, heals, number }`, for the number that floats from its row. */
 export const createHitsStore = () => createStore({});
 
-function createFightActions(app) {
+export function createFightActions(app) {
   const store = app.singleton(createFightStore);
   const hits = app.singleton(createHitsStore);
   const toasts = app.singleton(createToastStore);

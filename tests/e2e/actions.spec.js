@@ -118,7 +118,9 @@ test('one attack’s advantage is set with its d20, and the action’s chips are
 test('a troll at 0 HP gets its turn to regenerate, until it is burned', async ({ app }) => {
   await fightWith(app, { troll: 1 }, 'Troll');
   await app.tap('Next', f.hpOf('Troll'), ...f.keys(99), 'Damage');
-  await expect(app.text('may regenerate')).toBeVisible();
+  await expect(app.text('Every enemy is down.')).toBeVisible();
+  await app.tap('Not dead yet');
+  await expect(app.button('Troll, may regenerate')).toBeVisible();
   await app.restart();
   await app.tab('Combat');
   await app.tap('Next', 'Next', 'Next', 'Next', /^Regeneration/, 'Apply');

@@ -33,7 +33,8 @@ export function readEffectRules(steps, sentences) {
     if (ENDS_WHEN_HURT.test(plain) && !/\brepeats?\b|\banother \w+ save/.test(plain))
       readWaking(plain, effects);
     if (NO_HEALING.test(plain)) add(only, { stopsHealing: true });
-    if (ENDS_ON_ATTACK.test(plain) && only.name === 'Invisible') add(only, { endsOnAttack: true });
+    if (ENDS_ON_ATTACK.test(plain) && only.name === 'Invisible')
+      add(only, { endsOnAttack: true, ...(/\bcasts? a spell\b/.test(plain) && { endsOnSpell: true }) });
     const change = AC_CHANGE.exec(plain)?.[1];
     if (change) add(only, { acChange: Number(change.replace('−', '-')) });
     const base = BASE_AC.exec(plain)?.[1];

@@ -29,6 +29,7 @@ import {
 } from './logWords';
 import { activeRow, holds, leaveMob, rowName, rowOf, rowsOf, shareRolls, splitMob, standingIn } from './mobs';
 import { keepTurns } from './order/playOrder';
+import { awaitRegeneration } from './regeneration';
 import { editCombatant, refill, removeCombatant, removeMob } from './roster';
 import { nextTurn, previousTurn, startTurn } from './turns';
 import { addWithWaves, bringInWaves, nameOfWaves, namesOfWaves, skipWaves } from './waves';
@@ -106,6 +107,7 @@ const COMMANDS = {
     setDefeated,
     ({ defeated }, { who }) => `${who} ${defeated ? 'is defeated' : 'is back in the fight'}`,
   ],
+  awaitRegeneration: [awaitRegeneration, (_, { who }) => `${who} may regenerate`],
   makeDeathSave: [deathSave, describeDeathSave],
   stabilise: [stabilise, (_, { who }) => `${who} is stable`],
   addCondition: [addCondition, ({ condition }, { who }) => `${condition} added to ${who}`],

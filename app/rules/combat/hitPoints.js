@@ -86,7 +86,7 @@ export function damage(fight, { targets, parts, met, critical }) {
       Object.assign(hurt, withEffects(hurt, effectsAfterDamage(hurt)));
     Object.assign(hurt, askSavesOnDamage(hurt), withWounds(fight, combatant, parts));
     if (isDown(combatant)) Object.assign(hurt, failDeathSaves(combatant, critical ? 2 : 1));
-    if (hp === 0 && !isCharacter(combatant)) hurt.defeated ||= !outlastsZeroHp(fight, hurt);
+    if (hp === 0 && !isCharacter(combatant)) hurt.defeated ||= !outlastsZeroHp(fight, hurt, parts);
     if (has(combatant, CONCENTRATING)) {
       const dc = concentrationDc(total, edition);
       hurt.concentrationDcs = [...combatant.concentrationDcs, dc].slice(-DCS_KEPT);

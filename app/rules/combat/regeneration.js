@@ -1,5 +1,5 @@
 // A monster's `wounds` are the types of damage that it took, each with the round of the turn that they bear on.
-import { isCharacter } from './fight';
+import { changeEach, isCharacter } from './fight';
 import { isStillToAct } from './order/playOrder';
 
 const roundOfNextTurn = (fight, { id }) => fight.encounter.round + (isStillToAct(fight, id) ? 0 : 1);
@@ -21,8 +21,20 @@ export function stoppingWounds({ wounds }, { stoppedBy, needsAll }, round) {
   return needsAll && taken.length < stoppedBy.length ? [] : taken;
 }
 
-/** Whether a monster at 0 HP lives until its next turn, as a troll does unless it was burned. */
-export const outlastsZeroHp = (fight, monster) =>
+/** Whether no wound that is known will stop this regeneration on the monster's next turn. */
+export const mayRegenerate = (fight, monster, regeneration) =>
   fight.encounter.status === 'active' &&
+  stoppingWounds(monster, regeneration, roundOfNextTurn(fight, monster)).length === 0;
+
+/**
+ * Whether a monster that these `parts` left at 0 HP lives until its next turn, as a troll does unless it was burned.
+ * Damage with no type may have been fire, and defeats it like any other monster.
+ */
+export const outlastsZeroHp = (fight, monster, parts) =>
   Boolean(monster.regeneratesAtZero) &&
-  stoppingWounds(monster, monster.regeneratesAtZero, roundOfNextTurn(fight, monster)).length === 0;
+  parts.every(({ type, amount }) => type || !amount) &&
+  mayRegenerate(fight, monster, monster.regeneratesAtZero);
+
+/** Gives monsters that were defeated at 0 HP their turn back, to regenerate on. */
+export const awaitRegeneration = (fight, { ids }) =>
+  changeEach(fight, ({ hp, defeated }) => hp === 0 && defeated && { defeated: false }, ids);

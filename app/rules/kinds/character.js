@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { conditionName } from '../combat/effects/schema';
+import { conditionName, effectRules } from '../combat/effects/schema';
 import { LIMITS } from '../limits';
 import * as f from '../records/fields';
 import { listReference } from '../records/references';
@@ -19,7 +19,7 @@ export const characterState = {
   /** See `rules/combat/effects/lasting.js`. */
   lasting: f.listOf(
     'Lasting conditions',
-    f.record({ name: conditionName, untilRest: f.flag('Until a rest') }),
+    f.record({ name: conditionName, untilRest: f.flag('Until a rest'), rules: v.optional(effectRules) }),
   ),
   /** Three is stable. */
   successes: upTo('Death save successes', 3),

@@ -1,5 +1,6 @@
 // What conditions do to a d20. Each rule gives `{ advantage, disadvantage }` as lists of reasons.
 import { INCAPACITATING, exhaustionOf, has } from '../combat/conditions';
+import { endingsBy } from '../combat/effects/rules';
 import { isKnockedOut } from '../combat/hitPoints';
 import { rollD20 } from '../dice';
 import { exhaustionOnD20, grappleHindersAttacks } from '../edition';
@@ -54,9 +55,7 @@ export function attackCircumstances(actor, target, isClose, edition) {
 
 /** The commands that end what lasts for one attack roll. */
 export const spentByAttack = (actor, target) => [
-  ...actor.effects
-    .filter(({ rules }) => rules?.endsOnAttack)
-    .map(({ id }) => ({ type: 'endEffect', id: actor.id, effectId: id })),
+  ...endingsBy(actor, 'endsOnAttack'),
   ...[
     [actor, MOCKED],
     [target, MARKED],

@@ -5,7 +5,8 @@ import { concentrationOf } from '../combat/effects';
 import { LIMITS } from '../limits';
 import { castsOf, lowestSlot, needsDc, readCast, slotsFor } from './casting';
 
-const hasAttack = ({ steps }) => steps.some(({ kind }) => kind === 'attack');
+export const hasAttack = ({ steps }) => steps.some(({ kind }) => kind === 'attack');
+const isSpell = ({ castLevel, slotLevel }) => castLevel !== undefined || Boolean(slotLevel);
 const canRun = ({ steps }) => steps.length > 0;
 const chipName = ({ name }) => name.slice(0, LIMITS.condition).trim();
 const refName = ({ action, spell }) => spell ?? action;
@@ -111,7 +112,7 @@ function swingsOf(parts, actorIds) {
 }
 
 /**
- * `use` as `{ action, swings, spends, concentration, unread }`, and what else may be chosen: `variants` and `routines`
+ * `use` as `{ action, swings, spends, castsSpell, concentration, unread }`, and what else may be chosen: `variants` and `routines`
  * with the places of those in force, and a spell's `levels` and `level`. `actor` is the first of the use's actors.
  */
 export function planUse(use, context) {
@@ -142,6 +143,7 @@ export function planUse(use, context) {
       use.actorIds,
     ),
     spends: parts.flatMap((part) => part.spends),
+    castsSpell: !isAgain && parts.some((part) => isSpell(part.whole)),
     concentration: keptUp && {
       name: keptUp.spellName,
       duration: keptUp.whole.duration,

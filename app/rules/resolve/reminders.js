@@ -4,7 +4,7 @@ import { effectName } from '../combat/effects/words';
 import { findIn, isEnemy } from '../combat/fight';
 import { namesOf } from '../combat/logWords';
 import { standingIn } from '../combat/mobs';
-import { stoppingWounds } from '../combat/regeneration';
+import { mayRegenerate, stoppingWounds } from '../combat/regeneration';
 import { formatDice } from '../dice';
 import { idsOf } from '../lists';
 import { dotted } from '../text';
@@ -146,9 +146,22 @@ export function turnReminders(fight, members, creatureOf) {
     }));
 }
 
+/** For those of the `fallen` who were defeated, though they may yet regenerate. */
+function regenerationOffer(fight, fallen, creatureOf) {
+  const mayReturn = (each) =>
+    each.defeated &&
+    creatureOf(each)?.reminders.some(
+      ({ regeneration }) => regeneration?.worksAtZero && mayRegenerate(fight, each, regeneration),
+    );
+  const returning = fallen.filter(mayReturn);
+  if (returning.length === 0) return null;
+  const command = { type: 'awaitRegeneration', ids: idsOf(returning) };
+  return { text: `${namesOf(returning)} may regenerate.`, label: 'Not dead yet', command };
+}
+
 /**
- * What matters now that some have dropped to 0 HP, as `{ text, label, use }`, or null. With the keypad's `blows` by
- * id, that may be a roll to stay up. Otherwise it is a trait such as Death Burst.
+ * What matters now that some have dropped to 0 HP, as `{ text, label }` with a `use` or a `command`, or null. With the
+ * keypad's `blows` by id, that may be a roll to stay up. Otherwise it is a trait such as Death Burst or Regeneration.
  */
 export function fallReminder(before, after, creatureOf, blows = {}) {
   const fallen = after.combatants.filter(({ id, hp }) => hp === 0 && findIn(before, id)?.hp > 0);
@@ -166,7 +179,7 @@ export function fallReminder(before, after, creatureOf, blows = {}) {
   const traitOf = (each) =>
     creatureOf(each)?.reminders.find(({ at, survival }) => at === 'zeroHp' && !survival);
   const [first, ...others] = fallen.filter(traitOf);
-  if (!first) return null;
+  if (!first) return regenerationOffer(after, fallen, creatureOf);
   const { name } = traitOf(first);
   const use = { actorIds: [first.id], action: traitAction(creatureOf(first), traitOf(first)) };
   return {

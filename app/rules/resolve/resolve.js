@@ -4,11 +4,12 @@ import { allSteps } from '../actions/action';
 import { applyCommand } from '../combat/commands';
 import { CONCENTRATING } from '../combat/conditions';
 import { missingCounters, usesLeft, withEveryCounter } from '../combat/counters';
+import { endingsBy } from '../combat/effects/rules';
 import { findIn, isCharacter } from '../combat/fight';
 import { diffFights } from '../combat/history';
 import { sortBy } from '../text';
 import { runLine } from './line';
-import { planUse } from './plan';
+import { hasAttack, planUse } from './plan';
 import { damageStep } from './uses';
 
 /** What the game master has said so far. The maps are by a switch's text, a swing's key, a line's key and so on. */
@@ -71,7 +72,9 @@ function stepsFor({ action: { steps }, splashes }, place) {
     : steps.map((step) => (step.self ? damageStep([]) : step));
 }
 
-function openingCommands({ spends, concentration }, actorIds) {
+function openingCommands({ spends, castsSpell, swings, concentration }, actors) {
+  // A spell's attack still has the advantage of Invisibility, and then ends it.
+  const reveals = castsSpell && !swings.some(({ action }) => hasAttack(action));
   const duration =
     concentration?.duration?.kind === 'rounds'
       ? { kind: 'rounds', rounds: concentration.duration.rounds }
@@ -81,7 +84,8 @@ function openingCommands({ spends, concentration }, actorIds) {
     duration,
     endsWithTargets: !concentration.goesOn,
   };
-  return actorIds.flatMap((id) => [
+  return actors.flatMap(({ id, effects }) => [
+    ...(reveals ? endingsBy({ id, effects }, 'endsOnSpell') : []),
     ...spends.map((spend) => ({ type: 'spendCounter', id, ...spend })),
     ...(spell ? [{ type: 'startConcentration', id, ...spell }] : []),
   ]);
@@ -138,7 +142,7 @@ export function resolveUse(fight, use, decisions, { creatureOf, dieFor }) {
 
   const counters = plan.spends.length > 0 ? missingCounters(stored, creatureOf(stored)) : [];
   if (counters.length > 0) carryOut([{ type: 'addCounters', id: actor.id, counters }]);
-  carryOut(openingCommands(plan, use.actorIds));
+  carryOut(openingCommands(plan, use.actorIds.map((id) => findIn(fight, id)).filter(Boolean)));
   for (const swing of plan.swings) {
     const hitsOn = hitsBy(swing.actorId, lines);
     const { ids = [], held } = aimOf(swing, { plan, targets, before: fight, now, decisions, isOn, hitsOn });

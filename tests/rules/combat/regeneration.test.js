@@ -1,13 +1,14 @@
 import { everyEnemyIsDown, findIn } from '../../../app/rules/combat/fight';
 import { summarise } from '../../../app/rules/combat/summary';
-import { turnReminders } from '../../../app/rules/resolve/reminders';
+import { fallReminder, turnReminders } from '../../../app/rules/resolve/reminders';
 import { readRegenerationAtZero } from '../../../app/rules/statblock/traits';
 import { describeFull } from '../../support/content/builtContent';
 import { hit, play } from '../../support/fights';
 import { against, blocks, creatureOf, loaded, monster, propose, spellUse } from '../../support/resolving';
 
+const slash = (amount) => hit('Troll', amount, { type: 'slashing' });
 const fresh = against(monster('Troll', 'troll'));
-const down = play(fresh, hit('Troll', 99));
+const down = play(fresh, slash(99));
 const fire = hit('Troll', 1, { type: 'fire' });
 const isDefeated = (fight) => findIn(fight, 'Troll').defeated;
 
@@ -22,12 +23,36 @@ test('a troll at 0 HP keeps its turn, on which it regenerates or dies', () => {
 });
 
 test('fire since its last turn defeats it at 0 HP, before the fall or after', () => {
-  expect(isDefeated(play(fresh, fire, hit('Troll', 99)))).toBe(true);
+  expect(isDefeated(play(fresh, fire, slash(99)))).toBe(true);
   expect(isDefeated(play(down, fire))).toBe(true);
-  expect(isDefeated(play(fresh, fire, 'nextTurn', 'nextTurn', hit('Troll', 99)))).toBe(false);
-  expect(isDefeated(play(down, { type: 'setDefeated', id: 'Troll', defeated: true }, hit('Troll', 1)))).toBe(
-    true,
+  expect(isDefeated(play(fresh, fire, 'nextTurn', 'nextTurn', slash(99)))).toBe(false);
+  expect(isDefeated(play(down, { type: 'setDefeated', id: 'Troll', defeated: true }, slash(1)))).toBe(true);
+});
+
+test.each([
+  ['damage has no type', fresh],
+  [
+    'it joined the fight with no word of its regeneration',
+    against(monster('Troll', 'troll', 1, { regeneratesAtZero: null })),
+  ],
+])('it is defeated and skipped like any monster if %s, with an offer of its turn', (_, before) => {
+  const felled = play(before, before === fresh ? hit('Troll', 99) : slash(99));
+  expect([everyEnemyIsDown(felled), play(felled, 'nextTurn').encounter.activeId]).toEqual([true, 'Aria']);
+  const { text, command } = fallReminder(before, felled, creatureOf);
+  const turn = play(felled, command, 'nextTurn');
+  expect([text, turn.encounter.activeId, findIn(turn, 'Troll').hp]).toEqual([
+    'Troll may regenerate.',
+    'Troll',
+    0,
+  ]);
+  expect(isDefeated(play(turn, hit('Troll', 1)))).toBe(true);
+});
+
+test('no turn is offered to one that has it already, or that was burned', () => {
+  const offers = [down, play(fresh, fire, hit('Troll', 99))].map((after) =>
+    fallReminder(fresh, after, creatureOf),
   );
+  expect(offers).toEqual([null, null]);
 });
 
 test('it is unconscious meanwhile', () => {
@@ -41,7 +66,7 @@ test('it counts as defeated if the fight ends, or it is removed, while it is dow
 });
 
 test('a vampire, which needs 1 HP to regenerate, is defeated at 0', () => {
-  expect(isDefeated(play(against(monster('Troll', 'vampire')), hit('Troll', 999)))).toBe(true);
+  expect(isDefeated(play(against(monster('Troll', 'vampire')), slash(999)))).toBe(true);
 });
 
 describeFull('other wordings of regeneration', () => {
@@ -53,7 +78,7 @@ describeFull('other wordings of regeneration', () => {
   });
 
   test('a lake troll takes both cold and fire', () => {
-    const burned = play(against(monster('Troll', 'tob:lake-troll')), fire, hit('Troll', 999));
+    const burned = play(against(monster('Troll', 'tob:lake-troll')), fire, slash(999));
     expect([burned, play(burned, hit('Troll', 1, { type: 'cold' }))].map(isDefeated)).toEqual([false, true]);
   });
 });

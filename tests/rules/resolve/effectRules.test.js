@@ -1,9 +1,11 @@
+import { stateInFight } from '../../../app/rules/combat/characters/state';
 import { armourClass } from '../../../app/rules/combat/effects/rules';
 import { waitingSaves } from '../../../app/rules/combat/effects/saves';
 import { chipText } from '../../../app/rules/combat/effects/words';
 import { findIn } from '../../../app/rules/combat/fight';
+import { characterState } from '../../../app/rules/kinds/character';
 import { combatantKind } from '../../../app/rules/kinds/combatant';
-import { check } from '../../../app/rules/records/fields';
+import { check, record } from '../../../app/rules/records/fields';
 import { turnReminders } from '../../../app/rules/resolve/reminders';
 import { builtSpells, describeFull } from '../../support/content/builtContent';
 import { hit, play } from '../../support/fights';
@@ -79,6 +81,28 @@ test.each([
 ])('after an attack under %s, its bearer is %j', (spell, left) => {
   const hidden = cast(against(monster('M', 'ogre')), spell, ['M']);
   expect(conditionsOf(used(hidden, 'Greatclub', 10), 'M')).toEqual(left);
+});
+
+test('casting a spell ends Invisibility, after its attack, and a new casting stays', () => {
+  const hidden = (spell) => cast(against(monster('M', 'ogre')), spell, ['Cael']);
+  const after = (first, ...second) => conditionsOf(cast(hidden(first), ...second), 'Cael');
+  expect(after('Invisibility', 'Fireball', ['M'])).toEqual([]);
+  expect(after('Invisibility', 'Invisibility', ['Cael'])).toEqual(['Concentrating', 'Invisible']);
+  expect(after('Greater Invisibility', 'Fireball', ['M'])).toEqual(['Concentrating', 'Invisible']);
+  const bolt = propose(hidden('Invisibility'), spellUse('Cael', 'Fire Bolt'), ['M'], loaded(10));
+  expect([bolt.lines[0].attack.mode, bolt.of('Cael').conditions]).toEqual(['advantage', []]);
+});
+
+test('a mummy’s curse still stops healing in the next fight', () => {
+  const fight = against(monster('M', 'mummy'));
+  const use = entryUse(fight, 'M', 'Rotting Fist');
+  const saves = { [propose(fight, use, ['Aria'], loaded(19)).lines[0].key]: { saved: false } };
+  const cursed = propose(fight, use, ['Aria'], loaded(19), { saves }).of('Aria');
+  const { value: state } = check(record(characterState), stateInFight(cursed));
+  const next = play(fight, { type: 'setStates', states: [{ id: 'Aria', state }] });
+  expect(stateInFight(findIn(next, 'Aria'))).toEqual(state);
+  const { lines, of } = propose(next, spellUse('Cael', 'Cure Wounds'), ['Aria'], loaded(1));
+  expect([lines[0].notes, of('Aria').hp]).toEqual([['Aria can’t regain HP: Cursed'], cursed.hp]);
 });
 
 describe('a pool of HP', () => {

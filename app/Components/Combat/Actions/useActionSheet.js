@@ -1,5 +1,6 @@
 import { useSingleton } from '../../../hooks/useApp';
 import { createFeedback } from '../../../hooks/useFeedback';
+import { createFightActions } from '../../../hooks/useFightActions';
 import { textOnly } from '../../../rules/actions/action';
 import { activeOf, findIn, isCharacter } from '../../../rules/combat/fight';
 import { castsOf, characterCast, needsDc, withDc } from '../../../rules/resolve/casting';
@@ -21,13 +22,14 @@ function createActionSheetOpeners(app) {
   const { fight } = app.singleton(createFightStore);
   const creatures = app.singleton(createCreatureStore);
   const { open, run, toast } = app.singleton(createFeedback);
+  const { act } = app.singleton(createFightActions);
   const creatureOf = (combatant) => creaturesIn(creatures.get())(combatant);
   const present = (ids) => ids.map((id) => findIn(fight(), id)).filter(Boolean);
 
   /** Offers what those who have dropped to 0 HP since `before` can still do. */
   function remindOfFallen(before, blows) {
-    const { text, label, use } = fallReminder(before, fight(), creatureOf, blows) ?? {};
-    if (use) toast(text, { label, run: () => propose(use) });
+    const { text, label, use, command } = fallReminder(before, fight(), creatureOf, blows) ?? {};
+    if (text) toast(text, { label, run: () => (use ? propose(use) : act(command)) });
   }
 
   async function propose(use) {

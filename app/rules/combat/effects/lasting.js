@@ -1,8 +1,8 @@
 // The conditions that outlast a fight, such as a curse or a poison with no duration. They are part of a character's
-// state, as `{ name, untilRest }`.
+// state, as `{ name, untilRest, rules }`.
 import { equal } from '../../equal';
 import { sortBy } from '../../text';
-import { CONCENTRATING, EXHAUSTION, MARKERS } from '../conditions';
+import { CONCENTRATING, effectsGiving, EXHAUSTION, MARKERS } from '../conditions';
 import { freeId, withEffects } from '../effects';
 import { BLANK_EFFECT } from './schema';
 
@@ -21,12 +21,18 @@ const isLasting = ({ conditions, timer, span, save, tiedTo, ongoing }) =>
 
 export const inNameOrder = (lasting) => sortBy(lasting, ({ name }) => name);
 
+/** A condition, with what the `effects` that give it do besides, as a curse stops healing. */
+function asLasting(name, effects) {
+  // `hangsOn` ties the conditions of one effect together, and here each stands alone.
+  const { hangsOn: _, ...rules } = Object.assign({}, ...effects.map((effect) => effect.rules));
+  const untilRest = effects.every(({ span }) => span === 'hours');
+  return { name, untilRest, ...(Object.keys(rules).length > 0 && { rules }) };
+}
+
 export function lastingConditions({ effects }) {
   const lasting = effects.filter(isLasting);
   const names = [...new Set(lasting.flatMap((effect) => effect.conditions))];
-  const untilRest = (name) =>
-    lasting.every(({ conditions, span }) => span === 'hours' || !conditions.includes(name));
-  return inNameOrder(names.map((name) => ({ name, untilRest: untilRest(name) })));
+  return inNameOrder(names.map((name) => asLasting(name, effectsGiving({ effects: lasting }, name))));
 }
 
 /** Those that it has already keep their source and timer. */
@@ -42,11 +48,12 @@ export function withLastingConditions(combatant, wanted) {
     .filter((effect) => effect.conditions.length);
   const added = wanted
     .filter(({ name }) => !stays(name))
-    .map(({ name, untilRest }, at) => ({
+    .map(({ name, untilRest, rules }, at) => ({
       ...BLANK_EFFECT,
       id: freeId(combatant) + at,
       conditions: [name],
       ...(untilRest && { span: 'hours' }),
+      ...(rules && { rules }),
     }));
   return withEffects(combatant, [...kept, ...added]);
 }

@@ -13,6 +13,12 @@ export function armourClass({ ac, effects }) {
 /** The effect that keeps it from regaining HP, if any. */
 export const healingStopper = ({ effects }) => effects.find(({ rules }) => rules?.stopsHealing);
 
+/** The commands that end those of its effects that have this `rule`, such as 'endsOnAttack'. */
+export const endingsBy = ({ id, effects }, rule) =>
+  effects
+    .filter(({ rules }) => rules?.[rule])
+    .map((effect) => ({ type: 'endEffect', id, effectId: effect.id }));
+
 /** Its effects once it has taken damage. */
 export const effectsAfterDamage = ({ effects }) =>
   effects.flatMap((effect) => {

@@ -17,12 +17,13 @@ const timer = f.record({
 });
 
 /** What an effect does beyond giving its conditions. */
-const rules = f.record({
+export const effectRules = f.record({
   /** Damage ends it, or only the sleep that came with it. */
   onDamage: v.optional(f.oneOf('On damage', ['ends', 'wakes'])),
   /** The condition that its others last only as long as: "while poisoned, the target is paralyzed". */
   hangsOn: v.optional(conditionName),
   endsOnAttack: v.optional(f.flag('Ends on an attack')),
+  endsOnSpell: v.optional(f.flag('Ends on a spell')),
   stopsHealing: v.optional(f.flag('Stops healing')),
   acChange: v.optional(f.integer('AC change', -99, 99)),
   /** Takes the place of a lower AC, before any change. As read from a text, it still lacks the bearer's Dexterity. */
@@ -48,7 +49,7 @@ const save = f.record({
       conditions: f.listOf('Conditions', conditionName),
       rounds: v.optional(f.count('Rounds')),
       repeats: f.flag('Repeats'),
-      rules: v.optional(rules),
+      rules: v.optional(effectRules),
     }),
   ),
 });
@@ -78,7 +79,7 @@ export const effectSchema = f.record({
   timer: f.orNull(timer),
   save: f.orNull(save),
   ongoing: v.optional(ongoing),
-  rules: v.optional(rules),
+  rules: v.optional(effectRules),
   /** For concentration on a spell that is nothing but what it does to its targets, as Hold Person is. */
   endsWithTargets: v.optional(f.flag('Ends with its targets')),
   /** For a duration that outlasts any fight. A long rest outlasts 'hours'. */

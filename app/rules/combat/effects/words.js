@@ -77,7 +77,7 @@ export function describeEffect(fight, effect) {
     isGrapple(effect) && `Ends on an escape, or when ${source} is incapacitated.`,
     isSwallowing(effect) && `Ends when ${source} dies.`,
     rules.onDamage && (rules.onDamage === 'ends' ? 'Damage ends it.' : 'Damage wakes its bearer.'),
-    rules.endsOnAttack && 'Attacking ends it.',
+    rules.endsOnAttack && `Attacking ${rules.endsOnSpell ? 'or casting a spell ' : ''}ends it.`,
   ].filter(Boolean);
   const opening = origin && (name ? `${origin}.` : `From ${origin}.`);
   const does = [
