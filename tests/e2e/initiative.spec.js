@@ -1,4 +1,5 @@
 import { expect, test } from './support/app';
+import { seed } from './support/backup';
 import * as f from './support/fight';
 
 async function manualFight(app, entries) {
@@ -101,6 +102,43 @@ test('in a fight of fifty the active row is always in view, also after a restart
   await expect(app.text('Turn 50 of 50')).toBeVisible();
   await expectInView();
   await expectFewDrawn();
+});
+
+test('the active row stays in view among tall rows, after a restart and when many join above it', async ({
+  app,
+  page,
+}) => {
+  const row = (order) => ({
+    ...{ id: `c${order}`, encounterId: 'fight', sourceType: 'manual', name: `Foe ${order}`, order },
+    ...{
+      initiative: 5,
+      initBonus: 0,
+      ac: 12,
+      hp: 20,
+      maxHp: 20,
+      tempHp: 0,
+      conditions: ['Prone', 'Poisoned'],
+    },
+  });
+  await seed(app, {
+    encounters: [
+      { id: 'fight', status: 'active', round: 2, turnIndex: 50, createdAt: '2026-12-01T20:00:00.000Z' },
+    ],
+    combatants: Array.from({ length: 60 }, (_, order) => row(order)),
+  });
+  // Chromium holds rows still when those above them change. A phone does not.
+  await page.addStyleTag({ content: '* { overflow-anchor: none }' });
+  await app.tab('Combat');
+  await f.expectActive(app, 'Foe 50');
+  await app.tap('Add monster');
+  await app.fill({ 'Search monsters': 'wolf' });
+  await app.tap(/^Wolf, SRD/, 'Number of Wolf');
+  await app.fill({ Number: 12 });
+  await app.tap('Set');
+  await f.loadDice(app, ...Array(40).fill(20));
+  await app.tap('Add 12');
+  await expect(app.text('Turn 63 of 72')).toBeVisible();
+  await f.expectActive(app, 'Foe 50');
 });
 
 test('check 4: Next skips the defeated and counts the round', async ({ app }) => {

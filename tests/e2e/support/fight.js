@@ -66,11 +66,9 @@ export async function setInitiatives(app, numbers) {
 
 /** `[name, initiative]` for each drawn row, from the top. */
 export async function readOrder(app) {
-  const labels = await app.button(/^Initiative of /).evaluateAll((discs) => {
-    // A fight's list reuses its rows, so they are in no order in the DOM. A setup's are in order.
-    const top = (disc) => disc.closest('[role=listitem]')?.getBoundingClientRect().y ?? 0;
-    return discs.sort((a, b) => top(a) - top(b)).map((disc) => disc.ariaLabel);
-  });
+  const labels = await app
+    .button(/^Initiative of /)
+    .evaluateAll((discs) => discs.map((disc) => disc.ariaLabel));
   return labels
     .map((label) => /^Initiative of (.*): (.*)$/.exec(label))
     .map(([, name, number]) => [name, Number(number)]);

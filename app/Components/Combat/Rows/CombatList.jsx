@@ -51,7 +51,7 @@ export function CombatList({ controls, handlers }) {
   const tick = useFight(({ encounter }) => encounter.tick);
   const opener = useStore(controls, () => controls.get()?.openerId);
   const openerId = useFight((fight) => opener && rowOf(fight, opener)[0]?.id);
-  const { listProps, measureRow } = useOrderScroll(activeId, tick, openerId);
+  const { listProps, measureRow } = useOrderScroll(ids, activeId, tick, openerId);
   const { height } = useWindowDimensions();
   const drawRow = ({ item }) => (
     <OrderItem id={item} controls={controls} handlers={handlers} measureRow={measureRow} />

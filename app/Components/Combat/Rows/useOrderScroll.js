@@ -10,8 +10,11 @@ const LAYOUT_MS = 50;
 
 function createOrderScroll() {
   const heights = new Map();
-  let list, wantedId, timer, placed;
-  let [scrolled, room] = [0, 0];
+  let list, wantedId, timer, placed, destination, hasLeapt;
+  let [order, scrolled, room] = [[], 0, 0];
+
+  /** On its way to a `destination`, the list is taken to be there already. */
+  const position = () => destination ?? scrolled;
 
   function getItemLayout(ids, index) {
     if (placed?.ids !== ids) {
@@ -23,23 +26,29 @@ function createOrderScroll() {
     return { index, offset: tops[index], length: tops[index + 1] - tops[index] };
   }
 
-  function placeOfWanted() {
-    const index = list?.props.data.indexOf(wantedId) ?? -1;
+  function placeOf(id) {
+    const index = order.indexOf(id);
     if (index < 0) return null;
-    const { offset, length } = getItemLayout(list.props.data, index);
-    return { top: offset - scrolled, bottom: offset + length - scrolled };
+    const { offset, length } = getItemLayout(order, index);
+    const top = offset - position();
+    return { top, bottom: top + length };
   }
 
-  const isInSight = (row) => row && row.bottom > 0 && row.top < room;
+  function isInSight(id) {
+    const row = placeOf(id);
+    return row && row.bottom > 0 && row.top < room;
+  }
 
   function scroll() {
-    const row = placeOfWanted();
-    if (!row || !room) return;
+    const row = placeOf(wantedId);
+    if (!list || !row || !room) return;
+    // It scrolls even by 0: the list reports late, and may be moving, or have stopped short at its old end.
     const by = Math.min(row.top, Math.max(0, row.bottom + LOOK_AHEAD - room));
-    if (Math.abs(by) < 1) return;
-    scrolled += by;
-    // A step to the next row glides. A leap, as to the top of a new round, is instant.
-    list.scrollToOffset({ offset: scrolled, animated: Math.abs(by) < room && !motionIsReduced() });
+    destination = position() + by;
+    // A step to the next row glides. A leap, as to the top of a new round, is instant, and so is putting it
+    // right once the rows there have been measured.
+    hasLeapt ||= Math.abs(by) >= room;
+    list.scrollToOffset({ offset: destination, animated: !hasLeapt && !motionIsReduced() });
   }
 
   function scrollAfter(ms) {
@@ -49,41 +58,56 @@ function createOrderScroll() {
 
   function reveal(id) {
     wantedId = id;
-    scrollAfter(isInSight(placeOfWanted()) ? LAYOUT_MS : 0);
+    hasLeapt = false;
+    scrollAfter(isInSight(id) ? LAYOUT_MS : 0);
+  }
+
+  /** Takes the list's `ids`. Rows that come or go above `keptId` must not push it out of sight. */
+  function setOrder(ids, keptId) {
+    const isPushed = isInSight(keptId) && ids.indexOf(keptId) !== order.indexOf(keptId);
+    order = ids;
+    if (isPushed) reveal(keptId);
   }
 
   // A screen that is covered can report a height of 0.
   function measureRow(id, height) {
     if (!height || height === (heights.get(id) ?? ROW_HEIGHT)) return;
-    const before = placeOfWanted();
+    if (isInSight(wantedId) && order.indexOf(id) <= order.indexOf(wantedId)) scrollAfter(0);
     heights.set(id, height);
     placed = null;
-    if (isInSight(before) && before.bottom !== placeOfWanted().bottom) scrollAfter(0);
   }
 
   function onLayout({ nativeEvent: { layout } }) {
     if (!layout.height) return;
-    if (!room || (layout.height < room && isInSight(placeOfWanted()))) scrollAfter(0);
+    if (!room || (layout.height < room && isInSight(wantedId))) scrollAfter(0);
     room = layout.height;
+  }
+
+  function onScroll({ nativeEvent: { contentOffset } }) {
+    const [was, left] = [scrolled, contentOffset.y].map((y) => Math.abs(position() - y));
+    // It has arrived, or something else is moving it.
+    if (left < 1 || left > was) destination = undefined;
+    scrolled = contentOffset.y;
   }
 
   const listProps = {
     ref: (given) => void (list = given),
     getItemLayout,
     onLayout,
-    onScroll: ({ nativeEvent }) => void (scrolled = nativeEvent.contentOffset.y),
-    onScrollBeginDrag: () => void (wantedId = undefined),
+    onScroll,
+    onScrollBeginDrag: () => void (wantedId = destination = undefined),
   };
-  return { reveal, measureRow, listProps };
+  return { reveal, setOrder, measureRow, listProps };
 }
 
 /**
- * The `listProps` of a FlatList of ids that scrolls to the active row on each turn (`tick`), and to the row that
- * opens a pad. It keeps that row in sight as heights change, until the user scrolls. Each row calls `measureRow`.
+ * The `listProps` of a FlatList of `ids` that scrolls to the active row on each turn (`tick`), and to the row that
+ * opens a pad. It keeps that row in sight as heights and the order change, until the user scrolls. Each row calls `measureRow`.
  */
-export function useOrderScroll(activeId, tick, openerId) {
+export function useOrderScroll(ids, activeId, tick, openerId) {
   const [scroll] = useState(createOrderScroll);
-  const { reveal } = scroll;
+  const { reveal, setOrder } = scroll;
+  useEffect(() => setOrder(ids, openerId ?? activeId), [setOrder, ids, openerId, activeId]);
   useEffect(() => reveal(activeId), [reveal, activeId, tick]);
   useEffect(() => {
     if (openerId) reveal(openerId);
