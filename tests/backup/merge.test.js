@@ -18,9 +18,15 @@ const rowNamed = (imports, name) =>
   );
 const tick = (imports, row) => imports.choose(toggled(imports.get().choices, row));
 
+/** A holder who is a character follows their rename, which holders.test.js covers. */
+const heldByOthers = anyData.map((data) => ({
+  ...data,
+  links: data.links.map((link) => ({ ...link, holder: link.holder && `Mule ${link.holder.length}` })),
+}));
+
 test('the newer instant wins, a tie keeps the local copy, nothing is deleted and settings stay', () =>
   fc.assert(
-    fc.asyncProperty(anyData, anyData, async (local, file) => {
+    fc.asyncProperty(heldByOthers, heldByOthers, async (local, file) => {
       const app = await appWith(local);
       await importFile(app, file);
       const merged = await dataOf(app);

@@ -119,7 +119,7 @@ test('a troll at 0 HP gets its turn to regenerate, until it is burned', async ({
   await fightWith(app, { troll: 1 }, 'Troll');
   await app.tap('Next', f.hpOf('Troll'), ...f.keys(99), 'Damage');
   await expect(app.text('Every enemy is down.')).toBeVisible();
-  await app.tap('Not dead yet');
+  await app.tap('Not dead');
   await expect(app.button('Troll, may regenerate')).toBeVisible();
   await app.restart();
   await app.tab('Combat');

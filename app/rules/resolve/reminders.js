@@ -156,7 +156,7 @@ function regenerationOffer(fight, fallen, creatureOf) {
   const returning = fallen.filter(mayReturn);
   if (returning.length === 0) return null;
   const command = { type: 'awaitRegeneration', ids: idsOf(returning) };
-  return { text: `${namesOf(returning)} may regenerate.`, label: 'Not dead yet', command };
+  return { text: `${namesOf(returning)} may regenerate.`, label: 'Not dead', command };
 }
 
 /**
