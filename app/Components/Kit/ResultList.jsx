@@ -51,11 +51,11 @@ function PlaceCell({ style, children, ...cell }) {
  * A `List` of what a search found, in dark wells. `drawLine(line)` gives a Row, with any buttons beside it and not in
  * it, or for a line that `isHeading`, what goes above the next well.
  */
-export function ResultList({ lines: all, drawLine, topKey, ...props }) {
+export function ResultList({ lines, drawLine, topKey, ...props }) {
   const list = useRef(null);
-  const { data: lines, ...fromTop } = useFromTop(list, topKey, all);
-  const shape = lines.map((line) => (line.isHeading ? HEADING : ROW)).join('');
-  const count = lines.length;
+  const { data: held, ...fromTop } = useFromTop(list, topKey, lines);
+  const shape = held.map((line) => (line.isHeading ? HEADING : ROW)).join('');
+  const count = held.length;
   const places = useMemo(() => Array.from({ length: count }, (_, at) => at), [count]);
   return (
     <Contents value={{ lines, drawLine }}>
