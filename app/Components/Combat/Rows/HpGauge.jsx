@@ -50,13 +50,7 @@ export function HpGauge({ combatant, hit, hidden, onPress }) {
   const { id, hp, maxHp, tempHp } = combatant;
   const share = Math.min(1, hp / (maxHp || 1));
   return (
-    <Tap
-      label={hpLabel(combatant)}
-      once
-      onPress={() => onPress(id)}
-      style={hidden ? styles.hidden : styles.gauge}
-      pressedStyle={styles.pressed}
-    >
+    <View style={hidden ? styles.hidden : styles.gauge}>
       <Txt aria-hidden kind="heading" lines={1} maxFontSizeMultiplier={1.3} style={styles.numbers}>
         {tempHp ? <Txt kind="label" color="link">{`+${tempHp} `}</Txt> : null}
         {hp}
@@ -66,7 +60,15 @@ export function HpGauge({ combatant, hit, hidden, onPress }) {
         <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: barColor(share) }]} />
       </View>
       <Pop hit={hit} />
-    </Tap>
+      {/* It lies over the figures, since a button's label must repeat any text inside it. */}
+      <Tap
+        label={hpLabel(combatant)}
+        once
+        onPress={() => onPress(id)}
+        style={StyleSheet.absoluteFill}
+        pressedStyle={styles.pressed}
+      />
+    </View>
   );
 }
 
