@@ -6,7 +6,7 @@ import { canConcentrate, concentrationOf, isOrphaned, startConcentration, withEf
 import { changeEach, changeOne, findIn } from './fight';
 import { leaveMob } from './mobs';
 
-const BORROWED = ['ac', 'attacks', 'counters', 'defences', 'conditionImmunities', 'regeneratesAtZero'];
+const BORROWED = ['ac', 'attacks', 'counters', 'defences', 'conditionImmunities'];
 const HIT_POINTS = ['hp', 'maxHp', 'maxHpChange'];
 
 /** A pool is HP of the form's own, as in 2014. The others give temporary HP. Every form also ends at 0 HP. */

@@ -5,7 +5,7 @@ import { effectsAfterDamage } from './effects/rules';
 import { askSavesOnDamage } from './effects/saves';
 import { changeEach, changeOne, isCharacter } from './fight';
 import { hasFormHp, reverted } from './forms';
-import { outlastsZeroHp, withWounds } from './regeneration';
+import { withWounds } from './regeneration';
 
 const NO_DEATH_SAVES = { successes: 0, failures: 0 };
 const DCS_KEPT = 20;
@@ -86,7 +86,7 @@ export function damage(fight, { targets, parts, met, critical }) {
       Object.assign(hurt, withEffects(hurt, effectsAfterDamage(hurt)));
     Object.assign(hurt, askSavesOnDamage(hurt), withWounds(fight, combatant, parts));
     if (isDown(combatant)) Object.assign(hurt, failDeathSaves(combatant, critical ? 2 : 1));
-    if (hp === 0 && !isCharacter(combatant)) hurt.defeated ||= !outlastsZeroHp(fight, hurt, parts);
+    if (hp === 0 && !isCharacter(combatant)) hurt.defeated = true;
     if (has(combatant, CONCENTRATING)) {
       const dc = concentrationDc(total, edition);
       hurt.concentrationDcs = [...combatant.concentrationDcs, dc].slice(-DCS_KEPT);

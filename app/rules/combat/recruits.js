@@ -8,7 +8,6 @@ import { parseOrThrow } from '../records/forms';
 import { readAttacks } from '../statblock/attacks';
 import { readCounters } from '../statblock/counters';
 import { readConditionImmunities, readDefences } from '../statblock/defences';
-import { readRegenerationAtZero } from '../statblock/traits';
 import { baselineOf, sheetFields, withState } from './characters/state';
 
 const LAIR_INITIATIVE = 20;
@@ -47,7 +46,6 @@ export const readBlock = (block) => ({
   counters: readCounters(block),
   defences: readDefences(block),
   conditionImmunities: readConditionImmunities(block),
-  regeneratesAtZero: readRegenerationAtZero(block),
 });
 
 /** The block's HP, or with a `die`, its hit dice rolled. A roll varies the HP, which a boss may have changed. */

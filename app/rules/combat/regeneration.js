@@ -1,4 +1,5 @@
 // A monster's `wounds` are the types of damage that it took, each with the round of the turn that they bear on.
+import { healingStopper } from './effects/rules';
 import { changeEach, isCharacter } from './fight';
 import { isStillToAct } from './order/playOrder';
 
@@ -21,19 +22,15 @@ export function stoppingWounds({ wounds }, { stoppedBy, needsAll }, round) {
   return needsAll && taken.length < stoppedBy.length ? [] : taken;
 }
 
-/** Whether no wound that is known will stop this regeneration on the monster's next turn. */
+/** A creature's regeneration, if it works at 0 HP too, as a troll's does. */
+export const regenerationAtZero = (creature) =>
+  creature?.reminders.find(({ regeneration }) => regeneration?.worksAtZero)?.regeneration;
+
+/** Whether nothing that is known will stop this regeneration on the monster's next turn. */
 export const mayRegenerate = (fight, monster, regeneration) =>
   fight.encounter.status === 'active' &&
+  !healingStopper(monster) &&
   stoppingWounds(monster, regeneration, roundOfNextTurn(fight, monster)).length === 0;
-
-/**
- * Whether a monster that these `parts` left at 0 HP lives until its next turn, as a troll does unless it was burned.
- * Damage with no type may have been fire, and defeats it like any other monster.
- */
-export const outlastsZeroHp = (fight, monster, parts) =>
-  Boolean(monster.regeneratesAtZero) &&
-  parts.every(({ type, amount }) => type || !amount) &&
-  mayRegenerate(fight, monster, monster.regeneratesAtZero);
 
 /** Gives monsters that were defeated at 0 HP their turn back, to regenerate on. */
 export const awaitRegeneration = (fight, { ids }) =>

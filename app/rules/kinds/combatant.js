@@ -77,10 +77,6 @@ const fromStatBlock = {
   counters: f.listOf('Counters', counter),
   defences: f.listOf('Defences', defence),
   conditionImmunities: f.listOf('Condition immunities', conditionName),
-  /** For a monster that 0 HP does not kill: the types of damage that stop its regeneration, or only all together. */
-  regeneratesAtZero: f.orNull(
-    f.record({ stoppedBy: f.listOf('Damage types', f.line('Damage type')), needsAll: f.flag('Needs all') }),
-  ),
 };
 
 const ac = f.integer('AC', 0, 99);

@@ -4,6 +4,7 @@ import { healingStopper } from '../combat/effects/rules';
 import { effectName } from '../combat/effects/words';
 import { isCharacter } from '../combat/fight';
 import { conditionalDefences, workOutDamage } from '../combat/hitPoints';
+import { regenerationAtZero } from '../combat/regeneration';
 import { capitalised } from '../text';
 import { settleEffect } from './afflictions';
 import { rollToSurvive } from './rolls';
@@ -60,7 +61,8 @@ function settleDamage(run) {
       ? { type: 'endureDamage', id: target.id, ...blow }
       : { type: 'dealDamage', targets: [{ id: target.id }], ...blow },
   );
-  run.isSlain = hp === 0 && !line.survival?.survives && !isCharacter(target) && !target.regeneratesAtZero;
+  run.isSlain =
+    hp === 0 && !line.survival?.survives && !isCharacter(target) && !regenerationAtZero(run.targetCreature);
   return (type) =>
     workOutDamage(target, { parts: parts.filter((part) => !type || part.type === type), met, edition }).total;
 }

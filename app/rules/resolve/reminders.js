@@ -4,7 +4,7 @@ import { effectName } from '../combat/effects/words';
 import { findIn, isEnemy } from '../combat/fight';
 import { namesOf } from '../combat/logWords';
 import { standingIn } from '../combat/mobs';
-import { mayRegenerate, stoppingWounds } from '../combat/regeneration';
+import { mayRegenerate, regenerationAtZero, stoppingWounds } from '../combat/regeneration';
 import { formatDice } from '../dice';
 import { idsOf } from '../lists';
 import { dotted } from '../text';
@@ -146,14 +146,13 @@ export function turnReminders(fight, members, creatureOf) {
     }));
 }
 
-/** For those of the `fallen` who were defeated, though they may yet regenerate. */
-function regenerationOffer(fight, fallen, creatureOf) {
-  const mayReturn = (each) =>
-    each.defeated &&
-    creatureOf(each)?.reminders.some(
-      ({ regeneration }) => regeneration?.worksAtZero && mayRegenerate(fight, each, regeneration),
-    );
-  const returning = fallen.filter(mayReturn);
+/** For those who have just been defeated at 0 HP, though they may yet regenerate. */
+function regenerationOffer(before, after, creatureOf) {
+  const returning = after.combatants.filter((each) => {
+    const isFelled = each.hp === 0 && each.defeated && findIn(before, each.id)?.defeated === false;
+    const regeneration = isFelled && regenerationAtZero(creatureOf(each));
+    return regeneration && mayRegenerate(after, each, regeneration);
+  });
   if (returning.length === 0) return null;
   const command = { type: 'awaitRegeneration', ids: idsOf(returning) };
   return { text: `${namesOf(returning)} may regenerate.`, label: 'Not dead', command };
@@ -179,7 +178,7 @@ export function fallReminder(before, after, creatureOf, blows = {}) {
   const traitOf = (each) =>
     creatureOf(each)?.reminders.find(({ at, survival }) => at === 'zeroHp' && !survival);
   const [first, ...others] = fallen.filter(traitOf);
-  if (!first) return regenerationOffer(after, fallen, creatureOf);
+  if (!first) return regenerationOffer(before, after, creatureOf);
   const { name } = traitOf(first);
   const use = { actorIds: [first.id], action: traitAction(creatureOf(first), traitOf(first)) };
   return {

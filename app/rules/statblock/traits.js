@@ -2,8 +2,7 @@
 import { MAX_TEXT, plainOf, unmarked } from '../actions/sentences';
 import { ABILITY, pattern, typesIn } from '../actions/words';
 import { parseDice } from '../dice';
-import { pick } from '../equal';
-import { entriesOf, shortName } from './entries';
+import { shortName } from './entries';
 
 const MAY_MATTER = /\bturns?\b|\b0 h|\bdies\b|\bround\b|sav|regenerat|fortitude|evasion|magic resistance/i;
 const REGAINS = /\b(?:regains|heals|regenerates) (?:\d+ \(([^)]+)\)|(\d[\dd +]*)) ?hp\b|^(\d+) ?hp\b/;
@@ -84,16 +83,6 @@ function readReminder(entry, plain, nameOf) {
   const falling = AT_ZERO.exec(plain)?.[0];
   const at = falling && !ABOUT_OTHERS.test(falling.split('. ').at(-1)) ? 'zeroHp' : momentOf(plain);
   return at && { ...reminder, at };
-}
-
-/** For a creature that can regenerate from 0 HP, what stops that, as `{ stoppedBy, needsAll }`. Otherwise null. */
-export function readRegenerationAtZero(block) {
-  const candidates = entriesOf(block, ['traits']).filter(({ text }) =>
-    /\b(?:starts its turn|only if)/i.test(text),
-  );
-  const { reminders } = readTraits(candidates, () => null);
-  const found = reminders.find(({ regeneration }) => regeneration?.worksAtZero);
-  return found ? pick(found.regeneration, ['stoppedBy', 'needsAll']) : null;
 }
 
 /** `{ reminders, magicResistance, evasion }`. See docs/stat-blocks.md. */

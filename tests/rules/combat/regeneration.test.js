@@ -1,18 +1,19 @@
 import { everyEnemyIsDown, findIn } from '../../../app/rules/combat/fight';
+import { regenerationAtZero } from '../../../app/rules/combat/regeneration';
 import { summarise } from '../../../app/rules/combat/summary';
 import { fallReminder, turnReminders } from '../../../app/rules/resolve/reminders';
-import { readRegenerationAtZero } from '../../../app/rules/statblock/traits';
 import { describeFull } from '../../support/content/builtContent';
 import { hit, play } from '../../support/fights';
 import { against, blocks, creatureOf, loaded, monster, propose, spellUse } from '../../support/resolving';
 
 const slash = (amount) => hit('Troll', amount, { type: 'slashing' });
 const fresh = against(monster('Troll', 'troll'));
-const down = play(fresh, slash(99));
+const down = play(fresh, slash(99), { type: 'awaitRegeneration', ids: ['Troll'] });
 const fire = hit('Troll', 1, { type: 'fire' });
-const isDefeated = (fight) => findIn(fight, 'Troll').defeated;
+const isOffered = (before, ...commands) =>
+  fallReminder(before, play(before, ...commands), creatureOf)?.label === 'Not dead';
 
-test('a troll at 0 HP keeps its turn, on which it regenerates or dies', () => {
+test('a troll that is given its turn at 0 HP regenerates or dies on it', () => {
   const turn = play(down, 'nextTurn');
   expect([turn.encounter.activeId, everyEnemyIsDown(turn)]).toEqual(['Troll', false]);
   const due = (fight) => turnReminders(fight, [findIn(fight, 'Troll')], creatureOf);
@@ -22,21 +23,12 @@ test('a troll at 0 HP keeps its turn, on which it regenerates or dies', () => {
   expect([due(risen), everyEnemyIsDown(dead)]).toEqual([[], true]);
 });
 
-test('fire since its last turn defeats it at 0 HP, before the fall or after', () => {
-  expect(isDefeated(play(fresh, fire, slash(99)))).toBe(true);
-  expect(isDefeated(play(down, fire))).toBe(true);
-  expect(isDefeated(play(fresh, fire, 'nextTurn', 'nextTurn', slash(99)))).toBe(false);
-  expect(isDefeated(play(down, { type: 'setDefeated', id: 'Troll', defeated: true }, slash(1)))).toBe(true);
-});
-
 test.each([
-  ['damage has no type', fresh],
-  [
-    'it joined the fight with no word of its regeneration',
-    against(monster('Troll', 'troll', 1, { regeneratesAtZero: null })),
-  ],
-])('it is defeated and skipped like any monster if %s, with an offer of its turn', (_, before) => {
-  const felled = play(before, before === fresh ? hit('Troll', 99) : slash(99));
+  ['damage with no type', fresh, hit('Troll', 99)],
+  ['slashing', fresh, slash(99)],
+  ['a blow while it is down', down, slash(1)],
+])('%s defeats it like any monster, with an offer of its turn', (_, before, blow) => {
+  const felled = play(before, blow);
   expect([everyEnemyIsDown(felled), play(felled, 'nextTurn').encounter.activeId]).toEqual([true, 'Aria']);
   const { text, command } = fallReminder(before, felled, creatureOf);
   const turn = play(felled, command, 'nextTurn');
@@ -45,14 +37,19 @@ test.each([
     'Troll',
     0,
   ]);
-  expect(isDefeated(play(turn, hit('Troll', 1)))).toBe(true);
 });
 
-test('no turn is offered to one that has it already, or that was burned', () => {
-  const offers = [down, play(fresh, fire, hit('Troll', 99))].map((after) =>
-    fallReminder(fresh, after, creatureOf),
-  );
-  expect(offers).toEqual([null, null]);
+test('no turn is offered after fire since its last turn, or to one that was defeated already', () => {
+  expect(isOffered(play(fresh, fire), slash(99))).toBe(false);
+  expect(isOffered(down, fire)).toBe(false);
+  expect(isOffered(play(fresh, slash(99)), slash(1))).toBe(false);
+  expect(isOffered(play(fresh, fire, 'nextTurn', 'nextTurn'), slash(99))).toBe(true);
+});
+
+test('nor when Chill Touch fells it', () => {
+  const weak = play(fresh, slash(83));
+  const felled = propose(weak, spellUse('Cael', 'Chill Touch'), ['Troll'], loaded(15)).applied();
+  expect([findIn(felled, 'Troll').hp, fallReminder(weak, felled, creatureOf)]).toEqual([0, null]);
 });
 
 test('it is unconscious meanwhile', () => {
@@ -65,8 +62,8 @@ test('it counts as defeated if the fight ends, or it is removed, while it is dow
     expect(summarise(play(down, command))).toMatchObject({ defeated: ['Troll'], xp: 1800 });
 });
 
-test('a vampire, which needs 1 HP to regenerate, is defeated at 0', () => {
-  expect(isDefeated(play(against(monster('Troll', 'vampire')), slash(999)))).toBe(true);
+test('a vampire, which needs 1 HP to regenerate, is offered no turn', () => {
+  expect(isOffered(against(monster('Troll', 'vampire')), slash(999))).toBe(false);
 });
 
 describeFull('other wordings of regeneration', () => {
@@ -74,11 +71,14 @@ describeFull('other wordings of regeneration', () => {
     const says = ({ text }) => /if it starts its turn (with|at) 0 h/i.test(text) && !/at least 1/.test(text);
     const such = [...blocks.values()].filter(({ sections }) => sections.traits?.some(says));
     expect(such.length).toBeGreaterThan(30);
-    expect(such.filter((block) => !readRegenerationAtZero(block)).map(({ id }) => id)).toEqual([]);
+    expect(
+      such.map(({ id }) => id).filter((id) => !regenerationAtZero(creatureOf(monster('M', id)))),
+    ).toEqual([]);
   });
 
   test('a lake troll takes both cold and fire', () => {
-    const burned = play(against(monster('Troll', 'tob:lake-troll')), fire, slash(999));
-    expect([burned, play(burned, hit('Troll', 1, { type: 'cold' }))].map(isDefeated)).toEqual([false, true]);
+    const burned = play(against(monster('Troll', 'tob:lake-troll')), fire);
+    expect(isOffered(burned, slash(999))).toBe(true);
+    expect(isOffered(burned, hit('Troll', 999, { type: 'cold' }))).toBe(false);
   });
 });
