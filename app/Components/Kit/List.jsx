@@ -1,5 +1,5 @@
 import { FlashList, useFlashListContext } from '@shopify/flash-list';
-import { useImperativeHandle, useRef } from 'react';
+import { memo, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '../../theme/metrics';
 import { useFromTop } from './useFromTop';
@@ -28,7 +28,7 @@ export function Cell({ ref, index, style, onLayout, children }) {
  * A long list, drawn only where it shows. It goes in a Screen with `scroll={false}`.
  * It returns to its top whenever `topKey`, such as a search's text, changes.
  */
-export function List({ ref, topKey, data, ...props }) {
+export const List = memo(function List({ ref, topKey, data, ...props }) {
   const list = useRef(null);
   useImperativeHandle(ref, () => list.current, []);
   const fromTop = useFromTop(list, topKey, data);
@@ -45,7 +45,7 @@ export function List({ ref, topKey, data, ...props }) {
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   gap: { height: GAP },

@@ -1,5 +1,5 @@
 import { useFlashListContext } from '@shopify/flash-list';
-import { createContext, useContext, useLayoutEffect, useMemo, useRef } from 'react';
+import { createContext, memo, useContext, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
@@ -34,10 +34,13 @@ function Place({ index }) {
 
 const drawPlace = ({ item }) => <Place index={item} />;
 
-function PlaceCell({ style, children, ...cell }) {
+function PlaceCell(cell) {
   const shape = useContext(Shape);
-  const [isFirst, isLast] = [shape[cell.index - 1] !== ROW, shape[cell.index + 1] !== ROW];
-  const isRow = shape[cell.index] === ROW;
+  const [before, here, after] = [-1, 0, 1].map((by) => shape[cell.index + by] === ROW);
+  return <ShapedCell {...cell} isRow={here} isFirst={!before} isLast={!after} />;
+}
+
+const ShapedCell = memo(function ShapedCell({ isRow, isFirst, isLast, style, children, ...cell }) {
   const look = isRow ? [wellSlice(isFirst, isLast), styles.row] : cell.index > 0 && styles.heading;
   return (
     <Cell {...cell} style={[style, look]}>
@@ -45,7 +48,7 @@ function PlaceCell({ style, children, ...cell }) {
       {isRow && !isLast ? <View style={styles.line} /> : null}
     </Cell>
   );
-}
+});
 
 /**
  * A `List` of what a search found, in dark wells. `drawLine(line)` gives a Row, with any buttons beside it and not in
