@@ -6,6 +6,8 @@ export const GAP = 8;
 export const RADIUS = { frame: 12, button: 14, sheet: 22 };
 /** On a tablet, content keeps to a column of this width. */
 export const COLUMN = 720;
+/** The least that a screen's header, its footer and the tab bar take from the window's height. */
+export const BARS_HEIGHT = 180;
 export const SMALLEST_TEXT = 12;
 /** How far the system's text size may enlarge text. */
 export const TEXT_GROWTH = 1.6;

@@ -1,8 +1,6 @@
 import { useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
-
-/** The least that a screen's header, its footer and the tab bar take from the window's height. */
-const BARS = 180;
+import { BARS_HEIGHT } from '../../theme/metrics';
 
 /**
  * What may lie below the first screenful. `top` is the least distance at which it can start, from the top of a screen's
@@ -11,5 +9,5 @@ const BARS = 180;
  */
 export function Later({ top = Infinity, now = false, children }) {
   const { height } = useWindowDimensions();
-  return useDeferredValue(true, now || top < height - BARS) ? children : null;
+  return useDeferredValue(true, now || top < height - BARS_HEIGHT) ? children : null;
 }

@@ -7,14 +7,12 @@ import { useTextWidth } from '../../../hooks/useTextWidth';
 import { activeRow, leadersOf, rowOf } from '../../../rules/combat/mobs';
 import { idsOf } from '../../../rules/lists';
 import { createFightStore } from '../../../store/fightStore';
-import { GUTTER } from '../../../theme/metrics';
+import { BARS_HEIGHT, GUTTER } from '../../../theme/metrics';
 import { CombatantRow } from './CombatantRow';
 import { describeRow } from './describeRow';
 import { MobRow } from './MobRow';
 import { ROW_HEIGHT, useOrderScroll } from './useOrderScroll';
 
-/** The least that the header, the footer and the tabs take from the window. */
-const AROUND_LIST = 180;
 /** Screenfuls kept drawn: the one in sight, and one on each side. */
 const WINDOW = 3;
 
@@ -65,7 +63,7 @@ export function CombatList({ controls, handlers }) {
       keyExtractor={String}
       renderItem={drawRow}
       strictMode
-      initialNumToRender={Math.max(1, Math.ceil((height - AROUND_LIST) / ROW_HEIGHT))}
+      initialNumToRender={Math.max(1, Math.ceil((height - BARS_HEIGHT) / ROW_HEIGHT))}
       windowSize={WINDOW}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
