@@ -20,6 +20,11 @@ export const MobPip = memo(function MobPip({ member, target, left, on }) {
   const half = target === 'saved' ? ' ½' : '';
   const outcome = left !== undefined && `${member.name}${half}: ${left} left`;
   const states = [defeated && 'defeated', ...conditions, target && 'target', half && 'saved'].filter(Boolean);
+  const tag = (
+    <Txt kind="tiny" color="muted" lines={1} maxFontSizeMultiplier={1.2}>
+      {`${tagOf(member)}${half}`}
+    </Txt>
+  );
   return (
     <Tap
       label={hpLabel(member)}
@@ -28,17 +33,20 @@ export const MobPip = memo(function MobPip({ member, target, left, on }) {
       onLongPress={() => on.member(id)}
       style={[styles.pip, target && styles.marked]}
     >
-      <View style={styles.tag}>
-        <Txt kind="tiny" color="muted" lines={1} maxFontSizeMultiplier={1.2}>
-          {`${tagOf(member)}${half}`}
-        </Txt>
-        {conditions.length && !defeated && !half ? <ConditionShape condition={conditions[0]} /> : null}
-      </View>
+      {conditions.length && !defeated && !half ? (
+        <View style={styles.tagLine}>
+          {tag}
+          <ConditionShape condition={conditions[0]} />
+        </View>
+      ) : (
+        tag
+      )}
       <Txt
         kind="label"
         color={defeated ? 'muted' : shown < hp ? 'danger' : tempHp ? 'link' : 'text'}
         lines={1}
         maxFontSizeMultiplier={1.2}
+        style={styles.hp}
       >
         {defeated ? '×' : (left ?? hp + tempHp)}
       </Txt>
@@ -59,6 +67,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.well,
   },
   marked: { borderColor: colors.link },
-  tag: { flexDirection: 'row', alignItems: 'center', gap: 2, marginBottom: -3 },
+  tagLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  hp: { marginTop: -3 },
   bar: { alignSelf: 'stretch', height: 3, marginHorizontal: 3, borderRadius: 2 },
 });
