@@ -47,12 +47,16 @@ export function PartyTable({ partyId, campaignId, top }) {
           onPress={() => navigation.navigate('CharacterEditor', { id, campaignId })}
           style={styles.row}
         >
-          <Txt kind="strong" lines={3} maxFontSizeMultiplier={DISPLAY_GROWTH} style={styles.name}>
-            {name}
+          <View style={styles.name}>
+            <Txt kind="strong" lines={3} maxFontSizeMultiplier={DISPLAY_GROWTH}>
+              {name}
+            </Txt>
             {state ? (
-              <Txt kind="small" color="arcane" maxFontSizeMultiplier={DISPLAY_GROWTH}>{`\n${state}`}</Txt>
+              <Txt kind="small" color="arcane" maxFontSizeMultiplier={DISPLAY_GROWTH}>
+                {state}
+              </Txt>
             ) : null}
-          </Txt>
+          </View>
           {columns.map(({ title, valueOf, isAlarming, flex }) => (
             <Txt key={title} color={isAlarming?.(character) ? 'danger' : 'text'} {...cell(flex)}>
               {valueOf(character) ?? '–'}
