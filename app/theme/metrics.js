@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
 export const TOUCH = 44;
+export const LARGE_BUTTON = 54;
 export const GUTTER = 12;
 export const GAP = 8;
 export const RADIUS = { frame: 12, button: 14, sheet: 22 };

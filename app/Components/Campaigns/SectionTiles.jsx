@@ -6,7 +6,7 @@ import { HUB_SECTIONS } from '../../services/kinds';
 import { DISPLAY_GROWTH, RADIUS, SMALLEST_TEXT, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { fonts } from '../../theme/type';
-import { Icon, Tap, Txt } from '../Kit';
+import { InlineIcon, Tap, Txt } from '../Kit';
 
 /** A way to the whole of each section, and to the campaign's NPCs and places. */
 export function SectionTiles({ campaignId, entries }) {
@@ -33,7 +33,7 @@ export function SectionTiles({ campaignId, entries }) {
       {tiles.map(({ title, label, icon, count, open }) => (
         <Tap key={title} label={label} spoken={[count, title]} once onPress={open} style={styles.tile}>
           <Txt kind="smallStrong" center maxFontSizeMultiplier={DISPLAY_GROWTH}>
-            <Icon name={icon} size={15} color="gold" /> {count}
+            <InlineIcon name={icon} color="gold" /> {count}
             <Text style={styles.title}>{`\n${title}`}</Text>
           </Txt>
         </Tap>

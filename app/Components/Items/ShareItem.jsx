@@ -20,6 +20,7 @@ import { PAGE_LINES } from '../../rules/markdown/pages';
 import { dotted } from '../../rules/text';
 import { sourceOf } from '../../services/browse';
 import { guiseOf } from '../../services/items';
+import { TEXT_GROWTH } from '../../theme/metrics';
 import { Badge, Row, Toggle, Well } from '../Kit';
 import { SharePreview } from '../ShareImage/SharePreview';
 import { ItemCard } from './ItemCard';
@@ -49,13 +50,14 @@ export function ShareItem({ item: real, close }) {
   const choice = chosen.item === whole ? chosen : usualChoice(whole);
 
   const open = withOpenHeading(whole);
-  const item = hasCurse(open) && !choice.curse ? withInnocentName(open) : open;
+  const isCursed = hasCurse(open);
+  const item = isCursed && !choice.curse ? withInnocentName(open) : open;
   const { short, licence } = useDerived((app) => sourceOf(app, item));
   const parts = cardParts(item.description);
   const shown = parts.map(({ cursed }, at) => (!cursed || choice.curse) !== choice.switched.includes(at));
   const [choosing, setChoosing] = useState(false);
-  // Larger text is both wider and taller. No text grows past 1.6 times.
-  const growth = Math.min(1.6, Math.max(1, useWindowDimensions().fontScale)) ** 2;
+  // Larger text is both wider and taller.
+  const growth = Math.min(TEXT_GROWTH, Math.max(1, useWindowDimensions().fontScale)) ** 2;
   const description = cardText(parts, (_, at) => shown[at]);
   const texts = cardPages(description, PAGE_LINES / growth);
 
@@ -80,7 +82,7 @@ export function ShareItem({ item: real, close }) {
             onChange={setRevealed}
           />
         ) : null}
-        {hasCurse(open) ? (
+        {isCursed ? (
           <Toggle
             label="Show the curse"
             detail="Left off unless you switch it on"

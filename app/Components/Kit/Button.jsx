@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { gradientStyle } from '../../platform/ui/gradientStyle';
-import { DISPLAY_GROWTH, RADIUS, TOUCH } from '../../theme/metrics';
+import { DISPLAY_GROWTH, LARGE_BUTTON, RADIUS, TOUCH } from '../../theme/metrics';
 import { buttons } from '../../theme/palette';
 import { styleCache } from '../../theme/styleCache';
 import { Icon } from './Icon';
@@ -93,7 +93,7 @@ const faceOf = styleCache((tone, large, tight, stacked, grow) => {
     boxShadow: `inset 0 ${HIGHLIGHT}px 0 ${lit}, inset 0 -${LEDGE}px 0 ${ledge}`,
     borderRadius: RADIUS.button,
     minWidth: TOUCH,
-    minHeight: large ? 54 : TOUCH,
+    minHeight: large ? LARGE_BUTTON : TOUCH,
     paddingTop: HIGHLIGHT + margin,
     paddingBottom: LEDGE + margin,
     paddingHorizontal: tight ? 4 : 11,

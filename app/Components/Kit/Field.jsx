@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { growsWithText } from '../../platform/ui/browserStyles';
-import { DISPLAY_GROWTH, RADIUS, TOUCH } from '../../theme/metrics';
+import { DISPLAY_GROWTH, RADIUS, TEXT_GROWTH, TOUCH } from '../../theme/metrics';
 import { colors } from '../../theme/palette';
 import { type } from '../../theme/type';
 import { IconButton } from './Button';
@@ -54,7 +54,7 @@ function useField({
       placeholderTextColor={colors.muted}
       selectionColor={colors.gold}
       keyboardAppearance="dark"
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={TEXT_GROWTH}
       aria-label={name}
       aria-invalid={Boolean(error)}
       multiline={multiline}

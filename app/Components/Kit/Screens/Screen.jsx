@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradientStyle } from '../../../platform/ui/gradientStyle';
 import { FieldScroll } from '../../../platform/ui/keyboard';
-import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER, ScaleContext } from '../../../theme/metrics';
+import { COLUMN, DISPLAY_GROWTH, GAP, GUTTER, LARGE_BUTTON, ScaleContext } from '../../../theme/metrics';
 import { backdrop, colors } from '../../../theme/palette';
 import { IconButton } from '../Button';
 import { Toast } from './Toast';
@@ -13,7 +13,7 @@ import { UnsavedWarning } from './UnsavedWarning';
 import { useHeight } from './useHeight';
 
 /** The height of a footer with a row of large buttons. */
-const USUAL_FOOTER = 54 + 2 * GAP;
+const USUAL_FOOTER = LARGE_BUTTON + 2 * GAP;
 
 /** A longer title is set smaller. `squeezed` is for a small phone's header with both Back and actions. */
 function titleKind({ length }, squeezed) {

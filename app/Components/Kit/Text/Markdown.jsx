@@ -1,10 +1,11 @@
 import { isPlainLine } from '../../../rules/markdown/lines';
+import { TEXT_GROWTH } from '../../../theme/metrics';
 import { Txt } from '../Txt';
 import { LinkedText, MarkdownLinks, markLinks } from './markdownLinks';
 import { ParsedMarkdown } from './ParsedMarkdown';
 
 const NONE = [];
-const GROWING = { maxFontSizeMultiplier: 1.6 };
+const GROWING = { maxFontSizeMultiplier: TEXT_GROWTH };
 const FIXED = { allowFontScaling: false, maxFontSizeMultiplier: 1 };
 
 /**
